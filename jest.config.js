@@ -1,0 +1,53 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+// stand-in/modules/<package>.ts replaces the package of that name.
+const standIns = Object.fromEntries(
+  fs
+    .readdirSync(path.join(__dirname, 'stand-in/modules'), { recursive: true })
+    .map((file) => file.replaceAll(path.sep, '/'))
+    .filter((file) => /\.tsx?$/.test(file))
+    .map((file) => [`^${file.replace(/\.tsx?$/, '')}$`, `<rootDir>/stand-in/modules/${file}`]),
+);
+const moduleNameMapper = { ...standIns, '^@/(.*)$': '<rootDir>/$1' };
+
+const ES_MODULE_PACKAGES = ['@exodus/bytes', 'txml', 'numfmt', 'jschardet'];
+const NATIVE_PACKAGES = [
+  '(@|jest-)?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify',
+  'standard-navigation',
+];
+const compileOnly = (packages) => [
+  `/node_modules/(?!${packages.join('|')})`,
+  '/node_modules/react-native-reanimated/plugin/',
+];
+const testPathIgnorePatterns = ['/node_modules/', '<rootDir>/e2e/'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns,
+      transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'android' } }] },
+      transformIgnorePatterns: compileOnly([...ES_MODULE_PACKAGES, 'expo/virtual']),
+      moduleNameMapper: {
+        '^react-native$': '<rootDir>/stand-in/headless/react-native.ts',
+        ...moduleNameMapper,
+      },
+      setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+    },
+    {
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['**/*.test.tsx'],
+      testPathIgnorePatterns,
+      transformIgnorePatterns: compileOnly([...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES]),
+      moduleNameMapper,
+      setupFilesAfterEnv: ['<rootDir>/testing/setup.ts', '<rootDir>/testing/setup-android.ts'],
+    },
+  ],
+};

@@ -1,0 +1,54 @@
+export interface FileInfo {
+  name: string;
+  isFolder: boolean;
+  sizeBytes: number;
+  /** Milliseconds since 1970. */
+  modifiedAt: number;
+}
+
+/**
+ * Storage as the app needs it. Paths are absolute, with `/` and no escaping.
+ * A failure is a UserError of kind `missing`, `no-space` or `refused`.
+ */
+export interface FileSystem {
+  /** Costs the same whatever the folder holds. Null if the path is a file. */
+  listNames(folder: string): Promise<string[] | null>;
+  /** Costs three metadata calls for each entry. */
+  listEntries(folder: string): Promise<FileInfo[]>;
+  stat(path: string): Promise<FileInfo | null>;
+  /** Whether the folder's own name is a symbolic link. */
+  isLink(folder: string): Promise<boolean>;
+  /** Shorter than `length` only at the end of the file. */
+  readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
+  readAll(path: string): Promise<Uint8Array>;
+  /** Creates or replaces a file, and is not atomic. A failed write leaves no file. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Creates or replaces `to`. A failed copy leaves no file there. */
+  copy(from: string, to: string): Promise<void>;
+  /** Within one volume. Refuses if `to` exists. */
+  move(from: string, to: string): Promise<void>;
+  /** Puts `from` in the place of `to`, a file of the same folder. On failure `from` is still whole. */
+  replace(from: string, to: string): Promise<void>;
+  /** Refuses a folder. A file that is already gone is not a failure. */
+  removeFile(path: string): Promise<void>;
+  /** With all that it holds: for the app's own folders only. */
+  removeFolder(path: string): Promise<void>;
+  /** With its missing parents. */
+  makeFolder(path: string): Promise<void>;
+}
+
+/** One file, read in ranges. */
+export interface ByteSource {
+  sizeBytes: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export const fileSource = (files: FileSystem, path: string, sizeBytes: number): ByteSource => ({
+  sizeBytes,
+  read: (offset, length) => files.readRange(path, offset, length),
+});
+
+export const memorySource = (bytes: Uint8Array): ByteSource => ({
+  sizeBytes: bytes.length,
+  read: async (offset, length) => bytes.subarray(offset, offset + length),
+});

@@ -1,0 +1,34 @@
+import { cancelled } from './errors';
+
+/** React Native fires a timer on the next frame, so a shorter stretch would mostly wait. */
+const STRETCH_MS = 20;
+
+/** Shares the JavaScript thread between long work and the screen, and carries the work's cancellation. */
+export class Pacer {
+  private stretchStart = Date.now();
+  private readonly signal: Pick<AbortSignal, 'aborted'> | undefined;
+
+  constructor(signal?: Pick<AbortSignal, 'aborted'>) {
+    this.signal = signal;
+  }
+
+  /** For tight loops, where awaiting on every turn costs too much: `if (pacer.due) await pacer.breathe()`. */
+  get due(): boolean {
+    return this.signal?.aborted || Date.now() - this.stretchStart >= STRETCH_MS;
+  }
+
+  /** Lets the screen draw if the work has run long enough. Throws `cancelled` once the signal has fired. */
+  async breathe(): Promise<void> {
+    if (!this.due) return;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (this.signal?.aborted) throw cancelled();
+    this.stretchStart = Date.now();
+  }
+}
+
+/** What long work is handed by its caller. */
+export interface Work {
+  pacer: Pacer;
+  /** From 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}

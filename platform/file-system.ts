@@ -1,0 +1,136 @@
+import * as RNFS from '@dr.pogodin/react-native-fs';
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { File } from 'expo-file-system';
+import BlobUtil from 'react-native-blob-util';
+
+import { missingFile, noSpace, refused } from '@/lib/errors';
+import type { FileInfo, FileSystem } from '@/lib/files/file-system';
+import { folderOf, nameOf, toFileUri } from '@/lib/files/paths';
+
+import { onStorage, storageError } from './storage-errors';
+
+/** Writing bytes blocks the JavaScript thread, so a large file goes in pieces. */
+const WRITE_PIECE_BYTES = 2 * 1024 * 1024;
+/** Linux gives up on a path after following this many links. */
+const MAX_LINKS_FOLLOWED = 40;
+const MAX_PATH_BYTES = 4095;
+
+/** RNFS takes a ':' in a path for a URI scheme when it opens a stream, and strips "file://" undecoded. */
+const streamPath = (path: string) =>
+  path.startsWith('/') && path.includes(':') ? toFileUri(path).replace('file://', 'file:') : path;
+
+/** RNFS's own stat drops the milliseconds, so the same file would look changed beside its readDir entry. */
+async function stat(path: string): Promise<FileInfo | null> {
+  const found = await BlobUtil.fs.stat(path).catch(() => null);
+  if (!found) return null;
+  return {
+    name: nameOf(path),
+    isFolder: found.type === 'directory',
+    sizeBytes: found.size,
+    // readDir passes the time through fractional seconds, which can lose a millisecond.
+    modifiedAt: Math.trunc((found.lastModified / 1000) * 1000),
+  };
+}
+
+async function listNames(folder: string): Promise<string[] | null> {
+  try {
+    return await BlobUtil.fs.ls(folder);
+  } catch (error) {
+    if ((error as { code?: string }).code === 'ENOTDIR') return null;
+    throw storageError(error);
+  }
+}
+
+/** No library reports links, but going through a link changes what ".." is, and counts towards a limit. */
+async function isLink(folder: string): Promise<boolean> {
+  const roundTrips = folder + `/../${nameOf(folder)}`.repeat(MAX_LINKS_FOLLOWED);
+  const fits = new TextEncoder().encode(roundTrips).length <= MAX_PATH_BYTES;
+  if (fits && !(await RNFS.exists(roundTrips))) return true;
+  const [above, parent] = await Promise.all([listNames(`${folder}/..`), listNames(folderOf(folder))]);
+  return above?.sort().join('/') !== parent?.sort().join('/');
+}
+
+/** unlink is recursive, and resolves even when the system refused. */
+async function unlink(path: string): Promise<void> {
+  await RNFS.unlink(path);
+  if (await RNFS.exists(path)) throw refused(`"${nameOf(path)}" can't be deleted. Its storage is read-only.`);
+}
+
+async function removeFile(path: string): Promise<void> {
+  const found = await stat(path);
+  if (found?.isFolder) throw refused(`"${found.name}" is a folder.`);
+  if (found) await unlink(path);
+}
+
+async function leavingNothingOnFailure(path: string, create: () => Promise<void>): Promise<void> {
+  try {
+    await create();
+  } catch (error) {
+    await removeFile(path).catch(() => undefined);
+    throw storageError(error);
+  }
+}
+
+async function write(path: string, bytes: Uint8Array): Promise<void> {
+  // expo-file-system writes bytes without base64, but outside the app's folders only to a file that exists.
+  await onStorage(() => RNFS.writeFile(streamPath(path), '', 'base64'));
+  await leavingNothingOnFailure(path, async () => {
+    const file = new File(toFileUri(path));
+    for (let start = 0; start < bytes.length; start += WRITE_PIECE_BYTES) {
+      const end = Math.min(start + WRITE_PIECE_BYTES, bytes.length);
+      file.write(bytes.subarray(start, end), { append: true });
+      // The native write is not looped: on a full disk it can stop short without an error.
+      if ((await stat(path))?.sizeBytes !== end) throw noSpace();
+    }
+  });
+}
+
+/** Where a rename fails, moveFile copies, and then hides a failure to delete the source. */
+async function move(from: string, to: string): Promise<void> {
+  if (await RNFS.exists(to)) throw refused(`A file named "${nameOf(to)}" is already there.`);
+  if (!(await RNFS.exists(from))) throw missingFile();
+  await leavingNothingOnFailure(to, async () => {
+    await RNFS.moveFile(from, to);
+    if (await RNFS.exists(from))
+      throw refused(`"${nameOf(from)}" can't be changed. Its storage is read-only.`);
+  });
+}
+
+export const fileSystem: FileSystem = {
+  listNames,
+  listEntries: (folder) =>
+    onStorage(async () =>
+      (await RNFS.readDir(folder)).map((entry) => ({
+        name: entry.name,
+        isFolder: entry.isDirectory(),
+        sizeBytes: entry.size,
+        modifiedAt: entry.mtime?.getTime() ?? 0,
+      })),
+    ),
+  stat,
+  isLink: (folder) => onStorage(() => isLink(folder)),
+  readRange: (path, offset, length) =>
+    onStorage(async () => fromBase64(await RNFS.read(streamPath(path), length, offset, 'base64'))).catch(
+      async (error: unknown) => {
+        // At the end of a file, read can reject instead of giving nothing.
+        const found = await stat(path);
+        if (found && !found.isFolder && offset >= found.sizeBytes) return new Uint8Array();
+        throw error;
+      },
+    ),
+  readAll: (path) =>
+    onStorage(() => new File(toFileUri(path)).bytes()).catch(async (error: unknown) => {
+      // expo-file-system reports a missing file as a missing permission.
+      throw (await stat(path)) ? error : missingFile(error);
+    }),
+  write,
+  copy: (from, to) => leavingNothingOnFailure(to, () => RNFS.copyFile(streamPath(from), streamPath(to))),
+  move: (from, to) => onStorage(() => move(from, to)),
+  replace: (from, to) => onStorage(() => RNFS.moveFile(from, to)),
+  removeFile: (path) => onStorage(() => removeFile(path)),
+  removeFolder: (path) =>
+    onStorage(async () => {
+      if (await RNFS.exists(path)) await unlink(path);
+    }),
+  makeFolder: (path) => onStorage(() => RNFS.mkdir(path)),
+};

@@ -1,0 +1,21 @@
+import { missingFile, noSpace, rawMessage, refused, UserError } from '@/lib/errors';
+
+/** Native modules give one code to many failures, so the cause is read from the message. */
+export function storageError(error: unknown): UserError {
+  if (error instanceof UserError) return error;
+  const text = `${(error as Partial<Error> | null)?.name} ${rawMessage(error)}`;
+  if (/ENOSPC|No space left|disk is full|QuotaExceededError/.test(text)) return noSpace(error);
+  if (/No such file|does not exist|NotFoundError/.test(text)) return missingFile(error);
+  if (/OutOfMemory|Failed to allocate/.test(text))
+    return refused('This file is too large for this phone.', error);
+  return refused("The storage refused. It may be read-only, or this app's access may be off.", error);
+}
+
+/** Runs a call to storage and turns its failure into the app's own words. */
+export async function onStorage<T>(call: () => Promise<T>): Promise<T> {
+  try {
+    return await call();
+  } catch (error) {
+    throw storageError(error);
+  }
+}

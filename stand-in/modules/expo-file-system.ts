@@ -1,0 +1,33 @@
+// After FileSystemFile.kt and FilePermissionService.kt of expo-file-system 55.
+import { fromFileUri, isInside } from '@/lib/files/paths';
+
+import { nativeCall } from '../bridge';
+import { device } from '../device';
+import * as disk from '../disk';
+
+export class File {
+  readonly uri: string;
+
+  constructor(uri: string) {
+    this.uri = uri;
+  }
+
+  /** Outside the app's own folders, the permission is judged by the file itself, which must exist. */
+  private permittedPath(permission: 'READ' | 'WRITE'): string {
+    if (!/^file:\/\/\/([\w!$&'()*+,\-./:;=@~]|%[\dA-F]{2})*$/i.test(this.uri)) {
+      throw new Error(`Illegal character in path: ${this.uri}`);
+    }
+    const path = fromFileUri(this.uri);
+    const allows = permission === 'READ' ? disk.canRead : disk.canWrite;
+    if (isInside(path, device().appData) || allows(path)) return path;
+    throw new Error(`Missing '${permission}' permission for accessing the file.`);
+  }
+
+  bytes(): Promise<Uint8Array> {
+    return nativeCall(() => new Uint8Array(disk.read(this.permittedPath('READ'))));
+  }
+
+  write(bytes: Uint8Array, { append = false } = {}): void {
+    disk.writeWhatFits(this.permittedPath('WRITE'), bytes, append);
+  }
+}
