@@ -1,0 +1,168 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
+import { MAX_STREAMED_PART_BYTES, MAX_WHOLE_PART_BYTES } from '@/constants/office-limits';
+import { CannotOpenError, damagedFile, protectedFile } from '@/lib/errors';
+import { isCompoundFile, openCompoundFile } from '@/lib/formats/compound-file';
+import { type Picture, pictureFrom } from '@/lib/formats/picture';
+import type { Work } from '@/lib/pacer';
+
+import { attribute, children, parseXml, type XmlElement, type XmlOptions } from './xml';
+import { zipEntries, type ZipEntry } from './zip';
+
+export interface Relationship {
+  id: string;
+  /** The last word of its type, which Strict and Transitional share: `worksheet`, `image`, `styles`. */
+  type: string;
+  /** A part's name or, if `isExternal`, an address outside the file. */
+  target: string;
+  isExternal: boolean;
+}
+
+/** Writers differ in case, slashes and escaping, even between a relationship and the entry that it means. */
+const partKey = (name: string) =>
+  name
+    .replace(/(%[0-7][\da-f])|(%[89a-f][\da-f])+/gi, (escaped) =>
+      new TextDecoder().decode(Uint8Array.from(escaped.slice(1).split('%'), (hex) => parseInt(hex, 16))),
+    )
+    .replace(/\\/g, '/')
+    .replace(/^\/+/, '')
+    .toLowerCase();
+
+function resolveTarget(folder: string, target: string): string {
+  const segments: string[] = [];
+  for (const segment of (/^[/\\]/.test(target) ? target : folder + target).split(/[/\\]/)) {
+    if (segment === '..') segments.pop();
+    else if (segment !== '.' && segment !== '') segments.push(segment);
+  }
+  return segments.join('/');
+}
+
+const decoderFor = (start: Uint8Array) => new TextDecoder(getBOMEncoding(start) ?? 'utf-8');
+
+/** A DOCX, XLSX or PPTX file. Nothing is unpacked until it is asked for. Use it inside `parsing`. */
+export class OfficePackage {
+  private readonly entries: Map<string, ZipEntry>;
+  private readonly relationshipsByPart = new Map<string, Map<string, Relationship>>();
+
+  constructor(bytes: Uint8Array) {
+    if (isCompoundFile(bytes)) {
+      throw openCompoundFile(bytes).has('EncryptedPackage') ? protectedFile() : damagedFile();
+    }
+    this.entries = new Map(zipEntries(bytes).map((entry) => [partKey(entry.name), entry]));
+  }
+
+  has(part: string): boolean {
+    return this.entries.has(partKey(part));
+  }
+
+  /** Unpacked. 0 for a part that is absent. */
+  sizeOf(part: string): number {
+    return this.entries.get(partKey(part))?.sizeBytes ?? 0;
+  }
+
+  /** A part that is absent means that the file is damaged: ask `has` or `related` for optional ones. */
+  bytes(part: string): Uint8Array {
+    const entry = this.entry(part, MAX_WHOLE_PART_BYTES);
+    const whole = new Uint8Array(entry.sizeBytes);
+    let filled = 0;
+    for (const piece of entry.pieces()) {
+      whole.set(piece, filled);
+      filled += piece.length;
+    }
+    return whole;
+  }
+
+  text(part: string): string {
+    const bytes = this.bytes(part);
+    return decoderFor(bytes).decode(bytes);
+  }
+
+  xml(part: string, options?: XmlOptions): XmlElement {
+    return parseXml(this.text(part), options);
+  }
+
+  /**
+   * Hands over a large part's text in pieces that may end anywhere, reporting progress and yielding
+   * between them. Return `false` from `onText` to stop early.
+   */
+  async streamText(part: string, work: Work, onText: (text: string) => unknown): Promise<void> {
+    const entry = this.entry(part, MAX_STREAMED_PART_BYTES);
+    let decoder: ReturnType<typeof decoderFor> | undefined;
+    let done = 0;
+    for (const piece of entry.pieces()) {
+      if (piece.length === 0) continue;
+      decoder ??= decoderFor(piece);
+      if (onText(decoder.decode(piece, { stream: true })) === false) return;
+      done += piece.length;
+      if (!work.pacer.due) continue;
+      work.onProgress?.(done / entry.sizeBytes);
+      await work.pacer.breathe();
+    }
+  }
+
+  /** Null if the part is absent or damaged, or of a kind that a phone can't draw (EMF, WMF, TIFF). */
+  picture(part: string): Picture | null {
+    try {
+      return pictureFrom(this.bytes(part));
+    } catch {
+      return null;
+    }
+  }
+
+  /** A part's relationships by id, with targets resolved to part names. `''` is the package itself. */
+  relationships(part: string): Map<string, Relationship> {
+    const known = this.relationshipsByPart.get(part);
+    if (known) return known;
+    const folder = part.slice(0, part.lastIndexOf('/') + 1);
+    const list = `${folder}_rels/${part.slice(folder.length)}.rels`;
+    const found = new Map<string, Relationship>();
+    for (const element of this.sizeOf(list) > 0 ? children(this.xml(list), 'Relationship') : []) {
+      const [id = '', type = '', target = ''] = ['Id', 'Type', 'Target'].map((name) =>
+        attribute(element, name),
+      );
+      const isExternal = attribute(element, 'TargetMode') === 'External';
+      found.set(id, {
+        id,
+        type: type.slice(type.lastIndexOf('/') + 1),
+        target: isExternal ? target : resolveTarget(folder, target),
+        isExternal,
+      });
+    }
+    this.relationshipsByPart.set(part, found);
+    return found;
+  }
+
+  /** The part that a relationship id leads to, if the package holds it. */
+  target(part: string, id: string | undefined): string | undefined {
+    const relationship = this.relationships(part).get(id ?? '');
+    return relationship && this.holds(relationship) ? relationship.target : undefined;
+  }
+
+  /** The first part of this relationship type that the package holds. */
+  related(part: string, type: string): string | undefined {
+    return [...this.relationships(part).values()].find((found) => found.type === type && this.holds(found))
+      ?.target;
+  }
+
+  /** The document, workbook or presentation. */
+  mainPart(): string {
+    const part = this.related('', 'officeDocument');
+    if (!part) throw damagedFile();
+    return part;
+  }
+
+  private holds(relationship: Relationship): boolean {
+    return !relationship.isExternal && this.sizeOf(relationship.target) > 0;
+  }
+
+  private entry(part: string, maxBytes: number): ZipEntry {
+    const entry = this.entries.get(partKey(part));
+    if (!entry) throw damagedFile();
+    if (entry.sizeBytes > maxBytes) {
+      throw new CannotOpenError(
+        `It is too large: one of its parts unpacks to over ${maxBytes / 2 ** 20} MB.`,
+      );
+    }
+    return entry;
+  }
+}
