@@ -8,4 +8,8 @@ module.exports = defineConfig([
   expoConfig,
   { files: ['*.js', 'scripts/**', 'plugins/**'], languageOptions: { globals: globals.node } },
   { files: ['**/*.test.{ts,tsx}'], ...jest.configs['flat/recommended'] },
+  {
+    files: ['**/*.test.{ts,tsx}'],
+    rules: { 'jest/no-standalone-expect': ['error', { additionalTestBlockFunctions: ['testOnHermes'] }] },
+  },
 ]);
