@@ -23,6 +23,7 @@ const compileOnly = (packages) => [
   `/node_modules/(?!${packages.join('|')})`,
   '/node_modules/react-native-reanimated/plugin/',
 ];
+const readAssets = { 'pdf-fonts/.+\\.ttf$': '<rootDir>/stand-in/asset-transform.js' };
 const testPathIgnorePatterns = ['/node_modules/', '<rootDir>/e2e/'];
 
 module.exports = {
@@ -32,7 +33,10 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns,
-      transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'android' } }] },
+      transform: {
+        ...readAssets,
+        '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'android' } }],
+      },
       transformIgnorePatterns: compileOnly([...ES_MODULE_PACKAGES, 'expo/virtual']),
       moduleNameMapper: {
         '^react-native$': '<rootDir>/stand-in/headless/react-native.ts',
@@ -44,6 +48,7 @@ module.exports = {
       displayName: 'android',
       preset: 'jest-expo/android',
       testMatch: ['**/*.test.tsx'],
+      transform: readAssets,
       testPathIgnorePatterns,
       transformIgnorePatterns: compileOnly([...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES]),
       moduleNameMapper,
