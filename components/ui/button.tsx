@@ -1,0 +1,79 @@
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { border, corner, hardShadow, palette, space, sunken, TOUCH_TARGET } from '@/constants/theme';
+
+import { Icon, type IconName } from './icon';
+import { Label } from './text';
+
+const LOOKS = {
+  filled: { fill: palette.blueDeep, edge: palette.blueDeep, ink: palette.ground },
+  outlined: { fill: palette.ground, edge: palette.blue, ink: palette.blueDeep },
+  danger: { fill: palette.redDeep, edge: palette.redDeep, ink: palette.ground },
+  plain: { fill: 'transparent', edge: 'transparent', ink: palette.blueDeep },
+};
+const DISABLED = { fill: palette.surfaceDeep, edge: palette.hairline, ink: palette.textSoft };
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  compact?: boolean;
+  disabled?: boolean;
+  /** For a screen reader, where the label alone is not enough. */
+  description?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  look = 'filled',
+  icon,
+  compact,
+  disabled,
+  description,
+  style,
+}: ButtonProps) {
+  const { fill, edge, ink } = disabled && look !== 'plain' ? DISABLED : LOOKS[look];
+  const color = disabled ? DISABLED.ink : ink;
+  const isRaised = look === 'filled' && !disabled;
+  return (
+    <Pressable
+      role="button"
+      aria-label={description ?? label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        compact && styles.compact,
+        { backgroundColor: fill, borderColor: edge },
+        isRaised ? (pressed ? sunken : hardShadow)('blue') : pressed && styles.pressed,
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} size={compact ? 18 : 22} color={color} />}
+      <Label size={compact ? 'sm' : 'lg'} color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
+        {label}
+      </Label>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGET + space.sm,
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderWidth: border.thick,
+    borderRadius: corner.control,
+  },
+  compact: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
+  pressed: { opacity: 0.6 },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar as PaperProgressBar } from 'react-native-paper';
+
+import { palette } from '@/constants/theme';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. Without it the bar only shows that work goes on. */
+  fraction?: number;
+  height?: number;
+}
+
+export function ProgressBar({ label, fraction, height = 8 }: ProgressBarProps) {
+  const percent = fraction === undefined ? undefined : Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={percent}
+      style={[styles.frame, { height }]}
+    >
+      <View aria-hidden style={{ height }}>
+        <PaperProgressBar
+          indeterminate={fraction === undefined}
+          progress={fraction}
+          color={palette.purple}
+          style={[styles.track, { height }]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'stretch' },
+  track: { backgroundColor: palette.hairline },
+});

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { border, palette, space } from '@/constants/theme';
+
+import { IconButton } from './icon-button';
+import { Body, Heading } from './text';
+
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+/** The white ground, clear of the system's bars and of the keyboard. */
+export function Ground({ children }: { children: ReactNode }) {
+  return (
+    <SafeAreaView style={styles.ground}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {children}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+interface ScreenProps {
+  title: string;
+  /** The title is a file's or folder's name, which keeps its case. */
+  titleIsName?: boolean;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  onBack?: () => void;
+  /** Pads the content, spaces its parts and lets it scroll. */
+  scrolls?: boolean;
+  /** Stays in sight below the content: the screen's main button. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  titleIsName,
+  actions,
+  onBack = goBack,
+  scrolls,
+  footer,
+  children,
+}: ScreenProps) {
+  return (
+    <Ground>
+      <View style={styles.header}>
+        <IconButton icon="arrow-back" label="Back" onPress={onBack} />
+        {titleIsName ? (
+          <Body role="heading" bold numberOfLines={1} ellipsizeMode="middle" style={styles.fill}>
+            {title}
+          </Body>
+        ) : (
+          <Heading size="xl" numberOfLines={2} style={styles.fill}>
+            {title}
+          </Heading>
+        )}
+        {actions}
+      </View>
+      {scrolls ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Ground>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: palette.ground },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    borderBottomWidth: border.thick,
+    borderBottomColor: palette.blue,
+  },
+  content: { gap: space.lg, padding: space.md, paddingBottom: space.xl },
+  footer: { gap: space.sm, padding: space.md, borderTopWidth: border.thin, borderTopColor: palette.hairline },
+});
