@@ -23,7 +23,7 @@ const compileOnly = (packages) => [
   `/node_modules/(?!${packages.join('|')})`,
   '/node_modules/react-native-reanimated/plugin/',
 ];
-const readAssets = { 'pdf-fonts/.+\\.ttf$': '<rootDir>/stand-in/asset-transform.js' };
+const readAssets = { '(pdf-fonts/.+\\.ttf|pdf-engine\\.html)$': '<rootDir>/stand-in/asset-transform.js' };
 const testPathIgnorePatterns = ['/node_modules/', '<rootDir>/e2e/'];
 
 module.exports = {

@@ -1,0 +1,129 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
+import { cancelled, damagedFile, refused } from '../../errors';
+import type { ByteSource } from '../../files/file-system';
+import { PasswordNeededError } from './password-needed';
+import type { Commands, Input, Output, ToApp, ToPage } from './protocol';
+
+const START_TIMEOUT_MS = 30_000;
+
+export interface PageEvents {
+  onMessage(text: string): void;
+  /** The page failed to load, or the system ended its process. */
+  onLost(): void;
+}
+
+export interface EnginePage {
+  post(text: string): void;
+  remove(): void;
+}
+
+/** Loads the pdf.js page out of sight: in a WebView on Android, in a frame in the browser. */
+export type LoadPage = (events: PageEvents) => EnginePage;
+
+interface Call {
+  document: number;
+  text: string;
+  resolve(output: unknown): void;
+  reject(error: unknown): void;
+}
+
+/** Calls to one loaded page, which lives until its last document is closed. */
+export class Connection {
+  state: 'starting' | 'ready' | 'ended' = 'starting';
+  private readonly page: EnginePage;
+  private readonly sources = new Map<number, ByteSource>();
+  private readonly calls = new Map<number, Call>();
+  private readonly startTimer: ReturnType<typeof setTimeout>;
+  private lastId = 0;
+  private endedBy: unknown;
+
+  constructor(loadPage: LoadPage) {
+    this.startTimer = setTimeout(() => this.lose(), START_TIMEOUT_MS);
+    this.page = loadPage({
+      onMessage: (text) => this.receive(JSON.parse(text) as ToApp),
+      onLost: () => this.lose(),
+    });
+  }
+
+  /** Gives the number by which calls name the document. */
+  attach(source: ByteSource): number {
+    this.lastId += 1;
+    this.sources.set(this.lastId, source);
+    return this.lastId;
+  }
+
+  detach(document: number, reason: unknown = cancelled()): void {
+    if (!this.sources.has(document)) return;
+    if (this.sources.size === 1) return this.end(reason);
+    this.call('close', document, null).catch(() => undefined);
+    this.sources.delete(document);
+    this.rejectCalls((call) => call.document === document, reason);
+  }
+
+  call<Name extends keyof Commands>(type: Name, document: number, input: Input<Name>): Promise<Output<Name>> {
+    if (!this.sources.has(document)) return Promise.reject(this.endedBy ?? cancelled());
+    this.lastId += 1;
+    const id = this.lastId;
+    const text = JSON.stringify({ type, id, document, input });
+    return new Promise((resolve, reject) => {
+      this.calls.set(id, { document, text, resolve: resolve as Call['resolve'], reject });
+      if (this.state === 'ready') this.page.post(text);
+    });
+  }
+
+  private receive(message: ToApp): void {
+    if (this.state === 'ended') return;
+    if (message.type === 'ready') {
+      // A page that says so twice was loaded again, and has forgotten its documents.
+      if (this.state === 'ready') return this.lose();
+      clearTimeout(this.startTimer);
+      this.state = 'ready';
+      return this.calls.forEach((call) => this.page.post(call.text));
+    }
+    if (message.type === 'read') return void this.answerRead(message);
+    const call = this.calls.get(message.id);
+    this.calls.delete(message.id);
+    if (message.type === 'done') call?.resolve(message.output);
+    else call?.reject(message.needsPassword ? new PasswordNeededError() : damagedFile(message.message));
+  }
+
+  private async answerRead({ id, document, offset, length }: Extract<ToApp, { type: 'read' }>) {
+    try {
+      const bytes = await this.sources.get(document)?.read(offset, length);
+      if (!bytes || this.state === 'ended') return;
+      if (bytes.length < length) throw refused('This file was changed while it was open. Open it again.');
+      this.page.post(JSON.stringify({ type: 'bytes', id, base64: toBase64(bytes) } satisfies ToPage));
+    } catch (error) {
+      this.detach(document, error);
+    }
+  }
+
+  private lose(): void {
+    this.end(
+      refused(
+        this.state === 'starting'
+          ? "PDF pages can't be drawn. Update Android System WebView, then try again."
+          : 'The phone ran out of memory while drawing this PDF. Close other apps, then try again.',
+      ),
+    );
+  }
+
+  private end(reason: unknown): void {
+    if (this.state === 'ended') return;
+    this.state = 'ended';
+    this.endedBy = reason;
+    clearTimeout(this.startTimer);
+    this.sources.clear();
+    this.page.remove();
+    this.rejectCalls(() => true, reason);
+  }
+
+  private rejectCalls(matches: (call: Call) => boolean, reason: unknown): void {
+    for (const [id, call] of this.calls) {
+      if (!matches(call)) continue;
+      this.calls.delete(id);
+      call.reject(reason);
+    }
+  }
+}

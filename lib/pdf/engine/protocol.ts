@@ -1,0 +1,53 @@
+// What the app and the pdf.js page say to each other. A WebView carries text only, so bytes go as base64.
+
+export interface Region {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface PageGeometry {
+  /** As displayed, in points: after cropping and rotation. */
+  width: number;
+  height: number;
+  /** The part that shows, in the page's own coordinates: left, bottom, right, top. */
+  box: [number, number, number, number];
+  /** Clockwise. */
+  rotation: 0 | 90 | 180 | 270;
+}
+
+export type ImageFormat = 'jpg' | 'png';
+
+export interface Drawing {
+  page: number;
+  /** Pixels for each point. */
+  scale: number;
+  format: ImageFormat;
+  /** In points from the top left of the displayed page. */
+  region: Region;
+  /** The object numbers of annotations to leave out. */
+  hiddenAnnotations: number[];
+}
+
+export interface Commands {
+  open(input: { sizeBytes: number; password: string | undefined }): { pageCount: number };
+  geometry(input: { page: number }): PageGeometry;
+  draw(input: Drawing): { dataUri: string; width: number; height: number };
+  close(input: null): null;
+}
+
+export type Input<Name extends keyof Commands> = Parameters<Commands[Name]>[0];
+export type Output<Name extends keyof Commands> = ReturnType<Commands[Name]>;
+
+export type Command = {
+  [Name in keyof Commands]: { type: Name; id: number; document: number; input: Input<Name> };
+}[keyof Commands];
+
+export type ToPage = Command | { type: 'bytes'; id: number; base64: string };
+
+export type ToApp =
+  | { type: 'ready' }
+  | { type: 'done'; id: number; output: unknown }
+  | { type: 'failed'; id: number; needsPassword: boolean; message: string }
+  | { type: 'read'; id: number; document: number; offset: number; length: number };

@@ -1,0 +1,15 @@
+import { missingFile } from '@/lib/errors';
+import { fileSource } from '@/lib/files/file-system';
+import { createEngine, type RenderablePdf } from '@/lib/pdf/engine/engine';
+
+import { fileSystem } from '../file-system';
+import { loadEnginePage } from './page';
+
+export const openSourceForRendering = createEngine(loadEnginePage);
+
+/** The caller closes the result. Fails with a PasswordNeededError if the password is missing or wrong. */
+export async function openForRendering(path: string, password?: string): Promise<RenderablePdf> {
+  const found = await fileSystem.stat(path);
+  if (!found) throw missingFile();
+  return openSourceForRendering(fileSource(fileSystem, path, found.sizeBytes), password);
+}

@@ -1,0 +1,44 @@
+import type { Command } from '@/lib/pdf/engine/protocol';
+
+import { onCommand, send } from './bridge';
+import { OpenDocument } from './open-document';
+
+// pdf.js draws between animation frames. A page that is out of sight gets none, and its timers are slowed.
+window.requestAnimationFrame = (callback) => {
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = () => {
+    port1.close();
+    callback(performance.now());
+  };
+  port2.postMessage(null);
+  return 0;
+};
+
+const documents = new Map<number, OpenDocument>();
+
+async function run(command: Command): Promise<unknown> {
+  if (command.type === 'open')
+    documents.set(command.document, new OpenDocument(command.document, command.input));
+  const open = documents.get(command.document);
+  if (!open) throw new Error('The document is closed.');
+  switch (command.type) {
+    case 'open':
+      return { pageCount: await open.pageCount() };
+    case 'geometry':
+      return open.geometry(command.input.page);
+    case 'draw':
+      return open.draw(command.input);
+    case 'close':
+      documents.delete(command.document);
+      return open.close();
+  }
+}
+
+onCommand((command) =>
+  run(command).then(
+    (output) => send({ type: 'done', id: command.id, output }),
+    ({ name, message }: Error) =>
+      send({ type: 'failed', id: command.id, needsPassword: name === 'PasswordException', message }),
+  ),
+);
+send({ type: 'ready' });
