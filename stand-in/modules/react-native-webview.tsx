@@ -3,7 +3,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import path from 'node:path';
 
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
 
 import { deviceState } from '../device';
 
@@ -21,21 +21,20 @@ export const webViewProcesses = deviceState('web views', () => new Set<ChildProc
 
 export function WebView({ ref, source: { uri }, allowFileAccess, ...handlers }: Props) {
   const running = useRef<ChildProcess>(null);
-  const onMessage = useEffectEvent((data: string) => handlers.onMessage?.({ nativeEvent: { data } }));
-  const onError = useEffectEvent(() => handlers.onError?.());
-  const onGone = useEffectEvent(() => handlers.onRenderProcessGone?.());
+  const latest = useRef(handlers);
+  useEffect(() => void (latest.current = handlers));
 
   useImperativeHandle(ref, () => ({
     postMessage: (text) => void (running.current?.connected && running.current.send(text)),
   }));
 
   useEffect(() => {
-    if (uri.startsWith('file:') && !allowFileAccess) return onError();
+    if (uri.startsWith('file:') && !allowFileAccess) return latest.current.onError?.();
     const child = fork(path.join(__dirname, '../web-view-process.mjs'), [uri], { execArgv: [] });
     const processes = webViewProcesses().add(child);
     running.current = child
-      .on('message', (data) => onMessage(data as string))
-      .on('disconnect', () => onGone());
+      .on('message', (data) => latest.current.onMessage?.({ nativeEvent: { data: data as string } }))
+      .on('disconnect', () => latest.current.onRenderProcessGone?.());
     return () => {
       processes.delete(child);
       child.removeAllListeners('message').removeAllListeners('disconnect');
