@@ -1,0 +1,189 @@
+import { toHex } from '@exodus/bytes/hex.js';
+import { zlibSync } from 'fflate';
+import {
+  PDFArray,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  PDFRef,
+  PDFStream,
+  PDFString,
+  type PDFContext,
+  type PDFObject,
+} from 'pdf-lib';
+
+import type { Pacer, Work } from '@/lib/pacer';
+
+import { bytesOf } from './syntax';
+
+/** What it takes to write a file that opens with the password of another. */
+export interface Protection {
+  /** The /Encrypt dictionary and the /ID array, in PDF syntax. */
+  dictionary: string;
+  id: string;
+  encryptString(objectNumber: number, bytes: Uint8Array): Uint8Array;
+  encryptStream(objectNumber: number, bytes: Uint8Array, pacer: Pacer): Promise<Uint8Array>;
+}
+
+const HEADER = '%PDF-1.7\n%\xe2\xe3\xcf\xd3\n';
+const OBJECTS_PER_PACK = 200;
+/** Deflating less than this takes longer than writing it. */
+const MIN_DEFLATED_BYTES = 4096;
+/** A cross-reference row: its kind, then an offset or a pack, then a place in that pack. */
+const ROW_WIDTHS = [1, 4, 1];
+const ROW_BYTES = 6;
+
+class FileWriter {
+  private readonly pieces: Uint8Array[] = [];
+  private size = 0;
+  /** Syntax that follows the pieces, held back so that it becomes bytes in long runs. */
+  private text = HEADER;
+  private readonly rows: [kind: number, place: number, index: number][] = [[0, 0, 0]];
+  private readonly numbers = new Map<PDFRef, number>();
+  private pack: { number: number; text: string }[] = [];
+
+  constructor(
+    private readonly context: PDFContext,
+    private readonly protection: Protection | null,
+    private readonly pacer: Pacer,
+  ) {}
+
+  private nextNumber(): number {
+    return this.rows.push([0, 0, 0]) - 1;
+  }
+
+  private reference(ref: PDFRef): string {
+    let number = this.numbers.get(ref);
+    if (number === undefined) {
+      if (!this.context.lookup(ref)) return 'null';
+      this.numbers.set(ref, (number = this.nextNumber()));
+    }
+    return `${number} 0 R`;
+  }
+
+  /** Strings are encrypted only outside a pack, in the object `encryptedIn`. */
+  private syntax(object: PDFObject, encryptedIn = 0): string {
+    if (object instanceof PDFName) return object.asString();
+    if (object instanceof PDFRef) return this.reference(object);
+    if (object instanceof PDFDict) return `<<${this.entries(object, encryptedIn)}>>`;
+    if (object instanceof PDFArray) {
+      const items = object.asArray().map((item) => this.syntax(item, encryptedIn));
+      return `[${items.join(' ')}]`;
+    }
+    if (encryptedIn && this.protection && (object instanceof PDFString || object instanceof PDFHexString)) {
+      return `<${toHex(this.protection.encryptString(encryptedIn, object.asBytes()))}>`;
+    }
+    return object.toString();
+  }
+
+  private entries(dict: PDFDict, encryptedIn: number, without?: PDFName): string {
+    let text = '';
+    dict.asMap().forEach((value, name) => {
+      if (name !== without) text += `${name.asString()} ${this.syntax(value, encryptedIn)}`;
+    });
+    return text;
+  }
+
+  private begin(number: number): void {
+    this.rows[number] = [1, this.size + this.text.length, 0];
+    this.text += `${number} 0 obj\n`;
+  }
+
+  private putStream(number: number, entries: string, contents: Uint8Array): void {
+    this.begin(number);
+    const head = bytesOf(`${this.text}<<${entries}/Length ${contents.length}>>\nstream\n`);
+    this.pieces.push(head, contents);
+    this.size += head.length + contents.length;
+    this.text = '\nendstream\nendobj\n';
+  }
+
+  private async putProtectedStream(number: number, entries: string, contents: Uint8Array): Promise<void> {
+    const stored = (await this.protection?.encryptStream(number, contents, this.pacer)) ?? contents;
+    this.putStream(number, entries, stored);
+  }
+
+  private async putPack(): Promise<void> {
+    const packNumber = this.nextNumber();
+    let index = '';
+    let body = '';
+    this.pack.forEach(({ number, text }, place) => {
+      this.rows[number] = [2, packNumber, place];
+      index += `${number} ${body.length} `;
+      body += `${text}\n`;
+    });
+    const [filter, contents] = deflated(bytesOf(index + body));
+    const entries = `/Type/ObjStm/N ${this.pack.length}/First ${index.length}${filter}`;
+    this.pack = [];
+    await this.putProtectedStream(packNumber, entries, contents);
+  }
+
+  private putProtection({ dictionary, id }: Protection): string {
+    const number = this.nextNumber();
+    this.begin(number);
+    this.text += `${dictionary}\nendobj\n`;
+    return `/Encrypt ${number} 0 R/ID ${id}`;
+  }
+
+  private putCrossReferences(trailer: string): void {
+    const number = this.nextNumber();
+    const start = this.size + this.text.length;
+    this.rows[number] = [1, start, 0];
+    const table = new DataView(new ArrayBuffer(this.rows.length * ROW_BYTES));
+    this.rows.forEach(([kind, place, index], row) => {
+      table.setUint8(row * ROW_BYTES, kind);
+      table.setUint32(row * ROW_BYTES + 1, place);
+      table.setUint8(row * ROW_BYTES + 5, index);
+    });
+    const [filter, contents] = deflated(new Uint8Array(table.buffer));
+    const entries = `/Type/XRef/Size ${this.rows.length}/W[${ROW_WIDTHS.join(' ')}]${trailer}${filter}`;
+    this.putStream(number, entries, contents);
+    this.pieces.push(bytesOf(`${this.text}startxref\n${start}\n%%EOF\n`));
+  }
+
+  async write(onProgress: Work['onProgress']): Promise<Uint8Array> {
+    const { context, protection, pacer } = this;
+    const { Root, Info, ID } = context.trailerInfo;
+    let trailer = `/Root ${this.syntax(Root as PDFRef)}`;
+    if (Info instanceof PDFRef) trailer += `/Info ${this.reference(Info)}`;
+    if (protection) trailer += this.putProtection(protection);
+    else if (ID instanceof PDFArray) trailer += `/ID ${this.syntax(ID)}`;
+
+    let written = 0;
+    // Writing an object numbers those that it refers to, which this loop then reaches.
+    for (const [ref, number] of this.numbers) {
+      const object = context.lookup(ref) as PDFObject;
+      if (!(object instanceof PDFStream)) {
+        if (this.pack.push({ number, text: this.syntax(object) }) === OBJECTS_PER_PACK) await this.putPack();
+      } else {
+        const entries = this.entries(object.dict, number, PDFName.Length);
+        if (protection) await this.putProtectedStream(number, entries, object.getContents());
+        else this.putStream(number, entries, object.getContents());
+      }
+      written += 1;
+      if (pacer.due) {
+        onProgress?.(Math.min(1, written / context.largestObjectNumber));
+        await pacer.breathe();
+      }
+    }
+    if (this.pack.length > 0) await this.putPack();
+    this.putCrossReferences(trailer);
+    return joined(this.pieces);
+  }
+}
+
+const deflated = (bytes: Uint8Array): [filter: string, contents: Uint8Array] =>
+  bytes.length < MIN_DEFLATED_BYTES ? ['', bytes] : ['/Filter/FlateDecode', zlibSync(bytes, { level: 1 })];
+
+export function joined(pieces: Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
+  let at = 0;
+  for (const piece of pieces) {
+    whole.set(piece, at);
+    at += piece.length;
+  }
+  return whole;
+}
+
+/** Writes only what the catalog and the document's information lead to, so nothing removed lingers. */
+export const writeFile = (context: PDFContext, protection: Protection | null, work: Work) =>
+  new FileWriter(context, protection, work.pacer).write(work.onProgress);

@@ -1,0 +1,3 @@
+import { randomFillSync } from 'node:crypto';
+
+export const getRandomValues = <T extends NodeJS.ArrayBufferView>(array: T): T => randomFillSync(array);

@@ -1,0 +1,48 @@
+// What poppler and qpdf, which share no code with the app, find in a PDF.
+import { execFileSync, spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+/** Runs `check` on a path, putting bytes in a file for that long. */
+function withFile(pdf, check) {
+  if (typeof pdf === 'string') return check(pdf);
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'viewer-pdf-'));
+  try {
+    fs.writeFileSync(`${folder}/checked.pdf`, pdf);
+    return check(`${folder}/checked.pdf`);
+  } finally {
+    fs.rmSync(folder, { recursive: true });
+  }
+}
+
+const OPTIONS = { maxBuffer: 2 ** 28, stdio: 'pipe' };
+
+/** Takes a path or bytes, as do the others. */
+export const qpdf = (pdf, ...options) =>
+  withFile(pdf, (file) => execFileSync('qpdf', ['--warning-exit-0', file, ...options], OPTIONS));
+
+/** The text of each page, without white space. */
+export const pageTexts = (pdf, password = '') =>
+  withFile(pdf, (file) => execFileSync('pdftotext', ['-upw', password, file, '-'], OPTIONS))
+    .toString()
+    .split('\f')
+    .slice(0, -1)
+    .map((text) => text.replace(/\s/g, ''));
+
+/** The kinds of complaint from `qpdf --check`, without file names and numbers. */
+export const complaints = (pdf, password = '') =>
+  withFile(pdf, (file) => {
+    const { stderr } = spawnSync('qpdf', [`--password=${password}`, '--check', file], OPTIONS);
+    const lines = stderr.toString().replaceAll(file, '').replace(/\d+/g, '').split('\n');
+    return [...new Set(lines.filter(Boolean))];
+  });
+
+/** The whole file as text, with every stream decrypted and inflated. */
+export const expanded = (pdf, password = '') =>
+  qpdf(pdf, `--password=${password}`, '--decrypt', '--qdf', '--preserve-unreferenced', '-').toString(
+    'latin1',
+  );
+
+export const encrypted = (pdf, password, ...cipher) =>
+  qpdf(pdf, '--allow-weak-crypto', '--encrypt', password, 'the owner', ...cipher, '--', '-');
