@@ -1,9 +1,12 @@
 // Installs and generates whatever is missing or out of date. It prints to standard error only,
 // because the command line's standard output is data.
+// With --test-tools it also installs the programs that tests run.
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
+
+import { installTestTools } from './test-tools.js';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 
@@ -36,3 +39,5 @@ for (const name of fs.readdirSync('scripts/generate')) {
     run(`npx tsx ${folder}/main.ts`);
   });
 }
+
+if (process.argv.includes('--test-tools')) installTestTools();

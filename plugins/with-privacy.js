@@ -1,0 +1,78 @@
+// @ts-check
+const path = require('node:path');
+
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withPlugins,
+  XML,
+} = require('expo/config-plugins');
+
+/** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
+
+/** Libraries ask for these. A development build needs some, to reach Metro and to draw its menu. */
+const REMOVED_FROM_RELEASE = [
+  'INTERNET',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'WAKE_LOCK',
+  'SYSTEM_ALERT_WINDOW',
+];
+
+const APP_DATA_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+
+/** @type {import('expo/config-plugins').ConfigPlugin<{ file: string, xml: XML.XMLObject }>} */
+const withSourceFile = (config, { file, xml }) =>
+  withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      await XML.writeXMLAsync({ path: path.join(mod.modRequest.platformProjectRoot, 'app/src', file), xml });
+      return mod;
+    },
+  ]);
+
+// Gradle merges this manifest into release builds alone, above the app's and every library's.
+/** @type {Plugin} */
+const withOfflineRelease = (config) =>
+  withSourceFile(config, {
+    file: 'release/AndroidManifest.xml',
+    xml: {
+      manifest: {
+        $: {
+          'xmlns:android': 'http://schemas.android.com/apk/res/android',
+          'xmlns:tools': 'http://schemas.android.com/tools',
+        },
+        'uses-permission': REMOVED_FROM_RELEASE.map((name) => ({
+          $: { 'android:name': `android.permission.${name}`, 'tools:node': 'remove' },
+        })),
+      },
+    },
+  });
+
+// From Android 12, allowBackup stops cloud backups only. Transfers to a new phone follow these rules.
+/** @type {Plugin} */
+const withNoBackup = (config) => {
+  const nothing = { exclude: APP_DATA_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
+  const withRules = withSourceFile(config, {
+    file: 'main/res/xml/data_extraction_rules.xml',
+    xml: { 'data-extraction-rules': { 'cloud-backup': nothing, 'device-transfer': nothing } },
+  });
+  return withAndroidManifest(
+    { ...withRules, android: { ...withRules.android, allowBackup: false } },
+    (mod) => {
+      const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+      application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
+      return mod;
+    },
+  );
+};
+
+/**
+ * Leaves the index, the signatures and the documents no way off the phone but the share sheet.
+ * @type {Plugin}
+ */
+const withPrivacy = (config) => withPlugins(config, [withOfflineRelease, withNoBackup]);
+
+module.exports = withPrivacy;

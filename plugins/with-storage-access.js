@@ -1,0 +1,45 @@
+// @ts-check
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+  withPlugins,
+} = require('expo/config-plugins');
+
+/** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
+
+/** AsyncStorage's default of 6 MB holds the index of about 20,000 files, and then reports a full disk. */
+const DATABASE_CAP_MB = 200;
+
+/** @type {Plugin} */
+const withAllFiles = (config) =>
+  AndroidConfig.Permissions.withPermissions(config, ['android.permission.MANAGE_EXTERNAL_STORAGE']);
+
+// Android 7 to 10 use the read and write permissions in Expo's template, and 10 also needs this flag.
+/** @type {Plugin} */
+const withOlderAndroid = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$['android:requestLegacyExternalStorage'] = 'true';
+    return mod;
+  });
+
+/** @type {Plugin} */
+const withRoomForTheIndex = (config) =>
+  withGradleProperties(config, (mod) => {
+    mod.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(DATABASE_CAP_MB),
+    );
+    return mod;
+  });
+
+/**
+ * Lets the app reach every document on shared storage, and keep an index of them all.
+ * @type {Plugin}
+ */
+const withStorageAccess = (config) =>
+  withPlugins(config, [withAllFiles, withOlderAndroid, withRoomForTheIndex]);
+
+module.exports = withStorageAccess;
