@@ -7,7 +7,7 @@ import { create } from 'react-test-renderer';
 import { MAX_RENDER_PIXELS } from '@/constants/pdf-view-limits';
 import { memorySource } from '@/lib/files/file-system';
 import { imageBytes } from '@/lib/pdf/engine/engine';
-import { PasswordNeededError } from '@/lib/pdf/engine/password-needed';
+import { PasswordError } from '@/lib/pdf/password-error';
 import { webViewProcesses } from '@/stand-in/modules/react-native-webview';
 import { japanesePdf, numberedPdf, standardFontPdf, withPassword } from '@/testing/fixtures/viewed-pdfs';
 import { boxDistance, inkBox, pngInkBox } from '@/testing/ink';
@@ -109,8 +109,8 @@ describe('the pdf.js page, from a file:// address with no network', () => {
 
   test('opens a protected file only with its password', async () => {
     const bytes = withPassword(await numberedPdf(2), 'sésame');
-    await expect(open(bytes)).rejects.toBeInstanceOf(PasswordNeededError);
-    await expect(open(bytes, 'wrong')).rejects.toBeInstanceOf(PasswordNeededError);
+    await expect(open(bytes)).rejects.toBeInstanceOf(PasswordError);
+    await expect(open(bytes, 'wrong')).rejects.toBeInstanceOf(PasswordError);
     const pdf = await open(bytes, 'sésame');
     expect(await drawnInk(pdf, 2)).not.toBeNull();
     pdf.close();

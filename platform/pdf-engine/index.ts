@@ -7,7 +7,7 @@ import { loadEnginePage } from './page';
 
 export const openSourceForRendering = createEngine(loadEnginePage);
 
-/** The caller closes the result. Fails with a PasswordNeededError if the password is missing or wrong. */
+/** The caller closes the result. Fails with a PasswordError if the password is missing or wrong. */
 export async function openForRendering(path: string, password?: string): Promise<RenderablePdf> {
   const found = await fileSystem.stat(path);
   if (!found) throw missingFile();

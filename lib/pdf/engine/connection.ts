@@ -2,7 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 
 import { cancelled, damagedFile, refused } from '../../errors';
 import type { ByteSource } from '../../files/file-system';
-import { PasswordNeededError } from './password-needed';
+import { PasswordError } from '../password-error';
 import type { Commands, Input, Output, ToApp, ToPage } from './protocol';
 
 const START_TIMEOUT_MS = 30_000;
@@ -85,7 +85,7 @@ export class Connection {
     const call = this.calls.get(message.id);
     this.calls.delete(message.id);
     if (message.type === 'done') call?.resolve(message.output);
-    else call?.reject(message.needsPassword ? new PasswordNeededError() : damagedFile(message.message));
+    else call?.reject(message.password ? new PasswordError(message.password) : damagedFile(message.message));
   }
 
   private async answerRead({ id, document, offset, length }: Extract<ToApp, { type: 'read' }>) {

@@ -13,8 +13,6 @@ export interface RenderOptions {
   format: ImageFormat;
   /** In points from the top left of the displayed page. The whole page if absent. */
   region?: Region;
-  /** The object numbers of annotations to leave out. */
-  hiddenAnnotations?: number[];
 }
 
 export interface PageImage {
@@ -35,7 +33,7 @@ export interface RenderablePdf {
   close(): void;
 }
 
-/** Fails with a PasswordNeededError if the password is missing or wrong. */
+/** Fails with a PasswordError if the password is missing or wrong. */
 export type OpenForRendering = (source: ByteSource, password?: string) => Promise<RenderablePdf>;
 
 export const imageBytes = ({ dataUri }: PageImage) => fromBase64(dataUri.slice(dataUri.indexOf(',') + 1));
@@ -54,17 +52,11 @@ function renderable(connection: Connection, document: number, pageCount: number)
   return {
     pageCount,
     geometry,
-    async render(page, { format, hiddenAnnotations = [], ...options }) {
+    async render(page, { format, ...options }) {
       const { width, height } = await geometry(page);
       const region = options.region ?? { x: 0, y: 0, width, height };
       const scale = Math.min(options.scale, largestScale(region));
-      const drawn = await connection.call('draw', document, {
-        page,
-        scale,
-        format,
-        region,
-        hiddenAnnotations,
-      });
+      const drawn = await connection.call('draw', document, { page, scale, format, region });
       return { ...drawn, scale };
     },
     close: () => connection.detach(document),

@@ -26,8 +26,6 @@ export interface Drawing {
   format: ImageFormat;
   /** In points from the top left of the displayed page. */
   region: Region;
-  /** The object numbers of annotations to leave out. */
-  hiddenAnnotations: number[];
 }
 
 export interface Commands {
@@ -49,5 +47,5 @@ export type ToPage = Command | { type: 'bytes'; id: number; base64: string };
 export type ToApp =
   | { type: 'ready' }
   | { type: 'done'; id: number; output: unknown }
-  | { type: 'failed'; id: number; needsPassword: boolean; message: string }
+  | { type: 'failed'; id: number; password: 'needed' | 'wrong' | null; message: string }
   | { type: 'read'; id: number; document: number; offset: number; length: number };

@@ -1,3 +1,5 @@
+import { PasswordResponses } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
 import type { Command } from '@/lib/pdf/engine/protocol';
 
 import { onCommand, send } from './bridge';
@@ -13,6 +15,8 @@ window.requestAnimationFrame = (callback) => {
   port2.postMessage(null);
   return 0;
 };
+
+const passwordProblem = (code?: number) => (code === PasswordResponses.NEED_PASSWORD ? 'needed' : 'wrong');
 
 const documents = new Map<number, OpenDocument>();
 
@@ -37,8 +41,13 @@ async function run(command: Command): Promise<unknown> {
 onCommand((command) =>
   run(command).then(
     (output) => send({ type: 'done', id: command.id, output }),
-    ({ name, message }: Error) =>
-      send({ type: 'failed', id: command.id, needsPassword: name === 'PasswordException', message }),
+    ({ name, message, code }: Error & { code?: number }) =>
+      send({
+        type: 'failed',
+        id: command.id,
+        password: name === 'PasswordException' ? passwordProblem(code) : null,
+        message,
+      }),
   ),
 );
 send({ type: 'ready' });

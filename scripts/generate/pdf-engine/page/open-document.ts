@@ -54,28 +54,18 @@ export class OpenDocument {
     return { width, height, box: page.view, rotation: page.rotate } as PageGeometry;
   }
 
-  async draw({
-    page: pageNumber,
-    scale,
-    format,
-    region,
-    hiddenAnnotations,
-  }: Drawing): Promise<Output<'draw'>> {
+  async draw({ page: pageNumber, scale, format, region }: Drawing): Promise<Output<'draw'>> {
     const pdf = await this.task.promise;
     const page = await pdf.getPage(pageNumber);
     const width = Math.max(1, Math.round(region.width * scale));
     const height = Math.max(1, Math.round(region.height * scale));
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
-    const hidden = hiddenAnnotations.map((objectNumber) => `${objectNumber}R`);
     try {
-      for (const id of hidden) pdf.annotationStorage.setValue(id, { noView: true });
-      const drawing = page.render({
+      await page.render({
         canvas,
         viewport: page.getViewport({ scale, offsetX: -region.x * scale, offsetY: -region.y * scale }),
-        annotationMode: AnnotationMode.ENABLE_STORAGE,
-      });
-      for (const id of hidden) pdf.annotationStorage.remove(id);
-      await drawing.promise;
+        annotationMode: AnnotationMode.ENABLE,
+      }).promise;
       const dataUri = canvas.toDataURL(format === 'png' ? 'image/png' : 'image/jpeg', JPEG_QUALITY);
       return { dataUri, width, height };
     } finally {

@@ -1,8 +1,0 @@
-import { CannotOpenError, protectedFile } from '../../errors';
-
-/** The password was missing or wrong. */
-export class PasswordNeededError extends CannotOpenError {
-  constructor() {
-    super(protectedFile().reason);
-  }
-}
