@@ -83,19 +83,19 @@ export class OfficePackage {
 
   /**
    * Hands over a large part's text in pieces that may end anywhere, reporting progress and yielding
-   * between them. Return `false` from `onText` to stop early.
+   * between them. `onText` may be asynchronous, and returns `false` to stop early.
    */
   async streamText(part: string, work: Work, onText: (text: string) => unknown): Promise<void> {
     const entry = this.entry(part, MAX_STREAMED_PART_BYTES);
     let decoder: ReturnType<typeof decoderFor> | undefined;
     let done = 0;
+    let reported = 0;
     for (const piece of entry.pieces()) {
       if (piece.length === 0) continue;
       decoder ??= decoderFor(piece);
-      if (onText(decoder.decode(piece, { stream: true })) === false) return;
+      if ((await onText(decoder.decode(piece, { stream: true }))) === false) return;
       done += piece.length;
-      if (!work.pacer.due) continue;
-      work.onProgress?.(done / entry.sizeBytes);
+      if (done - reported > entry.sizeBytes / 100) work.onProgress?.((reported = done) / entry.sizeBytes);
       await work.pacer.breathe();
     }
   }

@@ -17,7 +17,7 @@ export interface XmlOptions {
   understood?: readonly string[];
 }
 
-const nestedTooDeeply = () => new CannotOpenError('Its content is nested too deeply.');
+export const nestedTooDeeply = () => new CannotOpenError('Its content is nested too deeply.');
 
 function chooseAlternative(content: XmlElement, understood: readonly string[]): XmlNode[] {
   const choices = children(content, 'Choice');

@@ -1,0 +1,128 @@
+import { windows1252toString } from '@exodus/bytes/single-byte.js';
+import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
+
+import { damagedFile } from '@/lib/errors';
+import { viewOf } from '@/lib/formats/binary';
+
+import { bytesOf, slice, type Span, spanAt, spansOf, times, type WordFile } from './word-file';
+
+const PAGE_BYTES = 512;
+const IS_ONE_BYTE_TEXT = 0x40000000;
+export const NO_PROPERTIES = viewOf(new Uint8Array());
+/** The properties, by their short numbers, that a fast save can attach to a piece and that are read here. */
+const SHORT_PROPERTIES: Record<number, number> = {
+  5: 0x2461,
+  24: 0x2416,
+  25: 0x2417,
+  65: 0x0800,
+  85: 0x0835,
+  86: 0x0836,
+};
+
+interface Piece {
+  start: number;
+  end: number;
+  offset: number;
+  unitBytes: number;
+  /** Formatting that a fast save added to the whole piece. */
+  changes: DataView;
+}
+
+function readPieces(view: DataView): Piece[] {
+  const shared: DataView[] = [];
+  let at = 0;
+  for (; view.getUint8(at) === 1; at += 3 + view.getUint16(at + 1, true)) {
+    shared.push(slice(view, at + 3, view.getUint16(at + 1, true)));
+  }
+  if (view.getUint8(at) !== 2) throw damagedFile();
+  const changesOf = (reference: number) => {
+    if (reference & 1) return shared[reference >> 1];
+    const code = SHORT_PROPERTIES[(reference & 0xff) >> 1];
+    return code ? viewOf(Uint8Array.of(code, code >> 8, reference >> 8)) : undefined;
+  };
+  return spansOf(slice(view, at + 5, view.getUint32(at + 1, true)), 8).map(({ start, end, data }) => {
+    const position = data.getUint32(2, true);
+    const unitBytes = position & IS_ONE_BYTE_TEXT ? 1 : 2;
+    const offset = unitBytes === 1 ? (position - IS_ONE_BYTE_TEXT) >> 1 : position;
+    return { start, end, offset, unitBytes, changes: changesOf(data.getUint16(6, true)) ?? NO_PROPERTIES };
+  });
+}
+
+function runProperties(page: DataView, at: number): DataView {
+  return slice(page, at + 1, page.getUint8(at));
+}
+
+function paragraphProperties(page: DataView, at: number): DataView {
+  const words = page.getUint8(at);
+  return words ? slice(page, at + 1, words * 2 - 1) : slice(page, at + 2, page.getUint8(at + 1) * 2);
+}
+
+/** Formatting is kept in pages of spans of the file. A page is read when the text first reaches it. */
+function propertyFinder(file: WordFile, kind: 'runPages' | 'paragraphPages') {
+  const [entryBytes, read] = kind === 'runPages' ? [1, runProperties] : [13, paragraphProperties];
+  const index: (Span & { spans?: Span[] })[] = file.spans(kind, 4);
+
+  function readPage(number: number): Span[] {
+    const page = slice(file.main, number * PAGE_BYTES, PAGE_BYTES);
+    const count = page.getUint8(PAGE_BYTES - 1);
+    const lists = new Map([[0, NO_PROPERTIES]]);
+    return times(count, (entry) => {
+      const at = page.getUint8((count + 1) * 4 + entry * entryBytes) * 2;
+      if (!lists.has(at)) lists.set(at, read(page, at));
+      return {
+        start: page.getInt32(entry * 4, true),
+        end: page.getInt32(entry * 4 + 4, true),
+        data: lists.get(at)!,
+      };
+    });
+  }
+
+  return (offset: number): Span | undefined => {
+    const page = spanAt(index, offset);
+    return page && spanAt((page.spans ??= readPage(page.data.getUint32(0, true) & 0x3fffff)), offset);
+  };
+}
+
+/** The text of all stories, and the property lists that apply at each position of it. */
+export class StoredText {
+  readonly text: string;
+  private readonly pieces: Piece[];
+  private readonly findRun;
+  private readonly findParagraph;
+
+  constructor(file: WordFile) {
+    this.pieces = readPieces(file.structure('pieces'));
+    let reached = 0;
+    this.text = this.pieces
+      .map(({ start, end, offset, unitBytes }) => {
+        const bytes = bytesOf(slice(file.main, offset, (end - start) * unitBytes));
+        const isWhole = start === reached && bytes.length === (end - start) * unitBytes;
+        if (!isWhole || end > file.main.byteLength) throw damagedFile();
+        reached = end;
+        return unitBytes === 1 ? windows1252toString(bytes) : utf16toStringLoose(bytes, 'uint8-le');
+      })
+      .join('');
+    if (this.text.length < file.story('body').end) throw damagedFile();
+    this.findRun = propertyFinder(file, 'runPages');
+    this.findParagraph = propertyFinder(file, 'paragraphPages');
+  }
+
+  /** `end` is where this formatting stops. */
+  runAt(position: number): { end: number; lists: DataView[] } {
+    const piece = spanAt(this.pieces, position)!;
+    const offset = piece.offset + (position - piece.start) * piece.unitBytes;
+    const span = this.findRun(offset);
+    const end = span
+      ? Math.min(piece.end, position + Math.ceil((span.end - offset) / piece.unitBytes))
+      : piece.end;
+    return { end, lists: [span?.data ?? NO_PROPERTIES, piece.changes] };
+  }
+
+  /** `position` is that of the paragraph's mark. */
+  paragraphAt(position: number): { styleId: number; lists: DataView[] } {
+    const piece = spanAt(this.pieces, position)!;
+    const data = this.findParagraph(piece.offset + (position - piece.start) * piece.unitBytes)?.data;
+    if (!data || data.byteLength < 2) return { styleId: 0, lists: [piece.changes] };
+    return { styleId: data.getUint16(0, true), lists: [slice(data, 2), piece.changes] };
+  }
+}

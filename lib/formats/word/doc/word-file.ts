@@ -1,0 +1,131 @@
+import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
+
+import { CannotOpenError, damagedFile, protectedFile } from '@/lib/errors';
+import { viewOf } from '@/lib/formats/binary';
+import { isCompoundFile, openCompoundFile } from '@/lib/formats/compound-file';
+
+// The layout of every structure in this folder is that of Microsoft's [MS-DOC].
+
+/** Where the file's header lists each structure of the table stream. */
+const STRUCTURES = {
+  styles: 1,
+  footnoteMarks: 2,
+  footnoteTexts: 3,
+  sections: 6,
+  headers: 11,
+  runPages: 12,
+  paragraphPages: 13,
+  fonts: 15,
+  settings: 31,
+  pieces: 33,
+  bodyAnchors: 40,
+  headerAnchors: 41,
+  endnoteMarks: 46,
+  endnoteTexts: 47,
+  drawings: 50,
+  bodyBoxes: 56,
+  headerBoxes: 58,
+  lists: 73,
+  listInstances: 74,
+};
+export type Structure = keyof typeof STRUCTURES;
+
+/** The text of all stories is stored end to end, in this order. */
+const STORIES = [
+  'body',
+  'footnote',
+  'header',
+  'macro',
+  'comment',
+  'endnote',
+  'bodyBoxes',
+  'headerBoxes',
+] as const;
+const FIRST_1997_VERSION = 0xc0;
+
+export const slice = (view: DataView, start: number, length = view.byteLength - start) =>
+  viewOf(bytesOf(view).subarray(start, start + length));
+
+export const bytesOf = (view: DataView) => new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
+
+export const times = <T>(count: number, make: (index: number) => T) =>
+  Array.from({ length: count }, (_, index) => make(index));
+
+/** Text that is stored as a count and then that many UTF-16 units. */
+export const countedText = (view: DataView, at: number) =>
+  times(view.getUint16(at, true), (index) =>
+    String.fromCharCode(view.getUint16(at + 2 + index * 2, true)),
+  ).join('');
+
+/** UTF-16 text that ends with a zero. */
+export const endedText = (view: DataView) =>
+  utf16toStringLoose(bytesOf(slice(view, 0, view.byteLength & ~1)), 'uint8-le').split('\0')[0]!;
+
+/** A stretch of the text, or of the file, and what is recorded about it. */
+export interface Span {
+  start: number;
+  end: number;
+  data: DataView;
+}
+
+/** The format's usual table: n + 1 positions, then n records. */
+export function spansOf(view: DataView, recordBytes: number): Span[] {
+  const count = Math.max(0, Math.floor((view.byteLength - 4) / (4 + recordBytes)));
+  return times(count, (index) => ({
+    start: view.getInt32(index * 4, true),
+    end: view.getInt32(index * 4 + 4, true),
+    data: slice(view, (count + 1) * 4 + index * recordBytes, recordBytes),
+  }));
+}
+
+/** The first of some ordered spans that ends after `position`. */
+export function spanAt<T extends { end: number }>(spans: T[], position: number): T | undefined {
+  let [low, high] = [0, spans.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (spans[middle]!.end <= position) low = middle + 1;
+    else high = middle;
+  }
+  return spans[low];
+}
+
+const tooOld = () => new CannotOpenError('It was saved by a version of Word from before 1997.');
+
+export class WordFile {
+  readonly main: DataView;
+  readonly table: DataView;
+  /** Holds pictures, form fields and very long property lists. */
+  readonly data: DataView;
+
+  constructor(bytes: Uint8Array) {
+    if (!isCompoundFile(bytes)) throw bytes[1] === 0xa5 ? tooOld() : damagedFile();
+    const container = openCompoundFile(bytes);
+    const stream = (name: string) => viewOf(container.stream(name) ?? new Uint8Array());
+    if (container.has('EncryptedPackage')) throw protectedFile();
+    this.main = stream('WordDocument');
+    if (this.main.getUint16(2, true) < FIRST_1997_VERSION) throw tooOld();
+    const flags = this.main.getUint16(10, true);
+    if (flags & 0x100) throw protectedFile();
+    this.table = stream(flags & 0x200 ? '1Table' : '0Table');
+    this.data = stream('Data');
+  }
+
+  offsetOf(name: Structure): number {
+    return this.main.getUint32(154 + STRUCTURES[name] * 8, true);
+  }
+
+  /** Empty if the document has none. */
+  structure(name: Structure): DataView {
+    return slice(this.table, this.offsetOf(name), this.main.getUint32(158 + STRUCTURES[name] * 8, true));
+  }
+
+  spans(name: Structure, recordBytes: number): Span[] {
+    return spansOf(this.structure(name), recordBytes);
+  }
+
+  story(name: (typeof STORIES)[number]): { start: number; end: number } {
+    const lengths = times(STORIES.indexOf(name) + 1, (index) => this.main.getUint32(76 + index * 4, true));
+    const end = lengths.reduce((sum, length) => sum + length);
+    return { start: end - lengths.pop()!, end };
+  }
+}

@@ -1,0 +1,125 @@
+import {
+  attribute,
+  child,
+  childAt,
+  children,
+  descendant,
+  numberAttribute,
+  prefixedAttribute,
+  textOf,
+  type XmlElement,
+} from '@/lib/formats/ooxml/xml';
+
+import { cropOf, figure, type Size } from '../figures';
+import type { Flow } from '../flow';
+import type { Block } from '../model';
+import { toPoints } from './properties';
+import type { Story } from './story';
+
+const EMU_PER_POINT = 12_700;
+
+interface Frame extends Size {
+  label: string | undefined;
+  isFloating: boolean;
+  /** Points for each unit of the enclosing group's own coordinates. */
+  scale: number;
+}
+
+function loader(story: Story, id: string | undefined) {
+  const part = story.source.target(story.part, id);
+  return () => (part ? story.source.picture(part) : null);
+}
+
+function sized(frame: Frame, extent: XmlElement | undefined): Frame {
+  const [width, height] = [numberAttribute(extent, 'cx'), numberAttribute(extent, 'cy')];
+  return width && height ? { ...frame, widthPt: width * frame.scale, heightPt: height * frame.scale } : frame;
+}
+
+/** An old-style shape gives its size as CSS. Within a group it has no unit, and the group's size is kept. */
+function styled(frame: Frame, shape: XmlElement): Frame {
+  const css = attribute(shape, 'style') ?? '';
+  const length = (name: string) =>
+    toPoints(new RegExp(`(?:^|;)\\s*${name}:\\s*([\\d.]+[a-z]{2})`).exec(css)?.[1]);
+  return {
+    ...frame,
+    widthPt: length('width') ?? frame.widthPt,
+    heightPt: length('height') ?? frame.heightPt,
+    label: attribute(shape, 'alt') ?? frame.label,
+    isFloating: frame.isFloating || css.includes('absolute'),
+  };
+}
+
+function diagramText(story: Story, id: string | undefined): string[] {
+  const part = story.source.target(story.part, id);
+  const nodes = children(child(part ? story.source.xml(part) : undefined, 'ptLst'), 'pt');
+  return nodes.flatMap((node) => children(child(node, 't'), 'p').map((line) => textOf(line).trim()));
+}
+
+/** Adds the pictures and text of a drawing, old style or new. Bare lines and shapes are decoration. */
+export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void {
+  const place = (block: Block, frame: Frame) =>
+    frame.isFloating ? flow.addFloating(block) : flow.addInline(block);
+  const addLines = (lines: string[]) => flow.addBox(story.composer.plainParagraphs(lines, story.base.run));
+
+  function visit(element: XmlElement, outer: Frame): unknown {
+    let frame = outer;
+    switch (element.tagName) {
+      case 'inline':
+      case 'anchor': {
+        const label = attribute(child(element, 'docPr'), 'descr');
+        frame = sized(
+          { ...frame, label, isFloating: element.tagName === 'anchor' },
+          child(element, 'extent'),
+        );
+        break;
+      }
+      case 'wgp':
+      case 'grpSp':
+      case 'wpc': {
+        const transform = childAt(element, 'grpSpPr', 'xfrm');
+        const [shown, own] = ['ext', 'chExt'].map((name) => numberAttribute(child(transform, name), 'cx'));
+        frame = { ...frame, label: undefined, scale: frame.scale * (shown && own ? shown / own : 1) };
+        break;
+      }
+      case 'graphicData':
+        // A lone picture's own transform may be stale: its frame has the size that is shown.
+        if (child(element, 'pic')) frame = { ...frame, scale: 0 };
+        break;
+      case 'pic':
+      case 'wsp':
+        if (frame.scale) frame = sized(frame, childAt(element, 'spPr', 'xfrm', 'ext'));
+        break;
+      case 'group':
+      case 'shape':
+      case 'rect':
+      case 'image':
+        frame = styled(frame, element);
+        break;
+      case 'blipFill': {
+        const load = loader(story, attribute(descendant(element, 'blip'), 'embed'));
+        const crop = cropOf((side) => (numberAttribute(child(element, 'srcRect'), side[0]!) ?? 0) / 100_000);
+        return place(figure(frame, frame.label, load, crop), frame);
+      }
+      case 'imagedata': {
+        const id = prefixedAttribute(element, 'id') ?? attribute(element, 'relid');
+        const crop = cropOf((side) => {
+          const value = attribute(element, `crop${side}`) ?? '0';
+          return parseFloat(value) / (value.endsWith('f') ? 65_536 : 1);
+        });
+        const label = frame.label ?? (child(drawing, 'OLEObject') && 'Embedded object');
+        return id && place(figure(frame, label, loader(story, id), crop), frame);
+      }
+      case 'chart':
+        return place(figure(frame, frame.label ? `Chart: ${frame.label}` : 'Chart'), frame);
+      case 'relIds':
+        return addLines(diagramText(story, attribute(element, 'dm')));
+      case 'textpath':
+        return addLines([attribute(element, 'string') ?? '']);
+      case 'txbxContent':
+        return flow.addBox(story.readBlocks(element, story));
+    }
+    return children(element).forEach((inner) => visit(inner, frame));
+  }
+
+  visit(drawing, { widthPt: 0, heightPt: 0, label: undefined, isFloating: false, scale: 1 / EMU_PER_POINT });
+}

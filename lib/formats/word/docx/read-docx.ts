@@ -1,0 +1,127 @@
+import { damagedFile } from '@/lib/errors';
+import { OfficePackage } from '@/lib/formats/ooxml/package';
+import { streamElements } from '@/lib/formats/ooxml/stream-elements';
+import { attribute, child, childAt, children, descendant, type XmlElement } from '@/lib/formats/ooxml/xml';
+import type { Work } from '@/lib/pacer';
+
+import { Composer } from '../flow';
+import type { Block, Running, Section, WordDocument } from '../model';
+import { Notes } from '../notes';
+import type { Opening } from '../opening';
+import { pageSetup, runningInUse } from '../page-setup';
+import { BLOCK_PARTS, BlockReader, readBlocks } from './blocks';
+import { listFinder } from './numbering';
+import { childValue, isOn, points } from './properties';
+import type { Story } from './story';
+import { StyleSheet } from './styles';
+import { unwrapped } from './table';
+
+/** Shapes and groups in their newer form, which says more than the fallback does. */
+const understood = ['wps', 'wpg', 'wpc'];
+
+function optionalPart(source: OfficePackage, type: string): XmlElement | undefined {
+  const part = source.related(source.mainPart(), type);
+  return part ? source.xml(part) : undefined;
+}
+
+function themeFonts(source: OfficePackage): Story['themeFonts'] {
+  const part = source.related(source.mainPart(), 'theme');
+  const fonts: Story['themeFonts'] = new Map();
+  // Two names are wanted from a part that takes as long to parse as several pages.
+  const slots = /(major|minor)Font>\s*<(?:\w+:)?latin\s[^>]*?typeface="([^"]*)"/g;
+  for (const [, slot, font = ''] of part ? source.text(part).matchAll(slots) : []) {
+    for (const script of ['HAnsi', 'Ascii']) fonts.set(slot + script, font);
+  }
+  return fonts;
+}
+
+/** Turns each `sectPr` into a section. One that names no header or footer keeps the last one named. */
+function sectionMaker(story: Story, hasEvenPages: boolean) {
+  const named: Record<'header' | 'footer', Running> = { header: {}, footer: {} };
+  const parts = new Map<string, Block[]>();
+
+  function running(sectPr: XmlElement | undefined, kind: 'header' | 'footer'): Running {
+    for (const reference of children(sectPr, `${kind}Reference`)) {
+      const part = story.source.target(story.part, attribute(reference, 'id'));
+      if (!part) continue;
+      if (!parts.has(part))
+        parts.set(part, readBlocks(story.source.xml(part, { understood }), { ...story, part }));
+      const type = attribute(reference, 'type');
+      named[kind][type === 'first' || type === 'even' ? type : 'default'] = parts.get(part);
+    }
+    return runningInUse(named[kind], isOn(child(sectPr, 'titlePg')), hasEvenPages);
+  }
+
+  return (sectPr: XmlElement | undefined, blocks: Block[]): Section => {
+    const [size, margins] = [child(sectPr, 'pgSz'), child(sectPr, 'pgMar')];
+    const [left, top, right, bottom] = ['left', 'top', 'right', 'bottom'].map((side) =>
+      points(margins, side),
+    );
+    return {
+      page: pageSetup({ width: points(size, 'w'), height: points(size, 'h'), left, top, right, bottom }),
+      startsPage: !['continuous', 'nextColumn'].includes(childValue(sectPr, 'type') ?? ''),
+      header: running(sectPr, 'header'),
+      footer: running(sectPr, 'footer'),
+      blocks,
+    };
+  };
+}
+
+async function readNotes(story: Story, { pacer }: Work): Promise<Block[]> {
+  const elements = new Map<string, XmlElement>();
+  const loaded = new Set<string>();
+  return story.notes.gather(async (kind, id, noteLabel) => {
+    const part = story.source.related(story.part, `${kind}s`);
+    if (!part) return [];
+    if (!loaded.has(kind)) {
+      loaded.add(kind);
+      await streamElements(story.source, part, { names: [kind], understood }, { pacer }, (note) =>
+        elements.set(kind + attribute(note, 'id'), note),
+      );
+    }
+    await pacer.breathe();
+    return readBlocks(elements.get(kind + id), { ...story, part, noteLabel });
+  });
+}
+
+export async function readDocx(bytes: Uint8Array, work: Work, opening: Opening): Promise<WordDocument> {
+  const source = new OfficePackage(bytes);
+  const part = source.mainPart();
+  const styles = new StyleSheet(optionalPart(source, 'styles'));
+  await work.pacer.breathe();
+  const settings = optionalPart(source, 'settings');
+  const story: Story = {
+    source,
+    part,
+    styles,
+    composer: new Composer(listFinder(optionalPart(source, 'numbering'), styles)),
+    notes: new Notes({
+      footnote: childValue(child(settings, 'footnotePr'), 'numFmt'),
+      endnote: childValue(child(settings, 'endnotePr'), 'numFmt'),
+    }),
+    themeFonts: themeFonts(source),
+    base: styles.defaults,
+    readBlocks,
+  };
+
+  const body = new BlockReader(story);
+  const makeSection = sectionMaker(story, isOn(child(settings, 'evenAndOddHeaders')));
+  const sections: Section[] = [];
+  const names = [...BLOCK_PARTS, 'sectPr', 'AlternateContent'];
+  await streamElements(source, part, { names, understood }, work, (found) => {
+    for (const element of names.includes(found.tagName) ? [found] : unwrapped(found, names)) {
+      body.add(element);
+      const sectPr = element.tagName === 'sectPr' ? element : childAt(element, 'pPr', 'sectPr');
+      if (sectPr) sections.push(makeSection(sectPr, body.take()));
+      opening.advance(sections, body.flow.blocks);
+    }
+  });
+  const rest = body.take();
+  if (rest.length > 0) sections.push(makeSection(undefined, rest));
+  if (sections.length === 0) {
+    const root = source.xml(part);
+    if (root.tagName !== 'document' && !descendant(root, 'body')) throw damagedFile();
+    sections.push(makeSection(undefined, []));
+  }
+  return { sections, notes: await readNotes(story, work) };
+}

@@ -1,0 +1,24 @@
+import type { OfficePackage } from '@/lib/formats/ooxml/package';
+import type { XmlElement } from '@/lib/formats/ooxml/xml';
+
+import type { Composer, Flow } from '../flow';
+import type { Block } from '../model';
+import type { Notes } from '../notes';
+import type { Style, StyleSheet } from './styles';
+
+/** Where a stretch of text is: the body, a header, a note, or a cell or text box within one of them. */
+export interface Story {
+  source: OfficePackage;
+  part: string;
+  styles: StyleSheet;
+  composer: Composer;
+  notes: Notes;
+  /** The names behind a theme's font slots, such as `minorHAnsi`. */
+  themeFonts: Map<string | undefined, string>;
+  /** What lies under a paragraph's own style: the defaults and, in a cell, the table's style. */
+  base: Style;
+  /** Within a note, its number. */
+  noteLabel?: string;
+  /** Reads the paragraphs and tables inside an element. */
+  readBlocks(container: XmlElement | undefined, story: Story, flow?: Flow): Block[];
+}

@@ -1,0 +1,139 @@
+import type { Picture } from '@/lib/formats/picture';
+
+// A DOC or DOCX file with its styles, numbering and fields resolved. Lengths are in points, colours `#rrggbb`.
+
+export interface TextStyle {
+  family: 'sans' | 'serif' | 'mono';
+  sizePt: number;
+  bold: boolean;
+  italic: boolean;
+  underline: boolean;
+  strike: boolean;
+  script: 'super' | 'sub' | undefined;
+  /** Undefined is "automatic": see `inkOn`. */
+  color: string | undefined;
+  highlight: string | undefined;
+}
+
+export interface Run {
+  kind: 'run';
+  /** May hold tabs and line feeds. */
+  text: string;
+  style: TextStyle;
+  /** The text is the number that Word last showed, which a paged layout should replace. */
+  field?: 'page' | 'pages';
+}
+
+/** The part cut off each side, as a fraction of the whole picture. */
+export type Crop = Record<'left' | 'top' | 'right' | 'bottom', number>;
+
+export interface Figure {
+  kind: 'figure';
+  /** Unpacks the picture. Null for what can't be drawn, which is shown as its label. */
+  load: () => Picture | null;
+  label: string;
+  widthPt: number;
+  heightPt: number;
+  crop?: Crop;
+  align?: Align;
+}
+
+export type Align = 'left' | 'center' | 'right' | 'justify';
+
+export interface TabStop {
+  atPt: number;
+  align: Align;
+  leader?: '.' | '_' | '-';
+}
+
+export interface ParagraphLayout {
+  /** In a right-to-left paragraph, `left` and the indents mean the side where lines start. */
+  align: Align;
+  isRightToLeft: boolean;
+  indentPt: number;
+  /** Added to the first line's indent. Negative for a hanging one. */
+  firstLinePt: number;
+  beforePt: number;
+  afterPt: number;
+  /** A multiple of single spacing. */
+  lineSpacing: number;
+  /** From 1. */
+  heading: number | undefined;
+  shading: string | undefined;
+  hasRuleBelow: boolean;
+  tabs: TabStop[];
+}
+
+export interface Paragraph {
+  kind: 'paragraph';
+  layout: ParagraphLayout;
+  /** Figures here are small enough to stand in a line of text. */
+  inlines: (Run | Figure)[];
+  /** The bullet or number. */
+  marker?: Run;
+  /** Gives an empty paragraph its height. */
+  sizePt: number;
+}
+
+export interface Cell {
+  column: number;
+  span: number;
+  /** Merged with the cell above, which holds the content. */
+  continuesAbove: boolean;
+  shading: string | undefined;
+  blocks: Block[];
+}
+
+export interface Row {
+  cells: Cell[];
+  /** Repeated at the top of each page. */
+  isHeader: boolean;
+}
+
+export interface Table {
+  kind: 'table';
+  columnsPt: number[];
+  hasBorders: boolean;
+  rows: Row[];
+}
+
+/** A text box, placed after the paragraph that anchors it. */
+export interface Box {
+  kind: 'box';
+  blocks: Block[];
+}
+
+export interface PageBreak {
+  kind: 'page-break';
+}
+
+export type Block = Paragraph | Figure | Table | Box | PageBreak;
+
+export interface PageSetup {
+  widthPt: number;
+  heightPt: number;
+  marginsPt: Record<'left' | 'top' | 'right' | 'bottom', number>;
+}
+
+/** A header or footer. `first` and `even` are present only where the document uses them. */
+export type Running = Partial<Record<'first' | 'default' | 'even', Block[]>>;
+
+export interface Section {
+  page: PageSetup;
+  startsPage: boolean;
+  header: Running;
+  footer: Running;
+  blocks: Block[];
+}
+
+export interface WordDocument {
+  sections: Section[];
+  /** Footnotes, then endnotes, each starting with its number. */
+  notes: Block[];
+}
+
+export const A4_PAGE: PageSetup = {
+  widthPt: 595.28,
+  heightPt: 841.89,
+  marginsPt: { left: 72, top: 72, right: 72, bottom: 72 },
+};

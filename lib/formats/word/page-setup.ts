@@ -1,0 +1,30 @@
+import { clamp } from './formatting';
+import { A4_PAGE, type PageSetup, type Running } from './model';
+
+export type PageFormat = Partial<Record<'width' | 'height' | keyof PageSetup['marginsPt'], number>>;
+
+/** Keeps what a file states within what leaves room for text. */
+export function pageSetup(format: PageFormat): PageSetup {
+  const widthPt = clamp(format.width || A4_PAGE.widthPt, 144, 3168);
+  const heightPt = clamp(format.height || A4_PAGE.heightPt, 144, 3168);
+  // A negative margin is one that a tall header may not push.
+  const margin = (side: keyof PageSetup['marginsPt'], extent: number) =>
+    Math.min(Math.abs(format[side] ?? A4_PAGE.marginsPt[side]), extent / 3);
+  return {
+    widthPt,
+    heightPt,
+    marginsPt: {
+      left: margin('left', widthPt),
+      right: margin('right', widthPt),
+      top: margin('top', heightPt),
+      bottom: margin('bottom', heightPt),
+    },
+  };
+}
+
+/** A file keeps headers for first and even pages even while they are switched off. */
+export const runningInUse = (all: Running, hasTitlePage: boolean, hasEvenPages: boolean): Running => ({
+  default: all.default,
+  first: hasTitlePage ? (all.first ?? []) : undefined,
+  even: hasEvenPages ? (all.even ?? []) : undefined,
+});
