@@ -1,0 +1,130 @@
+import type { Picture } from '@/lib/formats/picture';
+import type { Work } from '@/lib/pacer';
+
+export interface Workbook {
+  /** In tab order, without the sheets that the author hid. */
+  sheets: SheetTab[];
+  /** The sheet that was in front when the file was saved. */
+  activeSheet: number;
+}
+
+export interface SheetTab {
+  name: string;
+  /** A sheet is parsed only when it is asked for. A long one is first handed to `onPreview` with its top rows. */
+  read(work: Work, onPreview?: (top: Sheet) => void): Promise<Sheet>;
+}
+
+/** Rows and columns count from 0. Heights are in points, widths in digits of the default font. */
+export interface Sheet {
+  rows: ReadonlyMap<number, Row>;
+  /** The extent of the values, merges and drawings. */
+  rowCount: number;
+  columnCount: number;
+  defaultRowHeight: number;
+  defaultColumnWidth: number;
+  /** A hidden column has the width 0. */
+  columnWidths: ReadonlyMap<number, number>;
+  merges: readonly CellRange[];
+  drawings: readonly Drawing[];
+  notes: readonly Note[];
+  view: SheetView;
+  /** Whether day 0 is in 1904, as in workbooks from older Macs. */
+  date1904: boolean;
+}
+
+export interface SheetView {
+  frozenRows: number;
+  frozenColumns: number;
+  rightToLeft: boolean;
+  gridLines: boolean;
+}
+
+/** A row's cells as parallel arrays in column order, because an object for each cell doubles the memory. */
+export interface Row {
+  columns: number[];
+  values: CellValue[];
+  styles: CellStyle[];
+  /** 0 when the row is hidden. */
+  height: number | undefined;
+  /** Whether the author set the height. Otherwise the row grows to fit its text. */
+  fixedHeight: boolean;
+}
+
+/** Text that stands in place of a value and takes no number format: "#DIV/0!", or a formula never calculated. */
+export interface Verbatim {
+  verbatim: string;
+}
+
+/** Dates are numbers, as in Excel. `null` is an empty cell that has a fill or a border. */
+export type CellValue = number | string | boolean | Verbatim | null;
+
+export type Alignment = 'left' | 'center' | 'right';
+
+/** Colours are "#RRGGBB". */
+export interface CellStyle {
+  numberFormat: string;
+  font: Font;
+  fill?: string;
+  borders?: Borders;
+  /** Absent for "General", where the value's type decides. */
+  align?: Alignment;
+  verticalAlign: 'top' | 'center' | 'bottom';
+  wrap: boolean;
+  indent: number;
+}
+
+export interface Font {
+  /** In points. */
+  size: number;
+  color?: string;
+  bold?: boolean;
+  italic?: boolean;
+  underline?: boolean;
+  strike?: boolean;
+}
+
+export interface Border {
+  color: string;
+  thick: boolean;
+}
+
+export type Borders = Partial<Record<'left' | 'right' | 'top' | 'bottom', Border>>;
+
+/** Both ends are included. */
+export type CellRange = Edges;
+
+export interface Note {
+  row: number;
+  column: number;
+  text: string;
+}
+
+export type DrawingContent =
+  | { kind: 'picture'; picture: Picture }
+  | { kind: 'text'; text: string }
+  | { kind: 'placeholder'; label: string };
+
+export interface Edges {
+  top: number;
+  left: number;
+  bottom: number;
+  right: number;
+}
+
+/** Something that floats over the cells. Its edges are in rows and columns, with fractions. */
+export interface Drawing extends Edges {
+  content: DrawingContent;
+}
+
+export const POINTS_PER_DIGIT = 5.25;
+export const DAYS_FROM_1900_TO_1904 = 1462;
+
+export const PLAIN_FONT: Font = { size: 11 };
+
+export const PLAIN_STYLE: CellStyle = {
+  numberFormat: 'General',
+  font: PLAIN_FONT,
+  verticalAlign: 'bottom',
+  wrap: false,
+  indent: 0,
+};

@@ -1,0 +1,38 @@
+import type { Work } from '@/lib/pacer';
+
+import { cellName } from './cell-address';
+import { CellDisplay } from './display';
+import { drawingText } from './drawings';
+import type { Row, Sheet, Workbook } from './model';
+
+function rowText(row: Row, display: CellDisplay, places: readonly (number | undefined)[]): string {
+  const fields: string[] = [];
+  row.columns.forEach((column, index) => {
+    const place = places[column];
+    const text = display.text(row.values[index]!, row.styles[index]!);
+    if (place !== undefined && text) fields[place] = text.replace(/[\t\r\n]+/g, ' ');
+  });
+  return fields.join('\t');
+}
+
+/** A line for each visible row that has values, then the text boxes, placeholders and notes. */
+export function sheetLines(sheet: Sheet): string[] {
+  const display = new CellDisplay(sheet);
+  let visible = 0;
+  const places = Array.from({ length: sheet.columnCount }, (_, column) =>
+    sheet.columnWidths.get(column) === 0 ? undefined : visible++,
+  );
+  const rows = [...sheet.rows].filter(([, row]) => row.height !== 0).sort(([a], [b]) => a - b);
+  return [
+    ...rows.map(([, row]) => rowText(row, display, places)),
+    ...sheet.drawings.map(drawingText),
+    ...sheet.notes.map(({ row, column, text }) => `Note on ${cellName(row, column)}: ${text}`),
+  ].filter((line): line is string => !!line);
+}
+
+/** Each sheet's name, then its cells as displayed, separated by tabs. */
+export async function workbookText(workbook: Workbook, work: Work): Promise<string> {
+  const sheets: string[] = [];
+  for (const tab of workbook.sheets) sheets.push([tab.name, ...sheetLines(await tab.read(work))].join('\n'));
+  return sheets.join('\n\n');
+}

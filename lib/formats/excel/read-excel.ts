@@ -1,0 +1,12 @@
+import { parsing } from '@/lib/errors';
+import type { Format } from '@/lib/formats/format';
+import type { Work } from '@/lib/pacer';
+
+import type { Workbook } from './model';
+import { readXls } from './xls/read-xls';
+import { readXlsx } from './xlsx/read-xlsx';
+
+/** Reads what the sheets share. Each sheet is read when it is asked for. */
+export function readExcel(bytes: Uint8Array, format: Format, work: Work): Promise<Workbook> {
+  return parsing(() => (format === 'xls' ? readXls(bytes, work) : readXlsx(bytes, work)));
+}

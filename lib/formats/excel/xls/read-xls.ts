@@ -1,0 +1,116 @@
+import { damagedFile, protectedFile } from '@/lib/errors';
+import { viewOf } from '@/lib/formats/binary';
+import { isCompoundFile, openCompoundFile } from '@/lib/formats/compound-file';
+import type { Picture } from '@/lib/formats/picture';
+import type { Work } from '@/lib/pacer';
+
+import type { Workbook } from '../model';
+import { workbookOf } from '../workbook';
+import { encodingOfCodePage, WESTERN } from './code-pages';
+import { unlock } from './default-password';
+import { storedPictures } from './office-art';
+import { BOF, BOUNDSHEET, EOF, FILEPASS, Records, tooOld } from './records';
+import { StyleTable } from './styles';
+import { readWorksheet, type XlsBook } from './worksheet';
+
+const DATE1904 = 0x0022;
+const WINDOW1 = 0x003d;
+const CODEPAGE = 0x0042;
+const MSODRAWINGGROUP = 0x00eb;
+const SST = 0x00fc;
+
+const BOF_OF_EXCEL_2_TO_4 = [0x0009, 0x0209, 0x0409];
+const EXCEL_97 = 0x0600;
+const WORKSHEET = 0x10;
+const MACRO_MODULE = 6;
+const STRINGS_PER_CLOCK_CHECK = 256;
+
+/** Exports from web sites are often the bare stream, with no compound file around it. */
+function workbookStream(bytes: Uint8Array): Uint8Array {
+  if (!isCompoundFile(bytes)) return bytes;
+  const file = openCompoundFile(bytes);
+  const stream = file.stream('Workbook') ?? file.stream('Book');
+  if (!stream) throw file.has('EncryptedPackage') ? protectedFile() : damagedFile();
+  return stream;
+}
+
+async function readSharedStrings(record: Records, work: Work): Promise<string[]> {
+  const strings: string[] = [];
+  const claimed = record.skip(4).int32();
+  // Writers miscount, so the table ends where its records do.
+  while (record.hasMore) {
+    strings.push(record.text(record.uint16()));
+    if (strings.length % STRINGS_PER_CLOCK_CHECK !== 0 || !work.pacer.due) continue;
+    work.onProgress?.(strings.length / Math.max(claimed, strings.length));
+    await work.pacer.breathe();
+  }
+  return strings;
+}
+
+function readSheetEntry(record: Records) {
+  const start = record.int32();
+  const isHidden = (record.uint8() & 3) !== 0;
+  const isModule = record.uint8() === MACRO_MODULE;
+  return { start, hidden: isHidden || isModule, name: record.text(record.uint8()) };
+}
+
+/** Where a sheet begins. Some writers store a wrong position, and then the sheets are counted off instead. */
+function sheetStart(stream: Uint8Array, stored: number, index: number): number {
+  if (stored >= 0 && stored + 2 <= stream.length && viewOf(stream).getUint16(stored, true) === BOF)
+    return stored;
+  const record = new Records(stream);
+  for (let passed = 0; passed <= index; passed++) {
+    record.next();
+    record.skipToEof();
+  }
+  return record.skip(record.left).position;
+}
+
+async function readStream(stream: Uint8Array, work: Work, isUnlocked = false): Promise<Workbook> {
+  const record = new Records(stream);
+  const firstType = record.next();
+  if (firstType !== BOF) throw BOF_OF_EXCEL_2_TO_4.includes(firstType) ? tooOld() : damagedFile();
+  const isExcel5 = record.uint16() !== EXCEL_97;
+  const entries = record.uint16() === WORKSHEET ? [{ start: 0, hidden: false, name: 'Sheet1' }] : [];
+
+  const styles = new StyleTable();
+  let art: Uint8Array[] = [];
+  let strings: string[] = [];
+  let date1904 = false;
+  let active = 0;
+  let declaredEncoding: string | undefined;
+  do {
+    if (isExcel5) record.encoding = declaredEncoding ?? styles.fontEncoding ?? WESTERN;
+    const type = record.next();
+    if (type === FILEPASS && !isUnlocked)
+      return readStream(await unlock(stream, record.bytes(), work), work, true);
+    if (type === BOUNDSHEET) entries.push(readSheetEntry(record));
+    else if (type === SST) strings = await readSharedStrings(record, work);
+    else if (type === DATE1904) date1904 = record.uint16() === 1;
+    else if (type === WINDOW1 && record.left >= 12) active = record.skip(10).uint16();
+    else if (type === CODEPAGE) declaredEncoding = encodingOfCodePage(record.uint16());
+    else if (type === MSODRAWINGGROUP) art = art.concat(record.pieces());
+    else styles.read(record);
+  } while (record.type !== EOF);
+
+  let pictures: (Picture | null)[] | undefined;
+  const book: XlsBook = {
+    stream,
+    encoding: record.encoding,
+    strings,
+    styles: styles.styles(isExcel5),
+    date1904,
+    picture: (number) => (pictures ??= storedPictures(art))[number - 1] ?? null,
+  };
+  const sheets = entries.map(({ start, hidden, name }, index) => ({
+    name,
+    hidden,
+    read(sheetWork: Work) {
+      const end = entries[index + 1]?.start ?? stream.length;
+      return readWorksheet(book, sheetStart(stream, start, index), end, sheetWork);
+    },
+  }));
+  return workbookOf(sheets, active);
+}
+
+export const readXls = (bytes: Uint8Array, work: Work) => readStream(workbookStream(bytes), work);

@@ -1,0 +1,114 @@
+import { damagedFile } from '@/lib/errors';
+import type { Picture } from '@/lib/formats/picture';
+import type { Work } from '@/lib/pacer';
+
+import { CHART_SHEET_EDGES, chartPlaceholder } from '../drawings';
+import type { Sheet } from '../model';
+import { type SharedTables, SheetBuilder } from '../sheet-builder';
+import { cellReader } from './cells';
+import { SheetObjects } from './objects';
+import { BOF, EOF, Records } from './records';
+
+const PANE = 0x0041;
+const DEFCOLWIDTH = 0x0055;
+const COLINFO = 0x007d;
+const STANDARDWIDTH = 0x0099;
+const MERGECELLS = 0x00e5;
+const ROW = 0x0208;
+const DEFAULTROWHEIGHT = 0x0225;
+const WINDOW2 = 0x023e;
+
+const CHART_SHEET = 0x20;
+const TWIPS_PER_POINT = 20;
+const WIDTH_UNITS_PER_DIGIT = 256;
+const RECORDS_PER_CLOCK_CHECK = 512;
+
+export interface XlsBook extends SharedTables {
+  stream: Uint8Array;
+  encoding: string | undefined;
+  /** By the number that shapes use, counted from 1. */
+  picture(number: number): Picture | null;
+}
+
+function readRow(record: Records, sheet: SheetBuilder): void {
+  const row = record.uint16();
+  const twips = record.skip(4).uint16();
+  const flags = record.skip(4).uint16();
+  const hasDefaultHeight = twips === 0 || twips & 0x8000;
+  if (flags & 0x20) sheet.setRowHeight(row, 0, true);
+  else if (!hasDefaultHeight) sheet.setRowHeight(row, twips / TWIPS_PER_POINT, (flags & 0x40) !== 0);
+}
+
+function readColumns(record: Records, sheet: SheetBuilder): void {
+  const [first, last, width] = [record.uint16(), record.uint16(), record.uint16()];
+  const isHidden = record.skip(2).uint8() & 1;
+  sheet.setColumnWidths(first, last, isHidden ? 0 : width / WIDTH_UNITS_PER_DIGIT);
+}
+
+function readMerges(record: Records, sheet: SheetBuilder): void {
+  for (record.skip(2); record.left >= 8;) {
+    sheet.addMerge({
+      top: record.uint16(),
+      bottom: record.uint16(),
+      left: record.uint16(),
+      right: record.uint16(),
+    });
+  }
+}
+
+function layoutReader(record: Records, sheet: SheetBuilder): () => void {
+  let isFrozen = false;
+  return () => {
+    switch (record.type) {
+      case ROW:
+        return readRow(record, sheet);
+      case COLINFO:
+        return readColumns(record, sheet);
+      case MERGECELLS:
+        return readMerges(record, sheet);
+      case DEFAULTROWHEIGHT:
+        return sheet.setDefaultRowHeight(record.skip(2).uint16() / TWIPS_PER_POINT);
+      case DEFCOLWIDTH:
+        return sheet.setBaseColumnWidth(record.uint16());
+      case STANDARDWIDTH:
+        return sheet.setDefaultColumnWidth(record.uint16() / WIDTH_UNITS_PER_DIGIT);
+      case WINDOW2: {
+        const flags = record.uint16();
+        sheet.view.gridLines = (flags & 0x02) !== 0;
+        sheet.view.rightToLeft = (flags & 0x40) !== 0;
+        isFrozen = (flags & 0x08) !== 0;
+        return;
+      }
+      case PANE:
+        if (!isFrozen) return;
+        sheet.view.frozenColumns = record.uint16();
+        sheet.view.frozenRows = record.uint16();
+    }
+  };
+}
+
+/** `start` and `end` bound the sheet's records in the stream. */
+export async function readWorksheet(book: XlsBook, start: number, end: number, work: Work): Promise<Sheet> {
+  const sheet = new SheetBuilder(book.date1904);
+  const record = new Records(book.stream, start, book.encoding);
+  if (record.next() !== BOF) throw damagedFile();
+  if (record.skip(2).uint16() === CHART_SHEET) {
+    sheet.addDrawing({ ...CHART_SHEET_EDGES, content: chartPlaceholder() });
+    return sheet.build();
+  }
+
+  const readCells = cellReader(record, sheet, book);
+  const readLayout = layoutReader(record, sheet);
+  const objects = new SheetObjects();
+  for (let count = 1; record.next() !== EOF; count++) {
+    // An embedded chart has records of its own, with cells that must not land on the sheet.
+    if (record.type === BOF) record.skipToEof();
+    else if (!readCells() && !objects.read(record)) readLayout();
+    if (count % RECORDS_PER_CLOCK_CHECK === 0 && work.pacer.due) {
+      work.onProgress?.((record.position - start) / (Math.max(end, record.position) - start));
+      await work.pacer.breathe();
+    }
+  }
+  objects.addTo(sheet, book.picture);
+  return sheet.build();
+}

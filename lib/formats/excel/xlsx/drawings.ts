@@ -1,0 +1,110 @@
+import { MAX_SHEET_COLUMNS } from '@/constants/excel-limits';
+import type { OfficePackage } from '@/lib/formats/ooxml/package';
+import {
+  attribute,
+  booleanAttribute,
+  child,
+  childAt,
+  children,
+  descendant,
+  numberAttribute,
+  textOf,
+  type XmlElement,
+} from '@/lib/formats/ooxml/xml';
+import type { Work } from '@/lib/pacer';
+
+import { CHART_SHEET_EDGES, chartPlaceholder, pictureContent, placeInGroup } from '../drawings';
+import { type Drawing, type DrawingContent, type Edges, POINTS_PER_DIGIT, type Sheet } from '../model';
+
+const EMU_PER_POINT = 12_700;
+
+/** The row or column, with its fraction, that lies `emu` past the start of `index`. */
+function advance(index: number, emu: number, pointsAt: (index: number) => number): number {
+  let points = Math.max(0, emu / EMU_PER_POINT);
+  const furthest = index + MAX_SHEET_COLUMNS;
+  while (points > 0 && points >= pointsAt(index) && index < furthest) points -= pointsAt(index++);
+  return index + (points > 0 ? points / pointsAt(index) : 0);
+}
+
+function anchorEdges(anchor: XmlElement, sheet: Sheet): Edges {
+  const height = (row: number) => sheet.rows.get(row)?.height ?? sheet.defaultRowHeight;
+  const width = (column: number) =>
+    (sheet.columnWidths.get(column) ?? sheet.defaultColumnWidth) * POINTS_PER_DIGIT;
+  const corner = (marker: XmlElement | undefined, across = 0, down = 0) => {
+    const number = (name: string) => parseInt(textOf(child(marker, name)), 10) || 0;
+    return {
+      column: advance(number('col'), number('colOff') + across, width),
+      row: advance(number('row'), number('rowOff') + down, height),
+    };
+  };
+  const [from, to, position, size] = ['from', 'to', 'pos', 'ext'].map((name) => child(anchor, name));
+  const [x = 0, y = 0] = ['x', 'y'].map((name) => numberAttribute(position, name));
+  const [cx = 0, cy = 0] = ['cx', 'cy'].map((name) => numberAttribute(size, name));
+  const start = corner(from, x, y);
+  const end = to ? corner(to) : corner(from, x + cx, y + cy);
+  return { top: start.row, left: start.column, bottom: end.row, right: end.column };
+}
+
+function transformEdges(shape: XmlElement, offset: string, extent: string): Edges {
+  const transform = descendant(shape, 'xfrm');
+  const number = (element: string, name: string) => numberAttribute(child(transform, element), name) ?? 0;
+  const [left, top] = [number(offset, 'x'), number(offset, 'y')];
+  return { top, left, bottom: top + number(extent, 'cy'), right: left + number(extent, 'cx') };
+}
+
+function paragraphsText(body: XmlElement | undefined): string {
+  const runText = (run: XmlElement) => (run.tagName === 'br' ? '\n' : textOf(child(run, 't')));
+  return children(body, 'p')
+    .map((paragraph) => children(paragraph).map(runText).join(''))
+    .join('\n')
+    .trim();
+}
+
+function frameContent(frame: XmlElement, file: OfficePackage, part: string): DrawingContent {
+  const reference = descendant(frame, 'chart');
+  if (!reference) return { kind: 'placeholder', label: descendant(frame, 'relIds') ? 'Diagram' : 'Object' };
+  const chartPart = file.target(part, attribute(reference, 'id'));
+  const title = chartPart ? childAt(file.xml(chartPart), 'chart', 'title', 'tx') : undefined;
+  return chartPlaceholder(paragraphsText(child(title, 'rich')) || textOf(descendant(title, 'v')));
+}
+
+/** The pictures, text boxes and charts over a worksheet or, without `sheet`, on a chart sheet. */
+export async function readDrawings(
+  file: OfficePackage,
+  sheetPart: string,
+  sheet: Sheet | undefined,
+  work: Work,
+): Promise<Drawing[]> {
+  const part = file.related(sheetPart, 'drawing');
+  if (!part) return [];
+  const pictures = new Map<string | undefined, DrawingContent>();
+
+  const contentOf = (shape: XmlElement): DrawingContent | undefined => {
+    if (shape.tagName === 'graphicFrame') return frameContent(shape, file, part);
+    if (shape.tagName === 'pic') {
+      const target = file.target(part, attribute(descendant(shape, 'blip'), 'embed'));
+      if (!pictures.has(target)) pictures.set(target, pictureContent(target ? file.picture(target) : null));
+      return pictures.get(target);
+    }
+    const text = paragraphsText(child(shape, 'txBody'));
+    return text ? { kind: 'text', text } : undefined;
+  };
+
+  const drawings: Drawing[] = [];
+  const place = (shape: XmlElement, edges: Edges) => {
+    if (booleanAttribute(child(children(shape)[0], 'cNvPr'), 'hidden')) return;
+    const content = contentOf(shape);
+    if (content) drawings.push({ ...edges, content });
+    if (shape.tagName !== 'grpSp') return;
+    const space = transformEdges(shape, 'chOff', 'chExt');
+    for (const member of children(shape)) {
+      place(member, placeInGroup(transformEdges(member, 'off', 'ext'), space, edges));
+    }
+  };
+  for (const anchor of children(file.xml(part))) {
+    const edges = sheet ? anchorEdges(anchor, sheet) : CHART_SHEET_EDGES;
+    for (const shape of children(anchor)) place(shape, edges);
+    await work.pacer.breathe();
+  }
+  return drawings;
+}

@@ -1,0 +1,57 @@
+import { CannotOpenError, damagedFile } from '@/lib/errors';
+import { OfficePackage } from '@/lib/formats/ooxml/package';
+import {
+  attribute,
+  booleanAttribute,
+  child,
+  childAt,
+  children,
+  numberAttribute,
+  prefixedAttribute,
+} from '@/lib/formats/ooxml/xml';
+import type { Work } from '@/lib/pacer';
+
+import type { Sheet, Workbook } from '../model';
+import { type SharedTables, SheetBuilder } from '../sheet-builder';
+import { type StoredSheet, workbookOf } from '../workbook';
+import { readDrawings } from './drawings';
+import { readSharedStrings, unescapeText } from './strings';
+import { readStyles } from './styles';
+import { readWorksheet } from './worksheet';
+
+async function readChartSheet(file: OfficePackage, part: string, work: Work): Promise<Sheet> {
+  const sheet = new SheetBuilder(false);
+  for (const drawing of await readDrawings(file, part, undefined, work)) sheet.addDrawing(drawing);
+  return sheet.build();
+}
+
+export async function readXlsx(bytes: Uint8Array, work: Work): Promise<Workbook> {
+  const file = new OfficePackage(bytes);
+  const main = file.mainPart();
+  if (main.endsWith('.bin')) throw new CannotOpenError('It is a binary workbook (XLSB). Save it as XLSX.');
+  const book = file.xml(main);
+  const optionalXml = (type: string) => {
+    const part = file.related(main, type);
+    return part ? file.xml(part) : undefined;
+  };
+  const stringsPart = file.related(main, 'sharedStrings');
+  const shared: SharedTables = {
+    styles: readStyles(optionalXml('styles'), optionalXml('theme')),
+    strings: stringsPart ? await readSharedStrings(file, stringsPart, work) : [],
+    date1904: booleanAttribute(child(book, 'workbookPr'), 'date1904') ?? false,
+  };
+
+  const sheets = children(child(book, 'sheets'), 'sheet').map((entry): StoredSheet => {
+    const link = file.relationships(main).get(prefixedAttribute(entry, 'id') ?? '');
+    return {
+      name: unescapeText(attribute(entry, 'name') ?? ''),
+      hidden: /hidden/i.test(attribute(entry, 'state') ?? ''),
+      read(sheetWork, onPreview) {
+        if (!link) throw damagedFile();
+        if (link.type === 'chartsheet') return readChartSheet(file, link.target, sheetWork);
+        return readWorksheet(file, link.target, shared, sheetWork, onPreview);
+      },
+    };
+  });
+  return workbookOf(sheets, numberAttribute(childAt(book, 'bookViews', 'workbookView'), 'activeTab') ?? 0);
+}
