@@ -2,6 +2,7 @@ import { cancelled } from './errors';
 
 /** React Native fires a timer on the next frame, so a shorter stretch would mostly wait. */
 const STRETCH_MS = 20;
+const ITEMS_PER_CLOCK_READ = 64;
 
 /** Shares the JavaScript thread between long work and the screen, and carries the work's cancellation. */
 export class Pacer {
@@ -23,6 +24,21 @@ export class Pacer {
     await new Promise((resolve) => setTimeout(resolve, 0));
     if (this.signal?.aborted) throw cancelled();
     this.stretchStart = Date.now();
+  }
+
+  /** For work that has just waited on storage: the thread was free meanwhile, so a new stretch begins. */
+  rested(): void {
+    if (this.signal?.aborted) throw cancelled();
+    this.stretchStart = Date.now();
+  }
+
+  /** Visits each item, pausing when due. The clock is read once for many items, since that costs too. */
+  async each<T>(items: Iterable<T>, visit: (item: T) => void): Promise<void> {
+    let visited = 0;
+    for (const item of items) {
+      visit(item);
+      if (++visited % ITEMS_PER_CLOCK_READ === 0 && this.due) await this.breathe();
+    }
   }
 }
 

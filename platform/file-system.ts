@@ -123,6 +123,7 @@ export const fileSystem: FileSystem = {
       // expo-file-system reports a missing file as a missing permission.
       throw (await stat(path)) ? error : missingFile(error);
     }),
+  digest: (path) => onStorage(() => RNFS.hash(path, 'sha256')),
   write,
   copy: (from, to) => leavingNothingOnFailure(to, () => RNFS.copyFile(streamPath(from), streamPath(to))),
   move: (from, to) => onStorage(() => move(from, to)),

@@ -5,7 +5,7 @@ export function storageError(error: unknown): UserError {
   if (error instanceof UserError) return error;
   const text = `${(error as Partial<Error> | null)?.name} ${rawMessage(error)}`;
   if (/ENOSPC|No space left|disk is full|QuotaExceededError/.test(text)) return noSpace(error);
-  if (/No such file|does not exist|NotFoundError/.test(text)) return missingFile(error);
+  if (/no such file|does not exist|NotFoundError/i.test(text)) return missingFile(error);
   if (/OutOfMemory|Failed to allocate/.test(text))
     return refused('This file is too large for this phone.', error);
   return refused("The storage refused. It may be read-only, or this app's access may be off.", error);

@@ -21,6 +21,8 @@ export interface FileSystem {
   /** Shorter than `length` only at the end of the file. */
   readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
   readAll(path: string): Promise<Uint8Array>;
+  /** SHA-256 of the content, in hexadecimal. */
+  digest(path: string): Promise<string>;
   /** Creates or replaces a file, and is not atomic. A failed write leaves no file. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates or replaces `to`. A failed copy leaves no file there. */

@@ -36,3 +36,6 @@ export function freeName(stem: string, extension: string, taken: ReadonlySet<str
     if (!taken.has(nameKey(name))) return name;
   }
 }
+
+/** A name part that no other call gives. */
+export const uniqueToken = () => Date.now().toString(36) + Math.random().toString(36).slice(2, 8);

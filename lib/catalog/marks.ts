@@ -1,0 +1,49 @@
+import { isSameVersion, type FoundFile } from './document';
+
+/** What the user did with a file. Kept apart from the index, with enough to know the file again if it moves. */
+export interface Mark extends FoundFile {
+  readonly isFavorite: boolean;
+  readonly accessedAt: number | null;
+  readonly pageCount: number | null;
+  /** A whole scan found the file missing. It may yet come back, from a bin for example. */
+  readonly isGone: boolean;
+  /** Only a file found in a later generation can be this one, moved. Null if none can, as it had look-alikes. */
+  readonly followsAfter: number | null;
+}
+
+export type Marks = ReadonlyMap<string, Mark>;
+
+/** A stranger that takes the name of a file long gone does not get its mark. */
+export const belongsTo = (mark: Mark, file: FoundFile) => !mark.isGone || isSameVersion(mark, file);
+
+/** The mark of a file that is known to be there now. The same object, if nothing about it changed. */
+export function markOfPresentFile(file: FoundFile, previous: Mark | undefined, generation: number): Mark {
+  const kept = previous && belongsTo(previous, file) ? previous : undefined;
+  const isUnchanged = kept !== undefined && isSameVersion(kept, file);
+  if (isUnchanged && kept.path === file.path && !kept.isGone && kept.followsAfter === generation) return kept;
+  return {
+    path: file.path,
+    sizeBytes: file.sizeBytes,
+    modifiedAt: file.modifiedAt,
+    isFavorite: kept?.isFavorite ?? false,
+    accessedAt: kept?.accessedAt ?? null,
+    pageCount: isUnchanged ? kept.pageCount : null,
+    isGone: false,
+    followsAfter: generation,
+  };
+}
+
+/** Gives `file` the star and access time of `mark`, which was another path's, on top of its own. */
+export function handOver(marks: Map<string, Mark>, mark: Mark, file: FoundFile, generation: number): void {
+  marks.delete(mark.path);
+  const own = markOfPresentFile(file, marks.get(file.path), generation);
+  marks.set(file.path, {
+    ...own,
+    isFavorite: own.isFavorite || mark.isFavorite,
+    accessedAt: Math.max(own.accessedAt ?? 0, mark.accessedAt ?? 0) || null,
+    pageCount: own.pageCount ?? mark.pageCount,
+  });
+}
+
+export const isBlank = (mark: Mark) =>
+  !mark.isFavorite && mark.accessedAt === null && mark.pageCount === null;

@@ -1,0 +1,89 @@
+import type { IndexedDocument } from './document';
+import { fold } from './fold';
+import { isLatinLetter, letterBits, startsWord } from './letters';
+
+type Documents = readonly IndexedDocument[];
+
+const WHOLE_NAME = 0;
+const START_OF_NAME = 1;
+const START_OF_WORD = 2;
+const INSIDE_WORD = 3;
+const NO_MATCH = -1;
+
+/** Longest first: it is the least likely to be found, which ends a name's turn soonest. */
+const wordsOf = (typed: string) =>
+  [...new Set(fold(typed).split(/\s+/))].filter((word) => word !== '').sort((a, b) => b.length - a.length);
+
+/** Where `word` best matches: at its first place that starts a word, or else its first place. -1 if nowhere. */
+function bestPlace(folded: string, word: string): number {
+  const first = folded.indexOf(word);
+  for (let at = first; at >= 0; at = folded.indexOf(word, at + 1)) if (startsWord(folded, at)) return at;
+  return first;
+}
+
+/** `typedLength` counts one separator between words, whichever the name uses. */
+const rankAtStart = ({ folded, ext }: IndexedDocument, typedLength: number) =>
+  typedLength === folded.length || typedLength === folded.length - ext.length - 1
+    ? WHOLE_NAME
+    : START_OF_NAME;
+
+function rankOf(document: IndexedDocument, words: string[], typedLength: number): number {
+  const { folded } = document;
+  let startsName = false;
+  let isInsideWord = false;
+  for (let index = 0; index < words.length; index += 1) {
+    const word = words[index]!;
+    const first = folded.indexOf(word);
+    if (first < 0) return NO_MATCH;
+    if (first === 0) startsName = true;
+    else if (!startsWord(folded, first) && !startsWord(folded, bestPlace(folded, word))) isInsideWord = true;
+  }
+  return isInsideWord ? INSIDE_WORD : startsName ? rankAtStart(document, typedLength) : START_OF_WORD;
+}
+
+/** The documents whose names hold every typed word: best matches first, and otherwise in the order given. */
+export function search(documents: Documents, typed: string): Documents {
+  const words = wordsOf(typed);
+  if (words.length === 0) return documents;
+  const typedLength = words.join(' ').length;
+  const needed = letterBits(words.join(''));
+  const firstCode = words[0]!.charCodeAt(0);
+  // The first keystroke matches most names, and the letter bits alone answer it.
+  const isOneLetter = typedLength === 1 && isLatinLetter(firstCode);
+
+  const ranks: IndexedDocument[][] = [[], [], [], []];
+  for (let at = 0, end = documents.length; at < end; at += 1) {
+    const document = documents[at]!;
+    if ((document.letters & needed) !== needed) continue;
+    const rank =
+      isOneLetter && (document.initials & needed) === 0 ? INSIDE_WORD : rankOf(document, words, typedLength);
+    if (rank !== NO_MATCH) ranks[rank]!.push(document);
+  }
+  return ([] as IndexedDocument[]).concat(...ranks);
+}
+
+export interface NamePart {
+  text: string;
+  isMatch: boolean;
+}
+
+/** `name` cut into the parts that match what was typed and the parts between them. */
+export function highlight(name: string, typed: string): NamePart[] {
+  const words = wordsOf(typed);
+  if (words.length === 0) return [{ text: name, isMatch: false }];
+  const folded = fold(name);
+  const spans = words.map((word) => ({ start: bestPlace(folded, word), length: word.length }));
+
+  const parts: NamePart[] = [];
+  let from = 0;
+  for (const character of name) {
+    const to = from + fold(character).length;
+    const last = parts[parts.length - 1];
+    const isMatch = spans.some(({ start, length }) => start >= 0 && start < to && from < start + length);
+    // An accent folds to nothing, and stays with its letter.
+    if (last && (last.isMatch === isMatch || to === from)) last.text += character;
+    else parts.push({ text: character, isMatch });
+    from = to;
+  }
+  return parts;
+}

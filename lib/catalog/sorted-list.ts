@@ -1,0 +1,52 @@
+import { ALL_FORMATS } from '@/lib/formats/format';
+
+import type { Catalog } from './catalog';
+import type { IndexedDocument } from './document';
+import type { Marks } from './marks';
+import { KEPT_ORDERS, type KeptOrder, type SortPref } from './order';
+
+type Documents = readonly IndexedDocument[];
+
+const EXTENSIONS_IN_ORDER = [...ALL_FORMATS].sort();
+
+/** Reverses the order, while documents that tie stay in order of name. */
+function falling(rising: Documents, key: KeptOrder): Documents {
+  const { field } = KEPT_ORDERS[key];
+  const result: IndexedDocument[] = new Array(rising.length);
+  let filled = 0;
+  for (let end = rising.length; end > 0;) {
+    let start = end - 1;
+    const value = rising[start]![field];
+    while (start > 0 && rising[start - 1]![field] === value) start -= 1;
+    for (let at = start; at < end; at += 1) result[filled++] = rising[at]!;
+    end = start;
+  }
+  return result;
+}
+
+function byType(byName: Documents, sign: number): Documents {
+  const groups = Object.fromEntries(ALL_FORMATS.map((ext) => [ext, [] as IndexedDocument[]]));
+  for (let at = 0; at < byName.length; at += 1) groups[byName[at]!.ext]!.push(byName[at]!);
+  const inOrder = EXTENSIONS_IN_ORDER.map((ext) => groups[ext]!);
+  return ([] as IndexedDocument[]).concat(...(sign > 0 ? inOrder : inOrder.reverse()));
+}
+
+function byAccess(byName: Documents, marks: Marks, sign: number): Documents {
+  const accessedAt = (document: IndexedDocument) => marks.get(document.path)!.accessedAt!;
+  const opened: IndexedDocument[] = [];
+  const neverOpened: IndexedDocument[] = [];
+  for (let at = 0; at < byName.length; at += 1) {
+    const document = byName[at]!;
+    (marks.get(document.path)?.accessedAt == null ? neverOpened : opened).push(document);
+  }
+  opened.sort((a, b) => sign * (accessedAt(a) - accessedAt(b)) || KEPT_ORDERS.name.compare(a, b));
+  return opened.concat(neverOpened);
+}
+
+/** Every listed document in the chosen order. `marks` matters only to the order by access. */
+export function sortedList({ orders }: Catalog, marks: Marks, { key, direction }: SortPref): Documents {
+  const sign = direction === 'asc' ? 1 : -1;
+  if (key === 'type') return byType(orders.name, sign);
+  if (key === 'accessed') return byAccess(orders.name, marks, sign);
+  return sign > 0 ? orders[key] : falling(orders[key], key);
+}

@@ -1,0 +1,64 @@
+import { isAtOrUnderAny, volumeOf } from '@/lib/catalog/scope';
+import type { FileSystem } from '@/lib/files/file-system';
+import { folderOf, isAtOrInside } from '@/lib/files/paths';
+
+/** Enough names to tell nearly all folders apart, without sorting a camera roll. */
+const NAMES_COMPARED = 16;
+
+/**
+ * Finds folders that are another folder again, reached through a symbolic link. Shared storage has no links
+ * and asking about one is costly, so it asks only when two folders list the same names.
+ */
+export class AliasFinder {
+  /** Folders that were scanned before they turned out to be aliases. */
+  readonly scannedAliases = new Set<string>();
+  private readonly byListing = new Map<string, string[]>();
+  private readonly linkAnswers = new Map<string, Promise<boolean>>();
+  private readonly files: FileSystem;
+  private readonly volumes: readonly string[];
+
+  constructor(files: FileSystem, volumes: readonly string[]) {
+    this.files = files;
+    this.volumes = volumes;
+  }
+
+  async isAlias(folder: string, names: readonly string[]): Promise<boolean> {
+    const listing = `${names.length}/${names.slice(0, NAMES_COMPARED).join('/')}`;
+    const alike = this.byListing.get(listing) ?? [];
+    const earlier = alike.length > 0 ? alike.slice(0, NAMES_COMPARED) : [];
+    alike.push(folder);
+    this.byListing.set(listing, alike);
+
+    for (const other of earlier) {
+      if (isAtOrUnderAny(other, this.scannedAliases)) continue;
+      const viaLink = (await this.isBehindLink(folder))
+        ? folder
+        : (await this.isBehindLink(other))
+          ? other
+          : null;
+      if (viaLink === null || !(await this.haveSameTime(folder, other))) continue;
+      if (viaLink === folder || isAtOrInside(folder, other)) return true;
+      this.scannedAliases.add(other);
+    }
+    return false;
+  }
+
+  private isBehindLink(folder: string): Promise<boolean> {
+    let answer = this.linkAnswers.get(folder);
+    if (!answer) {
+      answer = this.ask(folder);
+      this.linkAnswers.set(folder, answer);
+    }
+    return answer;
+  }
+
+  private async ask(folder: string): Promise<boolean> {
+    if (!volumeOf(this.volumes, folder)) return false;
+    return (await this.isBehindLink(folderOf(folder))) || this.files.isLink(folder).catch(() => false);
+  }
+
+  private async haveSameTime(a: string, b: string): Promise<boolean> {
+    const [first, second] = await Promise.all([this.files.stat(a), this.files.stat(b)]);
+    return first?.modifiedAt === second?.modifiedAt;
+  }
+}
