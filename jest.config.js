@@ -9,7 +9,12 @@ const standIns = Object.fromEntries(
     .filter((file) => /\.tsx?$/.test(file))
     .map((file) => [`^${file.replace(/\.tsx?$/, '')}$`, `<rootDir>/stand-in/modules/${file}`]),
 );
-const moduleNameMapper = { ...standIns, '^@/(.*)$': '<rootDir>/$1' };
+const moduleNameMapper = {
+  ...standIns,
+  '^@/(.*)$': '<rootDir>/$1',
+  // The phone's builds: those for Node use methods that testing/setup.ts takes away.
+  '^@exodus/bytes/(utf8|utf16|single-byte|multi-byte)\\.js$': '<rootDir>/node_modules/@exodus/bytes/$1.js',
+};
 
 const ES_MODULE_PACKAGES = ['@exodus/bytes', 'txml', 'numfmt', 'jschardet'];
 const NATIVE_PACKAGES = [

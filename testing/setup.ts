@@ -27,3 +27,8 @@ globalThis.TextDecoder = class extends TextDecoder {
     if (this.encoding !== 'utf-8') throw new RangeError(`Unknown encoding: ${label}`);
   }
 };
+// Under Node, @exodus/bytes takes any TextDecoder for a full one. On the phone it sees that Expo's is not.
+jest.mock('../node_modules/@exodus/bytes/fallback/platform.native.js', () => ({
+  ...jest.requireActual('../node_modules/@exodus/bytes/fallback/platform.native.js'),
+  nativeDecoder: null,
+}));
