@@ -1,0 +1,138 @@
+import fs from 'node:fs';
+
+import fc from 'fast-check';
+
+import { MAX_PASSAGE_CHARACTERS, TEXT_RANGE_BYTES } from '@/constants/text-limits';
+import { memorySource } from '@/lib/files/file-system';
+import { encodeText, logLine, makeLog, SENTENCES } from '@/testing/fixtures/texts';
+import { runOnHermes, testOnHermes } from '@/testing/hermes';
+import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
+
+import { splitPassages } from './passages';
+import { readPlainText } from './plain-text';
+import { TextFile } from './text-file';
+
+const read = (bytes) => readPlainText(memorySource(new Uint8Array(bytes)));
+const SAMPLES = Object.entries(SENTENCES);
+
+describe('encodings', () => {
+  test.each(SAMPLES)('detects and names %s', async (encoding, sentence) => {
+    const file = new TextFile(memorySource(encodeText(sentence, encoding)));
+    expect(await file.readFrom(0)()).toBe(sentence);
+    expect(file.encoding).toBe(encoding);
+  });
+
+  test.each([
+    ['Windows-1252', [0xdc, 0x62, 0x65, 0x72]],
+    ['UTF-16 LE with a mark', [0xff, 0xfe, 0xdc, 0, 0x62, 0, 0x65, 0, 0x72, 0]],
+    ['UTF-16 BE with a mark', [0xfe, 0xff, 0, 0xdc, 0, 0x62, 0, 0x65, 0, 0x72]],
+    ['UTF-8 with a mark', [0xef, 0xbb, 0xbf, 0xc3, 0x9c, 0x62, 0x65, 0x72]],
+  ])('shows one word in %s', async (_name, bytes) => {
+    expect(await read(bytes)).toBe('Über');
+  });
+
+  test('reads text that starts like a bitmap, and a log with colour codes', async () => {
+    expect(await read(encodeText('BMW für München', 'windows-1252'))).toBe('BMW für München');
+    expect(await read(Buffer.from('\x1b[31merror\x1b[0m'))).toBe('\x1b[31merror\x1b[0m');
+  });
+
+  test('a chosen encoding replaces detection', async () => {
+    expect(await new TextFile(memorySource(Buffer.from('é')), 'windows-1252').readFrom(0)()).toBe('Ã©');
+  });
+
+  test('refuses UTF-32 by name', async () => {
+    await expect(read([0xff, 0xfe, 0, 0, 0x41, 0, 0, 0])).rejects.toThrow('UTF-32');
+  });
+
+  test.each(['utf-8', 'windows-1252', 'shift_jis'])(
+    'finds %s that begins on the last byte of a later range',
+    async (encoding) => {
+      const text = `${'a'.repeat(3 * TEXT_RANGE_BYTES - 2)} ${SENTENCES[encoding].replace(/^[ -~]+/, '')}`;
+      expect((await read(encodeText(text, encoding))).slice(-80)).toBe(text.slice(-80));
+    },
+  );
+
+  testOnHermes("detects and decodes on Hermes, with the phone's UTF-8-only TextDecoder", async () => {
+    const files = SAMPLES.map(([encoding, sentence]) => encodeText(sentence, encoding));
+    const entry = require.resolve('@/bench/suites/slides-and-text.hermes.ts');
+    expect(await runOnHermes(entry, { files }, 'plainText')).toEqual(Object.values(SENTENCES));
+  });
+});
+
+describe('ranges', () => {
+  test('an empty file is empty text', async () => {
+    expect(await read([])).toBe('');
+  });
+
+  test('every line ending becomes one break, also across two ranges', async () => {
+    expect(await read(Buffer.from('a\r\nb\rc\nd\r\r\n'))).toBe('a\nb\nc\nd\n\n');
+    const first = 'a'.repeat(TEXT_RANGE_BYTES - 1);
+    expect(await read(Buffer.from(`${first}\r\nb`))).toBe(`${first}\nb`);
+  });
+
+  test('a large log opens, and is entered anywhere, by reading a few ranges', async () => {
+    const { bytes, lineCount } = makeLog(5_000_000);
+    const source = memorySource(bytes);
+    const reads = jest.spyOn(source, 'read');
+    const file = new TextFile(source);
+    expect(await file.readFrom(0)()).toMatch(new RegExp(`^${logLine(1)}\n`));
+    expect(await file.readFrom(bytes.length - 50)()).toBe(`${logLine(lineCount)}\n`);
+    expect(reads.mock.calls.reduce((sum, [, length]) => sum + length, 0)).toBeLessThanOrEqual(
+      3 * TEXT_RANGE_BYTES,
+    );
+  });
+
+  test.each(['utf-8', 'utf-16le', 'utf-16be', 'shift_jis'])(
+    'entering %s at any byte starts on a whole line',
+    async (encoding) => {
+      const line = `${SENTENCES.shift_jis}\r\n`;
+      const bytes = encodeText(`${encoding.startsWith('utf') ? '\ufeff' : ''}${line.repeat(6)}`, encoding);
+      for (let start = 200; start < 220; start++) {
+        const text = await new TextFile(memorySource(bytes)).readFrom(start)();
+        expect(text.replaceAll(`${SENTENCES.shift_jis}\n`, '#')).toMatch(/^\n?#+$/);
+      }
+    },
+  );
+
+  test('any bytes give text or a refusal', () =>
+    fc.assert(
+      fc.asyncProperty(fc.uint8Array({ maxLength: 200, size: 'max' }), (bytes) =>
+        read(bytes).then(
+          (text) => !text.includes('\r'),
+          (error) => error.kind === 'cannot-open',
+        ),
+      ),
+      { seed: 4, numRuns: 60 },
+    ));
+});
+
+describe('passages', () => {
+  test('keep every line, the empty ones too', () =>
+    fc.assert(
+      fc.property(
+        fc.array(fc.constantFrom('', 'word', 'x'.repeat(700)), { maxLength: 120, size: 'max' }),
+        (lines) => {
+          const { passages, rest } = splitPassages(lines.join('\n'));
+          return [...passages, rest].join('\n') === lines.join('\n');
+        },
+      ),
+      { seed: 4 },
+    ));
+
+  test('cut an endless line between characters, and lose none', () => {
+    const line = `a${'😀'.repeat(5000)}`;
+    const { passages, rest } = splitPassages(line);
+    expect([...passages, rest].join('')).toBe(line);
+    for (const passage of passages) {
+      expect(passage.length).toBeLessThanOrEqual(MAX_PASSAGE_CHARACTERS);
+      expect(passage).toMatch(/^a?😀+$/u);
+    }
+  });
+});
+
+describeWithPublicDocuments('public text files', () => {
+  test.each(publicDocuments('txt'))('$file shows its phrases', async ({ path, phrases }) => {
+    const text = (await read(fs.readFileSync(path))).replace(/\s/g, '');
+    expect(phrases.filter((phrase) => !text.includes(phrase.replace(/\s/g, '')))).toEqual([]);
+  });
+});
