@@ -1,0 +1,10 @@
+export const MAX_SLIDES = 10_000;
+/** Shapes, pictures and text boxes on one slide. A detailed map has a few thousand. */
+export const MAX_SLIDE_ITEMS = 20_000;
+/** Groups inside groups. */
+export const MAX_GROUP_DEPTH = 100;
+
+/** How much of the pictures that were last shown stays unpacked. */
+export const PICTURE_CACHE_CHARACTERS = 24 * 1024 * 1024;
+
+export const MAX_SLIDE_ZOOM = 4;

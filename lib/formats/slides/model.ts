@@ -1,0 +1,168 @@
+// What a presentation looks like once it is read. Lengths are in points and angles in degrees, clockwise.
+
+/** `#rrggbb` or `#rrggbbaa`. */
+export type Color = string;
+
+export interface Edges<Value = number> {
+  left: Value;
+  top: Value;
+  right: Value;
+  bottom: Value;
+}
+
+/** A box on the slide. It is flipped, then rotated about its centre. */
+export interface Frame {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  rotation: number;
+  flipH: boolean;
+  flipV: boolean;
+}
+
+/** Unpacks a picture when it is needed. Null for one that a phone can't draw. */
+export type PictureLoader = () => string | null;
+
+export interface GradientFill {
+  kind: 'gradient';
+  stops: { offset: number; color: Color }[];
+  angle: number;
+  /** Of a radial gradient, in fractions of the box. */
+  centre: { x: number; y: number } | null;
+}
+
+export interface PictureFill {
+  kind: 'picture';
+  load: PictureLoader;
+  /** The fraction cut from each side. */
+  crop: Edges;
+  opacity: number;
+}
+
+export type Fill = { kind: 'solid'; color: Color } | GradientFill | PictureFill;
+
+export interface Stroke {
+  color: Color;
+  width: number;
+  /** Dashes and gaps, in stroke widths. */
+  dashes: number[];
+}
+
+/** SVG path data, measured from the corner of the shape's frame. */
+export interface Outline {
+  data: string;
+  fill: Fill | null;
+  stroke: Stroke | null;
+}
+
+export interface Run {
+  /** "\n" breaks the line. */
+  text: string;
+  size: number;
+  color: Color;
+  highlight: Color | null;
+  font: string;
+  bold: boolean;
+  italic: boolean;
+  underline: boolean;
+  strike: boolean;
+  capitals: boolean;
+  shift: 'super' | 'sub' | null;
+}
+
+export interface Paragraph {
+  /** Never empty: a blank line has one run without text, which gives its height. */
+  runs: Run[];
+  marker: Run | null;
+  align: 'left' | 'center' | 'right' | 'justify';
+  isRightToLeft: boolean;
+  /** Of the text, and of the marker or first line. */
+  indent: number;
+  firstIndent: number;
+  lineHeight: number;
+  spaceBefore: number;
+  spaceAfter: number;
+}
+
+export interface TextBody {
+  paragraphs: Paragraph[];
+  insets: Edges;
+  anchor: 'top' | 'middle' | 'bottom';
+  wraps: boolean;
+  shrinksToFit: boolean;
+  columnCount: number;
+}
+
+export interface TableCell {
+  /** Null where a cell above spans this one. */
+  text: TextBody | null;
+  width: number;
+  /** Set for a cell that spans rows. */
+  spannedHeight: number | null;
+  fill: Color | null;
+  borders: Edges<Stroke | null>;
+}
+
+export interface ShapeItem {
+  kind: 'shape';
+  frame: Frame;
+  outlines: Outline[];
+}
+
+/** An uncut rectangle of a picture. In any other shape, a picture is a fill. */
+export interface PictureItem {
+  kind: 'picture';
+  frame: Frame;
+  picture: PictureFill;
+  description: string;
+}
+
+export interface TextItem {
+  kind: 'text';
+  frame: Frame;
+  body: TextBody;
+}
+
+export interface TableItem {
+  kind: 'table';
+  frame: Frame;
+  rows: { minHeight: number; cells: TableCell[] }[];
+}
+
+/** Stands for what can't be drawn. */
+export interface PlaceholderItem {
+  kind: 'placeholder';
+  frame: Frame;
+  label: string;
+}
+
+export type Item = ShapeItem | PictureItem | TextItem | TableItem | PlaceholderItem;
+
+/** A slide as it was laid out, back to front. */
+export interface DrawnSlide {
+  kind: 'drawn';
+  items: Item[];
+}
+
+export type Block =
+  | { kind: 'title'; text: string }
+  | { kind: 'paragraph'; text: string; level: number; marker: string }
+  | { kind: 'table'; rows: string[][] }
+  | { kind: 'picture'; load: PictureLoader; aspectRatio: number };
+
+/** A slide's content in order, without its layout. */
+export interface ListedSlide {
+  kind: 'listed';
+  blocks: Block[];
+}
+
+export type Slide = DrawnSlide | ListedSlide;
+
+export interface Deck {
+  width: number;
+  height: number;
+  slideCount: number;
+  /** Reads one slide, counted from 0. Throws CannotOpenError if that slide is damaged. */
+  slide(index: number): Slide;
+}

@@ -1,0 +1,138 @@
+import {
+  attribute,
+  child,
+  childAt,
+  children,
+  numberAttribute,
+  type XmlElement,
+} from '@/lib/formats/ooxml/xml';
+
+import type { Color, Edges, Fill, Stroke } from '../model';
+import { colorIn, colorOf, mix } from './colors';
+import { choice, inherited, inheritedChild, type Scope, type Sourced } from './scope';
+import { clamp, degrees, fraction, points } from './units';
+
+const FILL_ELEMENTS = ['noFill', 'solidFill', 'gradFill', 'blipFill', 'pattFill', 'grpFill'];
+const FIRST_BACKGROUND_STYLE = 1001;
+const HAIRLINE_POINTS = 0.75;
+
+export const solid = (color: Color | undefined): Fill | null => (color ? { kind: 'solid', color } : null);
+
+export const fillElementIn = (parent: XmlElement | undefined) => choice(parent, FILL_ELEMENTS);
+
+function edgesOf(rectangle: XmlElement | undefined): Edges {
+  const side = (name: string) => fraction(rectangle, name) ?? 0;
+  return { left: side('l'), top: side('t'), right: side('r'), bottom: side('b') };
+}
+
+function readGradient(element: XmlElement, scope: Scope, styleColor?: Color): Fill | null {
+  const stops = children(child(element, 'gsLst'))
+    .map((stop) => ({
+      offset: clamp(fraction(stop, 'pos') ?? 0, 0, 1),
+      color: colorIn(stop, scope, styleColor) ?? '#000000',
+    }))
+    .sort((a, b) => a.offset - b.offset);
+  if (stops.length < 2) return solid(stops[0]?.color ?? styleColor);
+  const path = child(element, 'path');
+  const focus = edgesOf(child(path, 'fillToRect'));
+  return {
+    kind: 'gradient',
+    stops,
+    angle: degrees(child(element, 'lin'), 'ang') ?? 0,
+    centre: path ? { x: (1 + focus.left - focus.right) / 2, y: (1 + focus.top - focus.bottom) / 2 } : null,
+  };
+}
+
+function readPicture({ element, part }: Sourced, scope: Scope, styleColor?: Color): Fill | null {
+  const blip = child(element, 'blip');
+  // Themes tint grey textures in two colours. Left grey, one could hide the text on it.
+  const [dark, light] = children(child(blip, 'duotone')).map((color) => colorOf(color, scope, styleColor));
+  if (dark && light && styleColor) return solid(mix(dark, light));
+
+  const target = scope.pack.target(part, attribute(blip, 'embed'));
+  const cut = edgesOf(child(element, 'srcRect'));
+  const placed = edgesOf(childAt(element, 'stretch', 'fillRect'));
+  // Placing the picture beyond the box cuts it too.
+  const scaleX = (1 - cut.left - cut.right) / (1 - placed.left - placed.right || 1);
+  const scaleY = (1 - cut.top - cut.bottom) / (1 - placed.top - placed.bottom || 1);
+  const crop = {
+    left: cut.left - placed.left * scaleX,
+    top: cut.top - placed.top * scaleY,
+    right: cut.right - placed.right * scaleX,
+    bottom: cut.bottom - placed.bottom * scaleY,
+  };
+  return {
+    kind: 'picture',
+    load: scope.picture(target ?? ''),
+    crop: crop.left + crop.right < 1 && crop.top + crop.bottom < 1 ? crop : edgesOf(undefined),
+    opacity: clamp(fraction(child(blip, 'alphaModFix'), 'amt') ?? 1, 0, 1),
+  };
+}
+
+export function readFill(source: Sourced, scope: Scope, styleColor?: Color): Fill | null {
+  const { element } = source;
+  switch (element.tagName) {
+    case 'solidFill':
+      return solid(colorIn(element, scope, styleColor));
+    case 'gradFill':
+      return readGradient(element, scope, styleColor);
+    case 'blipFill':
+      return readPicture(source, scope, styleColor);
+    case 'pattFill': {
+      const [ink, paper] = ['fgClr', 'bgClr'].map((name) => colorIn(child(element, name), scope, styleColor));
+      return solid(mix(mix(ink ?? '#000000', paper ?? '#ffffff'), paper ?? '#ffffff'));
+    }
+    default:
+      return null;
+  }
+}
+
+/** One colour for a fill, where only one can be drawn: text, lines and table cells. */
+export function flatColor(fill: Fill | null): Color | null {
+  if (fill?.kind === 'gradient') return mix(fill.stops[0]!.color, fill.stops[fill.stops.length - 1]!.color);
+  return fill?.kind === 'solid' ? fill.color : null;
+}
+
+export const flatColorOf = (element: XmlElement, scope: Scope, styleColor?: Color) =>
+  flatColor(readFill({ element, part: '' }, scope, styleColor));
+
+const themeStyles = ({ theme }: Scope, list: string) =>
+  children(childAt(theme?.root, 'themeElements', 'fmtScheme', list));
+
+/** The theme's fill that a `fillRef` or `bgRef` points to. */
+export function referencedFill(reference: XmlElement | undefined, scope: Scope): Fill | null {
+  const index = numberAttribute(reference, 'idx') ?? 0;
+  if (index === 0 || index === FIRST_BACKGROUND_STYLE - 1) return null;
+  const color = colorIn(reference, scope);
+  const element =
+    index >= FIRST_BACKGROUND_STYLE
+      ? themeStyles(scope, 'bgFillStyleLst')[index - FIRST_BACKGROUND_STYLE]
+      : themeStyles(scope, 'fillStyleLst')[index - 1];
+  return element ? readFill({ element, part: scope.theme!.name }, scope, color) : solid(color);
+}
+
+function dashesOf(name = 'solid'): number[] {
+  const dash = name.startsWith('lg') ? 8 : 4;
+  const gap = name.startsWith('sys') ? 1 : 3;
+  return (name.match(/dash|dot/gi) ?? []).flatMap((mark) => [mark.length === 3 ? 1 : dash, gap]);
+}
+
+/** From `ln` elements in order of precedence, then the theme's line that `reference` points to. */
+export function readStroke(
+  lines: (XmlElement | undefined)[],
+  reference: XmlElement | undefined,
+  scope: Scope,
+): Stroke | null {
+  const sources = [
+    ...lines,
+    reference && themeStyles(scope, 'lnStyleLst')[(numberAttribute(reference, 'idx') ?? 0) - 1],
+  ];
+  const fill = inherited(sources, fillElementIn);
+  const color = fill && flatColorOf(fill, scope, colorIn(reference, scope));
+  if (!color) return null;
+  return {
+    color,
+    width: clamp(inherited(sources, (line) => points(line, 'w')) || HAIRLINE_POINTS, 0, 1584),
+    dashes: dashesOf(attribute(inheritedChild(sources, 'prstDash'), 'val')),
+  };
+}

@@ -1,0 +1,98 @@
+import { damagedFile } from '@/lib/errors';
+import { OfficePackage } from '@/lib/formats/ooxml/package';
+import {
+  booleanAttribute,
+  child,
+  childAt,
+  children,
+  numberAttribute,
+  prefixedAttribute,
+  type XmlElement,
+} from '@/lib/formats/ooxml/xml';
+
+import type { Deck, DrawnSlide, Frame, Item } from '../model';
+import { pictureLoaders } from '../picture-cache';
+import { themeColor } from './colors';
+import { fillElementIn, readFill, referencedFill, solid } from './fills';
+import { plainFrame } from './frames';
+import { readGeometry } from './geometry';
+import { shapeTreeOf } from './placeholders';
+import type { Part, Scope } from './scope';
+import { readShapeTree } from './shape-tree';
+import { clamp, points } from './units';
+
+/** PowerPoint's own range: 1 to 56 inches. */
+const sideOf = (size: XmlElement | undefined, name: string, initial: number) =>
+  clamp(points(size, name) || initial, 72, 4032);
+
+function readBackground(parts: Part[], frame: Frame, scope: Scope): Item {
+  const owner = parts.find(({ root }) => childAt(root, 'cSld', 'bg'));
+  const background = childAt(owner?.root, 'cSld', 'bg');
+  const element = fillElementIn(child(background, 'bgPr'));
+  const fill =
+    (element
+      ? readFill({ element, part: owner!.name }, scope)
+      : referencedFill(child(background, 'bgRef'), scope)) ?? solid(themeColor('bg1', scope));
+  if (fill?.kind === 'picture') return { kind: 'picture', frame, picture: fill, description: '' };
+  const { data } = readGeometry(undefined, frame.width, frame.height)!.paths[0]!;
+  return { kind: 'shape', frame, outlines: [{ data, fill, stroke: null }] };
+}
+
+function readSlide(slide: Part, frame: Frame, scope: Scope): DrawnSlide {
+  const parts = [slide, scope.layout, scope.master].filter((part) => part !== undefined);
+  const lastShown = parts.findIndex(({ root }) => booleanAttribute(root, 'showMasterSp') === false);
+  const shown = (lastShown < 0 ? [...parts] : parts.slice(0, lastShown + 1)).reverse();
+  const items = shown.flatMap((part) => {
+    const element = shapeTreeOf(part);
+    return element ? readShapeTree({ element, part: part.name }, scope) : [];
+  });
+  return { kind: 'drawn', items: [readBackground(parts, frame, scope), ...items] };
+}
+
+/** Reads only the list of slides. Each slide is unpacked when it is asked for. */
+export function readPptx(bytes: Uint8Array): Deck {
+  const pack = new OfficePackage(bytes);
+  const main = pack.mainPart();
+  const presentation = pack.xml(main);
+  if (presentation.tagName !== 'presentation') throw damagedFile();
+  const slideIds = children(child(presentation, 'sldIdLst'), 'sldId').map((entry) =>
+    prefixedAttribute(entry, 'id'),
+  );
+  const size = child(presentation, 'sldSz');
+  const frame = plainFrame(sideOf(size, 'cx', 720), sideOf(size, 'cy', 540));
+  const picture = pictureLoaders((part: string) => pack.picture(part));
+
+  const sharedParts = new Map<string, Part>();
+  function shared(from: string | undefined, type: string): Part | undefined {
+    const name = from && pack.related(from, type);
+    if (!name) return undefined;
+    if (!sharedParts.has(name)) sharedParts.set(name, { name, root: pack.xml(name) });
+    return sharedParts.get(name);
+  }
+  let tableStyles: XmlElement[] | undefined;
+
+  return {
+    width: frame.width,
+    height: frame.height,
+    slideCount: slideIds.length,
+    slide(index) {
+      const name = pack.target(main, slideIds[index]);
+      if (!name) throw damagedFile();
+      const slide = { name, root: pack.xml(name) };
+      const layout = shared(name, 'slideLayout');
+      const master = shared(layout?.name, 'slideMaster');
+      const overrideIn = (part: Part | undefined) => childAt(part?.root, 'clrMapOvr', 'overrideClrMapping');
+      return readSlide(slide, frame, {
+        pack,
+        presentation,
+        picture,
+        tableStyles: () => (tableStyles ??= children(shared(main, 'tableStyles')?.root)),
+        slideNumber: index + (numberAttribute(presentation, 'firstSlideNum') ?? 1),
+        layout,
+        master,
+        theme: shared(master?.name, 'theme'),
+        colorMap: overrideIn(slide) ?? overrideIn(layout) ?? child(master?.root, 'clrMap'),
+      });
+    },
+  };
+}

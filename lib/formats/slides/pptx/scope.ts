@@ -1,0 +1,51 @@
+import type { OfficePackage } from '@/lib/formats/ooxml/package';
+import { child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
+
+import type { PictureLoader } from '../model';
+
+/** A parsed part of the package: a slide, layout, master, theme or diagram. */
+export interface Part {
+  name: string;
+  root: XmlElement;
+}
+
+/** An element with the part that holds it, which is where its pictures are looked up. */
+export interface Sourced {
+  element: XmlElement;
+  part: string;
+}
+
+/** Everything that the content of one slide may refer to. */
+export interface Scope {
+  pack: OfficePackage;
+  presentation: XmlElement;
+  tableStyles(): XmlElement[];
+  picture(part: string): PictureLoader;
+  slideNumber: number;
+  layout: Part | undefined;
+  master: Part | undefined;
+  theme: Part | undefined;
+  /** From names such as `bg1` to the theme's, such as `lt1`. */
+  colorMap: XmlElement | undefined;
+}
+
+type Sources = readonly (XmlElement | undefined)[];
+
+/** Properties are inherited one by one: the first source that has a value gives it. */
+export function inherited<Value>(
+  sources: Sources,
+  read: (source: XmlElement) => Value | undefined,
+): Value | undefined {
+  for (const source of sources) {
+    const value = source && read(source);
+    if (value !== undefined) return value;
+  }
+  return undefined;
+}
+
+export const inheritedChild = (sources: Sources, name: string) =>
+  inherited(sources, (source) => child(source, name));
+
+/** The first child that is one of several alternatives. */
+export const choice = (element: XmlElement | undefined, names: readonly string[]) =>
+  children(element).find(({ tagName }) => names.includes(tagName));

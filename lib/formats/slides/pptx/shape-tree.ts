@@ -1,0 +1,123 @@
+import { MAX_GROUP_DEPTH, MAX_SLIDE_ITEMS } from '@/constants/slides-limits';
+import { CannotOpenError } from '@/lib/errors';
+import {
+  attribute,
+  booleanAttribute,
+  child,
+  childAt,
+  children,
+  descendant,
+  textOf,
+  type XmlElement,
+} from '@/lib/formats/ooxml/xml';
+
+import type { Frame, Item } from '../model';
+import { fillElementIn, readFill } from './fills';
+import { groupPlacement, plainFrame, readFrame } from './frames';
+import { identityOf, lineageOf, placeholderOf } from './placeholders';
+import { inherited, type Scope, type Sourced } from './scope';
+import { type Group, readShape } from './shapes';
+import { readTable } from './tables';
+
+const WHOLE_SLIDE: Group = { place: (frame) => frame, fill: null, depth: 0 };
+
+const labelled = (frame: Frame, kind: string, detail = ''): Item[] => [
+  { kind: 'placeholder', frame, label: detail ? `${kind}: ${detail}` : kind },
+];
+
+const paragraphsIn = (body: XmlElement | undefined) =>
+  children(body, 'p').map((paragraph) =>
+    children(paragraph)
+      .map((run) => textOf(child(run, 't')))
+      .join(''),
+  );
+
+function readChart({ element, part }: Sourced, frame: Frame, { pack }: Scope): Item[] {
+  const target = pack.target(part, attribute(child(element, 'chart'), 'id'));
+  const title = target ? childAt(pack.xml(target), 'chart', 'title', 'tx', 'rich') : undefined;
+  return labelled(frame, 'Chart', paragraphsIn(title).join(' ').trim());
+}
+
+/** PowerPoint 2010 and later store the shapes that SmartArt came out as. Before that, only its words. */
+function readDiagram({ element, part }: Sourced, frame: Frame, group: Group, scope: Scope): Item[] {
+  const { pack } = scope;
+  const dataPart = pack.target(part, attribute(child(element, 'relIds'), 'dm'));
+  const data = dataPart ? pack.xml(dataPart) : undefined;
+  const drawingPart = pack.target(
+    part,
+    attribute(descendant(child(data, 'extLst'), 'dataModelExt'), 'relId'),
+  );
+  const tree = drawingPart ? child(pack.xml(drawingPart), 'spTree') : undefined;
+  if (tree && group.depth === 0) {
+    const place = groupPlacement(frame, plainFrame(frame.width, frame.height));
+    const items = readMembers({ element: tree, part: drawingPart! }, { place, fill: null, depth: 1 }, scope);
+    if (items.length > 0) return items;
+  }
+  const words = children(child(data, 'ptLst')).flatMap((point) => paragraphsIn(child(point, 't')));
+  return labelled(frame, 'Diagram', words.filter((line) => line.trim()).join(' · '));
+}
+
+function readGraphic(graphic: Sourced, group: Group, scope: Scope): Item[] {
+  const transforms = lineageOf(graphic, scope).map(({ element }) => element);
+  const frame = group.place(
+    readFrame(inherited(transforms, (shape) => child(shape, 'xfrm') ?? childAt(shape, 'spPr', 'xfrm'))),
+  );
+  const element = childAt(graphic.element, 'graphic', 'graphicData');
+  if (!element) return [];
+  const content = { element, part: graphic.part };
+
+  const table = child(element, 'tbl');
+  if (table) return [readTable(table, frame, scope)];
+  if (child(element, 'chart')) return readChart(content, frame, scope);
+  if (child(element, 'relIds')) return readDiagram(content, frame, group, scope);
+  const preview = childAt(element, 'oleObj', 'pic', 'blipFill');
+  const picture = preview && readFill({ element: preview, part: graphic.part }, scope);
+  const name = attribute(child(element, 'oleObj'), 'name');
+  if (picture?.kind === 'picture') return [{ kind: 'picture', frame, picture, description: name ?? '' }];
+  return labelled(frame, 'Object', name);
+}
+
+function readGroup(source: Sourced, outer: Group, scope: Scope): Item[] {
+  if (outer.depth >= MAX_GROUP_DEPTH) throw new CannotOpenError('Its content is nested too deeply.');
+  const properties = child(source.element, 'grpSpPr');
+  const transform = child(properties, 'xfrm');
+  const element = fillElementIn(properties);
+  const group = {
+    place: child(transform, 'chExt')
+      ? groupPlacement(outer.place(readFrame(transform)), readFrame(transform, 'chOff', 'chExt'))
+      : outer.place,
+    fill:
+      element && element.tagName !== 'grpFill' ? readFill({ element, part: source.part }, scope) : outer.fill,
+    depth: outer.depth + 1,
+  };
+  return readMembers(source, group, scope);
+}
+
+function readMember(member: Sourced, group: Group, scope: Scope): Item[] {
+  const { element, part } = member;
+  if (booleanAttribute(identityOf(element), 'hidden')) return [];
+  const isTemplate = part === scope.layout?.name || part === scope.master?.name;
+  if (isTemplate && placeholderOf(element)) return [];
+  switch (element.tagName) {
+    case 'sp':
+    case 'cxnSp':
+    case 'pic':
+      return readShape(member, group, scope);
+    case 'grpSp':
+      return readGroup(member, group, scope);
+    case 'graphicFrame':
+      return readGraphic(member, group, scope);
+    default:
+      return [];
+  }
+}
+
+function readMembers({ element, part }: Sourced, group: Group, scope: Scope): Item[] {
+  const items = children(element).flatMap((member) => readMember({ element: member, part }, group, scope));
+  if (items.length > MAX_SLIDE_ITEMS)
+    throw new CannotOpenError(`A slide holds over ${MAX_SLIDE_ITEMS} shapes.`);
+  return items;
+}
+
+/** What a slide, layout or master draws, back to front, with groups dissolved. */
+export const readShapeTree = (tree: Sourced, scope: Scope) => readMembers(tree, WHOLE_SLIDE, scope);

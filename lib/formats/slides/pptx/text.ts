@@ -1,0 +1,198 @@
+import {
+  attribute,
+  booleanAttribute,
+  child,
+  childAt,
+  children,
+  numberAttribute,
+  textOf,
+  type XmlElement,
+} from '@/lib/formats/ooxml/xml';
+import { unicodeText } from '@/lib/formats/word/symbols';
+
+import { ListCounter } from '../list-counter';
+import type { Color, Paragraph, Run, TextBody } from '../model';
+import { colorIn, themeColor } from './colors';
+import { fillElementIn, flatColorOf } from './fills';
+import { BULLET_ELEMENTS, markerText } from './markers';
+import { choice, inherited, inheritedChild, type Scope } from './scope';
+import { clamp, fraction, points, typePoints } from './units';
+
+type Maybe = XmlElement | undefined;
+
+/** What a text box inherits, each list in order of precedence. */
+export interface TextDefaults {
+  /** `bodyPr` elements. */
+  boxes: Maybe[];
+  /** Elements that hold `lvl1pPr` to `lvl9pPr`. */
+  listStyles: Maybe[];
+  /** From the shape's or table's style. The box's own formatting beats these, and they beat the lists. */
+  color?: Color;
+  bold?: boolean;
+}
+
+const SINGLE_SPACING = 1.2;
+const ALIGNMENTS = new Map(
+  Object.entries({ ctr: 'center', r: 'right', just: 'justify', dist: 'justify' } as const),
+);
+const ANCHORS = new Map(Object.entries({ ctr: 'middle', b: 'bottom' } as const));
+const FITS = ['noAutofit', 'normAutofit', 'spAutoFit'];
+
+export const anchorOf = (name: string | undefined): TextBody['anchor'] => ANCHORS.get(name ?? '') ?? 'top';
+
+/** "+mj-lt" and "+mn-lt" stand for the theme's fonts for headings and for the rest. */
+function fontName(element: Maybe, { theme }: Scope): string {
+  const name = attribute(element, 'typeface') ?? '+mn-lt';
+  if (!name.startsWith('+')) return name;
+  const font = childAt(
+    theme?.root,
+    'themeElements',
+    'fontScheme',
+    name.startsWith('+mj') ? 'majorFont' : 'minorFont',
+    'latin',
+  );
+  return attribute(font, 'typeface') ?? '';
+}
+
+class BodyReader {
+  private readonly scope: Scope;
+  private readonly defaults: TextDefaults;
+  private readonly ownStyle: Maybe;
+  /** PowerPoint stores how far it shrank the text to fit the box. */
+  private readonly fit: Maybe;
+  private readonly counter = new ListCounter();
+
+  constructor(body: XmlElement, defaults: TextDefaults, scope: Scope) {
+    this.scope = scope;
+    this.defaults = defaults;
+    this.ownStyle = child(body, 'lstStyle');
+    this.fit = childAt(body, 'bodyPr', 'normAutofit');
+  }
+
+  paragraph(element: XmlElement): Paragraph {
+    const own = child(element, 'pPr');
+    const level = clamp(Math.round(numberAttribute(own, 'lvl') ?? 0), 0, 8);
+    const levels = [this.ownStyle, ...this.defaults.listStyles].map((style) =>
+      child(style, `lvl${level + 1}pPr`),
+    );
+    const sources = [own, ...levels];
+    const runDefaults = [child(own, 'defRPr'), ...levels.map((source) => child(source, 'defRPr'))];
+
+    const runs = children(element).flatMap((node) => this.runsOf(node, runDefaults));
+    const hasText = runs.some(({ text }) => text.trim() !== '');
+    if (runs.length === 0) runs.push(this.run('', [child(element, 'endParaRPr'), ...runDefaults]));
+
+    const line = SINGLE_SPACING * runs.reduce((largest, { size }) => Math.max(largest, size), 0);
+    const spacing = (name: string, reduction = 0) => {
+      const setting = inheritedChild(sources, name);
+      const lines = fraction(child(setting, 'spcPct'), 'val');
+      return lines === undefined
+        ? typePoints(child(setting, 'spcPts'), 'val')
+        : line * Math.max(0, lines - reduction);
+    };
+    const reduction = fraction(this.fit, 'lnSpcReduction') ?? 0;
+    const indent = Math.max(0, inherited(sources, (source) => points(source, 'marL')) ?? 0);
+    return {
+      runs,
+      marker: hasText ? this.marker(sources, level, runs[0]!) : null,
+      align: ALIGNMENTS.get(inherited(sources, (source) => attribute(source, 'algn')) ?? '') ?? 'left',
+      isRightToLeft: inherited(sources, (source) => booleanAttribute(source, 'rtl')) ?? false,
+      indent,
+      firstIndent: Math.max(0, indent + (inherited(sources, (source) => points(source, 'indent')) ?? 0)),
+      lineHeight: Math.max(1, spacing('lnSpc', reduction) ?? line * (1 - reduction)),
+      spaceBefore: spacing('spcBef', reduction) ?? 0,
+      spaceAfter: spacing('spcAft', reduction) ?? 0,
+    };
+  }
+
+  private runsOf(node: XmlElement, runDefaults: Maybe[]): Run[] {
+    const run = (text: string) => [this.run(text, [child(node, 'rPr'), ...runDefaults])];
+    if (node.tagName === 'br') return run('\n');
+    if (node.tagName !== 'r' && node.tagName !== 'fld') return [];
+    if (attribute(node, 'type') === 'slidenum') return run(`${this.scope.slideNumber}`);
+    return run(textOf(child(node, 't')).replace(/_x000[ABD]_|\r\n?|\v/g, '\n'));
+  }
+
+  /** `sources` starts with the three that belong to this text box: the run's, the paragraph's and the box's. */
+  private run(text: string, sources: Maybe[]): Run {
+    const { scope, defaults } = this;
+    const own = sources.slice(0, 3);
+    const value = (name: string) => inherited(sources, (source) => attribute(source, name));
+    const flag = (from: Maybe[], name: string) => inherited(from, (source) => booleanAttribute(source, name));
+    const colorFrom = (from: Maybe[]) => {
+      const fill = inherited(from, fillElementIn);
+      // Lettering that is only outlined, or filled with a picture, is drawn solid.
+      const outline = fill && fillElementIn(inheritedChild(from, 'ln'));
+      return (fill && flatColorOf(fill, scope)) ?? (outline && flatColorOf(outline, scope)) ?? undefined;
+    };
+    const isLink = child(sources[0], 'hlinkClick') !== undefined;
+    const font = fontName(inheritedChild(sources, 'latin'), scope);
+    const symbolFont = attribute(inheritedChild(sources, 'sym'), 'typeface');
+    const baseline = parseFloat(value('baseline') ?? '0');
+    const size = inherited(sources, (source) => typePoints(source, 'sz')) ?? 18;
+    return {
+      text: unicodeText(
+        text.replace(/[\uf020-\uf0ff]+/g, (signs) => unicodeText(signs, symbolFont ?? font)),
+        font,
+      ),
+      size: clamp(size * (fraction(this.fit, 'fontScale') ?? 1), 1, 4000),
+      color: isLink
+        ? themeColor('hlink', scope)
+        : (colorFrom(own) ?? defaults.color ?? colorFrom(sources) ?? themeColor('tx1', scope)),
+      highlight: colorIn(inheritedChild(sources, 'highlight'), scope) ?? null,
+      font,
+      bold: flag(own, 'b') ?? defaults.bold ?? flag(sources, 'b') ?? false,
+      italic: flag(sources, 'i') ?? false,
+      underline: isLink || (value('u') ?? 'none') !== 'none',
+      strike: (value('strike') ?? 'noStrike') !== 'noStrike',
+      capitals: value('cap') === 'all',
+      shift: baseline > 0 ? 'super' : baseline < 0 ? 'sub' : null,
+    };
+  }
+
+  private marker(sources: Maybe[], level: number, first: Run): Run | null {
+    const setting = (...names: string[]) => inherited(sources, (source) => choice(source, names));
+    const font = attribute(setting('buFont', 'buFontTx'), 'typeface');
+    const text = markerText(setting(...BULLET_ELEMENTS), font, level, this.counter);
+    if (!text) return null;
+    const size = setting('buSzPct', 'buSzPts', 'buSzTx');
+    return {
+      ...first,
+      text,
+      size: first.size * (size?.tagName === 'buSzPct' ? clamp(fraction(size, 'val') ?? 1, 0.25, 1.2) : 1),
+      color: colorIn(setting('buClr', 'buClrTx'), this.scope) ?? first.color,
+      highlight: null,
+      underline: false,
+      strike: false,
+      capitals: false,
+      shift: null,
+    };
+  }
+}
+
+export const hasText = (body: Maybe) =>
+  children(body, 'p').some((paragraph) =>
+    children(paragraph).some(
+      (node) => attribute(node, 'type') === 'slidenum' || textOf(child(node, 't')).trim() !== '',
+    ),
+  );
+
+export function readTextBody(body: XmlElement, defaults: TextDefaults, scope: Scope): TextBody {
+  const boxes = [child(body, 'bodyPr'), ...defaults.boxes];
+  const value = (name: string) => inherited(boxes, (box) => attribute(box, name));
+  const inset = (name: string, initial: number) => inherited(boxes, (box) => points(box, name)) ?? initial;
+  const reader = new BodyReader(body, defaults, scope);
+  return {
+    paragraphs: children(body, 'p').map((paragraph) => reader.paragraph(paragraph)),
+    insets: {
+      left: inset('lIns', 7.2),
+      top: inset('tIns', 3.6),
+      right: inset('rIns', 7.2),
+      bottom: inset('bIns', 3.6),
+    },
+    anchor: anchorOf(value('anchor')),
+    wraps: value('wrap') !== 'none',
+    shrinksToFit: inherited(boxes, (box) => choice(box, FITS))?.tagName === 'normAutofit',
+    columnCount: clamp(parseInt(value('numCol') ?? '1', 10) || 1, 1, 16),
+  };
+}
