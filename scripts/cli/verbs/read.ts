@@ -1,0 +1,48 @@
+import { parseArgs } from 'node:util';
+
+import { missingFile, refused } from '@/lib/errors';
+import { fileSource } from '@/lib/files/file-system';
+import { nameOf } from '@/lib/files/paths';
+import { formatToOpen } from '@/lib/formats/detect';
+import { workbookText } from '@/lib/formats/excel/plain-text';
+import { readExcel } from '@/lib/formats/excel/read-excel';
+import { FORMATS } from '@/lib/formats/format';
+import { deckText } from '@/lib/formats/slides/plain-text';
+import { readSlides } from '@/lib/formats/slides/read-slides';
+import { readPlainText } from '@/lib/formats/text/plain-text';
+import { wordPlainText } from '@/lib/formats/word/plain-text';
+import { readWord } from '@/lib/formats/word/read-word';
+import { Pacer } from '@/lib/pacer';
+import { fileSystem } from '@/platform/file-system';
+
+import { absolutePath, bootThrowawayDevice, usageError } from '../verb';
+
+export const usage = 'read FILE';
+
+export async function run(words: string[]): Promise<string> {
+  const { positionals } = parseArgs({ args: words, allowPositionals: true });
+  if (positionals.length !== 1) throw usageError(usage);
+  const path = absolutePath(positionals[0]!);
+  bootThrowawayDevice();
+
+  const info = await fileSystem.stat(path);
+  if (!info) throw missingFile();
+  if (info.isFolder) throw refused('This is a folder, not a file.');
+  const source = fileSource(fileSystem, path, info.sizeBytes);
+  const format = await formatToOpen(source, nameOf(path));
+  const work = { pacer: new Pacer() };
+
+  switch (FORMATS[format].category) {
+    case 'word':
+      return wordPlainText(await readWord(await fileSystem.readAll(path), format, work));
+    case 'excel':
+      return workbookText(await readExcel(await fileSystem.readAll(path), format, work), work);
+    case 'ppt':
+      return deckText(await readSlides(await fileSystem.readAll(path), format));
+    case 'text':
+      // The command line ends what it prints with a line break of its own.
+      return (await readPlainText(source)).replace(/\n$/, '');
+    case 'pdf':
+      throw refused('A PDF is shown as pages. This command reads Word, Excel, PowerPoint and text files.');
+  }
+}
