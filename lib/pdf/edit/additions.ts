@@ -1,0 +1,84 @@
+// Added text and signatures become part of the page, so that every reader shows and prints them.
+import { drawnForm, type ShippedFont } from '../fonts/shipped-font';
+import { rgbSetting } from './content/paint';
+import { ADDED_TEXT, type Point, type Rotation, type SignatureOp, type TextAddOp } from './edit-op';
+import type { TextBlock } from './editable-pdf';
+import { uprightFrame } from './geometry';
+import type { PageRewrite } from './page-rewrite';
+import { checkSize } from './text/plan-edit';
+import { numeral, numerals } from './values';
+
+/** Lets a box made to measure hold its text after a round trip through screen coordinates. */
+const WIDTH_TOLERANCE = 0.05;
+const TAB = '    ';
+
+export function wrapText(text: string, size: number, maxWidth: number, font: ShippedFont): TextBlock {
+  checkSize(size);
+  const fits = (line: string) => font.widthOf(line, size) <= maxWidth + WIDTH_TOLERANCE;
+  const lines: string[] = [];
+  for (const paragraph of drawnForm(text)
+    .replaceAll('\t', TAB)
+    .split(/\r\n|[\n\r\u2028\u2029]/)) {
+    let line = '';
+    for (const word of paragraph.match(/ *[^ ]+/g) ?? []) {
+      if (fits(line + word)) {
+        line += word;
+        continue;
+      }
+      if (line) lines.push(line);
+      line = '';
+      for (const character of word.trimStart()) {
+        if (line && !fits(line + character)) line = (lines.push(line), '');
+        line += character;
+      }
+    }
+    lines.push(line);
+  }
+  const width = lines.reduce((widest, line) => Math.max(widest, font.widthOf(line, size)), 0);
+  return { lines, width, height: lines.length * size * ADDED_TEXT.lineHeight };
+}
+
+export async function addText(
+  rewrite: PageRewrite,
+  op: TextAddOp,
+  rotation: Rotation,
+  font: ShippedFont,
+): Promise<void> {
+  const { text, size } = op.payload;
+  const { matrix, width, height } = uprightFrame(op, rotation);
+  const { lines } = wrapText(text, size, width, font);
+  const embedded = await rewrite.draft.addFont(font);
+  rewrite.add(
+    [
+      `${numerals(matrix)} cm ${rgbSetting(op.color, 'rg')} BT`,
+      `${rewrite.resourcesOf().nameOf('Font', embedded.ref)} ${numeral(size)} Tf`,
+      `${numeral(size * ADDED_TEXT.lineHeight)} TL 0 ${numeral(height - size * ADDED_TEXT.baseline)} Td`,
+      ...lines.map((line) => `${embedded.encodeText(line)} Tj T*`),
+      'ET',
+    ].join('\n'),
+  );
+}
+
+export const roundedPoint = ({ x, y }: Point) => [Math.round(x * 100) / 100, Math.round(y * 100) / 100];
+
+/** Draws lines with round ends. Readers differ on a line of no length, so a dot is given a little. */
+export function strokeOperations(strokes: Point[][], width: number, color: string): string {
+  const paths = strokes.map(([first, ...rest]) => {
+    if (!first) return '';
+    const onward = rest.some(({ x, y }) => Math.hypot(x - first.x, y - first.y) > 0.02)
+      ? rest
+      : [{ x: first.x + 0.02, y: first.y }];
+    return [first, ...onward]
+      .map((point, index) => `${roundedPoint(point).join(' ')} ${index ? 'l' : 'm'}\n`)
+      .join('');
+  });
+  return `${rgbSetting(color, 'RG')} ${numeral(width)} w 1 J 1 j\n${paths.join('')}S`;
+}
+
+export function addSignature(rewrite: PageRewrite, op: SignatureOp, rotation: Rotation): void {
+  const { matrix, width, height } = uprightFrame(op, rotation);
+  const strokes = op.payload.strokes.map((points) =>
+    points.map(({ x, y }) => ({ x: x * width, y: (1 - y) * height })),
+  );
+  rewrite.add(`${numerals(matrix)} cm\n${strokeOperations(strokes, op.payload.width * width, op.color)}`);
+}

@@ -1,0 +1,156 @@
+import {
+  PDFArray,
+  PDFDict,
+  PDFHexString,
+  PDFNumber,
+  PDFRef,
+  PDFString,
+  type PDFObject,
+  type PDFPageLeaf,
+} from 'pdf-lib';
+
+import { dictAt, hasName, itemsAt, key, numberAt } from '../file/objects';
+import { roundedPoint, strokeOperations } from './additions';
+import { rgbSetting } from './content/paint';
+import type { Draft } from './draft';
+import {
+  HIGHLIGHTER_OPACITY,
+  NOTE_SIZE,
+  type EditablePage,
+  type EditOp,
+  type InkOp,
+  type NoteOp,
+  type Rotation,
+} from './edit-op';
+import { boxAround, boxAt, cornersOf, pointsOf, rotationOf, uprightFrame } from './geometry';
+import { colorOf, nameAt, numbersAt, rgbOf, textAt } from './values';
+
+/** Marks a stroke as this app's, and says which tool drew it. */
+const TOOL_KEY = 'PdfOfficeViewerTool';
+const HIDDEN = 2;
+const PRINTED = 4;
+const NOTE_COLOR = '#ffd60a';
+/** A sheet with a folded corner and three lines, in a square of NOTE_SIZE. */
+const NOTE_ICON =
+  '0.2 G 1 w 1 j 1 J 1 1 m 1 23 l 23 23 l 23 7 l 17 1 l b 17 1 m 17 7 l 23 7 l 5 18 m 19 18 l 5 14 m 19 14 l 5 10 m 13 10 l S';
+
+/** A mark's id is its place among the page's annotations. */
+function annotationsOf(page: PDFPageLeaf) {
+  return itemsAt(page, 'Annots').map((item, index) => {
+    const dict = page.context.lookup(item);
+    return { id: String(index), item, dict: dict instanceof PDFDict ? dict : undefined };
+  });
+}
+
+export function readMarks(page: PDFPageLeaf): Omit<EditablePage, 'runs'> {
+  const marks: Omit<EditablePage, 'runs'> = { notes: [], strokes: [] };
+  for (const { id, dict } of annotationsOf(page)) {
+    const box = dict && boxAt(dict, 'Rect');
+    if (!box || (numberAt(dict, 'F') ?? 0) & HIDDEN) continue;
+    const components = numbersAt(dict, 'C');
+    const mark = { id, ...box, color: components.length > 0 ? colorOf(components) : NOTE_COLOR };
+    // A note with a state only records that someone accepted or ticked another.
+    if (hasName(dict, 'Subtype', 'Text') && !dict.has(key('State'))) {
+      marks.notes.push({ ...mark, text: (textAt(dict, 'Contents') ?? '').replace(/\r\n?/g, '\n') });
+    }
+    const tool = nameAt(dict, TOOL_KEY);
+    const line = dict.context.lookup(itemsAt(dict, 'InkList')[0]);
+    if ((tool === 'pen' || tool === 'highlighter') && line instanceof PDFArray) {
+      const points = pointsOf(
+        line.asArray().map((value) => (value instanceof PDFNumber ? value.asNumber() : 0)),
+      );
+      marks.strokes.push({ ...mark, tool, points, width: numberAt(dictAt(dict, 'BS'), 'W') ?? 1 });
+    }
+  }
+  return marks;
+}
+
+function inkEntries(draft: Draft, { payload: { tool, points, width }, color }: InkOp) {
+  const corners = cornersOf(boxAround(points, width / 2 + 1));
+  const isHighlight = tool === 'highlighter';
+  const blending = isHighlight ? { CA: HIGHLIGHTER_OPACITY, BM: 'Multiply' } : {};
+  const form = draft.context.obj({
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: corners,
+    Resources: { ExtGState: { Ink: { Type: 'ExtGState', ...blending } } },
+  });
+  return {
+    ...blending,
+    Subtype: 'Ink',
+    Rect: corners,
+    InkList: [points.flatMap(roundedPoint)],
+    BS: { W: width },
+    AP: { N: draft.addStream(`/Ink gs ${strokeOperations([points], width, color)}`, form) },
+    [TOOL_KEY]: tool,
+  };
+}
+
+function noteEntries(draft: Draft, op: NoteOp, rotation: Rotation) {
+  const box = op.w > 0 && op.h > 0 ? op : { ...op, w: NOTE_SIZE, h: NOTE_SIZE };
+  const form = draft.context.obj({
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: [0, 0, NOTE_SIZE, NOTE_SIZE],
+    Matrix: [...uprightFrame({ x: 0, y: 0, w: NOTE_SIZE, h: NOTE_SIZE }, rotation).matrix],
+    Resources: {},
+  });
+  return {
+    Subtype: 'Text',
+    Name: 'Note',
+    Rect: cornersOf(box),
+    Contents: PDFHexString.fromText(op.payload.text),
+    AP: { N: draft.addStream(`${rgbSetting(op.color, 'rg')} ${NOTE_ICON}`, form) },
+  };
+}
+
+/** The page's annotations after these ops, or null if the ops leave them alone. */
+export function annotationsAfter(
+  draft: Draft,
+  page: PDFPageLeaf,
+  pageRef: PDFRef,
+  ops: readonly EditOp[],
+): PDFObject[] | null {
+  if (!ops.some(({ type }) => type === 'ink' || type === 'note' || type === 'erase')) return null;
+  const { context } = draft;
+  const saved = annotationsOf(page);
+  const added: PDFRef[] = [];
+  const erased = new Set<PDFObject | undefined>();
+
+  for (const op of ops) {
+    if (op.type === 'erase') erased.add(saved[Number(op.payload.markId)]?.item);
+    if (op.type !== 'note' && (op.type !== 'ink' || op.payload.points.length === 0)) continue;
+    const entries = op.type === 'ink' ? inkEntries(draft, op) : noteEntries(draft, op, rotationOf(page));
+    const dict = context.obj({
+      Type: 'Annot',
+      P: pageRef,
+      F: PRINTED,
+      M: PDFString.fromDate(new Date()),
+      C: rgbOf(op.color),
+      ...entries,
+    });
+    const replaced =
+      op.type === 'note' && op.payload.replaces !== undefined
+        ? saved[Number(op.payload.replaces)]
+        : undefined;
+    if (!replaced?.dict) {
+      added.push(context.register(dict));
+      continue;
+    }
+    // Its author, pop-up and replies stay. Its rich text would be shown in place of the new text.
+    for (const [name, value] of replaced.dict.entries())
+      if (!dict.has(name) && name !== key('RC')) dict.set(name, value);
+    if (replaced.item instanceof PDFRef) context.assign(replaced.item, dict);
+    else replaced.item = dict;
+  }
+
+  erased.delete(undefined);
+  // A note's pop-up goes with it. Replies are other people's words, and stay as notes of their own.
+  const kept = saved.filter(
+    ({ item, dict }) =>
+      !erased.has(item) &&
+      !(dict && hasName(dict, 'Subtype', 'Popup') && erased.has(dict.get(key('Parent')))),
+  );
+  for (const item of erased) if (item instanceof PDFRef) context.delete(item);
+  return [...kept.map(({ item }) => item), ...added];
+}

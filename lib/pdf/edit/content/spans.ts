@@ -1,0 +1,50 @@
+import { PDFHexString, type PDFDict } from 'pdf-lib';
+
+import { dictAt, key, numberAt } from '../../file/objects';
+import { readableText } from '../font/characters';
+import { hexOf, textAt, textStringOf } from '../values';
+import type { Glyph, Place, Span } from './model';
+import { Literal, type Operand } from './operations';
+
+/** The entries in which marked content and structure elements repeat their text. */
+export const TEXT_COPIES = ['ActualText', 'Alt', 'E'];
+/** Up to this many glyphs under one ActualText are a ligature or an accented letter, not a phrase. */
+const MAX_CLUSTER_GLYPHS = 3;
+
+export function openSpan([tag, properties]: Operand[], place: Place, firstGlyph: number): Span {
+  const span = { ...place, tag: String(tag), firstGlyph };
+  if (properties instanceof Map) {
+    const [id, actual] = [properties.get('MCID'), properties.get('ActualText')];
+    return {
+      ...span,
+      id: typeof id === 'number' ? id : undefined,
+      propertiesName: undefined,
+      repeatsText: TEXT_COPIES.some((name) => properties.has(name)),
+      actualText: actual instanceof Literal ? textStringOf(PDFHexString.of(hexOf(actual.bytes))) : undefined,
+    };
+  }
+  const propertiesName = typeof properties === 'string' ? properties : undefined;
+  const dict: PDFDict | undefined = dictAt(
+    dictAt(place.content.resources, 'Properties'),
+    propertiesName ?? '',
+  );
+  return {
+    ...span,
+    id: numberAt(dict, 'MCID'),
+    propertiesName,
+    repeatsText: TEXT_COPIES.some((name) => dict?.has(key(name))),
+    actualText: textAt(dict, 'ActualText'),
+  };
+}
+
+/** Gives the glyphs of a cluster the text that the span says they stand for. */
+export function closeSpan({ actualText, firstGlyph }: Span, glyphs: Glyph[]): void {
+  if (!actualText || glyphs.length - firstGlyph > MAX_CLUSTER_GLYPHS) return;
+  const cluster = glyphs.slice(firstGlyph);
+  const text = readableText(actualText);
+  if (text === null || cluster.map((glyph) => glyph.text).join('') === text) return;
+  cluster.forEach((glyph, index) => {
+    glyph.text = index === 0 ? text : '';
+    glyph.hasActualText = true;
+  });
+}

@@ -1,0 +1,100 @@
+import { zlibSync } from 'fflate';
+import {
+  PDFContext,
+  PDFDict,
+  PDFDocument,
+  PDFRawStream,
+  type PDFFont,
+  type PDFObject,
+  type PDFRef,
+  type StandardFonts,
+} from 'pdf-lib';
+
+import { dictAt, key } from '../file/objects';
+import { bytesOf } from '../file/syntax';
+import { embedShippedFont } from '../fonts/embed';
+import type { ShippedFont } from '../fonts/shipped-font';
+
+const STORAGE_KEYS = ['Filter', 'DecodeParms', 'Length', 'DL'];
+
+/**
+ * A second document over the objects of the first. Changes replace an object and never alter one, so the
+ * first stays as it was opened, for the next preview or save.
+ */
+export class Draft {
+  readonly document: PDFDocument;
+  readonly context = PDFContext.create();
+  /** Forms that a page now draws an edited copy of. */
+  readonly replacedForms = new Set<PDFObject>();
+  private readonly fonts = new Map<StandardFonts | ShippedFont, PDFFont>();
+
+  constructor({ context: source }: PDFDocument) {
+    const objects: Map<PDFRef, PDFObject> = source['indirectObjects'];
+    objects.forEach((object, ref) => this.context.assign(ref, object));
+    this.context.trailerInfo = { ...source.trailerInfo };
+    this.document = Reflect.construct(PDFDocument, [this.context, false, false]) as PDFDocument;
+  }
+
+  /** Puts a copy of a dictionary in its place, and gives the copy to change. */
+  revise(ref: PDFRef): PDFDict {
+    const copy = this.context.lookup(ref, PDFDict).clone(this.context);
+    this.context.assign(ref, copy);
+    return copy;
+  }
+
+  /** A new stream, with the entries of `like` apart from how that was stored. */
+  addStream(text: string, like?: PDFDict): PDFRef {
+    const dict = like?.clone(this.context) ?? this.context.obj({});
+    for (const name of STORAGE_KEYS) dict.delete(key(name));
+    dict.set(key('Filter'), key('FlateDecode'));
+    return this.context.register(PDFRawStream.of(dict, zlibSync(bytesOf(text), { level: 3 })));
+  }
+
+  async addFont(face: StandardFonts | ShippedFont): Promise<PDFFont> {
+    if (!this.fonts.has(face)) {
+      const { document } = this;
+      this.fonts.set(
+        face,
+        typeof face === 'string' ? document.embedStandardFont(face) : await embedShippedFont(document, face),
+      );
+    }
+    return this.addedFont(face);
+  }
+
+  addedFont(face: StandardFonts | ShippedFont): PDFFont {
+    return this.fonts.get(face)!;
+  }
+}
+
+/** A copy of a content's resources, which other pages may share, to add to. */
+export class Resources {
+  readonly dict: PDFDict;
+  private readonly groups = new Map<string, PDFDict>();
+
+  constructor(
+    private readonly context: PDFContext,
+    original: PDFDict | undefined,
+  ) {
+    this.dict = original?.clone(context) ?? context.obj({});
+  }
+
+  group(kind: 'Font' | 'XObject' | 'Properties'): PDFDict {
+    if (!this.groups.has(kind)) {
+      const group = dictAt(this.dict, kind)?.clone(this.context) ?? this.context.obj({});
+      this.groups.set(kind, group);
+      this.dict.set(key(kind), group);
+    }
+    return this.groups.get(kind)!;
+  }
+
+  /** The name, with its slash, by which content can use the object. */
+  nameOf(kind: 'Font' | 'XObject', object: PDFObject): string {
+    const group = this.group(kind);
+    const listed = group.entries().find(([, value]) => value === object);
+    if (listed) return listed[0].asString();
+    let number = group.keys().length;
+    while (group.has(key(`${kind}${number}`))) number += 1;
+    group.set(key(`${kind}${number}`), object);
+    return `/${kind}${number}`;
+  }
+}

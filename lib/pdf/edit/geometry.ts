@@ -1,0 +1,91 @@
+import type { PDFDict, PDFPageLeaf } from 'pdf-lib';
+
+import { dictAt, key, numberAt } from '../file/objects';
+import type { Box, Point, Rotation } from './edit-op';
+import { numbersAt } from './values';
+
+export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
+
+export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
+const LETTER_PAGE: Box = { x: 0, y: 0, w: 612, h: 792 };
+
+/** `m`, then `n`. */
+export const multiply = (m: Matrix, n: Matrix): Matrix => [
+  m[0] * n[0] + m[1] * n[2],
+  m[0] * n[1] + m[1] * n[3],
+  m[2] * n[0] + m[3] * n[2],
+  m[2] * n[1] + m[3] * n[3],
+  m[4] * n[0] + m[5] * n[2] + n[4],
+  m[4] * n[1] + m[5] * n[3] + n[5],
+];
+
+export const matrixOf = (values: readonly unknown[]): Matrix =>
+  values.length === 6 && values.every(Number.isFinite) ? (values as Matrix) : IDENTITY;
+
+export function boxAround(points: readonly Point[], margin = 0): Box {
+  let [left, bottom, right, top] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    bottom = Math.min(bottom, y);
+    right = Math.max(right, x);
+    top = Math.max(top, y);
+  }
+  return { x: left - margin, y: bottom - margin, w: right - left + 2 * margin, h: top - bottom + 2 * margin };
+}
+
+export function transformBox({ x, y, w, h }: Box, m: Matrix): Box {
+  const corner = (u: number, v: number) => ({ x: u * m[0] + v * m[2] + m[4], y: u * m[1] + v * m[3] + m[5] });
+  return boxAround([corner(x, y), corner(x + w, y), corner(x, y + h), corner(x + w, y + h)]);
+}
+
+/** Its width or height is negative if the boxes are apart. */
+export function overlapOf(one: Box, other: Box): Box {
+  const [x, y] = [Math.max(one.x, other.x), Math.max(one.y, other.y)];
+  return {
+    x,
+    y,
+    w: Math.min(one.x + one.w, other.x + other.w) - x,
+    h: Math.min(one.y + one.h, other.y + other.h) - y,
+  };
+}
+
+export const hasArea = ({ w, h }: Box) => w > 0 && h > 0;
+
+export const pointsOf = (flat: readonly number[]): Point[] =>
+  Array.from({ length: flat.length >> 1 }, (_, index) => ({ x: flat[2 * index]!, y: flat[2 * index + 1]! }));
+
+export const boxOf = (corners: readonly number[]) =>
+  corners.length === 4 ? boxAround(pointsOf(corners)) : null;
+export const boxAt = (dict: PDFDict, name: string) => boxOf(numbersAt(dict, name));
+export const cornersOf = ({ x, y, w, h }: Box) => [x, y, x + w, y + h];
+
+function inherited(page: PDFPageLeaf, name: string) {
+  let node: PDFDict | undefined = page;
+  while (node && !node.lookup(key(name))) node = dictAt(node, 'Parent');
+  return node;
+}
+
+/** The part of a page that is shown. */
+export function visibleBoxOf(page: PDFPageLeaf): Box {
+  const [media, crop] = ['MediaBox', 'CropBox'].map((name) => boxOf(numbersAt(inherited(page, name), name)));
+  const sheet = media && hasArea(media) ? media : LETTER_PAGE;
+  const cropped = overlapOf(sheet, crop ?? sheet);
+  return hasArea(cropped) ? cropped : sheet;
+}
+
+export function rotationOf(page: PDFPageLeaf): Rotation {
+  const degrees = numberAt(inherited(page, 'Rotate'), 'Rotate') ?? 0;
+  return (degrees % 90 === 0 ? ((degrees % 360) + 360) % 360 : 0) as Rotation;
+}
+
+/** A box as the reader sees it. `matrix` maps points with y upwards from its shown bottom left onto the page. */
+export function uprightFrame({ x, y, w, h }: Box, rotation: Rotation) {
+  const matrices: Record<Rotation, Matrix> = {
+    0: [1, 0, 0, 1, x, y],
+    90: [0, 1, -1, 0, x + w, y],
+    180: [-1, 0, 0, -1, x + w, y + h],
+    270: [0, -1, 1, 0, x, y + h],
+  };
+  const isSideways = rotation % 180 !== 0;
+  return { matrix: matrices[rotation], width: isSideways ? h : w, height: isSideways ? w : h };
+}

@@ -1,0 +1,186 @@
+import { PDFDict, PDFRef, type PDFDocument, type PDFPageLeaf } from 'pdf-lib';
+
+import { REMEMBERED_PAGES } from '@/constants/pdf-edit-limits';
+import { refused, UserError } from '@/lib/errors';
+import { Pacer, type Work } from '@/lib/pacer';
+
+import { dictAt, itemsAt, key } from '../file/objects';
+import type { FontSource } from '../fonts/shipped-font';
+import { openPdf, savePdf, type OpenPdf } from '../open';
+import { addSignature, addText, wrapText } from './additions';
+import { annotationsAfter, readMarks } from './annotations';
+import { interpretPage } from './content/interpret';
+import type { PageContent } from './content/model';
+import { Draft } from './draft';
+import type { EditOp, TextEditOp } from './edit-op';
+import type { EditablePdf } from './editable-pdf';
+import { rotationOf } from './geometry';
+import { PageRewrite } from './page-rewrite';
+import { applyEdits } from './text/apply-edits';
+import { findRuns } from './text/find-runs';
+import { clearTextCopies, emptyUndrawnForms } from './text/old-copies';
+import { planEdit, type EditPlan } from './text/plan-edit';
+import { boxOfLine, type Run } from './text/run';
+
+interface Analysis {
+  content: PageContent;
+  runs: Run[];
+}
+
+const INHERITED = ['Resources', 'MediaBox', 'CropBox', 'Rotate'].map(key);
+
+function hasSignature({ catalog, context }: PDFDocument): boolean {
+  if (dictAt(dictAt(catalog, 'Perms'), 'DocMDP')) return true;
+  const fields = new Set(itemsAt(dictAt(catalog, 'AcroForm'), 'Fields'));
+  for (const item of fields) {
+    const field = context.lookup(item);
+    if (!(field instanceof PDFDict)) continue;
+    if (dictAt(field, 'V')?.has(key('ByteRange'))) return true;
+    for (const kid of itemsAt(field, 'Kids')) fields.add(kid);
+  }
+  return false;
+}
+
+class OpenDocument implements EditablePdf {
+  readonly pageCount: number;
+  readonly isSigned: boolean;
+  private readonly pages: { ref: PDFRef; node: PDFPageLeaf }[];
+  private readonly analyses = new Map<number, Analysis>();
+
+  constructor(
+    private readonly source: OpenPdf,
+    private readonly fonts: FontSource,
+  ) {
+    this.pages = source.document.getPages();
+    this.pageCount = this.pages.length;
+    this.isSigned = hasSignature(source.document);
+  }
+
+  private pageAt(page: number) {
+    const found = this.pages[page - 1];
+    if (!found) throw refused(`There is no page ${page}. The last page is ${this.pageCount}.`);
+    return found;
+  }
+
+  private async analyse(page: number, pacer = new Pacer()): Promise<Analysis> {
+    const { analyses } = this;
+    const known = analyses.get(page);
+    if (known) return known;
+    const content = await interpretPage(this.pageAt(page).node, pacer).catch((error: unknown) => {
+      throw error instanceof UserError
+        ? error
+        : refused(`Page ${page} is damaged, so it can't be changed.`, error);
+    });
+    const analysis = { content, runs: findRuns(content.glyphs) };
+    if (analyses.size >= REMEMBERED_PAGES) analyses.delete(analyses.keys().next().value!);
+    analyses.set(page, analysis);
+    return analysis;
+  }
+
+  async readPage(page: number) {
+    const marks = readMarks(this.pageAt(page).node);
+    // A page whose content can't be read can still be annotated.
+    const { runs } = await this.analyse(page).catch(() => ({ runs: [] }));
+    return { ...marks, runs: runs.map((run) => run.shown) };
+  }
+
+  /** The plan for the run, then those for its twins, which keep their own colour if they had one. */
+  private async plan(op: TextEditOp, { runs }: Analysis): Promise<EditPlan[]> {
+    const run = runs.find(({ shown }) => shown.id === op.payload.runId);
+    if (!run) throw refused('That text is not on this page.');
+    const plans = [];
+    for (const one of [run, ...run.twins]) {
+      const color = one.shown.color === run.shown.color ? op.color : one.shown.color;
+      plans.push(await planEdit(one, runs, { ...op, color }, this.fonts));
+    }
+    return plans;
+  }
+
+  async checkTextEdit(op: TextEditOp) {
+    const [{ keepsFont, run, width }] = (await this.plan(op, await this.analyse(op.page))) as [EditPlan];
+    return { keepsFont, box: boxOfLine(run.frame, width, op.payload.size) };
+  }
+
+  async measureText(text: string, size: number, maxWidth: number) {
+    return wrapText(text, size, maxWidth, await this.fonts('regular'));
+  }
+
+  private async applyTo(draft: Draft, page: number, ops: readonly EditOp[], pacer: Pacer): Promise<PDFDict> {
+    const { ref, node } = this.pageAt(page);
+    const revised = draft.revise(ref);
+    const annotations = annotationsAfter(draft, node, ref, ops);
+    if (annotations) revised.set(key('Annots'), draft.context.obj(annotations));
+    if (!ops.some(({ type }) => type === 'textEdit' || type === 'textAdd' || type === 'signature'))
+      return revised;
+
+    const analysis = await this.analyse(page, pacer);
+    const rewrite = new PageRewrite(draft, analysis.content);
+    const edits = new Map<string, TextEditOp>();
+    for (const op of ops) {
+      if (op.type === 'textEdit') edits.set(op.payload.runId, op);
+      if (op.type === 'textAdd') await addText(rewrite, op, rotationOf(node), await this.fonts('regular'));
+      if (op.type === 'signature') addSignature(rewrite, op, rotationOf(node));
+    }
+    const plans = [];
+    for (const op of edits.values()) plans.push(...(await this.plan(op, analysis)));
+    clearTextCopies(rewrite, node, await applyEdits(rewrite, plans));
+    rewrite.finish(node, revised);
+    return revised;
+  }
+
+  async previewPage(page: number, ops: readonly EditOp[]) {
+    const pacer = new Pacer();
+    const draft = new Draft(this.source.document);
+    const { context } = draft;
+    const { ref, node } = this.pageAt(page);
+    const revised = await this.applyTo(
+      draft,
+      page,
+      ops.filter((op) => op.page === page),
+      pacer,
+    );
+    for (const name of INHERITED) {
+      const value = revised.get(name) ?? node.getInheritableAttribute(name);
+      if (value) revised.set(name, value);
+    }
+    // Links and form fields lead to other pages, which would be written too.
+    for (const other of this.pages) if (other.ref !== ref) context.delete(other.ref);
+    const tree = context.register(context.obj({ Type: 'Pages', Kids: [ref], Count: 1 }));
+    revised.set(key('Parent'), tree);
+    const { catalog } = this.source.document;
+    const [OCProperties, AcroForm] = [catalog.get(key('OCProperties')), catalog.get(key('AcroForm'))];
+    context.trailerInfo = {
+      Root: context.register(context.obj({ Type: 'Catalog', Pages: tree, OCProperties, AcroForm })),
+    };
+    return savePdf({ document: draft.document, protection: null }, { pacer });
+  }
+
+  async save(ops: readonly EditOp[], work: Work = { pacer: new Pacer() }) {
+    const draft = new Draft(this.source.document);
+    for (const page of new Set(ops.map((op) => op.page))) {
+      await this.applyTo(
+        draft,
+        page,
+        ops.filter((op) => op.page === page),
+        work.pacer,
+      );
+      await work.pacer.breathe();
+    }
+    await emptyUndrawnForms(draft, work.pacer);
+    return savePdf({ document: draft.document, protection: this.source.protection }, work);
+  }
+}
+
+export interface EditingOptions {
+  fonts: FontSource;
+  password?: string;
+  work?: Work;
+}
+
+/** Throws as `openPdf` does. `bytes` must stay as they are while the document is in use. */
+export async function openForEditing(
+  bytes: Uint8Array,
+  { fonts, password, work = { pacer: new Pacer() } }: EditingOptions,
+): Promise<EditablePdf> {
+  return new OpenDocument(await openPdf(bytes, work, password), fonts);
+}

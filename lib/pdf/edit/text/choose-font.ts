@@ -1,0 +1,122 @@
+import type { StandardFonts } from 'pdf-lib';
+
+import { faceOf, undrawable, type FontSource, type ShippedFont } from '../../fonts/shipped-font';
+import type { TextStyle } from '../edit-op';
+import { standardFont } from '../font/characters';
+import { standardFaceOf } from '../font/look';
+import { PageFont, type Code } from '../font/page-font';
+import { isSameFace } from './find-runs';
+import { isSlanted, settingOf, THICKENED, type Run } from './run';
+
+/** A font of the page, one that every reader has, or one of the app's. */
+export type Face = PageFont | StandardFonts | ShippedFont;
+
+/** A character in a face. A substitute's code has no bytes until the font is added to the file. */
+export interface Letter {
+  face: Face;
+  code: Code;
+}
+
+export interface Lettering {
+  /** Undefined for a space that has to be a bare gap. */
+  letterFor(character: string): Letter | undefined;
+  keepsFont: boolean;
+  /** Whether bold and italic are made by outlining and leaning the glyphs. */
+  isThickened: boolean;
+  isSlanted: boolean;
+}
+
+/** The glyphs that these runs show, which their fonts are sure to have. Later runs win. */
+function shownLetters(runs: Run[], accepts: (font: PageFont) => boolean) {
+  const letters = new Map<string, Letter & { face: PageFont }>();
+  const fonts = new Set<PageFont>();
+  for (const { glyphs, text } of runs.flatMap((run) => (run.shown.problem ? [] : run.cells))) {
+    const [only] = glyphs;
+    if (!only || !accepts(only.font)) continue;
+    fonts.add(only.font);
+    if (glyphs.length === 1 && only.glyph.code.text === text)
+      letters.set(text, { face: only.font, code: only.glyph.code });
+  }
+  return { letters, fonts: [...fonts] };
+}
+
+/** Draws with the page's own fonts, if they have every character but the space. */
+function fromPage(text: string, run: Run, page: Run[], accepts: (font: PageFont) => boolean) {
+  const { letters, fonts } = shownLetters([...page, run], accepts);
+  for (const character of text) {
+    if (letters.has(character) || character === ' ') continue;
+    const face = fonts.find((font) => font.codeFor(character));
+    if (!face) return null;
+    letters.set(character, { face, code: face.codeFor(character)! });
+  }
+  return (character: string) => letters.get(character);
+}
+
+async function substitute(text: string, look: PageFont['look'], fonts: FontSource) {
+  const name = standardFaceOf(look);
+  const standard = standardFont(name);
+  const isStandard = [...text].every((character) =>
+    standard.encoding.canEncodeUnicodeCodePoint(character.codePointAt(0)!),
+  );
+  // The app's font is a sans serif, so other shapes use it only for letters that the standard fonts lack.
+  const shipped = look.shape === 'sans' || !isStandard ? await fonts(faceOf(look)) : null;
+  return (character: string): Letter => {
+    if (shipped && !shipped.canDraw(character)) throw undrawable(character);
+    const width = shipped ? shipped.widthOf(character, 1) : standard.widthOfTextAtSize(character, 1);
+    return { face: shipped ?? name, code: { bytes: '', text: character, width } };
+  };
+}
+
+/** What stays of the way the run was made bold or italic. */
+export function effectsOf(run: Run, { bold, italic }: TextStyle) {
+  return {
+    isThickened: bold && run.anchor.state.renderMode === THICKENED,
+    isSlanted: italic && isSlanted(settingOf(run.anchor)),
+  };
+}
+
+/**
+ * The best way to draw `text` in a run: the typeface's own face from the page, then the run's font
+ * thickened or leaned, as word processors do, and last a substitute.
+ */
+export async function letteringFor(
+  text: string,
+  style: TextStyle,
+  run: Run,
+  page: Run[],
+  fonts: FontSource,
+): Promise<Lettering> {
+  const own = run.font.look;
+  const effects = effectsOf(run, style);
+  const wanted = {
+    ...own,
+    bold: style.bold === run.shown.bold ? own.bold : style.bold,
+    italic: style.italic === run.shown.italic ? own.italic : style.italic,
+  };
+  const isOwnFace = (font: PageFont) =>
+    font === run.font || (isSameFace(font, own) && font.em === run.font.em);
+  const keepsFace = wanted.bold === own.bold && wanted.italic === own.italic;
+
+  const exact = fromPage(
+    text,
+    run,
+    page,
+    keepsFace ? isOwnFace : (font) => isSameFace(font, wanted) && font.em === run.font.em,
+  );
+  if (exact) return { ...effects, letterFor: exact, keepsFont: true };
+
+  const onlyAdds = !keepsFace && (wanted.bold || !own.bold) && (wanted.italic || !own.italic);
+  const imitated = onlyAdds && run.font.isEmbedded && fromPage(text, run, page, isOwnFace);
+  if (imitated) {
+    const isThickened = effects.isThickened || wanted.bold !== own.bold;
+    return {
+      letterFor: imitated,
+      keepsFont: true,
+      isThickened,
+      isSlanted: effects.isSlanted || wanted.italic !== own.italic,
+    };
+  }
+  return { ...effects, letterFor: await substitute(text, wanted, fonts), keepsFont: false };
+}
+
+export const isSubstitute = (face: Face) => !(face instanceof PageFont);
