@@ -25,11 +25,6 @@ interface Frame extends Size {
   scale: number;
 }
 
-function loader(story: Story, id: string | undefined) {
-  const part = story.source.target(story.part, id);
-  return () => (part ? story.source.picture(part) : null);
-}
-
 function sized(frame: Frame, extent: XmlElement | undefined): Frame {
   const [width, height] = [numberAttribute(extent, 'cx'), numberAttribute(extent, 'cy')];
   return width && height ? { ...frame, widthPt: width * frame.scale, heightPt: height * frame.scale } : frame;
@@ -59,6 +54,7 @@ function diagramText(story: Story, id: string | undefined): string[] {
 export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void {
   const place = (block: Block, frame: Frame) =>
     frame.isFloating ? flow.addFloating(block) : flow.addInline(block);
+  const loaderOf = (id: string | undefined) => story.pictureLoader(story.source.target(story.part, id));
   const addLines = (lines: string[]) => flow.addBox(story.composer.plainParagraphs(lines, story.base.run));
 
   function visit(element: XmlElement, outer: Frame): unknown {
@@ -96,7 +92,7 @@ export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void 
         frame = styled(frame, element);
         break;
       case 'blipFill': {
-        const load = loader(story, attribute(descendant(element, 'blip'), 'embed'));
+        const load = loaderOf(attribute(descendant(element, 'blip'), 'embed'));
         const crop = cropOf((side) => (numberAttribute(child(element, 'srcRect'), side[0]!) ?? 0) / 100_000);
         return place(figure(frame, frame.label, load, crop), frame);
       }
@@ -107,7 +103,7 @@ export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void 
           return parseFloat(value) / (value.endsWith('f') ? 65_536 : 1);
         });
         const label = frame.label ?? (child(drawing, 'OLEObject') && 'Embedded object');
-        return id && place(figure(frame, label, loader(story, id), crop), frame);
+        return id && place(figure(frame, label, loaderOf(id), crop), frame);
       }
       case 'chart':
         return place(figure(frame, frame.label ? `Chart: ${frame.label}` : 'Chart'), frame);

@@ -1,4 +1,5 @@
 import { child, children, numberAttribute, type XmlElement } from '@/lib/formats/ooxml/xml';
+import { remembered } from '@/lib/remembered';
 
 import { type List, LIST_LEVELS, type ListLevel } from '../lists';
 import { childNumber, childValue, isOn } from './properties';
@@ -49,6 +50,5 @@ export function listFinder(
     };
   }
 
-  const known = new Map<number, List | undefined>();
-  return (id) => (known.has(id) ? known : known.set(id, read(id))).get(id);
+  return remembered(read);
 }

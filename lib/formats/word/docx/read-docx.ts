@@ -3,6 +3,7 @@ import { OfficePackage } from '@/lib/formats/ooxml/package';
 import { streamElements } from '@/lib/formats/ooxml/stream-elements';
 import { attribute, child, childAt, children, descendant, type XmlElement } from '@/lib/formats/ooxml/xml';
 import type { Work } from '@/lib/pacer';
+import { remembered } from '@/lib/remembered';
 
 import { Composer } from '../flow';
 import type { Block, Running, Section, WordDocument } from '../model';
@@ -38,16 +39,16 @@ function themeFonts(source: OfficePackage): Story['themeFonts'] {
 /** Turns each `sectPr` into a section. One that names no header or footer keeps the last one named. */
 function sectionMaker(story: Story, hasEvenPages: boolean) {
   const named: Record<'header' | 'footer', Running> = { header: {}, footer: {} };
-  const parts = new Map<string, Block[]>();
+  const blocksOf = remembered((part: string) =>
+    readBlocks(story.source.xml(part, { understood }), { ...story, part }),
+  );
 
   function running(sectPr: XmlElement | undefined, kind: 'header' | 'footer'): Running {
     for (const reference of children(sectPr, `${kind}Reference`)) {
       const part = story.source.target(story.part, attribute(reference, 'id'));
       if (!part) continue;
-      if (!parts.has(part))
-        parts.set(part, readBlocks(story.source.xml(part, { understood }), { ...story, part }));
       const type = attribute(reference, 'type');
-      named[kind][type === 'first' || type === 'even' ? type : 'default'] = parts.get(part);
+      named[kind][type === 'first' || type === 'even' ? type : 'default'] = blocksOf(part);
     }
     return runningInUse(named[kind], isOn(child(sectPr, 'titlePg')), hasEvenPages);
   }
@@ -101,6 +102,7 @@ export async function readDocx(bytes: Uint8Array, work: Work, opening: Opening):
     }),
     themeFonts: themeFonts(source),
     base: styles.defaults,
+    pictureLoader: remembered((picture) => () => (picture ? source.picture(picture) : null)),
     readBlocks,
   };
 

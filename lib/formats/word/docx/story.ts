@@ -2,7 +2,7 @@ import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import type { XmlElement } from '@/lib/formats/ooxml/xml';
 
 import type { Composer, Flow } from '../flow';
-import type { Block } from '../model';
+import type { Block, Figure } from '../model';
 import type { Notes } from '../notes';
 import type { Style, StyleSheet } from './styles';
 
@@ -19,6 +19,8 @@ export interface Story {
   base: Style;
   /** Within a note, its number. */
   noteLabel?: string;
+  /** One for each picture, so that a picture shown many times is unpacked and stored once. */
+  pictureLoader(part: string | undefined): Figure['load'];
   /** Reads the paragraphs and tables inside an element. */
   readBlocks(container: XmlElement | undefined, story: Story, flow?: Flow): Block[];
 }

@@ -1,0 +1,61 @@
+import type { Block, Table } from './model';
+
+/** A letter's width as a fraction of its size, on the generous side of average. */
+const LETTER_WIDTH = 0.58;
+/** A longer word, such as an address, is broken rather than given a column of its length. */
+const LONGEST_WHOLE_WORD = 14;
+const SAMPLED_ROWS = 200;
+const LEAST_FIGURE_PT = 48;
+
+export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+/** Where each column starts, and then where the last one ends. */
+export function columnEdges(widths: number[]): number[] {
+  const edges = [0];
+  for (const width of widths) edges.push(edges[edges.length - 1]! + width);
+  return edges;
+}
+
+function leastWidth(blocks: Block[], paddingPt: number): number {
+  let least = 0;
+  for (const block of blocks) {
+    if (block.kind === 'table') least = Math.max(least, sum(leastColumns(block, paddingPt)));
+    else if (block.kind === 'box')
+      least = Math.max(least, leastWidth(block.blocks, paddingPt) + 2 * paddingPt);
+    else if (block.kind === 'figure') least = Math.max(least, Math.min(block.widthPt, LEAST_FIGURE_PT));
+    else if (block.kind === 'paragraph') {
+      for (const inline of block.inlines) {
+        if (inline.kind !== 'run') continue;
+        const letters = inline.text.split(/\s/).reduce((most, word) => Math.max(most, word.length), 0);
+        const word =
+          Math.min(letters, LONGEST_WHOLE_WORD) + (block.marker ? block.marker.text.length + 1 : 0);
+        least = Math.max(least, word * inline.style.sizePt * LETTER_WIDTH);
+      }
+    }
+  }
+  return least;
+}
+
+function leastColumns({ columnsPt, rows }: Table, paddingPt: number): number[] {
+  const least = columnsPt.map(() => 0);
+  const cells = rows.slice(0, SAMPLED_ROWS).flatMap((row) => row.cells);
+  for (const { column, span, blocks } of cells.sort((a, b) => a.span - b.span)) {
+    const lack = leastWidth(blocks, paddingPt) + 2 * paddingPt - sum(least.slice(column, column + span));
+    for (let index = column; lack > 0 && index < column + span; index++) least[index]! += lack / span;
+  }
+  return least;
+}
+
+/**
+ * The document's own column widths, narrowed to fit and then evened out so that words stay whole.
+ * They add up to more than `availablePt` only when the words need it.
+ */
+export function fitColumns(table: Table, availablePt: number, paddingPt: number): number[] {
+  const least = leastColumns(table, paddingPt);
+  const scale = Math.min(1, availablePt / (sum(table.columnsPt) || 1));
+  const wanted = table.columnsPt.map((width, index) => Math.max(width * scale, least[index]!));
+  const excess = sum(wanted) - availablePt;
+  if (excess <= 0) return wanted;
+  const given = Math.min(1, excess / (sum(wanted) - sum(least) || 1));
+  return wanted.map((width, index) => width - (width - least[index]!) * given);
+}
