@@ -30,5 +30,6 @@ globalThis.TextDecoder = class extends TextDecoder {
 // Under Node, @exodus/bytes takes any TextDecoder for a full one. On the phone it sees that Expo's is not.
 jest.mock('../node_modules/@exodus/bytes/fallback/platform.native.js', () => ({
   ...jest.requireActual('../node_modules/@exodus/bytes/fallback/platform.native.js'),
+  nativeBuffer: null,
   nativeDecoder: null,
 }));

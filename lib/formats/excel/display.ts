@@ -5,8 +5,27 @@ import { SHORT_DATE, US_SHORT_DATE } from './number-formats';
 
 interface Pattern {
   code: string;
-  isDateOrTime: boolean;
   showsDay: boolean;
+  /** For a time: the format of a negative one's magnitude. */
+  negativeTime?: string;
+}
+
+const LOCALE_TAG = /\[\$([^\]-]*)-[^\]]*\]/g;
+
+function patternOf(stored: string): Pattern {
+  const valid = isValidFormat(stored) ? stored : 'General';
+  const isDateOrTime = isDateFormat(valid);
+  const { year, month, day } = getFormatDateInfo(valid);
+  const showsDay = year || month || day;
+  const [positive, negative = '@'] = valid.split(';');
+  return {
+    // In Excel a locale picks the names of months, but not the separators of a number, as it does in numfmt.
+    code: isDateOrTime
+      ? valid
+      : valid.replace(LOCALE_TAG, (_, currency: string) => currency && `[$${currency}]`),
+    showsDay,
+    negativeTime: isDateOrTime && !showsDay ? (negative === '@' ? `-${positive}` : negative) : undefined,
+  };
 }
 
 /** Turns a sheet's values into what Excel shows for them. */
@@ -29,6 +48,14 @@ export class CellDisplay {
     return pattern.code === 'General' ? value : format(pattern.code, value);
   }
 
+  /** For reading one cell: "General" cuts an account number to 1.23457E+11, and this keeps its digits. */
+  fullText(value: CellValue, style: CellStyle): string {
+    const isGeneral = /^(general|@)$/i.test(style.numberFormat);
+    return typeof value === 'number' && isGeneral
+      ? String(Number(value.toPrecision(15)))
+      : this.text(value, style);
+  }
+
   /** The font's colour, unless the number format has its own, as "[Red]" gives negative amounts. */
   color(value: CellValue, style: CellStyle): string | undefined {
     const { code } = this.pattern(style.numberFormat);
@@ -36,21 +63,18 @@ export class CellDisplay {
     return typeof own === 'string' ? own : style.font.color;
   }
 
-  private numberText(value: number, { code, isDateOrTime, showsDay }: Pattern): string {
+  private numberText(value: number, { code, showsDay, negativeTime }: Pattern): string {
     if (!Number.isFinite(value)) return '#NUM!';
-    if (!this.date1904 || !isDateOrTime) return format(code, value);
-    // Only the 1904 system has negative times, which is why timesheets choose it.
-    const serial = Math.abs(value) + (showsDay ? DAYS_FROM_1900_TO_1904 : 0);
-    return (value < 0 ? '-' : '') + format(code, serial);
+    if (showsDay) return format(code, this.date1904 ? value + DAYS_FROM_1900_TO_1904 : value);
+    // Timesheets hold negative times, which numfmt takes for a time on the day before.
+    if (value < 0 && negativeTime) return format(negativeTime, -value, { throws: false });
+    return format(code, value);
   }
 
   private pattern(numberFormat: string): Pattern {
     let pattern = this.patterns.get(numberFormat);
     if (!pattern) {
-      const local = numberFormat.replace(SHORT_DATE, this.shortDate);
-      const code = isValidFormat(local) ? local : 'General';
-      const { year, month, day } = getFormatDateInfo(code);
-      pattern = { code, isDateOrTime: isDateFormat(code), showsDay: year || month || day };
+      pattern = patternOf(numberFormat.replace(SHORT_DATE, this.shortDate));
       this.patterns.set(numberFormat, pattern);
     }
     return pattern;

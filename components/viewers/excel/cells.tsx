@@ -1,0 +1,147 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+
+import { cellName } from '@/lib/formats/excel/cell-address';
+import { mergeBoxes, type PaintBox, rowBoxes, type TextBox } from '@/lib/formats/excel/grid/boxes';
+import type { Grid } from '@/lib/formats/excel/grid/grid';
+import { CELL_PADDING, indentOf, LINE_SPACING } from '@/lib/formats/excel/grid/metrics';
+import type { Border, CellRange, Font } from '@/lib/formats/excel/model';
+
+import { sheetColors } from './sheet-colors';
+
+export type OnSelect = (row: number, column: number) => void;
+
+/** A right-to-left sheet is drawn mirrored, so whatever is read on it is mirrored back. */
+export const mirrorOf = (grid: Grid) => (grid.sheet.view.rightToLeft ? styles.mirrored : undefined);
+
+const VERTICAL = { top: 'flex-start', center: 'center', bottom: 'flex-end' } as const;
+
+const widthOf = (border: Border | undefined) => (border ? (border.thick ? 2 : 1) : 0);
+
+function paintStyle({ frame, fill, borders = {} }: PaintBox): ViewStyle {
+  const { left, right, top, bottom } = borders;
+  // A left or top border lies on the neighbour's last dp, so that two borders that meet make one line.
+  const [outLeft, outTop] = [left ? 1 : 0, top ? 1 : 0];
+  return {
+    position: 'absolute',
+    left: frame.left - outLeft,
+    top: frame.top - outTop,
+    width: frame.width + outLeft,
+    height: frame.height + outTop,
+    backgroundColor: fill,
+    borderLeftWidth: widthOf(left),
+    borderRightWidth: widthOf(right),
+    borderTopWidth: widthOf(top),
+    borderBottomWidth: widthOf(bottom),
+    borderLeftColor: left?.color,
+    borderRightColor: right?.color,
+    borderTopColor: top?.color,
+    borderBottomColor: bottom?.color,
+  };
+}
+
+function decorationOf({ underline, strike }: Font) {
+  if (underline) return strike ? 'underline line-through' : 'underline';
+  return strike ? 'line-through' : undefined;
+}
+
+const claimTouch = () => true;
+
+/** A plain function and no Pressable, because a screen holds hundreds of these. */
+function cellText(grid: Grid, box: TextBox, onSelect: OnSelect) {
+  const { row, column, style, align, fontSize } = box;
+  const { font } = style;
+  const indent = { [align === 'right' ? 'paddingRight' : 'paddingLeft']: CELL_PADDING + indentOf(style) };
+  return (
+    <View
+      key={column}
+      accessible
+      accessibilityHint={cellName(row, column)}
+      onStartShouldSetResponder={claimTouch}
+      onResponderRelease={() => onSelect(row, column)}
+      style={[
+        styles.cell,
+        box.frame,
+        indent,
+        { justifyContent: VERTICAL[style.verticalAlign] },
+        mirrorOf(grid),
+      ]}
+    >
+      <Text
+        allowFontScaling={false}
+        numberOfLines={box.lines}
+        style={{
+          fontSize,
+          lineHeight: fontSize * LINE_SPACING,
+          color: box.color ?? sheetColors.ink,
+          textAlign: align,
+          fontWeight: font.bold ? 'bold' : undefined,
+          fontStyle: font.italic ? 'italic' : undefined,
+          textDecorationLine: decorationOf(font),
+        }}
+      >
+        {box.text}
+      </Text>
+      {box.hasNote && <View style={styles.noteMark} />}
+    </View>
+  );
+}
+
+interface RowCellsProps {
+  grid: Grid;
+  row: number;
+  firstColumn: number;
+  lastColumn: number;
+  onSelect: OnSelect;
+}
+
+/** Scrolling down draws only the rows that come into sight. */
+export const RowCells = memo(function RowCells({
+  grid,
+  row,
+  firstColumn,
+  lastColumn,
+  onSelect,
+}: RowCellsProps) {
+  const { paints, texts } = rowBoxes(grid, row, [firstColumn, lastColumn]);
+  return (
+    <>
+      {paints.map((paint) => (
+        <View key={paint.column} style={paintStyle(paint)} />
+      ))}
+      {texts.map((text) => cellText(grid, text, onSelect))}
+    </>
+  );
+});
+
+interface MergedCellProps {
+  grid: Grid;
+  merge: CellRange;
+  onSelect: OnSelect;
+}
+
+export const MergedCell = memo(function MergedCell({ grid, merge, onSelect }: MergedCellProps) {
+  const { paint, text } = mergeBoxes(grid, merge);
+  const { frame } = paint;
+  return (
+    <>
+      <View style={[styles.overGridLines, { ...frame, width: frame.width - 1, height: frame.height - 1 }]} />
+      <View style={paintStyle(paint)} />
+      {cellText(grid, text, onSelect)}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { position: 'absolute', paddingHorizontal: CELL_PADDING, paddingVertical: 2 },
+  mirrored: { transform: [{ scaleX: -1 }] },
+  overGridLines: { position: 'absolute', backgroundColor: sheetColors.paper },
+  noteMark: {
+    position: 'absolute',
+    top: 0,
+    right: 1,
+    width: 7,
+    height: 7,
+    backgroundColor: sheetColors.note,
+  },
+});

@@ -1,0 +1,59 @@
+import { CellDisplay } from './display';
+import { PLAIN_STYLE } from './model';
+import { builtInFormat, shortDateFormat } from './number-formats';
+
+const styled = (numberFormat) => ({ ...PLAIN_STYLE, numberFormat });
+const in1900 = new CellDisplay({ date1904: false });
+const in1904 = new CellDisplay({ date1904: true });
+
+test.each([
+  [0.1 + 0.2, 'General', '0.3'],
+  [123456789012, 'General', '1.23457E+11'],
+  [0.4265, builtInFormat(10), '42.65%'],
+  [-1234.5, builtInFormat(44), '$(1,234.50)'],
+  [10.52, '£#,##0.00', '£10.52'],
+  [1045, '[$€-413]\\ #,##0.00', '€ 1,045.00'],
+  [1045.5, '[$-1010c0a]#,##0.00', '1,045.50'],
+  [42730, builtInFormat(14), '12/26/2016'],
+  [42730.75, builtInFormat(22), '12/26/2016 18:00'],
+  [42730, '[$-40C]d mmmm yyyy', '26 décembre 2016'],
+  [1.5, '[h]:mm', '36:00'],
+  [-0.25, 'h:mm', '-6:00'],
+  [-0.25, '[h]:mm;([h]:mm)', '(6:00)'],
+  [5, '0;0;0;0;0', '5'],
+  [5, ';;;', ''],
+  ['007', '0.00', '007'],
+  ['Ada', '"Dear "@', 'Dear Ada'],
+  [true, '0.00', 'TRUE'],
+  [{ verbatim: '#DIV/0!' }, '"Dear "@', '#DIV/0!'],
+])('shows %j in the format %s as "%s"', (value, format, shown) => {
+  expect(in1900.text(value, styled(format))).toBe(shown);
+});
+
+test('the 1904 system moves dates, and leaves durations and amounts alone', () => {
+  expect(in1904.text(41268, styled('yyyy-mm-dd'))).toBe('2016-12-26');
+  expect(in1904.text(1.5, styled('[h]:mm'))).toBe('36:00');
+  expect(in1904.text(-1.5, styled('[h]:mm'))).toBe('-36:00');
+  expect(in1904.text(41268, styled('0'))).toBe('41268');
+});
+
+test.each([
+  ['en-US', '12/26/2016'],
+  ['en-GB', '26/12/2016'],
+  ['de-DE', '26.12.2016'],
+  ['ja-JP', '2016/12/26'],
+  ['fa-IR', '2016-12-26'],
+])('the short date follows a phone set to %s', (locale, shown) => {
+  const display = new CellDisplay({ date1904: false }, shortDateFormat(locale));
+  expect(display.text(42730, styled(builtInFormat(14)))).toBe(shown);
+});
+
+test("a format's own colour wins over the font's", () => {
+  const style = { ...styled('0;[Red]0'), font: { size: 11, color: '#0000FF' } };
+  expect([in1900.color(1, style), in1900.color(-1, style)]).toEqual(['#0000FF', 'red']);
+});
+
+test('one cell, read in full, keeps the digits that General cuts', () => {
+  expect(in1900.fullText(919876543210, PLAIN_STYLE)).toBe('919876543210');
+  expect(in1900.fullText(0.5, styled('0%'))).toBe('50%');
+});

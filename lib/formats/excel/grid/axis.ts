@@ -1,0 +1,51 @@
+import { firstAtLeast } from '../sorted';
+
+/** The first and the last of a run of rows or columns. */
+export type Span = readonly [first: number, last: number];
+
+/** Where each row, or each column, lies. A hidden one has no size. */
+export class Axis {
+  readonly count: number;
+  private readonly starts: Float64Array;
+
+  constructor(count: number, sizeOf: (index: number) => number) {
+    this.count = count;
+    this.starts = new Float64Array(count + 1);
+    for (let index = 0; index < count; index++) this.starts[index + 1] = this.starts[index]! + sizeOf(index);
+  }
+
+  get length(): number {
+    return this.start(this.count);
+  }
+
+  start(index: number): number {
+    return this.starts[Math.min(index, this.count)]!;
+  }
+
+  size(first: number, last = first): number {
+    return this.start(last + 1) - this.start(first);
+  }
+
+  /** The position of an index that has a fraction. */
+  at(index: number): number {
+    const whole = Math.floor(index);
+    return this.start(whole) + (index - whole) * this.size(whole);
+  }
+
+  /** What lies between two positions. */
+  between(from: number, to: number): Span {
+    const first = Math.max(0, firstAtLeast(this.starts, Math.floor(from) + 0.5) - 1);
+    return [first, Math.min(this.count, firstAtLeast(this.starts, to)) - 1];
+  }
+
+  /** The indices in a span, without the hidden ones. */
+  shown([first, last]: Span): number[] {
+    const indices: number[] = [];
+    for (let index = first; index <= last; index++) {
+      // A filter can hide most of a million rows, so runs of them are jumped.
+      if (this.size(index) === 0) index = firstAtLeast(this.starts, this.start(index) + 0.5) - 1;
+      if (index <= last && index < this.count) indices.push(index);
+    }
+    return indices;
+  }
+}

@@ -1,0 +1,158 @@
+import type { Alignment, Borders, CellRange, CellStyle, CellValue, Row } from '../model';
+import { firstAtLeast } from '../sorted';
+import type { Span } from './axis';
+import type { Cell, Grid } from './grid';
+import { CELL_PADDING, estimatedWidth, fontSizeOf, indentOf, LINE_SPACING } from './metrics';
+
+export interface Frame {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** A cell's fill and borders. */
+export interface PaintBox {
+  column: number;
+  frame: Frame;
+  fill?: string;
+  borders?: Borders;
+}
+
+/** A cell's text. Its frame takes in the empty cells that the text spills over. */
+export interface TextBox {
+  row: number;
+  column: number;
+  frame: Frame;
+  text: string;
+  style: CellStyle;
+  color?: string;
+  align: Alignment;
+  fontSize: number;
+  lines: number;
+  hasNote: boolean;
+}
+
+/** No cell shows more; the rest is read by tapping it. */
+const LONGEST_LINE = 400;
+const LONGEST_WRAPPED = 4000;
+const SMALLEST_SHRINK = 0.5;
+const STARTS_RIGHT_TO_LEFT = /^[^A-Za-z\u00c0-\u058f]*[\u0590-\u08ff]/;
+
+export function frameOf({ rows, columns }: Grid, { top, left, bottom, right }: CellRange): Frame {
+  return {
+    left: columns.start(left),
+    top: rows.start(top),
+    width: columns.size(left, right),
+    height: rows.size(top, bottom),
+  };
+}
+
+function generalAlignment(value: CellValue): Alignment {
+  if (typeof value === 'string') return STARTS_RIGHT_TO_LEFT.test(value) ? 'right' : 'left';
+  if (typeof value === 'number') return 'right';
+  return typeof value === 'object' && value?.verbatim.startsWith('=') ? 'left' : 'center';
+}
+
+function textBox(grid: Grid, range: CellRange, { value, style }: Cell): TextBox {
+  const frame = frameOf(grid, range);
+  const wraps = style.wrap && typeof value === 'string';
+  const shown = grid.display.text(value, style);
+  const text = wraps ? shown.slice(0, LONGEST_WRAPPED) : shown.slice(0, LONGEST_LINE).replace(/\s/g, ' ');
+  // Excel shows "####" for a number that does not fit. Smaller digits say more, and cut ones would mislead.
+  const room = frame.width - 2 * CELL_PADDING - indentOf(style);
+  const fit = typeof value === 'number' && text ? room / estimatedWidth(text, style.font) : 1;
+  const fontSize = fontSizeOf(style.font) * Math.min(1, Math.max(fit, SMALLEST_SHRINK));
+  return {
+    row: range.top,
+    column: range.left,
+    frame,
+    text,
+    style,
+    color: grid.display.color(value, style),
+    align: style.align ?? generalAlignment(value),
+    fontSize,
+    lines: wraps ? Math.max(1, Math.floor(frame.height / (fontSize * LINE_SPACING) + 0.2)) : 1,
+    hasNote: grid.note(range.top, range.left) !== undefined,
+  };
+}
+
+/** Widens a line of text over the free cells beside it. */
+function spill(grid: Grid, box: TextBox, isFree: (column: number) => boolean): TextBox {
+  const { columns } = grid;
+  const { column, frame, style } = box;
+  const lacking =
+    estimatedWidth(box.text, style.font) * 1.1 + 2 * CELL_PADDING + indentOf(style) - frame.width;
+  const roomTowards = (step: 1 | -1) => {
+    let room = 0;
+    for (let next = column + step; room < lacking && next >= 0 && next < columns.count; next += step) {
+      if (columns.size(next) > 0 && !isFree(next)) break;
+      room += columns.size(next);
+    }
+    return room;
+  };
+  if (lacking <= 0) return box;
+
+  const growsOnward = (box.align === 'left') !== grid.sheet.view.rightToLeft;
+  let before = box.align === 'center' || !growsOnward ? Math.min(roomTowards(-1), lacking) : 0;
+  let after = box.align === 'center' || growsOnward ? Math.min(roomTowards(1), lacking) : 0;
+  if (box.align === 'center') {
+    before = Math.min(before, lacking - Math.min(after, lacking / 2));
+    after = Math.min(after, lacking - before);
+  }
+  return { ...box, frame: { ...frame, left: frame.left - before, width: frame.width + before + after } };
+}
+
+/** The places in `row` of the cells in a span, and of the nearest value on each side, which may spill into it. */
+function placesAround({ columns, values }: Row, [left, right]: Span): Span {
+  let first = firstAtLeast(columns, left) - 1;
+  let last = firstAtLeast(columns, right + 1);
+  while (first > 0 && values[first] === null) first--;
+  while (last < columns.length - 1 && values[last] === null) last++;
+  return [Math.max(first, 0), Math.min(last, columns.length - 1)];
+}
+
+/** What to draw for a span of one row. Merged cells are left to `mergeBoxes`. */
+export function rowBoxes(grid: Grid, rowIndex: number, span: Span): { paints: PaintBox[]; texts: TextBox[] } {
+  const merges = grid.mergesIn(rowIndex);
+  const isMerged = (column: number) => merges.some(({ left, right }) => left <= column && column <= right);
+  const isDrawn = (column: number) => grid.columns.size(column) > 0 && !isMerged(column);
+  const isFree = (column: number) => !isMerged(column) && grid.cell(rowIndex, column).value === null;
+  const rangeOf = (column: number) => ({ top: rowIndex, bottom: rowIndex, left: column, right: column });
+  const [from, to] = [grid.columns.start(span[0]), grid.columns.start(span[1] + 1)];
+  const isInSpan = ({ left, width }: Frame) => left < to && left + width > from;
+
+  const paints: PaintBox[] = [];
+  const texts: TextBox[] = [];
+  const row = grid.sheet.rows.get(rowIndex);
+  const [first, last] = row ? placesAround(row, span) : [0, -1];
+  for (let at = first; row && at <= last; at++) {
+    const [column, value, style] = [row.columns[at]!, row.values[at]!, row.styles[at]!];
+    if (!isDrawn(column)) continue;
+    const { fill, borders } = style;
+    if (fill || borders) paints.push({ column, frame: frameOf(grid, rangeOf(column)), fill, borders });
+    if (value === null) continue;
+    const box = textBox(grid, rangeOf(column), { value, style });
+    const spills = typeof value === 'string' ? !style.wrap : typeof value === 'object';
+    texts.push(spills ? spill(grid, box, isFree) : box);
+  }
+  for (const { column } of grid.notesIn(rowIndex)) {
+    if (isDrawn(column) && isFree(column))
+      texts.push(textBox(grid, rangeOf(column), grid.cell(rowIndex, column)));
+  }
+  return {
+    paints: paints.filter(({ frame }) => isInSpan(frame)),
+    texts: texts.filter(({ frame }) => isInSpan(frame)),
+  };
+}
+
+export function mergeBoxes(grid: Grid, merge: CellRange): { paint: PaintBox; text: TextBox } {
+  const cell = grid.cell(merge.top, merge.left);
+  const { fill, borders } = cell.style;
+  const right = grid.cell(merge.top, merge.right).style.borders?.right ?? borders?.right;
+  const bottom = grid.cell(merge.bottom, merge.left).style.borders?.bottom ?? borders?.bottom;
+  return {
+    paint: { column: merge.left, frame: frameOf(grid, merge), fill, borders: { ...borders, right, bottom } },
+    text: textBox(grid, merge, cell),
+  };
+}

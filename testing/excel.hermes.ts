@@ -1,0 +1,3 @@
+import { shownText } from './excel';
+
+export default ({ bytes, format }) => shownText(bytes, format);
