@@ -1,14 +1,16 @@
 import * as RNFS from '@dr.pogodin/react-native-fs';
 
-export const folders = {
-  /** Only this app can read it, and it lasts. */
+import { OUTPUT_FOLDER } from '@/constants/library-limits';
+
+import type { Folders } from './types';
+
+export const folders: Folders = {
   private: () => RNFS.DocumentDirectoryPath,
   cache: () => RNFS.CachesDirectoryPath,
-  /** The phone's own shared storage, as opposed to a card. */
   primaryVolume: () => RNFS.ExternalStorageDirectoryPath,
+  output: () => `${RNFS.ExternalStorageDirectoryPath}/${OUTPUT_FOLDER}`,
 
-  /** The root of each mounted volume, or null if the system can't tell. */
-  async volumes(): Promise<string[] | null> {
+  async volumes() {
     // The call gives this app's folder on each volume, and rejects while a card is in but not mounted.
     const appFolders = await RNFS.getAllExternalFilesDirs().catch(() => null);
     return appFolders && appFolders.map((folder) => folder.slice(0, folder.lastIndexOf('/Android/data/')));

@@ -9,7 +9,7 @@ const {
 /** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
 
 /** AsyncStorage's default of 6 MB holds the index of about 20,000 files, and then reports a full disk. */
-const DATABASE_CAP_MB = 200;
+const { DATABASE_CAP_MB } = require('./database-cap.json');
 
 /** @type {Plugin} */
 const withAllFiles = (config) =>

@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { DATABASE_CAP_MB } from '@/plugins/database-cap.json';
+
 export const PACKAGE_NAME = 'app.pdfofficeviewer';
 
 export type DiskCall = 'metadata' | 'list' | 'read' | 'create' | 'write' | 'rename' | 'delete' | 'database';
@@ -27,6 +29,8 @@ export class Device {
   /** Folders under which nothing can be created, changed or deleted. */
   readOnly = new Set<string>();
   freeBytes = Infinity;
+  /** 6 MB unless the build raises it, as this app's does. */
+  databaseCapBytes = DATABASE_CAP_MB * 1024 * 1024;
   /** A card is in its slot but not mounted. */
   hasUnmountedCard = false;
   /** Files that this app made, which it can see without the grant. */

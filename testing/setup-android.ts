@@ -1,1 +1,26 @@
 import 'react-native-gesture-handler/jestSetup';
+
+import { PermissionsAndroid, Platform } from 'react-native';
+
+import { device } from '@/stand-in/device';
+import { PermissionsAndroid as standInPermissions } from '@/stand-in/permissions-android';
+
+// Scans and saves go on behind a test's back, as they do behind a user's, so updates can't all be inside act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+Object.assign(PermissionsAndroid, standInPermissions);
+Object.defineProperty(Platform, 'Version', { get: () => globalThis.standInDevice && device().apiLevel });
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+// Nothing is laid out here, so lists are told the size of a phone and of a row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(70),
+  };
+});

@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, space } from '@/constants/theme';
 
 import { Card } from './card';
-import { Heading } from './text';
+import { Body, Heading } from './text';
 
 interface DialogProps {
   title: string;
+  /** The title is a file's name, which keeps its case. */
+  titleIsName?: boolean;
   /** Back, or a tap outside. */
   onDismiss: () => void;
   children?: ReactNode;
@@ -19,7 +21,7 @@ interface DialogProps {
 }
 
 /** Shown for as long as it is mounted. */
-export function Dialog({ title, onDismiss, children, actions, ignoresTapOutside }: DialogProps) {
+export function Dialog({ title, titleIsName, onDismiss, children, actions, ignoresTapOutside }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -34,7 +36,13 @@ export function Dialog({ title, onDismiss, children, actions, ignoresTapOutside 
           <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
         )}
         <Card style={[styles.card, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
-          <Heading size="xl">{title}</Heading>
+          {titleIsName ? (
+            <Body role="heading" bold numberOfLines={3}>
+              {title}
+            </Body>
+          ) : (
+            <Heading size="xl">{title}</Heading>
+          )}
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}

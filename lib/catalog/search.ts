@@ -87,3 +87,7 @@ export function highlight(name: string, typed: string): NamePart[] {
   }
   return parts;
 }
+
+/** For the few names that are not in the index. */
+export const nameMatches = (name: string, typed: string) =>
+  wordsOf(typed).every((word) => fold(name).includes(word));

@@ -25,11 +25,11 @@ export interface FileSystem {
   digest(path: string): Promise<string>;
   /** Creates or replaces a file, and is not atomic. A failed write leaves no file. */
   write(path: string, bytes: Uint8Array): Promise<void>;
-  /** Creates or replaces `to`. A failed copy leaves no file there. */
+  /** Creates or replaces `to`, and leaves no file there on failure. `from` may be a URI from a picker. */
   copy(from: string, to: string): Promise<void>;
   /** Within one volume. Refuses if `to` exists. */
   move(from: string, to: string): Promise<void>;
-  /** Puts `from` in the place of `to`, a file of the same folder. On failure `from` is still whole. */
+  /** Like `move`, but takes the place of a file at `to`. On failure `from` is still whole. */
   replace(from: string, to: string): Promise<void>;
   /** Refuses a folder. A file that is already gone is not a failure. */
   removeFile(path: string): Promise<void>;

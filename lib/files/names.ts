@@ -29,6 +29,12 @@ export function safeName(stem: string, ending: string): string {
   return characters.join('') + ending;
 }
 
+/** A name that another app gave, made safe to put in a path. */
+export function safeOfferedName(name: string): string {
+  const ending = /\.\w{1,8}$/.exec(name)?.[0] ?? '';
+  return safeName(name.slice(0, name.length - ending.length), ending);
+}
+
 /** "stem.ext", or else "stem (1).ext" and so on. `taken` holds the `nameKey` of each name in use. */
 export function freeName(stem: string, extension: string, taken: ReadonlySet<string>): string {
   for (let copy = 0; ; copy += 1) {

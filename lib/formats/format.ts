@@ -29,3 +29,10 @@ export const ALL_FORMATS = Object.keys(FORMATS) as Format[];
 
 const EXTENSIONS = new Set<string>(ALL_FORMATS);
 export const isFormat = (extension: string): extension is Format => EXTENSIONS.has(extension);
+
+const IMAGE_MIME_TYPES: Record<string, string> = { jpg: 'image/jpeg', jpeg: 'image/jpeg', png: 'image/png' };
+
+export const mimeTypeOf = (extension: string) =>
+  isFormat(extension)
+    ? FORMATS[extension].mimeType
+    : (IMAGE_MIME_TYPES[extension] ?? 'application/octet-stream');

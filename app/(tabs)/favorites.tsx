@@ -1,0 +1,5 @@
+import { HomeTab } from '@/components/home/home-tab';
+
+export default function FavoritesTab() {
+  return <HomeTab tab="favorites" />;
+}

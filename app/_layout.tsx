@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { NoticeBar } from '@/components/ui/notice-bar';
+import { Themed } from '@/components/ui/themed';
+import { useLaunch } from '@/hooks/use-launch';
+import { useOpenWith } from '@/hooks/use-open-with';
+
+function Screens() {
+  useOpenWith();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+export default function RootLayout() {
+  const isReady = useLaunch();
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <Themed>
+        <Screens />
+        <NoticeBar />
+        <StatusBar style="dark" />
+      </Themed>
+    </GestureHandlerRootView>
+  );
+}

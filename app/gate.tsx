@@ -1,0 +1,1 @@
+export { PermissionGate as default } from '@/components/home/permission-gate';

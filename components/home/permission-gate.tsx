@@ -1,0 +1,48 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Ground } from '@/components/ui/screen';
+import { pickAndOpenFile } from '@/hooks/open-file';
+import { isKind } from '@/lib/errors';
+import { accessRequests } from '@/platform/access-requests';
+import type { AccessRequest } from '@/platform/types';
+import { enterLimitedMode, refreshAccess } from '@/stores/access';
+import { refreshLibrary } from '@/stores/launch';
+import { showError } from '@/stores/notices';
+import { useSettings } from '@/stores/settings';
+
+const goHome = () => router.dismissTo('/all');
+
+async function ask(request: AccessRequest): Promise<void> {
+  const failure = await request.ask().catch((error: unknown) => error);
+  if (isKind(failure, 'cancelled')) return;
+  if (failure) showError(failure);
+  if (await refreshAccess()) void refreshLibrary();
+  else await enterLimitedMode();
+  goHome();
+}
+
+async function pickInstead(): Promise<void> {
+  await enterLimitedMode();
+  goHome();
+  await pickAndOpenFile();
+}
+
+export function PermissionGate() {
+  const isGranted = useSettings((settings) => settings.permission === 'granted');
+  // The grant can also come from the system's settings, with no tap here.
+  useFocusEffect(useCallback(() => (isGranted ? goHome() : undefined), [isGranted]));
+
+  return (
+    <Ground>
+      <EmptyState large icon="folder-open" title="Find every document" message={accessRequests.explanation}>
+        {accessRequests.requests.map((request) => (
+          <Button key={request.label} label={request.label} onPress={() => ask(request)} />
+        ))}
+        <Button look="outlined" label="Pick a file instead" onPress={pickInstead} />
+      </EmptyState>
+    </Ground>
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { Body, Label } from '@/components/ui/text';
+import { palette } from '@/constants/theme';
+import type { IndexedDocument } from '@/lib/catalog/document';
+import { toFileEntry } from '@/lib/catalog/file-entry';
+import { CATEGORY_NAMES } from '@/lib/formats/format';
+import { formatCount, formatMoment, formatSize } from '@/lib/wording';
+import { isRecentCopy, useLibrary } from '@/stores/library';
+
+export function DetailsDialog({ document, onClose }: { document: IndexedDocument; onClose: () => void }) {
+  const marks = useLibrary((library) => library.marks);
+  const entry = toFileEntry(document, marks);
+  const facts = {
+    Name: entry.name,
+    Path: isRecentCopy(entry.path) ? 'Recent: a private copy of a file from another app' : entry.path,
+    Type: `${CATEGORY_NAMES[entry.category]} (.${entry.ext})`,
+    "Can't be opened": entry.problem,
+    Size: `${formatSize(entry.sizeBytes)} (${formatCount(entry.sizeBytes)} bytes)`,
+    Pages: entry.pageCount && formatCount(entry.pageCount),
+    Modified: formatMoment(entry.modifiedAt),
+    'Last opened': entry.accessedAt === null ? 'Never' : formatMoment(entry.accessedAt),
+  };
+
+  return (
+    <Dialog title="Details" onDismiss={onClose} actions={<Button compact label="Close" onPress={onClose} />}>
+      {Object.entries(facts)
+        .filter(([, value]) => value)
+        .map(([label, value]) => (
+          <View key={label}>
+            <Label color={palette.textSoft}>{label}</Label>
+            <Body size="md" selectable>
+              {value}
+            </Body>
+          </View>
+        ))}
+    </Dialog>
+  );
+}

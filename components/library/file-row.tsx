@@ -1,0 +1,45 @@
+import { memo } from 'react';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { palette } from '@/constants/theme';
+import { openFile } from '@/hooks/open-file';
+import { problemOf, type IndexedDocument } from '@/lib/catalog/document';
+import { tick } from '@/platform/haptics';
+import { setFavorite, useLibrary } from '@/stores/library';
+import { showError } from '@/stores/notices';
+
+import { Row } from './row';
+
+interface FileRowProps {
+  document: IndexedDocument;
+  typed: string;
+  onMenu: (document: IndexedDocument) => void;
+}
+
+export const useIsFavorite = (path: string) =>
+  useLibrary(({ marks }) => marks.get(path)?.isFavorite ?? false);
+
+export const FileRow = memo(function FileRow({ document, typed, onMenu }: FileRowProps) {
+  const { path, name, category } = document;
+  const isFavorite = useIsFavorite(path);
+  return (
+    <Row
+      file={document}
+      type={category}
+      typed={typed}
+      cannotOpen={problemOf(document) !== null}
+      onPress={() => openFile(path)}
+      onLongPress={() => {
+        tick();
+        onMenu(document);
+      }}
+    >
+      <IconButton
+        icon={isFavorite ? 'star' : 'star-border'}
+        color={isFavorite ? palette.purple : palette.textSoft}
+        label={isFavorite ? `Remove ${name} from favorites` : `Add ${name} to favorites`}
+        onPress={() => setFavorite(path, !isFavorite).catch(showError)}
+      />
+    </Row>
+  );
+});

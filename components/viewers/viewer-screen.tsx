@@ -1,0 +1,44 @@
+import { Suspense } from 'react';
+
+import { FailureBoundary } from '@/components/ui/failure-boundary';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { useOpenedFile } from '@/hooks/use-opened-file';
+import { isKind } from '@/lib/errors';
+import { nameOf } from '@/lib/files/paths';
+import { FORMATS } from '@/lib/formats/format';
+import { shareFile } from '@/platform/share';
+import { showError } from '@/stores/notices';
+
+import { CannotOpen } from './cannot-open';
+import { Opening } from './opening';
+import { VIEWERS } from './viewer-for';
+
+export function ViewerScreen({ path }: { path: string }) {
+  const { file, failure, fail } = useOpenedFile(path);
+  const name = nameOf(path);
+  const Viewer = file && VIEWERS[FORMATS[file.format].category];
+  const share = <IconButton icon="share" label="Share" onPress={() => shareFile(path).catch(showError)} />;
+
+  return (
+    <Screen title={name} titleIsName actions={!isKind(failure, 'missing') && share}>
+      {failure ? (
+        <CannotOpen path={path} failure={failure} />
+      ) : Viewer ? (
+        <FailureBoundary key={file.modifiedAt} onFailure={fail}>
+          <Suspense fallback={<Opening />}>
+            <Viewer
+              path={path}
+              name={name}
+              format={file.format}
+              sizeBytes={file.sizeBytes}
+              onFailure={fail}
+            />
+          </Suspense>
+        </FailureBoundary>
+      ) : (
+        <Opening />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { font } from '@/constants/theme';
+import { launch, refreshLibrary } from '@/stores/launch';
+
+void SplashScreen.preventAutoHideAsync();
+
+const FONT_FILES = {
+  [font.regular]: require('@/assets/fonts/Inter-Regular.ttf'),
+  [font.bold]: require('@/assets/fonts/Inter-Bold.ttf'),
+  [font.heavy]: require('@/assets/fonts/Inter-ExtraBold.ttf'),
+  ...MaterialIcons.font,
+};
+
+/** Starts the app, and scans again each time it returns to the foreground. True once a screen can be shown. */
+export function useLaunch(): boolean {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const [hasLaunched, setHasLaunched] = useState(false);
+  const isReady = hasLaunched && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    void launch().finally(() => setHasLaunched(true));
+  }, []);
+
+  useEffect(() => {
+    if (!isReady) return;
+    SplashScreen.hide();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refreshLibrary();
+    });
+    return () => subscription.remove();
+  }, [isReady]);
+
+  return isReady;
+}

@@ -1,0 +1,97 @@
+import { isDocumentName, type IndexedDocument } from '@/lib/catalog/document';
+import { indexFiles, type Library } from '@/lib/catalog/file-actions';
+import { covers } from '@/lib/catalog/scope';
+import { refused, isKind } from '@/lib/errors';
+import { fileSource } from '@/lib/files/file-system';
+import { nameKey, safeName, safeOfferedName, uniqueToken } from '@/lib/files/names';
+import { folderOf, isInside, nameOf } from '@/lib/files/paths';
+import { detectContent } from '@/lib/formats/detect';
+import { isFormat } from '@/lib/formats/format';
+
+import { sharedPathOf, unescaped, type OfferedFile, type SharedStorage } from './offered-file';
+import { readOriginalNote, writeOriginalNote, type DescribeOriginal } from './originals';
+import { firstTwin } from './twins';
+
+export interface Receiver extends Library {
+  storage: SharedStorage;
+  recentFolder: string;
+  temporaryFolder: () => Promise<string>;
+  describe: DescribeOriginal;
+}
+
+/** Without a name from the sender, the URI's last part serves if it reads like a file's name. */
+function givenName({ uri, name }: OfferedFile): string {
+  const lastPart = nameOf(unescaped(uri.replace(/[?#].*/, '')));
+  return safeOfferedName(name ?? (isDocumentName(lastPart) ? lastPart : ''));
+}
+
+/** A listed file with the same bytes, and the same name if the sender gave one. */
+async function listedTwin({ index, files }: Receiver, { uri }: OfferedFile, copy: string, sizeBytes: number) {
+  const name = nameKey(nameOf(copy));
+  const isNamed = isDocumentName(name);
+  const inUri = ({ path }: IndexedDocument) =>
+    Number(unescaped(uri).endsWith(`${nameOf(folderOf(path))}/${nameOf(path)}`));
+  const candidates = index.catalog.orders.size
+    .filter((document) => document.sizeBytes === sizeBytes && (!isNamed || nameKey(document.name) === name))
+    .sort((a, b) => inUri(b) - inUri(a));
+  return (await firstTwin(files, copy, candidates))?.path;
+}
+
+async function earlierCopyOf({ index, files, recentFolder }: Receiver, uri: string, name: string) {
+  const copies = index.catalog.orders.name.filter(
+    (each) => each.name === name && isInside(each.path, recentFolder),
+  );
+  for (const { path } of copies) if ((await readOriginalNote(files, path))?.uri === uri) return path;
+  return undefined;
+}
+
+/** Moves the temporary `copy` into Recent. What is no document stays where it is, for the viewer to explain. */
+async function keep(
+  receiver: Receiver,
+  offered: OfferedFile,
+  copy: string,
+  sizeBytes: number,
+): Promise<string> {
+  const { files, recentFolder } = receiver;
+  let name = nameOf(copy);
+  if (!isDocumentName(name)) {
+    const content = await detectContent(fileSource(files, copy, sizeBytes), '');
+    if (!isFormat(content)) return copy;
+    name = safeName(name, `.${content}`);
+  }
+  const earlier = offered.isLasting ? await earlierCopyOf(receiver, offered.uri, name) : undefined;
+  const path = earlier ?? `${recentFolder}/${uniqueToken()}/${name}`;
+  await files.makeFolder(folderOf(path));
+  await files.replace(copy, path);
+  await indexFiles(receiver, [path]);
+  return path;
+}
+
+/** Gives the path at which to open an offered file: its own if it is listed, or else that of a copy in Recent. */
+export async function receive(receiver: Receiver, offered: OfferedFile): Promise<string> {
+  const { index, files } = receiver;
+  const sharedPath = sharedPathOf(offered.uri, receiver.storage);
+  if (sharedPath && covers(index.scope, sharedPath)) {
+    await indexFiles(receiver, [sharedPath]);
+    if (index.byPath.has(sharedPath)) return sharedPath;
+  }
+
+  // The sender's grant ends with this screen, so the file is copied at once.
+  const folder = await receiver.temporaryFolder();
+  const copy = `${folder}/${givenName(offered)}`;
+  await files.copy(/^file:/i.test(offered.uri) ? sharedPath! : offered.uri, copy).catch((error: unknown) => {
+    throw isKind(error, 'no-space')
+      ? error
+      : refused("This file can't be opened. The app that holds it did not hand it over.", error);
+  });
+  const sizeBytes = (await files.stat(copy))?.sizeBytes ?? 0;
+  const path =
+    (await listedTwin(receiver, offered, copy, sizeBytes)) ??
+    (await keep(receiver, offered, copy, sizeBytes));
+
+  if (path !== copy) await files.removeFolder(folder);
+  if (offered.isLasting && isInside(path, receiver.recentFolder)) {
+    await writeOriginalNote(files, path, offered.uri, await receiver.describe(offered.uri));
+  }
+  return path;
+}

@@ -1,0 +1,38 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
+import { cancelled, refused } from '@/lib/errors';
+import { folderOf } from '@/lib/files/paths';
+
+import { chooseFolder, SAMPLES_VOLUME, type FolderHandle } from './browser-storage';
+import { fileSystem } from './file-system';
+import type { AccessRequests } from './types';
+
+async function pickFolder(): Promise<void> {
+  const { showDirectoryPicker } = window as {
+    showDirectoryPicker?: (options: object) => Promise<FolderHandle>;
+  };
+  if (!showDirectoryPicker)
+    throw refused("This browser can't open a folder. Use Chrome or Edge, or the samples.");
+  await chooseFolder(
+    await showDirectoryPicker({ mode: 'readwrite' }).catch(() => Promise.reject(cancelled())),
+  );
+}
+
+async function unpackSamples(): Promise<void> {
+  await chooseFolder(undefined);
+  const samples: Record<string, string> = (await import('@/assets/generated/samples.json')).default;
+  for (const [relativePath, base64] of Object.entries(samples)) {
+    const path = `${SAMPLES_VOLUME}/${relativePath}`;
+    await fileSystem.makeFolder(folderOf(path));
+    if (!(await fileSystem.stat(path))) await fileSystem.write(path, fromBase64(base64));
+  }
+}
+
+export const accessRequests: AccessRequests = {
+  explanation:
+    'In a browser, a folder plays the storage of a phone. The app lists, opens and edits the documents in it, and nothing leaves this computer.',
+  requests: [
+    { label: 'Choose a folder', ask: pickFolder },
+    { label: 'Use sample documents', ask: unpackSamples },
+  ],
+};

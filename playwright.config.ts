@@ -1,0 +1,40 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+const PORT = Number(process.env.E2E_PORT ?? 8190);
+
+const chromium =
+  process.env.CHROMIUM_PATH ??
+  (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((folder) =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
+    )
+    .find((file) => fs.existsSync(file));
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  use: {
+    baseURL: process.env.E2E_URL ?? `http://localhost:${PORT}`,
+    viewport: { width: 412, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    launchOptions: { executablePath: chromium, args: ['--disable-quic', '--disable-background-networking'] },
+  },
+  // E2E_URL names a development server to use in place of a fresh export.
+  webServer: process.env.E2E_URL
+    ? undefined
+    : {
+        command: `node scripts/expo.mjs export --platform web --output-dir dist/web && npx sirv dist/web --single --quiet --port ${PORT}`,
+        port: PORT,
+        timeout: 900_000,
+      },
+});

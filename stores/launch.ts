@@ -1,0 +1,22 @@
+import { removeEarlierTemporaryFiles } from '@/platform/temporary-files';
+
+import { refreshAccess } from './access';
+import { openLibrary } from './library';
+import { showError } from './notices';
+import { tidyRecentFiles } from './recent';
+import { rescan } from './scan';
+import { loadSettings } from './settings';
+
+/** Looks at storage again: at launch, on return to the app, on a new grant and on pull to refresh. */
+export async function refreshLibrary(): Promise<void> {
+  await rescan().catch(showError);
+  await tidyRecentFiles();
+}
+
+/** Resolves as soon as the first screen can be chosen. The stored index loads, and then a scan runs, behind it. */
+export async function launch(): Promise<void> {
+  await loadSettings();
+  await refreshAccess();
+  void openLibrary();
+  void refreshLibrary().then(() => removeEarlierTemporaryFiles().catch(() => undefined));
+}

@@ -1,0 +1,69 @@
+import path from 'node:path';
+
+import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
+import { AppState } from 'react-native';
+
+import { setHomeSearch } from '@/stores/home-search';
+import { library } from '@/stores/library';
+import { dismissNotice } from '@/stores/notices';
+import { tidyRecentFiles } from '@/stores/recent';
+import { stopScan, useScan } from '@/stores/scan';
+
+// A screen's first render also compiles its libraries.
+configure({ asyncUtilTimeout: 30_000 });
+
+const routes = requireContext(path.resolve(__dirname, '../app'), true, /\.tsx?$/);
+
+let isRunning = false;
+
+/** Waits until no scan is running and everything is stored. */
+export async function settle() {
+  await waitFor(() => expect(useScan.getState().status).toMatch(/done|error/));
+  await act(async () => {
+    await tidyRecentFiles();
+    await (await library()).index.save();
+  });
+}
+
+export async function closeApp() {
+  if (!isRunning) return;
+  isRunning = false;
+  cleanup();
+  await stopScan();
+  await tidyRecentFiles();
+  setHomeSearch('');
+  dismissNotice();
+}
+
+afterEach(closeApp);
+
+/** Starts the real routes on the booted stand-in phone, as from the launcher. Calling it again is a restart. */
+export async function renderApp(location = '/') {
+  await closeApp();
+  isRunning = true;
+  useScan.setState({ status: 'idle' });
+  AppState.addEventListener.mockClear();
+  render(<ExpoRoot context={routes} location={location} />);
+  await settle();
+}
+
+export async function returnToForeground() {
+  useScan.setState({ status: 'idle' });
+  await act(async () => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls)
+      if (event === 'change') listener('active');
+  });
+  await settle();
+}
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+/** A file's row, whose label starts with its name. */
+export const findRow = (name) => screen.findByLabelText(`${name}, `, { exact: false });
+
+export const listedNames = () => screen.queryAllByTestId('file-name').map((text) => textOf(text));
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
