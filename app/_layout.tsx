@@ -6,6 +6,7 @@ import { NoticeBar } from '@/components/ui/notice-bar';
 import { Themed } from '@/components/ui/themed';
 import { useLaunch } from '@/hooks/use-launch';
 import { useOpenWith } from '@/hooks/use-open-with';
+import { PdfEngineHost } from '@/platform/pdf-engine/host';
 
 function Screens() {
   useOpenWith();
@@ -19,6 +20,7 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <Themed>
         <Screens />
+        <PdfEngineHost />
         <NoticeBar />
         <StatusBar style="dark" />
       </Themed>

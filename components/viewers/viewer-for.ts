@@ -1,8 +1,10 @@
-import type { ComponentType } from 'react';
+import { lazy, type ComponentType } from 'react';
 
 import type { Category } from '@/lib/formats/format';
 
 import type { ViewerProps } from './viewer-props';
 
 /** Each viewer, with its libraries, loads on first use: `pdf: lazy(() => import('./pdf/pdf-viewer'))`. */
-export const VIEWERS: Partial<Record<Category, ComponentType<ViewerProps>>> = {};
+export const VIEWERS: Partial<Record<Category, ComponentType<ViewerProps>>> = {
+  pdf: lazy(() => import('./pdf/pdf-viewer')),
+};

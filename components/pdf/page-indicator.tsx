@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { TextField } from '@/components/ui/text-field';
+
+interface PageIndicatorProps {
+  page: number;
+  pageCount: number;
+  onGoTo: (page: number) => void;
+}
+
+function GoToPageDialog({ pageCount, onGoTo, onClose }: PageIndicatorProps & { onClose: () => void }) {
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string | null>(null);
+
+  function go() {
+    const page = Number(typed);
+    if (!Number.isInteger(page) || page < 1 || page > pageCount)
+      return setError(`Type a number from 1 to ${pageCount}.`);
+    onClose();
+    onGoTo(page);
+  }
+
+  return (
+    <Dialog
+      title="Go to page"
+      onDismiss={onClose}
+      actions={
+        <>
+          <Button compact look="outlined" label="Cancel" onPress={onClose} />
+          <Button compact label="Go" onPress={go} />
+        </>
+      }
+    >
+      <TextField
+        label="Page number"
+        hint={`From 1 to ${pageCount}`}
+        value={typed}
+        error={error}
+        inputMode="numeric"
+        returnKeyType="go"
+        autoFocus
+        onChangeText={setTyped}
+        onSubmitEditing={go}
+      />
+    </Dialog>
+  );
+}
+
+/** "n / total", which opens Go to page. */
+export function PageIndicator(props: PageIndicatorProps) {
+  const [isAsking, setIsAsking] = useState(false);
+  const label = `${props.page} / ${props.pageCount}`;
+  return (
+    <>
+      <Button
+        compact
+        look="outlined"
+        label={label}
+        description={`Page ${label}. Go to page`}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && <GoToPageDialog {...props} onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
