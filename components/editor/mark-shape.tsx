@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { G, Path, Rect, Text } from 'react-native-svg';
+
+import { palette } from '@/constants/theme';
+import { ADDED_TEXT, HIGHLIGHTER_OPACITY } from '@/lib/pdf/edit/edit-op';
+import type { Mark } from '@/lib/pdf/editor/changes';
+import type { PageFrame } from '@/lib/pdf/editor/page-frame';
+import { pathOf } from '@/lib/pdf/editor/strokes';
+
+export const PEN = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+
+/** One mark, in shown coordinates. */
+export const MarkShape = memo(function MarkShape({ mark, frame }: { mark: Mark; frame: PageFrame }) {
+  const { x, y, width, height } = frame.regionOf(mark);
+  switch (mark.type) {
+    case 'ink': {
+      const { points, tool } = mark.payload;
+      const path = pathOf([points.map((point) => frame.toShown(point))]);
+      const opacity = tool === 'highlighter' ? HIGHLIGHTER_OPACITY : 1;
+      return (
+        <Path
+          {...PEN}
+          d={path}
+          stroke={mark.color}
+          strokeWidth={mark.payload.width}
+          strokeOpacity={opacity}
+        />
+      );
+    }
+    case 'signature': {
+      const strokes = mark.payload.strokes.map((points) =>
+        points.map((point) => ({ x: x + point.x * width, y: y + point.y * height })),
+      );
+      return (
+        <Path {...PEN} d={pathOf(strokes)} stroke={mark.color} strokeWidth={mark.payload.width * width} />
+      );
+    }
+    case 'note': {
+      const ruling = [0.3, 0.5, 0.7].map((down) =>
+        [0.2, 0.8].map((across) => ({ x: x + across * width, y: y + down * height })),
+      );
+      return (
+        <G stroke={palette.text} strokeWidth={width / 24}>
+          <Rect x={x} y={y} width={width} height={height} fill={mark.color} />
+          <Path d={pathOf(ruling)} />
+        </G>
+      );
+    }
+    case 'textAdd': {
+      const { size } = mark.payload;
+      return mark.lines?.map((line, index) => (
+        <Text
+          key={index}
+          x={x}
+          y={y + size * (ADDED_TEXT.baseline + index * ADDED_TEXT.lineHeight)}
+          fill={mark.color}
+          fontSize={size}
+          fontFamily="sans-serif"
+        >
+          {/* SVG would fold a row of ordinary spaces into one. */}
+          {line.replaceAll(' ', '\u00a0')}
+        </Text>
+      ));
+    }
+  }
+});

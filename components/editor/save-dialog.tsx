@@ -1,0 +1,89 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Dialog } from '@/components/ui/dialog';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Body, ErrorText } from '@/components/ui/text';
+import type { EditSession } from '@/hooks/use-edit-session';
+import { useSaveEdits } from '@/hooks/use-save-edits';
+import type { EditOp } from '@/lib/pdf/edit/edit-op';
+import { editedStem } from '@/lib/pdf/editor/save-edited';
+import { canSaveInPlace } from '@/stores/edited-pdfs';
+
+interface SaveDialogProps {
+  session: EditSession;
+  ops: readonly EditOp[];
+  /** With a path at which the result can be read. */
+  onSaved: (path: string) => void;
+  onClose: () => void;
+}
+
+export function SaveDialog({ session, ops, onSaved, onClose }: SaveDialogProps) {
+  const { state, save } = useSaveEdits(session, ops, onSaved);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { name } = session.file;
+
+  if (state.stage !== 'choosing') {
+    const canCancel = state.stage === 'building';
+    const cancel = () => canCancel && state.cancel();
+    return (
+      <Dialog
+        title="Saving"
+        ignoresTapOutside
+        onDismiss={cancel}
+        actions={<Button compact look="outlined" label="Cancel" disabled={!canCancel} onPress={cancel} />}
+      >
+        <ProgressBar label="Saving" fraction={canCancel ? state.fraction : undefined} />
+      </Dialog>
+    );
+  }
+
+  if (isConfirming) {
+    return (
+      <ConfirmDialog
+        danger
+        title="Overwrite the original?"
+        message={`"${name}" is replaced by the edited PDF. This can't be undone.`}
+        confirmLabel="Overwrite"
+        onConfirm={() => {
+          setIsConfirming(false);
+          save('overwrite');
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    );
+  }
+
+  return (
+    <Dialog
+      title="Save changes"
+      onDismiss={onClose}
+      actions={<Button compact look="plain" label="Cancel" onPress={onClose} />}
+    >
+      {state.problem && <ErrorText>{`Not saved. ${state.problem}`}</ErrorText>}
+      {session.editable.isSigned && (
+        <ErrorText>
+          This PDF is digitally signed. In the saved file, that signature will no longer hold.
+        </ErrorText>
+      )}
+      {canSaveInPlace(session.path) ? (
+        <>
+          <Body>{`A copy is saved beside the original, as "${editedStem(name)}.pdf".`}</Body>
+          <Button compact label="Save a copy" onPress={() => save('copy')} />
+          <Button
+            compact
+            look="outlined"
+            label="Overwrite the original"
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
+      ) : (
+        <>
+          <Body>Choose a place and a name for the edited PDF.</Body>
+          <Button compact label="Save as" onPress={() => save('save-as')} />
+        </>
+      )}
+    </Dialog>
+  );
+}

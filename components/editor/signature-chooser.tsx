@@ -1,0 +1,74 @@
+import { useEffect, useState } from 'react';
+import { Image, Pressable, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { IconButton } from '@/components/ui/icon-button';
+import { Body } from '@/components/ui/text';
+import { border, corner, palette, space } from '@/constants/theme';
+import type { Point } from '@/lib/pdf/edit/edit-op';
+import { strokesOfPath } from '@/lib/pdf/editor/strokes';
+import { showError } from '@/stores/notices';
+import { pictureOf, removeSignature, useSignatures, type Signature } from '@/stores/signatures';
+
+interface SignatureChooserProps {
+  onChoose: (strokes: Point[][]) => void;
+  onDrawNew: () => void;
+  onClose: () => void;
+}
+
+function Thumbnail({ signature }: { signature: Signature }) {
+  const [uri, setUri] = useState<string>();
+  useEffect(() => void pictureOf(signature).then(setUri, showError), [signature]);
+  return uri && <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.thumbnail} />;
+}
+
+export function SignatureChooser({ onChoose, onDrawNew, onClose }: SignatureChooserProps) {
+  const signatures = useSignatures((state) => state.signatures);
+  return (
+    <Dialog
+      title="Your signatures"
+      onDismiss={onClose}
+      actions={
+        <>
+          <Button compact look="outlined" label="Cancel" onPress={onClose} />
+          <Button compact label="Draw new" onPress={onDrawNew} />
+        </>
+      }
+    >
+      <Body size="md">{signatures.length > 0 ? 'Tap one to place it on the page.' : 'None is saved.'}</Body>
+      {signatures.map((signature, index) => (
+        <View key={signature.id} style={styles.row}>
+          <Pressable
+            role="button"
+            aria-label={`Place signature ${index + 1}`}
+            onPress={() => onChoose(strokesOfPath(signature.strokesSvg))}
+            style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
+          >
+            <Thumbnail signature={signature} />
+          </Pressable>
+          <IconButton
+            icon="delete"
+            label={`Delete signature ${index + 1}`}
+            onPress={() => removeSignature(signature).catch(showError)}
+          />
+        </View>
+      ))}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  choice: {
+    flex: 1,
+    height: 72,
+    padding: space.xs,
+    borderWidth: border.thick,
+    borderColor: palette.blue,
+    borderRadius: corner.control,
+    backgroundColor: palette.ground,
+  },
+  pressed: { opacity: 0.6 },
+  thumbnail: { flex: 1 },
+});

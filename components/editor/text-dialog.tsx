@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { ErrorText } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { INK_COLORS } from '@/constants/ink';
+import { TEXT_SIZE } from '@/constants/pdf-editor-limits';
+import { space } from '@/constants/theme';
+import { messageOf } from '@/lib/errors';
+import type { TextStyle } from '@/lib/pdf/edit/edit-op';
+
+import { ColorPicker } from './color-picker';
+import { FormDialog } from './form-dialog';
+
+export interface TextValues extends TextStyle {
+  text: string;
+  color: string;
+}
+
+interface TextDialogProps {
+  /** A run is one line of the page's own text, which can also be bold or italic, or be emptied. */
+  kind: 'run' | 'new' | 'added';
+  initial: TextValues;
+  /** If it fails, the dialog stays and says why. */
+  onSubmit: (values: TextValues) => Promise<void>;
+  onDelete?: () => void;
+  onClose: () => void;
+}
+
+export function TextDialog({ kind, initial, onSubmit, onDelete, onClose }: TextDialogProps) {
+  const initialSize = `${Number(initial.size.toFixed(1))}`;
+  const [values, setValues] = useState(initial);
+  const [typedSize, setTypedSize] = useState(initialSize);
+  const [problem, setProblem] = useState<string | null>(null);
+  const [isBusy, setIsBusy] = useState(false);
+  const change = (changes: Partial<TextValues>) => setValues({ ...values, ...changes });
+
+  const size = typedSize === initialSize ? initial.size : Number(typedSize.replace(',', '.'));
+  const isSizeValid = size === initial.size || (size >= TEXT_SIZE.least && size <= TEXT_SIZE.most);
+  const isChanged = JSON.stringify({ ...values, size }) !== JSON.stringify(initial);
+  const canSubmit = !isBusy && isSizeValid && (kind === 'run' || values.text.trim() !== '');
+
+  function submit() {
+    if (!isChanged) return onClose();
+    setIsBusy(true);
+    onSubmit({ ...values, size }).then(onClose, (error: unknown) => {
+      setProblem(messageOf(error));
+      setIsBusy(false);
+    });
+  }
+
+  return (
+    <FormDialog
+      title={kind === 'new' ? 'Add text' : 'Edit text'}
+      hasInput={isChanged}
+      onSubmit={submit}
+      {...{ canSubmit, onDelete, onClose }}
+    >
+      <TextField
+        label="Text"
+        value={values.text}
+        error={problem}
+        multiline
+        autoFocus
+        submitBehavior={kind === 'run' ? 'blurAndSubmit' : 'newline'}
+        style={styles.text}
+        onChangeText={(text) => change({ text: kind === 'run' ? text.replace(/[\r\n]+/g, ' ') : text })}
+      />
+      <View style={styles.row}>
+        <View style={styles.size}>
+          <TextField label="Size" value={typedSize} inputMode="decimal" onChangeText={setTypedSize} />
+        </View>
+        {kind === 'run' && (
+          <>
+            <IconButton
+              outlined
+              icon="format-bold"
+              label="Bold"
+              selected={values.bold}
+              onPress={() => change({ bold: !values.bold })}
+            />
+            <IconButton
+              outlined
+              icon="format-italic"
+              label="Italic"
+              selected={values.italic}
+              onPress={() => change({ italic: !values.italic })}
+            />
+          </>
+        )}
+      </View>
+      {!isSizeValid && <ErrorText>{`Type a size from ${TEXT_SIZE.least} to ${TEXT_SIZE.most}.`}</ErrorText>}
+      <ColorPicker
+        colors={INK_COLORS}
+        original={initial.color}
+        value={values.color}
+        onChange={(color) => change({ color })}
+      />
+    </FormDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { minHeight: space.xxl * 2 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  size: { flex: 1 },
+});
