@@ -6,5 +6,3 @@ export const MAX_STREAMED_PART_BYTES = 512 * MB;
 export const MAX_WHOLE_PART_BYTES = 96 * MB;
 /** Elements inside elements. Twenty tables nested in each other, each in a text box, stay below it. */
 export const MAX_XML_DEPTH = 256;
-/** Tables inside tables in a DOC file. */
-export const MAX_TABLE_DEPTH = 64;

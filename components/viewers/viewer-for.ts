@@ -7,4 +7,5 @@ import type { ViewerProps } from './viewer-props';
 /** Each viewer, with its libraries, loads on first use: `pdf: lazy(() => import('./pdf/pdf-viewer'))`. */
 export const VIEWERS: Partial<Record<Category, ComponentType<ViewerProps>>> = {
   pdf: lazy(() => import('./pdf/pdf-viewer')),
+  word: lazy(() => import('./word/word-viewer')),
 };

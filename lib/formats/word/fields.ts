@@ -1,4 +1,5 @@
 import type { Run } from './model';
+import { unicodeText } from './symbols';
 
 interface Field {
   code: string;
@@ -42,6 +43,12 @@ export class Fields {
     this.inCodes--;
   }
 
+  /** So that a field which a file forgets to end can't hide all that follows it. */
+  endCodes(): void {
+    if (this.inCodes > 0) for (const field of this.open) field.hasResult = true;
+    this.inCodes = 0;
+  }
+
   /** Returns what Word shows for a field that stores no result, if it shows anything. */
   end(): Pick<Run, 'text' | 'field'> | undefined {
     const field = this.open.pop();
@@ -51,9 +58,24 @@ export class Fields {
     if (field.hasResult) return undefined;
     const pageField = pageFieldOf(field.code);
     if (pageField) return { text: '1', field: pageField };
-    const prompt = /^\s*MACROBUTTON\s+\S+\s+(.+)/.exec(field.code)?.[1];
-    return prompt ? { text: prompt } : undefined;
+    return { text: textInCode(field.code) };
   }
+}
+
+/** Three kinds of field carry what they show in their code. */
+function textInCode(code: string): string {
+  const [, name, rest = ''] = /^\s*(\w+)\s+(.*)/.exec(code) ?? [];
+  if (name === 'MACROBUTTON') return rest.replace(/^\S+\s*/, '');
+  if (name === 'SYMBOL') {
+    const sign = Number(rest.split(' ')[0]);
+    return sign >= 0x20 ? unicodeText(String.fromCharCode(sign), /\\f\s+"([^"]*)"/.exec(rest)?.[1]) : '';
+  }
+  if (name !== 'EQ') return '';
+  const wordUnderReading = /\\s\\up ?\d+\([^()]*\)[,;]([^()]*)\)/.exec(rest)?.[1];
+  return (
+    wordUnderReading ??
+    rest.replace(/\\f\(([^(),;]*)[,;]([^()]*)\)/gi, '$1/$2').replace(/\\[a-z]+ ?\d*/gi, '')
+  );
 }
 
 export function pageFieldOf(code: string): Run['field'] {

@@ -46,10 +46,20 @@ export interface ParagraphEnd {
 const isBlank = (inline: Run | Figure) => inline.kind === 'run' && inline.text.trim() === '';
 
 function layoutOf(format: ParagraphFormat): ParagraphLayout {
-  const { listId: _id, listLevel: _level, startsPage: _starts, hugsSameStyle: _hugs, ...own } = format;
+  const {
+    listId: _id,
+    listLevel: _level,
+    startsPage: _starts,
+    hugsSameStyle: _hugs,
+    clearedTabs,
+    ...own
+  } = format;
   const layout = { ...PLAIN_LAYOUT, ...own };
+  if (clearedTabs) layout.tabs = layout.tabs.filter(({ atPt }) => !clearedTabs.includes(atPt));
+  // Text that reached into the margin starts at it.
+  const firstStart = clamp(layout.indentPt + layout.firstLinePt, 0, 720);
   layout.indentPt = clamp(layout.indentPt, 0, 720);
-  layout.firstLinePt = clamp(layout.firstLinePt, -layout.indentPt, 720);
+  layout.firstLinePt = firstStart - layout.indentPt;
   layout.beforePt = clamp(layout.beforePt, 0, 360);
   layout.afterPt = clamp(layout.afterPt, 0, 360);
   layout.lineSpacing = clamp(layout.lineSpacing, 0.9, 4);
@@ -146,6 +156,8 @@ export class Flow {
     let paragraph = first;
     let mayBeEmpty = this.floats.length === 0 && !isMarkHidden;
     const hasContent = () => paragraph.marker !== undefined || !paragraph.inlines.every(isBlank);
+    // Nothing should come between a heading and its text.
+    if (first.layout.heading) for (const float of this.floats.splice(0)) this.blocks.push(float);
     for (const piece of this.pieces) {
       if (piece.kind === 'run' || (piece.kind === 'figure' && piece.heightPt <= TALLEST_INLINE_FIGURE_PT)) {
         paragraph.inlines.push(piece);

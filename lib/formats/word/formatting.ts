@@ -14,6 +14,8 @@ export interface ParagraphFormat extends Partial<ParagraphLayout> {
   listId?: number;
   listLevel?: number;
   startsPage?: boolean;
+  /** The positions of inherited tab stops that are taken away. */
+  clearedTabs?: number[];
   /** No space is left between this paragraph and a neighbour of the same style. */
   hugsSameStyle?: boolean;
 }

@@ -1,7 +1,5 @@
 import type { Block, Running, WordDocument } from './model';
 
-export type Place = 'header' | 'body' | 'note' | 'footer';
-
 export function blockText(block: Block): string {
   switch (block.kind) {
     case 'paragraph': {
@@ -43,10 +41,10 @@ function distinct(runnings: Running[]): Block[] {
   return [...byText.values()].flat();
 }
 
-/** The document as one unpaged column. */
-export const readingOrder = ({ sections, notes }: WordDocument): [Place, Block[]][] => [
-  ['header', distinct(sections.map((section) => section.header))],
-  ['body', sections.flatMap((section) => section.blocks)],
-  ['note', notes],
-  ['footer', distinct(sections.map((section) => section.footer))],
+/** The document as one unpaged column: its headers, body, notes and footers. */
+export const readingOrder = ({ sections, notes }: WordDocument): Block[][] => [
+  distinct(sections.map((section) => section.header)),
+  sections.flatMap((section) => section.blocks),
+  notes,
+  distinct(sections.map((section) => section.footer)),
 ];

@@ -60,15 +60,17 @@ export function runFormat(properties: Property[], inherited: RunFormat, fonts: s
   return format;
 }
 
-function addedTabs(operand: DataView): TabStop[] {
+function tabChanges(operand: DataView): ParagraphFormat {
   const at = operand.byteLength > 0 ? 1 + operand.getUint8(0) * 2 : 0;
   const count = at < operand.byteLength ? operand.getUint8(at) : 0;
-  if (at + 1 + count * 3 > operand.byteLength) return [];
-  return times(count, (index) => {
+  if (at + 1 + count * 3 > operand.byteLength) return {};
+  const clearedTabs = times(at >> 1, (index) => points(operand.getUint16(1 + index * 2, true)));
+  const tabs = times(count, (index) => {
     const kind = operand.getUint8(at + 1 + count * 2 + index);
     const atPt = points(operand.getUint16(at + 1 + index * 2, true));
     return { atPt, align: TAB_ALIGNMENTS[kind & 7] ?? 'left', leader: LEADERS[(kind >> 3) & 7] };
   });
+  return { tabs, clearedTabs };
 }
 
 export function paragraphFormat(properties: Property[]): ParagraphFormat {
@@ -87,7 +89,7 @@ export function paragraphFormat(properties: Property[]): ParagraphFormat {
     else if (code === 0x442d) format.shading = paletteShading(value);
     else if (code === 0xc64d) format.shading = trueShading(operand);
     else if (code === 0x6426) format.hasRuleBelow = isDrawnBorder(value);
-    else if (code === 0xc60d) format.tabs = addedTabs(operand);
+    else if (code === 0xc60d) Object.assign(format, tabChanges(operand));
     else if (code === 0x2407) format.startsPage = value !== 0;
     else if (code === 0x246d) format.hugsSameStyle = value !== 0;
   }

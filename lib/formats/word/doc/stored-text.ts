@@ -60,11 +60,14 @@ function paragraphProperties(page: DataView, at: number): DataView {
 /** Formatting is kept in pages of spans of the file. A page is read when the text first reaches it. */
 function propertyFinder(file: WordFile, kind: 'runPages' | 'paragraphPages') {
   const [entryBytes, read] = kind === 'runPages' ? [1, runProperties] : [13, paragraphProperties];
-  const index: (Span & { spans?: Span[] })[] = file.spans(kind, 4);
-
-  function readPage(number: number): Span[] {
-    const page = slice(file.main, number * PAGE_BYTES, PAGE_BYTES);
+  // Some writers get the index's own positions wrong, so each page is asked where it ends.
+  const index = file.spans(kind, 4).map(({ data }) => {
+    const page = slice(file.main, (data.getUint32(0, true) & 0x3fffff) * PAGE_BYTES, PAGE_BYTES);
     const count = page.getUint8(PAGE_BYTES - 1);
+    return { page, count, end: page.getInt32(count * 4, true), spans: undefined as Span[] | undefined };
+  });
+
+  function readPage({ page, count }: (typeof index)[number]): Span[] {
     const lists = new Map([[0, NO_PROPERTIES]]);
     return times(count, (entry) => {
       const at = page.getUint8((count + 1) * 4 + entry * entryBytes) * 2;
@@ -79,7 +82,7 @@ function propertyFinder(file: WordFile, kind: 'runPages' | 'paragraphPages') {
 
   return (offset: number): Span | undefined => {
     const page = spanAt(index, offset);
-    return page && spanAt((page.spans ??= readPage(page.data.getUint32(0, true) & 0x3fffff)), offset);
+    return page && spanAt((page.spans ??= readPage(page)), offset);
   };
 }
 

@@ -94,7 +94,7 @@ export class StoryReader {
     const markFormat = this.formatOf(this.stored.runAt(mark).lists, style.run);
     const { depth, endsCell, endsRow } = tablePosition(properties, markCharacter);
     const flow = tables.goTo(depth);
-    if (endsRow) return tables.innermost?.endRow(properties, markFormat.isDeleted);
+    if (endsRow && start === mark) return tables.innermost?.endRow(properties, markFormat.isDeleted);
 
     const end = '\r\x07\f'.includes(markCharacter) ? mark : mark + 1;
     for (let position = start; position < end;) {

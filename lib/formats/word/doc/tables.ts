@@ -1,4 +1,4 @@
-import { MAX_TABLE_DEPTH } from '@/constants/office-limits';
+import { MAX_TABLE_DEPTH } from '@/constants/word-limits';
 import { nestedTooDeeply } from '@/lib/formats/ooxml/xml';
 
 import { type Composer, Flow } from '../flow';

@@ -17,7 +17,8 @@ export function mathText(element: XmlElement | undefined): string {
 
   switch (element.tagName) {
     case 't':
-      return textOf(element);
+      // Unicode's mathematical alphabets are ordinary letters in a style.
+      return textOf(element).replace(/\ud835[\udc00-\udfff]|ℎ/g, (letter) => letter.normalize('NFKC'));
     case 'del':
       return '';
     case 'f':

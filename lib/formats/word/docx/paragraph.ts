@@ -145,6 +145,7 @@ export function addParagraph(paragraph: XmlElement, story: Story, flow: Flow): v
   const run = { ...story.base.run, ...style.run };
   run.font = story.themeFonts.get(run.font) ?? run.font;
   addInlines(paragraph, run, story, flow);
+  flow.fields.endCodes();
 
   const mark = child(pPr, 'rPr');
   // With its mark deleted, what is left of a paragraph joins the next.

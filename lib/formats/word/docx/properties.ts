@@ -185,6 +185,9 @@ export function paragraphFormat(pPr: Maybe): ParagraphFormat {
         break;
       case 'tabs':
         format.tabs = tabStops(element);
+        format.clearedTabs = children(element, 'tab')
+          .filter((tab) => valueOf(tab) === 'clear')
+          .map((tab) => points(tab, 'pos') ?? 0);
         break;
       case 'pageBreakBefore':
         format.startsPage = isOn(element);

@@ -1,0 +1,56 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+/** A view that was moved reports that too, a little later. That must not move the one being dragged. */
+const ECHO_MS = 200;
+
+class Link {
+  readonly views = new Set<ScrollView>();
+  x = 0;
+  private leader: ScrollView | undefined;
+  private ledAt = 0;
+
+  follow(view: ScrollView, x: number): void {
+    const isEcho = view !== this.leader && Date.now() - this.ledAt < ECHO_MS;
+    if (isEcho || Math.abs(x - this.x) < 1) return;
+    [this.leader, this.ledAt, this.x] = [view, Date.now(), x];
+    for (const other of this.views) if (other !== view) other.scrollTo({ x, animated: false });
+  }
+}
+
+const links = new WeakMap<object, Link>();
+const linkOf = (group: object) => links.get(group) ?? links.set(group, new Link()).get(group)!;
+
+/** Scrolls sideways together with the others of its group: the pieces of one wide table. */
+export function LinkedScroll({ group, children }: { group: object; children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
+  const catchUp = () => scroller.current?.scrollTo({ x: linkOf(group).x, animated: false });
+
+  useEffect(() => {
+    const view = scroller.current;
+    if (!view) return;
+    const { views, x } = linkOf(group);
+    views.add(view);
+    view.scrollTo({ x, animated: false });
+    return () => void views.delete(view);
+  }, [group]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onContentSizeChange={catchUp}
+      onScroll={({ nativeEvent }) =>
+        scroller.current && linkOf(group).follow(scroller.current, nativeEvent.contentOffset.x)
+      }
+      style={styles.scroller}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ scroller: { flexGrow: 0 } });

@@ -1,0 +1,99 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import type { Paragraph } from '@/lib/formats/word/model';
+
+import { PictureView } from './figure-view';
+import { type Frame, LINE_COLOR } from './frame';
+import { shownRun, shownSize } from './run-text';
+
+const LINE_HEIGHT = 1.3;
+/** A phone's line is about half as long as a page's, and its indents shrink to match. */
+const INDENT_SHARE = 0.5;
+const DEEPEST_INDENT_SHARE = 0.3;
+const WIDEST_GAP_PT = 24;
+
+export function ParagraphView({ paragraph, frame }: { paragraph: Paragraph; frame: Frame }) {
+  const { layout, inlines, marker } = paragraph;
+  const { scale } = frame;
+  const { isRightToLeft } = layout;
+  const shading = layout.shading ?? frame.shading;
+  const sizePt = inlines.reduce(
+    (most, inline) => Math.max(most, inline.kind === 'run' ? inline.style.sizePt : 0),
+    0,
+  );
+  const fontSize = shownSize(sizePt || paragraph.sizePt) * scale;
+  // A fixed line height would cut off a picture that stands in the line.
+  const hasFigure = inlines.some((inline) => inline.kind === 'figure');
+  const lineHeight = hasFigure
+    ? undefined
+    : fontSize * LINE_HEIGHT * Math.min(Math.max(layout.lineSpacing, 1), 1.25);
+  const indentPt = layout.indentPt + (marker ? layout.firstLinePt : Math.min(layout.firstLinePt, 0));
+  const indent = Math.min(indentPt * INDENT_SHARE * scale, frame.width * DEEPEST_INDENT_SHARE);
+  const isAtEnd = (layout.align === 'right') !== isRightToLeft;
+  const label = marker && shownRun(marker, layout, scale, shading);
+  const hasFirstLineIndent = !marker && layout.firstLinePt > 0 && layout.align !== 'center';
+
+  return (
+    <View
+      style={[
+        layout.hasRuleBelow && styles.ruled,
+        {
+          flexDirection: isRightToLeft ? 'row-reverse' : 'row',
+          [isRightToLeft ? 'paddingRight' : 'paddingLeft']: indent,
+          marginTop: Math.min(layout.beforePt, WIDEST_GAP_PT) * scale,
+          marginBottom: Math.min(layout.afterPt, WIDEST_GAP_PT) * scale,
+          backgroundColor: layout.shading,
+          justifyContent:
+            layout.align === 'center' ? 'center' : layout.align === 'right' ? 'flex-end' : 'flex-start',
+        },
+      ]}
+    >
+      {label && (
+        <Text
+          allowFontScaling={false}
+          style={[
+            label.style,
+            styles.marker,
+            { lineHeight, minWidth: fontSize * 1.4, textAlign: isRightToLeft ? 'right' : 'left' },
+            { [isRightToLeft ? 'paddingLeft' : 'paddingRight']: fontSize * 0.35 },
+          ]}
+        >
+          {label.text}
+        </Text>
+      )}
+      <Text
+        selectable={!hasFigure}
+        allowFontScaling={false}
+        role={layout.heading && sizePt ? 'heading' : undefined}
+        style={{
+          flexShrink: 1,
+          flexGrow: marker && layout.align === 'center' ? 0 : 1,
+          fontSize,
+          lineHeight,
+          minHeight: lineHeight,
+          textAlign: layout.align === 'center' ? 'center' : isAtEnd ? 'right' : 'left',
+          writingDirection: isRightToLeft ? 'rtl' : 'auto',
+        }}
+      >
+        {hasFirstLineIndent && '\u2003'}
+        {inlines.map((inline, index) => {
+          if (inline.kind === 'figure') {
+            const width = Math.min(inline.widthPt * scale, frame.width - indent);
+            return <PictureView key={index} figure={inline} width={width} />;
+          }
+          const { text, style } = shownRun(inline, layout, scale, shading);
+          return (
+            <Text key={index} allowFontScaling={false} style={style}>
+              {text}
+            </Text>
+          );
+        })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ruled: { borderBottomWidth: 1, borderColor: LINE_COLOR },
+  marker: { maxWidth: '50%', flexShrink: 0 },
+});

@@ -1,0 +1,91 @@
+import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { columnEdges, fitColumns } from '@/lib/formats/word/column-widths';
+import type { Block, Table } from '@/lib/formats/word/model';
+
+import { type Frame, LINE_COLOR } from './frame';
+import { LinkedScroll } from './linked-scroll';
+
+const CELL_PADDING_PT = 3.5;
+const LINE = 1;
+
+/** Every piece of a table needs the same edges, which take some finding. */
+const fitted = new WeakMap<Table, { availablePt: number; edges: number[] }>();
+
+function edgesOf(table: Table, availablePt: number): number[] {
+  const known = fitted.get(table);
+  if (known?.availablePt === availablePt) return known.edges;
+  const edges = columnEdges(fitColumns(table, availablePt, CELL_PADDING_PT + LINE));
+  fitted.set(table, { availablePt, edges });
+  return edges;
+}
+
+interface TableViewProps {
+  table: Table;
+  frame: Frame;
+  /** The rows to draw, when the table comes in pieces. */
+  from?: number;
+  to?: number;
+  Content: ComponentType<{ blocks: Block[]; frame: Frame }>;
+}
+
+export function TableView({ table, frame, from = 0, to = Infinity, Content }: TableViewProps) {
+  const edges = edgesOf(table, (frame.width - LINE) / frame.scale).map((edge) =>
+    Math.round(edge * frame.scale),
+  );
+  const width = edges[edges.length - 1]! + LINE;
+  const padding = CELL_PADDING_PT * frame.scale;
+  const line = table.hasBorders ? LINE : 0;
+
+  const rows = table.rows.slice(from, to).map(({ cells }, offset) => {
+    const isLastRow = from + offset === table.rows.length - 1;
+    return (
+      <View key={offset} style={[styles.row, { width }]}>
+        {cells.map(({ column, span, continuesAbove, blocks, shading = frame.shading }, index) => {
+          const previous = cells[index - 1];
+          const isLast = index === cells.length - 1;
+          const cellWidth = edges[column + span]! - edges[column]!;
+          const style = {
+            width: cellWidth + (isLast ? line : 0),
+            marginLeft: edges[column]! - (previous ? edges[previous.column + previous.span]! : 0),
+            paddingHorizontal: padding,
+            backgroundColor: shading,
+            borderLeftWidth: line,
+            borderRightWidth: isLast ? line : 0,
+            borderTopWidth: continuesAbove ? 0 : line,
+            borderBottomWidth: isLastRow ? line : 0,
+          };
+          return (
+            <View key={index} style={[styles.cell, style]}>
+              <Content
+                blocks={blocks}
+                frame={{ ...frame, shading, width: Math.max(cellWidth - 2 * padding - line, 1) }}
+              />
+            </View>
+          );
+        })}
+      </View>
+    );
+  });
+
+  return (
+    <View style={[from === 0 && styles.first, to >= table.rows.length && styles.last]}>
+      {width > frame.width + LINE ? (
+        <LinkedScroll group={table}>
+          <View>{rows}</View>
+        </LinkedScroll>
+      ) : (
+        rows
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  first: { paddingTop: space.xs },
+  last: { paddingBottom: space.xs },
+  row: { flexDirection: 'row' },
+  cell: { paddingVertical: 2, borderColor: LINE_COLOR },
+});

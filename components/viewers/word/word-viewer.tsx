@@ -1,0 +1,88 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { space } from '@/constants/theme';
+import { useDocumentModel } from '@/hooks/use-document-model';
+import { readWord } from '@/lib/formats/word/read-word';
+import { type ScreenItem, screenItems } from '@/lib/formats/word/screen-items';
+
+import { Opening } from '../opening';
+import type { ViewerProps } from '../viewer-props';
+import { ItemView } from './item-view';
+import { PinchArea, ZoomBar } from './zoom';
+
+/** Makes Word's usual 11 points about the size of a phone's body text. */
+const UNITS_PER_POINT = 1.4;
+
+export default function WordViewer({ path, format, onFailure }: ViewerProps) {
+  const [start, setStart] = useState<ScreenItem[]>();
+  const { model, progress } = useDocumentModel(
+    path,
+    async (bytes, work) =>
+      screenItems(await readWord(bytes, format, work, (opening) => setStart(screenItems(opening)))),
+    onFailure,
+  );
+  const items = model ?? start;
+  if (model?.length === 0)
+    return <EmptyState icon="notes" title="No text" message="This document is empty." />;
+  if (!items?.length) return <Opening fraction={progress} />;
+
+  return (
+    <View style={styles.filling}>
+      <Reflowed items={items} />
+      {!model && (
+        <View style={styles.progress}>
+          <ProgressBar label="Reading the rest" fraction={progress} height={4} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Reflowed({ items }: { items: ScreenItem[] }) {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
+  const [zoom, setZoom] = useState(1);
+  const list = useRef<FlashListRef<ScreenItem>>(null);
+  const place = useRef(0);
+  // The system's text size is part of the scale, so that columns and pictures grow with the words.
+  const frame = { width: width - 2 * space.md, scale: UNITS_PER_POINT * fontScale * zoom, zoom };
+
+  function changeZoom(next: number) {
+    place.current = list.current?.getFirstVisibleIndex() ?? 0;
+    setZoom(next);
+  }
+
+  useEffect(() => {
+    if (place.current > 0) void list.current?.scrollToIndex({ index: place.current, animated: false });
+  }, [zoom]);
+
+  return (
+    <View
+      style={styles.filling}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || windowWidth)}
+    >
+      <PinchArea zoom={zoom} onZoom={changeZoom}>
+        <FlashList
+          ref={list}
+          testID="word-document"
+          tabIndex={0}
+          data={items}
+          getItemType={(item) => item.kind}
+          renderItem={({ item }) => <ItemView item={item} frame={frame} />}
+          contentContainerStyle={styles.page}
+        />
+      </PinchArea>
+      <ZoomBar zoom={zoom} onZoom={changeZoom} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filling: { flex: 1 },
+  page: { padding: space.md },
+  progress: { position: 'absolute', top: 0, left: 0, right: 0 },
+});
