@@ -37,7 +37,7 @@ export function PinchArea({ zoom, onZoom, children }: ZoomProps & { children: Re
   const magnified = useAnimatedStyle(() => ({ transform: [{ scale: stretch.get() }] }));
 
   return (
-    <GestureDetector gesture={pinch} touchAction="pan-x pan-y" userSelect="text">
+    <GestureDetector gesture={pinch} touchAction="pan-y" userSelect="text">
       <View collapsable={false} style={styles.window}>
         <Animated.View style={[styles.content, magnified]}>{children}</Animated.View>
       </View>

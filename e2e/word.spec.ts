@@ -1,0 +1,76 @@
+import { expect, test } from '@playwright/test';
+
+import { doc, letter } from '../testing/fixtures/word-doc';
+import { docx, longDocx, paragraph, REPORT, table, zipped } from '../testing/fixtures/word-docx';
+import { button, openDocument } from './app';
+
+const sizeOf = (text) => text.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
+
+async function pinch(page, from, to) {
+  const input = await page.context().newCDPSession(page);
+  const touch = (type, spread) =>
+    input.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: spread ? [-1, 1].map((side, id) => ({ x: 206 + side * spread, y: 400, id })) : [],
+    });
+  await touch('touchStart', from);
+  for (let step = 1; step <= 10; step++) await touch('touchMove', from + ((to - from) * step) / 10);
+  await touch('touchEnd');
+}
+
+test('a DOCX shows its content, and zooms by button and by pinch', async ({ page }) => {
+  await openDocument(page, 'Report.docx', zipped(REPORT));
+  await expect(page.getByRole('heading', { name: 'Garden report' })).toBeVisible();
+  await expect(page.getByText('thriving')).toHaveCSS('font-weight', '700');
+  for (const text of ['1.a)', 'Plenty', 'Mind the bees', 'Measured in June', 'Allotment society']) {
+    await expect(page.getByText(text)).toBeVisible();
+  }
+  await expect(page.getByText('withdrawn')).toHaveCount(0);
+  await expect(page.getByAltText('A red square')).toHaveJSProperty('naturalWidth', 8);
+
+  const usual = await sizeOf(page.getByText('thriving'));
+  await button(page, 'Zoom in').click();
+  await expect.poll(() => sizeOf(page.getByText('thriving'))).toBeCloseTo(usual * 1.25, 1);
+  await pinch(page, 20, 180);
+  await expect(page.getByText('300%')).toBeVisible();
+  await expect(button(page, 'Zoom in')).toBeDisabled();
+});
+
+test('a long DOCX builds only what is in sight, and keeps its place through a zoom', async ({ page }) => {
+  await openDocument(page, 'Long.docx', longDocx(60));
+  const list = page.getByTestId('word-document');
+  await expect(page.getByText('Chapter 1', { exact: true })).toBeVisible();
+  await expect(page.getByText('The end')).toHaveCount(0);
+  const scrollUntil = (text, step) =>
+    expect(async () => {
+      await list.evaluate((element, by) => element.scrollBy(0, by), step);
+      await expect(page.getByText(text, { exact: true })).toBeInViewport({ timeout: 150 });
+    }).toPass({ intervals: [0] });
+
+  await scrollUntil('Chapter 5', 600);
+  await page.getByText('Chapter 5', { exact: true }).evaluate((element) => element.scrollIntoView());
+  await button(page, 'Zoom in').click();
+  await button(page, 'Zoom in').click();
+  await expect(page.getByText('150%')).toBeVisible();
+  await expect(page.getByText('Chapter 5', { exact: true })).toBeInViewport();
+  await scrollUntil('The end', 1e6);
+});
+
+test('a wide table scrolls sideways as one', async ({ page }) => {
+  const rows = Array.from({ length: 9 }, (_, y) => Array.from({ length: 8 }, (_, x) => `Amount_${y}_${x}`));
+  await openDocument(page, 'Wide.docx', docx(table(Array(8).fill(90), rows) + paragraph('After')));
+  await expect(page.getByText('Amount_8_7')).toBeAttached();
+  await expect(page.getByText('Amount_8_7')).not.toBeInViewport();
+  await page.getByText('Amount_0_7').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Amount_8_7')).toBeInViewport();
+});
+
+test('a DOC shows its text and table', async ({ page }) => {
+  await openDocument(page, 'Letter.doc', letter());
+  for (const text of ['высокие', '(iv)', 'Total']) await expect(page.getByText(text)).toBeVisible();
+});
+
+test('a protected DOC says so', async ({ page }) => {
+  await openDocument(page, 'Secret.doc', doc(['Hello\r'], { flags: 0x100 }));
+  await expect(page.getByText('It is password-protected.')).toBeVisible();
+});
