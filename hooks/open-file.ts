@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 
-import { enterLimitedMode } from '@/stores/access';
 import { showError } from '@/stores/notices';
 import { pickFileToOpen } from '@/stores/recent';
 
@@ -8,7 +7,5 @@ export const openFile = (path: string) => router.push({ pathname: '/viewer', par
 
 export async function pickAndOpenFile(): Promise<void> {
   const path = await pickFileToOpen().catch(showError);
-  if (!path) return;
-  await enterLimitedMode();
-  openFile(path);
+  if (path) openFile(path);
 }

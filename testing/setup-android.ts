@@ -8,6 +8,14 @@ import { PermissionsAndroid as standInPermissions } from '@/stand-in/permissions
 // Scans and saves go on behind a test's back, as they do behind a user's, so updates can't all be inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
+// React hands an error that no boundary caught to this function, and would otherwise drop it.
+const uncaught = [];
+globalThis.reportError = (error) => uncaught.push(error);
+afterEach(() => {
+  const [first] = uncaught.splice(0);
+  if (first) throw first;
+});
+
 Object.assign(PermissionsAndroid, standInPermissions);
 Object.defineProperty(Platform, 'Version', { get: () => globalThis.standInDevice && device().apiLevel });
 

@@ -19,20 +19,17 @@ async function ask(request: AccessRequest): Promise<void> {
   const failure = await request.ask().catch((error: unknown) => error);
   if (isKind(failure, 'cancelled')) return;
   if (failure) showError(failure);
-  if (await refreshAccess()) void refreshLibrary();
-  else await enterLimitedMode();
-  goHome();
+  await ((await refreshAccess()) ? refreshLibrary() : goOnLimited());
 }
 
-async function pickInstead(): Promise<void> {
+async function goOnLimited(): Promise<void> {
   await enterLimitedMode();
   goHome();
-  await pickAndOpenFile();
 }
 
 export function PermissionGate() {
   const isGranted = useSettings((settings) => settings.permission === 'granted');
-  // The grant can also come from the system's settings, with no tap here.
+  // Watching the grant itself covers one given in the system's settings, with no tap here.
   useFocusEffect(useCallback(() => (isGranted ? goHome() : undefined), [isGranted]));
 
   return (
@@ -41,7 +38,7 @@ export function PermissionGate() {
         {accessRequests.requests.map((request) => (
           <Button key={request.label} label={request.label} onPress={() => ask(request)} />
         ))}
-        <Button look="outlined" label="Pick a file instead" onPress={pickInstead} />
+        <Button look="outlined" label="Pick a file instead" onPress={() => goOnLimited().then(pickAndOpenFile)} />
       </EmptyState>
     </Ground>
   );
