@@ -16,7 +16,7 @@ function fail(reason: string): never {
   process.exit(1);
 }
 
-const flags = [...(canCompile ? [] : ['--no-bytecode']), ...process.argv.slice(2)];
+const flags = ['--source-maps', ...(canCompile ? [] : ['--no-bytecode']), ...process.argv.slice(2)];
 execFileSync(
   process.execPath,
   ['scripts/expo.mjs', 'export', '--platform', 'android', '--output-dir', OUTPUT, ...flags],
