@@ -1,0 +1,38 @@
+// Drives the app's stores on the stand-in phone, with no screen.
+import { toFileEntry } from '@/lib/catalog/file-entry';
+import { search } from '@/lib/catalog/search';
+import { sortedList } from '@/lib/catalog/sorted-list';
+import { refreshAccess } from '@/stores/access';
+import { openLibrary, useLibrary } from '@/stores/library';
+import { dismissNotice } from '@/stores/notices';
+import { rescan, stopScan } from '@/stores/scan';
+import { loadSettings } from '@/stores/settings';
+
+import { filesAt } from './fixtures/small-documents';
+import { bootPhone } from './phone';
+
+/** Forgets all that is in memory and reads it from the store again. It does not scan. */
+export async function restart() {
+  await stopScan();
+  dismissNotice();
+  await loadSettings();
+  await refreshAccess();
+  return (await openLibrary()).index;
+}
+
+/** Boots a phone, with `files` as a list of paths or a map to their content, and scans it once. */
+export async function scannedPhone(files, options) {
+  const phone = bootPhone(Array.isArray(files) ? filesAt(...files) : files, options);
+  await restart();
+  await rescan();
+  return phone;
+}
+
+export function entries({ sort = { key: 'name', direction: 'asc' }, typed = '' } = {}) {
+  const { catalog, marks } = useLibrary.getState();
+  return search(sortedList(catalog, marks, sort), typed).map((document) => toFileEntry(document, marks));
+}
+
+export const names = (options) => entries(options).map(({ name }) => name);
+export const paths = () => entries().map(({ path }) => path);
+export const starred = () => entries().flatMap(({ name, isFavorite }) => (isFavorite ? [name] : []));
