@@ -1,3 +1,5 @@
+import '@/platform/secure-random';
+
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

@@ -3,11 +3,13 @@ import {
   decodePDFRawStream,
   PDFArray,
   PDFDict,
+  PDFHexString,
   PDFName,
   PDFNumber,
   PDFRawStream,
   PDFRef,
   PDFStream,
+  PDFString,
   type PDFObject,
 } from 'pdf-lib';
 
@@ -55,4 +57,12 @@ export function decodedContents(stream: PDFRawStream): Uint8Array {
     }
   }
   return decodePDFRawStream(stream).decode();
+}
+
+export const isText = (object: unknown): object is PDFString | PDFHexString =>
+  object instanceof PDFString || object instanceof PDFHexString;
+
+export function bytesAt(dict: PDFDict, name: string): Uint8Array {
+  const value = dict.lookup(key(name));
+  return isText(value) ? value.asBytes() : new Uint8Array();
 }

@@ -123,6 +123,8 @@ export async function readFile(bytes: Uint8Array, { pacer, onProgress }: Work): 
   return file;
 }
 
+export const isPack = ({ dict }: PDFRawStream) => hasName(dict, 'Type', 'ObjStm');
+
 function unpack(stream: PDFRawStream, reader: ObjectReader, context: PDFContext): void {
   reader.bytes = decodedContents(stream);
   reader.at = 0;
@@ -144,7 +146,7 @@ export async function settleObjects(file: PdfFile, { pacer }: Work): Promise<voi
   const { context } = file;
   const reader = new ObjectReader(new Uint8Array(), context);
   for (const [ref, object] of file.objects) {
-    if (!(object instanceof PDFRawStream && hasName(object.dict, 'Type', 'ObjStm'))) {
+    if (!(object instanceof PDFRawStream && isPack(object))) {
       context.assign(ref, object);
       continue;
     }

@@ -1,19 +1,10 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { zlibSync } from 'fflate';
-import {
-  PDFArray,
-  PDFDict,
-  PDFHexString,
-  PDFName,
-  PDFRef,
-  PDFStream,
-  PDFString,
-  type PDFContext,
-  type PDFObject,
-} from 'pdf-lib';
+import { PDFArray, PDFDict, PDFName, PDFRef, PDFStream, type PDFContext, type PDFObject } from 'pdf-lib';
 
 import type { Pacer, Work } from '@/lib/pacer';
 
+import { hasName, isText } from './objects';
 import { bytesOf } from './syntax';
 
 /** What it takes to write a file that opens with the password of another. */
@@ -21,6 +12,7 @@ export interface Protection {
   /** The /Encrypt dictionary and the /ID array, in PDF syntax. */
   dictionary: string;
   id: string;
+  coversMetadata: boolean;
   encryptString(objectNumber: number, bytes: Uint8Array): Uint8Array;
   encryptStream(objectNumber: number, bytes: Uint8Array, pacer: Pacer): Promise<Uint8Array>;
 }
@@ -33,19 +25,21 @@ const MIN_DEFLATED_BYTES = 4096;
 const ROW_WIDTHS = [1, 4, 1];
 const ROW_BYTES = 6;
 
-class FileWriter {
+export class FileWriter {
   private readonly pieces: Uint8Array[] = [];
   private size = 0;
   /** Syntax that follows the pieces, held back so that it becomes bytes in long runs. */
   private text = HEADER;
   private readonly rows: [kind: number, place: number, index: number][] = [[0, 0, 0]];
   private readonly numbers = new Map<PDFRef, number>();
+  private readonly numbered: PDFRef[] = [];
+  private written = 0;
   private pack: { number: number; text: string }[] = [];
 
   constructor(
     private readonly context: PDFContext,
     private readonly protection: Protection | null,
-    private readonly pacer: Pacer,
+    private readonly work: Work,
   ) {}
 
   private nextNumber(): number {
@@ -57,6 +51,7 @@ class FileWriter {
     if (number === undefined) {
       if (!this.context.lookup(ref)) return 'null';
       this.numbers.set(ref, (number = this.nextNumber()));
+      this.numbered.push(ref);
     }
     return `${number} 0 R`;
   }
@@ -70,7 +65,7 @@ class FileWriter {
       const items = object.asArray().map((item) => this.syntax(item, encryptedIn));
       return `[${items.join(' ')}]`;
     }
-    if (encryptedIn && this.protection && (object instanceof PDFString || object instanceof PDFHexString)) {
+    if (encryptedIn && this.protection && isText(object)) {
       return `<${toHex(this.protection.encryptString(encryptedIn, object.asBytes()))}>`;
     }
     return object.toString();
@@ -98,7 +93,7 @@ class FileWriter {
   }
 
   private async putProtectedStream(number: number, entries: string, contents: Uint8Array): Promise<void> {
-    const stored = (await this.protection?.encryptStream(number, contents, this.pacer)) ?? contents;
+    const stored = (await this.protection?.encryptStream(number, contents, this.work.pacer)) ?? contents;
     this.putStream(number, entries, stored);
   }
 
@@ -140,31 +135,48 @@ class FileWriter {
     this.pieces.push(bytesOf(`${this.text}startxref\n${start}\n%%EOF\n`));
   }
 
-  async write(onProgress: Work['onProgress']): Promise<Uint8Array> {
-    const { context, protection, pacer } = this;
-    const { Root, Info, ID } = context.trailerInfo;
-    let trailer = `/Root ${this.syntax(Root as PDFRef)}`;
-    if (Info instanceof PDFRef) trailer += `/Info ${this.reference(Info)}`;
-    if (protection) trailer += this.putProtection(protection);
-    else if (ID instanceof PDFArray) trailer += `/ID ${this.syntax(ID)}`;
-
-    let written = 0;
-    // Writing an object numbers those that it refers to, which this loop then reaches.
-    for (const [ref, number] of this.numbers) {
+  /** Writing an object numbers those that it refers to, which this loop then reaches. */
+  private async putNumbered(): Promise<void> {
+    const { context, protection, numbered } = this;
+    const { pacer, onProgress } = this.work;
+    for (; this.written < numbered.length; this.written += 1) {
+      const ref = numbered[this.written] as PDFRef;
+      const number = this.numbers.get(ref) as number;
       const object = context.lookup(ref) as PDFObject;
       if (!(object instanceof PDFStream)) {
         if (this.pack.push({ number, text: this.syntax(object) }) === OBJECTS_PER_PACK) await this.putPack();
       } else {
         const entries = this.entries(object.dict, number, PDFName.Length);
-        if (protection) await this.putProtectedStream(number, entries, object.getContents());
+        const isProtected =
+          protection && (protection.coversMetadata || !hasName(object.dict, 'Type', 'Metadata'));
+        if (isProtected) await this.putProtectedStream(number, entries, object.getContents());
         else this.putStream(number, entries, object.getContents());
       }
-      written += 1;
       if (pacer.due) {
-        onProgress?.(Math.min(1, written / context.largestObjectNumber));
+        onProgress?.(Math.min(1, this.written / context.largestObjectNumber));
         await pacer.breathe();
       }
     }
+  }
+
+  /** The next piece of the file: an object and all that it leads to, which then leave the context. */
+  async release(ref: PDFRef): Promise<Uint8Array> {
+    const before = this.written;
+    this.reference(ref);
+    await this.putNumbered();
+    for (const released of this.numbered.slice(before)) this.context.delete(released);
+    return joined(this.pieces.splice(0));
+  }
+
+  /** The rest of the file. */
+  async finish(): Promise<Uint8Array> {
+    const { Root, Info, ID } = this.context.trailerInfo;
+    let trailer = `/Root ${this.syntax(Root as PDFRef)}`;
+    if (Info instanceof PDFRef) trailer += `/Info ${this.reference(Info)}`;
+    if (this.protection) trailer += this.putProtection(this.protection);
+    else if (ID instanceof PDFArray) trailer += `/ID ${this.syntax(ID)}`;
+
+    await this.putNumbered();
     if (this.pack.length > 0) await this.putPack();
     this.putCrossReferences(trailer);
     return joined(this.pieces);
@@ -186,4 +198,4 @@ export function joined(pieces: Uint8Array[]): Uint8Array {
 
 /** Writes only what the catalog and the document's information lead to, so nothing removed lingers. */
 export const writeFile = (context: PDFContext, protection: Protection | null, work: Work) =>
-  new FileWriter(context, protection, work.pacer).write(work.onProgress);
+  new FileWriter(context, protection, work).finish();

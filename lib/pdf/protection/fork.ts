@@ -1,0 +1,59 @@
+// The only module that uses @cantoo/pdf-lib, and only for passwords and RC4. Its parser spoils decrypted
+// strings and its writer leaves strings in the clear. The files are named by path because the package's
+// one entry would bring a second whole PDF library into the app.
+import { rawMessage } from '@/lib/errors';
+import * as ciphers from '@/node_modules/@cantoo/pdf-lib/cjs/core/crypto';
+import PDFObjectParser from '@/node_modules/@cantoo/pdf-lib/cjs/core/parser/PDFObjectParser';
+import PDFContext from '@/node_modules/@cantoo/pdf-lib/cjs/core/PDFContext';
+import PDFSecurity from '@/node_modules/@cantoo/pdf-lib/cjs/core/security/PDFSecurity';
+
+import { bytesOf } from '../file/syntax';
+
+const ALL_PERMISSIONS = {
+  printing: 'highResolution',
+  modifying: true,
+  copying: true,
+  annotating: true,
+  fillingForms: true,
+  contentAccessibility: true,
+  documentAssembly: true,
+} as const;
+
+/** What a file says of its encryption, with the key that its password gave. */
+export interface Lock {
+  /** In PDF syntax. */
+  dictionary: string;
+  fileId: Uint8Array;
+  fileKey: Uint8Array;
+}
+
+export const md5 = (bytes: Uint8Array): Uint8Array => ciphers.calculateMD5(bytes, 0, bytes.length);
+
+/** Converts one piece after another. */
+export function rc4(key: Uint8Array): (piece: Uint8Array) => Uint8Array {
+  const cipher = new ciphers.ARCFourCipher(key);
+  return (piece) => cipher.encryptBlock(piece);
+}
+
+/** Null unless `password`, with one character for each byte, is the user's or the owner's. */
+export function findFileKey(dictionary: string, fileId: Uint8Array, password: string): Uint8Array | null {
+  const dict = PDFObjectParser.forBytes(bytesOf(dictionary), PDFContext.create()).parseObject();
+  try {
+    return new ciphers.CipherTransformFactory(
+      dict as ciphers.CipherTransformFactory['dict'],
+      fileId,
+      password,
+    ).encryptionKey;
+  } catch (error) {
+    if (/password/i.test(rawMessage(error))) return null;
+    throw error;
+  }
+}
+
+export function newAes128Lock(userPassword: string): Lock {
+  const context = PDFContext.create();
+  const options = { userPassword, algorithm: 'AES-128', permissions: ALL_PERMISSIONS } as const;
+  const security = PDFSecurity.create(context, options).encrypt();
+  const dictionary = String(context.lookup(context.trailerInfo.Encrypt));
+  return { dictionary, fileId: security['id'], fileKey: security['encryptionKey'] };
+}
