@@ -46,3 +46,20 @@ export const expanded = (pdf, password = '') =>
 
 export const encrypted = (pdf, password, ...cipher) =>
   qpdf(pdf, '--allow-weak-crypto', '--encrypt', password, 'the owner', ...cipher, '--', '-');
+
+/** Each picture as "width x height encoding". */
+export const picturesIn = (pdf) =>
+  withFile(pdf, (file) => execFileSync('pdfimages', ['-list', file], OPTIONS))
+    .toString()
+    .split('\n')
+    .map((line) => line.trim().split(/ +/))
+    .filter((columns) => columns[2] === 'image')
+    .map((columns) => `${columns[3]}x${columns[4]} ${columns[8]}`);
+
+/** Each page as "width x height", in whole points. */
+export const pageSizes = (pdf) =>
+  [
+    ...withFile(pdf, (file) => execFileSync('pdfinfo', ['-l', '9999', file], OPTIONS))
+      .toString()
+      .matchAll(/size: +([\d.]+) x ([\d.]+)/g),
+  ].map(([, width, height]) => `${Math.round(width)}x${Math.round(height)}`);

@@ -1,0 +1,25 @@
+import { ImagePages } from '@/lib/pdf/images/image-pages';
+import { NO_EDIT } from '@/lib/pdf/images/redraw';
+
+import { naming } from './inputs';
+import type { Maker } from './tools';
+
+/** The phone's own date, as in "2027-01-06". */
+function today(): string {
+  const now = new Date();
+  return new Date(now.getTime() - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+}
+
+export const imagesToPdf: Maker<'img2pdf' | 'scan'> = async (request, outputs, tools, work) => {
+  const { kind, inputs, options } = request;
+  const edits = 'edits' in options ? options.edits : [];
+  const pages = new ImagePages(options, tools.images, work.pacer);
+  const stem = `${kind === 'scan' ? 'Scan' : 'Images'} ${today()}`;
+  await outputs.add({ stem, extension: 'pdf' }, new Uint8Array());
+  for (const [index, { path }] of inputs.entries()) {
+    await work.pacer.breathe();
+    await outputs.append(await naming(path, () => pages.add(path, edits[index] ?? NO_EDIT)));
+    work.onProgress?.((index + 1) / inputs.length);
+  }
+  await outputs.append(await pages.finish());
+};

@@ -1,0 +1,31 @@
+import { memorySource } from '@/lib/files/file-system';
+import { CannotOpenError } from '@/lib/errors';
+import { nameOf } from '@/lib/files/paths';
+import { formatToOpen } from '@/lib/formats/detect';
+import { FORMATS } from '@/lib/formats/format';
+import { readWord } from '@/lib/formats/word/read-word';
+import { textToPdf } from '@/lib/pdf/typeset/text-to-pdf';
+import { wordToPdf } from '@/lib/pdf/typeset/word-to-pdf';
+import { stageOf } from '@/lib/stages';
+
+import { checkInputSize, naming, stemFor } from './inputs';
+import type { Maker } from './tools';
+
+export const create: Maker<'create'> = async ({ options }, outputs, { fonts }, work) => {
+  await outputs.add(
+    { stem: 'New document', extension: 'pdf' },
+    await textToPdf(options.text, {}, fonts, work),
+  );
+};
+
+export const convertWord: Maker<'word2pdf'> = async ({ inputs }, outputs, { files, fonts }, work) => {
+  const { path } = inputs[0]!;
+  await checkInputSize(files, inputs);
+  const bytes = await naming(path, async () => {
+    const content = await files.readAll(path);
+    const format = await formatToOpen(memorySource(content), nameOf(path));
+    if (FORMATS[format].category !== 'word') throw new CannotOpenError('It is not a Word document.');
+    return wordToPdf(await readWord(content, format, stageOf(work, 0, 0.3)), fonts, stageOf(work, 0.3, 1));
+  });
+  await outputs.add({ stem: stemFor(path), extension: 'pdf' }, bytes);
+};

@@ -1,0 +1,23 @@
+import type { Work } from '@/lib/pacer';
+import type { RenderablePdf } from '@/lib/pdf/engine/engine';
+import type { FontSource } from '@/lib/pdf/fonts/shipped-font';
+import type { ImageTools } from '@/lib/pdf/images/redraw';
+
+import type { JobKind, JobRequest } from './job';
+import type { OutputFiles, Outputs } from './outputs';
+
+/** What jobs need of the platform. */
+export interface JobTools {
+  files: OutputFiles;
+  fonts: FontSource;
+  images: ImageTools;
+  openForRendering(path: string, password?: string): Promise<RenderablePdf>;
+}
+
+/** Makes the files of one kind of job. */
+export type Maker<Kind extends JobKind> = (
+  request: JobRequest<Kind>,
+  outputs: Outputs,
+  tools: JobTools,
+  work: Work,
+) => Promise<void>;

@@ -1,0 +1,52 @@
+import { PDFContext, type PDFDict, type PDFRef } from 'pdf-lib';
+
+import type { Work } from '@/lib/pacer';
+
+import { writeFile, type Protection } from '../file/write-file';
+import { Outline } from './bookmarks';
+import { Copier } from './copier';
+import { Form } from './form';
+import { addLayers } from './layers';
+import type { Source } from './source';
+
+/** A new PDF made of pages of others, with their annotations, form fields, links, bookmarks and layers. */
+export class Assembly {
+  private readonly context = PDFContext.create();
+  private readonly pageTree = this.context.nextRef();
+  private readonly catalog: PDFDict = this.context.obj({ Type: 'Catalog', Pages: this.pageTree });
+  private readonly form = new Form(this.catalog);
+  private readonly outline = new Outline(this.catalog);
+  private readonly pages: PDFRef[] = [];
+
+  get pageCount(): number {
+    return this.pages.length;
+  }
+
+  async add(source: Source, pages: Source['pages'], { pacer, onProgress }: Work): Promise<void> {
+    const copier = new Copier(source, pages, this.context);
+    if (!copier.isWhole) for (const { page } of pages) copier.admitAnnotations(page);
+    const before = this.pages.length;
+    for (const page of pages) {
+      this.pages.push(copier.page(page, this.pageTree));
+      if (pacer.due) {
+        onProgress?.((this.pages.length - before) / pages.length);
+        await pacer.breathe();
+      }
+    }
+
+    const bookmarks = copier.isWhole ? source.bookmarks : source.bookmarksTo(pages.map(({ ref }) => ref));
+    this.outline.append(bookmarks, (destination) => copier.array(destination));
+    addLayers(this.catalog, copier);
+    const settleForm = this.form.add(copier);
+    await copier.finish(pacer);
+    settleForm();
+  }
+
+  write(protection: Protection | null, work: Work): Promise<Uint8Array> {
+    const { context, pages } = this;
+    this.form.finish();
+    context.assign(this.pageTree, context.obj({ Type: 'Pages', Kids: pages, Count: pages.length }));
+    context.trailerInfo.Root = context.register(this.catalog);
+    return writeFile(context, protection, work);
+  }
+}

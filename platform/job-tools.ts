@@ -1,0 +1,16 @@
+import './secure-random';
+
+import type { JobTools } from '@/lib/jobs/tools';
+
+import { appendToFile } from './append-file';
+import { fileSystem } from './file-system';
+import { imageTools } from './images';
+import { openForRendering } from './pdf-engine';
+import { pdfFonts } from './pdf-fonts';
+
+export const jobTools: JobTools = {
+  files: { ...fileSystem, append: appendToFile },
+  fonts: pdfFonts,
+  images: imageTools,
+  openForRendering,
+};
