@@ -1,6 +1,7 @@
 import { removeEarlierTemporaryFiles } from '@/platform/temporary-files';
 
 import { refreshAccess } from './access';
+import { tidyAfterKilledJob } from './jobs';
 import { openLibrary } from './library';
 import { showError } from './notices';
 import { tidyRecentFiles } from './recent';
@@ -18,5 +19,6 @@ export async function launch(): Promise<void> {
   await loadSettings();
   await refreshAccess();
   void openLibrary();
+  void tidyAfterKilledJob();
   void refreshLibrary().then(() => removeEarlierTemporaryFiles().catch(() => undefined));
 }

@@ -1,0 +1,69 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Screen } from '@/components/ui/screen';
+import { Body, Heading, Label } from '@/components/ui/text';
+import { palette, space } from '@/constants/theme';
+import { JOB_KINDS, type Job } from '@/lib/jobs/job';
+import { useJobs } from '@/stores/jobs';
+
+import { statusText } from './job-status';
+import { openTool, TOOLS } from './tools';
+
+/** At the usual text size, the longest word of a title fits a card this wide. */
+const CARD_WIDTH = 136;
+
+function JobCard({ job }: { job: Job }) {
+  const { title } = TOOLS[job.kind];
+  const status = statusText(job);
+  return (
+    <Card label={`${title}: ${status}`} onPress={() => openTool(job.kind, job.id)} style={styles.job}>
+      <View style={styles.jobText}>
+        <Label>{title}</Label>
+        <Body size="md" numberOfLines={2}>
+          {status}
+        </Body>
+      </View>
+      <Icon name="chevron-right" />
+    </Card>
+  );
+}
+
+export function Hub() {
+  const { width, fontScale } = useWindowDimensions();
+  const jobs = Object.values(useJobs()).filter(({ status }) => status !== 'cancelled');
+  const fitting = Math.floor((width - space.md) / (CARD_WIDTH * Math.max(1, fontScale) + space.md));
+  const columns = Math.min(4, Math.max(1, fitting));
+  return (
+    <Screen title="Tools" scrolls>
+      <View style={styles.grid}>
+        {JOB_KINDS.map((kind) => (
+          <View key={kind} style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <Card
+              accent="purple"
+              label={TOOLS[kind].title}
+              onPress={() => openTool(kind)}
+              style={styles.tool}
+            >
+              <Icon name={TOOLS[kind].icon} size={40} color={palette.purple} />
+              <Label size="md">{TOOLS[kind].title}</Label>
+            </Card>
+          </View>
+        ))}
+      </View>
+      {jobs.length > 0 && <Heading size="lg">Recent jobs</Heading>}
+      {jobs.reverse().map((job) => (
+        <JobCard key={job.id} job={job} />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.sm },
+  cell: { padding: space.sm },
+  tool: { flexGrow: 1, minHeight: 132, justifyContent: 'space-between', gap: space.sm },
+  job: { flexDirection: 'row', alignItems: 'center' },
+  jobText: { flex: 1, gap: space.xs },
+});

@@ -1,0 +1,66 @@
+import { create } from 'zustand';
+
+import { nameOf } from '@/lib/files/paths';
+import type { Job, JobRequest } from '@/lib/jobs/job';
+import { removeUnfinishedOutputs } from '@/lib/jobs/outputs';
+import { JobQueue } from '@/lib/jobs/queue';
+import { fileSystem } from '@/platform/file-system';
+import { folders } from '@/platform/folders';
+import { saveAs } from '@/platform/save-as';
+import { temporaryFolder } from '@/platform/temporary-files';
+
+import { refreshAccess } from './access';
+import { recordWritten } from './library';
+import { showError } from './notices';
+
+export interface TrackedJob extends Job {
+  /** The name of the input whose password the outputs have. */
+  protectedLike?: string;
+  /** Given in Limited mode: the outputs that are only temporary, until they go through "save as". */
+  unsaved?: string[];
+}
+
+/** The jobs since launch, by id, oldest first. */
+export const useJobs = create<Record<string, TrackedJob>>(() => ({}));
+
+const track = (id: string, change: Partial<TrackedJob>) =>
+  useJobs.setState((jobs) => ({ [id]: { ...jobs[id], ...change } as TrackedJob }));
+
+const queue = new JobQueue((job) => track(job.id, job));
+
+export function startJob(request: JobRequest): { id: string; finished: Promise<Job> } {
+  const started = queue.add(request, async (work) => {
+    const [{ runJob }, { jobTools }] = await Promise.all([
+      import('@/lib/jobs/run'),
+      import('@/platform/job-tools'),
+    ]);
+    const hasAccess = await refreshAccess();
+    const outputs = await runJob(
+      request,
+      hasAccess ? folders.output() : await temporaryFolder(),
+      jobTools,
+      work,
+    );
+
+    const locked = request.kind === 'pdf2img' ? undefined : request.inputs.find(({ password }) => password);
+    track(started.id, {
+      protectedLike: locked && nameOf(locked.path),
+      unsaved: hasAccess ? undefined : outputs,
+    });
+    if (hasAccess) await recordWritten(outputs).catch(showError);
+    return outputs;
+  });
+  return started;
+}
+
+export const cancelJob = (id: string) => queue.cancel(id);
+
+export function saveOutput(id: string, path: string): void {
+  saveAs(path).then((isSaved) => {
+    if (isSaved) track(id, { unsaved: useJobs.getState()[id]?.unsaved?.filter((other) => other !== path) });
+  }, showError);
+}
+
+/** For launch. If it fails, the next job does it. */
+export const tidyAfterKilledJob = () =>
+  queue.inTurn(() => removeUnfinishedOutputs(fileSystem, folders.output())).catch(() => undefined);
