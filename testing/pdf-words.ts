@@ -76,8 +76,10 @@ export async function tryReplacing(pdf, before, old, replacement, options = {}) 
     throw error;
   }
   const after = wordsOf(saved, options);
-  const expected = before.map(({ text }) => text.replace(old, replacement));
-  const surplus = after.map(({ text }) => text);
+  // A shorter word parts from punctuation in another style, which stays where it was.
+  const tokensOf = (texts) => texts.join(' ').match(/[\p{L}\p{N}]+|\S/gu) ?? [];
+  const expected = tokensOf(before.map(({ text }) => text.replace(old, replacement)));
+  const surplus = tokensOf(after.map(({ text }) => text));
   const missing = expected.filter(
     (text) => !surplus.includes(text) || !surplus.splice(surplus.indexOf(text), 1),
   );

@@ -21,6 +21,7 @@ import {
   type InkOp,
   type NoteOp,
   type Rotation,
+  type TextRun,
 } from './edit-op';
 import { boxAround, boxAt, cornersOf, pointsOf, rotationOf, uprightFrame } from './geometry';
 import { colorOf, nameAt, numbersAt, rgbOf, textAt } from './values';
@@ -63,6 +64,31 @@ export function readMarks(page: PDFPageLeaf): Omit<EditablePage, 'runs'> {
     }
   }
   return marks;
+}
+
+const LOCKED_TEXTS = new Map([
+  ['Widget', "This is a form field. Its text is not part of the page, so it can't be edited here."],
+  ['FreeText', "This is a comment. Its text is not part of the page, so it can't be edited here."],
+]);
+
+/** Text that looks like the page's own and is not. */
+export function annotationRuns(page: PDFPageLeaf): TextRun[] {
+  return annotationsOf(page).flatMap(({ id, dict }) => {
+    const problem = LOCKED_TEXTS.get(nameAt(dict, 'Subtype'));
+    const box = dict && boxAt(dict, 'Rect');
+    const text = textAt(dict, 'V') ?? textAt(dictAt(dict, 'Parent'), 'V') ?? textAt(dict, 'Contents');
+    if (!problem || !box || !text || (numberAt(dict, 'F') ?? 0) & HIDDEN) return [];
+    return {
+      id: `annotation ${id}`,
+      ...box,
+      text,
+      size: Math.min(box.w, box.h),
+      bold: false,
+      italic: false,
+      color: '#000000',
+      problem,
+    };
+  });
 }
 
 function inkEntries(draft: Draft, { payload: { tool, points, width }, color }: InkOp) {

@@ -49,6 +49,16 @@ export function overlapOf(one: Box, other: Box): Box {
   };
 }
 
+/** To within half a point. */
+export const contains = (outer: Box, inner: Box) =>
+  outer === inner ||
+  Math.max(
+    outer.x - inner.x,
+    outer.y - inner.y,
+    inner.x + inner.w - outer.x - outer.w,
+    inner.y + inner.h - outer.y - outer.h,
+  ) <= 0.5;
+
 export const hasArea = ({ w, h }: Box) => w > 0 && h > 0;
 
 export const pointsOf = (flat: readonly number[]): Point[] =>

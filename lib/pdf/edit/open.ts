@@ -8,7 +8,7 @@ import { dictAt, itemsAt, key } from '../file/objects';
 import type { FontSource } from '../fonts/shipped-font';
 import { openPdf, savePdf, type OpenPdf } from '../open';
 import { addSignature, addText, wrapText } from './additions';
-import { annotationsAfter, readMarks } from './annotations';
+import { annotationRuns, annotationsAfter, readMarks } from './annotations';
 import { interpretPage } from './content/interpret';
 import type { PageContent } from './content/model';
 import { Draft } from './draft';
@@ -19,7 +19,7 @@ import { PageRewrite } from './page-rewrite';
 import { applyEdits } from './text/apply-edits';
 import { findRuns } from './text/find-runs';
 import { clearTextCopies, emptyUndrawnForms } from './text/old-copies';
-import { planEdit, type EditPlan } from './text/plan-edit';
+import { planEdit } from './text/plan-edit';
 import { boxOfLine, type Run } from './text/run';
 
 interface Analysis {
@@ -78,26 +78,15 @@ class OpenDocument implements EditablePdf {
   }
 
   async readPage(page: number) {
-    const marks = readMarks(this.pageAt(page).node);
+    const { node } = this.pageAt(page);
     // A page whose content can't be read can still be annotated.
     const { runs } = await this.analyse(page).catch(() => ({ runs: [] }));
-    return { ...marks, runs: runs.map((run) => run.shown) };
-  }
-
-  /** The plan for the run, then those for its twins, which keep their own colour if they had one. */
-  private async plan(op: TextEditOp, { runs }: Analysis): Promise<EditPlan[]> {
-    const run = runs.find(({ shown }) => shown.id === op.payload.runId);
-    if (!run) throw refused('That text is not on this page.');
-    const plans = [];
-    for (const one of [run, ...run.twins]) {
-      const color = one.shown.color === run.shown.color ? op.color : one.shown.color;
-      plans.push(await planEdit(one, runs, { ...op, color }, this.fonts));
-    }
-    return plans;
+    return { ...readMarks(node), runs: [...runs.map((run) => run.shown), ...annotationRuns(node)] };
   }
 
   async checkTextEdit(op: TextEditOp) {
-    const [{ keepsFont, run, width }] = (await this.plan(op, await this.analyse(op.page))) as [EditPlan];
+    const { runs } = await this.analyse(op.page);
+    const [{ keepsFont, run, width }] = await planEdit(op, runs, this.fonts);
     return { keepsFont, box: boxOfLine(run.frame, width, op.payload.size) };
   }
 
@@ -122,7 +111,7 @@ class OpenDocument implements EditablePdf {
       if (op.type === 'signature') addSignature(rewrite, op, rotationOf(node));
     }
     const plans = [];
-    for (const op of edits.values()) plans.push(...(await this.plan(op, analysis)));
+    for (const op of edits.values()) plans.push(...(await planEdit(op, analysis.runs, this.fonts)));
     clearTextCopies(rewrite, node, await applyEdits(rewrite, plans));
     rewrite.finish(node, revised);
     return revised;

@@ -1,7 +1,7 @@
 import { refused } from '@/lib/errors';
 
 import { drawnForm } from '../fonts/shipped-font';
-import { textEditOf, type TextEditOp, type TextRun } from './edit-op';
+import { textEditOf, type TextEditOp } from './edit-op';
 import type { EditablePdf } from './editable-pdf';
 import { readableText } from './font/characters';
 
@@ -35,7 +35,7 @@ export async function replacementOf(
       });
     }
   }
-  const locked: TextRun | undefined = runs.find((run) => run.text.includes(wanted));
+  const locked = runs.find((run) => run.text.includes(wanted));
   throw refused(
     locked?.problem ??
       `"${find}" is not in the text that can be edited on page ${page}. It must lie on one line, in one style, and not in a scan or a picture.`,

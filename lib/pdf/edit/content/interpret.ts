@@ -128,7 +128,7 @@ class Interpreter {
     } else if (operator === 'Tm') cursor.startLine(operands);
     else if (operator === 'BT' || operator === 'ET') {
       this.isInText = operator === 'BT';
-      cursor.startLine(IDENTITY);
+      cursor.startBlock();
     } else if (operator === 'Tf') {
       const fonts = dictAt(this.content.resources, 'Font');
       const name = String(operands[0]);

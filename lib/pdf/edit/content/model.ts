@@ -62,6 +62,8 @@ export interface Span extends Place {
 /** One operation that draws text. Offsets are in text space, from the start of the line. */
 export interface Show extends Place {
   state: GraphicsState;
+  /** Which text object, from BT to ET, it is in. */
+  block: number;
   lineMatrix: Matrix;
   /** Maps a glyph of size 1 at the start of the line onto the page. */
   glyphMatrix: Matrix;

@@ -1,4 +1,4 @@
-import { PDFHexString, type PDFDict } from 'pdf-lib';
+import { PDFHexString } from 'pdf-lib';
 
 import { dictAt, key, numberAt } from '../../file/objects';
 import { readableText } from '../font/characters';
@@ -24,10 +24,7 @@ export function openSpan([tag, properties]: Operand[], place: Place, firstGlyph:
     };
   }
   const propertiesName = typeof properties === 'string' ? properties : undefined;
-  const dict: PDFDict | undefined = dictAt(
-    dictAt(place.content.resources, 'Properties'),
-    propertiesName ?? '',
-  );
+  const dict = dictAt(dictAt(place.content.resources, 'Properties'), propertiesName ?? '');
   return {
     ...span,
     id: numberAt(dict, 'MCID'),
@@ -39,12 +36,15 @@ export function openSpan([tag, properties]: Operand[], place: Place, firstGlyph:
 
 /** Gives the glyphs of a cluster the text that the span says they stand for. */
 export function closeSpan({ actualText, firstGlyph }: Span, glyphs: Glyph[]): void {
-  if (!actualText || glyphs.length - firstGlyph > MAX_CLUSTER_GLYPHS) return;
-  const cluster = glyphs.slice(firstGlyph);
   const text = readableText(actualText);
-  if (text === null || cluster.map((glyph) => glyph.text).join('') === text) return;
+  if (text === null) return;
+  const cluster = glyphs.slice(firstGlyph);
+  const drawn = cluster.map((glyph) => glyph.text ?? '\ufffd').join('');
+  // Layout programs draw capitals with glyphs that claim to be small letters, and the other way round.
+  const isRecased = text.length === cluster.length && text.toLowerCase() === drawn.toLowerCase();
+  if (drawn === text || (!isRecased && cluster.length > MAX_CLUSTER_GLYPHS)) return;
   cluster.forEach((glyph, index) => {
-    glyph.text = index === 0 ? text : '';
+    glyph.text = isRecased ? text[index]! : index === 0 ? text : '';
     glyph.hasActualText = true;
   });
 }

@@ -9,6 +9,12 @@ export class TextCursor {
   private offset = 0;
   private lastShow: Show | null = null;
   private isExact = true;
+  private block = 0;
+
+  startBlock(): void {
+    this.block += 1;
+    this.startLine(IDENTITY);
+  }
 
   startLine(matrix: Matrix | Operand[]): void {
     this.lineMatrix = matrixOf(matrix);
@@ -28,6 +34,7 @@ export class TextCursor {
     const show: Show = {
       ...place,
       state,
+      block: this.block,
       lineMatrix: this.lineMatrix,
       glyphMatrix: multiply(multiply(sized, this.lineMatrix), state.matrix),
       prelude,

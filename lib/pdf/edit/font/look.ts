@@ -55,3 +55,7 @@ export function standardFontNamed(look: Look): StandardFonts | undefined {
   if (look.family === 'zapfdingbats') return StandardFonts.ZapfDingbats;
   return /^(helvetica|arial|times(new)?|courier(new)?)$/.test(look.family) ? standardFaceOf(look) : undefined;
 }
+
+/** One face of a typeface often comes as several fonts, each with some of its glyphs. */
+export const isSameFace = (one: Look, other: Look) =>
+  one.family !== '' && one.family === other.family && one.bold === other.bold && one.italic === other.italic;

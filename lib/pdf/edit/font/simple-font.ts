@@ -110,8 +110,8 @@ export class SimpleCodes implements Codes {
   private characterOf(code: number): string | undefined {
     const name = this.differences.get(code);
     if (name === undefined) return (this.base ??= this.baseEncoding())[code];
-    // TeX's bitmap fonts name each glyph after its ASCII code.
-    return this.isType3 && name === `a${code}` && code < 127
+    // TeX's bitmap fonts name each glyph after its code, which is Latin-1's for letters.
+    return this.isType3 && name === `a${code}` && (code < 127 || code >= 192)
       ? String.fromCharCode(code)
       : characterNamed(name);
   }

@@ -22,9 +22,10 @@ export async function applyEdits(rewrite: PageRewrite, plans: EditPlan[]): Promi
   const removed = new Set<Glyph>();
   const insertedAt = new Map<Glyph, EditPlan>();
   for (const plan of plans) {
-    const glyphs = plan.run.cells.flatMap((cell) => cell.glyphs.map(({ glyph }) => glyph));
-    for (const glyph of glyphs) removed.add(glyph);
-    insertedAt.set(glyphs.at(-1)!, plan);
+    for (const { glyph, echoes } of plan.run.cells.flatMap((cell) => cell.glyphs)) {
+      for (const one of [glyph, ...echoes]) removed.add(one);
+    }
+    insertedAt.set(plan.run.anchor.glyph, plan);
     for (const face of new Set(plan.pieces.map((piece) => piece.face))) {
       if (!(face instanceof PageFont)) await rewrite.draft.addFont(face);
     }

@@ -13,7 +13,11 @@ const endOf = ({ start, width }: PlacedGlyph) => start + width;
 /** `stated` is the letter spacing that the file sets, which some writers use for the gaps between words too. */
 export function trackingOf(glyphs: PlacedGlyph[], size: number, stated: number): number {
   const usual = median(glyphs.slice(1).map((next, index) => next.start - endOf(glyphs[index]!))) ?? 0;
-  const most = Math.max(MAX_UNSTATED_TRACKING * size, glyphs.length > 3 ? stated * 1.01 : 0);
+  // Where spaces are drawn, even wide gaps between all letters are not spaces.
+  const hasSpaces = glyphs.some(({ glyph }) => glyph.text === ' ');
+  const most = hasSpaces
+    ? size
+    : Math.max(MAX_UNSTATED_TRACKING * size, glyphs.length > 3 ? stated * 1.01 : 0);
   const isTracked =
     usual <= most && usual > -MAX_UNSTATED_TRACKING * size && Math.abs(usual) > MIN_TRACKING * size;
   return isTracked && glyphs.length > 2 ? usual : 0;

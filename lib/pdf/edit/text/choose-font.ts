@@ -3,10 +3,10 @@ import type { StandardFonts } from 'pdf-lib';
 import { faceOf, undrawable, type FontSource, type ShippedFont } from '../../fonts/shipped-font';
 import type { TextStyle } from '../edit-op';
 import { standardFont } from '../font/characters';
-import { standardFaceOf } from '../font/look';
+import { isSameFace, standardFaceOf } from '../font/look';
 import { PageFont, type Code } from '../font/page-font';
-import { isSameFace } from './find-runs';
-import { isSlanted, settingOf, THICKENED, type Run } from './run';
+
+import { isSlanted, settingOf, type Run } from './run';
 
 /** A font of the page, one that every reader has, or one of the app's. */
 export type Face = PageFont | StandardFonts | ShippedFont;
@@ -34,7 +34,7 @@ function shownLetters(runs: Run[], accepts: (font: PageFont) => boolean) {
     const [only] = glyphs;
     if (!only || !accepts(only.font)) continue;
     fonts.add(only.font);
-    if (glyphs.length === 1 && only.glyph.code.text === text)
+    if (glyphs.length === 1 && only.glyph.code.text === text && !only.glyph.hasActualText)
       letters.set(text, { face: only.font, code: only.glyph.code });
   }
   return { letters, fonts: [...fonts] };
@@ -68,10 +68,10 @@ async function substitute(text: string, look: PageFont['look'], fonts: FontSourc
 }
 
 /** What stays of the way the run was made bold or italic. */
-export function effectsOf(run: Run, { bold, italic }: TextStyle) {
+function effectsOf(run: Run, { bold, italic }: TextStyle) {
   return {
-    isThickened: bold && run.anchor.state.renderMode === THICKENED,
-    isSlanted: italic && isSlanted(settingOf(run.anchor)),
+    isThickened: bold && run.isThickened,
+    isSlanted: italic && isSlanted(settingOf(run.anchor.glyph.show)),
   };
 }
 
@@ -94,14 +94,14 @@ export async function letteringFor(
     italic: style.italic === run.shown.italic ? own.italic : style.italic,
   };
   const isOwnFace = (font: PageFont) =>
-    font === run.font || (isSameFace(font, own) && font.em === run.font.em);
+    font === run.font || (isSameFace(font.look, own) && font.em === run.font.em);
   const keepsFace = wanted.bold === own.bold && wanted.italic === own.italic;
 
   const exact = fromPage(
     text,
     run,
     page,
-    keepsFace ? isOwnFace : (font) => isSameFace(font, wanted) && font.em === run.font.em,
+    keepsFace ? isOwnFace : (font) => isSameFace(font.look, wanted) && font.em === run.font.em,
   );
   if (exact) return { ...effects, letterFor: exact, keepsFont: true };
 

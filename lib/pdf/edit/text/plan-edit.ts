@@ -5,7 +5,7 @@ import { drawnForm, type FontSource } from '../../fonts/shipped-font';
 import type { TextEditOp } from '../edit-op';
 import { multiply, transformBox } from '../geometry';
 import { isSubstitute, letteringFor, type Letter, type Lettering } from './choose-font';
-import { intoFrame, median, settingOf, type Cell, type Run } from './run';
+import { clipOf, intoFrame, median, settingOf, type Cell, type Run } from './run';
 
 /** A glyph of the edited run. Lengths are in points at the run's old size, before any squeeze. */
 export interface Piece extends Letter {
@@ -56,7 +56,7 @@ function unchangedEnds(cells: Cell[], text: string): [head: number, tail: number
 
 function layOut(run: Run, before: Cell[], text: string, after: Cell[], { letterFor }: Lettering) {
   const { tracking, shown, font, cells } = run;
-  const { glyphUnit } = settingOf(run.anchor);
+  const { glyphUnit } = settingOf(run.anchor.glyph.show);
   const usualSpace = median(cells.filter((cell) => cell.text === ' ').map((cell) => cell.advance));
   const pieces: Piece[] = [];
   let at = 0;
@@ -94,10 +94,10 @@ function layOut(run: Run, before: Cell[], text: string, after: Cell[], { letterF
 function roomFor(run: Run, page: Run[]) {
   const { size } = run.shown;
   const toFrame = intoFrame(run.frame);
-  const clip = transformBox(run.anchor.state.clip, toFrame);
+  const clip = transformBox(clipOf(run), toFrame);
   let edge = clip.x + clip.w;
   for (const other of page) {
-    if (other === run || other.twins.includes(run) || other.shown.size > 4 * size) continue;
+    if (other === run || other.shown.size > 4 * size) continue;
     const letters = { x: 0, y: 0, w: other.width, h: LETTER_HEIGHT * other.shown.size };
     const { x, y, h } = transformBox(letters, multiply(other.frame, toFrame));
     if (x > run.width - size / 2 && x > 0 && y < LETTER_HEIGHT * size && y + h > 0) edge = Math.min(edge, x);
@@ -109,8 +109,13 @@ function roomFor(run: Run, page: Run[]) {
   };
 }
 
-/** Works out what an edit draws, or throws a UserError that says why it can't be made. */
-export async function planEdit(run: Run, page: Run[], op: TextEditOp, fonts: FontSource): Promise<EditPlan> {
+async function planRun(
+  run: Run,
+  page: Run[],
+  op: TextEditOp,
+  room: ReturnType<typeof roomFor>,
+  fonts: FontSource,
+): Promise<EditPlan> {
   const { shown, cells } = run;
   if (shown.problem) throw refused(shown.problem);
   const style = op.payload;
@@ -131,8 +136,8 @@ export async function planEdit(run: Run, page: Run[], op: TextEditOp, fonts: Fon
   }
 
   const { pieces, width } = layOut(run, ends()[0], middle(), ends()[1], lettering);
-  const scale = style.size === shown.size ? 1 : style.size / settingOf(run.anchor).size;
-  const room = roomFor(run, page);
+  const scale = style.size === shown.size ? 1 : style.size / settingOf(run.anchor.glyph.show).size;
+
   const squeeze = width * scale > room.width + 0.01 ? room.width / (width * scale) : 1;
   if (squeeze < MIN_TEXT_SQUEEZE || LETTER_HEIGHT * style.size > room.height + 0.01) {
     throw refused("The new text doesn't fit in its place. Shorten it, or choose a smaller size.");
@@ -150,4 +155,21 @@ export async function planEdit(run: Run, page: Run[], op: TextEditOp, fonts: Fon
     isThickened,
     isSlanted,
   };
+}
+
+/** What an edit draws for its run, then for the run's twins. Throws a UserError if it can't be made. */
+export async function planEdit(
+  op: TextEditOp,
+  page: Run[],
+  fonts: FontSource,
+): Promise<[EditPlan, ...EditPlan[]]> {
+  const run = page.find(({ shown }) => shown.id === op.payload.runId);
+  if (!run) throw refused("This text can't be edited.");
+  const room = roomFor(run, page);
+  const planFor = (one: Run) => {
+    // A shadow keeps its own colour.
+    const color = one.shown.color === run.shown.color ? op.color : one.shown.color;
+    return planRun(one, page, { ...op, color }, room, fonts);
+  };
+  return Promise.all([planFor(run), ...run.twins.map(planFor)]);
 }

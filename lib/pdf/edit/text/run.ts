@@ -9,6 +9,8 @@ export interface PlacedGlyph {
   font: PageFont;
   start: number;
   width: number;
+  /** Copies beneath it, which go when it goes. */
+  echoes: Glyph[];
 }
 
 /** The least that an edit keeps or replaces: a letter, a ligature, or a space, which may be a bare gap. */
@@ -24,14 +26,18 @@ export interface Run {
   shown: TextRun;
   cells: Cell[];
   font: PageFont;
-  /** The last operation that draws it. New text goes there, above whatever was painted in between. */
-  anchor: Show;
+  /** Its last glyph under the widest clip. New text is drawn there, above whatever was painted in between. */
+  anchor: PlacedGlyph;
   /** Maps points along and above the baseline onto the page. */
   frame: Matrix;
   width: number;
   /** The usual extra space between letters. */
   tracking: number;
-  /** The same text drawn just beneath, as a shadow or to thicken it. */
+  /** Whether it is made bold by outlining or overprinting. */
+  isThickened: boolean;
+  /** How much wider overprinting makes its strokes, in points. */
+  overprint: number;
+  /** The same text drawn again in the same place, as its shadow or in another band of the page. */
   twins: Run[];
 }
 
@@ -60,6 +66,8 @@ export function settingOf({ glyphMatrix: [a, b, c, d], state }: Show): Setting {
     slant: (c * directionX + d * directionY) / height,
   };
 }
+
+export const clipOf = ({ anchor }: Run) => anchor.glyph.show.state.clip;
 
 /** Text that leans by more than this is an italic made from an upright font. */
 export const isSlanted = ({ slant }: Setting) => slant > 0.1;

@@ -87,7 +87,9 @@ export class ShowWriter {
       changes.push([`${thickens ? THICKENED : 0} Tr`, `${state.renderMode} Tr`]);
     if (thickens) {
       const [a, b, c, d] = state.matrix;
-      const outline = (BOLD_OUTLINE * setting.size * plan.scale) / Math.sqrt(Math.abs(a * d - b * c));
+      const outline =
+        ((plan.run.overprint || BOLD_OUTLINE * setting.size) * plan.scale) /
+        Math.sqrt(Math.abs(a * d - b * c));
       changes.push([`${numeral(outline)} w [] 0 d`, `${numeral(state.lineWidth)} w ${state.dash}`]);
     }
     if (plan.isSlanted !== isSlanted(setting)) {
@@ -108,9 +110,10 @@ export class ShowWriter {
     const { run, pieces, scale, squeeze } = plan;
     if (pieces.length === 0) return;
     const { state } = this.show;
-    const last = run.cells.at(-1)!.glyphs.at(-1)!;
+    const { anchor } = run;
     const { textUnit } = settingOf(this.show);
-    const offsetAt = (along: number) => last.glyph.offset + (along * scale * squeeze - last.start) / textUnit;
+    const offsetAt = (along: number) =>
+      anchor.glyph.offset + (along * scale * squeeze - anchor.start) / textUnit;
 
     const changes = this.changesFor(plan);
     this.putState(changes.map(([set]) => set));
