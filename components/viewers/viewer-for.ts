@@ -8,4 +8,5 @@ import type { ViewerProps } from './viewer-props';
 export const VIEWERS: Partial<Record<Category, ComponentType<ViewerProps>>> = {
   pdf: lazy(() => import('./pdf/pdf-viewer')),
   word: lazy(() => import('./word/word-viewer')),
+  excel: lazy(() => import('./excel/excel-viewer')),
 };

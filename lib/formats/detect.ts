@@ -19,6 +19,7 @@ const SIGNATURES: [RegExp, Content][] = [
   [/^%PDF-/, 'pdf'],
   [/^(\xff\xd8\xff|\x89PNG\r\n|GIF8[79]a|RIFF[^]{4}WEBP|[^]{4}ftyphei)/, 'image'],
   [/^(\xdb\xa5[^]\0|\x09[\0\x02\x04][\x04\x06]\0)/, 'obsolete'],
+  [/^\x09\x08[\x06\x08\x10]\0/, 'xls'],
   [/^\{\\rtf/, 'rtf'],
   [
     /^(\xef\xbb\xbf)?\s*(<\?xml[^>]*>\s*)?(<!--[^]*?-->\s*)?<(!doctype html|html|head|body|table|meta|script)\b/i,

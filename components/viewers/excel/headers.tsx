@@ -37,15 +37,13 @@ export function ColumnHeaders({ grid, span, start, length, zoom }: HeadersProps)
   const strip = { left: start, top: 0, width: length, height: COLUMN_HEADER_HEIGHT };
   return (
     <Zoomed frame={strip} zoom={zoom}>
-      {columns
-        .shown(span)
-        .map((column) =>
-          header(grid, columnName(column), {
-            ...strip,
-            left: columns.start(column),
-            width: columns.size(column),
-          }),
-        )}
+      {columns.shown(span).map((column) =>
+        header(grid, columnName(column), {
+          ...strip,
+          left: columns.start(column),
+          width: columns.size(column),
+        }),
+      )}
     </Zoomed>
   );
 }

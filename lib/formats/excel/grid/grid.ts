@@ -79,6 +79,15 @@ export class Grid {
     return band.filter((merge) => merge.top <= row && row <= merge.bottom);
   }
 
+  mergeAt(row: number, column: number): CellRange | undefined {
+    return this.mergesIn(row).find(({ left, right }) => left <= column && column <= right);
+  }
+
+  /** The cell itself, or the merge that it is part of. */
+  rangeAt(row: number, column: number): CellRange {
+    return this.mergeAt(row, column) ?? { top: row, bottom: row, left: column, right: column };
+  }
+
   mergesAcross(rows: readonly number[], [left, right]: Span): CellRange[] {
     const merges = new Set(rows.flatMap((row) => this.mergesIn(row)));
     return [...merges].filter((merge) => merge.left <= right && merge.right >= left);
@@ -95,9 +104,7 @@ export class Grid {
       const [value, column] = [values[at], columns[at]!];
       const width = this.columns.size(column);
       const needed = width > 0 ? heightNeeded(typeof value === 'string' ? value : '', style, width) : 0;
-      if (needed <= height) continue;
-      const isMerged = this.mergesIn(index).some(({ left, right }) => left <= column && column <= right);
-      if (!isMerged) height = Math.min(needed, TALLEST_ROW);
+      if (needed > height && !this.mergeAt(index, column)) height = Math.min(needed, TALLEST_ROW);
     }
     return height;
   }
