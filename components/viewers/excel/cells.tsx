@@ -71,6 +71,7 @@ function cellText(grid: Grid, box: TextBox, onSelect: OnSelect) {
         allowFontScaling={false}
         numberOfLines={box.lines}
         style={{
+          flexShrink: 0,
           fontSize,
           lineHeight: fontSize * LINE_SPACING,
           color: box.color ?? sheetColors.ink,
@@ -140,8 +141,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     right: 1,
-    width: 7,
-    height: 7,
-    backgroundColor: sheetColors.note,
+    borderTopWidth: 7,
+    borderLeftWidth: 7,
+    borderTopColor: sheetColors.note,
+    borderLeftColor: 'transparent',
   },
 });

@@ -10,8 +10,10 @@ import { mirrorOf } from './cells';
 import { Zoomed } from './pane';
 import { sheetColors } from './sheet-colors';
 
-export const COLUMN_HEADER_HEIGHT = 26;
-export const rowHeaderWidth = (grid: Grid) => 16 + 8 * String(grid.rows.count).length;
+const LABEL_SIZE = 12;
+const DIGIT_WIDTH = 8;
+const COLUMN_HEADER_HEIGHT = 26;
+const rowHeaderWidth = (grid: Grid) => 16 + DIGIT_WIDTH * String(grid.rows.count).length;
 
 interface HeadersProps {
   grid: Grid;
@@ -23,10 +25,11 @@ interface HeadersProps {
 }
 
 function header(grid: Grid, label: string, frame: Frame) {
+  const fits = frame.height >= LABEL_SIZE && frame.width >= label.length * DIGIT_WIDTH;
   return (
     <View key={label} style={[styles.header, frame]}>
       <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, mirrorOf(grid)]}>
-        {label}
+        {fits && label}
       </Text>
     </View>
   );
@@ -81,5 +84,5 @@ const styles = StyleSheet.create({
     borderColor: sheetColors.headerLine,
     backgroundColor: palette.surfaceDeep,
   },
-  label: { fontSize: 12, textAlign: 'center', color: sheetColors.headerInk },
+  label: { fontSize: LABEL_SIZE, textAlign: 'center', color: sheetColors.headerInk },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Grid } from '@/lib/formats/excel/grid/grid';
 import type { Sheet, SheetTab } from '@/lib/formats/excel/model';
@@ -15,7 +15,6 @@ interface SheetState {
 /** Reads one sheet and lays it out. Unmounting cancels the work, so give each sheet's view its own key. */
 export function useSheet(tab: SheetTab, onFailure: (error: unknown) => void): SheetState {
   const [state, setState] = useState<SheetState>({});
-  const fail = useEffectEvent(onFailure);
 
   useEffect(() => {
     const controller = new AbortController();
@@ -32,9 +31,9 @@ export function useSheet(tab: SheetTab, onFailure: (error: unknown) => void): Sh
     tab
       .read({ pacer: new Pacer(signal), onProgress }, (top) => update({ grid: layOut(top) }))
       .then((sheet) => update({ grid: layOut(sheet), isComplete: true }))
-      .catch((error: unknown) => signal.aborted || fail(error));
+      .catch((error: unknown) => signal.aborted || onFailure(error));
     return () => controller.abort();
-  }, [tab]);
+  }, [tab, onFailure]);
 
   return state;
 }

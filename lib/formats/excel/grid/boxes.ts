@@ -36,7 +36,8 @@ export interface TextBox {
 /** No cell shows more; the rest is read by tapping it. */
 const LONGEST_LINE = 400;
 const LONGEST_WRAPPED = 4000;
-const SMALLEST_SHRINK = 0.5;
+const SMALLEST_NUMBER = 0.5;
+const SMALLEST_TEXT = 0.8;
 const STARTS_RIGHT_TO_LEFT = /^[^A-Za-z\u00c0-\u058f]*[\u0590-\u08ff]/;
 
 export function frameOf({ rows, columns }: Grid, { top, left, bottom, right }: CellRange): Frame {
@@ -59,10 +60,7 @@ function textBox(grid: Grid, range: CellRange, { value, style }: Cell): TextBox 
   const wraps = style.wrap && typeof value === 'string';
   const shown = grid.display.text(value, style);
   const text = wraps ? shown.slice(0, LONGEST_WRAPPED) : shown.slice(0, LONGEST_LINE).replace(/\s/g, ' ');
-  // Excel shows "####" for a number that does not fit. Smaller digits say more, and cut ones would mislead.
-  const room = frame.width - 2 * CELL_PADDING - indentOf(style);
-  const fit = typeof value === 'number' && text ? room / estimatedWidth(text, style.font) : 1;
-  const fontSize = fontSizeOf(style.font) * Math.min(1, Math.max(fit, SMALLEST_SHRINK));
+  const fontSize = fontSizeOf(style.font);
   return {
     row: range.top,
     column: range.left,
@@ -75,6 +73,16 @@ function textBox(grid: Grid, range: CellRange, { value, style }: Cell): TextBox 
     lines: wraps ? Math.max(1, Math.floor(frame.height / (fontSize * LINE_SPACING) + 0.2)) : 1,
     hasNote: grid.note(range.top, range.left) !== undefined,
   };
+}
+
+/** Excel shows "####" for a number that does not fit. Smaller digits say more, and cut ones would mislead. */
+function shrink(box: TextBox, value: CellValue): TextBox {
+  const { frame, style, text } = box;
+  const fit = (frame.width - 2 * CELL_PADDING - indentOf(style)) / estimatedWidth(text, style.font);
+  if (box.lines > 1 || !(fit < 1)) return box;
+  if (typeof value === 'number') return { ...box, fontSize: box.fontSize * Math.max(fit, SMALLEST_NUMBER) };
+  // Text that only just overflows was probably sized to fit in Excel's narrower font.
+  return fit >= SMALLEST_TEXT ? { ...box, fontSize: box.fontSize * fit } : box;
 }
 
 /** Widens a line of text over the free cells beside it. */
@@ -134,7 +142,7 @@ export function rowBoxes(grid: Grid, rowIndex: number, span: Span): { paints: Pa
     if (value === null) continue;
     const box = textBox(grid, rangeOf(column), { value, style });
     const spills = typeof value === 'string' ? !style.wrap : typeof value === 'object';
-    texts.push(spills ? spill(grid, box, isFree) : box);
+    texts.push(shrink(spills ? spill(grid, box, isFree) : box, value));
   }
   for (const { column } of grid.notesIn(rowIndex)) {
     if (isDrawn(column) && isFree(column))
@@ -153,6 +161,6 @@ export function mergeBoxes(grid: Grid, merge: CellRange): { paint: PaintBox; tex
   const bottom = grid.cell(merge.bottom, merge.left).style.borders?.bottom ?? borders?.bottom;
   return {
     paint: { column: merge.left, frame: frameOf(grid, merge), fill, borders: { ...borders, right, bottom } },
-    text: textBox(grid, merge, cell),
+    text: shrink(textBox(grid, merge, cell), cell.value),
   };
 }
