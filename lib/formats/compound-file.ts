@@ -1,5 +1,3 @@
-import { parse } from 'cfb';
-
 import { damagedFile } from '@/lib/errors';
 
 import { startsWith, viewOf } from './binary';
@@ -12,73 +10,100 @@ export interface CompoundFile {
 }
 
 const SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1];
+const TABLES_IN_HEADER = 109;
 const ENTRY_BYTES = 128;
 const STREAM = 2;
+/** Streams shorter than this are packed, in small sectors, into the root entry's stream. */
 const SMALL_STREAM_BYTES = 4096;
+const SMALL_SECTOR_BYTES = 64;
 
 export const isCompoundFile = (bytes: Uint8Array) => startsWith(bytes, SIGNATURE);
 
-/** cfb follows sector chains and directory links on trust, and never returns from one that loops. */
-function refuseLoops(bytes: Uint8Array): void {
-  const view = viewOf(bytes);
-  const int = (at: number) => view.getInt32(at, true);
-  const sectorBytes = view.getUint16(26, true) === 4 ? 4096 : 512;
-  const sectorCount = Math.ceil(bytes.length / sectorBytes) - 1;
-  const perSector = sectorBytes / 4;
-  const startOf = (sector: number) => (sector + 1) * sectorBytes;
+const int = (view: DataView, at: number) => view.getInt32(at, true);
 
-  const tables = Array.from({ length: 109 }, (_, index) => int(76 + index * 4));
-  if (int(72) > sectorCount) throw damagedFile();
-  for (let sector = int(68), left = int(72); sector >= 0 && left > 0; left--) {
-    for (let index = 0; index < perSector - 1; index++) tables.push(int(startOf(sector) + index * 4));
-    sector = int(startOf(sector + 1) - 4);
-  }
-
-  let unclaimed = sectorCount;
-  const chain = (sector: number) => {
-    const sectors: number[] = [];
-    while (sector >= 0) {
-      if (--unclaimed < 0) throw damagedFile();
-      sectors.push(sector);
-      sector = int(startOf(tables[Math.floor(sector / perSector)] ?? sectorCount) + (sector % perSector) * 4);
-    }
-    return sectors;
-  };
-
-  const entries = chain(int(48)).flatMap((sector) =>
-    Array.from({ length: sectorBytes / ENTRY_BYTES }, (_, index) => startOf(sector) + index * ENTRY_BYTES),
-  );
-  const linked = new Set([0]);
-  for (const entry of entries.filter((at) => at + ENTRY_BYTES <= bytes.length)) {
-    if (int(entry + 120) >= SMALL_STREAM_BYTES) chain(int(entry + 116));
-    for (const link of [int(entry + 68), int(entry + 72), int(entry + 76)]) {
-      if (link === -1 || (link === 0 && bytes[entry + 66] === 0)) continue;
-      if (linked.has(link)) throw damagedFile();
-      linked.add(link);
-    }
-  }
-  // With one link to each entry, a loop is a set of linked entries that the root does not reach.
-  const reached = [0];
-  for (const index of reached) {
-    const entry = entries[index] ?? bytes.length;
-    reached.push(...[int(entry + 68), int(entry + 72), int(entry + 76)].filter((link) => link > 0));
-  }
-  if (reached.length < linked.size) throw damagedFile();
+/** Bytes cut into sectors, with a way to find the sector that follows each. */
+interface Sectors {
+  bytes: Uint8Array;
+  size: number;
+  after(sector: number): number;
 }
 
-/** Use it inside `parsing`. */
+/** Without `length`, the whole chain. */
+function readChain({ bytes, size, after }: Sectors, first: number, length?: number): Uint8Array {
+  const chain = new Set<number>();
+  for (let sector = first; sector >= 0; sector = after(sector)) {
+    if (chain.has(sector) || sector * size >= bytes.length) throw damagedFile();
+    if (chain.add(sector).size * size >= (length ?? Infinity)) break;
+  }
+  if (length !== undefined && chain.size * size < length) throw damagedFile();
+  const content = new Uint8Array(chain.size * size);
+  let filled = 0;
+  for (const sector of chain) {
+    content.set(bytes.subarray(sector * size, (sector + 1) * size), filled);
+    filled += size;
+  }
+  return content.subarray(0, length);
+}
+
+function sectorsOf(file: Uint8Array): Sectors {
+  const view = viewOf(file);
+  const size = view.getUint16(30, true) === 12 ? 4096 : 512;
+  const perSector = size / 4;
+  const numberIn = (sector: number, slot: number) => int(view, (sector + 1) * size + slot * 4);
+  const tables = Array.from({ length: TABLES_IN_HEADER }, (_, slot) => int(view, 76 + slot * 4));
+  const needed = file.length / size / perSector;
+  for (let more = int(view, 68); more >= 0 && tables.length < needed; more = numberIn(more, perSector - 1)) {
+    for (let slot = 0; slot < perSector - 1; slot++) tables.push(numberIn(more, slot));
+  }
+  const after = (sector: number) => numberIn(tables[Math.floor(sector / perSector)]!, sector % perSector);
+  return { bytes: file.subarray(size), size, after };
+}
+
+/** Where each top-level stream's entry is, by its name in lower case. */
+function rootStreams(directory: DataView): Map<string, number> {
+  const streams = new Map<string, number>();
+  const siblings = new Set([int(directory, 76)]);
+  for (const id of siblings) {
+    if (id < 0) continue;
+    const entry = id * ENTRY_BYTES;
+    const length = Math.min(directory.getUint16(entry + 64, true) / 2 - 1, 31);
+    const units = Array.from({ length }, (_, index) => directory.getUint16(entry + index * 2, true));
+    if (directory.getUint8(entry + 66) === STREAM)
+      streams.set(String.fromCharCode(...units).toLowerCase(), entry);
+    siblings.add(int(directory, entry + 68)).add(int(directory, entry + 72));
+  }
+  return streams;
+}
+
+/**
+ * Reads only the streams that are asked for. The cfb package copies every byte of a file into plain arrays
+ * where there is no Buffer, as on a phone, and never returns from a chain that loops. Use it inside `parsing`.
+ */
 export function openCompoundFile(bytes: Uint8Array): CompoundFile {
   if (!isCompoundFile(bytes)) throw damagedFile();
-  refuseLoops(bytes);
-  const { FileIndex, FullPaths } = parse(bytes);
-  const paths = FullPaths.map((path) => path.slice(FullPaths[0]!.length).toLowerCase());
-  const find = (name: string) =>
-    FileIndex.find((entry, index) => entry.type === STREAM && paths[index] === name.toLowerCase());
+  const header = viewOf(bytes);
+  const sectors = sectorsOf(bytes);
+  const directory = viewOf(readChain(sectors, int(header, 48)));
+  const streams = rootStreams(directory);
+
+  function smallSectors(): Sectors {
+    const table = viewOf(readChain(sectors, int(header, 60)));
+    const after = (sector: number) => int(table, sector * 4);
+    return { bytes: readChain(sectors, int(directory, 116)), size: SMALL_SECTOR_BYTES, after };
+  }
+
   return {
-    has: (name) => find(name) !== undefined,
+    has: (name) => streams.has(name.toLowerCase()),
     stream(name) {
-      const entry = find(name);
-      return entry && new Uint8Array(entry.content ?? []);
+      const entry = streams.get(name.toLowerCase());
+      if (entry === undefined) return undefined;
+      const length = directory.getUint32(entry + 120, true);
+      if (length === 0) return new Uint8Array();
+      return readChain(
+        length < SMALL_STREAM_BYTES ? smallSectors() : sectors,
+        int(directory, entry + 116),
+        length,
+      );
     },
   };
 }
