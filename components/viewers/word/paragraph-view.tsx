@@ -67,6 +67,7 @@ export function ParagraphView({ paragraph, frame }: { paragraph: Paragraph; fram
         role={layout.heading && sizePt ? 'heading' : undefined}
         style={{
           flexShrink: 1,
+          minWidth: 0,
           flexGrow: marker && layout.align === 'center' ? 0 : 1,
           fontSize,
           lineHeight,

@@ -38,22 +38,23 @@ export function TableView({ table, frame, from = 0, to = Infinity, Content }: Ta
   const width = edges[edges.length - 1]! + LINE;
   const padding = CELL_PADDING_PT * frame.scale;
   const line = table.hasBorders ? LINE : 0;
+  const [start, end] = table.isRightToLeft ? ['Right', 'Left'] : ['Left', 'Right'];
 
   const rows = table.rows.slice(from, to).map(({ cells }, offset) => {
     const isLastRow = from + offset === table.rows.length - 1;
     return (
-      <View key={offset} style={[styles.row, { width }]}>
+      <View key={offset} style={{ width, flexDirection: table.isRightToLeft ? 'row-reverse' : 'row' }}>
         {cells.map(({ column, span, continuesAbove, blocks, shading = frame.shading }, index) => {
           const previous = cells[index - 1];
           const isLast = index === cells.length - 1;
           const cellWidth = edges[column + span]! - edges[column]!;
           const style = {
             width: cellWidth + (isLast ? line : 0),
-            marginLeft: edges[column]! - (previous ? edges[previous.column + previous.span]! : 0),
+            [`margin${start}`]: edges[column]! - (previous ? edges[previous.column + previous.span]! : 0),
             paddingHorizontal: padding,
             backgroundColor: shading,
-            borderLeftWidth: line,
-            borderRightWidth: isLast ? line : 0,
+            [`border${start}Width`]: line,
+            [`border${end}Width`]: isLast ? line : 0,
             borderTopWidth: continuesAbove ? 0 : line,
             borderBottomWidth: isLastRow ? line : 0,
           };
@@ -86,6 +87,5 @@ export function TableView({ table, frame, from = 0, to = Infinity, Content }: Ta
 const styles = StyleSheet.create({
   first: { paddingTop: space.xs },
   last: { paddingBottom: space.xs },
-  row: { flexDirection: 'row' },
   cell: { paddingVertical: 2, borderColor: LINE_COLOR },
 });

@@ -94,6 +94,8 @@ export interface Table {
   kind: 'table';
   columnsPt: number[];
   hasBorders: boolean;
+  /** Its first column is on the right. */
+  isRightToLeft?: boolean;
   rows: Row[];
 }
 

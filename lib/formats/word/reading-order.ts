@@ -27,24 +27,28 @@ export const isEmpty = (block: Block) =>
 const holdsPageNumber = (block: Block) =>
   block.kind === 'paragraph' && block.inlines.some((inline) => inline.kind === 'run' && inline.field);
 
-/** Each distinct header or footer once, without lines such as "Page 2 of 5", which mean nothing unpaged. */
-function distinct(runnings: Running[]): Block[] {
-  const byText = new Map<string, Block[]>();
-  for (const blocks of new Set(
-    runnings.flatMap((running) => [running.first, running.default, running.even]),
-  )) {
-    const shown = (blocks ?? []).filter(
-      (block) => !isEmpty(block) && !(holdsPageNumber(block) && blockText(block).trim().length <= 16),
-    );
-    byText.set(shown.map(blockText).join('\n'), shown);
-  }
-  return [...byText.values()].flat();
-}
+/** Lines such as "Page 2 of 5" mean nothing where there are no pages. */
+const unpaged = (blocks: Block[] = []) =>
+  blocks.filter(
+    (block) => !isEmpty(block) && !(holdsPageNumber(block) && blockText(block).trim().length <= 16),
+  );
 
-/** The document as one unpaged column: its headers, body, notes and footers. */
-export const readingOrder = ({ sections, notes }: WordDocument): Block[][] => [
-  distinct(sections.map((section) => section.header)),
-  sections.flatMap((section) => section.blocks),
-  notes,
-  distinct(sections.map((section) => section.footer)),
-];
+/** The document as one unpaged column: its first header, body and notes, then each other header and footer once. */
+export function readingOrder({ sections, notes }: WordDocument): Block[][] {
+  const seen = new Set<string>();
+  const unseen = (runnings: Running[]) =>
+    [...new Set(runnings.flatMap((running) => [running.first, running.default, running.even]))].flatMap(
+      (blocks) => {
+        const shown = unpaged(blocks);
+        const text = shown.map(blockText).join('\n');
+        return seen.size < seen.add(text).size ? shown : [];
+      },
+    );
+  const headers = sections.map((section) => section.header);
+  return [
+    unseen(headers.slice(0, 1)),
+    sections.flatMap((section) => section.blocks),
+    notes,
+    unseen([...headers, ...sections.map((section) => section.footer)]),
+  ];
+}

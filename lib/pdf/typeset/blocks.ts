@@ -27,8 +27,8 @@ function* tableStrips(table: Table, setting: Setting): Generator<Strip> {
   for (const [index, row] of table.rows.entries()) {
     const below = table.rows[index + 1]?.cells;
     const cells = row.cells.map(({ column, span, blocks, shading, continuesAbove }) => {
-      const x = edges[column]!;
-      const width = edges[column + span]! - x;
+      const width = edges[column + span]! - edges[column]!;
+      const x = table.isRightToLeft ? setting.width - edges[column + span]! : edges[column]!;
       const bottom = !below?.some((cell) => cell.continuesAbove && cell.column === column);
       const border = table.hasBorders ? { top: !continuesAbove, bottom } : undefined;
       return { x, width, shading, border, strips: inCell(blocks, setting, width, shading) };

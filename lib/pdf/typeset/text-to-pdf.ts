@@ -4,12 +4,11 @@ import { pageSetup } from '@/lib/formats/word/page-setup';
 import type { Work } from '@/lib/pacer';
 
 import type { FontSource } from '../fonts/shipped-font';
+import { PAPER, type Paper } from '../paper';
 import { wordToPdf } from './word-to-pdf';
 
-const PAPER = { a4: [595.28, 841.89], letter: [612, 792] } as const;
-
 export interface TextOptions {
-  paper?: keyof typeof PAPER;
+  paper?: Paper;
 }
 
 const SIZE_PT = 12;

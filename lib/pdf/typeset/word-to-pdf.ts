@@ -3,6 +3,7 @@ import { PDFDocument, PDFName, PDFPageLeaf, type PDFRef } from 'pdf-lib';
 
 import type { Block, Figure, WordDocument } from '@/lib/formats/word/model';
 import type { Work } from '@/lib/pacer';
+import { stageOf } from '@/lib/stages';
 
 import { bytesOf } from '../file/syntax';
 import type { FontSource } from '../fonts/shipped-font';
@@ -67,11 +68,7 @@ export async function wordToPdf(model: WordDocument, fonts: FontSource, work: Wo
   // Placeholders are labelled in this face.
   faces.fontFor({});
   const pictures = new Set<Figure['load']>();
-  const pages = await layOut(
-    model,
-    { faces, pictures },
-    { pacer, onProgress: (fraction) => work.onProgress?.(0.4 * fraction) },
-  );
+  const pages = await layOut(model, { faces, pictures }, stageOf(work, 0, 0.4));
 
   const document = await PDFDocument.create({ updateMetadata: false });
   const embedded = new Map<Figure['load'], PDFRef | null>();
@@ -92,5 +89,5 @@ export async function wordToPdf(model: WordDocument, fonts: FontSource, work: Wo
     report(pictures.size + index);
     await pacer.breathe();
   }
-  return savePdf({ document, protection: null }, { pacer });
+  return savePdf({ document, protection: null }, stageOf(work, 0.95, 1));
 }

@@ -59,6 +59,7 @@ class OpenTable {
         : (count > 0 ? edge(count) : 0) + (index - count) * UNSTATED_CELL_PT;
     const [shades, oldShades] = [0xd612, 0xd609].map((code) => last(properties, code)?.operand);
     const row: Row = { cells: [], isHeader: Boolean(last(properties, 0x3404)?.value) };
+    this.table.isRightToLeft ||= Boolean(last(properties, 0x560b)?.value);
     this.table.hasBorders ||= hasBorders(last(properties, 0xd605)?.operand, 0);
 
     contents.forEach((blocks, column) => {

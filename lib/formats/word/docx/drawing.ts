@@ -17,6 +17,8 @@ import { toPoints } from './properties';
 import type { Story } from './story';
 
 const EMU_PER_POINT = 12_700;
+const THICKEST_RULE_PT = 24;
+const CONTENTS = ['blipFill', 'chart', 'relIds', 'txbxContent'];
 
 interface Frame extends Size {
   label: string | undefined;
@@ -50,7 +52,7 @@ function diagramText(story: Story, id: string | undefined): string[] {
   return nodes.flatMap((node) => children(child(node, 't'), 'p').map((line) => textOf(line).trim()));
 }
 
-/** Adds the pictures and text of a drawing, old style or new. Bare lines and shapes are decoration. */
+/** Adds the pictures and text of a drawing, old style or new. Floating lines and shapes are decoration. */
 export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void {
   const place = (block: Block, frame: Frame) =>
     frame.isFloating ? flow.addFloating(block) : flow.addInline(block);
@@ -67,6 +69,9 @@ export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void 
           { ...frame, label, isFloating: element.tagName === 'anchor' },
           child(element, 'extent'),
         );
+        const isBare = !CONTENTS.some((name) => descendant(element, name));
+        if (isBare && !frame.isFloating && frame.heightPt > THICKEST_RULE_PT)
+          place(figure(frame, label || 'Drawing'), frame);
         break;
       }
       case 'wgp':

@@ -13,16 +13,27 @@ import { pageSetup, runningInUse } from '../page-setup';
 import { BLOCK_PARTS, BlockReader, readBlocks } from './blocks';
 import { listFinder } from './numbering';
 import { childValue, isOn, points } from './properties';
-import type { Story } from './story';
+import { pictureLoaderFor, type Story } from './story';
 import { StyleSheet } from './styles';
 import { unwrapped } from './table';
 
 /** Shapes and groups in their newer form, which says more than the fallback does. */
 const understood = ['wps', 'wpg', 'wpc'];
 
-function optionalPart(source: OfficePackage, type: string): XmlElement | undefined {
+/** A stand-in for the root of a part that may be absent or very long, holding only the elements named. */
+async function partWith(
+  source: OfficePackage,
+  type: string,
+  names: string[],
+  { pacer }: Work,
+): Promise<XmlElement> {
+  const root: XmlElement = { tagName: type, attributes: {}, children: [] };
   const part = source.related(source.mainPart(), type);
-  return part ? source.xml(part) : undefined;
+  if (part)
+    await streamElements(source, part, { names, understood }, { pacer }, (element) =>
+      root.children.push(element),
+    );
+  return root;
 }
 
 function themeFonts(source: OfficePackage): Story['themeFonts'] {
@@ -68,41 +79,37 @@ function sectionMaker(story: Story, hasEvenPages: boolean) {
   };
 }
 
-async function readNotes(story: Story, { pacer }: Work): Promise<Block[]> {
-  const elements = new Map<string, XmlElement>();
-  const loaded = new Set<string>();
+function readNotes(story: Story, work: Work): Promise<Block[]> {
+  const notesOf = remembered(async (kind: string) => {
+    const notes = children(await partWith(story.source, `${kind}s`, [kind], work));
+    const byId = new Map(notes.map((note) => [attribute(note, 'id'), note]));
+    return { byId, part: story.source.related(story.part, `${kind}s`) ?? story.part };
+  });
   return story.notes.gather(async (kind, id, noteLabel) => {
-    const part = story.source.related(story.part, `${kind}s`);
-    if (!part) return [];
-    if (!loaded.has(kind)) {
-      loaded.add(kind);
-      await streamElements(story.source, part, { names: [kind], understood }, { pacer }, (note) =>
-        elements.set(kind + attribute(note, 'id'), note),
-      );
-    }
-    await pacer.breathe();
-    return readBlocks(elements.get(kind + id), { ...story, part, noteLabel });
+    const { byId, part } = await notesOf(kind);
+    await work.pacer.breathe();
+    return readBlocks(byId.get(id), { ...story, part, noteLabel });
   });
 }
 
 export async function readDocx(bytes: Uint8Array, work: Work, opening: Opening): Promise<WordDocument> {
   const source = new OfficePackage(bytes);
   const part = source.mainPart();
-  const styles = new StyleSheet(optionalPart(source, 'styles'));
-  await work.pacer.breathe();
-  const settings = optionalPart(source, 'settings');
+  const styles = new StyleSheet(await partWith(source, 'styles', ['docDefaults', 'style'], work));
+  const numbering = await partWith(source, 'numbering', ['abstractNum', 'num'], work);
+  const settings = await partWith(source, 'settings', ['footnotePr', 'endnotePr', 'evenAndOddHeaders'], work);
   const story: Story = {
     source,
     part,
     styles,
-    composer: new Composer(listFinder(optionalPart(source, 'numbering'), styles)),
+    composer: new Composer(listFinder(numbering, styles)),
     notes: new Notes({
       footnote: childValue(child(settings, 'footnotePr'), 'numFmt'),
       endnote: childValue(child(settings, 'endnotePr'), 'numFmt'),
     }),
     themeFonts: themeFonts(source),
     base: styles.defaults,
-    pictureLoader: remembered((picture) => () => (picture ? source.picture(picture) : null)),
+    pictureLoader: pictureLoaderFor(source),
     readBlocks,
   };
 

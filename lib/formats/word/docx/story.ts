@@ -1,5 +1,6 @@
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import type { XmlElement } from '@/lib/formats/ooxml/xml';
+import { remembered } from '@/lib/remembered';
 
 import type { Composer, Flow } from '../flow';
 import type { Block, Figure } from '../model';
@@ -24,3 +25,6 @@ export interface Story {
   /** Reads the paragraphs and tables inside an element. */
   readBlocks(container: XmlElement | undefined, story: Story, flow?: Flow): Block[];
 }
+
+export const pictureLoaderFor = (source: OfficePackage): Story['pictureLoader'] =>
+  remembered((part) => () => (part ? source.picture(part) : null));

@@ -40,6 +40,7 @@ export class TableReader {
       .map((layer) => child(layer, 'tblBorders'))
       .filter(Boolean);
     this.table.hasBorders = hasBorder(borders.pop());
+    this.table.isRightToLeft = isOn(child(properties, 'bidiVisual'));
   }
 
   setGrid(grid: XmlElement): void {
