@@ -23,15 +23,19 @@ export function PinchArea({ zoom, onZoom, children }: ZoomProps & { children: Re
   const pinch = Gesture.Pinch()
     // Otherwise the list takes the touch as soon as either finger moves up or down.
     .onTouchesDown(({ numberOfTouches }, gesture) => {
+      'worklet';
       if (numberOfTouches === 2) gesture.activate();
     })
     .onUpdate(({ scale }) => {
+      'worklet';
       stretch.set(Math.min(Math.max(zoom * scale, LEAST), MOST) / zoom);
     })
     .onEnd(() => {
+      'worklet';
       scheduleOnRN(onZoom, Math.round(zoom * stretch.get() * 20) / 20);
     })
     .onFinalize(() => {
+      'worklet';
       stretch.set(1);
     });
   const magnified = useAnimatedStyle(() => ({ transform: [{ scale: stretch.get() }] }));

@@ -38,6 +38,12 @@ describe('a package', () => {
     expect(() => claimingSize(sizeBytes).bytes('a.xml')).toThrow('damaged');
   });
 
+  test('refuses a part in which one letter has changed', () => {
+    const bytes = Buffer.from(zipped({ 'a.xml': 'Pay 100' }, { level: 0 }));
+    bytes.write('9', bytes.indexOf('100'));
+    expect(() => new OfficePackage(bytes).bytes('a.xml')).toThrow('damaged');
+  });
+
   test('says that an encrypted one is protected', () => {
     expect(() => new OfficePackage(compoundFile({ EncryptedPackage: [1] }))).toThrow('password-protected');
   });

@@ -1,3 +1,4 @@
+import { buf as crc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
 import { damagedFile, protectedFile } from '@/lib/errors';
@@ -46,12 +47,18 @@ function measures(view: DataView, record: number, extra: number, extraEnd: numbe
   return { sizeBytes: read(24), packedBytes: read(20), offset: read(42) };
 }
 
-function* unpack(packed: Uint8Array, method: number, sizeBytes: number): Generator<Uint8Array, void> {
+function* unpack(
+  packed: Uint8Array,
+  method: number,
+  sizeBytes: number,
+  checksum: number,
+): Generator<Uint8Array, void> {
   if (method !== STORED && method !== DEFLATED) throw damagedFile();
   const ready: Uint8Array[] = [];
   const inflate = method === DEFLATED ? new Inflate((piece) => void ready.push(piece)) : null;
   const step = sizeBytes > packed.length * 2 ? PACKED_PIECE_BYTES : PLAIN_PIECE_BYTES;
   let unpacked = 0;
+  let sum = 0;
   for (let at = 0; at < packed.length; at += step) {
     const slice = packed.subarray(at, at + step);
     if (inflate) inflate.push(slice, at + step >= packed.length);
@@ -59,10 +66,12 @@ function* unpack(packed: Uint8Array, method: number, sizeBytes: number): Generat
     for (const piece of ready.splice(0)) {
       unpacked += piece.length;
       if (unpacked > sizeBytes) throw damagedFile();
+      sum = crc32(piece, sum);
       yield piece;
     }
   }
-  if (unpacked < sizeBytes) throw damagedFile();
+  // Damaged data often still unpacks, into other words and numbers. A few writers leave the checksum out.
+  if (unpacked < sizeBytes || (checksum !== 0 && sum !== checksum)) throw damagedFile();
 }
 
 /** Reads the directory only: fflate's own readers either unpack an entry in one go or scan the whole file. */
@@ -88,6 +97,7 @@ export function zipEntries(bytes: Uint8Array): ZipEntry[] {
           bytes.subarray(start, start + packedBytes),
           view.getUint16(record + 10, true),
           sizeBytes,
+          view.getInt32(record + 16, true),
         );
       },
     });

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strToU8 } from 'fflate';
 
 import { CannotOpenError } from '@/lib/errors';

@@ -7,6 +7,9 @@ const SCRIPT_SCALE = 0.65;
 /** A word with the hyphens that end it, a run of spaces, a tab or a line feed. */
 const ATOMS = /[^ \t\n\-–—]+[-–—]*|[-–—]+(?:\d[^ \t\n]*)?| +|[\t\n]/g;
 
+/** Ordinary letters and digits in a style, as equations store them. */
+const MATH_LETTERS = /\ud835[\udc00-\udfff]/g;
+
 /** The least piece of a paragraph: no line ends inside one, unless it is longer than a line. */
 export interface Atom {
   kind: 'word' | 'space' | 'tab' | 'line-feed' | 'figure';
@@ -55,7 +58,10 @@ export function atomsOf({ marker, inlines }: Paragraph, setting: Setting): Atom[
     const { style, field } = inline;
     const font = setting.faces.fontFor(style);
     const size = style.sizePt * (style.script ? SCRIPT_SCALE : 1);
-    const shown = field && setting.numbers ? `${setting.numbers[field]}` : drawnForm(inline.text);
+    const shown =
+      field && setting.numbers
+        ? `${setting.numbers[field]}`
+        : drawnForm(inline.text.replace(MATH_LETTERS, (letter) => letter.normalize('NFKC')));
     const texts = shown.match(ATOMS) ?? [];
     const last = atoms[atoms.length - 1];
     if (last?.kind === 'word' && texts[0] && !KINDS[texts[0][0]!]) last.continues = true;

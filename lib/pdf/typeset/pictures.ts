@@ -6,6 +6,13 @@ import type { Pacer } from '@/lib/pacer';
 
 import { readJpeg } from '../images/jpeg';
 import { readPng } from '../images/png';
+import { readGif } from './gif';
+
+const READERS: Partial<Record<Picture['mimeType'], typeof readPng>> = {
+  'image/jpeg': readJpeg,
+  'image/png': readPng,
+  'image/gif': readGif,
+};
 
 /** Null for a picture that is damaged or of a kind that a PDF can't hold, which is then shown as its label. */
 export async function embedPicture(
@@ -13,13 +20,14 @@ export async function embedPicture(
   picture: Picture | null,
   pacer: Pacer,
 ): Promise<PDFRef | null> {
-  if (picture?.mimeType !== 'image/jpeg' && picture?.mimeType !== 'image/png') return null;
-  const isJpeg = picture.mimeType === 'image/jpeg';
+  const read = picture && READERS[picture.mimeType];
+  if (!read) return null;
   try {
-    const direct = (isJpeg ? readJpeg : readPng)(picture.bytes);
+    const direct = read(picture.bytes);
     if (direct) return await direct.embed(document.context, pacer);
+    if (read === readGif) return null;
     // pdf-lib takes the rarer kinds, far more slowly. It reads from the start of the buffer, hence the copy.
-    const image = await document[isJpeg ? 'embedJpg' : 'embedPng'](picture.bytes.slice());
+    const image = await document[read === readJpeg ? 'embedJpg' : 'embedPng'](picture.bytes.slice());
     await image.embed();
     return image.ref;
   } catch (error) {

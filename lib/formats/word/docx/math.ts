@@ -17,8 +17,7 @@ export function mathText(element: XmlElement | undefined): string {
 
   switch (element.tagName) {
     case 't':
-      // Unicode's mathematical alphabets are ordinary letters in a style.
-      return textOf(element).replace(/\ud835[\udc00-\udfff]|ℎ/g, (letter) => letter.normalize('NFKC'));
+      return textOf(element);
     case 'del':
       return '';
     case 'f':
