@@ -14,7 +14,8 @@ import { stopScan, useScan } from '@/stores/scan';
 // A screen's first render also compiles its libraries.
 configure({ asyncUtilTimeout: 30_000 });
 
-const routes = requireContext(path.resolve(__dirname, '../app'), true, /\.tsx?$/);
+// Made anew for each start: given the same object, expo-router on Android restores the last screens.
+const routes = () => requireContext(path.resolve(__dirname, '../app'), true, /\.tsx?$/);
 
 let isRunning = false;
 
@@ -45,7 +46,7 @@ export async function renderApp(location = '/') {
   isRunning = true;
   useScan.setState({ status: 'idle' });
   AppState.addEventListener.mockClear();
-  render(<ExpoRoot context={routes} location={location} />);
+  render(<ExpoRoot context={routes()} location={location} />);
   await settle();
 }
 
