@@ -15,7 +15,7 @@ export const FIRST_PENS: Scene['pens'] = {
 };
 
 const TOOLS = [
-  { tool: 'pen', icon: 'draw', label: 'Pen' },
+  { tool: 'pen', icon: 'edit', label: 'Pen' },
   { tool: 'highlighter', icon: 'border-color', label: 'Highlighter' },
   { tool: 'eraser', icon: 'cleaning-services', label: 'Eraser' },
   { tool: 'note', icon: 'sticky-note-2', label: 'Sticky note' },

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PageIndicator } from '@/components/pdf/page-indicator';
 import { IconButton } from '@/components/ui/icon-button';
-import { space } from '@/constants/theme';
+import { border, palette, space } from '@/constants/theme';
 
 const ZOOM_STEP = 1.5;
 
@@ -38,6 +38,13 @@ export function PageBar({ page, pageCount, onGoTo, onZoom }: PageBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.xs },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: space.xs,
+    borderBottomWidth: border.thin,
+    borderBottomColor: palette.hairline,
+  },
   indicator: { flexShrink: 1 },
 });

@@ -5,11 +5,15 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Dialog } from '@/components/ui/dialog';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Body, ErrorText } from '@/components/ui/text';
+import { shadowOffset } from '@/constants/theme';
 import type { EditSession } from '@/hooks/use-edit-session';
 import { useSaveEdits } from '@/hooks/use-save-edits';
 import type { EditOp } from '@/lib/pdf/edit/edit-op';
 import { editedStem } from '@/lib/pdf/editor/save-edited';
 import { canSaveInPlace } from '@/stores/edited-pdfs';
+
+/** Room for the shadow, which the dialog's scrolling area would cut off. */
+const RAISED = { marginRight: shadowOffset.blue, marginBottom: shadowOffset.blue };
 
 interface SaveDialogProps {
   session: EditSession;
@@ -70,7 +74,7 @@ export function SaveDialog({ session, ops, onSaved, onClose }: SaveDialogProps) 
       {canSaveInPlace(session.path) ? (
         <>
           <Body>{`A copy is saved beside the original, as "${editedStem(name)}.pdf".`}</Body>
-          <Button compact label="Save a copy" onPress={() => save('copy')} />
+          <Button compact label="Save a copy" style={RAISED} onPress={() => save('copy')} />
           <Button
             compact
             look="outlined"
@@ -81,7 +85,7 @@ export function SaveDialog({ session, ops, onSaved, onClose }: SaveDialogProps) 
       ) : (
         <>
           <Body>Choose a place and a name for the edited PDF.</Body>
-          <Button compact label="Save as" onPress={() => save('save-as')} />
+          <Button compact label="Save as" style={RAISED} onPress={() => save('save-as')} />
         </>
       )}
     </Dialog>

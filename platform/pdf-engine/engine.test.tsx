@@ -8,8 +8,14 @@ import { MAX_RENDER_PIXELS } from '@/constants/pdf-view-limits';
 import { memorySource } from '@/lib/files/file-system';
 import { imageBytes } from '@/lib/pdf/engine/engine';
 import { PasswordError } from '@/lib/pdf/password-error';
-import { webViewProcesses } from '@/stand-in/modules/react-native-webview';
-import { japanesePdf, numberedPdf, standardFontPdf, withPassword } from '@/testing/fixtures/viewed-pdfs';
+import { webViewPages } from '@/stand-in/modules/react-native-webview';
+import {
+  japanesePdf,
+  jpeg2000Pdf,
+  numberedPdf,
+  standardFontPdf,
+  withPassword,
+} from '@/testing/fixtures/viewed-pdfs';
 import { boxDistance, inkBox, pngInkBox } from '@/testing/ink';
 import { bootPhone } from '@/testing/phone';
 
@@ -32,7 +38,7 @@ describe('the pdf.js page, from a file:// address with no network', () => {
   afterAll(() => act(async () => host.unmount()));
 
   test('loads on first use', async () => {
-    expect(webViewProcesses().size).toBe(0);
+    expect(webViewPages().size).toBe(0);
     let opening;
     await act(async () => {
       opening = openForRendering(phone.at('Invoice #3: 100%.pdf'));
@@ -73,6 +79,12 @@ describe('the pdf.js page, from a file:// address with no network', () => {
     const pdf = await open(await japanesePdf());
     // Five characters of 60 points. Without the maps the page stays blank.
     expect((await drawnInk(pdf, 1)).right).toBeGreaterThan(250);
+    pdf.close();
+  });
+
+  test('decodes a JPEG 2000 picture', async () => {
+    const pdf = await open(await jpeg2000Pdf());
+    expect(boxDistance(await drawnInk(pdf, 1), { left: 10, top: 10, right: 50, bottom: 50 })).toBeLessThan(2);
     pdf.close();
   });
 
@@ -144,9 +156,9 @@ describe('the pdf.js page, from a file:// address with no network', () => {
   test('fails instead of waiting when the system ends the WebView', async () => {
     await act(async () => {
       const drawing = first.render(3, { scale: 1, format: 'png' });
-      webViewProcesses().forEach((child) => child.disconnect());
+      webViewPages().forEach((page) => page.endProcess());
       await expect(drawing).rejects.toThrow('out of memory');
     });
-    expect(webViewProcesses().size).toBe(0);
+    expect(webViewPages().size).toBe(0);
   });
 });

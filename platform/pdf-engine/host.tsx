@@ -15,6 +15,8 @@ export function PdfEngineHost() {
         ref={view}
         source={{ uri }}
         allowFileAccess
+        // The system's text size must not reach a document's text.
+        textZoom={100}
         originWhitelist={['file://*']}
         onMessage={(event) => events.onMessage(event.nativeEvent.data)}
         onError={events.onLost}

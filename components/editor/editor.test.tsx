@@ -1,0 +1,193 @@
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { PDFHexString } from 'pdf-lib';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { MAX_EDITED_BYTES, WARN_BEFORE_EDITING_BYTES } from '@/constants/pdf-editor-limits';
+import { PageFrame } from '@/lib/pdf/editor/page-frame';
+import { pdfViews } from '@/stand-in/modules/react-native-pdf';
+import { webViewPages } from '@/stand-in/modules/react-native-webview';
+import { provide, systemScreens } from '@/stand-in/system-screens';
+import { setFavorite, useLibrary } from '@/stores/library';
+import { pickFileToOpen } from '@/stores/recent';
+import { useSignatures } from '@/stores/signatures';
+import { numberedPdf, withPassword } from '@/testing/fixtures/viewed-pdfs';
+import { inkBox } from '@/testing/ink';
+import { bootPhone } from '@/testing/phone';
+import { findRow, press, renderApp } from '@/testing/render-app';
+
+let phone, path;
+
+async function openViewer(bytes) {
+  phone = bootPhone({ 'Download/Lease.pdf': bytes });
+  path = phone.at('Download/Lease.pdf');
+  await renderApp();
+  fireEvent.press(await findRow('Lease.pdf'));
+}
+
+/** The canvas fits an A4 page at one dp a point, with its corner at (8, 8). */
+async function showPage(number = 1) {
+  const layout = { width: 595 + 16, height: 842 + 16 };
+  fireEvent(await screen.findByTestId('page-canvas'), 'layout', { nativeEvent: { layout } });
+  await screen.findByLabelText(`Page ${number}`);
+}
+
+/** One finger, with the events that PanGestureHandler.kt sends. One that never moves ends as a failure. */
+function finger(testId, [x, y]) {
+  const { handlerTag } = getByGestureTestId(testId);
+  const event = { handlerTag, numberOfPointers: 1, x, y, state: State.UNDETERMINED };
+  const emit = (name, changes) => act(() => DeviceEventEmitter.emit(name, { ...event, ...changes }));
+  function become(state) {
+    emit('onGestureHandlerStateChange', { state, oldState: event.state });
+    event.state = state;
+  }
+  become(State.BEGAN);
+  return {
+    move(point) {
+      [event.x, event.y] = point;
+      if (event.state === State.BEGAN) become(State.ACTIVE);
+      else emit('onGestureHandlerEvent');
+    },
+    lift: () => become(event.state === State.ACTIVE ? State.END : State.FAILED),
+  };
+}
+
+async function drag(testId, start, ...way) {
+  // A gesture takes its new callbacks just after a render.
+  await act(() => new Promise(setImmediate));
+  const touching = finger(testId, start);
+  way.forEach(touching.move);
+  touching.lift();
+}
+
+async function annotate() {
+  await press('Annotate');
+  await showPage();
+  await drag('page', [108, 408], [208, 508], [308, 608]);
+}
+
+const savedView = () =>
+  waitFor(() => expect(screen.getByRole('button', { name: 'To image' })).toBeOnTheScreen());
+
+test('acceptance check 10: a signature placed on page 2 is on page 2 of the saved copy', async () => {
+  const original = await numberedPdf(3);
+  await openViewer(original);
+  await press('Sign');
+  await showPage();
+  await press('Next page');
+  await screen.findByLabelText('Page 2');
+  await press('Add signature');
+  await screen.findByLabelText('Signature pad');
+  await drag('signature', [20, 120], [100, 60], [220, 120]);
+  await press('Place');
+  await drag('page', [305, 429], [305, 500], [305, 708]);
+  await press('Save');
+  await press('Save a copy');
+  await savedView();
+
+  const copy = phone.at('Download/Lease_edited.pdf');
+  await waitFor(() => expect(pdfViews()).toMatchObject([{ path: copy, page: 2 }]));
+  const saved = fs.readFileSync(copy);
+  expect(Math.abs(inkBox(saved, 2).bottom - 732)).toBeLessThan(3);
+  expect(inkBox(saved, 1)).toEqual(inkBox(original, 1));
+  expect(fs.readFileSync(path)).toEqual(Buffer.from(original));
+  expect(fs.readFileSync(useSignatures.getState().signatures[0].pngPath, 'latin1')).toMatch(/^.PNG/);
+  await waitFor(() => expect(webViewPages().size).toBe(0));
+});
+
+test('a 500-page PDF draws one page, and a stroke redraws only itself', async () => {
+  await openViewer(await numberedPdf(500));
+  await annotate();
+  await act(() => new Promise(setImmediate));
+  const shapesDrawn = jest.spyOn(PageFrame.prototype, 'regionOf');
+  const touching = finger('page', [50, 50]);
+  for (const x of [60, 70, 80]) touching.move([x, 50]);
+  expect(new Set(shapesDrawn.mock.calls.map(([mark]) => mark.key)).size).toBe(1);
+  touching.lift();
+  shapesDrawn.mockRestore();
+
+  const [{ received }] = webViewPages();
+  expect(received.map((text) => JSON.parse(text)).filter(({ type }) => type === 'draw')).toHaveLength(1);
+
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
+  await press('Back');
+  await press('Leave');
+  await savedView();
+  expect(fs.readdirSync(phone.at('Download'))).toEqual(['Lease.pdf']);
+});
+
+test('overwriting survives a full disk, and keeps the star and the password', async () => {
+  const original = withPassword(await numberedPdf(1), 'sesame');
+  await openViewer(original);
+  await act(() => setFavorite(path, true));
+  fireEvent.changeText(await screen.findByLabelText('Password'), 'sesame');
+  await press('Unlock');
+  await screen.findByText('1 / 1');
+  await press('Edit');
+  await showPage();
+  await drag('page', [158, 138]);
+  fireEvent.changeText(await screen.findByDisplayValue('Page 1'), 'Sheet 9');
+  await press('Done');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled());
+
+  phone.device.freeBytes = 100;
+  await press('Save');
+  await press('Overwrite the original');
+  await press('Overwrite');
+  expect(await screen.findByText('Not saved. Not enough space')).toBeOnTheScreen();
+  expect(fs.readFileSync(path)).toEqual(original);
+
+  phone.device.freeBytes = Infinity;
+  await press('Overwrite the original');
+  await press('Overwrite');
+  await savedView();
+  expect(fs.readdirSync(phone.at('Download'))).toEqual(['Lease.pdf']);
+  expect(execFileSync('pdftotext', ['-upw', 'sesame', path, '-']).toString().trim()).toBe('Sheet 9');
+  expect(() => execFileSync('pdftotext', [path, '-'], { stdio: 'pipe' })).toThrow('password');
+  expect(useLibrary.getState().marks.get(path).isFavorite).toBe(true);
+});
+
+test('in Limited mode it saves through "save as", and warns of a digital signature', async () => {
+  const signed = await numberedPdf(1, ({ doc: { catalog, context } }) => {
+    const V = { Type: 'Sig', ByteRange: [0, 1, 2, 3], Contents: PDFHexString.of('00') };
+    catalog.set(
+      context.obj('AcroForm'),
+      context.obj({ Fields: [context.register(context.obj({ FT: 'Sig', V }))] }),
+    );
+  });
+  phone = bootPhone({ 'Download/Lease.pdf': signed }, { storageGranted: false });
+  await renderApp();
+  systemScreens().nextPick = [provide('content://mail/1', phone.at('Download/Lease.pdf'), 'Lease.pdf')];
+  await act(async () => router.push({ pathname: '/viewer', params: { path: await pickFileToOpen() } }));
+  await annotate();
+  await press('Save');
+  expect(screen.getByText(/signature will no longer hold/)).toBeOnTheScreen();
+  expect(screen.queryByText('Overwrite the original')).toBeNull();
+
+  // The first time, the user backs out of the system's dialog.
+  await press('Save as');
+  await screen.findByRole('button', { name: 'Save as' });
+  systemScreens().nextSaveAs = phone.at('Download/Chosen.pdf');
+  await press('Save as');
+  await savedView();
+  expect(inkBox(fs.readFileSync(phone.at('Download/Chosen.pdf'))).bottom).toBeGreaterThan(599);
+});
+
+test.each([
+  [WARN_BEFORE_EDITING_BYTES, /Editing it can be slow/],
+  [MAX_EDITED_BYTES, 'It is too large to edit on this phone.'],
+])('a file of over %i bytes is not loaded without a word', async (limit, words) => {
+  await openViewer(await numberedPdf(1));
+  await screen.findByText('1 / 1');
+  fs.truncateSync(path, limit + 1);
+  await press('Edit');
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+  expect(webViewPages().size).toBe(0);
+});
