@@ -15,7 +15,7 @@ import { stopScan, useScan } from '@/stores/scan';
 configure({ asyncUtilTimeout: 30_000 });
 
 // Made anew for each start: given the same object, expo-router on Android restores the last screens.
-const routes = () => requireContext(path.resolve(__dirname, '../app'), true, /\.tsx?$/);
+export const routes = () => requireContext(path.resolve(__dirname, '../app'), true, /\.tsx?$/);
 
 let isRunning = false;
 
