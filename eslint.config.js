@@ -74,6 +74,8 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
 
+  // A factory for jest.mock cannot use an import.
+  { files: [TESTS, 'testing/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: [TESTS], ...jest.configs['flat/recommended'] },
   {
     files: [TESTS],
