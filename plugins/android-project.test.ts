@@ -58,12 +58,11 @@ async function permissionsIn(buildType) {
   return [...permissions].sort();
 }
 
-test('a release build asks for storage, the camera and haptics, and nothing else', async () => {
+test('a release build asks for storage and the camera, and nothing else', async () => {
   expect(await permissionsIn('release')).toEqual([
     'CAMERA',
     'MANAGE_EXTERNAL_STORAGE',
     'READ_EXTERNAL_STORAGE',
-    'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
 });
