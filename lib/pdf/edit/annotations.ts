@@ -21,22 +21,23 @@ import {
   type InkOp,
   type NoteOp,
   type Rotation,
-  type TextRun,
 } from './edit-op';
-import { boxAround, boxAt, cornersOf, pointsOf, rotationOf, uprightFrame } from './geometry';
+import { boxAround, boxAt, cornersOf, pointsOf, rotationOf } from './geometry';
+import { shownNoteBox, storedNoteBox } from './upright-notes';
 import { colorOf, nameAt, numbersAt, rgbOf, textAt } from './values';
 
 /** Marks a stroke as this app's, and says which tool drew it. */
 const TOOL_KEY = 'PdfOfficeViewerTool';
-const HIDDEN = 2;
+export const HIDDEN = 2;
 const PRINTED = 4;
+const NOT_ROTATED = 16;
 const NOTE_COLOR = '#ffd60a';
 /** A sheet with a folded corner and three lines, in a square of NOTE_SIZE. */
 const NOTE_ICON =
   '0.2 G 1 w 1 j 1 J 1 1 m 1 23 l 23 23 l 23 7 l 17 1 l b 17 1 m 17 7 l 23 7 l 5 18 m 19 18 l 5 14 m 19 14 l 5 10 m 13 10 l S';
 
 /** A mark's id is its place among the page's annotations. */
-function annotationsOf(page: PDFPageLeaf) {
+export function annotationsOf(page: PDFPageLeaf) {
   return itemsAt(page, 'Annots').map((item, index) => {
     const dict = page.context.lookup(item);
     return { id: String(index), item, dict: dict instanceof PDFDict ? dict : undefined };
@@ -52,7 +53,11 @@ export function readMarks(page: PDFPageLeaf): Omit<EditablePage, 'runs'> {
     const mark = { id, ...box, color: components.length > 0 ? colorOf(components) : NOTE_COLOR };
     // A note with a state only records that someone accepted or ticked another.
     if (hasName(dict, 'Subtype', 'Text') && !dict.has(key('State'))) {
-      marks.notes.push({ ...mark, text: (textAt(dict, 'Contents') ?? '').replace(/\r\n?/g, '\n') });
+      marks.notes.push({
+        ...mark,
+        ...shownNoteBox(box, rotationOf(page)),
+        text: (textAt(dict, 'Contents') ?? '').replace(/\r\n?/g, '\n'),
+      });
     }
     const tool = nameAt(dict, TOOL_KEY);
     const line = dict.context.lookup(itemsAt(dict, 'InkList')[0]);
@@ -64,31 +69,6 @@ export function readMarks(page: PDFPageLeaf): Omit<EditablePage, 'runs'> {
     }
   }
   return marks;
-}
-
-const LOCKED_TEXTS = new Map([
-  ['Widget', "This is a form field. Its text is not part of the page, so it can't be edited here."],
-  ['FreeText', "This is a comment. Its text is not part of the page, so it can't be edited here."],
-]);
-
-/** Text that looks like the page's own and is not. */
-export function annotationRuns(page: PDFPageLeaf): TextRun[] {
-  return annotationsOf(page).flatMap(({ id, dict }) => {
-    const problem = LOCKED_TEXTS.get(nameAt(dict, 'Subtype'));
-    const box = dict && boxAt(dict, 'Rect');
-    const text = textAt(dict, 'V') ?? textAt(dictAt(dict, 'Parent'), 'V') ?? textAt(dict, 'Contents');
-    if (!problem || !box || !text || (numberAt(dict, 'F') ?? 0) & HIDDEN) return [];
-    return {
-      id: `annotation ${id}`,
-      ...box,
-      text,
-      size: Math.min(box.w, box.h),
-      bold: false,
-      italic: false,
-      color: '#000000',
-      problem,
-    };
-  });
 }
 
 function inkEntries(draft: Draft, { payload: { tool, points, width }, color }: InkOp) {
@@ -118,13 +98,13 @@ function noteEntries(draft: Draft, op: NoteOp, rotation: Rotation) {
     Type: 'XObject',
     Subtype: 'Form',
     BBox: [0, 0, NOTE_SIZE, NOTE_SIZE],
-    Matrix: [...uprightFrame({ x: 0, y: 0, w: NOTE_SIZE, h: NOTE_SIZE }, rotation).matrix],
     Resources: {},
   });
   return {
     Subtype: 'Text',
     Name: 'Note',
-    Rect: cornersOf(box),
+    F: PRINTED | NOT_ROTATED,
+    Rect: cornersOf(storedNoteBox(box, rotation)),
     Contents: PDFHexString.fromText(op.payload.text),
     AP: { N: draft.addStream(`${rgbSetting(op.color, 'rg')} ${NOTE_ICON}`, form) },
   };

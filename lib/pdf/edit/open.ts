@@ -8,26 +8,39 @@ import { dictAt, itemsAt, key } from '../file/objects';
 import type { FontSource } from '../fonts/shipped-font';
 import { openPdf, savePdf, type OpenPdf } from '../open';
 import { addSignature, addText, wrapText } from './additions';
-import { annotationRuns, annotationsAfter, readMarks } from './annotations';
+import { annotationsAfter, readMarks } from './annotations';
 import { interpretPage } from './content/interpret';
 import type { PageContent } from './content/model';
 import { Draft } from './draft';
-import type { EditOp, TextEditOp } from './edit-op';
+import type { EditOp, TextEditOp, TextRun } from './edit-op';
 import type { EditablePdf } from './editable-pdf';
 import { rotationOf } from './geometry';
 import { PageRewrite } from './page-rewrite';
+import {
+  editAnnotationText,
+  readAnnotationTexts,
+  valueAfter,
+  type AnnotationText,
+} from './text/annotation-texts';
 import { applyEdits } from './text/apply-edits';
 import { findRuns } from './text/find-runs';
 import { clearTextCopies, emptyUndrawnForms } from './text/old-copies';
 import { planEdit } from './text/plan-edit';
 import { boxOfLine, type Run } from './text/run';
+import { swingNotes } from './upright-notes';
 
 interface Analysis {
   content: PageContent;
   runs: Run[];
+  /** Of form fields and comments. */
+  texts: AnnotationText[];
+  locked: TextRun[];
 }
 
 const INHERITED = ['Resources', 'MediaBox', 'CropBox', 'Rotate'].map(key);
+
+const holdsRunOf = (op: TextEditOp, { runs }: AnnotationText) =>
+  runs.some(({ shown }) => shown.id === op.payload.runId);
 
 function hasSignature({ catalog, context }: PDFDocument): boolean {
   if (dictAt(dictAt(catalog, 'Perms'), 'DocMDP')) return true;
@@ -71,7 +84,11 @@ class OpenDocument implements EditablePdf {
         ? error
         : refused(`Page ${page} is damaged, so it can't be changed.`, error);
     });
-    const analysis = { content, runs: findRuns(content.glyphs) };
+    const analysis = {
+      content,
+      runs: findRuns(content.glyphs),
+      ...(await readAnnotationTexts(this.pageAt(page).node, pacer)),
+    };
     if (analyses.size >= REMEMBERED_PAGES) analyses.delete(analyses.keys().next().value!);
     analyses.set(page, analysis);
     return analysis;
@@ -80,13 +97,17 @@ class OpenDocument implements EditablePdf {
   async readPage(page: number) {
     const { node } = this.pageAt(page);
     // A page whose content can't be read can still be annotated.
-    const { runs } = await this.analyse(page).catch(() => ({ runs: [] }));
-    return { ...readMarks(node), runs: [...runs.map((run) => run.shown), ...annotationRuns(node)] };
+    const { runs = [], texts = [], locked = [] } = (await this.analyse(page).catch(() => null)) ?? {};
+    const shown = [...runs, ...texts.flatMap((text) => text.runs)].map((run) => run.shown);
+    return { ...readMarks(node), runs: [...shown, ...locked] };
   }
 
   async checkTextEdit(op: TextEditOp) {
-    const { runs } = await this.analyse(op.page);
-    const [{ keepsFont, run, width }] = await planEdit(op, runs, this.fonts);
+    const analysis = await this.analyse(op.page);
+    const text = analysis.texts.find((one) => holdsRunOf(op, one));
+    // Throws if the field or comment can't take the edit.
+    if (text) valueAfter(text, new Map([[op.payload.runId, op]]));
+    const [{ keepsFont, run, width }] = await planEdit(op, (text ?? analysis).runs, this.fonts);
     return { keepsFont, box: boxOfLine(run.frame, width, op.payload.size) };
   }
 
@@ -111,10 +132,19 @@ class OpenDocument implements EditablePdf {
       if (op.type === 'signature') addSignature(rewrite, op, rotationOf(node));
     }
     const plans = [];
-    for (const op of edits.values()) plans.push(...(await planEdit(op, analysis.runs, this.fonts)));
+    for (const op of edits.values()) {
+      if (analysis.texts.some((text) => holdsRunOf(op, text))) continue;
+      plans.push(...(await planEdit(op, analysis.runs, this.fonts)));
+    }
+    for (const text of analysis.texts) await editAnnotationText(draft, text, edits, this.fonts);
     clearTextCopies(rewrite, node, await applyEdits(rewrite, plans));
     rewrite.finish(node, revised);
     return revised;
+  }
+
+  needsPreview(page: number) {
+    const { node } = this.pageAt(page);
+    return rotationOf(node) !== 0 && readMarks(node).notes.length > 0;
   }
 
   async previewPage(page: number, ops: readonly EditOp[]) {
@@ -128,6 +158,7 @@ class OpenDocument implements EditablePdf {
       ops.filter((op) => op.page === page),
       pacer,
     );
+    if (rotationOf(node) !== 0) swingNotes(draft, revised, rotationOf(node));
     for (const name of INHERITED) {
       const value = revised.get(name) ?? node.getInheritableAttribute(name);
       if (value) revised.set(name, value);

@@ -1,4 +1,4 @@
-import type { PDFDict, PDFPageLeaf } from 'pdf-lib';
+import type { PDFDict, PDFPageLeaf, PDFRawStream, PDFRef } from 'pdf-lib';
 
 import { key } from '../file/objects';
 import type { Content, PageContent, Place } from './content/model';
@@ -56,17 +56,28 @@ export class PageRewrite {
     this.additions += `q\n${operations}\nQ\n`;
   }
 
+  private copyOf(stream: PDFRawStream, content: Content): PDFRef {
+    const change = this.changeOf(content);
+    const dict = stream.dict.clone(this.draft.context);
+    dict.set(key('Resources'), change.resources.dict);
+    return this.draft.addStream(spliced(content.text, change), dict);
+  }
+
   private copyForms(): void {
     const { draft } = this;
-    for (const [content, change] of [...this.changes].sort(([a], [b]) => depthOf(b) - depthOf(a))) {
+    for (const content of [...this.changes.keys()].sort((a, b) => depthOf(b) - depthOf(a))) {
       if (!content.form) continue;
       const { stream, object, placedBy } = content.form;
-      const dict = stream.dict.clone(draft.context);
-      dict.set(key('Resources'), change.resources.dict);
-      const copy = draft.addStream(spliced(content.text, change), dict);
+      const copy = this.copyOf(stream, content);
       this.replace(placedBy, `\n${this.resourcesOf(placedBy.content).nameOf('XObject', copy)} Do\n`);
       draft.replacedForms.add(object);
     }
+  }
+
+  /** For content that is an annotation's appearance: gives the changed copy of that. */
+  finishAppearance(stream: PDFRawStream): PDFRef {
+    this.copyForms();
+    return this.copyOf(stream, this.content.root);
   }
 
   /** Writes the changes into `revised`, the draft's copy of `page`. */

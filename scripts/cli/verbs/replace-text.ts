@@ -1,10 +1,11 @@
 import { parseArgs } from 'node:util';
 
-import { nameOf, stemOf } from '@/lib/files/paths';
+import { nameOf } from '@/lib/files/paths';
 import { saveNewFile } from '@/lib/files/save-new';
 import { FONT_NOTICE } from '@/lib/pdf/edit/edit-op';
 import { openForEditing } from '@/lib/pdf/edit/open';
 import { replacementOf } from '@/lib/pdf/edit/replace-text';
+import { editedStem } from '@/lib/pdf/editor/save-edited';
 import { fileSystem } from '@/platform/file-system';
 import { pdfFonts } from '@/platform/pdf-fonts';
 
@@ -32,6 +33,6 @@ export async function run(words: string[]): Promise<string> {
   const edit = await replacementOf(pdf, Number(page), find, replacement);
   if (!(await pdf.checkTextEdit(edit)).keepsFont) console.error(FONT_NOTICE);
   if (pdf.isSigned) console.error("The copy's digital signature no longer holds.");
-  const name = { folder: absolutePath(out), stem: `${stemOf(nameOf(path))}_edited`, extension: 'pdf' };
+  const name = { folder: absolutePath(out), stem: editedStem(nameOf(path)), extension: 'pdf' };
   return saveNewFile(fileSystem, name, await pdf.save([edit]));
 }

@@ -1,16 +1,16 @@
-import { PDFArray, type PDFPageLeaf, type PDFRawStream } from 'pdf-lib';
+import { type PDFDict, type PDFPageLeaf, type PDFRawStream } from 'pdf-lib';
 
 import { MAX_FORM_DEPTH, MAX_PAGE_CONTENT_BYTES } from '@/constants/pdf-edit-limits';
 import { refused } from '@/lib/errors';
 import type { Pacer } from '@/lib/pacer';
 
-import { decodedContents, dictAt, hasName, itemsAt, key, numberAt } from '../../file/objects';
+import { decodedContents, dictAt, hasName, key } from '../../file/objects';
 import { textOf } from '../../file/syntax';
+import type { Box } from '../edit-op';
 import { fontOf } from '../font/page-font';
 import {
   boxAround,
   boxAt,
-  IDENTITY,
   matrixOf,
   multiply,
   overlapOf,
@@ -21,8 +21,9 @@ import {
 import { numbersAt, numerals, streamAt } from '../values';
 import type { Content, GraphicsState, PageContent, Place, Span } from './model';
 import { OperationReader, type Operand } from './operations';
-import { BLACK_FILL, BLACK_STROKE, repainted } from './paint';
+import { repainted } from './paint';
 import { closeSpan, openSpan } from './spans';
+import { namedState, startingState } from './state';
 import { contentBytesOf, resourcesOf } from './streams';
 import { TextCursor } from './text-cursor';
 
@@ -39,6 +40,7 @@ const FILL_COLORS = new Set(['g', 'rg', 'k', 'cs', 'sc', 'scn']);
 const STROKE_COLORS = new Set(['G', 'RG', 'K', 'CS', 'SC', 'SCN']);
 const PATH_PARTS = new Set(['m', 'l', 'c', 'v', 'y']);
 const PATH_ENDS = new Set(['n', 'f', 'F', 'f*', 'S', 's', 'B', 'B*', 'b', 'b*']);
+const SEE_THROUGH = ['SMask', 'SMaskInData', 'Mask', 'ImageMask', 'OC'];
 const OPERATIONS_PER_CHECK = 256;
 
 const numberOf = (operand: Operand | undefined) => (typeof operand === 'number' ? operand : 0);
@@ -47,6 +49,7 @@ const numberOf = (operand: Operand | undefined) => (typeof operand === 'number' 
 interface Reading {
   pacer: Pacer;
   cursor: TextCursor;
+  pageArea: number;
   forms: Map<PDFRawStream, { bytes: Uint8Array; text: string }>;
   bytesRead: number;
 }
@@ -171,7 +174,7 @@ class Interpreter {
       this.set({ stroke: repainted(state.stroke, operator, operands, this.source, content) });
     } else if (operator === 'Tz') this.set({ stretch: numberOf(operands[0]) / 100 });
     else if (operator === 'd') this.set({ dash: this.source });
-    else if (operator === 'gs') this.applyNamedState(String(operands[0]));
+    else if (operator === 'gs') this.set(namedState(content.resources, String(operands[0])));
     else if (operator === 'BDC' || operator === 'BMC') {
       this.spans = [...this.spans, openSpan(operands, this.place, glyphs.length)];
     } else if (operator === 'EMC' && this.spans.length > this.outerSpans) {
@@ -180,22 +183,18 @@ class Interpreter {
     }
   }
 
-  private applyNamedState(name: string): void {
-    const dict = dictAt(dictAt(this.content.resources, 'ExtGState'), name);
-    if (!dict) return;
-    const { opacity, lineWidth } = this.state;
-    this.set({ opacity: numberAt(dict, 'ca') ?? opacity, lineWidth: numberAt(dict, 'LW') ?? lineWidth });
-    const [font] = itemsAt(dict, 'Font');
-    if (font)
-      this.set({ font: fontOf(dict.context.lookup(font), font), fontSize: numbersAt(dict, 'Font')[1] ?? 0 });
-    const dash = dict.lookup(key('D'));
-    if (dash instanceof PDFArray) this.set({ dash: `${dash.lookup(0)} ${dash.lookup(1)} d` });
+  private placeImage(image: PDFDict): void {
+    const { matrix, clip, opacity, blends } = this.state;
+    const box = overlapOf(clip, transformBox({ x: 0, y: 0, w: 1, h: 1 }, matrix));
+    const isOpaque = opacity === 1 && !blends && !SEE_THROUGH.some((name) => image.has(key(name)));
+    if (isOpaque && box.w * box.h > this.reading.pageArea / 2) this.reading.cursor.cover(box);
   }
 
   private async placeForm(name: string): Promise<void> {
     const { reading, content, state, outerForms } = this;
     const forms = dictAt(content.resources, 'XObject');
     const stream = streamAt(forms, name);
+    if (stream && hasName(stream.dict, 'Subtype', 'Image')) this.placeImage(stream.dict);
     if (!stream || !hasName(stream.dict, 'Subtype', 'Form')) return;
     if (outerForms.includes(stream) || outerForms.length >= MAX_FORM_DEPTH) return;
 
@@ -222,27 +221,19 @@ class Interpreter {
   }
 }
 
-/** Finds every glyph that a page draws, with the place in the file that draws it. */
-export async function interpretPage(page: PDFPageLeaf, pacer: Pacer): Promise<PageContent> {
-  const bytes = contentBytesOf(page);
-  const root = { text: textOf(bytes), resources: resourcesOf(page) };
-  const reading = { pacer, cursor: new TextCursor(), forms: new Map(), bytesRead: 0 };
-  const start: GraphicsState = {
-    matrix: IDENTITY,
-    clip: visibleBoxOf(page),
-    fill: BLACK_FILL,
-    stroke: BLACK_STROKE,
-    opacity: 1,
-    lineWidth: 1,
-    dash: '[] 0 d',
-    font: null,
-    fontSize: 0,
-    characterSpacing: 0,
-    wordSpacing: 0,
-    stretch: 1,
-    leading: 0,
-    rise: 0,
-    renderMode: 0,
+async function interpret(
+  bytes: Uint8Array,
+  resources: PDFDict | undefined,
+  start: GraphicsState,
+  pacer: Pacer,
+): Promise<PageContent> {
+  const root = { text: textOf(bytes), resources };
+  const reading = {
+    pacer,
+    cursor: new TextCursor(),
+    pageArea: start.clip.w * start.clip.h,
+    forms: new Map(),
+    bytesRead: 0,
   };
   const interpreter = new Interpreter(reading, root, bytes, start, [], []);
   await interpreter.run();
@@ -252,4 +243,28 @@ export async function interpretPage(page: PDFPageLeaf, pacer: Pacer): Promise<Pa
     strayRestores: interpreter.strayRestores,
     closing: interpreter.closing,
   };
+}
+
+/** Finds every glyph that a page draws, with the place in the file that draws it. */
+export const interpretPage = async (page: PDFPageLeaf, pacer: Pacer) =>
+  interpret(contentBytesOf(page), resourcesOf(page), startingState(visibleBoxOf(page)), pacer);
+
+/** The same for an annotation's appearance, which is stretched over the annotation's box. */
+export async function interpretAppearance(stream: PDFRawStream, box: Box, pacer: Pacer) {
+  const own = matrixOf(numbersAt(stream.dict, 'Matrix'));
+  const { x, y, w, h } = transformBox(boxAt(stream.dict, 'BBox') ?? box, own);
+  const matrix = multiply(own, [
+    box.w / w,
+    0,
+    0,
+    box.h / h,
+    box.x - (x * box.w) / w,
+    box.y - (y * box.h) / h,
+  ]);
+  return interpret(
+    decodedContents(stream),
+    dictAt(stream.dict, 'Resources'),
+    { ...startingState(box), matrix },
+    pacer,
+  );
 }

@@ -34,6 +34,8 @@ export interface GraphicsState {
   fill: Paint;
   stroke: Paint;
   opacity: number;
+  /** Whether a blend mode or a mask lets what is beneath show through. */
+  blends: boolean;
   lineWidth: number;
   dash: string;
   font: PageFont | null;
@@ -88,6 +90,8 @@ export interface Glyph {
   /** Null if unknown. Empty if it is a later part of the previous glyph's text. */
   text: string | null;
   hasActualText: boolean;
+  /** Scanners can hide the text that they recognise beneath the picture of the page. */
+  isUnderScan?: boolean;
 }
 
 export interface PageContent {

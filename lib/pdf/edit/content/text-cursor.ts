@@ -1,4 +1,5 @@
-import { IDENTITY, matrixOf, multiply, type Matrix } from '../geometry';
+import type { Box } from '../edit-op';
+import { contains, IDENTITY, matrixOf, multiply, type Matrix } from '../geometry';
 import type { Glyph, GraphicsState, Place, Show, Span } from './model';
 import { Literal, type Operand } from './operations';
 
@@ -10,6 +11,7 @@ export class TextCursor {
   private lastShow: Show | null = null;
   private isExact = true;
   private block = 0;
+  private coveredUpTo = 0;
 
   startBlock(): void {
     this.block += 1;
@@ -25,6 +27,15 @@ export class TextCursor {
 
   nextLine(x: number, y: number): void {
     this.startLine(multiply([1, 0, 0, 1, x, y], this.lineMatrix));
+  }
+
+  /** Notes that an opaque picture is painted over this part of the page. */
+  cover(box: Box): void {
+    for (const glyph of this.glyphs.slice(this.coveredUpTo)) {
+      const [, , , , x, y] = glyph.show.glyphMatrix;
+      glyph.isUnderScan = contains(box, { x, y, w: 0, h: 0 });
+    }
+    this.coveredUpTo = this.glyphs.length;
   }
 
   show(items: Operand[], place: Place, state: GraphicsState, spans: readonly Span[], prelude: string): void {

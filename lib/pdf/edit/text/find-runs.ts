@@ -39,7 +39,7 @@ function withTwinsFolded(runs: Run[]): Run[] {
 const isVisible = (run: Run) => run.shown.text.trim() !== '' && hasArea(overlapOf(run.shown, clipOf(run)));
 
 /** Gathers glyphs, in the order drawn, into the runs that can be seen on the page. */
-export function findRuns(glyphs: readonly Glyph[]): Run[] {
+export function findRuns(glyphs: readonly Glyph[], idPrefix = ''): Run[] {
   const drawsSpaces = glyphs.some((glyph) => glyph.text === ' ');
   const builders: RunBuilder[] = [];
   let builder: RunBuilder | undefined;
@@ -47,5 +47,5 @@ export function findRuns(glyphs: readonly Glyph[]): Run[] {
     if (builder?.take(drawn) || drawn.glyph.text === ' ') continue;
     builders.push((builder = new RunBuilder(drawn, drawsSpaces)));
   }
-  return withTwinsFolded(builders.map((one, index) => one.finish(String(index))).filter(isVisible));
+  return withTwinsFolded(builders.map((one, index) => one.finish(idPrefix + index)).filter(isVisible));
 }

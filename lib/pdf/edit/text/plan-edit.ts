@@ -42,6 +42,11 @@ export function checkSize(size: number): void {
   }
 }
 
+export const oneLine = (text: string) =>
+  drawnForm(text)
+    .replace(/\r\n|[\t\n\r\xa0\u2028\u2029]/g, ' ')
+    .trimEnd();
+
 const textOfCells = (cells: Cell[]) => cells.map((cell) => cell.text).join('');
 
 /** How many cells at each end the new text has too. They keep their glyphs and their spacing. */
@@ -120,9 +125,7 @@ async function planRun(
   if (shown.problem) throw refused(shown.problem);
   const style = op.payload;
   if (style.size !== shown.size) checkSize(style.size);
-  const text = drawnForm(style.text)
-    .replace(/\r\n|[\t\n\r\xa0\u2028\u2029]/g, ' ')
-    .trimEnd();
+  const text = oneLine(style.text);
 
   const keepsStyle = style.bold === shown.bold && style.italic === shown.italic;
   let [head, tail] = keepsStyle ? unchangedEnds(cells, text) : [0, 0];
