@@ -74,12 +74,17 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
 
+  // The rule's version in eslint-config-expo does not know useEffectEvent.
+  { files: ['hooks/use-document-model.ts'], rules: { 'react-hooks/exhaustive-deps': 'off' } },
+
   // A factory for jest.mock cannot use an import.
   { files: [TESTS, 'testing/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: [TESTS], ...jest.configs['flat/recommended'] },
   {
     files: [TESTS],
     rules: {
+      // `fc.property` is how fast-check is meant to be used.
+      'import/no-named-as-default-member': 'off',
       'jest/no-standalone-expect': ['error', { additionalTestBlockFunctions: ['testOnHermes'] }],
       'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'fc.assert'] }],
     },
