@@ -1,4 +1,3 @@
-import { zlibSync } from 'fflate';
 import {
   PDFContext,
   PDFDict,
@@ -12,6 +11,7 @@ import {
 
 import { dictAt, key } from '../file/objects';
 import { bytesOf } from '../file/syntax';
+import { deflated } from '../file/write-file';
 import { embedShippedFont } from '../fonts/embed';
 import type { ShippedFont } from '../fonts/shipped-font';
 
@@ -46,8 +46,9 @@ export class Draft {
   addStream(text: string, like?: PDFDict): PDFRef {
     const dict = like?.clone(this.context) ?? this.context.obj({});
     for (const name of STORAGE_KEYS) dict.delete(key(name));
-    dict.set(key('Filter'), key('FlateDecode'));
-    return this.context.register(PDFRawStream.of(dict, zlibSync(bytesOf(text), { level: 3 })));
+    const [filter, contents] = deflated(bytesOf(text));
+    if (filter) dict.set(key('Filter'), key('FlateDecode'));
+    return this.context.register(PDFRawStream.of(dict, contents));
   }
 
   async addFont(face: StandardFonts | ShippedFont): Promise<PDFFont> {

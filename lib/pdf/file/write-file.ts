@@ -183,7 +183,7 @@ export class FileWriter {
   }
 }
 
-const deflated = (bytes: Uint8Array): [filter: string, contents: Uint8Array] =>
+export const deflated = (bytes: Uint8Array): [filter: string, contents: Uint8Array] =>
   bytes.length < MIN_DEFLATED_BYTES ? ['', bytes] : ['/Filter/FlateDecode', zlibSync(bytes, { level: 1 })];
 
 export function joined(pieces: Uint8Array[]): Uint8Array {

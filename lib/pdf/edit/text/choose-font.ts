@@ -2,7 +2,7 @@ import type { StandardFonts } from 'pdf-lib';
 
 import { faceOf, undrawable, type FontSource, type ShippedFont } from '../../fonts/shipped-font';
 import type { TextStyle } from '../edit-op';
-import { standardFont } from '../font/characters';
+import { standardFont, winAnsiEncoding } from '../font/characters';
 import { isSameFace, standardFaceOf } from '../font/look';
 import { PageFont, type Code } from '../font/page-font';
 
@@ -54,15 +54,16 @@ function fromPage(text: string, run: Run, page: Run[], accepts: (font: PageFont)
 
 async function substitute(text: string, look: PageFont['look'], fonts: FontSource) {
   const name = standardFaceOf(look);
-  const standard = standardFont(name);
-  const isStandard = [...text].every((character) =>
-    standard.encoding.canEncodeUnicodeCodePoint(character.codePointAt(0)!),
+  const isStandard = [...text].every(
+    (character) => winAnsiEncoding().includes(character) && !/\p{C}/u.test(character),
   );
   // The app's font is a sans serif, so other shapes use it only for letters that the standard fonts lack.
   const shipped = look.shape === 'sans' || !isStandard ? await fonts(faceOf(look)) : null;
   return (character: string): Letter => {
     if (shipped && !shipped.canDraw(character)) throw undrawable(character);
-    const width = shipped ? shipped.widthOf(character, 1) : standard.widthOfTextAtSize(character, 1);
+    const width = shipped
+      ? shipped.widthOf(character, 1)
+      : standardFont(name).widthOfTextAtSize(character, 1);
     return { face: shipped ?? name, code: { bytes: '', text: character, width } };
   };
 }

@@ -27,7 +27,7 @@ const MAX_SQUARE_GLYPHS = 16;
 function problemOf({ show, text, isUnderScan }: Glyph, font: PageFont, { size }: Setting): string | null {
   const { renderMode, opacity } = show.state;
   if (renderMode === INVISIBLE || opacity === 0 || isUnderScan)
-    return "This text is part of a scan or a picture, so it can't be edited.";
+    return "This text is hidden, like the words behind a scan, so it can't be edited.";
   if (renderMode > INVISIBLE || size < 0) return "This text is part of a drawing, so it can't be edited.";
   if (font.isVertical) return "Vertical text can't be edited.";
   if (text === null || !font.hasWidths || !show.isPlacedExactly) {
