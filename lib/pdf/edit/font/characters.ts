@@ -129,7 +129,7 @@ export function characterNamed(glyphName: string): string | undefined {
   return accent && (name[0] + accent[2]).normalize('NFC');
 }
 
-const MEANINGLESS = /[\0-\x1f\x7f-\x9f\ue000-\uf8ff\ufffd-\uffff]/;
+const MEANINGLESS = /[\0-\x1f\x7f-\x9f\p{Cs}\ue000-\uf8ff\ufffd-\uffff]/u;
 
 /** A glyph's text as a person would type it, or null if the font gives it no meaning. */
 export function readableText(text: string | undefined): string | null {
