@@ -38,7 +38,11 @@ export function PermissionGate() {
         {accessRequests.requests.map((request) => (
           <Button key={request.label} label={request.label} onPress={() => ask(request)} />
         ))}
-        <Button look="outlined" label="Pick a file instead" onPress={() => goOnLimited().then(pickAndOpenFile)} />
+        <Button
+          look="outlined"
+          label="Pick a file instead"
+          onPress={() => goOnLimited().then(pickAndOpenFile)}
+        />
       </EmptyState>
     </Ground>
   );
