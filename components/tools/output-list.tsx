@@ -25,7 +25,14 @@ function ImageDialog({ path, uri, onClose }: { path: string; uri: string; onClos
   );
   return (
     <Dialog title="Image" onDismiss={onClose} actions={actions}>
-      <Image source={uri} alt={nameOf(path)} contentFit="contain" cachePolicy="none" style={styles.image} />
+      <Image
+        source={uri}
+        accessible
+        accessibilityLabel={nameOf(path)}
+        contentFit="contain"
+        cachePolicy="none"
+        style={styles.image}
+      />
     </Dialog>
   );
 }
