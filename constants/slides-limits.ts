@@ -4,7 +4,11 @@ export const MAX_SLIDE_ITEMS = 20_000;
 /** Groups inside groups. */
 export const MAX_GROUP_DEPTH = 100;
 
+/** Enough for the open slide, its neighbours and the thumbnails in sight. */
+export const KEPT_SLIDES = 24;
 /** How much of the pictures that were last shown stays unpacked. */
 export const PICTURE_CACHE_CHARACTERS = 24 * 1024 * 1024;
 
 export const MAX_SLIDE_ZOOM = 4;
+/** Android draws shapes into a bitmap. Past this many pixels a side, a zoomed slide's are stretched. */
+export const MAX_DRAWING_PIXELS = 2800;

@@ -6,3 +6,8 @@ export const MAX_PASSAGE_CHARACTERS = 2000;
 export const MAX_PASSAGE_LINES = 24;
 
 export const TEXT_SIZES = { min: 10, max: 32, initial: 15 };
+
+/** A file longer than this gets a control for jumping about in it. */
+export const LONG_TEXT_BYTES = 256 * 1024;
+/** How much "Earlier text" goes back, and how much of the end "Go to the last lines" shows: a few screens. */
+export const TEXT_STEP_BYTES = 4096;

@@ -9,4 +9,6 @@ export const VIEWERS: Partial<Record<Category, ComponentType<ViewerProps>>> = {
   pdf: lazy(() => import('./pdf/pdf-viewer')),
   word: lazy(() => import('./word/word-viewer')),
   excel: lazy(() => import('./excel/excel-viewer')),
+  ppt: lazy(() => import('./slides/slides-viewer')),
+  text: lazy(() => import('./text/text-viewer')),
 };

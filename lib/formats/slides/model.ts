@@ -142,6 +142,8 @@ export type Item = ShapeItem | PictureItem | TextItem | TableItem | PlaceholderI
 /** A slide as it was laid out, back to front. */
 export interface DrawnSlide {
   kind: 'drawn';
+  /** A gradient or picture behind the slide is its first item. */
+  ground: Color;
   items: Item[];
 }
 
@@ -163,6 +165,8 @@ export interface Deck {
   width: number;
   height: number;
   slideCount: number;
+  /** Whether its slides are drawn, not listed. */
+  hasLayout: boolean;
   /** Reads one slide, counted from 0. Throws CannotOpenError if that slide is damaged. */
   slide(index: number): Slide;
 }

@@ -6,6 +6,9 @@ import { TextFile } from './text-file';
 export async function readPlainText(source: ByteSource): Promise<string> {
   const next = new TextFile(source).readFrom(0);
   const pieces: string[] = [];
-  for (let piece = await next(); piece !== null; piece = await next()) pieces.push(piece);
-  return pieces.join('');
+  for (;;) {
+    const { text, isLast } = await next();
+    pieces.push(text);
+    if (isLast) return pieces.join('');
+  }
 }

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_PASSAGE_CHARACTERS, TEXT_RANGE_BYTES } from '@/constants/text-limits';
 import { memorySource } from '@/lib/files/file-system';
@@ -18,7 +18,7 @@ const SAMPLES = Object.entries(SENTENCES);
 describe('encodings', () => {
   test.each(SAMPLES)('detects and names %s', async (encoding, sentence) => {
     const file = new TextFile(memorySource(encodeText(sentence, encoding)));
-    expect(await file.readFrom(0)()).toBe(sentence);
+    expect((await file.readFrom(0)()).text).toBe(sentence);
     expect(file.encoding).toBe(encoding);
   });
 
@@ -37,7 +37,9 @@ describe('encodings', () => {
   });
 
   test('a chosen encoding replaces detection', async () => {
-    expect(await new TextFile(memorySource(Buffer.from('é')), 'windows-1252').readFrom(0)()).toBe('Ã©');
+    expect((await new TextFile(memorySource(Buffer.from('é')), 'windows-1252').readFrom(0)()).text).toBe(
+      'Ã©',
+    );
   });
 
   test('refuses UTF-32 by name', async () => {
@@ -75,8 +77,8 @@ describe('ranges', () => {
     const source = memorySource(bytes);
     const reads = jest.spyOn(source, 'read');
     const file = new TextFile(source);
-    expect(await file.readFrom(0)()).toMatch(new RegExp(`^${logLine(1)}\n`));
-    expect(await file.readFrom(bytes.length - 50)()).toBe(`${logLine(lineCount)}\n`);
+    expect((await file.readFrom(0)()).text).toMatch(new RegExp(`^${logLine(1)}\n`));
+    expect((await file.readFrom(bytes.length - 50)()).text).toBe(`${logLine(lineCount)}\n`);
     expect(reads.mock.calls.reduce((sum, [, length]) => sum + length, 0)).toBeLessThanOrEqual(
       3 * TEXT_RANGE_BYTES,
     );
@@ -88,7 +90,7 @@ describe('ranges', () => {
       const line = `${SENTENCES.shift_jis}\r\n`;
       const bytes = encodeText(`${encoding.startsWith('utf') ? '\ufeff' : ''}${line.repeat(6)}`, encoding);
       for (let start = 200; start < 220; start++) {
-        const text = await new TextFile(memorySource(bytes)).readFrom(start)();
+        const text = (await new TextFile(memorySource(bytes)).readFrom(start)()).text;
         expect(text.replaceAll(`${SENTENCES.shift_jis}\n`, '#')).toMatch(/^\n?#+$/);
       }
     },

@@ -41,32 +41,30 @@ export class TextFile {
 
   /**
    * Reads on from the first line that starts at or after `start`. Each call of the result gives the next
-   * piece, with "\n" for every line ending, and null after the last. Calls must not overlap.
+   * piece, with "\n" for every line ending. Calls must not overlap.
    */
-  readFrom(start: number): () => Promise<string | null> {
+  readFrom(start: number): () => Promise<{ text: string; isLast: boolean }> {
     // If a line starts exactly there, the line ending before it shows that.
     let offset = evenOffset(start - 2);
     let isInsideLine = offset > 0;
     let followsReturn = false;
-    let isDone = false;
     let decoder = new TextDecoder(this.encoding);
 
     return async () => {
-      if (isDone) return null;
       // The start of the file decides first, because a byte-order mark is there.
       if (isInsideLine && !this.settled) await this.readRange(0);
       const bytes = await this.readRange(offset);
       offset += bytes.length;
-      isDone = bytes.length < TEXT_RANGE_BYTES;
+      const isLast = bytes.length < TEXT_RANGE_BYTES;
 
       if (decoder.encoding !== this.encoding) decoder = new TextDecoder(this.encoding);
-      const decoded = decoder.decode(bytes, { stream: !isDone });
+      const decoded = decoder.decode(bytes, { stream: !isLast });
       let text = (followsReturn && decoded[0] === '\n' ? decoded.slice(1) : decoded).replace(/\r\n?/g, '\n');
       followsReturn = decoded.endsWith('\r');
 
       if (isInsideLine) text = text.slice(text.indexOf('\n') + 1);
       isInsideLine = false;
-      return text;
+      return { text, isLast };
     };
   }
 

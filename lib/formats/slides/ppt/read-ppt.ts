@@ -123,6 +123,7 @@ export function readPpt(bytes: Uint8Array): Deck {
     width: uint32At(settings, 0) / UNITS_PER_POINT || 720,
     height: uint32At(settings, 4) / UNITS_PER_POINT || 540,
     slideCount: slides.length,
+    hasLayout: false,
     slide(index) {
       const { id, outline } = slides[index]!;
       const slide = expectRecord(stream, offsets.get(id), TYPE.slide);

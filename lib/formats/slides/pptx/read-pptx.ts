@@ -10,10 +10,10 @@ import {
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
 
-import type { Deck, DrawnSlide, Frame, Item } from '../model';
+import type { Deck, DrawnSlide, Fill, Frame, Item } from '../model';
 import { pictureLoaders } from '../picture-cache';
 import { themeColor } from './colors';
-import { fillElementIn, readFill, referencedFill, solid } from './fills';
+import { fillElementIn, readFill, referencedFill } from './fills';
 import { plainFrame } from './frames';
 import { readGeometry } from './geometry';
 import { shapeTreeOf } from './placeholders';
@@ -25,17 +25,20 @@ import { clamp, points } from './units';
 const sideOf = (size: XmlElement | undefined, name: string, initial: number) =>
   clamp(points(size, name) || initial, 72, 4032);
 
-function readBackground(parts: Part[], frame: Frame, scope: Scope): Item {
+function readBackground(parts: Part[], scope: Scope): Fill | null {
   const owner = parts.find(({ root }) => childAt(root, 'cSld', 'bg'));
   const background = childAt(owner?.root, 'cSld', 'bg');
   const element = fillElementIn(child(background, 'bgPr'));
-  const fill =
-    (element
-      ? readFill({ element, part: owner!.name }, scope)
-      : referencedFill(child(background, 'bgRef'), scope)) ?? solid(themeColor('bg1', scope));
-  if (fill?.kind === 'picture') return { kind: 'picture', frame, picture: fill, description: '' };
+  return element
+    ? readFill({ element, part: owner!.name }, scope)
+    : referencedFill(child(background, 'bgRef'), scope);
+}
+
+function backdrop(fill: Fill | null, frame: Frame): Item[] {
+  if (fill?.kind === 'picture') return [{ kind: 'picture', frame, picture: fill, description: '' }];
+  if (fill?.kind !== 'gradient') return [];
   const { data } = readGeometry(undefined, frame.width, frame.height)!.paths[0]!;
-  return { kind: 'shape', frame, outlines: [{ data, fill, stroke: null }] };
+  return [{ kind: 'shape', frame, outlines: [{ data, fill, stroke: null }] }];
 }
 
 function readSlide(slide: Part, frame: Frame, scope: Scope): DrawnSlide {
@@ -46,7 +49,9 @@ function readSlide(slide: Part, frame: Frame, scope: Scope): DrawnSlide {
     const element = shapeTreeOf(part);
     return element ? readShapeTree({ element, part: part.name }, scope) : [];
   });
-  return { kind: 'drawn', items: [readBackground(parts, frame, scope), ...items] };
+  const background = readBackground(parts, scope);
+  const ground = background?.kind === 'solid' ? background.color : themeColor('bg1', scope);
+  return { kind: 'drawn', ground, items: [...backdrop(background, frame), ...items] };
 }
 
 /** Reads only the list of slides. Each slide is unpacked when it is asked for. */
@@ -75,6 +80,7 @@ export function readPptx(bytes: Uint8Array): Deck {
     width: frame.width,
     height: frame.height,
     slideCount: slideIds.length,
+    hasLayout: true,
     slide(index) {
       const name = pack.target(main, slideIds[index]);
       if (!name) throw damagedFile();

@@ -1,0 +1,106 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { font, palette } from '@/constants/theme';
+import { useInTurn } from '@/hooks/use-in-turn';
+import type { Frame, PictureItem, PictureLoader, PlaceholderItem } from '@/lib/formats/slides/model';
+
+const LABEL_POINTS = 20;
+const UNDRAWN_PICTURE = 'Picture or object';
+
+/** Undefined while it is being unpacked, and null if a phone can't draw it. */
+export function usePicture(load: PictureLoader): string | null | undefined {
+  const outcome = useInTurn(load, undefined);
+  return outcome ? (outcome.value ?? null) : undefined;
+}
+
+/** Marks the place of something that is not drawn. What lies under it shows through. */
+export function Placeholder({ label = UNDRAWN_PICTURE, fontSize }: { label?: string; fontSize: number }) {
+  return (
+    <View accessible aria-label={`${label}, not shown`} style={styles.placeholder}>
+      <Text allowFontScaling={false} style={[styles.label, { fontSize }]}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function Framed({ frame, scale, children }: { frame: Frame; scale: number; children: ReactNode }) {
+  const { x, y, width, height, rotation, flipH, flipV } = frame;
+  return (
+    <View
+      style={[
+        styles.frame,
+        { left: x * scale, top: y * scale, width: width * scale, height: height * scale },
+        { transform: [{ rotate: `${rotation}deg` }, { scaleX: flipH ? -1 : 1 }, { scaleY: flipV ? -1 : 1 }] },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+export function SlidePlaceholder({
+  item: { frame, label },
+  scale,
+}: {
+  item: Pick<PlaceholderItem, 'frame'> & { label?: string };
+  scale: number;
+}) {
+  const fitting = Math.sqrt((frame.width * frame.height) / (label ?? UNDRAWN_PICTURE).length) * 0.8;
+  return (
+    <Framed frame={{ ...frame, flipH: false, flipV: false }} scale={scale}>
+      <Placeholder label={label} fontSize={Math.max(1, Math.min(LABEL_POINTS, fitting) * scale)} />
+    </Framed>
+  );
+}
+
+/** Where the whole picture lies, for the part that is left after cropping to fill a box of this size. */
+export function uncropped({ crop }: PictureItem['picture'], boxWidth: number, boxHeight: number) {
+  const width = boxWidth / (1 - crop.left - crop.right);
+  const height = boxHeight / (1 - crop.top - crop.bottom);
+  return { left: -crop.left * width, top: -crop.top * height, width, height };
+}
+
+export function SlidePicture({
+  item: { frame, picture, description },
+  scale,
+}: {
+  item: PictureItem;
+  scale: number;
+}) {
+  const uri = usePicture(picture.load);
+  if (uri === undefined) return null;
+  if (uri === null) return <SlidePlaceholder item={{ frame }} scale={scale} />;
+  const bounds = uncropped(picture, frame.width * scale, frame.height * scale);
+  return (
+    <Framed frame={frame} scale={scale}>
+      <Image
+        source={{ uri }}
+        alt={description}
+        contentFit="fill"
+        cachePolicy="none"
+        style={{ position: 'absolute', opacity: picture.opacity, ...bounds }}
+      />
+    </Framed>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', overflow: 'hidden' },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.textSoft,
+  },
+  label: {
+    fontFamily: font.regular,
+    textAlign: 'center',
+    color: palette.textSoft,
+    backgroundColor: palette.surfaceDeep,
+  },
+});

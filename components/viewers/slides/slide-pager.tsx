@@ -1,0 +1,66 @@
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+
+import type { Deck } from '@/lib/formats/slides/model';
+
+import { SlidePage } from './slide-page';
+
+interface SlidePagerProps {
+  deck: Deck;
+  current: number;
+  onTurn: (index: number) => void;
+  width: number;
+  height: number;
+  zoom: number;
+  /** Off while a drag moves a zoomed slide about. */
+  swipes: boolean;
+}
+
+/** One slide at a time. Give it a new `key` when its width changes. */
+export function SlidePager({ deck, current, onTurn, width, height, zoom, swipes }: SlidePagerProps) {
+  const list = useRef<FlatList>(null);
+  const inView = useRef(current);
+  const [first] = useState(current);
+
+  useEffect(() => {
+    if (inView.current === current) return;
+    inView.current = current;
+    list.current?.scrollToOffset({ offset: current * width, animated: false });
+  }, [current, width]);
+
+  const follow = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const index = Math.max(0, Math.min(deck.slideCount - 1, Math.round(nativeEvent.contentOffset.x / width)));
+    if (index === inView.current) return;
+    inView.current = index;
+    onTurn(index);
+  };
+
+  return (
+    <FlatList
+      ref={list}
+      testID="slide-pager"
+      horizontal
+      pagingEnabled
+      scrollEnabled={swipes}
+      showsHorizontalScrollIndicator={false}
+      data={Array.from({ length: deck.slideCount })}
+      initialScrollIndex={first}
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
+      windowSize={3}
+      getItemLayout={(_slides, index) => ({ index, length: width, offset: index * width })}
+      onScroll={follow}
+      renderItem={({ index }) => (
+        <View testID={`slide-${index + 1}`} aria-hidden={index !== current} style={{ width, height }}>
+          <SlidePage
+            deck={deck}
+            index={index}
+            width={width}
+            height={height}
+            zoom={index === current || swipes ? zoom : 1}
+          />
+        </View>
+      )}
+    />
+  );
+}

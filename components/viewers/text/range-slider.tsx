@@ -1,0 +1,35 @@
+import Slider, { type SliderProps } from '@react-native-community/slider';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { palette, space, TOUCH_TARGET } from '@/constants/theme';
+
+interface RangeSliderProps extends Pick<
+  SliderProps,
+  'value' | 'minimumValue' | 'maximumValue' | 'onValueChange' | 'onSlidingComplete'
+> {
+  icon: IconName;
+  label: string;
+}
+
+export function RangeSlider({ icon, label, ...range }: RangeSliderProps) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} color={palette.textSoft} />
+      <Slider
+        {...range}
+        step={1}
+        accessibilityLabel={label}
+        minimumTrackTintColor={palette.blue}
+        maximumTrackTintColor={palette.textSoft}
+        thumbTintColor={palette.blueDeep}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, minWidth: 2.5 * TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  slider: { flex: 1, height: TOUCH_TARGET },
+});

@@ -1,0 +1,104 @@
+import fs from 'node:fs';
+
+import * as fc from 'fast-check';
+import { zipSync } from 'fflate';
+
+import { buildPptx, pptxParts, talkSlides } from '@/testing/fixtures/decks';
+import { buildPpt, compoundFileOf, lectureSlides, pptStreams } from '@/testing/fixtures/old-decks';
+import { runOnHermes, testOnHermes } from '@/testing/hermes';
+import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
+
+import { deckText, slideText } from './plain-text';
+import { readSlides } from './read-slides';
+
+const TALK = pptxParts(talkSlides(3));
+const LECTURE = pptStreams(lectureSlides(3));
+
+const edits = fc.array(fc.tuple(fc.nat(), fc.constantFrom(0, 0xff, 0x7f, 1, ...Buffer.from('<>"/-9e '))), {
+  minLength: 1,
+  maxLength: 6,
+});
+
+function damaged(bytes, changes) {
+  const copy = Uint8Array.from(bytes);
+  for (const [at, byte] of changes) copy[at % copy.length] = byte;
+  return copy;
+}
+
+/** Android's views throw on a size that is not a number. */
+function refuseNonNumbers(key, value) {
+  if ((typeof value === 'number' && !Number.isFinite(value)) || (key === 'data' && /[NI]/.test(value))) {
+    throw new Error(`${key} is ${value}`);
+  }
+  return value;
+}
+
+async function opensOrRefuses(bytes, format) {
+  try {
+    const deck = await readSlides(bytes, format);
+    for (let index = 0; index < deck.slideCount; index++) JSON.stringify(deck.slide(index), refuseNonNumbers);
+  } catch (error) {
+    if (error.kind !== 'cannot-open') throw error;
+  }
+}
+
+describe.each([
+  ['pptx', TALK, zipSync],
+  ['ppt', LECTURE, compoundFileOf],
+])('a damaged %s opens or is refused', (format, parts, pack) => {
+  const whole = pack(parts);
+  const options = { seed: 4, numRuns: 150 };
+
+  test('with bytes changed', () =>
+    fc.assert(
+      fc.asyncProperty(edits, (changes) => opensOrRefuses(damaged(whole, changes), format)),
+      options,
+    ));
+
+  test('cut short', () =>
+    fc.assert(
+      fc.asyncProperty(fc.nat(whole.length), (length) => opensOrRefuses(whole.subarray(0, length), format)),
+      options,
+    ));
+
+  test('with bytes changed inside a part', () =>
+    fc.assert(
+      fc.asyncProperty(fc.constantFrom(...Object.keys(parts)), edits, (name, changes) =>
+        opensOrRefuses(pack({ ...parts, [name]: damaged(parts[name], changes) }), format),
+      ),
+      options,
+    ));
+});
+
+testOnHermes('both readers give the same text on Hermes', async () => {
+  const files = [
+    { bytes: buildPptx(talkSlides(3)), format: 'pptx' },
+    { bytes: buildPpt(lectureSlides(2)), format: 'ppt' },
+    ...publicDocuments('ppt', 'pptx')
+      .filter(({ opens }) => opens)
+      .map(({ path, ext }) => ({ bytes: fs.readFileSync(path), format: ext })),
+  ];
+  const expected = await Promise.all(
+    files.map(async ({ bytes, format }) => deckText(await readSlides(bytes, format))),
+  );
+  expect(expected[0]).toContain('• Point 1 of the talk');
+  expect(
+    await runOnHermes(require.resolve('@/bench/suites/slides-and-text.hermes.ts'), { files }, 'deckTexts'),
+  ).toEqual(expected);
+});
+
+describeWithPublicDocuments('public presentations', () => {
+  test.each(publicDocuments('ppt', 'pptx').filter(({ opens }) => opens))(
+    '$file shows each phrase on its slide',
+    async ({ path, ext, slides, phrases, phraseSlides }) => {
+      const deck = await readSlides(new Uint8Array(fs.readFileSync(path)), ext);
+      const squeezed = (text) => text.replace(/\s/g, '');
+      expect(deck.slideCount).toBe(slides);
+      expect(
+        phrases.filter(
+          (phrase, nth) => !squeezed(slideText(deck.slide(phraseSlides[nth] - 1))).includes(squeezed(phrase)),
+        ),
+      ).toEqual([]);
+    },
+  );
+});
