@@ -1,18 +1,8 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-const PORT = Number(process.env.E2E_PORT ?? 8190);
+import { findChromium } from './scripts/test-tools';
 
-const chromium =
-  process.env.CHROMIUM_PATH ??
-  (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((folder) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
-    )
-    .find((file) => fs.existsSync(file));
+const PORT = Number(process.env.E2E_PORT ?? 8190);
 
 export default defineConfig({
   testDir: 'e2e',
@@ -27,7 +17,10 @@ export default defineConfig({
     viewport: { width: 412, height: 844 },
     hasTouch: true,
     locale: 'en-GB',
-    launchOptions: { executablePath: chromium, args: ['--disable-quic', '--disable-background-networking'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic', '--disable-background-networking'],
+    },
   },
   // E2E_URL names a development server to use in place of a fresh export.
   webServer: process.env.E2E_URL

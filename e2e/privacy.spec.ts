@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { PDFDocument, PDFString } from 'pdf-lib';
 
+import * as decks from '../testing/fixtures/decks';
 import { japanesePdf, numberedPdf } from '../testing/fixtures/viewed-pdfs';
 import { docxEntries, paragraph, picture, RED_PNG, zipped } from '../testing/fixtures/word-docx';
 import { budgetXlsx } from '../testing/fixtures/xlsx';
@@ -33,6 +34,14 @@ function docxWithLinkedPicture(address) {
   return zipped(entries);
 }
 
+const pptxWithLinkedPicture = (address) =>
+  decks.buildPptx(
+    [decks.title('Welcome') + decks.picture([0, 200, 100, 100], 'r:link="far" r:embed="far"')],
+    {
+      links: [['far', 'image', `${address}/beacon.png`]],
+    },
+  );
+
 async function pdfThatOpensAnAddress(address) {
   const pdf = await PDFDocument.load(await numberedPdf(2));
   pdf.catalog.set(pdf.context.obj('OpenAction'), pdf.context.obj({ S: 'URI', URI: PDFString.of(address) }));
@@ -50,6 +59,8 @@ test('no viewer, nor the editor, asks anything of another origin', async ({ page
   const documents = [
     ['Letter.docx', docxWithLinkedPicture(elsewhere), page.getByText('Dear reader')],
     ['Budget.xlsx', budgetXlsx(), page.getByRole('tab', { name: 'Receipts' })],
+    ['Talk.pptx', pptxWithLinkedPicture(elsewhere), page.getByText('Welcome').first()],
+    ['Page.txt', `Look: <img src="${elsewhere}/beacon.png">`, page.getByText('Look: <img')],
     // Its font and character map are not in the file, and pdf.js fetches such things by default.
     ['Japanese.pdf', await japanesePdf(), firstPage],
     ['Linked.pdf', await pdfThatOpensAnAddress(elsewhere), firstPage],

@@ -18,7 +18,8 @@ const ASSET_LICENSES = {
   'JBIG2 decoder (in pdf.js)': `${PDFJS}/wasm/LICENSE_JBIG2`,
   'OpenJPEG (in pdf.js)': `${PDFJS}/wasm/LICENSE_OPENJPEG`,
 };
-const IN_THE_PDF_ENGINE_PAGE = [PDFJS, 'node_modules/fflate'];
+/** Built into files by scripts/generate/, where the bundle's source map does not see them. */
+const IN_GENERATED_FILES = [PDFJS, 'node_modules/fflate', 'node_modules/jschardet'];
 /** Linked into development builds only. */
 const DEVELOPMENT_MODULE = /^expo-dev-/;
 
@@ -92,7 +93,7 @@ function sections(works: Work[]): string[] {
   });
 }
 
-const folders = [...bundledFiles(), ...nativeFolders(), ...IN_THE_PDF_ENGINE_PAGE].flatMap(
+const folders = [...bundledFiles(), ...nativeFolders(), ...IN_GENERATED_FILES].flatMap(
   (file) => packageFolderOf(file) ?? [],
 );
 const packages = new Map(

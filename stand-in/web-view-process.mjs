@@ -1,13 +1,9 @@
 // Plays Android's WebView process: one offline Chromium page, joined to its parent by text messages.
-import { execSync } from 'node:child_process';
-
 import { chromium } from '@playwright/test';
 
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  (execSync('command -v chromium || command -v chromium-browser || true').toString().trim() || undefined);
+import { findChromium } from '../scripts/test-tools.js';
 
-const launching = chromium.launch({ executablePath });
+const launching = chromium.launch({ executablePath: findChromium() });
 const stop = async () => {
   await (await launching).close();
   process.exit();

@@ -9,18 +9,17 @@ import { findRow, listedNames, renderApp, routes } from './render-app';
 const DOCUMENT_LIBRARIES = [
   'pdf-lib',
   '@cantoo/pdf-lib',
-  '@pdf-lib/fontkit',
   'react-native-pdf',
   'fflate',
-  'jschardet',
+  'encoding-detector',
   'numfmt',
   'txml',
 ];
 
-/** Finds a package under node_modules, and its stand-in too. */
+/** Finds a package under node_modules, its stand-in, or a build of it in assets/generated. */
 function evaluatedLibraries() {
   const files = Object.keys(require.cache).join('\n').replaceAll(path.sep, '/');
-  return DOCUMENT_LIBRARIES.filter((name) => new RegExp(`modules/${name}(/|\\.tsx?$)`, 'm').test(files));
+  return DOCUMENT_LIBRARIES.filter((name) => new RegExp(`(modules|generated)/${name}[/.]`).test(files));
 }
 
 test('launching and scanning evaluate no PDF or Office library', async () => {
