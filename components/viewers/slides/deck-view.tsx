@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Label } from '@/components/ui/text';
@@ -14,7 +15,10 @@ import { ThumbnailStrip } from './thumbnail-strip';
 
 const SIDE_PANEL_WIDTH = 200;
 
-const limitZoom = (zoom: number) => Math.min(MAX_SLIDE_ZOOM, Math.max(1, zoom));
+function limitZoom(zoom: number): number {
+  'worklet';
+  return Math.min(MAX_SLIDE_ZOOM, Math.max(1, zoom));
+}
 
 export function DeckView({ deck }: { deck: Deck }) {
   const [current, setCurrent] = useState(0);
@@ -27,10 +31,23 @@ export function DeckView({ deck }: { deck: Deck }) {
   const stretch = useSharedValue(1);
   const stretched = useAnimatedStyle(() => ({ transform: [{ scale: stretch.get() }] }));
   const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onUpdate(({ scale }) => stretch.set(limitZoom(zoom * scale) / zoom))
-    .onEnd(({ scale }) => setZoom(limitZoom(zoom * scale)))
-    .onFinalize(() => stretch.set(1));
+    // Otherwise the pager takes the touch as soon as either finger moves sideways.
+    .onTouchesDown(({ numberOfTouches }, gesture) => {
+      'worklet';
+      if (numberOfTouches === 2) gesture.activate();
+    })
+    .onUpdate(({ scale }) => {
+      'worklet';
+      stretch.set(limitZoom(zoom * scale) / zoom);
+    })
+    .onEnd(({ scale }) => {
+      'worklet';
+      scheduleOnRN(setZoom, limitZoom(zoom * scale));
+    })
+    .onFinalize(() => {
+      'worklet';
+      stretch.set(1);
+    });
 
   const show = (index: number) => {
     setCurrent(index);

@@ -78,7 +78,8 @@ export function SlidePicture({
     <Framed frame={frame} scale={scale}>
       <Image
         source={{ uri }}
-        alt={description}
+        accessible={description !== ''}
+        accessibilityLabel={description}
         contentFit="fill"
         cachePolicy="none"
         style={{ position: 'absolute', opacity: picture.opacity, ...bounds }}

@@ -28,7 +28,8 @@ function ListedPicture({ block: { load, aspectRatio }, fontSize }: BlockProps<'p
   return (
     <Image
       source={uri ? { uri } : null}
-      alt="Picture"
+      accessible
+      accessibilityLabel="Picture"
       contentFit="contain"
       cachePolicy="none"
       style={[styles.picture, size]}

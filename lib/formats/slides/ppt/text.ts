@@ -56,7 +56,8 @@ export function readText(
       .slice(start, start + length)
       .join('')
       .replace(/\v/g, '\n')
-      .replace(/[\0-\b\f-\x1f]/g, '');
+      .replace(/[\0-\b\f-\x1f]/g, '')
+      .replace(/^\n+|\n+$/g, '');
     const covers = ({ end }: { end: number }) => end > start;
     const { level = 0, hasBullet = BULLETED_TYPES.includes(textType) } = runs.paragraphs.find(covers) ?? {};
     const numbering = hasBullet ? numberings[runs.characters.find(covers)?.numberingIndex ?? 0] : undefined;

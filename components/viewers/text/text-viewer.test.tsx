@@ -1,0 +1,41 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { fileSystem } from '@/platform/file-system';
+import { logLine, makeLog } from '@/testing/fixtures/texts';
+import { bootPhone } from '@/testing/phone';
+import { findRow, press, renderApp } from '@/testing/render-app';
+
+async function open(content) {
+  if (content) bootPhone({ 'Download/notes.txt': content });
+  await renderApp();
+  fireEvent.press(await findRow('notes.txt'));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the detected encoding is shown and can be changed', async () => {
+  await open(Buffer.from([0xdc, 0x62, 0x65, 0x72]));
+  expect(await screen.findByText('Über')).toBeOnTheScreen();
+  await press('Encoding: Windows-1252');
+  await press('Cyrillic: Windows-1251');
+  expect(await screen.findByText('Ьber')).toBeOnTheScreen();
+});
+
+test('the font and its size can be set, and are kept', async () => {
+  await open('Hello');
+  await press('Monospaced font', 'checkbox');
+  fireEvent(screen.getByLabelText('Text size'), 'slidingComplete', 24);
+  await open();
+  expect(await screen.findByText('Hello')).toHaveStyle({ fontFamily: 'monospace', fontSize: 24 });
+});
+
+test('a long log is never read whole, and its end is one tap away', async () => {
+  const { bytes, lineCount } = makeLog(2_000_000);
+  const [ranges, wholes] = [jest.spyOn(fileSystem, 'readRange'), jest.spyOn(fileSystem, 'readAll')];
+  await open(bytes);
+  await screen.findByText(logLine(1), { exact: false });
+  await press('Go to the last lines');
+  expect(await screen.findByText(logLine(lineCount - 90), { exact: false })).toBeOnTheScreen();
+  expect(wholes).not.toHaveBeenCalled();
+  expect(ranges.mock.calls.reduce((sum, [, , length]) => sum + length, 0)).toBeLessThan(bytes.length / 4);
+});

@@ -1,0 +1,75 @@
+import { expect, test } from '@playwright/test';
+
+import { buildPptx, talkSlides } from '../testing/fixtures/decks';
+import { buildPpt, lectureSlides } from '../testing/fixtures/old-decks';
+import { encodeText, logLine, makeLog, SENTENCES } from '../testing/fixtures/texts';
+import { button, openDocument } from './app';
+
+const onSlide = (page, number, text) => page.getByTestId(`slide-${number}`).getByText(text, { exact: true });
+
+async function swipeLeft(page) {
+  const touch = await page.context().newCDPSession(page);
+  const send = (type, x) =>
+    touch.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: 350 }] : [] });
+  await send('touchStart', 380);
+  for (let x = 350; x > 30; x -= 30) await send('touchMove', x);
+  await send('touchEnd');
+}
+
+test('a PPTX is swiped, picked from thumbnails, zoomed and turned sideways', async ({ page }) => {
+  await openDocument(page, 'Talk.pptx', buildPptx(talkSlides(30)));
+  await expect(onSlide(page, 1, 'Topic 1')).toBeInViewport();
+  await swipeLeft(page);
+  await expect(page.getByText('2 / 30')).toBeVisible();
+  await expect.poll(async () => (await page.getByTestId('slide-2').boundingBox()).x).toBe(0);
+  await expect(onSlide(page, 2, 'North')).toBeInViewport();
+
+  await button(page, 'Slide 3').click();
+  const picture = page.getByTestId('slide-3').getByAltText('A red square');
+  await expect(picture).toBeInViewport();
+  const widthOf = async () => Math.round((await picture.boundingBox())?.width);
+  expect(await widthOf()).toBe(Math.round((200 / 960) * 412));
+  await button(page, 'Zoom in').click();
+  await expect.poll(widthOf).toBe(Math.round((400 / 960) * 412));
+  await button(page, 'Zoom out').click();
+
+  await page.setViewportSize({ width: 844, height: 412 });
+  await expect(onSlide(page, 3, 'Plan')).toBeInViewport();
+  await expect(page.getByText('3 / 30')).toBeVisible();
+});
+
+test("a PPT shows each slide's text on a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openDocument(page, 'Lecture.ppt', buildPpt(lectureSlides(3)));
+  await button(page, 'Next slide').click();
+  await expect(onSlide(page, 2, 'Lesson 2')).toBeInViewport();
+  await expect(onSlide(page, 2, 'Autumn')).toBeInViewport();
+});
+
+test('a text file shows in its own encoding, with markup left as text', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const content = `${SENTENCES['windows-1251']}\r<b>${SENTENCES['windows-1251']}</b>`;
+  await openDocument(page, 'Note.txt', encodeText(content, 'windows-1251'));
+  const text = page.getByText(/<b>Утром/);
+  await expect(button(page, 'Encoding: Windows-1251')).toBeInViewport({ ratio: 1 });
+  await page.getByRole('checkbox', { name: 'Monospaced font' }).click();
+  await expect(text).toHaveCSS('font-family', /monospace/);
+  await page.getByRole('slider', { name: 'Text size' }).click();
+  await expect(text).not.toHaveCSS('font-size', '15px');
+});
+
+test('a long log is read on as it is scrolled, and can be entered at its end', async ({ page }) => {
+  const { bytes, lineCount } = makeLog(3_000_000);
+  await openDocument(page, 'Server.txt', bytes);
+  await expect(page.getByText(logLine(1))).toBeInViewport();
+  const scrollOn = () =>
+    page.getByTestId('text-passages').evaluate((list) => {
+      for (const element of [list, ...list.querySelectorAll('*')]) element.scrollTop += 30_000;
+      return Math.max(0, ...list.textContent.match(/\d{8}/g).map(Number));
+    });
+  await expect.poll(scrollOn, { intervals: [100] }).toBeGreaterThan(4000);
+
+  await button(page, 'Go to the last lines').click();
+  await expect(button(page, 'Earlier text')).toBeVisible();
+  await expect.poll(scrollOn, { intervals: [100] }).toBe(lineCount);
+});
