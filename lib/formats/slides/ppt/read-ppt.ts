@@ -24,8 +24,6 @@ const PLAIN_EDIT_BYTES = 28;
 const UNITS_PER_POINT = 8;
 const SLIDES_LIST = 0;
 const MASTERS_LIST = 1;
-/** "PowerPoint 97-2000 & 95" files hold both versions, the newer one in this folder. */
-const DUAL_STORAGE = 'PP97_DUALSTORAGE/';
 const SLIDE_FOOTERS = 3;
 const FOOTER_FLAGS = { date: 0x1, userDate: 0x4, footer: 0x20 };
 
@@ -86,11 +84,10 @@ function readFooters(settings: PptRecord | undefined) {
 export function readPpt(bytes: Uint8Array): Deck {
   const file = openCompoundFile(bytes);
   if (file.has('EncryptedPackage') || file.has('EncryptedSummary')) throw protectedFile();
-  const folder = file.has(`${DUAL_STORAGE}Current User`) ? DUAL_STORAGE : '';
-  if (!folder && (file.has('PP40') || file.has('PersistentStorage Directory'))) {
-    throw new CannotOpenError('It was saved by a PowerPoint from before 1997.');
+  if (file.has('PP40') || file.has('PersistentStorage Directory')) {
+    throw new CannotOpenError('It is in a PowerPoint format from before 1997.');
   }
-  const [stream, user] = [file.stream(`${folder}PowerPoint Document`), file.stream(`${folder}Current User`)];
+  const [stream, user] = [file.stream('PowerPoint Document'), file.stream('Current User')];
   if (!stream || !user) throw damagedFile();
   if (viewOf(user).getUint32(12, true) === ENCRYPTED_TOKEN) throw protectedFile();
 
@@ -108,7 +105,7 @@ export function readPpt(bytes: Uint8Array): Deck {
   );
   let pictures: Uint8Array | undefined;
   const picture = pictureLoaders((number: number) =>
-    unpackPicture(store[number - 1], (pictures ??= file.stream(`${folder}Pictures`))),
+    unpackPicture(store[number - 1], (pictures ??= file.stream('Pictures'))),
   );
 
   const masters = listSlides(ofType(records, TYPE.slideListWithText, MASTERS_LIST));

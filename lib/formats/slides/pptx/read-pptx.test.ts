@@ -59,6 +59,13 @@ describe('inheritance', () => {
     ).toBe('#102030');
   });
 
+  test("a placeholder's own style beats the master's lack of a fill", async () => {
+    const style = '<p:style><a:fillRef idx="1"><a:schemeClr val="accent1"/></a:fillRef></p:style>';
+    const master = shape({ role: 'type="ftr"', box: BOX, look: '<a:noFill/>' });
+    const [drawn] = await itemsOf(shape({ role: 'type="ftr"', style, text: 'Footer' }), { master });
+    expect(drawn.outlines[0].fill.color).toBe('#4472c4');
+  });
+
   test("a shape's style gives its fill, line and text colour", async () => {
     const reference = (name, color) => `<a:${name} idx="1"><a:schemeClr val="${color}"/></a:${name}>`;
     const style = `<p:style>${reference('lnRef', 'tx2')}${reference('fillRef', 'accent1')}${reference('fontRef', 'bg1')}</p:style>`;

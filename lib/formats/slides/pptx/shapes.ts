@@ -27,12 +27,15 @@ const QUARTER_TURNS = new Map(
   Object.entries({ vert: 1, eaVert: 1, mongolianVert: 1, wordArtVert: 1, vert270: 3 }),
 );
 
-function fillOf(lineage: Sourced[], style: Maybe, group: Group, scope: Scope): Fill | null {
+function fillOf(lineage: Sourced[], group: Group, scope: Scope): Fill | null {
   for (const { element: shape, part } of lineage) {
     const element = child(shape, 'blipFill') ?? fillElementIn(child(shape, 'spPr'));
     if (element) return element.tagName === 'grpFill' ? group.fill : readFill({ element, part }, scope);
+    // A placeholder's own style beats what it inherits.
+    const styled = referencedFill(child(child(shape, 'style'), 'fillRef'), scope);
+    if (styled) return styled;
   }
-  return referencedFill(child(style, 'fillRef'), scope);
+  return null;
 }
 
 function arrowHeads({ paths: [path] }: Geometry, lines: Maybe[], stroke: Stroke): Outline[] {
@@ -103,8 +106,10 @@ export function readShape(shape: Sourced, group: Group, scope: Scope): Item[] {
   const frame = group.place(readFrame(inheritedChild(properties, 'xfrm')));
   const outline = inherited(properties, (source) => choice(source, ['prstGeom', 'custGeom']));
   const geometry = readGeometry(outline, frame.width, frame.height);
-  const lines = properties.map((source) => child(source, 'ln'));
-  const fill = fillOf(lineage, style, group, scope);
+  const lines = (child(element, 'style') ? properties.slice(0, 1) : properties).map((source) =>
+    child(source, 'ln'),
+  );
+  const fill = fillOf(lineage, group, scope);
   const stroke = readStroke(lines, child(style, 'lnRef'), scope);
 
   const items: Item[] = [];
