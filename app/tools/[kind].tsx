@@ -1,6 +1,9 @@
 import { Redirect } from 'expo-router';
 import { lazy, Suspense } from 'react';
 
+import { TOOLS } from '@/components/tools/tools';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Screen } from '@/components/ui/screen';
 import { useRouteParam } from '@/hooks/use-route-param';
 import { isJobKind } from '@/lib/jobs/job';
 
@@ -12,7 +15,13 @@ export default function ToolRoute() {
   const jobId = useRouteParam('job');
   if (!isJobKind(kind)) return <Redirect href="/tools" />;
   return (
-    <Suspense>
+    <Suspense
+      fallback={
+        <Screen title={TOOLS[kind].title}>
+          <ProgressBar label="Loading" />
+        </Screen>
+      }
+    >
       <ToolFlow key={kind} kind={kind} firstPath={path} firstJobId={jobId} />
     </Suspense>
   );
