@@ -13,6 +13,8 @@ async function swipeLeft(page) {
     touch.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: 350 }] : [] });
   await send('touchStart', 380);
   for (let x = 350; x > 30; x -= 30) await send('touchMove', x);
+  // The finger rests before it lifts: a browser lets a fast fling run on past the next slide.
+  await page.waitForTimeout(300);
   await send('touchEnd');
 }
 
