@@ -4,8 +4,10 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+type Pdf = string | Uint8Array;
+
 /** Runs `check` on a path, putting bytes in a file for that long. */
-function withFile(pdf, check) {
+function withFile<T>(pdf: Pdf, check: (file: string) => T): T {
   if (typeof pdf === 'string') return check(pdf);
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'viewer-pdf-'));
   try {
@@ -16,14 +18,14 @@ function withFile(pdf, check) {
   }
 }
 
-const OPTIONS = { maxBuffer: 2 ** 28, stdio: 'pipe' };
+const OPTIONS = { maxBuffer: 2 ** 28, stdio: 'pipe' } as const;
 
 /** Takes a path or bytes, as do the others. */
-export const qpdf = (pdf, ...options) =>
+export const qpdf = (pdf: Pdf, ...options: string[]) =>
   withFile(pdf, (file) => execFileSync('qpdf', ['--warning-exit-0', file, ...options], OPTIONS));
 
 /** The text of each page, without white space. */
-export const pageTexts = (pdf, password = '') =>
+export const pageTexts = (pdf: Pdf, password = '') =>
   withFile(pdf, (file) => execFileSync('pdftotext', ['-upw', password, file, '-'], OPTIONS))
     .toString()
     .split('\f')
@@ -31,7 +33,7 @@ export const pageTexts = (pdf, password = '') =>
     .map((text) => text.replace(/\s/g, ''));
 
 /** The kinds of complaint from `qpdf --check`, without file names and numbers. */
-export const complaints = (pdf, password = '') =>
+export const complaints = (pdf: Pdf, password = '') =>
   withFile(pdf, (file) => {
     const { stderr } = spawnSync('qpdf', [`--password=${password}`, '--check', file], OPTIONS);
     const lines = stderr.toString().replaceAll(file, '').replace(/\d+/g, '').split('\n');
@@ -39,16 +41,16 @@ export const complaints = (pdf, password = '') =>
   });
 
 /** The whole file as text, with every stream decrypted and inflated. */
-export const expanded = (pdf, password = '') =>
+export const expanded = (pdf: Pdf, password = '') =>
   qpdf(pdf, `--password=${password}`, '--decrypt', '--qdf', '--preserve-unreferenced', '-').toString(
     'latin1',
   );
 
-export const encrypted = (pdf, password, ...cipher) =>
+export const encrypted = (pdf: Pdf, password: string, ...cipher: string[]) =>
   qpdf(pdf, '--allow-weak-crypto', '--encrypt', password, 'the owner', ...cipher, '--', '-');
 
 /** Each picture as "width x height encoding". */
-export const picturesIn = (pdf) =>
+export const picturesIn = (pdf: Pdf) =>
   withFile(pdf, (file) => execFileSync('pdfimages', ['-list', file], OPTIONS))
     .toString()
     .split('\n')
@@ -57,9 +59,9 @@ export const picturesIn = (pdf) =>
     .map((columns) => `${columns[3]}x${columns[4]} ${columns[8]}`);
 
 /** Each page as "width x height", in whole points. */
-export const pageSizes = (pdf) =>
+export const pageSizes = (pdf: Pdf) =>
   [
     ...withFile(pdf, (file) => execFileSync('pdfinfo', ['-l', '9999', file], OPTIONS))
       .toString()
       .matchAll(/size: +([\d.]+) x ([\d.]+)/g),
-  ].map(([, width, height]) => `${Math.round(width)}x${Math.round(height)}`);
+  ].map(([, width, height]) => `${Math.round(Number(width))}x${Math.round(Number(height))}`);
