@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { bootPhone } from '@/testing/phone';
 import { bof, EOF, inCompoundFile, numberCell } from '@/testing/fixtures/xls';
@@ -30,9 +31,9 @@ test('a tab shows its sheet, of which only the cells near the screen exist', asy
   expect(screen.queryByText('r1502c1')).toBeNull();
 
   fireEvent.scroll(screen.getByTestId('sheet-rows'), {
-    nativeEvent: { contentOffset: { x: 0, y: 24 * 1500 } },
+    nativeEvent: { contentOffset: { x: 0, y: 24 * 1500 * Dimensions.get('window').fontScale } },
   });
-  expect(screen.getByText('r1502c1')).toBeOnTheScreen();
+  expect(await screen.findByText('r1502c1')).toBeOnTheScreen();
   expect(screen.getByText('Field 1')).toBeOnTheScreen();
   expect(screen.queryByText('r2c1')).toBeNull();
 });
