@@ -4,3 +4,6 @@ export const OUTPUT_FOLDER = 'Documents/Converted';
 /** Past either limit, the Recent copies that were opened longest ago go. Starred ones stay. */
 export const MAX_RECENT_FILES = 30;
 export const MAX_RECENT_BYTES = 500 * 1024 * 1024;
+
+/** A keystroke finds this many matches, many screens of them. Scrolling down finds the rest. */
+export const FIRST_MATCHES = 200;

@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
-import type { IndexedDocument } from '@/lib/catalog/document';
+import { FIRST_MATCHES } from '@/constants/library-limits';
 import type { Marks } from '@/lib/catalog/marks';
 import { search } from '@/lib/catalog/search';
 import { sortedList } from '@/lib/catalog/sorted-list';
@@ -17,11 +17,8 @@ export interface DocumentFilter {
 
 const NO_MARKS: Marks = new Map();
 
-/** The documents of one list, in screen order. */
-export function useDocuments(
-  { category, folder, favoritesOnly }: DocumentFilter,
-  typed: string,
-): readonly IndexedDocument[] {
+/** The documents of one list, in screen order. A search gives its best matches, and `showMore` extends them. */
+export function useDocuments({ category, folder, favoritesOnly }: DocumentFilter, typed: string) {
   const catalog = useLibrary((state) => state.catalog);
   const sort = useSettings((state) => state.sort);
   // A list that does not depend on the marks is not rebuilt for a star.
@@ -34,5 +31,11 @@ export function useDocuments(
     return favoritesOnly ? sorted.filter(({ path }) => marks.get(path)?.isFavorite) : sorted;
   }, [catalog, marks, sort, category, folder, favoritesOnly]);
 
-  return useMemo(() => search(listed, typed), [listed, typed]);
+  const [extended, setExtended] = useState({ typed, limit: FIRST_MATCHES });
+  const limit = extended.typed === typed ? extended.limit : FIRST_MATCHES;
+  const documents = useMemo(() => search(listed, typed, limit), [listed, typed, limit]);
+  const showMore = () => {
+    if (documents.length === limit) setExtended({ typed, limit: limit * 4 });
+  };
+  return { documents, showMore };
 }

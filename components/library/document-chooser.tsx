@@ -28,7 +28,7 @@ interface DocumentChooserProps {
 export function DocumentChooser({ category, multiple = false, onChoose, onCancel }: DocumentChooserProps) {
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<string[]>([]);
-  const documents = useDocuments({ category }, typed);
+  const { documents, showMore } = useDocuments({ category }, typed);
 
   const tap = (path: string) => {
     if (multiple)
@@ -72,6 +72,7 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
         ) : (
           <Rows
             data={documents}
+            onEndReached={showMore}
             typed={typed}
             renderItem={({ item }) => (
               <Row

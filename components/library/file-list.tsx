@@ -31,7 +31,7 @@ function PictureRow({ picture, typed }: { picture: FoundFile; typed: string }) {
 }
 
 export function FileList({ filter, typed, pictures }: FileListProps) {
-  const documents = useDocuments(filter, typed);
+  const { documents, showMore } = useDocuments(filter, typed);
   const [menuFor, setMenuFor] = useState<IndexedDocument | null>(null);
   const refreshControl = usePullToRefresh();
   const files: readonly (IndexedDocument | FoundFile)[] = pictures ? [...documents, ...pictures] : documents;
@@ -43,6 +43,7 @@ export function FileList({ filter, typed, pictures }: FileListProps) {
       ) : (
         <Rows
           data={files}
+          onEndReached={showMore}
           typed={typed}
           refreshControl={refreshControl}
           renderItem={({ item }) =>

@@ -21,6 +21,7 @@ export function Rows<T extends FoundFile>({ typed, ...list }: FlashListProps<T> 
     <FlashList
       ref={ref}
       keyExtractor={keyOf}
+      onEndReachedThreshold={4}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"

@@ -3,7 +3,7 @@ import { mismatch, type Content } from '@/lib/formats/content';
 import { FORMATS, isFormat, type Category, type Format } from '@/lib/formats/format';
 
 import { fold } from './fold';
-import { initialBits, letterBits } from './letters';
+import { firstBit, initialBits, letterBits } from './letters';
 
 export interface FoundFile {
   readonly path: string;
@@ -27,6 +27,7 @@ export interface IndexedDocument extends StoredDocument {
   readonly sortKey: string;
   readonly letters: number;
   readonly initials: number;
+  readonly first: number;
 }
 
 export const isDocumentName = (name: string) => isFormat(extensionOf(name));
@@ -58,6 +59,7 @@ export function toDocument({
     sortKey: folded.slice(0, -ext.length - 1).replace(/0*(\d+)/g, numberKey),
     letters: letterBits(folded),
     initials: initialBits(folded),
+    first: firstBit(folded),
   };
 }
 

@@ -95,6 +95,22 @@ describe('search', () => {
   });
 });
 
+test('a limited search gives the start of the full result', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'ab 1я'), maxLength: 4 });
+  fc.assert(
+    fc.property(
+      fc.array(text, { size: 'large' }),
+      text.filter((typed) => typed.trim() !== ''),
+      fc.integer({ min: 1, max: 6 }),
+      (stems, typed, limit) => {
+        const documents = stems.map((stem) => documentOf(`${stem}.docx`));
+        expect(search(documents, typed, limit)).toEqual(search(documents, typed).slice(0, limit));
+      },
+    ),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
 describe('sorting', () => {
   test.each([
     [['2-a.pdf', '10-a.pdf', 'électricité.pdf', 'zoo.pdf']],

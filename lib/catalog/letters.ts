@@ -5,7 +5,7 @@ const LOWER_Z = 122;
 const ZERO = 48;
 const NINE = 57;
 
-export const isLatinLetter = (code: number) => code >= LOWER_A && code <= LOWER_Z;
+const isLatinLetter = (code: number) => code >= LOWER_A && code <= LOWER_Z;
 
 /** 0 for a separator, 1 for a digit, 2 for a letter of any script. */
 function kindOf(code: number): number {
@@ -44,3 +44,6 @@ export function initialBits(folded: string): number {
   }
   return bits;
 }
+
+/** One bit that stands for the text's first character. */
+export const firstBit = (folded: string) => 1 << (folded.charCodeAt(0) % 31);

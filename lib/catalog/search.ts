@@ -1,6 +1,6 @@
 import type { IndexedDocument } from './document';
 import { fold } from './fold';
-import { isLatinLetter, letterBits, startsWord } from './letters';
+import { firstBit, initialBits, letterBits, startsWord } from './letters';
 
 type Documents = readonly IndexedDocument[];
 
@@ -9,6 +9,8 @@ const START_OF_NAME = 1;
 const START_OF_WORD = 2;
 const INSIDE_WORD = 3;
 const NO_MATCH = -1;
+
+const LONGEST_ENDING = '.docx'.length;
 
 /** Longest first: it is the least likely to be found, which ends a name's turn soonest. */
 const wordsOf = (typed: string) =>
@@ -41,25 +43,36 @@ function rankOf(document: IndexedDocument, words: string[], typedLength: number)
   return isInsideWord ? INSIDE_WORD : startsName ? rankAtStart(document, typedLength) : START_OF_WORD;
 }
 
-/** The documents whose names hold every typed word: best matches first, and otherwise in the order given. */
-export function search(documents: Documents, typed: string): Documents {
+/**
+ * The first `limit` documents whose names hold every typed word: best matches first, and otherwise in the
+ * order given. Once enough are found, only a name that could rank higher is still read.
+ */
+export function search(documents: Documents, typed: string, limit = Infinity): Documents {
   const words = wordsOf(typed);
   if (words.length === 0) return documents;
   const typedLength = words.join(' ').length;
-  const needed = letterBits(words.join(''));
-  const firstCode = words[0]!.charCodeAt(0);
-  // The first keystroke matches most names, and the letter bits alone answer it.
-  const isOneLetter = typedLength === 1 && isLatinLetter(firstCode);
+  const letters = letterBits(words.join(''));
+  const initials = words.reduce((bits, word) => bits | initialBits(word[0]!), 0);
+  const firsts = words.reduce((bits, word) => bits | firstBit(word), 0);
 
   const ranks: IndexedDocument[][] = [[], [], [], []];
+  let worstWanted = INSIDE_WORD;
+  let wantedCount = 0;
   for (let at = 0, end = documents.length; at < end; at += 1) {
     const document = documents[at]!;
-    if ((document.letters & needed) !== needed) continue;
-    const rank =
-      isOneLetter && (document.initials & needed) === 0 ? INSIDE_WORD : rankOf(document, words, typedLength);
-    if (rank !== NO_MATCH) ranks[rank]!.push(document);
+    if ((document.letters & letters) !== letters) continue;
+    if (worstWanted < INSIDE_WORD) {
+      if ((document.initials & initials) !== initials) continue;
+      if (worstWanted < START_OF_WORD && (document.first & firsts) === 0) continue;
+      if (worstWanted < START_OF_NAME && document.folded.length > typedLength + LONGEST_ENDING) continue;
+    }
+    const rank = rankOf(document, words, typedLength);
+    if (rank === NO_MATCH || rank > worstWanted) continue;
+    ranks[rank]!.push(document);
+    wantedCount += 1;
+    while (worstWanted >= WHOLE_NAME && wantedCount >= limit) wantedCount -= ranks[worstWanted--]!.length;
   }
-  return ([] as IndexedDocument[]).concat(...ranks);
+  return ([] as IndexedDocument[]).concat(...ranks).slice(0, limit);
 }
 
 export interface NamePart {

@@ -1,4 +1,4 @@
-import { extensionOf } from '@/lib/files/paths';
+import { extensionOf, stemOf } from '@/lib/files/paths';
 import { isFormat } from '@/lib/formats/format';
 import type { Pacer } from '@/lib/pacer';
 
@@ -47,7 +47,7 @@ export async function planFolder(
   await pacer.each(names, (name) => {
     const extension = extensionOf(name);
     if (MEDIA_EXTENSIONS.has(extension)) {
-      const pattern = name.replace(/\d+/g, '0');
+      const pattern = stemOf(name).replace(/\d+/g, '0');
       const alike = series.get(pattern);
       if (!alike) series.set(pattern, [name]);
       else if (alike.length < SERIES_LENGTH) alike.push(name);
