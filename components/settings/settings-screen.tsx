@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { ClearSignatures } from '@/components/editor/clear-signatures';
 import { SortChoices } from '@/components/library/sort-choices';
 import { Button } from '@/components/ui/button';
 import { ChoiceGroup } from '@/components/ui/choice-group';
@@ -87,6 +88,7 @@ export function SettingsScreen() {
         <Label role="heading">Output folder</Label>
         <Body size="md">{OUTPUT_FOLDER}</Body>
       </View>
+      <ClearSignatures />
       <Storage />
     </Screen>
   );

@@ -100,7 +100,7 @@ function PdfFromPage({ path, name, firstPage, onFailure }: ViewerProps & { first
         <ToolbarItem
           icon="image"
           label="To image"
-          onPress={() => router.navigate({ pathname: '/tools/pdf2img', params: { path } })}
+          onPress={() => router.navigate({ pathname: '/tools/[kind]', params: { kind: 'pdf2img', path } })}
         />
       </Toolbar>
       {isLocked && <PasswordPrompt name={name} onTry={tryPassword} onFailure={onFailure} onCancel={goBack} />}

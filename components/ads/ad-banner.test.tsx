@@ -1,0 +1,19 @@
+import { render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { AdBanner } from './ad-banner';
+import { shippedAdSlot } from './ad-slot';
+
+test('an ad gets its area', () => {
+  render(<AdBanner slot={{ render: () => <View style={{ height: 50 }} /> }} />);
+  expect(screen.getByLabelText('Advertisement')).toBeVisible();
+});
+
+test.each([
+  ['gives nothing', shippedAdSlot],
+  ['throws', { render: () => JSON.parse('no fill') }],
+])('the area collapses when the slot %s', (_, slot) => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  render(<AdBanner slot={slot} />);
+  expect(screen.toJSON()).toBeNull();
+});
