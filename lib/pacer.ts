@@ -1,7 +1,7 @@
 import { cancelled } from './errors';
 
-/** React Native fires a timer on the next frame, so a shorter stretch would mostly wait. */
-const STRETCH_MS = 20;
+/** React Native fires a timer on the next frame, so a stretch that fits within one wastes the least. */
+const STRETCH_MS = 12;
 const ITEMS_PER_CLOCK_READ = 64;
 
 /** Shares the JavaScript thread between long work and the screen, and carries the work's cancellation. */

@@ -1,0 +1,40 @@
+import { expect, test } from '@playwright/test';
+
+import { button, putFiles, row, tab } from './app';
+
+/** Notes each row that React renders, through the hook that React offers its developer tools. */
+function watchRows() {
+  window.renderedRows = new Set();
+  const PERFORMED_WORK = 1;
+  const visit = (fiber) => {
+    if (fiber.flags & PERFORMED_WORK && fiber.memoizedProps?.file)
+      window.renderedRows.add(fiber.memoizedProps.file.path);
+    if (fiber.child === fiber.alternate?.child) return;
+    for (let child = fiber.child; child; child = child.sibling) visit(child);
+  };
+  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot: (_, root) => visit(root.current),
+  };
+}
+
+test('a star re-renders one row of a long list', async ({ page }) => {
+  await page.addInitScript(watchRows);
+  await putFiles(
+    page,
+    Object.fromEntries(Array.from({ length: 300 }, (_, number) => [`file ${number}.txt`, ''])),
+  );
+  await page.goto('/');
+  await tab(page, 'By type').click();
+  await page.getByText('Text (300)').click();
+  await page.getByLabel('Search file names').filter({ visible: true }).fill('29');
+  await expect(row(page, 'file 299.txt')).toBeVisible();
+  const takeRendered = () =>
+    page.evaluate(() => [...window.renderedRows].filter((path) => window.renderedRows.delete(path)));
+  await expect.poll(takeRendered, { intervals: [500] }).toEqual([]);
+
+  await button(page, 'Add file 299.txt to favorites').filter({ visible: true }).click();
+  await expect(button(page, 'Remove file 299.txt from favorites').filter({ visible: true })).toBeVisible();
+  expect(await takeRendered()).toEqual(['/storage/file 299.txt']);
+});
