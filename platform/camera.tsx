@@ -7,6 +7,20 @@ import { refused } from '@/lib/errors';
 import { keepPhoto, type Photo } from './images';
 
 const QUALITY = 0.9;
+const FIRST_FRAME_WAIT = { tries: 50, ms: 100 };
+
+/** In a browser the camera is reported ready before its first frame has come. */
+async function takePicture(camera: CameraView | null) {
+  for (let tried = 1; ; tried += 1) {
+    try {
+      return await camera?.takePictureAsync({ quality: QUALITY, imageType: 'jpg' });
+    } catch (error) {
+      const isEarly = (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
+      if (!isEarly || tried === FIRST_FRAME_WAIT.tries) throw error;
+      await new Promise((resolve) => setTimeout(resolve, FIRST_FRAME_WAIT.ms));
+    }
+  }
+}
 
 export const askForCamera = () =>
   Camera.requestCameraPermissionsAsync().then(
@@ -30,7 +44,7 @@ export function Viewfinder({ ref, onReady, onUnavailable }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     async takePhoto(name) {
-      const taken = await camera.current?.takePictureAsync({ quality: QUALITY, imageType: 'jpg' });
+      const taken = await takePicture(camera.current);
       if (!taken) throw refused('The camera took no picture. Try again.');
       return keepPhoto(taken, name);
     },
