@@ -2,10 +2,10 @@
 // because the command line's standard output is data.
 // With --test-tools it also installs the programs that tests run.
 import { execSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+import { digestOf } from './digest.mjs';
 import { installTestTools } from './test-tools.js';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
@@ -14,9 +14,7 @@ const run = (command) => execSync(command, { stdio: ['ignore', 2, 2] });
 
 /** Runs `step` unless it last ran on inputs with the same content and `output` is still there. */
 function refresh({ name, inputs, output }, step) {
-  const hash = createHash('sha1');
-  for (const input of inputs) hash.update(fs.readFileSync(input));
-  const digest = hash.digest('hex');
+  const digest = digestOf(inputs);
   const stamp = `node_modules/.setup-${name}`;
   if (fs.existsSync(output) && fs.existsSync(stamp) && fs.readFileSync(stamp, 'utf8') === digest) return;
   step();
@@ -30,11 +28,7 @@ refresh({ name: 'packages', inputs: ['npm-shrinkwrap.json'], output: 'node_modul
 // Each folder in scripts/generate has a main.ts that makes files which the app ships and git does not keep.
 for (const name of fs.readdirSync('scripts/generate')) {
   const folder = `scripts/generate/${name}`;
-  const inputs = fs
-    .readdirSync(folder, { recursive: true })
-    .map((file) => `${folder}/${file}`)
-    .filter((file) => fs.statSync(file).isFile());
-  refresh({ name, inputs, output: 'assets/generated' }, () => {
+  refresh({ name, inputs: [folder], output: 'assets/generated' }, () => {
     fs.mkdirSync('assets/generated', { recursive: true });
     run(`npx tsx ${folder}/main.ts`);
   });

@@ -1,19 +1,21 @@
 // Runs the Android adapters and lib/ over the stand-in for the native modules.
-import fs from 'node:fs';
-import { createRequire } from 'node:module';
-import path from 'node:path';
-
 import { messageOf, rawMessage } from '@/lib/errors';
-import { stemOf } from '@/lib/files/paths';
 
 import { usageError, type Verb } from './verb';
 
-const load = createRequire(__filename);
-const VERBS = fs.readdirSync(path.join(__dirname, 'verbs')).map(stemOf);
+const VERBS = new Map<string, () => Promise<Verb>>([
+  ['scan', () => import('./verbs/scan')],
+  ['list', () => import('./verbs/list')],
+  ['star', () => import('./verbs/star')],
+  ['rename', () => import('./verbs/rename')],
+  ['read', () => import('./verbs/read')],
+  ['job', () => import('./verbs/job')],
+  ['replace-text', () => import('./verbs/replace-text')],
+]);
 
 async function main([name = '', ...words]: string[]): Promise<void> {
-  if (!VERBS.includes(name)) throw usageError(`${VERBS.join('|')} ...`);
-  const verb = load(`./verbs/${name}`) as Verb;
+  const verb = await VERBS.get(name)?.();
+  if (!verb) throw usageError(`${[...VERBS.keys()].join('|')} ...`);
   const output = await verb.run(words).catch((error: NodeJS.ErrnoException) => {
     throw error.code?.startsWith('ERR_PARSE_ARGS')
       ? usageError(`${verb.usage}\n${rawMessage(error)}`)

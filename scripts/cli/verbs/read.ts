@@ -4,14 +4,7 @@ import { missingFile, refused } from '@/lib/errors';
 import { fileSource } from '@/lib/files/file-system';
 import { nameOf } from '@/lib/files/paths';
 import { formatToOpen } from '@/lib/formats/detect';
-import { workbookText } from '@/lib/formats/excel/plain-text';
-import { readExcel } from '@/lib/formats/excel/read-excel';
 import { FORMATS } from '@/lib/formats/format';
-import { deckText } from '@/lib/formats/slides/plain-text';
-import { readSlides } from '@/lib/formats/slides/read-slides';
-import { readPlainText } from '@/lib/formats/text/plain-text';
-import { wordPlainText } from '@/lib/formats/word/plain-text';
-import { readWord } from '@/lib/formats/word/read-word';
 import { Pacer } from '@/lib/pacer';
 import { fileSystem } from '@/platform/file-system';
 
@@ -32,16 +25,28 @@ export async function run(words: string[]): Promise<string> {
   const format = await formatToOpen(source, nameOf(path));
   const work = { pacer: new Pacer() };
 
+  // Only the reader that is needed is loaded.
   switch (FORMATS[format].category) {
-    case 'word':
+    case 'word': {
+      const { readWord } = await import('@/lib/formats/word/read-word');
+      const { wordPlainText } = await import('@/lib/formats/word/plain-text');
       return wordPlainText(await readWord(await fileSystem.readAll(path), format, work));
-    case 'excel':
+    }
+    case 'excel': {
+      const { readExcel } = await import('@/lib/formats/excel/read-excel');
+      const { workbookText } = await import('@/lib/formats/excel/plain-text');
       return workbookText(await readExcel(await fileSystem.readAll(path), format, work), work);
-    case 'ppt':
+    }
+    case 'ppt': {
+      const { readSlides } = await import('@/lib/formats/slides/read-slides');
+      const { deckText } = await import('@/lib/formats/slides/plain-text');
       return deckText(await readSlides(await fileSystem.readAll(path), format));
-    case 'text':
+    }
+    case 'text': {
+      const { readPlainText } = await import('@/lib/formats/text/plain-text');
       // The command line ends what it prints with a line break of its own.
       return (await readPlainText(source)).replace(/\n$/, '');
+    }
     case 'pdf':
       throw refused('A PDF is shown as pages. This command reads Word, Excel, PowerPoint and text files.');
   }
