@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { buildSync } from 'esbuild';
 
@@ -8,6 +7,7 @@ import { numberedPdf } from '../testing/fixtures/viewed-pdfs';
 import { bootPhone } from '../testing/phone';
 import { hasPublicDocuments, PUBLIC_DOCUMENTS_FOLDER } from '../testing/public-documents';
 import { removeScratchFolders } from '../testing/scratch';
+import { expectAccessible } from './accessibility';
 import { button, listedNames, longPress, openApp, putFiles, readStorage, row, scanEnded, tab } from './app';
 
 test.afterAll(removeScratchFolders);
@@ -116,11 +116,7 @@ test('the samples can be searched, with no accessibility faults on Home', async 
   await scanEnded(page);
   await page.getByLabel('Search file names').fill('resume');
   await expect(page.getByTestId('match')).toHaveText('Résumé');
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa'])
-    .disableRules('document-title')
-    .analyze();
-  expect(violations.map(({ id }) => id)).toEqual([]);
+  await expectAccessible(page);
 });
 
 test("the browser's file system keeps the contract", async ({ page }) => {
