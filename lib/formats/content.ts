@@ -1,3 +1,5 @@
+import { CannotOpenError } from '@/lib/errors';
+
 import { FORMATS, isFormat, type Category, type Format } from './format';
 
 const KINDS: Record<Category, string> = {
@@ -22,6 +24,9 @@ const OTHER_CONTENT = {
   office: 'It is an Office file under another name.',
   unknown: 'Its content does not match its name. It may be damaged.',
 };
+
+/** For a reader that finds out only past the first bytes. */
+export const obsoleteFile = () => new CannotOpenError(OTHER_CONTENT.obsolete);
 
 /** What a file's first bytes say that it is. */
 export type Content = Format | keyof typeof OTHER_CONTENT;

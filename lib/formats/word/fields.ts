@@ -1,5 +1,6 @@
+import { unicodeText } from '@/lib/formats/office/symbols';
+
 import type { Run } from './model';
-import { unicodeText } from './symbols';
 
 interface Field {
   code: string;

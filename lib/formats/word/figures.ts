@@ -1,4 +1,5 @@
-import { clamp } from './formatting';
+import { clamp } from '@/lib/clamp';
+
 import type { Crop, Figure } from './model';
 
 export type Size = Pick<Figure, 'widthPt' | 'heightPt'>;

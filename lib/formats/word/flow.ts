@@ -1,9 +1,11 @@
+import { clamp } from '@/lib/clamp';
+import { unicodeText } from '@/lib/formats/office/symbols';
+
 import { Fields } from './fields';
-import { clamp, type ParagraphFormat, PLAIN_LAYOUT, type RunFormat, TextStyles } from './formatting';
+import { type ParagraphFormat, PLAIN_LAYOUT, type RunFormat, TextStyles } from './formatting';
 import { type List, ListCounter } from './lists';
 import type { Block, Figure, Paragraph, ParagraphLayout, Run } from './model';
 import { isEmpty } from './reading-order';
-import { unicodeText } from './symbols';
 
 const TALLEST_INLINE_FIGURE_PT = 30;
 const HEADING_STYLE = /^heading ([1-9])$/i;

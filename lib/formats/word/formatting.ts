@@ -1,3 +1,6 @@
+import { clamp } from '@/lib/clamp';
+import { familyOf } from '@/lib/formats/office/font-family';
+
 import type { ParagraphLayout, TextStyle } from './model';
 
 // What a style, a list level or the text itself sets. A key that is absent is inherited, so these are
@@ -36,12 +39,6 @@ export const PLAIN_LAYOUT: ParagraphLayout = {
   tabs: [],
 };
 
-const MONO_FONTS = /courier|consolas|mono(?!type)|menlo|monaco|console|typewriter|\bcode\b/i;
-const SERIF_FONTS =
-  /times|roman|georgia|cambria|garamond|antiqua|bookman|palatino|baskerville|schoolbook|constantia|minion|didot|bodoni|rockwell|sylfaen|simsun|mincho|batang|(^|[^s] )serif/i;
-
-export const clamp = (value: number, least: number, most: number) => Math.min(Math.max(value, least), most);
-
 /** Hands out one object for each distinct style, so that runs are compared and stored cheaply. */
 export class TextStyles {
   private readonly known = new Map<string, TextStyle>();
@@ -52,9 +49,8 @@ export class TextStyles {
     const key = `${font}|${sizePt}|${+bold}${+italic}${+underline}${+strike}${script}${color}|${highlight}`;
     let style = this.known.get(key);
     if (!style) {
-      const family = MONO_FONTS.test(font) ? 'mono' : SERIF_FONTS.test(font) ? 'serif' : 'sans';
       style = {
-        family,
+        family: familyOf(font),
         sizePt: clamp(sizePt, 1, 200),
         bold,
         italic,

@@ -1,6 +1,7 @@
+import { formatNumber } from '@/lib/formats/office/number-formats';
+import { bulletText, unicodeText } from '@/lib/formats/office/symbols';
+
 import type { ParagraphFormat, RunFormat } from './formatting';
-import { formatNumber } from './number-formats';
-import { bulletText, unicodeText } from './symbols';
 
 export const LIST_LEVELS = 9;
 

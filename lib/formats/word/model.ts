@@ -1,15 +1,17 @@
+import type { FontFamily } from '@/lib/formats/office/font-family';
+import type { Script } from '@/lib/formats/office/scripts';
 import type { Picture } from '@/lib/formats/picture';
 
 // A DOC or DOCX file with its styles, numbering and fields resolved. Lengths are in points, colours `#rrggbb`.
 
 export interface TextStyle {
-  family: 'sans' | 'serif' | 'mono';
+  family: FontFamily;
   sizePt: number;
   bold: boolean;
   italic: boolean;
   underline: boolean;
   strike: boolean;
-  script: 'super' | 'sub' | undefined;
+  script: Script | undefined;
   /** Undefined is "automatic": see `inkOn`. */
   color: string | undefined;
   highlight: string | undefined;

@@ -1,5 +1,6 @@
+import { formatNumber } from '@/lib/formats/office/number-formats';
+
 import type { Block } from './model';
-import { formatNumber } from './number-formats';
 
 export type NoteKind = 'footnote' | 'endnote';
 

@@ -1,4 +1,5 @@
-import { clamp } from './formatting';
+import { clamp } from '@/lib/clamp';
+
 import { A4_PAGE, type PageSetup, type Running } from './model';
 
 export type PageFormat = Partial<Record<'width' | 'height' | keyof PageSetup['marginsPt'], number>>;

@@ -1,22 +1,21 @@
-import { CannotOpenError, damagedFile, protectedFile } from '@/lib/errors';
+import { damagedFile, protectedFile } from '@/lib/errors';
 import { viewOf } from '@/lib/formats/binary';
 import { openCompoundFile } from '@/lib/formats/compound-file';
-import { type Picture, pictureFrom } from '@/lib/formats/picture';
+import { obsoleteFile } from '@/lib/formats/content';
+import { ART, storedPicture } from '@/lib/formats/office/office-art';
+import {
+  type OfficeRecord,
+  ofType,
+  recordAt,
+  recordIn,
+  recordsIn,
+  uint32At,
+} from '@/lib/formats/office/records';
 
 import type { Block, Deck } from '../model';
 import { pictureLoaders } from '../picture-cache';
 import { readDrawing, readMasterText } from './drawing';
-import {
-  expectRecord,
-  HEADER_BYTES,
-  ofType,
-  type PptRecord,
-  recordAt,
-  recordIn,
-  recordsIn,
-  TYPE,
-  uint32At,
-} from './records';
+import { expectRecord, TYPE } from './records';
 import { readText, utf16 } from './text';
 
 const ENCRYPTED_TOKEN = 0xf3d1c4df;
@@ -51,8 +50,8 @@ function locateObjects(stream: Uint8Array, lastEdit: number) {
 }
 
 /** The slides in the order of the show, each with the text of its placeholders. */
-function listSlides(list: PptRecord | undefined) {
-  const slides: { id: number; slideId: number; outline: PptRecord[][] }[] = [];
+function listSlides(list: OfficeRecord | undefined) {
+  const slides: { id: number; slideId: number; outline: OfficeRecord[][] }[] = [];
   for (const record of recordsIn(list)) {
     if (record.type === TYPE.slidePersistAtom)
       slides.push({ id: uint32At(record, 0), slideId: uint32At(record, 12), outline: [] });
@@ -63,15 +62,7 @@ function listSlides(list: PptRecord | undefined) {
   return slides;
 }
 
-/** An entry of the picture store points into the Pictures stream, where one or two ids precede the bytes. */
-function unpackPicture(entry: PptRecord | undefined, pictures: Uint8Array | undefined): Picture | null {
-  if (!entry || !pictures || entry.body.length < 32 || uint32At(entry, 28) + HEADER_BYTES > pictures.length)
-    return null;
-  const { instance, body } = recordAt(pictures, uint32At(entry, 28));
-  return pictureFrom(body.subarray(instance % 2 ? 33 : 17));
-}
-
-function readFooters(settings: PptRecord | undefined) {
+function readFooters(settings: OfficeRecord | undefined) {
   const records = recordsIn(settings);
   const atom = ofType(records, TYPE.headersFootersAtom);
   const flags = atom ? viewOf(atom.body).getUint16(2, true) : 0;
@@ -85,7 +76,7 @@ export function readPpt(bytes: Uint8Array): Deck {
   const file = openCompoundFile(bytes);
   if (file.has('EncryptedPackage') || file.has('EncryptedSummary')) throw protectedFile();
   if (file.has('PP40') || file.has('PersistentStorage Directory')) {
-    throw new CannotOpenError('It is in a PowerPoint format from before 1997.');
+    throw obsoleteFile();
   }
   const [stream, user] = [file.stream('PowerPoint Document'), file.stream('Current User')];
   if (!stream || !user) throw damagedFile();
@@ -100,16 +91,14 @@ export function readPpt(bytes: Uint8Array): Deck {
   for (const font of recordsIn(recordIn(document, TYPE.environment, TYPE.fontCollection))) {
     if (font.type === TYPE.fontEntityAtom) fonts[font.instance] = utf16(font.body.subarray(0, 64));
   }
-  const store = recordsIn(
-    recordIn(document, TYPE.drawingGroup, TYPE.drawingGroupContainer, TYPE.pictureStore),
-  );
+  const store = recordsIn(recordIn(document, TYPE.drawingGroup, ART.drawingGroup, ART.pictureStore));
   let pictures: Uint8Array | undefined;
   const picture = pictureLoaders((number: number) =>
-    unpackPicture(store[number - 1], (pictures ??= file.stream('Pictures'))),
+    storedPicture(store[number - 1], (pictures ??= file.stream('Pictures'))),
   );
 
   const masters = listSlides(ofType(records, TYPE.slideListWithText, MASTERS_LIST));
-  function shownMaster(slide: PptRecord): PptRecord | undefined {
+  function shownMaster(slide: OfficeRecord): OfficeRecord | undefined {
     const atom = recordIn(slide, TYPE.slideAtom);
     if (!atom || !(atom.body[20]! & 1)) return undefined;
     const offset = offsets.get(masters.find(({ slideId }) => slideId === uint32At(atom, 12))?.id ?? -1);

@@ -1,6 +1,5 @@
 import { viewOf } from '@/lib/formats/binary';
-
-import type { PptRecord } from './records';
+import type { OfficeRecord } from '@/lib/formats/office/records';
 
 export interface ParagraphRun {
   /** The offset of the first character after the run. */
@@ -34,7 +33,7 @@ class Fields {
   private readonly view: DataView;
   private offset = 0;
 
-  constructor(record: PptRecord) {
+  constructor(record: OfficeRecord) {
     this.view = viewOf(record.body);
   }
 
@@ -58,7 +57,7 @@ class Fields {
 }
 
 /** A StyleTextPropAtom: TextPFRun structures to the end of the text, then TextCFRun structures. */
-export function readTextRuns(record: PptRecord | undefined, textLength: number) {
+export function readTextRuns(record: OfficeRecord | undefined, textLength: number) {
   const paragraphs: ParagraphRun[] = [];
   const characters: CharacterRun[] = [];
   const fields = record && new Fields(record);
@@ -91,7 +90,7 @@ export function readTextRuns(record: PptRecord | undefined, textLength: number) 
 }
 
 /** A StyleTextProp9Atom, where PowerPoint 2000 added numbered lists. */
-export function readNumberings(record: PptRecord | undefined): (Numbering | undefined)[] {
+export function readNumberings(record: OfficeRecord | undefined): (Numbering | undefined)[] {
   const numberings: (Numbering | undefined)[] = [];
   for (const fields = record && new Fields(record); fields?.hasMore;) {
     const mask = fields.read(4) ?? 0;

@@ -1,10 +1,11 @@
 import { isomorphicDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-import { unicodeText } from '@/lib/formats/word/symbols';
+import { type OfficeRecord, ofType, uint32At } from '@/lib/formats/office/records';
+import { unicodeText } from '@/lib/formats/office/symbols';
 
 import { ListCounter } from '../list-counter';
 import type { Block } from '../model';
-import { ofType, type PptRecord, TYPE, uint32At } from './records';
+import { TYPE } from './records';
 import { type Numbering, readTextRuns } from './text-styles';
 
 const TITLE_TYPES = [0, 6];
@@ -22,7 +23,7 @@ export interface TextContext {
 
 /** Turns one text box's records, from its TextHeaderAtom on, into paragraphs. */
 export function readText(
-  records: PptRecord[],
+  records: OfficeRecord[],
   numberings: (Numbering | undefined)[],
   { fonts, fields }: TextContext,
 ): Block[] {

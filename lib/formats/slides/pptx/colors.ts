@@ -1,8 +1,9 @@
+import { clamp } from '@/lib/clamp';
 import { attribute, child, childAt, children, type XmlElement } from '@/lib/formats/ooxml/xml';
 
 import type { Color } from '../model';
 import { choice, type Scope } from './scope';
-import { clamp, degrees, fraction } from './units';
+import { degrees, fraction } from './units';
 
 /** Red, green and blue, or hue, saturation and lightness, each from 0 to 1. */
 type Triple = [number, number, number];

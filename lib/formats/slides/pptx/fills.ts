@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import {
   attribute,
   child,
@@ -10,7 +11,7 @@ import {
 import type { Color, Edges, Fill, Stroke } from '../model';
 import { colorIn, colorOf, mix } from './colors';
 import { choice, inherited, inheritedChild, type Scope, type Sourced } from './scope';
-import { clamp, degrees, fraction, points } from './units';
+import { degrees, fraction, points } from './units';
 
 const FILL_ELEMENTS = ['noFill', 'solidFill', 'gradFill', 'blipFill', 'pattFill', 'grpFill'];
 const FIRST_BACKGROUND_STYLE = 1001;

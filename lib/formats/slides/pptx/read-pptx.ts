@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import { damagedFile } from '@/lib/errors';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
 import {
@@ -19,7 +20,7 @@ import { readGeometry } from './geometry';
 import { shapeTreeOf } from './placeholders';
 import type { Part, Scope } from './scope';
 import { readShapeTree } from './shape-tree';
-import { clamp, points } from './units';
+import { points } from './units';
 
 /** PowerPoint's own range: 1 to 56 inches. */
 const sideOf = (size: XmlElement | undefined, name: string, initial: number) =>

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+import { unicodeText } from '@/lib/formats/office/symbols';
 import {
   attribute,
   booleanAttribute,
@@ -8,7 +10,6 @@ import {
   textOf,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
-import { unicodeText } from '@/lib/formats/word/symbols';
 
 import { ListCounter } from '../list-counter';
 import type { Color, Paragraph, Run, TextBody } from '../model';
@@ -16,7 +17,7 @@ import { colorIn, themeColor } from './colors';
 import { fillElementIn, flatColorOf } from './fills';
 import { BULLET_ELEMENTS, markerText } from './markers';
 import { choice, inherited, inheritedChild, type Scope } from './scope';
-import { clamp, fraction, points, typePoints } from './units';
+import { fraction, points, typePoints } from './units';
 
 type Maybe = XmlElement | undefined;
 

@@ -21,5 +21,3 @@ export const degrees = (element: XmlElement | undefined, name: string) =>
 /** Transitional files write a half as "50000", and Strict ones as "50%". */
 export const fraction = (element: XmlElement | undefined, name: string) =>
   scaled(element, name, attribute(element, name)?.endsWith('%') ? 100 : STEPS_PER_WHOLE);
-
-export const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));

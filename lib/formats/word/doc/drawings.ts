@@ -1,92 +1,39 @@
-import { type Picture, pictureFrom } from '@/lib/formats/picture';
+import { viewOf } from '@/lib/formats/binary';
+import { ART, PROPERTY, rectangleOf, shapeProperties, storedPicture } from '@/lib/formats/office/office-art';
+import {
+  type OfficeRecord,
+  ofType,
+  recordIn,
+  recordsIn,
+  recordsOf,
+  uint32At,
+} from '@/lib/formats/office/records';
 
 import { cropOf, figure, type Size } from '../figures';
 import { TWIPS_PER_POINT } from '../formatting';
-import type { Crop, Figure } from '../model';
+import type { Figure } from '../model';
 import { bytesOf, endedText, slice, times, type WordFile } from './word-file';
 
-// Drawings are OfficeArt records, as laid out in Microsoft's [MS-ODRAW].
-const PICTURE_STORE = 0xf001;
-const GROUP = 0xf003;
-const SHAPE = 0xf004;
-const PICTURE_ENTRY = 0xf007;
-const GROUP_BOUNDS = 0xf009;
-const SHAPE_ID = 0xf00a;
-const OPTIONS = 0xf00b;
-const CHILD_BOUNDS = 0xf00f;
-const DEVICE_BITMAP = 0xf01f;
-const OPTION = {
-  textBox: 0x80,
-  wordArt: 0xc0,
-  picture: 0x104,
-  top: 0x100,
-  bottom: 0x101,
-  left: 0x102,
-  right: 0x103,
+const CROPS = {
+  top: PROPERTY.cropTop,
+  bottom: PROPERTY.cropBottom,
+  left: PROPERTY.cropLeft,
+  right: PROPERTY.cropRight,
 };
 const FIRST_SHAPE_MODE = 100;
 const NAMED_SHAPE_MODE = 102;
 
-interface ArtRecord {
-  type: number;
-  instance: number;
-  body: DataView;
-}
-
 export type ShapeContent = Figure | { kind: 'text-box'; index: number } | { kind: 'word-art'; text: string };
 
-function recordAt(view: DataView, at: number): ArtRecord | undefined {
-  if (at + 8 > view.byteLength) return undefined;
-  const body = slice(view, at + 8, view.getUint32(at + 4, true));
-  return { type: view.getUint16(at + 2, true), instance: view.getUint16(at, true) >> 4, body };
-}
-
-/** `gap` bytes lie between one record and the next. */
-function recordsIn(view: DataView | undefined, gap = 0): ArtRecord[] {
-  const records: ArtRecord[] = [];
-  for (let at = 0, record; view && (record = recordAt(view, at)); at += 8 + record.body.byteLength + gap) {
-    records.push(record);
-  }
-  return records;
-}
-
-const ofType = (records: ArtRecord[], type: number) => records.find((record) => record.type === type);
-
-function optionsOf(shape: ArtRecord[]) {
-  const options = new Map<number, { value: number; data?: DataView }>();
-  const record = ofType(shape, OPTIONS);
-  let extra = (record?.instance ?? 0) * 6;
-  for (let at = 0; record && at < record.instance * 6 && at + 6 <= record.body.byteLength; at += 6) {
-    const [id, value] = [record.body.getUint16(at, true), record.body.getInt32(at + 2, true)];
-    const data = id & 0x8000 ? slice(record.body, extra, value) : undefined;
-    extra += data?.byteLength ?? 0;
-    options.set(id & 0x3fff, { value, data });
-  }
-  return options;
-}
-
-const cropIn = (shape: ArtRecord[]): Crop | undefined =>
-  cropOf((side) => (optionsOf(shape).get(OPTION[side])?.value ?? 0) / 65_536);
-
-/** A bitmap is stored without the 14 bytes that would make it a BMP file. */
-function bitmapFile(bitmap: DataView): Uint8Array {
-  const file = new DataView(new ArrayBuffer(14 + bitmap.byteLength));
-  const depth = bitmap.getUint16(14, true);
-  const colors = bitmap.getUint32(32, true) || (depth <= 8 ? 2 ** depth : 0);
-  file.setUint16(0, 0x424d);
-  file.setUint32(2, file.byteLength, true);
-  file.setUint32(10, 14 + bitmap.getUint32(0, true) + colors * 4, true);
-  bytesOf(file).set(bytesOf(bitmap), 14);
-  return bytesOf(file);
-}
-
-/** The picture follows its entry, or lies in the main stream. */
-function pictureOf(entry: DataView | undefined, file: WordFile): Picture | null {
-  if (!entry || entry.byteLength < 36) return null;
-  const stored = recordAt(entry, 36 + entry.getUint8(33)) ?? recordAt(file.main, entry.getUint32(28, true));
-  const content = stored && slice(stored.body, stored.instance & 1 ? 33 : 17);
-  if (!content || content.byteLength < 40) return null;
-  return pictureFrom(stored.type === DEVICE_BITMAP ? bitmapFile(content) : bytesOf(content));
+function shapeFigure(
+  file: WordFile,
+  shape: OfficeRecord | undefined,
+  entry: OfficeRecord | undefined,
+  size: Size,
+) {
+  const properties = shapeProperties(shape);
+  const crop = cropOf((side) => (properties.get(CROPS[side])?.value ?? 0) / 65_536);
+  return figure(size, undefined, () => storedPicture(entry, bytesOf(file.main)), crop);
 }
 
 /** Undefined for the blank that holds a place in the line for a shape. */
@@ -94,78 +41,70 @@ export function inlinePicture(file: WordFile, offset: number): Figure | undefine
   if (offset + 68 > file.data.byteLength) return undefined;
   const header = slice(file.data, offset, Math.max(file.data.getUint32(offset, true), 68));
   const mode = header.getUint16(6, true);
-  const rest = slice(header, header.getUint16(4, true));
-  const records = recordsIn(
-    mode === NAMED_SHAPE_MODE && rest.byteLength ? slice(rest, 1 + rest.getUint8(0)) : rest,
-  );
-  const entry = ofType(records, PICTURE_ENTRY)?.body;
+  const rest = bytesOf(header).subarray(header.getUint16(4, true));
+  const records = recordsOf(mode === NAMED_SHAPE_MODE ? rest.subarray(1 + (rest[0] ?? 0)) : rest);
+  const entry = ofType(records, ART.pictureEntry);
   if (!entry && mode >= FIRST_SHAPE_MODE) return undefined;
   const [widthPt = 0, heightPt = 0] = times(2, (axis) => {
     const [whole, scale, before, after] = [28, 32, 36, 40].map((at) => header.getInt16(at + axis * 2, true));
     return ((whole! - before! - after!) * scale!) / 1000 / TWIPS_PER_POINT;
   });
-  const crop = cropIn(recordsIn(ofType(records, SHAPE)?.body));
-  return figure({ widthPt, heightPt }, undefined, () => pictureOf(entry, file), crop);
+  return shapeFigure(file, ofType(records, ART.shape), entry, { widthPt, heightPt });
 }
 
-export function boundsSize(bounds: DataView, perPoint: number): Size {
-  const [left, top, right, bottom] = times(4, (index) => bounds.getInt32(index * 4, true));
-  return { widthPt: (right! - left!) / perPoint, heightPt: (bottom! - top!) / perPoint };
+function sizeOf(bounds: Uint8Array | undefined, perPoint: number): Size | undefined {
+  const edges = rectangleOf(bounds);
+  return (
+    edges && {
+      widthPt: (edges.right - edges.left) / perPoint,
+      heightPt: (edges.bottom - edges.top) / perPoint,
+    }
+  );
 }
+
+const ownShape = (shape: OfficeRecord) => (shape.type === ART.group ? recordIn(shape, ART.shape) : shape);
 
 /** The shapes that float over the pages. */
 export class Drawings {
   private readonly file: WordFile;
-  private readonly pictures: ArtRecord[];
-  private readonly shapes = new Map<number | undefined, ArtRecord>();
+  private readonly pictures: OfficeRecord[];
+  private readonly shapes = new Map<number, OfficeRecord>();
 
   constructor(file: WordFile) {
     this.file = file;
-    const [shared, ...drawings] = recordsIn(file.structure('drawings'), 1);
-    this.pictures = recordsIn(ofType(recordsIn(shared?.body), PICTURE_STORE)?.body);
+    const [shared, ...drawings] = recordsOf(bytesOf(file.structure('drawings')), 1);
+    this.pictures = recordsIn(recordIn(shared, ART.pictureStore));
     for (const drawing of drawings) {
-      for (const shape of recordsIn(ofType(recordsIn(drawing.body), GROUP)?.body)) {
-        this.shapes.set(ofType(ownRecords(shape), SHAPE_ID)?.body.getUint32(0, true), shape);
+      for (const shape of recordsIn(recordIn(drawing, ART.group))) {
+        const id = recordIn(ownShape(shape), ART.shapeId);
+        if (id) this.shapes.set(uint32At(id, 0), shape);
       }
     }
   }
 
-  contentOf(shapeId: number, size: Size): ShapeContent[] {
-    const shape = this.shapes.get(shapeId);
-    return shape ? this.read(shape, size) : [];
+  /** An anchor holds a shape's id and then its bounds. */
+  contentOf(anchor: DataView): ShapeContent[] {
+    const shape = this.shapes.get(anchor.getUint32(0, true));
+    const size = sizeOf(bytesOf(anchor).subarray(4), TWIPS_PER_POINT);
+    return shape && size ? this.read(shape, size) : [];
   }
 
-  private read(shape: ArtRecord, size: Size): ShapeContent[] {
-    const own = ownRecords(shape);
-    if (shape.type === GROUP) {
-      const space = ofType(own, GROUP_BOUNDS)?.body;
-      const perPoint = (space && boundsSize(space, 1).widthPt / size.widthPt) || TWIPS_PER_POINT;
-      return recordsIn(shape.body)
+  private read(shape: OfficeRecord, size: Size): ShapeContent[] {
+    if (shape.type === ART.group) {
+      const space = sizeOf(recordIn(ownShape(shape), ART.groupSpace)?.body, 1);
+      const perPoint = (space && space.widthPt / size.widthPt) || TWIPS_PER_POINT;
+      return recordsIn(shape)
         .slice(1)
-        .flatMap((member) => {
-          const bounds = ofType(ownRecords(member), CHILD_BOUNDS)?.body;
-          return this.read(member, bounds ? boundsSize(bounds, perPoint) : size);
-        });
+        .flatMap((member) =>
+          this.read(member, sizeOf(recordIn(ownShape(member), ART.childAnchor)?.body, perPoint) ?? size),
+        );
     }
-    const options = optionsOf(own);
-    const [picture, textBox, wordArt] = [OPTION.picture, OPTION.textBox, OPTION.wordArt].map((id) =>
-      options.get(id),
+    const properties = shapeProperties(shape);
+    const [picture, textBox, wordArt] = [PROPERTY.picture, PROPERTY.textBox, PROPERTY.wordArt].map((id) =>
+      properties.get(id),
     );
     if (textBox?.value) return [{ kind: 'text-box', index: (textBox.value >>> 16) - 1 }];
-    if (picture?.value) {
-      return [
-        figure(
-          size,
-          undefined,
-          () => pictureOf(this.pictures[picture.value - 1]?.body, this.file),
-          cropIn(own),
-        ),
-      ];
-    }
-    return wordArt?.data ? [{ kind: 'word-art', text: endedText(wordArt.data) }] : [];
+    if (picture?.value) return [shapeFigure(this.file, shape, this.pictures[picture.value - 1], size)];
+    return wordArt?.data ? [{ kind: 'word-art', text: endedText(viewOf(wordArt.data)) }] : [];
   }
 }
-
-/** A group describes itself in its first member. */
-const ownRecords = (shape: ArtRecord) =>
-  recordsIn(shape.type === GROUP ? recordAt(shape.body, 0)?.body : shape.body);

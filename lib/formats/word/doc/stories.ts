@@ -1,10 +1,10 @@
 import type { Pacer } from '@/lib/pacer';
 
 import { Composer, type Flow } from '../flow';
-import { type RunFormat, TWIPS_PER_POINT } from '../formatting';
+import type { RunFormat } from '../formatting';
 import type { Block } from '../model';
 import { type NoteKind, Notes } from '../notes';
-import { boundsSize, Drawings, inlinePicture } from './drawings';
+import { Drawings, inlinePicture } from './drawings';
 import { formValue } from './form-fields';
 import { readLists } from './numbering';
 import { type DocRunFormat, paragraphFormat, runFormat } from './properties';
@@ -12,7 +12,7 @@ import { propertiesOf } from './property-list';
 import { StoredText } from './stored-text';
 import { StyleSheet } from './styles';
 import { tablePosition, TableStack } from './tables';
-import { slice, type Span, type WordFile } from './word-file';
+import type { Span, WordFile } from './word-file';
 
 const CHARACTER_STYLE = 0x4a30;
 const CONTROL_CHARACTERS = /([\0-\b\n-\x1f])/;
@@ -172,8 +172,7 @@ export class StoryReader {
     if (!anchor) return;
     // Each is read once, so that a damaged text box can't contain itself.
     this.anchors.delete(position);
-    const size = boundsSize(slice(anchor.data, 4), TWIPS_PER_POINT);
-    for (const content of this.drawings.contentOf(anchor.data.getUint32(0, true), size)) {
+    for (const content of this.drawings.contentOf(anchor.data)) {
       if (content.kind === 'figure') flow.addFloating(content);
       else if (content.kind === 'word-art')
         flow.addBox(this.composer.plainParagraphs([content.text], format));

@@ -1,8 +1,9 @@
 import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
 
-import { CannotOpenError, damagedFile, protectedFile } from '@/lib/errors';
+import { damagedFile, protectedFile } from '@/lib/errors';
 import { viewOf } from '@/lib/formats/binary';
 import { isCompoundFile, openCompoundFile } from '@/lib/formats/compound-file';
+import { obsoleteFile } from '@/lib/formats/content';
 
 // The layout of every structure in this folder is that of Microsoft's [MS-DOC].
 
@@ -89,8 +90,6 @@ export function spanAt<T extends { end: number }>(spans: T[], position: number):
   return spans[low];
 }
 
-const tooOld = () => new CannotOpenError('It was saved by a version of Word from before 1997.');
-
 export class WordFile {
   readonly main: DataView;
   readonly table: DataView;
@@ -98,12 +97,12 @@ export class WordFile {
   readonly data: DataView;
 
   constructor(bytes: Uint8Array) {
-    if (!isCompoundFile(bytes)) throw bytes[1] === 0xa5 ? tooOld() : damagedFile();
+    if (!isCompoundFile(bytes)) throw bytes[1] === 0xa5 ? obsoleteFile() : damagedFile();
     const container = openCompoundFile(bytes);
     const stream = (name: string) => viewOf(container.stream(name) ?? new Uint8Array());
     if (container.has('EncryptedPackage')) throw protectedFile();
     this.main = stream('WordDocument');
-    if (this.main.getUint16(2, true) < FIRST_1997_VERSION) throw tooOld();
+    if (this.main.getUint16(2, true) < FIRST_1997_VERSION) throw obsoleteFile();
     const flags = this.main.getUint16(10, true);
     if (flags & 0x100) throw protectedFile();
     this.table = stream(flags & 0x200 ? '1Table' : '0Table');

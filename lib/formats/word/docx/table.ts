@@ -1,7 +1,7 @@
+import { clamp } from '@/lib/clamp';
 import { attribute, booleanAttribute, child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
 
 import { Flow } from '../flow';
-import { clamp } from '../formatting';
 import type { Cell, Table } from '../model';
 import { isEmpty } from '../reading-order';
 import { isDeleted } from './paragraph';
