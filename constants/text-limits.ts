@@ -1,5 +1,7 @@
 /** A text file is read this much at a time. */
 export const TEXT_RANGE_BYTES = 64 * 1024;
+/** The encoding is detected from this much, which is all that the detector's statistics use. */
+export const TEXT_SAMPLE_BYTES = 16 * 1024;
 
 /** Android lays out one text view at once, so a longer line is shown as several. */
 export const MAX_PASSAGE_CHARACTERS = 2000;

@@ -1,24 +1,22 @@
 import { getBOMEncoding } from '@exodus/bytes/encoding.js';
 
 import { detect } from '@/assets/generated/encoding-detector';
-import { CannotOpenError } from '@/lib/errors';
+import { TEXT_SAMPLE_BYTES } from '@/constants/text-limits';
 
 import { ALL_ENCODINGS, ENCODINGS, type Encoding } from './encodings';
 
-const BY_DETECTED_NAME = new Map<string | null, Encoding>(
+const BY_DETECTED_NAME = new Map(
   ALL_ENCODINGS.flatMap((encoding) =>
-    ENCODINGS[encoding].detectedAs.map((name) => [name, encoding] as const),
+    ENCODINGS[encoding].detectedAs.map((name): [string, Encoding] => [name, encoding]),
   ),
 );
-const UTF_32 = ['utf-32', 'utf-32-le', 'utf-32-be'];
-const CANDIDATES = [...ALL_ENCODINGS.flatMap((encoding) => [...ENCODINGS[encoding].detectedAs]), ...UTF_32];
+const CANDIDATES = [...BY_DETECTED_NAME.keys()];
 
-/** Only the first `length` bytes count. Any beyond them tell the detector that the last character may be cut. */
-export function detectEncoding(sample: Uint8Array, length = sample.length): Encoding {
-  const { encoding } = detect(sample, { maxBytes: length, includeEncodings: CANDIDATES, compatNames: false });
-  if (encoding && UTF_32.includes(encoding)) {
-    throw new CannotOpenError('Its text is in UTF-32, which this app does not read.');
-  }
-  // The detector's "utf-16" leaves the byte order to the mark, and it names nothing for ASCII with control codes.
-  return getBOMEncoding(sample) ?? BY_DETECTED_NAME.get(encoding) ?? 'utf-8';
+/** Null for what the detector takes for binary. A byte beyond the sample's size says that it is cut short. */
+export function detectEncoding(sample: Uint8Array): Encoding | null {
+  const options = { maxBytes: TEXT_SAMPLE_BYTES, includeEncodings: CANDIDATES, compatNames: false };
+  const { encoding } = detect(sample, options);
+  // The detector's "utf-16" and "utf-32" leave the byte order to the mark.
+  if (encoding === 'utf-32') return sample[0] === 0 ? 'utf-32-be' : 'utf-32-le';
+  return getBOMEncoding(sample) ?? BY_DETECTED_NAME.get(encoding ?? '') ?? null;
 }

@@ -1,11 +1,13 @@
 /**
- * The encodings that the app reads, by their WHATWG label, in the order of the menu.
+ * The encodings that the app reads, by their decoder's label, in the order of the menu.
  * `detectedAs` holds the detector's names for each.
  */
 export const ENCODINGS = {
   'utf-8': { name: 'UTF-8', script: 'Unicode', detectedAs: ['utf-8', 'utf-8-sig', 'ascii'] },
   'utf-16le': { name: 'UTF-16 LE', script: 'Unicode', detectedAs: ['utf-16-le', 'utf-16'] },
   'utf-16be': { name: 'UTF-16 BE', script: 'Unicode', detectedAs: ['utf-16-be'] },
+  'utf-32-le': { name: 'UTF-32 LE', script: 'Unicode', detectedAs: ['utf-32-le', 'utf-32'] },
+  'utf-32-be': { name: 'UTF-32 BE', script: 'Unicode', detectedAs: ['utf-32-be'] },
   'windows-1252': { name: 'Windows-1252', script: 'Western', detectedAs: ['cp1252', 'iso8859-1'] },
   'iso-8859-15': { name: 'ISO-8859-15', script: 'Western', detectedAs: ['iso8859-15'] },
   macintosh: { name: 'Mac Roman', script: 'Western', detectedAs: ['mac-roman'] },

@@ -26,6 +26,8 @@ describe('encodings', () => {
     ['Windows-1252', [0xdc, 0x62, 0x65, 0x72]],
     ['UTF-16 LE with a mark', [0xff, 0xfe, 0xdc, 0, 0x62, 0, 0x65, 0, 0x72, 0]],
     ['UTF-16 BE with a mark', [0xfe, 0xff, 0, 0xdc, 0, 0x62, 0, 0x65, 0, 0x72]],
+    ['UTF-32 LE with a mark', encodeText('\ufeffÜber', 'utf-32-le')],
+    ['UTF-32 BE with a mark', encodeText('\ufeffÜber', 'utf-32-be')],
     ['UTF-8 with a mark', [0xef, 0xbb, 0xbf, 0xc3, 0x9c, 0x62, 0x65, 0x72]],
   ])('shows one word in %s', async (_name, bytes) => {
     expect(await read(bytes)).toBe('Über');
@@ -42,8 +44,22 @@ describe('encodings', () => {
     );
   });
 
-  test('refuses UTF-32 by name', async () => {
-    await expect(read([0xff, 0xfe, 0, 0, 0x41, 0, 0, 0])).rejects.toThrow('UTF-32');
+  test('reads ISO-2022-JP, which has no byte above ASCII', async () => {
+    expect(await read(Buffer.from('Re: \x1b$B$3$s$K$A$O\x1b(B\n'))).toBe('Re: こんにちは\n');
+  });
+
+  test.each(['utf-8', 'windows-1251'])(
+    'an early colour code does not hide the %s after it',
+    async (encoding) => {
+      const text = `\x1b[32mok\x1b[0m\n${makeLog(2 * TEXT_RANGE_BYTES).bytes}${SENTENCES['windows-1251']}`;
+      expect((await read(encodeText(text, encoding))).slice(-80)).toBe(text.slice(-80));
+    },
+  );
+
+  test('refuses binary data, but not a log with a run of zeros', async () => {
+    await expect(read(Array.from({ length: 999 }, (_, at) => at * 37))).rejects.toThrow('It is not text.');
+    const log = `${logLine(1)}\n${'\0'.repeat(300)}${logLine(2)}\n`;
+    expect(await read(Buffer.from(log))).toBe(log);
   });
 
   test.each(['utf-8', 'windows-1252', 'shift_jis'])(
@@ -84,7 +100,7 @@ describe('ranges', () => {
     );
   });
 
-  test.each(['utf-8', 'utf-16le', 'utf-16be', 'shift_jis'])(
+  test.each(['utf-8', 'utf-16le', 'utf-16be', 'utf-32-le', 'utf-32-be', 'shift_jis'])(
     'entering %s at any byte starts on a whole line',
     async (encoding) => {
       const line = `${SENTENCES.shift_jis}\r\n`;

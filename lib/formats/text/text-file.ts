@@ -1,12 +1,15 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-
-import { TEXT_RANGE_BYTES } from '@/constants/text-limits';
+import { TEXT_RANGE_BYTES, TEXT_SAMPLE_BYTES } from '@/constants/text-limits';
+import { CannotOpenError } from '@/lib/errors';
 import type { ByteSource } from '@/lib/files/file-system';
 
+import { rangeDecoder } from './decoder';
 import { detectEncoding } from './detect-encoding';
 import type { Encoding } from './encodings';
 
 const ESCAPE = 0x1b;
+const DOLLAR = 0x24;
+/** No character is longer, and none in UTF-16 or UTF-32 is cut at a multiple of it. */
+const UNIT_BYTES = 4;
 
 /** How much plain text before the first telling byte goes into the detector's sample. */
 const LEAD_IN_BYTES = 256;
@@ -15,13 +18,17 @@ const LEAD_IN_BYTES = 256;
 function firstTellingByte(bytes: Uint8Array): number | null {
   for (let index = 0; index < bytes.length; index++) {
     const byte = bytes[index]!;
-    if (byte > 0x7f || byte === 0 || byte === ESCAPE) return index;
+    // This escape begins ISO-2022-JP. Others are a log's colours.
+    if (byte > 0x7f || byte === 0 || (byte === ESCAPE && bytes[index + 1] === DOLLAR)) return index;
   }
   return null;
 }
 
-/** UTF-16 has no character at an odd offset. */
-const evenOffset = (offset: number) => Math.max(0, offset - (offset % 2));
+/** The detector also calls a log binary, for its colour codes or the zeros that a crash left. Those are shown. */
+const holdsBinaryData = (bytes: Uint8Array) =>
+  bytes.some((byte) => byte > 0x7f) && bytes.some((byte) => byte > 0 && byte < 7);
+
+const aligned = (offset: number) => Math.max(0, offset - (offset % UNIT_BYTES));
 
 /** A text file of any size, read in ranges. */
 export class TextFile {
@@ -45,10 +52,11 @@ export class TextFile {
    */
   readFrom(start: number): () => Promise<{ text: string; isLast: boolean }> {
     // If a line starts exactly there, the line ending before it shows that.
-    let offset = evenOffset(start - 2);
+    let offset = aligned(start - UNIT_BYTES);
     let isInsideLine = offset > 0;
     let followsReturn = false;
-    let decoder = new TextDecoder(this.encoding);
+    let { encoding } = this;
+    let decode = rangeDecoder(encoding);
 
     return async () => {
       // The start of the file decides first, because a byte-order mark is there.
@@ -57,8 +65,8 @@ export class TextFile {
       offset += bytes.length;
       const isLast = bytes.length < TEXT_RANGE_BYTES;
 
-      if (decoder.encoding !== this.encoding) decoder = new TextDecoder(this.encoding);
-      const decoded = decoder.decode(bytes, { stream: !isLast });
+      if (encoding !== this.encoding) decode = rangeDecoder((encoding = this.encoding));
+      const decoded = decode(bytes, isLast);
       let text = (followsReturn && decoded[0] === '\n' ? decoded.slice(1) : decoded).replace(/\r\n?/g, '\n');
       followsReturn = decoded.endsWith('\r');
 
@@ -71,13 +79,15 @@ export class TextFile {
   private async readRange(offset: number): Promise<Uint8Array> {
     const bytes = await this.source.read(offset, TEXT_RANGE_BYTES);
     const telling = this.settled ? null : firstTellingByte(bytes);
-    if (telling !== null) {
-      const sample = await this.source.read(
-        evenOffset(offset + telling - LEAD_IN_BYTES),
-        TEXT_RANGE_BYTES + 1,
+    if (telling === null) return bytes;
+    const sample = await this.source.read(aligned(offset + telling - LEAD_IN_BYTES), TEXT_SAMPLE_BYTES + 1);
+    const detected = detectEncoding(sample);
+    if (!detected && offset === 0 && holdsBinaryData(sample)) {
+      throw new CannotOpenError(
+        'It is not text. It may be damaged, or another kind of file under this name.',
       );
-      this.settled = detectEncoding(sample, TEXT_RANGE_BYTES);
     }
+    this.settled = detected ?? 'utf-8';
     return bytes;
   }
 }

@@ -1,26 +1,46 @@
 // Rebuilds jschardet for the phone. Its published builds need Node's zlib or a TextDecoder that knows
-// every encoding, and Expo's knows only UTF-8.
+// every encoding, where Expo's knows only UTF-8, and take seconds to inflate their models on Hermes.
 import fs from 'node:fs';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 
 import { build, type Plugin } from 'esbuild';
+
+import { keepModels, tableModule } from './tables';
 
 const OUTPUT = 'assets/generated/encoding-detector';
 const SOURCES = path.resolve('node_modules/jschardet/build');
 
-const REPLACED_MODULES = {
-  'runtime/decompress.js': "export * from './decompress.browser.js';",
-  // Naming the language unpacks 23 MB of models, even for UTF-8, and the app does not use the name.
-  'pipeline/language.js': 'export const fillLanguages = (data, results) => results;',
-  // The file is known to be text by now, and this stage takes "BMW service" for a bitmap.
-  'pipeline/magic.js': 'export const detectMagic = () => null;',
-};
+const ENTRY = `export { detect } from './chardet.js';
+export { toUtf8 } from './pipeline/to-utf8.js';`;
+const TYPES = `export const detect: typeof import('jschardet').chardet.detect;
+export function toUtf8(bytes: Uint8Array, encoding: string): Uint8Array | null;
+`;
+
+const load = (file: string) => import(pathToFileURL(path.join(SOURCES, file)).href);
+const table = async (name: string) => Buffer.from((await load(`models/${name}.bin.js`)).readBytes());
+
+async function replacedModules(): Promise<Record<string, string>> {
+  const { ENCODING_WHATWG_MAP } = await load('encoding-whatwg-map.js');
+  // The app decodes only what a browser does, and UTF-8 is known by its form.
+  const needsModel = (encoding: string) => encoding !== 'utf-8' && !!ENCODING_WHATWG_MAP[encoding];
+  return {
+    'models/models.bin.js': tableModule(keepModels(await table('models'), needsModel)),
+    'models/idf.bin.js': tableModule(await table('idf')),
+    'models/confusion.bin.js': tableModule(await table('confusion')),
+    // The app does not use the name of the language, and only that needs these two.
+    'pipeline/language.js': 'export const fillLanguages = (data, results) => results;',
+    'models/langnorm.bin.js': tableModule(new Uint8Array()),
+    // The file is known to be text by now, and this stage takes "BMW service" for a bitmap.
+    'pipeline/magic.js': 'export const detectMagic = () => null;',
+  };
+}
 
 const replaceModules: Plugin = {
   name: 'replace-modules',
-  setup({ onLoad }) {
+  async setup({ onLoad }) {
     const replacements = new Map(
-      Object.entries(REPLACED_MODULES).map(([file, code]) => [
+      Object.entries(await replacedModules()).map(([file, code]) => [
         fs.realpathSync(path.join(SOURCES, file)),
         code,
       ]),
@@ -32,12 +52,13 @@ const replaceModules: Plugin = {
   },
 };
 
-fs.writeFileSync(`${OUTPUT}.d.ts`, "export const detect: typeof import('jschardet').chardet.detect;\n");
+fs.writeFileSync(`${OUTPUT}.d.ts`, TYPES);
 void build({
-  stdin: { contents: "export { detect } from './chardet.js';", resolveDir: SOURCES },
+  stdin: { contents: ENTRY, resolveDir: SOURCES },
   outfile: `${OUTPUT}.js`,
   bundle: true,
   format: 'esm',
+  charset: 'utf8',
   banner: { js: "import { TextDecoder } from '@exodus/bytes/encoding.js';" },
   plugins: [replaceModules],
   logLevel: 'error',
