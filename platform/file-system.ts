@@ -71,18 +71,22 @@ async function leavingNothingOnFailure(path: string, create: () => Promise<void>
   }
 }
 
+async function append(path: string, bytes: Uint8Array): Promise<void> {
+  const before = await stat(path);
+  if (!before) throw missingFile();
+  const file = new File(toFileUri(path));
+  for (let start = 0; start < bytes.length; start += WRITE_PIECE_BYTES) {
+    const end = Math.min(start + WRITE_PIECE_BYTES, bytes.length);
+    file.write(bytes.subarray(start, end), { append: true });
+    // The native write is not looped: on a full disk it can stop short without an error.
+    if ((await stat(path))?.sizeBytes !== before.sizeBytes + end) throw noSpace();
+  }
+}
+
 async function write(path: string, bytes: Uint8Array): Promise<void> {
   // expo-file-system writes bytes without base64, but outside the app's folders only to a file that exists.
   await onStorage(() => RNFS.writeFile(streamPath(path), '', 'base64'));
-  await leavingNothingOnFailure(path, async () => {
-    const file = new File(toFileUri(path));
-    for (let start = 0; start < bytes.length; start += WRITE_PIECE_BYTES) {
-      const end = Math.min(start + WRITE_PIECE_BYTES, bytes.length);
-      file.write(bytes.subarray(start, end), { append: true });
-      // The native write is not looped: on a full disk it can stop short without an error.
-      if ((await stat(path))?.sizeBytes !== end) throw noSpace();
-    }
-  });
+  if (bytes.length > 0) await leavingNothingOnFailure(path, () => append(path, bytes));
 }
 
 /** Where a rename fails, moveFile copies, and then hides a failure to delete the source. */
@@ -125,6 +129,7 @@ export const fileSystem: FileSystem = {
     }),
   digest: (path) => onStorage(() => RNFS.hash(path, 'sha256')),
   write,
+  append: (path, bytes) => onStorage(() => append(path, bytes)),
   copy: (from, to) => leavingNothingOnFailure(to, () => RNFS.copyFile(streamPath(from), streamPath(to))),
   move: (from, to) => onStorage(() => move(from, to)),
   replace: (from, to) => onStorage(() => RNFS.moveFile(from, to)),

@@ -46,6 +46,14 @@ async function write(path: string, content: Uint8Array | Blob): Promise<void> {
   }
 }
 
+async function append(path: string, bytes: Uint8Array): Promise<void> {
+  const handle = await fileHandle(path);
+  const stream = await handle.createWritable({ keepExistingData: true });
+  await stream.seek((await handle.getFile()).size);
+  await stream.write(bytes as FileSystemWriteChunkType);
+  await stream.close();
+}
+
 const replace = async (from: string, to: string) =>
   (await fileHandle(from)).move(await folderHandle(folderOf(to)), nameOf(to));
 
@@ -82,6 +90,7 @@ export const fileSystem: FileSystem = {
       ),
     ),
   write: (path, bytes) => onStorage(() => write(path, bytes)),
+  append: (path, bytes) => onStorage(() => append(path, bytes)),
   copy: (from, to) =>
     onStorage(async () =>
       write(to, from.startsWith('blob:') ? await (await fetch(from)).blob() : await browserFile(from)),

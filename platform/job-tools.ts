@@ -2,14 +2,13 @@ import './secure-random';
 
 import type { JobTools } from '@/lib/jobs/tools';
 
-import { appendToFile } from './append-file';
 import { fileSystem } from './file-system';
 import { imageTools } from './images';
 import { openForRendering } from './pdf-engine';
 import { pdfFonts } from './pdf-fonts';
 
 export const jobTools: JobTools = {
-  files: { ...fileSystem, append: appendToFile },
+  files: fileSystem,
   fonts: pdfFonts,
   images: imageTools,
   openForRendering,

@@ -34,6 +34,14 @@ export const FILE_SYSTEM_CONTRACT = {
     },
     expected: 'ab',
   },
+  'appends to a file, but does not make one': {
+    async act(files, at) {
+      await files.write(at('a'), bytes('ab'));
+      await files.append(at('a'), bytes('cd'));
+      return [text(await files.readAll(at('a'))), await failure(files.append(at('b'), bytes('x')))];
+    },
+    expected: ['abcd', 'missing'],
+  },
   'writes several megabytes whole': {
     async act(files, at) {
       const large = new Uint8Array(5_000_001).fill(7, 4_999_999);

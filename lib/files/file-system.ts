@@ -25,6 +25,8 @@ export interface FileSystem {
   digest(path: string): Promise<string>;
   /** Creates or replaces a file, and is not atomic. A failed write leaves no file. */
   write(path: string, bytes: Uint8Array): Promise<void>;
+  /** To a file that exists. A failure may leave part of the bytes there. */
+  append(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates or replaces `to`, and leaves no file there on failure. `from` may be a URI from a picker. */
   copy(from: string, to: string): Promise<void>;
   /** Within one volume. Refuses if `to` exists. */

@@ -2,11 +2,6 @@ import type { FileSystem } from '@/lib/files/file-system';
 import { freeName, nameKey, safeName, uniqueToken } from '@/lib/files/names';
 import type { Work } from '@/lib/pacer';
 
-export interface OutputFiles extends FileSystem {
-  /** To a file that exists. */
-  append(path: string, bytes: Uint8Array): Promise<void>;
-}
-
 /** Hidden, and of no type that a scan or a gallery would list. The editor's drafts are named otherwise. */
 const UNFINISHED = /^\.job-\w+\.partial$/;
 /** Room in a name for a page range, a copy's number and the extension. */
@@ -23,7 +18,7 @@ export class Outputs {
   private readonly drafts: { path: string; stem: string; extension: string }[] = [];
 
   constructor(
-    private readonly files: OutputFiles,
+    private readonly files: FileSystem,
     private readonly folder: string,
   ) {}
 

@@ -1,14 +1,15 @@
+import type { FileSystem } from '@/lib/files/file-system';
 import type { Work } from '@/lib/pacer';
 import type { RenderablePdf } from '@/lib/pdf/engine/engine';
 import type { FontSource } from '@/lib/pdf/fonts/shipped-font';
 import type { ImageTools } from '@/lib/pdf/images/redraw';
 
 import type { JobKind, JobRequest } from './job';
-import type { OutputFiles, Outputs } from './outputs';
+import type { Outputs } from './outputs';
 
 /** What jobs need of the platform. */
 export interface JobTools {
-  files: OutputFiles;
+  files: FileSystem;
   fonts: FontSource;
   images: ImageTools;
   openForRendering(path: string, password?: string): Promise<RenderablePdf>;
