@@ -3,7 +3,7 @@ import path from 'node:path';
 import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 
 import { setHomeSearch } from '@/stores/home-search';
 import { library } from '@/stores/library';
@@ -65,6 +65,13 @@ export const press = async (name, role = 'button') =>
 /** A file's row, whose label starts with its name. */
 export const findRow = (name) => screen.findByLabelText(`${name}, `, { exact: false });
 
-export const listedNames = () => screen.queryAllByTestId('file-name').map((text) => textOf(text));
+/** From top to bottom. A list recycles its rows, so their order in the tree says nothing. */
+export const listedNames = () =>
+  screen
+    .queryAllByTestId('file-name')
+    .sort((a, b) => topOf(a) - topOf(b))
+    .map((text) => textOf(text));
+
+const topOf = (node) => StyleSheet.flatten(node.props.style)?.top ?? topOf(node.parent);
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
