@@ -7,11 +7,14 @@ export interface CompoundFile {
   has(name: string): boolean;
   /** A top-level stream, named in any case. Those of embedded documents are never returned. */
   stream(name: string): Uint8Array | undefined;
+  /** A folder within the file. */
+  storage(name: string): CompoundFile | undefined;
 }
 
 const SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1];
 const TABLES_IN_HEADER = 109;
 const ENTRY_BYTES = 128;
+const STORAGE = 1;
 const STREAM = 2;
 /** Streams shorter than this are packed, in small sectors, into the root entry's stream. */
 const SMALL_STREAM_BYTES = 4096;
@@ -59,20 +62,20 @@ function sectorsOf(file: Uint8Array): Sectors {
   return { bytes: file.subarray(size), size, after };
 }
 
-/** Where each top-level stream's entry is, by its name in lower case. */
-function rootStreams(directory: DataView): Map<string, number> {
-  const streams = new Map<string, number>();
-  const siblings = new Set([int(directory, 76)]);
+/** Where the entries of one kind in a storage are, by their names in lower case. */
+function entriesIn(directory: DataView, storage: number, kind: number): Map<string, number> {
+  const entries = new Map<string, number>();
+  const siblings = new Set([int(directory, storage + 76)]);
   for (const id of siblings) {
     if (id < 0) continue;
     const entry = id * ENTRY_BYTES;
     const length = Math.min(directory.getUint16(entry + 64, true) / 2 - 1, 31);
     const units = Array.from({ length }, (_, index) => directory.getUint16(entry + index * 2, true));
-    if (directory.getUint8(entry + 66) === STREAM)
-      streams.set(String.fromCharCode(...units).toLowerCase(), entry);
+    if (directory.getUint8(entry + 66) === kind)
+      entries.set(String.fromCharCode(...units).toLowerCase(), entry);
     siblings.add(int(directory, entry + 68)).add(int(directory, entry + 72));
   }
-  return streams;
+  return entries;
 }
 
 /**
@@ -84,7 +87,6 @@ export function openCompoundFile(bytes: Uint8Array): CompoundFile {
   const header = viewOf(bytes);
   const sectors = sectorsOf(bytes);
   const directory = viewOf(readChain(sectors, int(header, 48)));
-  const streams = rootStreams(directory);
 
   function smallSectors(): Sectors {
     const table = viewOf(readChain(sectors, int(header, 60)));
@@ -92,18 +94,30 @@ export function openCompoundFile(bytes: Uint8Array): CompoundFile {
     return { bytes: readChain(sectors, int(directory, 116)), size: SMALL_SECTOR_BYTES, after };
   }
 
-  return {
-    has: (name) => streams.has(name.toLowerCase()),
-    stream(name) {
-      const entry = streams.get(name.toLowerCase());
-      if (entry === undefined) return undefined;
-      const length = directory.getUint32(entry + 120, true);
-      if (length === 0) return new Uint8Array();
-      return readChain(
-        length < SMALL_STREAM_BYTES ? smallSectors() : sectors,
-        int(directory, entry + 116),
-        length,
-      );
-    },
-  };
+  function readStream(entry: number): Uint8Array {
+    const length = directory.getUint32(entry + 120, true);
+    if (length === 0) return new Uint8Array();
+    return readChain(
+      length < SMALL_STREAM_BYTES ? smallSectors() : sectors,
+      int(directory, entry + 116),
+      length,
+    );
+  }
+
+  function openStorage(storage: number): CompoundFile {
+    const streams = entriesIn(directory, storage, STREAM);
+    return {
+      has: (name) => streams.has(name.toLowerCase()),
+      stream(name) {
+        const entry = streams.get(name.toLowerCase());
+        return entry === undefined ? undefined : readStream(entry);
+      },
+      storage(name) {
+        const entry = entriesIn(directory, storage, STORAGE).get(name.toLowerCase());
+        return entry === undefined ? undefined : openStorage(entry);
+      },
+    };
+  }
+
+  return openStorage(0);
 }

@@ -56,6 +56,11 @@ describe('other versions', () => {
     await expect(textOf(compoundFileOf(from95))).rejects.toThrow('before 1997');
   });
 
+  test('a file saved for both 95 and 97 shows its newer copy', async () => {
+    const newer = Object.entries(streams).map(([name, bytes]) => [`PP97_DUALSTORAGE/${name}`, bytes]);
+    expect(await textOf(compoundFileOf({ ...from95, ...Object.fromEntries(newer) }))).toBe('Hello');
+  });
+
   test('an encrypted file is refused as protected', async () => {
     const user = Buffer.from(streams['Current User']);
     user.writeUInt32LE(0xf3d1c4df, 12);

@@ -73,7 +73,9 @@ function readFooters(settings: OfficeRecord | undefined) {
 
 /** PowerPoint 97 to 2003. Gives each slide's title, then its text, tables and pictures, without the layout. */
 export function readPpt(bytes: Uint8Array): Deck {
-  const file = openCompoundFile(bytes);
+  const root = openCompoundFile(bytes);
+  // A file saved for PowerPoint 95 as well has the older copy at its top, and the newer one a level down.
+  const file = root.storage('PP97_DUALSTORAGE') ?? root;
   if (file.has('EncryptedPackage') || file.has('EncryptedSummary')) throw protectedFile();
   if (file.has('PP40') || file.has('PersistentStorage Directory')) {
     throw obsoleteFile();
