@@ -9,6 +9,7 @@ export const KEPT_SLIDES = 24;
 /** How much of the pictures that were last shown stays unpacked. */
 export const PICTURE_CACHE_CHARACTERS = 24 * 1024 * 1024;
 
-export const MAX_SLIDE_ZOOM = 4;
+/** As multiples of the size that fits the screen. The buttons go through these steps. */
+export const SLIDE_ZOOM_STEPS = [1, 2, 3, 4] as const;
 /** Android draws shapes into a bitmap. Past this many pixels a side, a zoomed slide's are stretched. */
 export const MAX_DRAWING_PIXELS = 2800;

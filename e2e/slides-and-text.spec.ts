@@ -4,13 +4,14 @@ import { buildPptx, talkSlides } from '../testing/fixtures/decks';
 import { buildPpt, lectureSlides } from '../testing/fixtures/old-decks';
 import { encodeText, logLine, makeLog, SENTENCES } from '../testing/fixtures/texts';
 import { button, openDocument } from './app';
+import { line, pinch, touch } from './fingers';
 
 const onSlide = (page, number, text) => page.getByTestId(`slide-${number}`).getByText(text, { exact: true });
 
 async function swipeLeft(page) {
-  const touch = await page.context().newCDPSession(page);
+  const input = await page.context().newCDPSession(page);
   const send = (type, x) =>
-    touch.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: 350 }] : [] });
+    input.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: 350 }] : [] });
   await send('touchStart', 380);
   for (let x = 350; x > 30; x -= 30) await send('touchMove', x);
   // The finger rests before it lifts: a browser lets a fast fling run on past the next slide.
@@ -38,6 +39,44 @@ test('a PPTX is swiped, picked from thumbnails, zoomed and turned sideways', asy
   await page.setViewportSize({ width: 844, height: 412 });
   await expect(onSlide(page, 3, 'Plan')).toBeInViewport();
   await expect(page.getByText('3 / 30')).toBeVisible();
+});
+
+test('a pinch zooms a slide without turning it, and keeps the part that is in view', async ({ page }) => {
+  await openDocument(page, 'Talk.pptx', buildPptx(talkSlides(5)));
+  await button(page, 'Slide 3').click();
+  const picture = page.getByTestId('slide-3').getByAltText('A red square');
+  await expect(picture).toBeInViewport();
+  const fitted = await picture.boundingBox();
+  const zoomOf = async () => (await picture.boundingBox())?.width / fitted.width;
+  const middle = { x: 206, y: 350 };
+
+  await pinch(page, middle, 40, 380);
+  await expect(button(page, 'Zoom in')).toBeDisabled();
+  await expect.poll(zoomOf).toBeCloseTo(4, 1);
+  await expect(page.getByText('3 / 5')).toBeVisible();
+
+  const shareFromMiddle = async () => {
+    const { x, width } = await picture.boundingBox();
+    return (x - middle.x) / width;
+  };
+  const centred = await shareFromMiddle();
+  await page
+    .getByTestId('slide-3')
+    .locator('[tabindex="0"]')
+    .evaluate((view) => (view.scrollLeft -= 200));
+  await expect.poll(shareFromMiddle).toBeGreaterThan(centred + 0.5);
+  const moved = await shareFromMiddle();
+  await button(page, 'Zoom out').click();
+  await expect.poll(zoomOf).toBeCloseTo(3, 1);
+  await expect.poll(shareFromMiddle).toBeCloseTo(moved, 1);
+
+  await touch(
+    page,
+    line({ x: 206, y: 150 }, { x: 206, y: 340 }),
+    line({ x: 206, y: 550 }, { x: 206, y: 360 }),
+  );
+  await expect(button(page, 'Zoom out')).toBeDisabled();
+  await expect.poll(zoomOf).toBeCloseTo(1, 1);
 });
 
 test("a PPT shows each slide's text on a small phone", async ({ page }) => {

@@ -3,20 +3,9 @@ import { expect, test } from '@playwright/test';
 import { doc, letter } from '../testing/fixtures/word-doc';
 import { docx, longDocx, paragraph, REPORT, table, zipped } from '../testing/fixtures/word-docx';
 import { button, openDocument } from './app';
+import { pinch } from './fingers';
 
 const sizeOf = (text) => text.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
-
-async function pinch(page, from, to) {
-  const input = await page.context().newCDPSession(page);
-  const touch = (type, spread) =>
-    input.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: spread ? [-1, 1].map((side, id) => ({ x: 206 + side * spread, y: 400, id })) : [],
-    });
-  await touch('touchStart', from);
-  for (let step = 1; step <= 10; step++) await touch('touchMove', from + ((to - from) * step) / 10);
-  await touch('touchEnd');
-}
 
 test('a DOCX shows its content, and zooms by button and by pinch', async ({ page }) => {
   await openDocument(page, 'Report.docx', zipped(REPORT));
@@ -31,7 +20,7 @@ test('a DOCX shows its content, and zooms by button and by pinch', async ({ page
   const usual = await sizeOf(page.getByText('thriving'));
   await button(page, 'Zoom in').click();
   await expect.poll(() => sizeOf(page.getByText('thriving'))).toBeCloseTo(usual * 1.25, 1);
-  await pinch(page, 20, 180);
+  await pinch(page, { x: 206, y: 400 }, 40, 360);
   await expect(page.getByText('300%')).toBeVisible();
   await expect(button(page, 'Zoom in')).toBeDisabled();
 });

@@ -1,24 +1,18 @@
 import { useState } from 'react';
 import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Label } from '@/components/ui/text';
-import { MAX_SLIDE_ZOOM } from '@/constants/slides-limits';
+import { SLIDE_ZOOM_STEPS } from '@/constants/slides-limits';
 import { border, palette, space } from '@/constants/theme';
 import type { Deck } from '@/lib/formats/slides/model';
 
+import { PinchArea } from '../pinch-area';
+import { ZoomButtons } from '../zoom-buttons';
 import { SlidePager } from './slide-pager';
 import { ThumbnailStrip } from './thumbnail-strip';
 
 const SIDE_PANEL_WIDTH = 200;
-
-function limitZoom(zoom: number): number {
-  'worklet';
-  return Math.min(MAX_SLIDE_ZOOM, Math.max(1, zoom));
-}
 
 export function DeckView({ deck }: { deck: Deck }) {
   const [current, setCurrent] = useState(0);
@@ -26,28 +20,6 @@ export function DeckView({ deck }: { deck: Deck }) {
   const [page, setPage] = useState<LayoutRectangle | null>(null);
   const screen = useWindowDimensions();
   const isWide = screen.width > screen.height;
-
-  // The slide is stretched while the fingers move, and drawn afresh when they lift.
-  const stretch = useSharedValue(1);
-  const stretched = useAnimatedStyle(() => ({ transform: [{ scale: stretch.get() }] }));
-  const pinch = Gesture.Pinch()
-    // Otherwise the pager takes the touch as soon as either finger moves sideways.
-    .onTouchesDown(({ numberOfTouches }, gesture) => {
-      'worklet';
-      if (numberOfTouches === 2) gesture.activate();
-    })
-    .onUpdate(({ scale }) => {
-      'worklet';
-      stretch.set(limitZoom(zoom * scale) / zoom);
-    })
-    .onEnd(({ scale }) => {
-      'worklet';
-      scheduleOnRN(setZoom, limitZoom(zoom * scale));
-    })
-    .onFinalize(() => {
-      'worklet';
-      stretch.set(1);
-    });
 
   const show = (index: number) => {
     setCurrent(index);
@@ -62,22 +34,25 @@ export function DeckView({ deck }: { deck: Deck }) {
         style={styles.stage}
         onLayout={({ nativeEvent }) => setPage(nativeEvent.layout)}
       >
-        <GestureDetector gesture={pinch}>
-          <Animated.View style={[styles.filling, stretched]}>
-            {page && page.width > 0 && (
-              <SlidePager
-                key={page.width}
-                deck={deck}
-                current={current}
-                onTurn={show}
-                width={page.width}
-                height={page.height}
-                zoom={zoom}
-                swipes={zoom === 1 || !deck.hasLayout}
-              />
-            )}
-          </Animated.View>
-        </GestureDetector>
+        <PinchArea
+          origin={deck.hasLayout ? 'center' : 'top'}
+          steps={SLIDE_ZOOM_STEPS}
+          zoom={zoom}
+          onZoom={setZoom}
+        >
+          {page && page.width > 0 && (
+            <SlidePager
+              key={page.width}
+              deck={deck}
+              current={current}
+              onTurn={show}
+              width={page.width}
+              height={page.height}
+              zoom={zoom}
+              swipes={zoom === 1 || !deck.hasLayout}
+            />
+          )}
+        </PinchArea>
       </View>
       <View style={isWide ? styles.sidePanel : styles.bottomPanel}>
         <View style={styles.controls}>
@@ -101,18 +76,7 @@ export function DeckView({ deck }: { deck: Deck }) {
             />
           </View>
           <View style={styles.group}>
-            <IconButton
-              icon="zoom-out"
-              label="Zoom out"
-              disabled={zoom === 1}
-              onPress={() => setZoom(limitZoom(Math.ceil(zoom) - 1))}
-            />
-            <IconButton
-              icon="zoom-in"
-              label="Zoom in"
-              disabled={zoom === MAX_SLIDE_ZOOM}
-              onPress={() => setZoom(limitZoom(Math.floor(zoom) + 1))}
-            />
+            <ZoomButtons steps={SLIDE_ZOOM_STEPS} zoom={zoom} onZoom={setZoom} />
           </View>
         </View>
         <ThumbnailStrip

@@ -1,5 +1,11 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { fontSize, palette } from '@/constants/theme';
@@ -21,16 +27,6 @@ interface SlidePageProps {
 /** One slide, fitted to the page and then zoomed. */
 export function SlidePage({ deck, index, width, height, zoom }: SlidePageProps) {
   const outcome = useInTurn(deck.slide, index);
-  const across = useRef<ScrollView>(null);
-  const down = useRef<ScrollView>(null);
-  const slideWidth = Math.min(width, (height * deck.width) / deck.height) * zoom;
-  const centre = () => {
-    across.current?.scrollTo({ x: Math.max(0, slideWidth - width) / 2, animated: false });
-    down.current?.scrollTo({
-      y: Math.max(0, (slideWidth * deck.height) / deck.width - height) / 2,
-      animated: false,
-    });
-  };
 
   if (!outcome) return null;
   const { value: slide, error } = outcome;
@@ -45,19 +41,52 @@ export function SlidePage({ deck, index, width, height, zoom }: SlidePageProps) 
       </ScrollView>
     );
   }
+  const slideWidth = Math.min(width, (height * deck.width) / deck.height) * zoom;
   const drawn = <DrawnSlideView slide={slide} deck={deck} width={slideWidth} />;
   if (zoom === 1) return <View style={[styles.filling, styles.centred]}>{drawn}</View>;
   return (
-    <ScrollView ref={down} contentContainerStyle={styles.filling}>
+    <Panned width={width} height={height}>
+      {drawn}
+    </Panned>
+  );
+}
+
+/** Keeps what is in the middle of the view there when the content changes size. */
+function useKeptMiddle(axis: 'x' | 'y', room: number) {
+  const ref = useRef<ScrollView>(null);
+  const place = useRef({ length: 0, middle: 0.5 });
+  return {
+    ref,
+    scrollEventThrottle: 16,
+    onScroll({ nativeEvent: { contentOffset, contentSize } }: NativeSyntheticEvent<NativeScrollEvent>) {
+      const length = axis === 'x' ? contentSize.width : contentSize.height;
+      // Content that shrinks moves the view before its new size is reported.
+      if (Math.abs(length - place.current.length) < 1)
+        place.current.middle = (contentOffset[axis] + room / 2) / length;
+    },
+    onContentSizeChange(width: number, height: number) {
+      const length = (place.current.length = axis === 'x' ? width : height);
+      ref.current?.scrollTo({
+        [axis]: Math.max(0, place.current.middle * length - room / 2),
+        animated: false,
+      });
+    },
+  };
+}
+
+function Panned({ width, height, children }: { width: number; height: number; children: ReactNode }) {
+  const across = useKeptMiddle('x', width);
+  const down = useKeptMiddle('y', height);
+  return (
+    <ScrollView {...down} contentContainerStyle={styles.filling}>
       <ScrollView
-        ref={across}
+        {...across}
         horizontal
         nestedScrollEnabled
         tabIndex={0}
-        onContentSizeChange={centre}
         contentContainerStyle={[styles.filling, styles.centred]}
       >
-        {drawn}
+        {children}
       </ScrollView>
     </ScrollView>
   );

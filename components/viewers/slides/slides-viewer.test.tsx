@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildPptx, talkSlides } from '@/testing/fixtures/decks';
 import { buildPpt, lectureSlides } from '@/testing/fixtures/old-decks';
@@ -40,6 +41,15 @@ test('shapes, pictures and a chart label are drawn, and zooming stops swiping', 
   expect(screen.getByLabelText('Chart, not shown')).toBeOnTheScreen();
   await press('Zoom in');
   expect(screen.getByTestId('slide-pager').props.scrollEnabled).toBe(false);
+});
+
+test('a pinch zooms a slide, and turning to another fits that one', async () => {
+  await openDeck('Talk.pptx', buildPptx(talkSlides(2)));
+  await screen.findByText('Point 1 of the talk');
+  fireGestureHandler(getByGestureTestId('pinch'), [{ scale: 1 }, { scale: 9 }]);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Zoom in' })).toBeDisabled());
+  await press('Next slide');
+  expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
 });
 
 test("a PPT lists each slide's text", async () => {

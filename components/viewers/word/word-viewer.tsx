@@ -4,15 +4,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { space } from '@/constants/theme';
+import { Label } from '@/components/ui/text';
+import { border, palette, space } from '@/constants/theme';
+import { WORD_ZOOM_STEPS } from '@/constants/word-limits';
 import { useDocumentModel } from '@/hooks/use-document-model';
 import { readWord } from '@/lib/formats/word/read-word';
 import { type ScreenItem, screenItems } from '@/lib/formats/word/screen-items';
 
 import { Opening } from '../opening';
+import { PinchArea } from '../pinch-area';
 import type { ViewerProps } from '../viewer-props';
+import { ZoomButtons } from '../zoom-buttons';
 import { ItemView } from './item-view';
-import { PinchArea, ZoomBar } from './zoom';
 
 /** Makes Word's usual 11 points about the size of a phone's body text. */
 const UNITS_PER_POINT = 1.4;
@@ -65,7 +68,7 @@ function Reflowed({ items }: { items: ScreenItem[] }) {
       style={styles.filling}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || windowWidth)}
     >
-      <PinchArea zoom={zoom} onZoom={changeZoom}>
+      <PinchArea origin="top" steps={WORD_ZOOM_STEPS} zoom={zoom} onZoom={changeZoom}>
         <FlashList
           ref={list}
           testID="word-document"
@@ -76,7 +79,13 @@ function Reflowed({ items }: { items: ScreenItem[] }) {
           contentContainerStyle={styles.page}
         />
       </PinchArea>
-      <ZoomBar zoom={zoom} onZoom={changeZoom} />
+      <View style={styles.zoomBar}>
+        <ZoomButtons steps={WORD_ZOOM_STEPS} zoom={zoom} onZoom={changeZoom}>
+          <Label size="md" aria-live="polite" style={styles.percent}>
+            {Math.round(zoom * 100)}%
+          </Label>
+        </ZoomButtons>
+      </View>
     </View>
   );
 }
@@ -85,4 +94,13 @@ const styles = StyleSheet.create({
   filling: { flex: 1 },
   page: { padding: space.md },
   progress: { position: 'absolute', top: 0, left: 0, right: 0 },
+  zoomBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    borderTopWidth: border.thick,
+    borderColor: palette.blue,
+  },
+  percent: { minWidth: 56, textAlign: 'center' },
 });
