@@ -1,0 +1,107 @@
+import { expect, test } from '@playwright/test';
+
+import { chance } from '../../bench/library/names';
+import { button, scanEnded, tab } from '../app';
+import { fillStorage } from '../many-files';
+import { report, sizes, timeFromLaunch, timeToShow } from './stopwatch';
+
+const A_ROW = { selector: '[data-testid=file-name]' };
+const rowWith = (text) => ({ ...A_ROW, text });
+
+/** Android's fastest fling is 8,000 dp a second. */
+const SPEEDS = [2000, 4000, 8000];
+const SCROLL_SECONDS = 5;
+
+function documentPaths(count) {
+  const { documentName } = chance(11);
+  return Array.from({ length: count }, (_, number) => `Documents/${number % 100}/${documentName(number)}`);
+}
+
+/** Runs in the page. It looks as each scroll arrives, before the list can answer it, as the screen does. */
+function watchFrames(fraction) {
+  const rows = () => [...document.querySelectorAll('[data-testid=file-row]')];
+  let list = rows()[0];
+  while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+  list.scrollTop = fraction * list.scrollHeight;
+  window.frameCounts = { all: 0, blank: 0 };
+  window.countFrame ??= () => {
+    const { top, bottom } = list.getBoundingClientRect();
+    const covered = rows()
+      .map((row) => row.getBoundingClientRect())
+      .reduce((sum, row) => sum + Math.max(0, Math.min(row.bottom, bottom) - Math.max(row.top, top)), 0);
+    window.frameCounts.all += 1;
+    if (covered < bottom - top - 2) window.frameCounts.blank += 1;
+  };
+  addEventListener('scroll', window.countFrame, true);
+}
+
+async function scroll(page, speed) {
+  const input = await page.context().newCDPSession(page);
+  const total = { all: 0, blank: 0 };
+  for (const fraction of [0, 0.5, 0.9]) {
+    await page.evaluate(watchFrames, fraction);
+    await page.waitForTimeout(500);
+    await page.evaluate(() => (window.frameCounts = { all: 0, blank: 0 }));
+    await input.send('Input.synthesizeScrollGesture', {
+      x: 200,
+      y: 500,
+      yDistance: -speed * SCROLL_SECONDS,
+      speed,
+      gestureSourceType: 'mouse',
+    });
+    const { all, blank } = await page.evaluate(() => window.frameCounts);
+    total.all += all;
+    total.blank += blank;
+  }
+  return total;
+}
+
+for (const count of sizes([200], [200, 2000, 50_000])) {
+  test(`Home with ${count} documents`, async ({ page }) => {
+    await fillStorage(page, [...documentPaths(count - 1), 'Zzz last.txt']);
+    const firstScan = await timeFromLaunch(page, A_ROW);
+    await scanEnded(page);
+    const launch = await timeFromLaunch(page, A_ROW);
+    await expect(button(page, 'Stop scanning')).toBeHidden();
+
+    const field = page.getByLabel('Search file names');
+    const search = await timeToShow(page, () => field.fill('zzz'), { selector: '[data-testid=match]' });
+    const star = await timeToShow(page, () => button(page, 'Add Zzz last.txt to favorites').click(), {
+      selector: '[aria-label^="Remove Zzz"]',
+    });
+    await field.fill('');
+    await button(page, 'Sort').click();
+    await page.getByRole('radio', { name: 'Type' }).click();
+    await page.getByRole('radio', { name: 'Name' }).click();
+    const reverse = () => page.getByRole('radio', { name: 'Z to A' }).click();
+    const sort = await timeToShow(page, reverse, rowWith('Zzz last'));
+    await button(page, 'Done').click();
+    const types = await timeToShow(page, () => tab(page, 'By type').click(), { text: 'PDF (' });
+    report('Home in Chromium', {
+      Documents: count,
+      'First launch to rows': firstScan,
+      'Later launch to rows': launch,
+      Search: search,
+      Star: star,
+      Sort: sort,
+      'By type': types,
+    });
+  });
+}
+
+for (const count of sizes([2000], [20_000])) {
+  test(`scrolling ${count} rows`, async ({ page }) => {
+    await fillStorage(page, documentPaths(count));
+    await timeFromLaunch(page, A_ROW);
+    await scanEnded(page);
+    for (const speed of SPEEDS) {
+      const { all, blank } = await scroll(page, speed);
+      report(`Scrolling ${count.toLocaleString('en')} rows in Chromium`, {
+        'Pixels a second': speed,
+        'Frames a second': Math.round(all / (3 * SCROLL_SECONDS)),
+        Frames: all,
+        'Frames with a gap': blank,
+      });
+    }
+  });
+}
