@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { button, putFiles, row, tab } from './app';
+import { button, openApp, putFiles, row, scanEnded, tab } from './app';
+import { fillStorage } from './many-files';
 
 /** Notes each row that React renders, through the hook that React offers its developer tools. */
 function watchRows() {
@@ -37,4 +38,27 @@ test('a star re-renders one row of a long list', async ({ page }) => {
   await button(page, 'Add file 299.txt to favorites').filter({ visible: true }).click();
   await expect(button(page, 'Remove file 299.txt from favorites').filter({ visible: true })).toBeVisible();
   expect(await takeRendered()).toEqual(['/storage/file 299.txt']);
+});
+
+test('the browser stores an index of more than the 5 MB that local storage holds', async ({ page }) => {
+  const folder = `${'a long folder name '.repeat(10)}/`.repeat(10);
+  await fillStorage(
+    page,
+    Array.from({ length: 3000 }, (_, number) => `${folder}${number}.txt`),
+  );
+  await openApp(page);
+  await tab(page, 'By type').click();
+  await expect(page.getByText('Text (3,000)')).toBeVisible();
+  await scanEnded(page);
+
+  // With no listing ever answered, only the stored index can fill the lists.
+  await page.addInitScript(() => {
+    FileSystemDirectoryHandle.prototype.keys = () => ({
+      [Symbol.asyncIterator]: () => ({ next: () => new Promise(() => {}) }),
+    });
+  });
+  await page.goto('/');
+  await tab(page, 'By type').click();
+  await expect(page.getByText('Text (3,000)')).toBeVisible();
+  await expect(button(page, 'Stop scanning')).toBeVisible();
 });
