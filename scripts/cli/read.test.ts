@@ -1,10 +1,13 @@
 import fs from 'node:fs';
 
 import { buildPptx, title } from '@/testing/fixtures/decks';
+import { bootPhone } from '@/testing/phone';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 import { scratchFolder } from '@/testing/scratch';
 
 import { run } from './verbs/read';
+
+beforeEach(() => void bootPhone());
 
 function read(name, content) {
   const path = `${scratchFolder()}/${name}`;

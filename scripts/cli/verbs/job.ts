@@ -6,7 +6,7 @@ import { JobQueue } from '@/lib/jobs/queue';
 import { runJob } from '@/lib/jobs/run';
 import { jobTools } from '@/platform/job-tools';
 
-import { absolutePath, bootThrowawayDevice, usageError } from '../verb';
+import { absolutePath, usageError } from '../verb';
 
 /** The others need a phone's pictures or its WebView. */
 const KINDS: JobKind[] = ['create', 'merge', 'split', 'word2pdf'];
@@ -33,7 +33,6 @@ export async function run(words: string[]): Promise<string> {
   const kind = KINDS.find((each) => each === name);
   if (!kind || !out) throw usageError(usage);
 
-  bootThrowawayDevice();
   const inputs = files.map((file) => ({ path: absolutePath(file), password }));
   const request = { kind, inputs, options: parseOptions(kind, parseJson(values.options ?? '{}')) };
   const queue = new JobQueue();

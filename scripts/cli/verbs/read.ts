@@ -8,7 +8,7 @@ import { FORMATS } from '@/lib/formats/format';
 import { Pacer } from '@/lib/pacer';
 import { fileSystem } from '@/platform/file-system';
 
-import { absolutePath, bootThrowawayDevice, usageError } from '../verb';
+import { absolutePath, usageError } from '../verb';
 
 export const usage = 'read FILE';
 
@@ -16,7 +16,6 @@ export async function run(words: string[]): Promise<string> {
   const { positionals } = parseArgs({ args: words, allowPositionals: true });
   if (positionals.length !== 1) throw usageError(usage);
   const path = absolutePath(positionals[0]!);
-  bootThrowawayDevice();
 
   const info = await fileSystem.stat(path);
   if (!info) throw missingFile();

@@ -9,7 +9,7 @@ import { editedStem } from '@/lib/pdf/editor/save-edited';
 import { fileSystem } from '@/platform/file-system';
 import { pdfFonts } from '@/platform/pdf-fonts';
 
-import { absolutePath, bootThrowawayDevice, usageError } from '../verb';
+import { absolutePath, usageError } from '../verb';
 
 export const usage = 'replace-text FILE --page N --find OLD --with NEW --out DIR [--password P]';
 
@@ -27,7 +27,6 @@ export async function run(words: string[]): Promise<string> {
     throw usageError(usage);
   }
 
-  bootThrowawayDevice();
   const path = absolutePath(file);
   const pdf = await openForEditing(await fileSystem.readAll(path), { fonts: pdfFonts, password });
   const edit = await replacementOf(pdf, Number(page), find, replacement);
