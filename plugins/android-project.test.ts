@@ -10,7 +10,8 @@ import { dependencies } from '@/package.json';
 import { scratchFolder } from '@/testing/scratch';
 
 const ROOT = path.resolve(__dirname, '..');
-const node = (...words) => execFileSync(process.execPath, words, { cwd: ROOT, stdio: 'pipe' }).toString();
+const node = (...words) =>
+  execFileSync(process.execPath, words, { cwd: ROOT, stdio: 'pipe', maxBuffer: Infinity }).toString();
 const autolinking = (verb) =>
   JSON.parse(node(require.resolve('expo/bin/autolinking'), verb, '--platform', 'android', '--json'));
 
@@ -104,7 +105,28 @@ test('nothing is backed up or moved to a new phone', async () => {
   }
 });
 
-test('a release build is shrunk, and keeps what PDFium needs', () => {
+test("a release build's WebView and camera ask nothing of Google Play", async () => {
+  const [application] = (await readManifest(`${android}/app/src/release/AndroidManifest.xml`)).application;
+  const settings = application['meta-data'].map(({ $ }) => Object.values($).join('='));
+  expect(settings).toEqual([
+    'android.webkit.WebView.MetricsOptOut=true',
+    'android.webkit.WebView.EnableSafeBrowsing=false',
+    'com.google.mlkit.vision.DEPENDENCIES=remove',
+  ]);
+});
+
+test('documents are not mirrored on a right-to-left phone', () => {
+  expect(attribute(main.application, 'supportsRtl')).toEqual(['false']);
+});
+
+test('Back reaches the screens, and turning or folding the phone keeps them', () => {
+  expect(attribute(main.application, 'enableOnBackInvokedCallback')).toEqual(['false']);
+  expect(attribute(main.application[0].activity, 'configChanges')[0].split('|')).toEqual(
+    expect.arrayContaining(['orientation', 'screenSize', 'smallestScreenSize', 'uiMode']),
+  );
+});
+
+test('a release build is shrunk, and keeps what is found by name', () => {
   for (const property of [
     'android.enableMinifyInReleaseBuilds',
     'android.enableShrinkResourcesInReleaseBuilds',
@@ -113,6 +135,7 @@ test('a release build is shrunk, and keeps what PDFium needs', () => {
     expect(text('app/build.gradle')).toContain(`findProperty('${property}')`);
   }
   expect(text('app/proguard-rules.pro')).toContain('-keep class io.legere.pdfiumandroid.**');
+  expect(text('app/proguard-rules.pro')).toMatch(/-keepnames .*\.CodedException/);
   expect(fs.readFileSync(`${nativeFolders['react-native-pdf']}/build.gradle`, 'utf8')).toContain(
     'io.legere:pdfiumandroid',
   );
@@ -141,4 +164,35 @@ test('autolinking resolves every dependency that has Android code', () => {
   );
   expect(native).toContain('react-native-pdf');
   expect(native.filter((name) => !nativeFolders[name])).toEqual([]);
+});
+
+/** In a process of its own, since codegen's parser needs the WebAssembly that tests run without. */
+function codegenSchemas(specFolders) {
+  const script = `const codegen = require('@react-native/codegen/lib/cli/combine/combine-js-to-schema');
+    JSON.stringify(process.argv.slice(1).map((folder) => codegen.combineSchemasInFileList([folder], 'android')))`;
+  return JSON.parse(node('--print', script, ...specFolders));
+}
+
+test("React Native's codegen accepts each module's spec, and its Android source has each method", () => {
+  const libraries = Object.values(nativeFolders).flatMap((folder) => {
+    const { codegenConfig } = JSON.parse(fs.readFileSync(`${folder}/../package.json`, 'utf8'));
+    return codegenConfig ? { folder, specs: `${folder}/../${codegenConfig.jsSrcsDir}` } : [];
+  });
+  const methods = codegenSchemas(libraries.map(({ specs }) => specs)).flatMap(({ modules }, at) => {
+    const { folder } = libraries[at];
+    const source = fs
+      .readdirSync(folder, { recursive: true })
+      .filter((file) => /\.(java|kt)$/.test(file) && !/paper|oldarch/.test(file))
+      .map((file) => fs.readFileSync(`${folder}/${file}`, 'utf8'))
+      .join();
+    return Object.values(modules)
+      .flatMap(({ spec }) => spec?.methods ?? [])
+      .map(({ name }) => ({
+        folder,
+        name,
+        isThere: name === 'getConstants' || source.includes(` ${name}(`),
+      }));
+  });
+  expect(methods.length).toBeGreaterThan(100);
+  expect(methods.filter(({ isThere }) => !isThere)).toEqual([]);
 });

@@ -1,13 +1,9 @@
 // @ts-check
 const path = require('node:path');
 
-const {
-  AndroidConfig,
-  withAndroidManifest,
-  withDangerousMod,
-  withPlugins,
-  XML,
-} = require('expo/config-plugins');
+const { withDangerousMod, withPlugins, XML } = require('expo/config-plugins');
+
+const { withApplication } = require('./mods');
 
 /** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
 
@@ -20,6 +16,14 @@ const REMOVED_FROM_RELEASE = [
   'VIBRATE',
   'WAKE_LOCK',
   'SYSTEM_ALERT_WINDOW',
+];
+
+/** These would reach the network through Google Play's process, which needs no permission of this app's. */
+const SILENCED = [
+  { 'android:name': 'android.webkit.WebView.MetricsOptOut', 'android:value': 'true' },
+  { 'android:name': 'android.webkit.WebView.EnableSafeBrowsing', 'android:value': 'false' },
+  // expo-camera asks for the barcode scanner to be downloaded at install.
+  { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' },
 ];
 
 const APP_DATA_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
@@ -48,6 +52,7 @@ const withOfflineRelease = (config) =>
         'uses-permission': REMOVED_FROM_RELEASE.map((name) => ({
           $: { 'android:name': `android.permission.${name}`, 'tools:node': 'remove' },
         })),
+        application: { 'meta-data': SILENCED.map(($) => ({ $ })) },
       },
     },
   });
@@ -60,13 +65,9 @@ const withNoBackup = (config) => {
     file: 'main/res/xml/data_extraction_rules.xml',
     xml: { 'data-extraction-rules': { 'cloud-backup': nothing, 'device-transfer': nothing } },
   });
-  return withAndroidManifest(
+  return withApplication(
     { ...withRules, android: { ...withRules.android, allowBackup: false } },
-    (mod) => {
-      const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-      application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
-      return mod;
-    },
+    { 'android:dataExtractionRules': '@xml/data_extraction_rules' },
   );
 };
 

@@ -1,10 +1,7 @@
 // @ts-check
-const {
-  AndroidConfig,
-  withAndroidManifest,
-  withGradleProperties,
-  withPlugins,
-} = require('expo/config-plugins');
+const { AndroidConfig, withPlugins } = require('expo/config-plugins');
+
+const { withApplication, withGradleProperty } = require('./mods');
 
 /** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
 
@@ -18,22 +15,11 @@ const withAllFiles = (config) =>
 // Android 7 to 10 use the read and write permissions in Expo's template, and 10 also needs this flag.
 /** @type {Plugin} */
 const withOlderAndroid = (config) =>
-  withAndroidManifest(config, (mod) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-    application.$['android:requestLegacyExternalStorage'] = 'true';
-    return mod;
-  });
+  withApplication(config, { 'android:requestLegacyExternalStorage': 'true' });
 
 /** @type {Plugin} */
 const withRoomForTheIndex = (config) =>
-  withGradleProperties(config, (mod) => {
-    mod.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      mod.modResults,
-      'AsyncStorage_db_size_in_MB',
-      String(DATABASE_CAP_MB),
-    );
-    return mod;
-  });
+  withGradleProperty(config, { name: 'AsyncStorage_db_size_in_MB', value: String(DATABASE_CAP_MB) });
 
 /**
  * Lets the app reach every document on shared storage, and keep an index of them all.

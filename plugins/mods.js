@@ -1,0 +1,21 @@
+// @ts-check
+const { AndroidConfig, withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
+
+/**
+ * Sets attributes of the manifest's <application>.
+ * @type {import('expo/config-plugins').ConfigPlugin<Record<string, string>>}
+ */
+const withApplication = (config, attributes) =>
+  withAndroidManifest(config, (mod) => {
+    Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, attributes);
+    return mod;
+  });
+
+/** @type {import('expo/config-plugins').ConfigPlugin<{ name: string, value: string }>} */
+const withGradleProperty = (config, { name, value }) =>
+  withGradleProperties(config, (mod) => {
+    mod.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(mod.modResults, name, value);
+    return mod;
+  });
+
+module.exports = { withApplication, withGradleProperty };
