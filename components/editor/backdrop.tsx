@@ -33,6 +33,8 @@ function PlacedPicture({ picture, view, label }: { picture: Picture; view: PageV
       aria-hidden={!label}
       fadeDuration={0}
       resizeMode="stretch"
+      // Android would otherwise halve a picture that is over 2,048 pixels long.
+      resizeMethod="none"
       style={[styles.sheet, placed(picture.region, view, picture.scale / PixelRatio.get())]}
     />
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import { Button } from '@/components/ui/button';
@@ -74,8 +74,7 @@ export function SignaturePad({ onDone, onClose }: SignaturePadProps) {
       onSubmit={done}
       onClose={onClose}
     >
-      {/* On Android a dialog is a window of its own, which the app's gesture root does not reach. */}
-      <GestureHandlerRootView style={styles.frame}>
+      <View style={styles.frame}>
         <GestureDetector gesture={finger}>
           <View
             accessible
@@ -92,7 +91,7 @@ export function SignaturePad({ onDone, onClose }: SignaturePadProps) {
             </Svg>
           </View>
         </GestureDetector>
-      </GestureHandlerRootView>
+      </View>
       <Button compact look="plain" label="Start again" disabled={!isDrawn} onPress={() => setStrokes([])} />
       {hasRoom ? (
         <ChoiceGroup label="For next time" choices={KEEPING} value={keeps} onChange={setKeeps} />

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, space } from '@/constants/theme';
 
+import { AboveKeyboard } from './above-keyboard';
 import { Card } from './card';
 import { Body, Heading } from './text';
 
@@ -31,28 +33,31 @@ export function Dialog({ title, titleIsName, onDismiss, children, actions, ignor
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        {!ignoresTapOutside && (
-          <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        )}
-        <Card style={[styles.card, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
-          {titleIsName ? (
-            <Body role="heading" bold numberOfLines={3}>
-              {title}
-            </Body>
-          ) : (
-            <Heading size="xl">{title}</Heading>
+      {/* A dialog is a window of its own. Its root is above the ScrollView, which would else take a pen's stroke. */}
+      <GestureHandlerRootView>
+        <AboveKeyboard style={styles.scrim}>
+          {!ignoresTapOutside && (
+            <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
           )}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {actions && <View style={styles.actions}>{actions}</View>}
-        </Card>
-      </KeyboardAvoidingView>
+          <Card style={[styles.card, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
+            {titleIsName ? (
+              <Body role="heading" bold numberOfLines={3}>
+                {title}
+              </Body>
+            ) : (
+              <Heading size="xl">{title}</Heading>
+            )}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {actions && <View style={styles.actions}>{actions}</View>}
+          </Card>
+        </AboveKeyboard>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

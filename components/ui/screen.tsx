@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { border, palette, space } from '@/constants/theme';
 
+import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './icon-button';
 import { Body, Heading } from './text';
 
@@ -14,9 +15,7 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 export function Ground({ children }: { children: ReactNode }) {
   return (
     <SafeAreaView style={styles.ground}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {children}
-      </KeyboardAvoidingView>
+      <AboveKeyboard style={styles.fill}>{children}</AboveKeyboard>
     </SafeAreaView>
   );
 }
