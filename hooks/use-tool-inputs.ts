@@ -10,6 +10,7 @@ import { countPages, PasswordError } from '@/lib/pdf/open';
 import { fileSystem } from '@/platform/file-system';
 import { pickPhotos, type Photo } from '@/platform/images';
 import { openForRendering } from '@/platform/pdf-engine';
+import { discardInputs } from '@/stores/jobs';
 import { showError } from '@/stores/notices';
 
 export interface ToolInput extends JobInput {
@@ -71,11 +72,15 @@ export function useToolInputs(kind: JobKind, firstPath: string | undefined) {
   const [checking, setChecking] = useState<string>();
   const [locked, setLocked] = useState<Locked | null>(null);
   const [failures, setFailures] = useState<unknown[]>([]);
+  // Without the first file, which a viewer underneath may still be showing.
+  const [brought] = useState(() => new Set<string>());
+  useEffect(() => () => discardInputs(brought), [brought]);
 
   const addDocuments = useCallback(
     async (paths: string[]) => {
       setFailures([]);
       for (const path of paths) {
+        if (path !== firstPath) brought.add(path);
         setChecking(path);
         await admit(kind, path, setLocked).then(
           (input) => input && setInputs((earlier) => (kind === 'merge' ? [...earlier, input] : [input])),
@@ -85,14 +90,16 @@ export function useToolInputs(kind: JobKind, firstPath: string | undefined) {
       }
       setChecking(undefined);
     },
-    [kind],
+    [kind, firstPath, brought],
   );
   useEffect(() => {
     if (firstPath) void addDocuments([firstPath]);
   }, [addDocuments, firstPath]);
 
-  const addPhotos = (photos: Photo[]) =>
+  function addPhotos(photos: Photo[]) {
+    for (const { path } of photos) brought.add(path);
     setInputs((earlier) => [...earlier, ...photos.map((photo) => newInput({ path: photo.path, photo }))]);
+  }
 
   return {
     inputs,

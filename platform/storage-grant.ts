@@ -1,7 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import { isKind } from '@/lib/errors';
-import { uniqueToken } from '@/lib/files/names';
+import { partialPath } from '@/lib/files/save-new';
 
 import { fileSystem } from './file-system';
 import { folders } from './folders';
@@ -18,7 +18,7 @@ export const LEGACY_PERMISSIONS = [
 
 /** No library reports all-files access, but only with it can an app make a file in the root of storage. */
 async function canCreateInRoot(): Promise<boolean> {
-  const probe = `${folders.primaryVolume()}/.viewer-probe-${uniqueToken()}`;
+  const probe = partialPath(folders.primaryVolume());
   try {
     await fileSystem.write(probe, new Uint8Array());
   } catch (error) {

@@ -7,7 +7,7 @@ import { JobQueue } from '@/lib/jobs/queue';
 import { fileSystem } from '@/platform/file-system';
 import { folders } from '@/platform/folders';
 import { saveAs } from '@/platform/save-as';
-import { temporaryFolder } from '@/platform/temporary-files';
+import { removeIfTemporary, temporaryFolder } from '@/platform/temporary-files';
 
 import { refreshAccess } from './access';
 import { recordWritten } from './library';
@@ -60,6 +60,10 @@ export function saveOutput(id: string, path: string): void {
     if (isSaved) track(id, { unsaved: useJobs.getState()[id]?.unsaved?.filter((other) => other !== path) });
   }, showError);
 }
+
+/** For a tool that was left: its picked copies and photos go, once the jobs that may need them have ended. */
+export const discardInputs = (paths: Iterable<string>) =>
+  void queue.inTurn(() => removeIfTemporary(paths)).catch(() => undefined);
 
 /** For launch. If it fails, the next job does it. */
 export const tidyAfterKilledJob = () =>

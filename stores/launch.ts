@@ -5,7 +5,7 @@ import { tidyAfterKilledJob } from './jobs';
 import { openLibrary } from './library';
 import { showError } from './notices';
 import { tidyRecentFiles } from './recent';
-import { rescan } from './scan';
+import { rescan, stopScan } from './scan';
 import { loadSettings } from './settings';
 
 /** Looks at storage again: at launch, on return to the app, on a new grant and on pull to refresh. */
@@ -16,6 +16,8 @@ export async function refreshLibrary(): Promise<void> {
 
 /** Resolves as soon as the first screen can be chosen. The stored index loads, and then a scan runs, behind it. */
 export async function launch(): Promise<void> {
+  // Android rebuilds the screen, as for a new font size, while the last launch's scan may still be saving.
+  await stopScan();
   await loadSettings();
   await refreshAccess();
   void openLibrary();

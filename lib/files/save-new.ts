@@ -2,11 +2,21 @@ import type { FileSystem } from './file-system';
 import { freeName, nameKey, uniqueToken } from './names';
 
 const PARTIAL_NAME = /^\.viewer-[\da-z]+\.partial$/;
+/** A save waits for as long as the app is in the background. */
+const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
 
 /** A name in `folder` for a file that is not whole yet. No scan lists it. */
 export const partialPath = (folder: string) => `${folder}/.viewer-${uniqueToken()}.partial`;
 
-export const isPartialName = (name: string) => PARTIAL_NAME.test(name);
+/** Removes, of the `names` in `folder`, the partial files that were left when the app was killed. */
+export async function removeAbandonedPartials(files: FileSystem, folder: string, names: readonly string[]) {
+  for (const name of names.filter((each) => each[0] === '.' && PARTIAL_NAME.test(each))) {
+    const path = `${folder}/${name}`;
+    const found = await files.stat(path);
+    if (found && Date.now() - found.modifiedAt > ABANDONED_AFTER_MS)
+      await files.removeFile(path).catch(() => undefined);
+  }
+}
 
 /** Saves as "stem.ext", or "stem (1).ext" and so on, and gives the path. The name appears only when whole. */
 export async function saveNewFile(

@@ -4,6 +4,7 @@ import { isKind } from '@/lib/errors';
 import type { FileInfo, FileSystem } from '@/lib/files/file-system';
 import { nameKey } from '@/lib/files/names';
 import { folderOf, nameOf } from '@/lib/files/paths';
+import { removeAbandonedPartials } from '@/lib/files/save-new';
 import type { Pacer } from '@/lib/pacer';
 
 import { AliasFinder } from './aliases';
@@ -55,6 +56,7 @@ export async function walk({ files, scope, knownFolders, pacer, onFound }: WalkO
       const path = `${folder}/${name}`;
       if (!skipped.has(nameKey(path))) queue.add(path, tier);
     };
+    await removeAbandonedPartials(files, folder, names);
     const plan = await planFolder(names, isWanted, pacer);
     const known = knownChildren.get(folder);
     const knownHere = known ? names.filter((name) => known.has(name) && isWanted(name)) : [];
