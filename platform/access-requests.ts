@@ -2,25 +2,33 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 import { PermissionsAndroid } from 'react-native';
 
-import { refused } from '@/lib/errors';
+import { cancelled, refused } from '@/lib/errors';
 
 import { applicationId } from './application-id';
 import { LEGACY_PERMISSIONS, usesAllFilesAccess } from './storage-grant';
+import { isAlreadyOpen } from './system-screen';
 import type { AccessRequests } from './types';
 
 /** Some makers leave out this app's own page, and a few the list of all apps as well. */
+const ALL_FILES_PAGES = [
+  () =>
+    startActivityAsync(ActivityAction.MANAGE_APP_ALL_FILES_ACCESS_PERMISSION, {
+      data: `package:${applicationId()}`,
+    }),
+  () => startActivityAsync(ActivityAction.MANAGE_ALL_FILES_ACCESS_PERMISSION),
+  () => Linking.openSettings(),
+];
+
 async function openAllFilesPage(): Promise<void> {
-  await startActivityAsync(ActivityAction.MANAGE_APP_ALL_FILES_ACCESS_PERMISSION, {
-    data: `package:${applicationId()}`,
-  })
-    .catch(() => startActivityAsync(ActivityAction.MANAGE_ALL_FILES_ACCESS_PERMISSION))
-    .catch(() => Linking.openSettings())
-    .catch((error: unknown) => {
-      throw refused(
-        'This device has no page for all-files access. You can still pick files one at a time.',
-        error,
-      );
-    });
+  for (const open of ALL_FILES_PAGES) {
+    try {
+      await open();
+      return;
+    } catch (error) {
+      if (isAlreadyOpen(error)) throw cancelled();
+    }
+  }
+  throw refused('This device has no page for all-files access. You can still pick files one at a time.');
 }
 
 async function askForStorage(): Promise<void> {

@@ -21,6 +21,15 @@ describe("the native libraries' quirks", () => {
     expect(fs.readdirSync(internal)).toEqual([]);
   });
 
+  test("a file too large for Java's heap is read in pieces", async () => {
+    const { device, put } = bootPhone();
+    device.javaHeapBytes = 128 * 1024 * 1024;
+    const path = put('large.pdf', 'start');
+    fs.truncateSync(path, device.javaHeapBytes / 2);
+    fs.appendFileSync(path, 'end');
+    expect(Buffer.compare(await fileSystem.readAll(path), fs.readFileSync(path))).toBe(0);
+  });
+
   test('a refused delete is reported', async () => {
     const { device, at, card } = bootPhone({ 'card/a.pdf': 'A' });
     device.readOnly.add(card);

@@ -9,8 +9,10 @@ import { folderOf, nameOf, toFileUri } from '@/lib/files/paths';
 
 import { onStorage, storageError } from './storage-errors';
 
-/** Writing bytes blocks the JavaScript thread, so a large file goes in pieces. */
-const WRITE_PIECE_BYTES = 2 * 1024 * 1024;
+/** Writing or decoding bytes blocks the JavaScript thread, so a large file goes in pieces. */
+const PIECE_BYTES = 2 * 1024 * 1024;
+/** A whole read holds the file twice in Java's heap, which is often 192 MB. */
+const MAX_WHOLE_READ_BYTES = 64 * 1024 * 1024;
 /** Linux gives up on a path after following this many links. */
 const MAX_LINKS_FOLLOWED = 40;
 const MAX_PATH_BYTES = 4095;
@@ -50,6 +52,33 @@ async function isLink(folder: string): Promise<boolean> {
   return above?.sort().join('/') !== parent?.sort().join('/');
 }
 
+async function readRange(path: string, offset: number, length: number): Promise<Uint8Array> {
+  try {
+    return fromBase64(await RNFS.read(streamPath(path), length, offset, 'base64'));
+  } catch (error) {
+    // At the end of a file, read can reject instead of giving nothing.
+    const found = await stat(path);
+    if (found && !found.isFolder && offset >= found.sizeBytes) return new Uint8Array();
+    throw error;
+  }
+}
+
+async function readAll(path: string): Promise<Uint8Array> {
+  const found = await stat(path);
+  // expo-file-system would report this as a missing permission.
+  if (!found) throw missingFile();
+  if (found.sizeBytes <= MAX_WHOLE_READ_BYTES) return new File(toFileUri(path)).bytes();
+
+  const bytes = new Uint8Array(found.sizeBytes);
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    const length = Math.min(PIECE_BYTES, bytes.length - start);
+    const piece = await readRange(path, start, length);
+    if (piece.length < length) throw refused('This file was changed while it was being read. Try again.');
+    bytes.set(piece, start);
+  }
+  return bytes;
+}
+
 /** unlink is recursive, and resolves even when the system refused. */
 async function unlink(path: string): Promise<void> {
   await RNFS.unlink(path);
@@ -75,8 +104,8 @@ async function append(path: string, bytes: Uint8Array): Promise<void> {
   const before = await stat(path);
   if (!before) throw missingFile();
   const file = new File(toFileUri(path));
-  for (let start = 0; start < bytes.length; start += WRITE_PIECE_BYTES) {
-    const end = Math.min(start + WRITE_PIECE_BYTES, bytes.length);
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    const end = Math.min(start + PIECE_BYTES, bytes.length);
     file.write(bytes.subarray(start, end), { append: true });
     // The native write is not looped: on a full disk it can stop short without an error.
     if ((await stat(path))?.sizeBytes !== before.sizeBytes + end) throw noSpace();
@@ -113,20 +142,8 @@ export const fileSystem: FileSystem = {
     ),
   stat,
   isLink: (folder) => onStorage(() => isLink(folder)),
-  readRange: (path, offset, length) =>
-    onStorage(async () => fromBase64(await RNFS.read(streamPath(path), length, offset, 'base64'))).catch(
-      async (error: unknown) => {
-        // At the end of a file, read can reject instead of giving nothing.
-        const found = await stat(path);
-        if (found && !found.isFolder && offset >= found.sizeBytes) return new Uint8Array();
-        throw error;
-      },
-    ),
-  readAll: (path) =>
-    onStorage(() => new File(toFileUri(path)).bytes()).catch(async (error: unknown) => {
-      // expo-file-system reports a missing file as a missing permission.
-      throw (await stat(path)) ? error : missingFile(error);
-    }),
+  readRange: (path, offset, length) => onStorage(() => readRange(path, offset, length)),
+  readAll: (path) => onStorage(() => readAll(path)),
   digest: (path) => onStorage(() => RNFS.hash(path, 'sha256')),
   write,
   append: (path, bytes) => onStorage(() => append(path, bytes)),

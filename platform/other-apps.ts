@@ -3,16 +3,14 @@ import * as Linking from 'expo-linking';
 import { FileSystem as FileAccess } from 'react-native-file-access';
 
 import { applicationId } from './application-id';
-import { unlessCancelled } from './picker-cancel';
+import { answerOf } from './system-screen';
 import type { OtherApps } from './types';
 
 const FILE_URI = /^(content|file):/i;
 
 export const otherApps: OtherApps = {
   async pickLasting(mimeTypes) {
-    const picked = await unlessCancelled(
-      pick({ mode: 'open', requestLongTermAccess: true, type: mimeTypes }),
-    );
+    const picked = await answerOf(pick({ mode: 'open', requestLongTermAccess: true, type: mimeTypes }));
     return (
       picked && {
         uri: picked[0].uri,
@@ -33,7 +31,7 @@ export const otherApps: OtherApps = {
     return () => subscription.remove();
   },
 
-  // Fails on providers that have no column for the type, and the name then comes from the URI.
+  // Fails on providers that refuse to be asked for a document's id, and the name then comes from the URI.
   describe: (uri) =>
     FileAccess.stat(uri).then(
       ({ filename, size, lastModified }) => ({

@@ -31,6 +31,8 @@ export class Device {
   freeBytes = Infinity;
   /** 6 MB unless the build raises it, as this app's does. */
   databaseCapBytes = DATABASE_CAP_MB * 1024 * 1024;
+  /** What Java code may allocate. */
+  javaHeapBytes = 192 * 1024 * 1024;
   /** A card is in its slot but not mounted. */
   hasUnmountedCard = false;
   /** Files that this app made, which it can see without the grant. */

@@ -1,4 +1,5 @@
 // What the system shows on the app's behalf. Tests set the user's answers here, and read what was shown.
+import { nativeCall, rejection } from './bridge';
 import { device, deviceState } from './device';
 
 export const systemScreens = deviceState('system-screens', () => ({
@@ -15,11 +16,21 @@ export const systemScreens = deviceState('system-screens', () => ({
   nextPick: [] as string[],
   /** The real file that "save as" writes next. Null cancels. */
   nextSaveAs: null as string | null,
+  /** The libraries that are waiting for a screen's result. */
+  waiting: new Set<string>(),
   shared: [] as { path: string; mimeType?: string }[],
   /** The data of the VIEW intent that last reached the app. */
   lastIntentUrl: null as string | null,
   urlListeners: new Set<(event: { url: string }) => void>(),
 }));
+
+/** A library waits for one screen at a time, and rejects a call in between with a code of its own. */
+export async function screenForResult<T>(busyCode: string, show: () => T): Promise<T> {
+  const { waiting } = systemScreens();
+  if (waiting.has(busyCode)) throw rejection(busyCode, 'Already in progress');
+  waiting.add(busyCode);
+  return nativeCall(show).finally(() => waiting.delete(busyCode));
+}
 
 export function openSettingsPage(action: string, data?: string): void {
   if (!systemScreens().settingsPages.has(action))

@@ -1,9 +1,8 @@
 // After DocumentPickerModule.kt of expo-document-picker 55, with copyToCacheDirectory off.
-import { nativeCall } from '../bridge';
-import { takePick } from '../system-screens';
+import { screenForResult, takePick } from '../system-screens';
 
 export const getDocumentAsync = () =>
-  nativeCall(() => {
+  screenForResult('ERR_PICKING_IN_PROGRESS', () => {
     const assets = takePick().map(({ uri, name }) => ({ uri, name: name ?? '' }));
     return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
   });

@@ -24,7 +24,12 @@ export class File {
   }
 
   bytes(): Promise<Uint8Array> {
-    return nativeCall(() => new Uint8Array(disk.read(this.permittedPath('READ'))));
+    return nativeCall(() => {
+      const bytes = disk.read(this.permittedPath('READ'));
+      // Kotlin's readBytes fills a buffer and then copies it.
+      if (2 * bytes.length > device().javaHeapBytes) throw new Error('java.lang.OutOfMemoryError');
+      return new Uint8Array(bytes);
+    });
   }
 
   write(bytes: Uint8Array, { append = false } = {}): void {

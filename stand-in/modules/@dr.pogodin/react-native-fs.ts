@@ -55,7 +55,8 @@ const readStream = (target: string, position?: number, count?: number) =>
 
 function copyStream(from: string, to: string): void {
   const bytes = readStream(from);
-  disk.write(streamTarget(to), bytes);
+  if (to.startsWith('content:')) fs.writeFileSync(streamTarget(to), bytes);
+  else disk.write(streamTarget(to), bytes);
 }
 
 export const exists = (target: string) => method(() => disk.exists(plain(target)));

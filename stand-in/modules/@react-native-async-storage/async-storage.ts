@@ -39,7 +39,8 @@ const transaction = (keys: string[], change: (rows: Rows) => void) =>
     const size = sizeOf(rows);
     const grows = size > sizeOf(database().rows);
     if (size > device().databaseCapBytes || (grows && device().freeBytes === 0)) {
-      throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+      // A failed write rejects with a list of errors, and a failed read with one.
+      throw [new Error('database or disk is full (code 13 SQLITE_FULL)')];
     }
     fs.writeFileSync(`${databaseFile()}.new`, JSON.stringify([...rows]));
     fs.renameSync(`${databaseFile()}.new`, databaseFile());
@@ -58,10 +59,12 @@ export default {
         return [key, value];
       }),
     ),
-  multiSet: (pairs: [string, string][]) =>
-    transaction(
+  multiSet(pairs: [string, string][]) {
+    if (pairs.length === 0) throw new Error('[AsyncStorage] Expected array of key-value pairs');
+    return transaction(
       pairs.map(([key]) => key),
       (rows) => pairs.forEach(([key, value]) => rows.set(key, value)),
-    ),
+    );
+  },
   multiRemove: (keys: string[]) => transaction(keys, (rows) => keys.forEach((key) => rows.delete(key))),
 };
