@@ -1,7 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { budgetXlsx } from '../testing/fixtures/xlsx';
+import { budgetXlsx, buildXlsx, rowsXml } from '../testing/fixtures/xlsx';
+import { expectAccessible } from './accessibility';
 import { button, openApp, openDocument, row, tab } from './app';
+import { enlargeText } from './large-text';
 
 const text = (page, shown) => page.getByText(shown, { exact: true });
 const boxOf = (page, shown) => text(page, shown).boundingBox();
@@ -69,4 +71,45 @@ test('tapping a cell shows the text that its column cuts off', async ({ page }) 
   await expect(page.getByTestId('cell-bar')).toContainText('A3Groceries and everything else for the kitchen');
   await button(page, 'Close the cell').click();
   await expect(page.getByTestId('cell-bar')).toBeHidden();
+});
+
+test('a right-to-left sheet starts on the right, and scrolls to the left under its headers', async ({
+  page,
+}) => {
+  const head = '<sheetViews><sheetView rightToLeft="1"/></sheetViews>';
+  const rows = rowsXml([Array.from({ length: 20 }, (_, column) => `בית ${column + 1}`)]);
+  await openDocument(page, 'Hebrew.xlsx', buildXlsx({ sheets: [{ head, rows }] }));
+  const [number, first, second] = await Promise.all(
+    ['1', 'בית 1', 'בית 2'].map((shown) => boxOf(page, shown)),
+  );
+  expect(number.x).toBeGreaterThan(first.x);
+  expect(first.x).toBeGreaterThan(second.x);
+
+  await page.getByTestId('sheet-columns').evaluate((view) => view.scrollBy(77 * 15, 0));
+  await expect(text(page, 'בית 17')).toBeInViewport();
+  await expect
+    .poll(async () => Math.abs((await boxOf(page, 'בית 17')).x - (await boxOf(page, 'Q')).x))
+    .toBeLessThan(8);
+});
+
+test('at 320 dp with text at 200%, the Excel and text viewers keep their controls and pass the accessibility check', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(page);
+  await openApp(page, {
+    'Download/Budget.xlsx': budgetXlsx({ receipts: 1 }),
+    'Download/Server.txt': 'A line of the log\n'.repeat(20_000),
+  });
+  await row(page, 'Budget.xlsx').click();
+  await page.getByText(/^Groceries/).tap();
+  for (const name of ['Close the cell', 'Zoom out', 'Zoom in'])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await row(page, 'Server.txt').click();
+  for (const name of ['Go to the last lines', 'Encoding: UTF-8'])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
 });

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Body } from '@/components/ui/text';
 import { border, palette, space } from '@/constants/theme';
 import { cellName } from '@/lib/formats/excel/cell-address';
-import type { Grid } from '@/lib/formats/excel/grid/grid';
+import { cellAt, type Grid, noteAt } from '@/lib/formats/excel/grid/grid';
 
 interface CellBarProps {
   grid: Grid;
@@ -15,11 +15,16 @@ interface CellBarProps {
 
 /** All of a tapped cell's text, which can be copied, and its note. */
 export function CellBar({ grid, row, column, onClose }: CellBarProps) {
-  const { value, style } = grid.cell(row, column);
-  const note = grid.note(row, column);
+  const { value, style } = cellAt(grid, row, column);
+  const note = noteAt(grid, row, column);
   return (
     <View style={styles.bar} testID="cell-bar">
-      <ScrollView key={cellName(row, column)} contentContainerStyle={styles.content} aria-live="polite">
+      <ScrollView
+        key={cellName(row, column)}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+        aria-live="polite"
+      >
         <Body bold color={palette.blueDeep}>
           {cellName(row, column)}
         </Body>

@@ -2,7 +2,13 @@ import { memo } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 
 import { cellName } from '@/lib/formats/excel/cell-address';
-import { mergeBoxes, type PaintBox, rowBoxes, type TextBox } from '@/lib/formats/excel/grid/boxes';
+import {
+  mergeBoxes,
+  type NoteBox,
+  type PaintBox,
+  rowBoxes,
+  type TextBox,
+} from '@/lib/formats/excel/grid/boxes';
 import type { Grid } from '@/lib/formats/excel/grid/grid';
 import { CELL_PADDING, indentOf, LINE_SPACING } from '@/lib/formats/excel/grid/metrics';
 import type { Border, CellRange, Font } from '@/lib/formats/excel/model';
@@ -46,8 +52,21 @@ function decorationOf({ underline, strike }: Font) {
 }
 
 const claimTouch = () => true;
+const ACTIVATE = [{ name: 'activate' }];
 
-/** A plain function and no Pressable, because a screen holds hundreds of these. */
+/** Props and no Pressable, because a screen holds hundreds of cells. A scroll view ends the touch of a drag. */
+function tappable(row: number, column: number, onSelect: OnSelect) {
+  const select = () => onSelect(row, column);
+  return {
+    accessible: true,
+    accessibilityHint: cellName(row, column),
+    accessibilityActions: ACTIVATE,
+    onAccessibilityAction: select,
+    onStartShouldSetResponder: claimTouch,
+    onResponderRelease: select,
+  };
+}
+
 function cellText(grid: Grid, box: TextBox, onSelect: OnSelect) {
   const { row, column, style, align, fontSize } = box;
   const { font } = style;
@@ -55,10 +74,7 @@ function cellText(grid: Grid, box: TextBox, onSelect: OnSelect) {
   return (
     <View
       key={column}
-      accessible
-      accessibilityHint={cellName(row, column)}
-      onStartShouldSetResponder={claimTouch}
-      onResponderRelease={() => onSelect(row, column)}
+      {...tappable(row, column, onSelect)}
       style={[
         styles.cell,
         box.frame,
@@ -83,7 +99,6 @@ function cellText(grid: Grid, box: TextBox, onSelect: OnSelect) {
       >
         {box.text}
       </Text>
-      {box.hasNote && <View style={styles.noteMark} />}
     </View>
   );
 }
@@ -133,10 +148,24 @@ export const MergedCell = memo(function MergedCell({ grid, merge, onSelect }: Me
   );
 });
 
+export function NoteMark({ row, column, frame, onSelect }: NoteBox & { onSelect: OnSelect }) {
+  return (
+    <View
+      {...tappable(row, column, onSelect)}
+      role="note"
+      aria-label={`Note on ${cellName(row, column)}`}
+      style={[styles.noted, frame]}
+    >
+      <View style={styles.noteMark} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   cell: { position: 'absolute', paddingHorizontal: CELL_PADDING, paddingVertical: 2 },
   mirrored: { transform: [{ scaleX: -1 }] },
   overGridLines: { position: 'absolute', backgroundColor: sheetColors.paper },
+  noted: { position: 'absolute' },
   noteMark: {
     position: 'absolute',
     top: 0,

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
 import { Opening } from '@/components/viewers/opening';
 import type { ViewerProps } from '@/components/viewers/viewer-props';
+import { ZoomButtons } from '@/components/viewers/zoom-buttons';
 import { border, palette } from '@/constants/theme';
 import { useDocumentModel } from '@/hooks/use-document-model';
 import { readExcel } from '@/lib/formats/excel/read-excel';
@@ -20,7 +20,7 @@ export default function ExcelViewer({ path, format, onFailure }: ViewerProps) {
     onFailure,
   );
   const [chosen, setChosen] = useState<number>();
-  const [zoomStep, setZoomStep] = useState(ZOOMS.indexOf(1));
+  const [zoom, setZoom] = useState(1);
   // The system's text size scales the whole grid, since text that grew alone would not fit its cells.
   const { fontScale } = useWindowDimensions();
   if (!model) return <Opening fraction={progress} />;
@@ -31,24 +31,14 @@ export default function ExcelViewer({ path, format, onFailure }: ViewerProps) {
       <SheetView
         key={current}
         tab={model.sheets[current]!}
-        zoom={ZOOMS[zoomStep]! * fontScale}
+        zoom={zoom * fontScale}
+        isAlone={model.sheets.length === 1}
         onFailure={onFailure}
       />
       <View style={styles.bar}>
         <SheetTabs names={model.sheets.map(({ name }) => name)} current={current} onChoose={setChosen} />
         <View style={styles.zoom}>
-          <IconButton
-            icon="zoom-out"
-            label="Zoom out"
-            disabled={zoomStep === 0}
-            onPress={() => setZoomStep(zoomStep - 1)}
-          />
-          <IconButton
-            icon="zoom-in"
-            label="Zoom in"
-            disabled={zoomStep === ZOOMS.length - 1}
-            onPress={() => setZoomStep(zoomStep + 1)}
-          />
+          <ZoomButtons zoom={zoom} steps={ZOOMS} onZoom={setZoom} />
         </View>
       </View>
     </View>

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { border, palette } from '@/constants/theme';
 import type { Span } from '@/lib/formats/excel/grid/axis';
-import { type Frame, frameOf } from '@/lib/formats/excel/grid/boxes';
+import { type Frame, frameOf, noteBoxes } from '@/lib/formats/excel/grid/boxes';
 import type { Grid } from '@/lib/formats/excel/grid/grid';
 import type { CellRange } from '@/lib/formats/excel/model';
 
-import { MergedCell, type OnSelect, RowCells } from './cells';
+import { MergedCell, NoteMark, type OnSelect, RowCells } from './cells';
 import { DrawingView } from './drawing-view';
 import { sheetColors } from './sheet-colors';
 
@@ -65,8 +65,11 @@ export function Pane({ grid, rows, columns, frame, zoom, selected, onSelect }: P
       {shownRows.map((row) => (
         <RowCells key={row} grid={grid} row={row} firstColumn={left} lastColumn={right} onSelect={onSelect} />
       ))}
-      {grid.mergesAcross(shownRows, columns).map((merge) => (
+      {grid.merges.across(shownRows, columns).map((merge) => (
         <MergedCell key={Object.values(merge).join()} grid={grid} merge={merge} onSelect={onSelect} />
+      ))}
+      {noteBoxes(grid, shownRows, columns).map((note) => (
+        <NoteMark key={`${note.row},${note.column}`} {...note} onSelect={onSelect} />
       ))}
       {grid.sheet.drawings.map(
         (drawing, index) =>

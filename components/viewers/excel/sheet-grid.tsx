@@ -1,47 +1,14 @@
-import { useRef, useState } from 'react';
-import {
-  Animated,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  Platform,
-  type ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Grid } from '@/lib/formats/excel/grid/grid';
-import { type AxisWindow, axisWindow, SCROLL_STEP } from '@/lib/formats/excel/grid/window';
+import { type AxisWindow, axisWindow } from '@/lib/formats/excel/grid/window';
 import type { CellRange } from '@/lib/formats/excel/model';
 
 import { mirrorOf, type OnSelect } from './cells';
 import { ColumnHeaders, HeaderCorner, RowHeaders } from './headers';
 import { Pane } from './pane';
 import { sheetColors } from './sheet-colors';
-
-/** Follows one scroll direction, and keeps the same cells at its start when the zoom changes. */
-function useScrollAxis(axis: 'x' | 'y', zoom: number) {
-  const [offset] = useState(() => new Animated.Value(0));
-  const [step, setStep] = useState(0);
-  const view = useRef<ScrollView>(null);
-  const last = useRef({ position: 0, zoom });
-
-  const listener = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const position = nativeEvent.contentOffset[axis];
-    if (last.current.zoom === zoom) last.current.position = position;
-    setStep(Math.floor(position / SCROLL_STEP));
-  };
-  const onContentSizeChange = () => {
-    if (last.current.zoom === zoom) return;
-    last.current = { position: (last.current.position * zoom) / last.current.zoom, zoom };
-    view.current?.scrollTo({ [axis]: last.current.position, animated: false });
-  };
-  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { [axis]: offset } } }], {
-    useNativeDriver: Platform.OS !== 'web',
-    listener,
-  });
-  return { offset, step, props: { ref: view, onScroll, onContentSizeChange, scrollEventThrottle: 16 } };
-}
+import { useScrollAxis } from './use-scroll-axis';
 
 function parts({ frozen, drawn, frozenLength, scrollingLength }: AxisWindow) {
   return [
@@ -95,7 +62,7 @@ export function SheetGrid({ grid, zoom, selected, onSelect }: SheetGridProps) {
           {pane(topRows, leftColumns)}
         </View>
         <View style={styles.clip}>
-          <Animated.View style={{ transform: [{ translateX: Animated.multiply(across.offset, -1) }] }}>
+          <Animated.View style={[styles.strip, { transform: [{ translateX: across.shift }] }]}>
             <ColumnHeaders {...shared} {...columns} />
             {pane(topRows, columns)}
           </Animated.View>
@@ -118,7 +85,14 @@ export function SheetGrid({ grid, zoom, selected, onSelect }: SheetGridProps) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { flex: 1, overflow: 'hidden', backgroundColor: sheetColors.paper },
+  sheet: {
+    // The sheet says which way it runs, whatever the phone's language.
+    ...Platform.select({ android: { direction: 'ltr' } }),
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: sheetColors.paper,
+  },
   row: { flexDirection: 'row' },
+  strip: { alignSelf: 'flex-start' },
   clip: { flex: 1, overflow: 'hidden' },
 });

@@ -1,10 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Opening } from '@/components/viewers/opening';
+import { CannotOpenError } from '@/lib/errors';
+import { rangeOf } from '@/lib/formats/excel/grid/grid';
 import type { SheetTab } from '@/lib/formats/excel/model';
+import { CANNOT_OPEN_SHEET } from '@/lib/formats/excel/workbook';
 
 import { CellBar } from './cell-bar';
 import { SheetGrid } from './sheet-grid';
@@ -13,12 +16,27 @@ import { useSheet } from './use-sheet';
 interface SheetViewProps {
   tab: SheetTab;
   zoom: number;
+  /** Whether it is the workbook's only sheet, so that its damage is the file's. */
+  isAlone: boolean;
   onFailure: (error: unknown) => void;
 }
 
-export function SheetView({ tab, zoom, onFailure }: SheetViewProps) {
-  const { grid, isComplete, progress } = useSheet(tab, onFailure);
+export function SheetView({ tab, zoom, isAlone, onFailure }: SheetViewProps) {
+  const { grid, isComplete, progress, failure } = useSheet(tab);
   const [cell, setCell] = useState<{ row: number; column: number }>();
+  const damage = !isAlone && failure instanceof CannotOpenError ? failure.reason : undefined;
+  useEffect(() => {
+    if (failure && !damage) onFailure(failure);
+  }, [failure, damage, onFailure]);
+
+  if (damage)
+    return (
+      <EmptyState
+        icon="error-outline"
+        title={CANNOT_OPEN_SHEET}
+        message={`${damage} Choose another sheet below.`}
+      />
+    );
   if (!grid) return <Opening fraction={progress} />;
   if (grid.sheet.rowCount === 0) {
     return (
@@ -31,7 +49,7 @@ export function SheetView({ tab, zoom, onFailure }: SheetViewProps) {
       <SheetGrid
         grid={grid}
         zoom={zoom}
-        selected={cell && grid.rangeAt(cell.row, cell.column)}
+        selected={cell && (grid.merges.at(cell.row, cell.column) ?? rangeOf(cell.row, cell.column))}
         onSelect={(row, column) => setCell({ row, column })}
       />
       {!isComplete && <ProgressBar label="Reading the rest of the sheet" fraction={progress} height={4} />}

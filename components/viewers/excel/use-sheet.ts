@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { Grid } from '@/lib/formats/excel/grid/grid';
+import { type Grid, layOut } from '@/lib/formats/excel/grid/grid';
 import type { Sheet, SheetTab } from '@/lib/formats/excel/model';
 import { shortDateFormat } from '@/lib/formats/excel/number-formats';
 import { Pacer } from '@/lib/pacer';
@@ -10,17 +10,23 @@ interface SheetState {
   grid?: Grid;
   isComplete?: boolean;
   progress?: number;
+  failure?: unknown;
 }
 
 /** Reads one sheet and lays it out. Unmounting cancels the work, so give each sheet's view its own key. */
-export function useSheet(tab: SheetTab, onFailure: (error: unknown) => void): SheetState {
+export function useSheet(tab: SheetTab): SheetState {
   const [state, setState] = useState<SheetState>({});
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const update = (change: SheetState) => signal.aborted || setState((now) => ({ ...now, ...change }));
-    const layOut = (sheet: Sheet) => new Grid(sheet, shortDateFormat());
+    const pacer = new Pacer(signal);
+    // A preview that is laid out late must not replace the whole sheet.
+    const update = (change: SheetState) =>
+      signal.aborted || setState((now) => (now.isComplete ? now : { ...now, ...change }));
+    const fail = (failure: unknown) => update({ failure });
+    const show = async (sheet: Sheet, isComplete: boolean) =>
+      update({ grid: await layOut(sheet, pacer, shortDateFormat()), isComplete });
     // Whole percents, so that most reports change nothing on screen.
     let percent = 0;
     const onProgress = (progress: number) => {
@@ -29,11 +35,11 @@ export function useSheet(tab: SheetTab, onFailure: (error: unknown) => void): Sh
       update({ progress });
     };
     tab
-      .read({ pacer: new Pacer(signal), onProgress }, (top) => update({ grid: layOut(top) }))
-      .then((sheet) => update({ grid: layOut(sheet), isComplete: true }))
-      .catch((error: unknown) => signal.aborted || onFailure(error));
+      .read({ pacer, onProgress }, (top) => void show(top, false).catch(fail))
+      .then((sheet) => show(sheet, true))
+      .catch(fail);
     return () => controller.abort();
-  }, [tab, onFailure]);
+  }, [tab]);
 
   return state;
 }

@@ -19,6 +19,9 @@ export function RangeSlider({ icon, label, ...range }: RangeSliderProps) {
       <Slider
         {...range}
         step={1}
+        aria-valuenow={range.value}
+        aria-valuemin={range.minimumValue}
+        aria-valuemax={range.maximumValue}
         accessibilityLabel={label}
         minimumTrackTintColor={palette.blue}
         maximumTrackTintColor={palette.textSoft}

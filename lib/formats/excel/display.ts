@@ -1,13 +1,16 @@
 import { format, formatColor, getFormatDateInfo, isDateFormat, isValidFormat } from 'numfmt';
 
+import { inOwnCalendar, inOwnDigits } from './calendars';
 import { type CellStyle, type CellValue, DAYS_FROM_1900_TO_1904, type Sheet } from './model';
 import { SHORT_DATE, US_SHORT_DATE } from './number-formats';
 
 interface Pattern {
   code: string;
-  showsDay: boolean;
+  /** For a date: its format on a given day. */
+  dateCode?: (serial: number) => string;
   /** For a time: the format of a negative one's magnitude. */
   negativeTime?: string;
+  withDigits(text: string): string;
 }
 
 const LOCALE_TAG = /\[\$([^\]-]*)-[^\]]*\]/g;
@@ -23,7 +26,8 @@ function patternOf(stored: string): Pattern {
     code: isDateOrTime
       ? valid
       : valid.replace(LOCALE_TAG, (_, currency: string) => currency && `[$${currency}]`),
-    showsDay,
+    dateCode: showsDay ? inOwnCalendar(valid) : undefined,
+    withDigits: inOwnDigits(valid),
     negativeTime: isDateOrTime && !showsDay ? (negative === '@' ? `-${positive}` : negative) : undefined,
   };
 }
@@ -44,7 +48,7 @@ export class CellDisplay {
     if (typeof value === 'object') return value.verbatim;
     if (typeof value === 'boolean') return value ? 'TRUE' : 'FALSE';
     const pattern = this.pattern(style.numberFormat);
-    if (typeof value === 'number') return this.numberText(value, pattern).trim();
+    if (typeof value === 'number') return pattern.withDigits(this.numberText(value, pattern).trim());
     return pattern.code === 'General' ? value : format(pattern.code, value);
   }
 
@@ -63,9 +67,10 @@ export class CellDisplay {
     return typeof own === 'string' ? own : style.font.color;
   }
 
-  private numberText(value: number, { code, showsDay, negativeTime }: Pattern): string {
+  private numberText(value: number, { code, dateCode, negativeTime }: Pattern): string {
     if (!Number.isFinite(value)) return '#NUM!';
-    if (showsDay) return format(code, this.date1904 ? value + DAYS_FROM_1900_TO_1904 : value);
+    const serial = this.date1904 ? value + DAYS_FROM_1900_TO_1904 : value;
+    if (dateCode) return format(dateCode(serial), serial);
     // Timesheets hold negative times, which numfmt takes for a time on the day before.
     if (value < 0 && negativeTime) return format(negativeTime, -value, { throws: false });
     return format(code, value);

@@ -117,6 +117,7 @@ export interface Drawing extends Edges {
 }
 
 export const POINTS_PER_DIGIT = 5.25;
+export const MAX_ROW_POINTS = 409.5;
 export const DAYS_FROM_1900_TO_1904 = 1462;
 
 export const PLAIN_FONT: Font = { size: 11 };

@@ -1,9 +1,11 @@
+import { CannotOpenError } from '@/lib/errors';
 import type { Work } from '@/lib/pacer';
 
 import { cellName } from './cell-address';
 import { CellDisplay } from './display';
 import { drawingText } from './drawings';
 import type { Row, Sheet, Workbook } from './model';
+import { CANNOT_OPEN_SHEET } from './workbook';
 
 function rowText(row: Row, display: CellDisplay, places: readonly (number | undefined)[]): string {
   const fields: string[] = [];
@@ -16,7 +18,7 @@ function rowText(row: Row, display: CellDisplay, places: readonly (number | unde
 }
 
 /** A line for each visible row that has values, then the text boxes, placeholders and notes. */
-export function sheetLines(sheet: Sheet): string[] {
+function sheetLines(sheet: Sheet): string[] {
   const display = new CellDisplay(sheet);
   let visible = 0;
   const places = Array.from({ length: sheet.columnCount }, (_, column) =>
@@ -30,9 +32,16 @@ export function sheetLines(sheet: Sheet): string[] {
   ].filter((line): line is string => !!line);
 }
 
-/** Each sheet's name, then its cells as displayed, separated by tabs. */
+/** Each sheet's name, then its cells as displayed, separated by tabs. Fails only if no sheet can be read. */
 export async function workbookText(workbook: Workbook, work: Work): Promise<string> {
   const sheets: string[] = [];
-  for (const tab of workbook.sheets) sheets.push([tab.name, ...sheetLines(await tab.read(work))].join('\n'));
+  let failures = 0;
+  for (const tab of workbook.sheets) {
+    const lines = await tab.read(work).then(sheetLines, (error: unknown) => {
+      if (!(error instanceof CannotOpenError) || ++failures === workbook.sheets.length) throw error;
+      return [`[${CANNOT_OPEN_SHEET}. ${error.reason}]`];
+    });
+    sheets.push([tab.name, ...lines].join('\n'));
+  }
   return sheets.join('\n\n');
 }

@@ -13,7 +13,7 @@ import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-d
 
 import { parseRange } from './cell-address';
 import { mergeBoxes, rowBoxes } from './grid/boxes';
-import { Grid } from './grid/grid';
+import { cellAt, layOut } from './grid/grid';
 
 const withoutSpace = (text) => text.replace(/\s/g, '');
 
@@ -26,8 +26,11 @@ describeWithPublicDocuments('public workbooks', () => {
     expect(sheets.map(({ name }) => name)).toEqual(entry.sheets);
     const text = withoutSpace(await shownText(bytes, entry.ext));
     for (const [index, { sheet, cell }] of entry.phraseCells.entries()) {
-      const grid = new Grid(await sheets.find(({ name }) => name === sheet).read(newWork()));
-      const { value, style } = grid.cell(parseRange(cell).top, parseRange(cell).left);
+      const grid = await layOut(
+        await sheets.find(({ name }) => name === sheet).read(newWork()),
+        newWork().pacer,
+      );
+      const { value, style } = cellAt(grid, parseRange(cell).top, parseRange(cell).left);
       expect(withoutSpace(grid.display.text(value, style))).toContain(withoutSpace(entry.phrases[index]));
       expect(text).toContain(withoutSpace(entry.phrases[index]));
     }
@@ -60,7 +63,7 @@ describe('a damaged copy is drawn or refused, and nothing else', () => {
     } catch (error) {
       return error.kind;
     }
-    const grid = new Grid(sheet);
+    const grid = await layOut(sheet, newWork().pacer);
     for (const row of sheet.rows.keys()) rowBoxes(grid, row, [0, 20]);
     for (const merge of sheet.merges) mergeBoxes(grid, merge);
     return Number.isFinite(grid.rows.length + grid.columns.length) ? 'drawn' : 'unmeasurable';

@@ -1,7 +1,17 @@
 import { MAX_SHEET_CELLS, MAX_SHEET_COLUMNS, MAX_SHEET_ROWS } from '@/constants/excel-limits';
 import { CannotOpenError, damagedFile } from '@/lib/errors';
 
-import type { CellRange, CellStyle, CellValue, Drawing, Note, Row, Sheet, SheetView } from './model';
+import {
+  type CellRange,
+  type CellStyle,
+  type CellValue,
+  type Drawing,
+  MAX_ROW_POINTS,
+  type Note,
+  type Row,
+  type Sheet,
+  type SheetView,
+} from './model';
 import { firstAtLeast } from './sorted';
 
 /** What all the sheets of a workbook refer to. */
@@ -13,7 +23,6 @@ export interface SharedTables {
 
 /** What Excel adds to a width in digits for the cell's margins. */
 const COLUMN_PADDING = 1.14;
-const MAX_ROW_POINTS = 409.5;
 const MAX_COLUMN_DIGITS = 256;
 
 /** Collects what either reader finds on a sheet, in any order. */

@@ -2,6 +2,8 @@ import { damagedFile, parsing } from '@/lib/errors';
 
 import type { SheetTab, Workbook } from './model';
 
+export const CANNOT_OPEN_SHEET = "This sheet can't be opened";
+
 export interface StoredSheet extends SheetTab {
   hidden: boolean;
 }

@@ -37,7 +37,11 @@ function resolveTarget(folder: string, target: string): string {
   return segments.join('/');
 }
 
-const decoderFor = (start: Uint8Array) => new TextDecoder(getBOMEncoding(start) ?? 'utf-8');
+/** XML is UTF-8 or UTF-16. Without a mark, the standard tells them apart by how its first "<" is written. */
+function decoderFor(start: Uint8Array) {
+  const unmarked = start[0] === 0 ? 'utf-16be' : start[1] === 0 ? 'utf-16le' : 'utf-8';
+  return new TextDecoder(getBOMEncoding(start) ?? unmarked);
+}
 
 /** A DOCX, XLSX or PPTX file. Nothing is unpacked until it is asked for. Use it inside `parsing`. */
 export class OfficePackage {

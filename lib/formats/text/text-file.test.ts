@@ -72,8 +72,8 @@ describe('encodings', () => {
 
   testOnHermes("detects and decodes on Hermes, with the phone's UTF-8-only TextDecoder", async () => {
     const files = SAMPLES.map(([encoding, sentence]) => encodeText(sentence, encoding));
-    const entry = require.resolve('@/bench/suites/slides-and-text.hermes.ts');
-    expect(await runOnHermes(entry, { files }, 'plainText')).toEqual(Object.values(SENTENCES));
+    const entry = require.resolve('@/testing/text.hermes.ts');
+    expect(await runOnHermes(entry, { files })).toEqual(Object.values(SENTENCES));
   });
 });
 

@@ -1,4 +1,8 @@
+import type { Pacer } from '@/lib/pacer';
+
 import { firstAtLeast } from '../sorted';
+
+const SIZES_PER_CLOCK_CHECK = 64;
 
 /** The first and the last of a run of rows or columns. */
 export type Span = readonly [first: number, last: number];
@@ -8,10 +12,18 @@ export class Axis {
   readonly count: number;
   private readonly starts: Float64Array;
 
-  constructor(count: number, sizeOf: (index: number) => number) {
-    this.count = count;
-    this.starts = new Float64Array(count + 1);
-    for (let index = 0; index < count; index++) this.starts[index + 1] = this.starts[index]! + sizeOf(index);
+  private constructor(starts: Float64Array) {
+    this.count = starts.length - 1;
+    this.starts = starts;
+  }
+
+  static async measure(count: number, sizeOf: (index: number) => number, pacer: Pacer): Promise<Axis> {
+    const starts = new Float64Array(count + 1);
+    for (let index = 0; index < count; index++) {
+      starts[index + 1] = starts[index]! + Math.round(sizeOf(index));
+      if (index % SIZES_PER_CLOCK_CHECK === 0 && pacer.due) await pacer.breathe();
+    }
+    return new Axis(starts);
   }
 
   get length(): number {

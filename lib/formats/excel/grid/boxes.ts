@@ -1,7 +1,7 @@
 import type { Alignment, Borders, CellRange, CellStyle, CellValue, Row } from '../model';
 import { firstAtLeast } from '../sorted';
 import type { Span } from './axis';
-import type { Cell, Grid } from './grid';
+import { type Cell, cellAt, type Grid, rangeOf } from './grid';
 import { CELL_PADDING, estimatedWidth, fontSizeOf, indentOf, LINE_SPACING } from './metrics';
 
 export interface Frame {
@@ -30,7 +30,6 @@ export interface TextBox {
   align: Alignment;
   fontSize: number;
   lines: number;
-  hasNote: boolean;
 }
 
 /** No cell shows more; the rest is read by tapping it. */
@@ -71,7 +70,6 @@ function textBox(grid: Grid, range: CellRange, { value, style }: Cell): TextBox 
     align: style.align ?? generalAlignment(value),
     fontSize,
     lines: wraps ? Math.max(1, Math.floor(frame.height / (fontSize * LINE_SPACING) + 0.2)) : 1,
-    hasNote: grid.note(range.top, range.left) !== undefined,
   };
 }
 
@@ -122,11 +120,10 @@ function placesAround({ columns, values }: Row, [left, right]: Span): Span {
 
 /** What to draw for a span of one row. Merged cells are left to `mergeBoxes`. */
 export function rowBoxes(grid: Grid, rowIndex: number, span: Span): { paints: PaintBox[]; texts: TextBox[] } {
-  const merges = grid.mergesIn(rowIndex);
+  const merges = grid.merges.inRow(rowIndex);
   const isMerged = (column: number) => merges.some(({ left, right }) => left <= column && column <= right);
   const isDrawn = (column: number) => grid.columns.size(column) > 0 && !isMerged(column);
-  const isFree = (column: number) => !isMerged(column) && grid.cell(rowIndex, column).value === null;
-  const rangeOf = (column: number) => ({ top: rowIndex, bottom: rowIndex, left: column, right: column });
+  const isFree = (column: number) => !isMerged(column) && cellAt(grid, rowIndex, column).value === null;
   const [from, to] = [grid.columns.start(span[0]), grid.columns.start(span[1] + 1)];
   const isInSpan = ({ left, width }: Frame) => left < to && left + width > from;
 
@@ -138,15 +135,12 @@ export function rowBoxes(grid: Grid, rowIndex: number, span: Span): { paints: Pa
     const [column, value, style] = [row.columns[at]!, row.values[at]!, row.styles[at]!];
     if (!isDrawn(column)) continue;
     const { fill, borders } = style;
-    if (fill || borders) paints.push({ column, frame: frameOf(grid, rangeOf(column)), fill, borders });
+    if (fill || borders)
+      paints.push({ column, frame: frameOf(grid, rangeOf(rowIndex, column)), fill, borders });
     if (value === null) continue;
-    const box = textBox(grid, rangeOf(column), { value, style });
+    const box = textBox(grid, rangeOf(rowIndex, column), { value, style });
     const spills = typeof value === 'string' ? !style.wrap : typeof value === 'object';
     texts.push(shrink(spills ? spill(grid, box, isFree) : box, value));
-  }
-  for (const { column } of grid.notesIn(rowIndex)) {
-    if (isDrawn(column) && isFree(column))
-      texts.push(textBox(grid, rangeOf(column), grid.cell(rowIndex, column)));
   }
   return {
     paints: paints.filter(({ frame }) => isInSpan(frame)),
@@ -155,12 +149,29 @@ export function rowBoxes(grid: Grid, rowIndex: number, span: Span): { paints: Pa
 }
 
 export function mergeBoxes(grid: Grid, merge: CellRange): { paint: PaintBox; text: TextBox } {
-  const cell = grid.cell(merge.top, merge.left);
+  const cell = cellAt(grid, merge.top, merge.left);
   const { fill, borders } = cell.style;
-  const right = grid.cell(merge.top, merge.right).style.borders?.right ?? borders?.right;
-  const bottom = grid.cell(merge.bottom, merge.left).style.borders?.bottom ?? borders?.bottom;
+  const right = cellAt(grid, merge.top, merge.right).style.borders?.right ?? borders?.right;
+  const bottom = cellAt(grid, merge.bottom, merge.left).style.borders?.bottom ?? borders?.bottom;
   return {
     paint: { column: merge.left, frame: frameOf(grid, merge), fill, borders: { ...borders, right, bottom } },
     text: shrink(textBox(grid, merge, cell), cell.value),
   };
+}
+
+/** A note's own cell, or merge, however far the cell's text spills. */
+export interface NoteBox {
+  row: number;
+  column: number;
+  frame: Frame;
+}
+
+export function noteBoxes(grid: Grid, rows: readonly number[], [left, right]: Span): NoteBox[] {
+  return rows.flatMap((row) =>
+    [...(grid.notes.get(row)?.keys() ?? [])].flatMap((column) => {
+      const range = grid.merges.at(row, column) ?? rangeOf(row, column);
+      const frame = frameOf(grid, range);
+      return frame.width > 0 && range.left <= right && range.right >= left ? [{ row, column, frame }] : [];
+    }),
+  );
 }

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+
 import { type CellStyle, type Font, POINTS_PER_DIGIT } from '../model';
 
 /** Cells are a fifth larger, against their text, than in Excel, since a phone's font is wider than Calibri. */
@@ -7,7 +9,7 @@ export const LINE_SPACING = 1.2;
 export const CELL_PADDING = 4;
 const INDENT_STEP = 12;
 
-export const fontSizeOf = (font: Font) => (Math.min(Math.max(font.size, 1), 409) * 4) / 3;
+export const fontSizeOf = (font: Font) => (clamp(font.size, 1, 409) * 4) / 3;
 
 export const indentOf = (style: CellStyle) => Math.max(0, style.indent) * INDENT_STEP;
 

@@ -50,7 +50,7 @@ export class SheetObjects {
     for (const { row, column, text, objectId = -1 } of this.notes) {
       sheet.addNote({ row, column, text: (texts.get(objectId) ?? text).trim() });
     }
-    sheetShapes(this.art).forEach(({ edges, hidden, pictureNumber = 0 }, index) => {
+    sheetShapes(this.art).forEach(({ edges, hidden, pictureNumber }, index) => {
       const { kind, text } = this.objects[index] ?? {};
       let content: DrawingContent | undefined;
       if (kind === CHART) content = chartPlaceholder();

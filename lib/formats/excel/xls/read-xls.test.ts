@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { firstSheet, openWorkbook, shownLines, shownText } from '@/testing/excel';
+import { firstSheet, newWork, openWorkbook, shownLines, shownText } from '@/testing/excel';
 import {
   bof,
   buildXls,
@@ -15,6 +15,7 @@ import {
   longs,
   numberCell,
   numberFormat,
+  readingsXls,
   record,
   sharedCell,
   text,
@@ -30,6 +31,14 @@ test('a workbook that SheetJS converted shows the same as its XLSX original', as
   const original = ledgerXlsx(1200);
   const converted = convertedToXls(original);
   expect(await shownText(converted, 'xls')).toBe(await shownText(original));
+});
+
+test('a long sheet shows its top rows first', async () => {
+  const previews = [];
+  const [tab] = (await openWorkbook(readingsXls(4000, 30), 'xls')).sheets;
+  const sheet = await tab.read(newWork(), (top) => previews.push(top.rowCount));
+  expect([previews, sheet.rowCount]).toEqual([[expect.any(Number)], 4000]);
+  expect(previews[0]).toBeLessThan(200);
 });
 
 test('reads packed numbers, alone and in runs', async () => {

@@ -5,7 +5,7 @@ import type { Picture } from '@/lib/formats/picture';
 import type { Work } from '@/lib/pacer';
 
 import type { Workbook } from '../model';
-import { workbookOf } from '../workbook';
+import { type StoredSheet, workbookOf } from '../workbook';
 import { encodingOfCodePage, WESTERN } from './code-pages';
 import { unlock } from './default-password';
 import { storedPictures } from './office-art';
@@ -74,7 +74,7 @@ async function readStream(stream: Uint8Array, work: Work, isUnlocked = false): P
   const entries = record.uint16() === WORKSHEET ? [{ start: 0, hidden: false, name: 'Sheet1' }] : [];
 
   const styles = new StyleTable();
-  let art: Uint8Array[] = [];
+  const art: Uint8Array[][] = [];
   let strings: string[] = [];
   let date1904 = false;
   let active = 0;
@@ -89,7 +89,7 @@ async function readStream(stream: Uint8Array, work: Work, isUnlocked = false): P
     else if (type === DATE1904) date1904 = record.uint16() === 1;
     else if (type === WINDOW1 && record.left >= 12) active = record.skip(10).uint16();
     else if (type === CODEPAGE) declaredEncoding = encodingOfCodePage(record.uint16());
-    else if (type === MSODRAWINGGROUP) art = art.concat(record.pieces());
+    else if (type === MSODRAWINGGROUP) art.push(record.pieces());
     else styles.read(record);
   } while (record.type !== EOF);
 
@@ -100,14 +100,14 @@ async function readStream(stream: Uint8Array, work: Work, isUnlocked = false): P
     strings,
     styles: styles.styles(isExcel5),
     date1904,
-    picture: (number) => (pictures ??= storedPictures(art))[number - 1] ?? null,
+    picture: (number) => (pictures ??= storedPictures(art.flat()))[number - 1] ?? null,
   };
-  const sheets = entries.map(({ start, hidden, name }, index) => ({
+  const sheets = entries.map(({ start, hidden, name }, index): StoredSheet => ({
     name,
     hidden,
-    read(sheetWork: Work) {
+    read(sheetWork, onPreview) {
       const end = entries[index + 1]?.start ?? stream.length;
-      return readWorksheet(book, sheetStart(stream, start, index), end, sheetWork);
+      return readWorksheet(book, sheetStart(stream, start, index), end, sheetWork, onPreview);
     },
   }));
   return workbookOf(sheets, active);

@@ -4,6 +4,7 @@ import type { Work } from '@/lib/pacer';
 
 import { CHART_SHEET_EDGES, chartPlaceholder } from '../drawings';
 import type { Sheet } from '../model';
+import { previewer } from '../preview';
 import { type SharedTables, SheetBuilder } from '../sheet-builder';
 import { cellReader } from './cells';
 import { SheetObjects } from './objects';
@@ -21,7 +22,7 @@ const WINDOW2 = 0x023e;
 const CHART_SHEET = 0x20;
 const TWIPS_PER_POINT = 20;
 const WIDTH_UNITS_PER_DIGIT = 256;
-const RECORDS_PER_CLOCK_CHECK = 512;
+const BYTES_PER_CLOCK_CHECK = 4096;
 
 export interface XlsBook extends SharedTables {
   stream: Uint8Array;
@@ -88,7 +89,13 @@ function layoutReader(record: Records, sheet: SheetBuilder): () => void {
 }
 
 /** `start` and `end` bound the sheet's records in the stream. */
-export async function readWorksheet(book: XlsBook, start: number, end: number, work: Work): Promise<Sheet> {
+export async function readWorksheet(
+  book: XlsBook,
+  start: number,
+  end: number,
+  work: Work,
+  onPreview?: (top: Sheet) => void,
+): Promise<Sheet> {
   const sheet = new SheetBuilder(book.date1904);
   const record = new Records(book.stream, start, book.encoding);
   if (record.next() !== BOF) throw damagedFile();
@@ -100,14 +107,18 @@ export async function readWorksheet(book: XlsBook, start: number, end: number, w
   const readCells = cellReader(record, sheet, book);
   const readLayout = layoutReader(record, sheet);
   const objects = new SheetObjects();
-  for (let count = 1; record.next() !== EOF; count++) {
+  const offerPreview = previewer(sheet, end - start, onPreview);
+  let checkedAt = start;
+  while (record.next() !== EOF) {
     // An embedded chart has records of its own, with cells that must not land on the sheet.
     if (record.type === BOF) record.skipToEof();
     else if (!readCells() && !objects.read(record)) readLayout();
-    if (count % RECORDS_PER_CLOCK_CHECK === 0 && work.pacer.due) {
-      work.onProgress?.((record.position - start) / (Math.max(end, record.position) - start));
-      await work.pacer.breathe();
-    }
+    if (record.position - checkedAt < BYTES_PER_CLOCK_CHECK) continue;
+    checkedAt = record.position;
+    offerPreview();
+    if (!work.pacer.due) continue;
+    work.onProgress?.((checkedAt - start) / (Math.max(end, checkedAt) - start));
+    await work.pacer.breathe();
   }
   objects.addTo(sheet, book.picture);
   return sheet.build();

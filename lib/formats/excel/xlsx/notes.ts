@@ -1,27 +1,26 @@
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
-import { attribute, child, children, textOf } from '@/lib/formats/ooxml/xml';
+import { streamElements } from '@/lib/formats/ooxml/stream-elements';
+import { attribute, child, textOf } from '@/lib/formats/ooxml/xml';
+import type { Work } from '@/lib/pacer';
 
 import { parseRange } from '../cell-address';
 import type { Note } from '../model';
 import { itemText } from './strings';
 
 /** Notes, and comment threads, which replace the notice that Excel leaves in their place for older versions. */
-export function readNotes(file: OfficePackage, sheetPart: string): Note[] {
-  const [notes, threads] = ['comments', 'threadedComment'].map((type) => {
+export async function readNotes(file: OfficePackage, sheetPart: string, { pacer }: Work): Promise<Note[]> {
+  const texts = new Map<string, string>();
+  for (const type of ['threadedComment', 'comments']) {
     const part = file.related(sheetPart, type);
-    return part ? file.xml(part) : undefined;
-  });
-  const texts = new Map<string | undefined, string>();
-  for (const comment of children(threads, 'threadedComment')) {
-    const cell = attribute(comment, 'ref');
-    texts.set(cell, `${texts.get(cell) ?? ''}\n${textOf(child(comment, 'text'))}`);
-  }
-  for (const note of children(child(notes, 'commentList'))) {
-    const cell = attribute(note, 'ref');
-    if (!texts.has(cell)) texts.set(cell, itemText(child(note, 'text')));
+    if (!part) continue;
+    await streamElements(file, part, { names: ['threadedComment', 'comment'] }, { pacer }, (comment) => {
+      const [cell = '', text] = [attribute(comment, 'ref'), child(comment, 'text')];
+      if (type === 'threadedComment') texts.set(cell, `${texts.get(cell) ?? ''}\n${textOf(text)}`);
+      else if (!texts.has(cell)) texts.set(cell, itemText(text));
+    });
   }
   return [...texts].flatMap(([cell, text]) => {
-    const range = parseRange(cell ?? '');
+    const range = parseRange(cell);
     return range ? [{ row: range.top, column: range.left, text: text.trim() }] : [];
   });
 }

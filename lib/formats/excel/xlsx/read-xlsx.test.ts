@@ -180,6 +180,24 @@ test.each([
   await expect(firstSheet(buildXlsx({ sheets: [sheet] }))).rejects.toThrow('It is damaged or incomplete.');
 });
 
+test('a damaged sheet leaves the others readable', async () => {
+  const [broken, sound] = [{ xml: '<worksheet><sheetData><row>' }, { rows: rowsXml([['Kept']]) }];
+  expect(await shownText(buildXlsx({ sheets: [broken, sound] }))).toBe(
+    "Sheet1\n[This sheet can't be opened. It is damaged or incomplete.]\n\nSheet2\nKept",
+  );
+  await expect(shownText(buildXlsx({ sheets: [broken, broken] }))).rejects.toThrow('damaged');
+});
+
+test.each([
+  ['big-endian', (xml) => Buffer.from(xml, 'utf16le').swap16()],
+  ['little-endian', (xml) => Buffer.from(xml, 'utf16le')],
+  ['marked', (xml) => Buffer.from(`\ufeff${xml}`, 'utf16le')],
+])('reads parts written in %s UTF-16', async (_, encode) => {
+  const parts = Object.entries(xlsxParts({ sheets: [{ name: 'Köln', rows: rowsXml([['Grüße', 2]]) }] }));
+  const recoded = parts.map(([name, bytes]) => [name, encode(Buffer.from(bytes).toString())]);
+  expect(await shownText(zipSync(Object.fromEntries(recoded)))).toBe('Köln\nGrüße\t2');
+});
+
 test('a binary workbook is refused by name', async () => {
   const parts = {
     '_rels/.rels': relationshipsXml([['officeDocument', 'xl/workbook.bin']]),

@@ -1,5 +1,6 @@
 import { CannotOpenError, damagedFile } from '@/lib/errors';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
+import { streamElements } from '@/lib/formats/ooxml/stream-elements';
 import {
   attribute,
   booleanAttribute,
@@ -8,6 +9,7 @@ import {
   children,
   numberAttribute,
   prefixedAttribute,
+  type XmlElement,
 } from '@/lib/formats/ooxml/xml';
 import type { Work } from '@/lib/pacer';
 
@@ -16,8 +18,20 @@ import { type SharedTables, SheetBuilder } from '../sheet-builder';
 import { type StoredSheet, workbookOf } from '../workbook';
 import { readDrawings } from './drawings';
 import { readSharedStrings, unescapeText } from './strings';
-import { readStyles } from './styles';
+import { readStyles, STYLE_SECTIONS } from './styles';
 import { readWorksheet } from './worksheet';
+
+/** A part with only these sections. Old workbooks drag along megabytes of names and named styles beside them. */
+async function sectionsOf(
+  file: OfficePackage,
+  part: string,
+  names: string[],
+  { pacer }: Work,
+): Promise<XmlElement> {
+  const sections: XmlElement[] = [];
+  await streamElements(file, part, { names }, { pacer }, (section) => sections.push(section));
+  return { tagName: part, attributes: {}, children: sections };
+}
 
 async function readChartSheet(file: OfficePackage, part: string, work: Work): Promise<Sheet> {
   const sheet = new SheetBuilder(false);
@@ -29,14 +43,12 @@ export async function readXlsx(bytes: Uint8Array, work: Work): Promise<Workbook>
   const file = new OfficePackage(bytes);
   const main = file.mainPart();
   if (main.endsWith('.bin')) throw new CannotOpenError('It is a binary workbook (XLSB). Save it as XLSX.');
-  const book = file.xml(main);
-  const optionalXml = (type: string) => {
-    const part = file.related(main, type);
-    return part ? file.xml(part) : undefined;
-  };
+  const [stylesPart, themePart] = [file.related(main, 'styles'), file.related(main, 'theme')];
+  const book = await sectionsOf(file, main, ['workbookPr', 'bookViews', 'sheets'], work);
+  const styleSheet = stylesPart ? await sectionsOf(file, stylesPart, STYLE_SECTIONS, work) : undefined;
   const stringsPart = file.related(main, 'sharedStrings');
   const shared: SharedTables = {
-    styles: readStyles(optionalXml('styles'), optionalXml('theme')),
+    styles: readStyles(styleSheet, themePart ? file.xml(themePart) : undefined),
     strings: stringsPart ? await readSharedStrings(file, stringsPart, work) : [],
     date1904: booleanAttribute(child(book, 'workbookPr'), 'date1904') ?? false,
   };

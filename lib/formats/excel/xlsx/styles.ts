@@ -13,6 +13,8 @@ import { builtInFormat } from '../number-formats';
 import { AUTOMATIC_COLOR } from '../palette';
 import { type ColorReader, colorReader } from './colors';
 
+export const STYLE_SECTIONS = ['numFmts', 'fonts', 'fills', 'borders', 'cellXfs', 'colors'];
+
 const ALIGNMENTS = new Map<string | undefined, Alignment>([
   ['left', 'left'],
   ['fill', 'left'],

@@ -10,16 +10,14 @@ import type { Work } from '@/lib/pacer';
 
 import { parseRange } from '../cell-address';
 import type { Sheet } from '../model';
+import { previewer } from '../preview';
 import { type SharedTables, SheetBuilder } from '../sheet-builder';
 import { readDrawings } from './drawings';
 import { readNotes } from './notes';
 import { RowReader } from './rows';
 import { streamItems } from './stream-items';
 
-/** More than a tall phone shows. */
-const PREVIEW_ROWS = 100;
-/** A smaller sheet is read so soon that a preview, which lacks merges and drawings, would only flicker. */
-const PREVIEW_FROM_BYTES = 512 * 1024;
+const MERGE = /<(?:[\w.-]+:)?mergeCell\s+ref\s*=\s*["']([^"']*)/g;
 
 /** The opening tags of this name in XML that is not a whole document. */
 function tagsNamed(name: string, xml: string): XmlElement[] {
@@ -58,24 +56,22 @@ export async function readWorksheet(
 ): Promise<Sheet> {
   const sheet = new SheetBuilder(shared.date1904);
   const rows = new RowReader(sheet, shared);
-  let awaitsPreview = file.sizeOf(part) >= PREVIEW_FROM_BYTES;
+  const offerPreview = previewer(sheet, file.sizeOf(part), onPreview);
   const tail = await streamItems(file, part, work, {
     list: 'sheetData',
     item: 'row',
     onHead: (head) => readLayout(head, sheet),
     onItems(xml) {
       rows.read(xml);
-      if (!awaitsPreview || sheet.rowCount < PREVIEW_ROWS) return;
-      awaitsPreview = false;
-      onPreview?.(sheet.build());
+      offerPreview();
     },
   });
 
-  for (const merge of tagsNamed('mergeCell', tail)) {
-    const range = parseRange(attribute(merge, 'ref') ?? '');
+  await work.pacer.each(tail.matchAll(MERGE), (merge) => {
+    const range = parseRange(merge[1]!);
     if (range) sheet.addMerge(range);
-  }
-  for (const note of readNotes(file, part)) sheet.addNote(note);
+  });
+  for (const note of await readNotes(file, part, work)) sheet.addNote(note);
   for (const drawing of await readDrawings(file, part, sheet.build(), work)) sheet.addDrawing(drawing);
   return sheet.build();
 }

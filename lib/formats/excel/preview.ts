@@ -1,0 +1,17 @@
+import type { Sheet } from './model';
+import type { SheetBuilder } from './sheet-builder';
+
+/** More than a tall phone shows. */
+const PREVIEW_ROWS = 100;
+/** A smaller sheet is read so soon that a preview, which lacks merges and drawings, would only flicker. */
+const PREVIEW_FROM_BYTES = 512 * 1024;
+
+/** Call the result as rows are read. It hands over the top of a long sheet, once. */
+export function previewer(sheet: SheetBuilder, sizeBytes: number, onPreview?: (top: Sheet) => void) {
+  let isAwaited = sizeBytes >= PREVIEW_FROM_BYTES;
+  return () => {
+    if (!isAwaited || sheet.rowCount < PREVIEW_ROWS) return;
+    isAwaited = false;
+    onPreview?.(sheet.build());
+  };
+}
