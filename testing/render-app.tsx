@@ -28,7 +28,7 @@ export async function settle() {
   });
 }
 
-export async function closeApp() {
+async function closeApp() {
   if (!isRunning) return;
   isRunning = false;
   cleanup();

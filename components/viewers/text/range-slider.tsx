@@ -1,4 +1,5 @@
 import Slider, { type SliderProps } from '@react-native-community/slider';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -12,12 +13,23 @@ interface RangeSliderProps extends Pick<
   label: string;
 }
 
-export function RangeSlider({ icon, label, ...range }: RangeSliderProps) {
+export function RangeSlider({ icon, label, onValueChange, onSlidingComplete, ...range }: RangeSliderProps) {
+  const isSliding = useRef(false);
   return (
     <View style={styles.row}>
       <Icon name={icon} color={palette.textSoft} />
       <Slider
         {...range}
+        onSlidingStart={() => (isSliding.current = true)}
+        onValueChange={(value) => {
+          onValueChange?.(value);
+          // TalkBack and the arrow keys change the value with no sliding to complete.
+          if (!isSliding.current) onSlidingComplete?.(value);
+        }}
+        onSlidingComplete={(value) => {
+          isSliding.current = false;
+          onSlidingComplete?.(value);
+        }}
         step={1}
         aria-valuenow={range.value}
         aria-valuemin={range.minimumValue}
