@@ -5,11 +5,13 @@ import { opened, pagePdf } from '@/testing/fixtures/edited-pdfs';
 import { showing } from '@/testing/fixtures/tool-pdfs';
 import { pageTexts } from '@/testing/pdf-checks';
 import { tryReplacing, wordsOf, wordsToReplace } from '@/testing/pdf-words';
+import { bootPhone } from '@/testing/phone';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 import { scratchFolder } from '@/testing/scratch';
 
 describe('the replace-text verb', () => {
   function replacing(...options) {
+    bootPhone();
     const folder = scratchFolder();
     fs.writeFileSync(`${folder}/Bill #3.pdf`, pagePdf(showing('start art, art')));
     return { folder, go: () => run([`${folder}/Bill #3.pdf`, '--out', folder, ...options]) };
