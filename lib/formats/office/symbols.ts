@@ -30,7 +30,8 @@ const SYMBOL_AREA = /[\uf020-\uf0ff]/g;
 function symbolIn(font: string, character: string): string {
   const code = character.charCodeAt(0) & 0xff;
   const lookalike = font.toLowerCase() === 'wingdings' ? WINGDINGS_LOOKALIKES[code] : undefined;
-  return lookalike ?? codePoint(font, code)?.string ?? character;
+  // Where the font has no sign, Word draws an empty box, which forms use as a check box.
+  return lookalike ?? codePoint(font, code)?.string ?? '□';
 }
 
 /** Symbol fonts draw their own signs in the place of letters. This gives the Unicode for what is seen. */

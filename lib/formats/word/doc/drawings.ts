@@ -23,7 +23,13 @@ const CROPS = {
 const FIRST_SHAPE_MODE = 100;
 const NAMED_SHAPE_MODE = 102;
 
-export type ShapeContent = Figure | { kind: 'text-box'; index: number } | { kind: 'word-art'; text: string };
+type WordArt = { kind: 'word-art'; text: string };
+export type ShapeContent = Figure | WordArt | { kind: 'text-box'; index: number };
+
+function wordArtIn(shape: OfficeRecord | undefined): WordArt | undefined {
+  const data = shapeProperties(shape).get(PROPERTY.wordArt)?.data;
+  return data && { kind: 'word-art', text: endedText(viewOf(data)) };
+}
 
 function shapeFigure(
   file: WordFile,
@@ -37,19 +43,20 @@ function shapeFigure(
 }
 
 /** Undefined for the blank that holds a place in the line for a shape. */
-export function inlinePicture(file: WordFile, offset: number): Figure | undefined {
+export function inlineShape(file: WordFile, offset: number): Figure | WordArt | undefined {
   if (offset + 68 > file.data.byteLength) return undefined;
   const header = slice(file.data, offset, Math.max(file.data.getUint32(offset, true), 68));
   const mode = header.getUint16(6, true);
   const rest = bytesOf(header).subarray(header.getUint16(4, true));
   const records = recordsOf(mode === NAMED_SHAPE_MODE ? rest.subarray(1 + (rest[0] ?? 0)) : rest);
   const entry = ofType(records, ART.pictureEntry);
-  if (!entry && mode >= FIRST_SHAPE_MODE) return undefined;
+  const shape = ofType(records, ART.shape);
+  if (!entry && mode >= FIRST_SHAPE_MODE) return wordArtIn(shape);
   const [widthPt = 0, heightPt = 0] = times(2, (axis) => {
     const [whole, scale, before, after] = [28, 32, 36, 40].map((at) => header.getInt16(at + axis * 2, true));
     return ((whole! - before! - after!) * scale!) / 1000 / TWIPS_PER_POINT;
   });
-  return shapeFigure(file, ofType(records, ART.shape), entry, { widthPt, heightPt });
+  return shapeFigure(file, shape, entry, { widthPt, heightPt });
 }
 
 function sizeOf(bounds: Uint8Array | undefined, perPoint: number): Size | undefined {
@@ -100,11 +107,10 @@ export class Drawings {
         );
     }
     const properties = shapeProperties(shape);
-    const [picture, textBox, wordArt] = [PROPERTY.picture, PROPERTY.textBox, PROPERTY.wordArt].map((id) =>
-      properties.get(id),
-    );
+    const [picture, textBox] = [properties.get(PROPERTY.picture), properties.get(PROPERTY.textBox)];
     if (textBox?.value) return [{ kind: 'text-box', index: (textBox.value >>> 16) - 1 }];
     if (picture?.value) return [shapeFigure(this.file, shape, this.pictures[picture.value - 1], size)];
-    return wordArt?.data ? [{ kind: 'word-art', text: endedText(viewOf(wordArt.data)) }] : [];
+    const wordArt = wordArtIn(shape);
+    return wordArt ? [wordArt] : [];
   }
 }

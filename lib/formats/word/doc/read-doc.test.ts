@@ -1,5 +1,5 @@
 import { Pacer } from '@/lib/pacer';
-import { doc, letter } from '@/testing/fixtures/word-doc';
+import { AT_DATA, doc, letter, wordArtData } from '@/testing/fixtures/word-doc';
 
 import { wordPlainText } from '../plain-text';
 import { readWord } from '../read-word';
@@ -36,6 +36,11 @@ describe('a DOC', () => {
   test('shows the word under a phonetic guide, which is stored only in a field code', async () => {
     const bytes = doc(['\x13EQ \\* jc2 \\o\\ad(\\s\\up 10(とうきょう),東京)\x15\r']);
     expect(wordPlainText(await read(bytes))).toBe('東京');
+  });
+
+  test('shows WordArt that stands in the line', async () => {
+    const bytes = doc([{ text: '\x01', run: AT_DATA }, '\r'], { data: wordArtData('Summer\nfair') });
+    expect(wordPlainText(await read(bytes))).toBe('Summer\nfair');
   });
 
   test.each([

@@ -4,7 +4,7 @@ import { Composer, type Flow } from '../flow';
 import type { RunFormat } from '../formatting';
 import type { Block } from '../model';
 import { type NoteKind, Notes } from '../notes';
-import { Drawings, inlinePicture } from './drawings';
+import { Drawings, inlineShape } from './drawings';
 import { formValue } from './form-fields';
 import { readLists } from './numbering';
 import { type DocRunFormat, paragraphFormat, runFormat } from './properties';
@@ -159,8 +159,9 @@ export class StoryReader {
       case '\x01': {
         if (format.dataOffset === undefined || format.hidden) return;
         if (format.isFormData) return flow.fields.setValue(formValue(this.file.data, format.dataOffset));
-        const picture = inlinePicture(this.file, format.dataOffset);
-        return picture && flow.addInline(picture);
+        const shape = inlineShape(this.file, format.dataOffset);
+        if (shape?.kind === 'word-art') return this.addWordArt(shape.text, format, flow);
+        return shape && flow.addInline(shape);
       }
       default:
         return flow.addText(SHOWN_AS[character] ?? '', format);
@@ -174,10 +175,13 @@ export class StoryReader {
     this.anchors.delete(position);
     for (const content of this.drawings.contentOf(anchor.data)) {
       if (content.kind === 'figure') flow.addFloating(content);
-      else if (content.kind === 'word-art')
-        flow.addBox(this.composer.plainParagraphs([content.text], format));
+      else if (content.kind === 'word-art') this.addWordArt(content.text, format, flow);
       else flow.addBox(this.readBox(anchor.boxes, content.index));
     }
+  }
+
+  private addWordArt(text: string, format: RunFormat, flow: Flow): void {
+    flow.addBox(this.composer.plainParagraphs(text.split(/[\r\n]/), format));
   }
 
   private readBox(boxes: Span[], index: number): Block[] {
