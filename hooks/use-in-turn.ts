@@ -8,10 +8,13 @@ const pacer = new Pacer();
 let queue = Promise.resolve();
 
 /**
- * Runs slow synchronous work after the component has drawn, one caller at a time, with the screen's turn
+ * Runs slow work after the component has drawn, one caller at a time, with the screen's turn
  * in between. Null until it is done. Work for a component that has gone by then is skipped.
  */
-export function useInTurn<Input, Value>(work: (input: Input) => Value, input: Input): Outcome<Value> | null {
+export function useInTurn<Input, Value>(
+  work: (input: Input) => Value | Promise<Value>,
+  input: Input,
+): Outcome<Value> | null {
   const [done, setDone] = useState<{ work: unknown; input: Input; outcome: Outcome<Value> } | null>(null);
 
   useEffect(() => {
@@ -19,7 +22,7 @@ export function useInTurn<Input, Value>(work: (input: Input) => Value, input: In
     const finish = (outcome: Outcome<Value>) => setDone({ work, input, outcome });
     queue = queue
       .then(() => pacer.breathe())
-      .then(() => (isWanted ? finish({ value: work(input) }) : undefined))
+      .then(async () => (isWanted ? finish({ value: await work(input) }) : undefined))
       .catch((error: unknown) => finish({ error }));
     return () => void (isWanted = false);
   }, [work, input]);

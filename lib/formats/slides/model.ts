@@ -167,6 +167,6 @@ export interface Deck {
   slideCount: number;
   /** Whether its slides are drawn, not listed. */
   hasLayout: boolean;
-  /** Reads one slide, counted from 0. Throws CannotOpenError if that slide is damaged. */
-  slide(index: number): Slide;
+  /** Reads one slide, counted from 0. Rejects with CannotOpenError if that slide is damaged. */
+  slide(index: number): Promise<Slide>;
 }

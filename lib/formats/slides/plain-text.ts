@@ -35,5 +35,8 @@ export function slideText(slide: Slide): string {
 }
 
 /** The text of every slide, with an empty line between slides. */
-export const deckText = (deck: Deck) =>
-  Array.from({ length: deck.slideCount }, (_, index) => slideText(deck.slide(index))).join('\n\n');
+export async function deckText(deck: Deck): Promise<string> {
+  const texts: string[] = [];
+  for (let index = 0; index < deck.slideCount; index++) texts.push(slideText(await deck.slide(index)));
+  return texts.join('\n\n');
+}

@@ -36,7 +36,8 @@ function refuseNonNumbers(key, value) {
 async function opensOrRefuses(bytes, format) {
   try {
     const deck = await readSlides(bytes, format);
-    for (let index = 0; index < deck.slideCount; index++) JSON.stringify(deck.slide(index), refuseNonNumbers);
+    for (let index = 0; index < deck.slideCount; index++)
+      JSON.stringify(await deck.slide(index), refuseNonNumbers);
   } catch (error) {
     if (error.kind !== 'cannot-open') throw error;
   }
@@ -94,11 +95,9 @@ describeWithPublicDocuments('public presentations', () => {
       const deck = await readSlides(new Uint8Array(fs.readFileSync(path)), ext);
       const squeezed = (text) => text.replace(/\s/g, '');
       expect(deck.slideCount).toBe(slides);
-      expect(
-        phrases.filter(
-          (phrase, nth) => !squeezed(slideText(deck.slide(phraseSlides[nth] - 1))).includes(squeezed(phrase)),
-        ),
-      ).toEqual([]);
+      for (const [nth, phrase] of phrases.entries()) {
+        expect(squeezed(slideText(await deck.slide(phraseSlides[nth] - 1)))).toContain(squeezed(phrase));
+      }
     },
   );
 });

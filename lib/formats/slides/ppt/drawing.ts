@@ -1,13 +1,12 @@
 import { MAX_GROUP_DEPTH } from '@/constants/slides-limits';
-import { CannotOpenError } from '@/lib/errors';
 import { viewOf } from '@/lib/formats/binary';
 import { ART, PROPERTY, rectangleOf, shapeProperties } from '@/lib/formats/office/office-art';
 import { type OfficeRecord, ofType, recordIn, recordsIn, uint32At } from '@/lib/formats/office/records';
+import { nestedTooDeeply } from '@/lib/formats/ooxml/xml';
 
 import type { Block, Edges, PictureLoader } from '../model';
-import { TYPE } from './records';
+import { laterRecord, TYPE } from './records';
 import { readText, type TextContext, utf16 } from './text';
-import { readNumberings } from './text-styles';
 
 export interface DrawingContext extends TextContext {
   /** The placeholders' text, which is stored with the list of slides and not with the shapes. */
@@ -46,10 +45,8 @@ function readShape(shape: OfficeRecord, context: DrawingContext): Block[] {
     text = context.outline[uint32At(reference, 0)] ?? [];
     context.usedOutline.add(uint32At(reference, 0));
   }
-  const tags = [ART.clientData, TYPE.progTags, TYPE.progBinaryTag, TYPE.binaryTagDataBlob];
-  return blocks.concat(
-    readText(text, readNumberings(recordIn(shape, ...tags, TYPE.styleTextProp9Atom)), context),
-  );
+  const numbering = laterRecord(recordIn(shape, ART.clientData), TYPE.styleTextProp9Atom);
+  return blocks.concat(readText(numbering ? [...text, numbering] : text, context));
 }
 
 /** A table is a group of rectangles. Its rows are told by their top edges. */
@@ -75,7 +72,7 @@ function readTable(shapes: OfficeRecord[], context: DrawingContext): Block {
 
 /** The content of a group of shapes, in the order in which they were stacked. */
 function readGroup(group: OfficeRecord | undefined, context: DrawingContext, depth = 0): Block[] {
-  if (depth > MAX_GROUP_DEPTH) throw new CannotOpenError('Its content is nested too deeply.');
+  if (depth > MAX_GROUP_DEPTH) throw nestedTooDeeply();
   // The first shape stands for the group itself.
   const [own, ...members] = recordsIn(group);
   if ((shapeProperties(own, ART.tertiaryProperties).get(PROPERTY.table)?.value ?? 0) & 1) {

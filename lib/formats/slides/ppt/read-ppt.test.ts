@@ -16,7 +16,7 @@ const textOf = async (bytes) => deckText(await readSlides(bytes, 'ppt'));
 test('a slide lists its title, then its paragraphs, table and picture', async () => {
   const deck = await readSlides(buildPpt(lectureSlides(2)), 'ppt');
   expect(deck).toMatchObject({ width: 720, height: 540, slideCount: 2 });
-  const { blocks } = deck.slide(1);
+  const { blocks } = await deck.slide(1);
   expect(blocks).toMatchObject([
     { kind: 'title', text: 'Lesson 2' },
     { text: 'First point', level: 0, marker: '•' },
@@ -42,6 +42,18 @@ test('text of one and two bytes a character, breaks, numbers and fields', async 
 test("the master's text and the footer show, and the master's prompts do not", async () => {
   const options = { master: [masterPrompt('Click to edit'), textBox('Draft')], footer: 'Spring term' };
   expect(await textOf(buildPpt([{ shapes: [textBox('Own')] }], options))).toBe('Own\nDraft\nSpring term');
+});
+
+test("a placeholder's list has its numbers, which are stored away from the slide", async () => {
+  const [plain, second] = lectureSlides(2);
+  const [first, numbered] = (await textOf(buildPpt([plain, { ...second, numbered: 1 }]))).split('\n\n');
+  expect(first).toContain('• First point');
+  expect(numbered).toContain('Lesson 2\nIII. First point\nIII. A detail\nIV. Last point');
+});
+
+test('body text has bullets only where its master says so', async () => {
+  const text = await textOf(buildPpt(lectureSlides(1), { bullets: [false, true] }));
+  expect(text).toContain('\nFirst point\n• A detail\nLast point\n');
 });
 
 test('text that a quick save replaced is not shown', async () => {

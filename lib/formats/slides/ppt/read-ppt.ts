@@ -1,7 +1,4 @@
-import { damagedFile, protectedFile } from '@/lib/errors';
 import { viewOf } from '@/lib/formats/binary';
-import { openCompoundFile } from '@/lib/formats/compound-file';
-import { obsoleteFile } from '@/lib/formats/content';
 import { ART, storedPicture } from '@/lib/formats/office/office-art';
 import {
   type OfficeRecord,
@@ -16,51 +13,19 @@ import type { Block, Deck } from '../model';
 import { pictureLoaders } from '../picture-cache';
 import { readDrawing, readMasterText } from './drawing';
 import { expectRecord, TYPE } from './records';
+import { attachNumbering, listSlides } from './slide-list';
+import { openStreams } from './streams';
 import { readText, utf16 } from './text';
+import { readBodyBullets } from './text-styles';
 
-const ENCRYPTED_TOKEN = 0xf3d1c4df;
-const PLAIN_EDIT_BYTES = 28;
 const UNITS_PER_POINT = 8;
 const SLIDES_LIST = 0;
 const MASTERS_LIST = 1;
+const BODY_TEXT = 1;
 const SLIDE_FOOTERS = 3;
 const FOOTER_FLAGS = { date: 0x1, userDate: 0x4, footer: 0x20 };
 
-/** A quick save appends to the file, so the latest edit that mentions an object says where it is. */
-function locateObjects(stream: Uint8Array, lastEdit: number) {
-  const offsets = new Map<number, number>();
-  const visited = new Set<number>();
-  const latest = expectRecord(stream, lastEdit, TYPE.userEditAtom);
-  if (latest.body.length > PLAIN_EDIT_BYTES) throw protectedFile();
-
-  for (let at = lastEdit; at !== 0 && !visited.has(at);) {
-    visited.add(at);
-    const edit = expectRecord(stream, at, TYPE.userEditAtom);
-    const directory = expectRecord(stream, uint32At(edit, 12), TYPE.persistDirectoryAtom);
-    for (let entry = 0; entry + 4 <= directory.body.length; entry += 4) {
-      const head = uint32At(directory, entry);
-      for (let id = head & 0xfffff, left = head >>> 20; left > 0; id++, left--) {
-        entry += 4;
-        if (!offsets.has(id)) offsets.set(id, uint32At(directory, entry));
-      }
-    }
-    at = uint32At(edit, 8);
-  }
-  return { offsets, documentId: uint32At(latest, 16) };
-}
-
-/** The slides in the order of the show, each with the text of its placeholders. */
-function listSlides(list: OfficeRecord | undefined) {
-  const slides: { id: number; slideId: number; outline: OfficeRecord[][] }[] = [];
-  for (const record of recordsIn(list)) {
-    if (record.type === TYPE.slidePersistAtom)
-      slides.push({ id: uint32At(record, 0), slideId: uint32At(record, 12), outline: [] });
-    const outline = slides.at(-1)?.outline;
-    if (record.type === TYPE.textHeaderAtom) outline?.push([]);
-    outline?.at(-1)?.push(record);
-  }
-  return slides;
-}
+const showsMaster = (slide: OfficeRecord) => ((recordIn(slide, TYPE.slideAtom)?.body[20] ?? 0) & 1) === 1;
 
 function readFooters(settings: OfficeRecord | undefined) {
   const records = recordsIn(settings);
@@ -73,22 +38,12 @@ function readFooters(settings: OfficeRecord | undefined) {
 
 /** PowerPoint 97 to 2003. Gives each slide's title, then its text, tables and pictures, without the layout. */
 export function readPpt(bytes: Uint8Array): Deck {
-  const root = openCompoundFile(bytes);
-  // A file saved for PowerPoint 95 as well has the older copy at its top, and the newer one a level down.
-  const file = root.storage('PP97_DUALSTORAGE') ?? root;
-  if (file.has('EncryptedPackage') || file.has('EncryptedSummary')) throw protectedFile();
-  if (file.has('PP40') || file.has('PersistentStorage Directory')) {
-    throw obsoleteFile();
-  }
-  const [stream, user] = [file.stream('PowerPoint Document'), file.stream('Current User')];
-  if (!stream || !user) throw damagedFile();
-  if (viewOf(user).getUint32(12, true) === ENCRYPTED_TOKEN) throw protectedFile();
-
-  const { offsets, documentId } = locateObjects(stream, viewOf(user).getUint32(16, true));
+  const { file, stream, offsets, documentId } = openStreams(bytes);
   const document = expectRecord(stream, offsets.get(documentId), TYPE.document);
   const records = recordsIn(document);
   const settings = expectRecord(document.body, 0, TYPE.documentAtom);
   const slides = listSlides(ofType(records, TYPE.slideListWithText, SLIDES_LIST));
+  attachNumbering(slides, document);
   const fonts: string[] = [];
   for (const font of recordsIn(recordIn(document, TYPE.environment, TYPE.fontCollection))) {
     if (font.type === TYPE.fontEntityAtom) fonts[font.instance] = utf16(font.body.subarray(0, 64));
@@ -100,11 +55,11 @@ export function readPpt(bytes: Uint8Array): Deck {
   );
 
   const masters = listSlides(ofType(records, TYPE.slideListWithText, MASTERS_LIST));
-  function shownMaster(slide: OfficeRecord): OfficeRecord | undefined {
+  function masterOf(slide: OfficeRecord | undefined): OfficeRecord | undefined {
     const atom = recordIn(slide, TYPE.slideAtom);
-    if (!atom || !(atom.body[20]! & 1)) return undefined;
-    const offset = offsets.get(masters.find(({ slideId }) => slideId === uint32At(atom, 12))?.id ?? -1);
-    return offset === undefined ? undefined : recordAt(stream!, offset);
+    const offset =
+      atom && offsets.get(masters.find(({ slideId }) => slideId === uint32At(atom, 12))?.id ?? -1);
+    return offset === undefined ? undefined : recordAt(stream, offset);
   }
 
   return {
@@ -112,7 +67,7 @@ export function readPpt(bytes: Uint8Array): Deck {
     height: uint32At(settings, 4) / UNITS_PER_POINT || 540,
     slideCount: slides.length,
     hasLayout: false,
-    slide(index) {
+    async slide(index) {
       const { id, outline } = slides[index]!;
       const slide = expectRecord(stream, offsets.get(id), TYPE.slide);
       const { date, footer } = readFooters(
@@ -125,12 +80,15 @@ export function readPpt(bytes: Uint8Array): Deck {
         [TYPE.dateTimeMetaCharAtom, ''],
         [TYPE.headerMetaCharAtom, ''],
       ]);
-      const context = { fonts, fields, outline, usedOutline: new Set<number>(), picture };
-      const master = shownMaster(slide);
+      const master = masterOf(slide);
+      // A title master has no text styles, and a master of its own.
+      const styles = recordsIn(masterOf(master) ?? master);
+      const bodyBullets = readBodyBullets(ofType(styles, TYPE.textMasterStyleAtom, BODY_TEXT));
+      const context = { fonts, fields, bodyBullets, outline, usedOutline: new Set<number>(), picture };
       const blocks = [
         ...readDrawing(slide, context),
-        ...outline.flatMap((text, at) => (context.usedOutline.has(at) ? [] : readText(text, [], context))),
-        ...(master ? readMasterText(master, context) : []),
+        ...outline.flatMap((text, at) => (context.usedOutline.has(at) ? [] : readText(text, context))),
+        ...(master && showsMaster(slide) ? readMasterText(master, context) : []),
       ];
       for (const text of [date, footer]) {
         const isShown = blocks.some((block) => 'text' in block && block.text === text);

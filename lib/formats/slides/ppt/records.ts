@@ -1,5 +1,5 @@
 import { damagedFile } from '@/lib/errors';
-import { type OfficeRecord, recordAt } from '@/lib/formats/office/records';
+import { type OfficeRecord, recordAt, recordIn, recordsIn } from '@/lib/formats/office/records';
 
 /** Record types, named as in [MS-PPT]. */
 export const TYPE = {
@@ -12,14 +12,18 @@ export const TYPE = {
   drawingGroup: 1035,
   drawing: 1036,
   footerPlaceholderAtom: 1056,
+  documentInfo: 2000,
   fontCollection: 2005,
   placeholderAtom: 3011,
   outlineTextRefAtom: 3998,
   textHeaderAtom: 3999,
   textCharsAtom: 4000,
   styleTextPropAtom: 4001,
+  textMasterStyleAtom: 4003,
   textBytesAtom: 4008,
   styleTextProp9Atom: 4012,
+  outlineTextProps9: 4014,
+  outlineTextPropsHeader9Atom: 4015,
   fontEntityAtom: 4023,
   cString: 4026,
   slideNumberMetaCharAtom: 4056,
@@ -32,7 +36,6 @@ export const TYPE = {
   headerMetaCharAtom: 4089,
   footerMetaCharAtom: 4090,
   progTags: 5000,
-  progBinaryTag: 5002,
   binaryTagDataBlob: 5003,
   persistDirectoryAtom: 6002,
 } as const;
@@ -42,3 +45,9 @@ export function expectRecord(bytes: Uint8Array, offset: number | undefined, type
   if (record?.type !== type) throw damagedFile();
   return record;
 }
+
+/** What versions after 97 added is kept in tags, one for each version. */
+export const laterRecord = (owner: OfficeRecord | undefined, type: number) =>
+  recordsIn(recordIn(owner, TYPE.progTags))
+    .map((tag) => recordIn(tag, TYPE.binaryTagDataBlob, type))
+    .find(Boolean);

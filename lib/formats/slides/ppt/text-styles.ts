@@ -56,37 +56,55 @@ class Fields {
   }
 }
 
-/** A StyleTextPropAtom: TextPFRun structures to the end of the text, then TextCFRun structures. */
+/** A TextPFException. */
+function readParagraphStyle(fields: Fields): Pick<ParagraphRun, 'hasBullet'> {
+  const mask = fields.read(4) ?? 0;
+  const bulletFlags = fields.read(2, mask & 0xf) ?? 0;
+  fields.skip(2, mask & 0xfdd0);
+  fields.skip(4, mask & 0x20);
+  for (let tabs = fields.read(2, mask & 0x100000) ?? 0; tabs > 0 && fields.hasMore; tabs--) fields.read(4);
+  fields.skip(2, mask & 0x210000);
+  fields.read(2, mask & 0xe0000);
+  return { hasBullet: mask & 1 ? (bulletFlags & 1) === 1 : undefined };
+}
+
+/** A TextCFException. */
+function readCharacterStyle(fields: Fields): Omit<CharacterRun, 'end'> {
+  const mask = fields.read(4) ?? 0;
+  const style = fields.read(2, mask & 0xffff) ?? 0;
+  const font = fields.read(2, mask & 0x10000);
+  fields.skip(2, mask & 0x600000);
+  const symbolFont = fields.read(2, mask & 0x800000);
+  fields.skip(2, mask & 0xa0000);
+  fields.skip(4, mask & 0x40000);
+  return { font, symbolFont, numberingIndex: (style >> 10) & 0xf };
+}
+
+/** A StyleTextPropAtom: paragraph runs to the end of the text, then character runs. */
 export function readTextRuns(record: OfficeRecord | undefined, textLength: number) {
   const paragraphs: ParagraphRun[] = [];
   const characters: CharacterRun[] = [];
   const fields = record && new Fields(record);
-
   for (let end = 0; fields?.hasMore && end <= textLength;) {
     end += fields.read(4) ?? 0;
-    const level = Math.min(8, fields.read(2) ?? 0);
-    const mask = fields.read(4) ?? 0;
-    const bulletFlags = fields.read(2, mask & 0xf) ?? 0;
-    fields.skip(2, mask & 0xfdd0);
-    fields.skip(4, mask & 0x20);
-    for (let tabs = fields.read(2, mask & 0x100000) ?? 0; tabs > 0 && fields.hasMore; tabs--) fields.read(4);
-    fields.skip(2, mask & 0x210000);
-    fields.read(2, mask & 0xe0000);
-    paragraphs.push({ end, level, hasBullet: mask & 1 ? (bulletFlags & 1) === 1 : undefined });
+    paragraphs.push({ end, level: Math.min(8, fields.read(2) ?? 0), ...readParagraphStyle(fields) });
   }
-
   for (let end = 0; fields?.hasMore && end <= textLength;) {
     end += fields.read(4) ?? 0;
-    const mask = fields.read(4) ?? 0;
-    const style = fields.read(2, mask & 0xffff) ?? 0;
-    const font = fields.read(2, mask & 0x10000);
-    fields.skip(2, mask & 0x600000);
-    const symbolFont = fields.read(2, mask & 0x800000);
-    fields.skip(2, mask & 0xa0000);
-    fields.skip(4, mask & 0x40000);
-    characters.push({ end, font, symbolFont, numberingIndex: (style >> 10) & 0xf });
+    characters.push({ end, ...readCharacterStyle(fields) });
   }
   return { paragraphs, characters };
+}
+
+/** From a master's TextMasterStyleAtom for body text: whether each level has a bullet. */
+export function readBodyBullets(record: OfficeRecord | undefined): boolean[] {
+  const bullets: boolean[] = [];
+  const fields = record && new Fields(record);
+  for (let left = fields?.read(2) ?? 0; left > 0 && fields?.hasMore; left--) {
+    bullets.push(readParagraphStyle(fields).hasBullet ?? bullets.at(-1) ?? false);
+    readCharacterStyle(fields);
+  }
+  return bullets;
 }
 
 /** A StyleTextProp9Atom, where PowerPoint 2000 added numbered lists. */

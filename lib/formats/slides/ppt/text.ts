@@ -6,27 +6,25 @@ import { unicodeText } from '@/lib/formats/office/symbols';
 import { ListCounter } from '../list-counter';
 import type { Block } from '../model';
 import { TYPE } from './records';
-import { type Numbering, readTextRuns } from './text-styles';
+import { readNumberings, readTextRuns } from './text-styles';
 
 const TITLE_TYPES = [0, 6];
-/** Body, half body and quarter body, which the usual master gives bullets. */
-const BULLETED_TYPES = [1, 7, 8];
+/** Body, half body and quarter body. */
+const BODY_TYPES = [1, 7, 8];
 
 export const utf16 = (bytes: Uint8Array | undefined) =>
   new TextDecoder('utf-16le', { ignoreBOM: true }).decode(bytes).split('\0')[0]!;
 
 export interface TextContext {
   fonts: string[];
+  /** By level, as the master sets them. */
+  bodyBullets: boolean[];
   /** By the type of record that marks it, what a "*" in the text stands for. */
   fields: Map<number, string>;
 }
 
 /** Turns one text box's records, from its TextHeaderAtom on, into paragraphs. */
-export function readText(
-  records: OfficeRecord[],
-  numberings: (Numbering | undefined)[],
-  { fonts, fields }: TextContext,
-): Block[] {
+export function readText(records: OfficeRecord[], { fonts, fields, bodyBullets }: TextContext): Block[] {
   const header = ofType(records, TYPE.textHeaderAtom);
   const narrow = ofType(records, TYPE.textBytesAtom);
   const raw = narrow
@@ -34,6 +32,7 @@ export function readText(
     : new TextDecoder('utf-16le', { ignoreBOM: true }).decode(ofType(records, TYPE.textCharsAtom)?.body);
   const textType = header ? uint32At(header, 0) : -1;
   const runs = readTextRuns(ofType(records, TYPE.styleTextPropAtom), raw.length);
+  const numberings = readNumberings(ofType(records, TYPE.styleTextProp9Atom));
 
   // Replacements are made in place, so that the offsets of runs stay true.
   const characters = raw.split('');
@@ -60,7 +59,9 @@ export function readText(
       .replace(/[\0-\b\f-\x1f]/g, '')
       .replace(/^\n+|\n+$/g, '');
     const covers = ({ end }: { end: number }) => end > start;
-    const { level = 0, hasBullet = BULLETED_TYPES.includes(textType) } = runs.paragraphs.find(covers) ?? {};
+    const style = runs.paragraphs.find(covers);
+    const level = style?.level ?? 0;
+    const hasBullet = style?.hasBullet ?? (BODY_TYPES.includes(textType) && (bodyBullets[level] ?? true));
     const numbering = hasBullet ? numberings[runs.characters.find(covers)?.numberingIndex ?? 0] : undefined;
     start += length + 1;
     if (text.trim() === '') continue;

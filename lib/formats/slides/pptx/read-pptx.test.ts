@@ -32,7 +32,7 @@ const BOX = [10, 20, 200, 100];
 test('slides come in the order of the show, not of their files', async () => {
   const deck = await open([title('One'), title('Two &amp; a half'), title('三')]);
   expect(deck).toMatchObject({ width: 960, height: 540, slideCount: 3 });
-  expect(deckText(deck)).toBe('One\n\nTwo & a half\n\n三');
+  expect(await deckText(deck)).toBe('One\n\nTwo & a half\n\n三');
 });
 
 describe('inheritance', () => {
@@ -109,7 +109,7 @@ describe('text', () => {
   test('breaks, slide numbers and symbol fonts show as on the slide', async () => {
     const alpha = run('a', '<a:rPr><a:latin typeface="Symbol"/></a:rPr>');
     const text = paragraph(`${alpha}<a:br/><a:fld type="slidenum"><a:t>‹#›</a:t></a:fld>`);
-    expect(slideText((await open(['', shape({ box: BOX, text })])).slide(1))).toBe('α\n2');
+    expect(slideText(await (await open(['', shape({ box: BOX, text })])).slide(1))).toBe('α\n2');
   });
 
   test('text that PowerPoint shrank to fit is that much smaller', async () => {
@@ -204,8 +204,8 @@ test('a damaged slide is refused by itself, and the others still show', async ()
   const deck = await open([title('One'), title('Two')], {
     parts: { 'ppt/slides/slide1.xml': '<p:sld><p:cSld><p:sp' },
   });
-  expect(slideText(deck.slide(0))).toBe('One');
-  expect(() => deck.slide(1)).toThrow('It is damaged or incomplete.');
+  expect(slideText(await deck.slide(0))).toBe('One');
+  await expect(deck.slide(1)).rejects.toThrow('It is damaged or incomplete.');
 });
 
 test('groups nested past the limit are refused', async () => {

@@ -1,5 +1,6 @@
 import { clamp } from '@/lib/clamp';
 import { damagedFile } from '@/lib/errors';
+import { readXml, type XmlPlan } from '@/lib/formats/office/stream-xml';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
 import {
   booleanAttribute,
@@ -10,6 +11,7 @@ import {
   prefixedAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { Pacer } from '@/lib/pacer';
 
 import type { Deck, DrawnSlide, Fill, Frame, Item } from '../model';
 import { pictureLoaders } from '../picture-cache';
@@ -21,6 +23,12 @@ import { shapeTreeOf } from './placeholders';
 import type { Part, Scope } from './scope';
 import { readShapeTree } from './shape-tree';
 import { points } from './units';
+
+/** A slide with hundreds of shapes runs to megabytes, so it is parsed a few shapes at a time. */
+const SLIDE_PLAN: XmlPlan = {
+  names: ['bg', 'nvGrpSpPr', 'grpSpPr', 'sp', 'cxnSp', 'pic', 'graphicFrame', 'clrMapOvr'],
+  containers: ['sld', 'cSld', 'spTree', 'grpSp'],
+};
 
 /** PowerPoint's own range: 1 to 56 inches. */
 const sideOf = (size: XmlElement | undefined, name: string, initial: number) =>
@@ -42,14 +50,15 @@ function backdrop(fill: Fill | null, frame: Frame): Item[] {
   return [{ kind: 'shape', frame, outlines: [{ data, fill, stroke: null }] }];
 }
 
-function readSlide(slide: Part, frame: Frame, scope: Scope): DrawnSlide {
+async function readSlide(slide: Part, frame: Frame, scope: Scope): Promise<DrawnSlide> {
   const parts = [slide, scope.layout, scope.master].filter((part) => part !== undefined);
   const lastShown = parts.findIndex(({ root }) => booleanAttribute(root, 'showMasterSp') === false);
   const shown = (lastShown < 0 ? [...parts] : parts.slice(0, lastShown + 1)).reverse();
-  const items = shown.flatMap((part) => {
+  let items: Item[] = [];
+  for (const part of shown) {
     const element = shapeTreeOf(part);
-    return element ? readShapeTree({ element, part: part.name }, scope) : [];
-  });
+    if (element) items = items.concat(await readShapeTree({ element, part: part.name }, scope));
+  }
   const background = readBackground(parts, scope);
   const ground = background?.kind === 'solid' ? background.color : themeColor('bg1', scope);
   return { kind: 'drawn', ground, items: [...backdrop(background, frame), ...items] };
@@ -82,15 +91,19 @@ export function readPptx(bytes: Uint8Array): Deck {
     height: frame.height,
     slideCount: slideIds.length,
     hasLayout: true,
-    slide(index) {
+    async slide(index) {
       const name = pack.target(main, slideIds[index]);
       if (!name) throw damagedFile();
-      const slide = { name, root: pack.xml(name) };
+      const pacer = new Pacer();
+      const [root] = children(await readXml(pack, name, SLIDE_PLAN, { pacer }));
+      if (!root) throw damagedFile();
+      const slide = { name, root };
       const layout = shared(name, 'slideLayout');
       const master = shared(layout?.name, 'slideMaster');
       const overrideIn = (part: Part | undefined) => childAt(part?.root, 'clrMapOvr', 'overrideClrMapping');
       return readSlide(slide, frame, {
         pack,
+        pacer,
         presentation,
         picture,
         tableStyles: () => (tableStyles ??= children(shared(main, 'tableStyles')?.root)),

@@ -1,5 +1,6 @@
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
+import type { Pacer } from '@/lib/pacer';
 
 import type { PictureLoader } from '../model';
 
@@ -18,6 +19,7 @@ export interface Sourced {
 /** Everything that the content of one slide may refer to. */
 export interface Scope {
   pack: OfficePackage;
+  pacer: Pacer;
   presentation: XmlElement;
   tableStyles(): XmlElement[];
   picture(part: string): PictureLoader;

@@ -7,6 +7,7 @@ import {
   childAt,
   children,
   descendant,
+  nestedTooDeeply,
   textOf,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
@@ -39,7 +40,12 @@ function readChart({ element, part }: Sourced, frame: Frame, { pack }: Scope): I
 }
 
 /** PowerPoint 2010 and later store the shapes that SmartArt came out as. Before that, only its words. */
-function readDiagram({ element, part }: Sourced, frame: Frame, group: Group, scope: Scope): Item[] {
+async function readDiagram(
+  { element, part }: Sourced,
+  frame: Frame,
+  group: Group,
+  scope: Scope,
+): Promise<Item[]> {
   const { pack } = scope;
   const dataPart = pack.target(part, attribute(child(element, 'relIds'), 'dm'));
   const data = dataPart ? pack.xml(dataPart) : undefined;
@@ -50,14 +56,18 @@ function readDiagram({ element, part }: Sourced, frame: Frame, group: Group, sco
   const tree = drawingPart ? child(pack.xml(drawingPart), 'spTree') : undefined;
   if (tree && group.depth === 0) {
     const place = groupPlacement(frame, plainFrame(frame.width, frame.height));
-    const items = readMembers({ element: tree, part: drawingPart! }, { place, fill: null, depth: 1 }, scope);
+    const items = await readMembers(
+      { element: tree, part: drawingPart! },
+      { place, fill: null, depth: 1 },
+      scope,
+    );
     if (items.length > 0) return items;
   }
   const words = children(child(data, 'ptLst')).flatMap((point) => paragraphsIn(child(point, 't')));
   return labelled(frame, 'Diagram', words.filter((line) => line.trim()).join(' · '));
 }
 
-function readGraphic(graphic: Sourced, group: Group, scope: Scope): Item[] {
+async function readGraphic(graphic: Sourced, group: Group, scope: Scope): Promise<Item[]> {
   const transforms = lineageOf(graphic, scope).map(({ element }) => element);
   const frame = group.place(
     readFrame(inherited(transforms, (shape) => child(shape, 'xfrm') ?? childAt(shape, 'spPr', 'xfrm'))),
@@ -77,8 +87,8 @@ function readGraphic(graphic: Sourced, group: Group, scope: Scope): Item[] {
   return labelled(frame, 'Object', name);
 }
 
-function readGroup(source: Sourced, outer: Group, scope: Scope): Item[] {
-  if (outer.depth >= MAX_GROUP_DEPTH) throw new CannotOpenError('Its content is nested too deeply.');
+function readGroup(source: Sourced, outer: Group, scope: Scope): Promise<Item[]> {
+  if (outer.depth >= MAX_GROUP_DEPTH) throw nestedTooDeeply();
   const properties = child(source.element, 'grpSpPr');
   const transform = child(properties, 'xfrm');
   const element = fillElementIn(properties);
@@ -93,7 +103,7 @@ function readGroup(source: Sourced, outer: Group, scope: Scope): Item[] {
   return readMembers(source, group, scope);
 }
 
-function readMember(member: Sourced, group: Group, scope: Scope): Item[] {
+function readMember(member: Sourced, group: Group, scope: Scope): Item[] | Promise<Item[]> {
   const { element, part } = member;
   if (booleanAttribute(identityOf(element), 'hidden')) return [];
   const isTemplate = part === scope.layout?.name || part === scope.master?.name;
@@ -112,10 +122,15 @@ function readMember(member: Sourced, group: Group, scope: Scope): Item[] {
   }
 }
 
-function readMembers({ element, part }: Sourced, group: Group, scope: Scope): Item[] {
-  const items = children(element).flatMap((member) => readMember({ element: member, part }, group, scope));
-  if (items.length > MAX_SLIDE_ITEMS)
-    throw new CannotOpenError(`A slide holds over ${MAX_SLIDE_ITEMS} shapes.`);
+async function readMembers({ element, part }: Sourced, group: Group, scope: Scope): Promise<Item[]> {
+  const items: Item[] = [];
+  for (const member of children(element)) {
+    const read = readMember({ element: member, part }, group, scope);
+    for (const item of Array.isArray(read) ? read : await read) items.push(item);
+    if (items.length > MAX_SLIDE_ITEMS)
+      throw new CannotOpenError(`A slide holds over ${MAX_SLIDE_ITEMS} shapes.`);
+    if (scope.pacer.due) await scope.pacer.breathe();
+  }
   return items;
 }
 

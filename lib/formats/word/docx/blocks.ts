@@ -1,4 +1,5 @@
 import { startsWith } from '@/lib/formats/binary';
+import { visitXml, type XmlPlan, type XmlVisitor } from '@/lib/formats/office/stream-xml';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
 import { attribute, type XmlElement } from '@/lib/formats/ooxml/xml';
 
@@ -7,11 +8,17 @@ import { Flow } from '../flow';
 import type { Block } from '../model';
 import { importedLines } from './imported-text';
 import { addParagraph } from './paragraph';
-import { pictureLoaderFor, type Story } from './story';
-import { TableReader, unwrapped } from './table';
+import { pictureLoaderFor, type Place, type Story } from './story';
+import { TableReader } from './table';
 
-/** What a body of text is made of once its tables are taken apart and its wrappers ignored. */
-export const BLOCK_PARTS = ['p', 'tblPr', 'tblGrid', 'tr', 'altChunk'] as const;
+/** Shapes and groups in their newer form, which says more than the fallback does. */
+export const understood = ['wps', 'wpg', 'wpc'];
+/** What a body of text is made of. One table, or even one cell, may hold a whole document. */
+export const BLOCK_PLAN: XmlPlan = {
+  names: ['p', 'tblPr', 'tblGrid', 'trPr', 'tcPr', 'altChunk', 'sectPr'],
+  containers: ['tbl', 'tr', 'tc'],
+  understood,
+};
 const ZIP_SIGNATURE = [0x50, 0x4b, 3, 4];
 
 function importedBlocks(altChunk: XmlElement, story: Story): Block[] {
@@ -21,7 +28,7 @@ function importedBlocks(altChunk: XmlElement, story: Story): Block[] {
     // As when Word merges the two, the outer document's styles apply.
     const source = new OfficePackage(bytes);
     const inner = { ...story, source, part: source.mainPart(), pictureLoader: pictureLoaderFor(source) };
-    return readBlocks(source.xml(inner.part), inner);
+    return readBlocks(source.xml(inner.part, { understood }), inner);
   }
   const lines = part && importedLines(part, bytes);
   return lines
@@ -29,47 +36,43 @@ function importedBlocks(altChunk: XmlElement, story: Story): Block[] {
     : [figure({ widthPt: 400, heightPt: 48 }, 'Embedded document')];
 }
 
-export class BlockReader {
-  readonly flow: Flow;
-  private readonly story: Story;
-  private table: TableReader | undefined;
+export class BlockReader implements XmlVisitor {
+  readonly root: Place;
+  private readonly open: { name: string; table: TableReader; place: Place }[] = [];
 
-  constructor(story: Story, flow = new Flow(story.composer)) {
-    this.story = story;
-    this.flow = flow;
+  constructor(story: Story) {
+    this.root = { story, flow: new Flow(story.composer) };
+  }
+
+  /** How many tables, rows and cells are open. */
+  get depth(): number {
+    return this.open.length;
+  }
+
+  enter({ tagName: name }: XmlElement): void {
+    const outer = this.open[this.open.length - 1];
+    const around = outer?.place ?? this.root;
+    const table = name === 'tbl' || !outer ? new TableReader(around, outer?.table) : outer.table;
+    this.open.push({ name, table, place: name === 'tc' ? table.beginCell() : around });
+  }
+
+  leave(): void {
+    const { name, table, place } = this.open.pop()!;
+    if (name === 'tc') table.endCell(place.flow.take());
+    else if (name === 'tr') table.endRow();
   }
 
   add(element: XmlElement): void {
-    switch (element.tagName) {
-      case 'p':
-        this.table = undefined;
-        return addParagraph(element, this.story, this.flow);
-      case 'tblPr':
-        return void this.beginTable(element);
-      case 'tblGrid':
-        return (this.table ?? this.beginTable()).setGrid(element);
-      case 'tr':
-        return (this.table ?? this.beginTable()).addRow(element);
-      case 'altChunk':
-        for (const block of importedBlocks(element, this.story)) this.flow.blocks.push(block);
-    }
-  }
-
-  /** Hands over the blocks read so far. */
-  take(): Block[] {
-    this.table = undefined;
-    return this.flow.take();
-  }
-
-  private beginTable(properties?: XmlElement): TableReader {
-    this.table = new TableReader(properties, this.story, this.flow);
-    this.flow.blocks.push(this.table.table);
-    return this.table;
+    const { table, place: { story, flow } = this.root } = this.open[this.open.length - 1] ?? {};
+    if (table?.isInDeletedRow) return;
+    if (element.tagName === 'p') addParagraph(element, story, flow);
+    else if (element.tagName !== 'altChunk') table?.setProperties(element);
+    else for (const block of importedBlocks(element, story)) flow.blocks.push(block);
   }
 }
 
-export const readBlocks: Story['readBlocks'] = (container, story, flow) => {
-  const reader = new BlockReader(story, flow);
-  for (const element of unwrapped(container, BLOCK_PARTS)) reader.add(element);
-  return reader.take();
+export const readBlocks: Story['readBlocks'] = (container, story) => {
+  const reader = new BlockReader(story);
+  if (container) visitXml(container, BLOCK_PLAN, reader);
+  return reader.root.flow.take();
 };

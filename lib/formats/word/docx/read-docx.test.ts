@@ -22,6 +22,7 @@ import {
 import { inkOn } from '../formatting';
 import { wordPlainText } from '../plain-text';
 import { readWord } from '../read-word';
+import { screenItems } from '../screen-items';
 
 const read = (bytes) => readWord(bytes, 'docx', { pacer: new Pacer() });
 const blocksOf = async (bytes) => (await read(bytes)).sections.flatMap((section) => section.blocks);
@@ -147,6 +148,7 @@ describe('a DOCX', () => {
       `<w:r><w:sym w:font="Wingdings" w:char="F0FC"/></w:r>${run('m', '<w:rFonts w:ascii="Symbol"/>')}`,
       '✓μ',
     ],
+    ['a code that its symbol font lacks as a box', '<w:r><w:sym w:font="Symbol" w:char="F094"/></w:r>', '□'],
     ['markup as text', run('&lt;script&gt;&#233;&amp;amp;'), '<script>é&amp;'],
     [
       'an equation on one line',
@@ -180,6 +182,20 @@ describe('a DOCX', () => {
       },
       { cells: [{ column: 0 }, { blocks: [{ kind: 'table' }, {}] }, { column: 2, continuesAbove: true }] },
     ]);
+  });
+
+  test('keeps tables without properties apart, and counts nothing in a deleted row', async () => {
+    const bare = (...rows) => `<w:tbl>${rows.join('')}</w:tbl>`;
+    const deleted = row([table([], [[item('Gone', 1)]]) + item('Gone', 1)], '<w:del/>');
+    const bytes = docx(bare(deleted, row([item('Kept', 1)])) + bare(row(['Other'])));
+    expect((await blocksOf(bytes)).map(({ rows }) => rows.length)).toEqual([1, 1]);
+    expect(await linesOf(bytes)).toEqual(['1. Kept', 'Other']);
+  });
+
+  test('lists a cell that holds the whole document as if it were the body', async () => {
+    const document = await read(longDocx(20, { isInOneCell: true }));
+    expect(document.sections[0].blocks).toMatchObject([{ rows: [{ cells: [{ column: 0 }] }] }]);
+    expect(screenItems(document)).toEqual(screenItems(await read(longDocx(20))));
   });
 
   test('keeps white text readable when the shape behind it is left out', async () => {

@@ -1,6 +1,6 @@
 import { damagedFile } from '@/lib/errors';
+import { readXml, streamXml } from '@/lib/formats/office/stream-xml';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
-import { streamElements } from '@/lib/formats/ooxml/stream-elements';
 import { attribute, child, childAt, children, descendant, type XmlElement } from '@/lib/formats/ooxml/xml';
 import type { Work } from '@/lib/pacer';
 import { remembered } from '@/lib/remembered';
@@ -10,31 +10,15 @@ import type { Block, Running, Section, WordDocument } from '../model';
 import { Notes } from '../notes';
 import type { Opening } from '../opening';
 import { pageSetup, runningInUse } from '../page-setup';
-import { BLOCK_PARTS, BlockReader, readBlocks } from './blocks';
+import { BLOCK_PLAN, BlockReader, readBlocks, understood } from './blocks';
 import { listFinder } from './numbering';
 import { childValue, isOn, points } from './properties';
 import { pictureLoaderFor, type Story } from './story';
 import { StyleSheet } from './styles';
-import { unwrapped } from './table';
 
-/** Shapes and groups in their newer form, which says more than the fallback does. */
-const understood = ['wps', 'wpg', 'wpc'];
-
-/** A stand-in for the root of a part that may be absent or very long, holding only the elements named. */
-async function partWith(
-  source: OfficePackage,
-  type: string,
-  names: string[],
-  { pacer }: Work,
-): Promise<XmlElement> {
-  const root: XmlElement = { tagName: type, attributes: {}, children: [] };
-  const part = source.related(source.mainPart(), type);
-  if (part)
-    await streamElements(source, part, { names, understood }, { pacer }, (element) =>
-      root.children.push(element),
-    );
-  return root;
-}
+/** Some elements of a part that may be absent or very long. */
+const partWith = (source: OfficePackage, type: string, names: string[], work: Work) =>
+  readXml(source, source.related(source.mainPart(), type), { names, understood }, work);
 
 function themeFonts(source: OfficePackage): Story['themeFonts'] {
   const part = source.related(source.mainPart(), 'theme');
@@ -116,16 +100,23 @@ export async function readDocx(bytes: Uint8Array, work: Work, opening: Opening):
   const body = new BlockReader(story);
   const makeSection = sectionMaker(story, isOn(child(settings, 'evenAndOddHeaders')));
   const sections: Section[] = [];
-  const names = [...BLOCK_PARTS, 'sectPr', 'AlternateContent'];
-  await streamElements(source, part, { names, understood }, work, (found) => {
-    for (const element of names.includes(found.tagName) ? [found] : unwrapped(found, names)) {
+  const { flow } = body.root;
+  const advance = () => opening.advance(sections, flow.blocks);
+  await streamXml(source, part, BLOCK_PLAN, work, {
+    enter: (container) => body.enter(container),
+    add(element) {
       body.add(element);
+      if (body.depth > 0) return;
       const sectPr = element.tagName === 'sectPr' ? element : childAt(element, 'pPr', 'sectPr');
-      if (sectPr) sections.push(makeSection(sectPr, body.take()));
-      opening.advance(sections, body.flow.blocks);
-    }
+      if (sectPr) sections.push(makeSection(sectPr, flow.take()));
+      advance();
+    },
+    leave() {
+      body.leave();
+      if (body.depth === 1) advance();
+    },
   });
-  const rest = body.take();
+  const rest = flow.take();
   if (rest.length > 0) sections.push(makeSection(undefined, rest));
   if (sections.length === 0) {
     const root = source.xml(part);

@@ -23,7 +23,13 @@ export interface Story {
   /** One for each picture, so that a picture shown many times is unpacked and stored once. */
   pictureLoader(part: string | undefined): Figure['load'];
   /** Reads the paragraphs and tables inside an element. */
-  readBlocks(container: XmlElement | undefined, story: Story, flow?: Flow): Block[];
+  readBlocks(container: XmlElement | undefined, story: Story): Block[];
+}
+
+/** Where the next paragraph goes. */
+export interface Place {
+  story: Story;
+  flow: Flow;
 }
 
 export const pictureLoaderFor = (source: OfficePackage): Story['pictureLoader'] =>

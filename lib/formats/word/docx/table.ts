@@ -2,11 +2,11 @@ import { clamp } from '@/lib/clamp';
 import { attribute, booleanAttribute, child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
 
 import { Flow } from '../flow';
-import type { Cell, Table } from '../model';
+import type { Block, Cell, Table } from '../model';
 import { isEmpty } from '../reading-order';
 import { isDeleted } from './paragraph';
 import { childNumber, childValue, isOn, isVisibleBorder, points, shadingOf, valueOf } from './properties';
-import type { Story } from './story';
+import type { Place } from './story';
 import { layer, ownStyle, type Style } from './styles';
 
 const MOST_COLUMNS = 256;
@@ -16,67 +16,90 @@ const LOOK_BITS = { firstRow: 0x20, firstColumn: 0x80, noHBand: 0x200 };
 
 const hasBorder = (borders: XmlElement | undefined) => children(borders).some(isVisibleBorder);
 
-/** Elements of one name, looking through content controls and other wrappers. */
-export const unwrapped = (parent: XmlElement | undefined, names: readonly string[]): XmlElement[] =>
-  children(parent).flatMap((element) =>
-    names.includes(element.tagName) ? element : unwrapped(element, names),
-  );
-
-/** Builds a table a row at a time, since one table may be most of a document. */
+/** Builds a table as its parts are met. */
 export class TableReader {
-  readonly table: Table = { kind: 'table', columnsPt: [], hasBorders: false, rows: [] };
-  private readonly story: Story;
-  private readonly flow: Flow;
-  private readonly properties: XmlElement | undefined;
-  private readonly ancestry: XmlElement[];
+  private readonly table: Table = { kind: 'table', columnsPt: [], hasBorders: false, rows: [] };
+  private readonly around: Place;
+  private readonly outer: TableReader | undefined;
   private readonly looks = new Map<string, { base: Style; shading: string | undefined }>();
+  private ancestry: XmlElement[] = [];
+  private tblPr: XmlElement | undefined;
+  private trPr: XmlElement | undefined;
+  private tcPr: XmlElement | undefined;
+  private cells: Cell[] = [];
+  private column = 0;
+  private isRowDeleted = false;
 
-  constructor(properties: XmlElement | undefined, story: Story, flow: Flow) {
-    this.story = story;
-    this.flow = flow;
-    this.properties = properties;
-    this.ancestry = story.styles.ancestry(childValue(properties, 'tblStyle'));
-    const borders = [...this.ancestry.map((style) => child(style, 'tblPr')), properties]
-      .map((layer) => child(layer, 'tblBorders'))
-      .filter(Boolean);
-    this.table.hasBorders = hasBorder(borders.pop());
-    this.table.isRightToLeft = isOn(child(properties, 'bidiVisual'));
+  constructor(around: Place, outer: TableReader | undefined) {
+    this.around = around;
+    this.outer = outer;
+    around.flow.blocks.push(this.table);
   }
 
-  setGrid(grid: XmlElement): void {
-    this.table.columnsPt = children(grid, 'gridCol').map((column) => Math.max(points(column, 'w') ?? 0, 0));
+  get isInDeletedRow(): boolean {
+    return this.isRowDeleted || (this.outer?.isInDeletedRow ?? false);
   }
 
-  addRow(row: XmlElement): void {
-    const trPr = child(row, 'trPr');
-    if (isDeleted(trPr)) return;
-    const cells: Cell[] = [];
-    let column = clamp(Math.floor(childNumber(trPr, 'gridBefore') ?? 0), 0, MOST_COLUMNS);
-    for (const element of unwrapped(row, ['tc'])) {
-      const tcPr = child(element, 'tcPr');
-      const cell = this.readCell(element, tcPr, column);
-      column += cell.span;
-      this.widenGrid(column, (points(child(tcPr, 'tcW'), 'w') ?? 0) / cell.span);
-      this.table.hasBorders ||= hasBorder(child(tcPr, 'tcBorders'));
-      const previous = cells[cells.length - 1];
-      if (previous && continuesMerge(child(tcPr, 'hMerge')) && cell.blocks.every(isEmpty))
-        previous.span += cell.span;
-      else cells.push(cell);
+  /** Those of the table, or of the row or cell that is open. */
+  setProperties(element: XmlElement): void {
+    switch (element.tagName) {
+      case 'tblPr': {
+        this.tblPr = element;
+        this.ancestry = this.around.story.styles.ancestry(childValue(element, 'tblStyle'));
+        const borders = [...this.ancestry.map((style) => child(style, 'tblPr')), element]
+          .map((layer) => child(layer, 'tblBorders'))
+          .filter(Boolean);
+        this.table.hasBorders = hasBorder(borders.pop());
+        this.table.isRightToLeft = isOn(child(element, 'bidiVisual'));
+        break;
+      }
+      case 'tblGrid':
+        children(element, 'gridCol').forEach((column, index) => {
+          this.table.columnsPt[index] ||= Math.max(points(column, 'w') ?? 0, 0);
+        });
+        break;
+      case 'trPr':
+        this.trPr = element;
+        this.isRowDeleted = isDeleted(element);
+        this.column ||= clamp(Math.floor(childNumber(element, 'gridBefore') ?? 0), 0, MOST_COLUMNS);
+        break;
+      case 'tcPr':
+        this.tcPr = element;
     }
-    if (cells.length > 0) this.table.rows.push({ cells, isHeader: isOn(child(trPr, 'tblHeader')) });
   }
 
-  private readCell(element: XmlElement, tcPr: XmlElement | undefined, column: number): Cell {
-    const { base, shading } = this.lookAt(column);
-    const flow = new Flow(this.story.composer, this.flow.fields);
-    const blocks = this.story.readBlocks(element, { ...this.story, base }, flow);
+  beginCell(): Place {
+    const { story, flow } = this.around;
+    this.tcPr = undefined;
     return {
-      column,
-      span: clamp(Math.floor(childNumber(tcPr, 'gridSpan') ?? 1), 1, MOST_COLUMNS),
-      continuesAbove: this.table.rows.length > 0 && continuesMerge(child(tcPr, 'vMerge')),
-      shading: child(tcPr, 'shd') ? shadingOf(child(tcPr, 'shd')) : shading,
-      blocks,
+      story: { ...story, base: this.lookAt(this.column).base },
+      flow: new Flow(story.composer, flow.fields),
     };
+  }
+
+  endCell(blocks: Block[]): void {
+    if (this.isRowDeleted) return;
+    const { tcPr, column } = this;
+    const span = clamp(Math.floor(childNumber(tcPr, 'gridSpan') ?? 1), 1, MOST_COLUMNS);
+    this.column += span;
+    this.widenGrid(this.column, (points(child(tcPr, 'tcW'), 'w') ?? 0) / span);
+    this.table.hasBorders ||= hasBorder(child(tcPr, 'tcBorders'));
+    const previous = this.cells[this.cells.length - 1];
+    if (previous && continuesMerge(child(tcPr, 'hMerge')) && blocks.every(isEmpty)) previous.span += span;
+    else {
+      const continuesAbove = this.table.rows.length > 0 && continuesMerge(child(tcPr, 'vMerge'));
+      const shading = child(tcPr, 'shd') ? shadingOf(child(tcPr, 'shd')) : this.lookAt(column).shading;
+      this.cells.push({ column, span, continuesAbove, shading, blocks });
+    }
+  }
+
+  endRow(): void {
+    const { cells, trPr } = this;
+    if (cells.length > 0) this.table.rows.push({ cells, isHeader: isOn(child(trPr, 'tblHeader')) });
+    this.cells = [];
+    this.column = 0;
+    this.trPr = undefined;
+    this.isRowDeleted = false;
   }
 
   /** Generated files often leave the grid out, or give it no widths. */
@@ -88,7 +111,7 @@ export class TableReader {
   }
 
   private uses(region: keyof typeof LOOK_BITS): boolean {
-    const look = child(this.properties, 'tblLook');
+    const look = child(this.tblPr, 'tblLook');
     return (
       booleanAttribute(look, region) ?? (parseInt(valueOf(look) ?? '04A0', 16) & LOOK_BITS[region]) !== 0
     );
@@ -110,11 +133,11 @@ export class TableReader {
       ...this.ancestry,
       ...regions.flatMap((region) => conditional.filter((part) => attribute(part, 'type') === region)),
     ];
-    const shadings = [this.properties, ...layers.map((part) => child(part, 'tcPr'))].map((part) =>
+    const shadings = [this.tblPr, ...layers.map((part) => child(part, 'tcPr'))].map((part) =>
       child(part, 'shd'),
     );
     look = {
-      base: layers.map(ownStyle).reduce(layer, this.story.styles.defaults),
+      base: layers.map(ownStyle).reduce(layer, this.around.story.styles.defaults),
       shading: shadingOf(shadings.filter(Boolean).pop()),
     };
     this.looks.set(key, look);
