@@ -1,4 +1,4 @@
-import { compoundFile } from '@/testing/fixtures/word-doc';
+import { compoundFile } from '@/testing/fixtures/office-binary';
 
 import { viewOf } from './binary';
 import { openCompoundFile } from './compound-file';

@@ -1,5 +1,5 @@
 import { MAX_WHOLE_PART_BYTES } from '@/constants/office-limits';
-import { compoundFile } from '@/testing/fixtures/word-doc';
+import { compoundFile } from '@/testing/fixtures/office-binary';
 import { zipped } from '@/testing/fixtures/word-docx';
 
 import { OfficePackage } from './package';

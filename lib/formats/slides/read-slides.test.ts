@@ -4,7 +4,8 @@ import * as fc from 'fast-check';
 import { zipSync } from 'fflate';
 
 import { buildPptx, pptxParts, talkSlides } from '@/testing/fixtures/decks';
-import { buildPpt, compoundFileOf, lectureSlides, pptStreams } from '@/testing/fixtures/old-decks';
+import { compoundFile } from '@/testing/fixtures/office-binary';
+import { buildPpt, lectureSlides, pptStreams } from '@/testing/fixtures/old-decks';
 import { runOnHermes, testOnHermes } from '@/testing/hermes';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 
@@ -45,7 +46,7 @@ async function opensOrRefuses(bytes, format) {
 
 describe.each([
   ['pptx', TALK, zipSync],
-  ['ppt', LECTURE, compoundFileOf],
+  ['ppt', LECTURE, compoundFile],
 ])('a damaged %s opens or is refused', (format, parts, pack) => {
   const whole = pack(parts);
   const options = { seed: 4, numRuns: 150 };
@@ -84,7 +85,7 @@ testOnHermes('both readers give the same text on Hermes', async () => {
   );
   expect(expected[0]).toContain('• Point 1 of the talk');
   expect(
-    await runOnHermes(require.resolve('@/bench/suites/slides-and-text.hermes.ts'), { files }, 'deckTexts'),
+    await runOnHermes(require.resolve('@/bench/suites/slides.hermes.ts'), { files }, 'deckTexts'),
   ).toEqual(expected);
 });
 

@@ -1,6 +1,6 @@
+import { compoundFile } from '@/testing/fixtures/office-binary';
 import {
   buildPpt,
-  compoundFileOf,
   lectureSlides,
   masterPrompt,
   numberedBox,
@@ -65,18 +65,18 @@ describe('other versions', () => {
   const from95 = { 'PowerPoint Document': Buffer.alloc(64), 'PersistentStorage Directory': Buffer.alloc(8) };
 
   test('PowerPoint 95 is refused', async () => {
-    await expect(textOf(compoundFileOf(from95))).rejects.toThrow('before 1997');
+    await expect(textOf(compoundFile(from95))).rejects.toThrow('before 1997');
   });
 
   test('a file saved for both 95 and 97 shows its newer copy', async () => {
     const newer = Object.entries(streams).map(([name, bytes]) => [`PP97_DUALSTORAGE/${name}`, bytes]);
-    expect(await textOf(compoundFileOf({ ...from95, ...Object.fromEntries(newer) }))).toBe('Hello');
+    expect(await textOf(compoundFile({ ...from95, ...Object.fromEntries(newer) }))).toBe('Hello');
   });
 
   test('an encrypted file is refused as protected', async () => {
     const user = Buffer.from(streams['Current User']);
     user.writeUInt32LE(0xf3d1c4df, 12);
-    await expect(textOf(compoundFileOf({ ...streams, 'Current User': user }))).rejects.toThrow(
+    await expect(textOf(compoundFile({ ...streams, 'Current User': user }))).rejects.toThrow(
       'password-protected',
     );
   });

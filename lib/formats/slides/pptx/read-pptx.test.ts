@@ -2,6 +2,7 @@ import {
   buildPptx,
   content,
   CONTENT_BOX,
+  crowdedSlide,
   graphic,
   group,
   paragraph,
@@ -33,6 +34,11 @@ test('slides come in the order of the show, not of their files', async () => {
   const deck = await open([title('One'), title('Two &amp; a half'), title('三')]);
   expect(deck).toMatchObject({ width: 960, height: 540, slideCount: 3 });
   expect(await deckText(deck)).toBe('One\n\nTwo & a half\n\n三');
+});
+
+test('a slide that is parsed in many pieces loses no shape', async () => {
+  const steps = Array.from({ length: 400 }, (_, index) => `Step ${index + 1}`);
+  expect(await textOf(crowdedSlide(400) + title('After'))).toBe([...steps, 'After'].join('\n'));
 });
 
 describe('inheritance', () => {
