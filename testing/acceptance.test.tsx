@@ -1,10 +1,11 @@
-// The spec's acceptance checks that no feature's own Android test holds.
+// The spec's acceptance checks that no feature's own test takes through the real routes.
 import fs from 'node:fs';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { filesAt } from './fixtures/small-documents';
 import { numberedPdf } from './fixtures/tool-pdfs';
+import { budgetXlsx } from './fixtures/xlsx';
 import { pageTexts } from './pdf-checks';
 import { bootPhone } from './phone';
 import { findRow, listedNames, press, renderApp, settle } from './render-app';
@@ -69,4 +70,18 @@ test('acceptance check 7: a split by "2-4" has 3 pages, and "4-9" is rejected', 
   expect(outputs.map((name) => pageTexts(at(`Documents/Converted/${name}`)))).toEqual([
     ['Apage2', 'Apage3', 'Apage4'],
   ]);
+});
+
+test('acceptance check 12: offline, an XLSX file opens from Home, and neither has an ad area', async () => {
+  const adArea = () => screen.queryByLabelText('Advertisement', { includeHiddenElements: true });
+  const fetched = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  bootPhone({ 'Download/Budget.xlsx': budgetXlsx({ receipts: 1 }) });
+  await renderApp();
+  const row = await findRow('Budget.xlsx');
+  expect(adArea()).toBeNull();
+  fireEvent.press(row);
+  expect(await screen.findByText('$1,250.50')).toBeOnTheScreen();
+  expect(adArea()).toBeNull();
+  expect(fetched).not.toHaveBeenCalled();
+  fetched.mockRestore();
 });
