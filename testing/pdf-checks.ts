@@ -49,6 +49,11 @@ export const expanded = (pdf: Pdf, password = '') =>
 export const encrypted = (pdf: Pdf, password: string, ...cipher: string[]) =>
   qpdf(pdf, '--allow-weak-crypto', '--encrypt', password, 'the owner', ...cipher, '--', '-');
 
+/** What the file's owner allows, as in `{ extract: false, ... }`. */
+export const permissionsOf = (pdf: Pdf, password = '') =>
+  JSON.parse(qpdf(pdf, `--password=${password}`, '--json', '--json-key=encrypt').toString()).encrypt
+    .capabilities;
+
 /** Each picture as "width x height encoding". */
 export const picturesIn = (pdf: Pdf) =>
   withFile(pdf, (file) => execFileSync('pdfimages', ['-list', file], OPTIONS))

@@ -12,7 +12,7 @@ import {
   streamOf,
 } from '@/testing/fixtures/tool-pdfs';
 import { inkBox } from '@/testing/ink';
-import { complaints, encrypted, expanded, pageTexts, qpdf } from '@/testing/pdf-checks';
+import { complaints, encrypted, expanded, pageTexts, permissionsOf, qpdf } from '@/testing/pdf-checks';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 
 import { mergePdfs } from './merge';
@@ -116,6 +116,15 @@ describe('merging', () => {
     const bytes = await mergePdfs(inputs, work);
     expect(pageTexts(bytes, 'first')).toHaveLength(3);
     expect(complaints(bytes, 'second').join()).toContain('invalid password');
+  });
+
+  test("keeps an owner's restrictions, as a split does", async () => {
+    const plain = await numberedPdf('A', 2);
+    const restricted = encrypted(plain, '', '256', '--extract=n');
+    for (const bytes of [await merged(plain, restricted), await part(restricted, 2)]) {
+      expect(permissionsOf(bytes)).toMatchObject({ extract: false, modify: true });
+      expect(pageTexts(bytes).at(-1)).toBe('Apage2');
+    }
   });
 
   test('allows 2,000 pages and no more', async () => {

@@ -6,20 +6,24 @@ import type { OpenPdf, Protection } from './open';
 import { Assembly } from './pages/assembly';
 import { Source } from './pages/source';
 
-/** Each input is opened when its turn comes. The result is protected like the first that is protected. */
+/**
+ * Each input is opened when its turn comes. The result is protected like the first that needs a password or,
+ * without one, like the first that is restricted.
+ */
 export async function mergePdfs(
   inputs: ((work: Work) => Promise<OpenPdf>)[],
   work: Work,
 ): Promise<Uint8Array> {
   const assembly = new Assembly();
-  let protection: Protection | null = null;
+  const protections: Protection[] = [];
   for (const [index, open] of inputs.entries()) {
     const turn = turnOf(stageOf(work, 0, 0.7), index, inputs.length);
     const opened = await open(stageOf(turn, 0, 0.7));
     const source = new Source(opened.document);
     checkMergedPages(assembly.pageCount + source.pages.length);
-    protection ??= opened.protection;
+    if (opened.protection) protections.push(opened.protection);
     await assembly.add(source, source.pages, stageOf(turn, 0.7, 1));
   }
+  const protection = protections.find(({ needsPassword }) => needsPassword) ?? protections[0] ?? null;
   return assembly.write(protection, stageOf(work, 0.7, 1));
 }

@@ -11,7 +11,7 @@ import {
   showing,
   streamOf,
 } from '@/testing/fixtures/tool-pdfs';
-import { complaints, encrypted, expanded, pageTexts, qpdf } from '@/testing/pdf-checks';
+import { complaints, encrypted, expanded, pageTexts, permissionsOf, qpdf } from '@/testing/pdf-checks';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 
 import { openPdf, savePdf } from './open';
@@ -63,8 +63,19 @@ describe('a protected PDF', () => {
 
   test('that opens without a password ignores one that is given', async () => {
     const { protection, document } = await openPdf(encrypted(plain, '', '256'), work, 'unneeded');
-    expect([protection, document.getPageCount()]).toEqual([null, 2]);
+    expect([protection.needsPassword, document.getPageCount()]).toEqual([false, 2]);
   });
+
+  test.each(CIPHERS.flatMap((cipher) => ['', 'sesame'].map((password) => [cipher, password])))(
+    "keeps its owner's password and restrictions: %j, opened with '%s'",
+    async ([bits, ...options], password) => {
+      const restricted = encrypted(plain, password, bits, ...options, '--extract=n');
+      const saved = await resaved(restricted, password);
+      expect(permissionsOf(saved, password)).toEqual(permissionsOf(restricted, password));
+      expect(permissionsOf(saved, 'the owner')).toMatchObject({ extract: false });
+      expect(pageTexts(saved, password)).toEqual(['Apage1', 'Apage2']);
+    },
+  );
 });
 
 describe('an untidy PDF', () => {

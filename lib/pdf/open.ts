@@ -13,7 +13,6 @@ export type { Protection };
 
 export interface OpenPdf {
   document: PDFDocument;
-  /** Null unless it took a password to open the file. */
   protection: Protection | null;
 }
 

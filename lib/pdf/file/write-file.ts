@@ -7,12 +7,14 @@ import type { Pacer, Work } from '@/lib/pacer';
 import { hasName, isText } from './objects';
 import { bytesOf } from './syntax';
 
-/** What it takes to write a file that opens with the password of another. */
+/** What it takes to write a file with the passwords and restrictions of another. */
 export interface Protection {
   /** The /Encrypt dictionary and the /ID array, in PDF syntax. */
   dictionary: string;
   id: string;
   coversMetadata: boolean;
+  /** If not, it only holds the owner's restrictions. */
+  needsPassword: boolean;
   encryptString(objectNumber: number, bytes: Uint8Array): Uint8Array;
   encryptStream(objectNumber: number, bytes: Uint8Array, pacer: Pacer): Promise<Uint8Array>;
 }

@@ -64,7 +64,9 @@ export function decryption(method: Method, key: Uint8Array, bytes: Uint8Array): 
   };
 }
 
-export function aesEncryption(key: Uint8Array, bytes: Uint8Array): Conversion {
+export function encryption(method: Method, key: Uint8Array, bytes: Uint8Array): Conversion {
+  // RC4 is its own inverse.
+  if (method === 'none' || method === 'rc4') return decryption(method, key, bytes);
   const paddingBytes = BLOCK_BYTES - (bytes.length % BLOCK_BYTES);
   const firstVector = crypto.getRandomValues(new Uint8Array(BLOCK_BYTES));
   let vector: Uint8Array = firstVector;

@@ -5,27 +5,8 @@ import { rawMessage } from '@/lib/errors';
 import * as ciphers from '@/node_modules/@cantoo/pdf-lib/cjs/core/crypto';
 import PDFObjectParser from '@/node_modules/@cantoo/pdf-lib/cjs/core/parser/PDFObjectParser';
 import PDFContext from '@/node_modules/@cantoo/pdf-lib/cjs/core/PDFContext';
-import PDFSecurity from '@/node_modules/@cantoo/pdf-lib/cjs/core/security/PDFSecurity';
 
 import { bytesOf } from '../file/syntax';
-
-const ALL_PERMISSIONS = {
-  printing: 'highResolution',
-  modifying: true,
-  copying: true,
-  annotating: true,
-  fillingForms: true,
-  contentAccessibility: true,
-  documentAssembly: true,
-} as const;
-
-/** What a file says of its encryption, with the key that its password gave. */
-export interface Lock {
-  /** In PDF syntax. */
-  dictionary: string;
-  fileId: Uint8Array;
-  fileKey: Uint8Array;
-}
 
 export const md5 = (bytes: Uint8Array): Uint8Array => ciphers.calculateMD5(bytes, 0, bytes.length);
 
@@ -48,12 +29,4 @@ export function findFileKey(dictionary: string, fileId: Uint8Array, password: st
     if (/password/i.test(rawMessage(error))) return null;
     throw error;
   }
-}
-
-export function newAes128Lock(userPassword: string): Lock {
-  const context = PDFContext.create();
-  const options = { userPassword, algorithm: 'AES-128', permissions: ALL_PERMISSIONS } as const;
-  const security = PDFSecurity.create(context, options).encrypt();
-  const dictionary = String(context.lookup(context.trailerInfo.Encrypt));
-  return { dictionary, fileId: security['id'], fileKey: security['encryptionKey'] };
 }

@@ -17,9 +17,15 @@ import type { PdfFile } from '../file/read-file';
 import { bytesOf, textOf } from '../file/syntax';
 import type { Protection } from '../file/write-file';
 import { PasswordError } from '../password-error';
-import { aesEncryption, atOnce, decryption, objectKey, paced, type Method } from './ciphers';
-import { findFileKey, newAes128Lock, type Lock } from './fork';
+import { atOnce, decryption, encryption, objectKey, paced, type Method } from './ciphers';
+import { findFileKey } from './fork';
 import { findRevision6Key } from './revision-6';
+
+interface Lock {
+  fileId: Uint8Array;
+  fileKey: Uint8Array;
+  needsPassword: boolean;
+}
 
 const METHODS: Record<string, Method> = { '/V2': 'rc4', '/AESV2': 'aes-128', '/AESV3': 'aes-256' };
 
@@ -45,7 +51,7 @@ function spellingsOf(password: string, revision: number): Set<string> {
   return new Set([...inLatin1, ...forms.map((form) => textOf(new TextEncoder().encode(form)))]);
 }
 
-async function openLock(dict: PDFDict, fileId: Uint8Array, password: string, pacer: Pacer) {
+async function openLock(dict: PDFDict, fileId: Uint8Array, password: string, pacer: Pacer): Promise<Lock> {
   const dictionary = standalone(dict);
   const revision = numberAt(dict, 'R') ?? 0;
   for (const spelling of spellingsOf(password, revision)) {
@@ -53,7 +59,7 @@ async function openLock(dict: PDFDict, fileId: Uint8Array, password: string, pac
       revision === 6
         ? await findRevision6Key(dict, bytesOf(spelling), pacer)
         : findFileKey(dictionary, fileId, spelling);
-    if (fileKey) return { lock: { dictionary, fileId, fileKey }, spelling };
+    if (fileKey) return { fileId, fileKey, needsPassword: spelling !== '' };
   }
   throw new PasswordError(password === '' ? 'needed' : 'wrong');
 }
@@ -69,24 +75,35 @@ function withClearStrings(object: PDFObject, decrypt: (bytes: Uint8Array) => Uin
   return object;
 }
 
-function protectionFrom(
-  { dictionary, fileId, fileKey }: Lock,
-  method: Method,
-  coversMetadata: boolean,
-): Protection {
-  const encrypting = (number: number, bytes: Uint8Array) =>
-    aesEncryption(objectKey(method, fileKey, number), bytes);
+/** With a 128-bit key, every cipher checks passwords alike, so AES can take a weaker one's place. */
+function withAes(dict: PDFDict, coversMetadata: boolean): string {
+  const kept = ['O', 'U', 'P'].map((name) => `/${name} ${dict.lookup(key(name))}`).join('');
+  const filters = '/CF<</StdCF<</CFM/AESV2/AuthEvent/DocOpen/Length 16>>>>/StmF/StdCF/StrF/StdCF';
+  return `<</Filter/Standard/V 4/R 4/Length 128${filters}/EncryptMetadata ${coversMetadata}${kept}>>`;
+}
+
+/** The file's own lock, which keeps both of its passwords and its owner's restrictions. */
+function protectionFrom(dict: PDFDict, lock: Lock, coversMetadata: boolean): Protection {
+  const { fileId, fileKey, needsPassword } = lock;
+  const takesAes = fileKey.length === 16 && numberAt(dict, 'R') !== 2;
+  function encrypterFor(use: 'StmF' | 'StrF') {
+    const method = takesAes ? 'aes-128' : methodOf(dict, use);
+    return (number: number, bytes: Uint8Array) =>
+      encryption(method, objectKey(method, fileKey, number), bytes);
+  }
+  const [forStreams, forStrings] = [encrypterFor('StmF'), encrypterFor('StrF')];
   return {
-    dictionary,
+    dictionary: takesAes ? withAes(dict, coversMetadata) : standalone(dict),
     id: `[<${toHex(fileId)}><${toHex(fileId)}>]`,
-    encryptString: (number, bytes) => atOnce(encrypting(number, bytes)),
-    encryptStream: (number, bytes, pacer) => paced(encrypting(number, bytes), pacer),
+    encryptString: (number, bytes) => atOnce(forStrings(number, bytes)),
+    encryptStream: (number, bytes, pacer) => paced(forStreams(number, bytes), pacer),
     coversMetadata,
+    needsPassword,
   };
 }
 
-/** Decrypts the file's objects in place. Gives null for a file that opens without a password. */
-export async function unlock(file: PdfFile, password: string, { pacer }: Work): Promise<Protection | null> {
+/** Decrypts the file's objects in place. */
+export async function unlock(file: PdfFile, password: string, { pacer }: Work): Promise<Protection> {
   const { context } = file;
   const { Encrypt, ID } = context.trailerInfo;
   const dict = context.lookup(Encrypt, PDFDict);
@@ -94,7 +111,7 @@ export async function unlock(file: PdfFile, password: string, { pacer }: Work): 
     throw new CannotOpenError('It is locked with a certificate or by a rights service.');
   const firstId = context.lookup(itemsAt(context.obj({ ID }), 'ID')[0]);
   const fileId = isText(firstId) ? firstId.asBytes() : new Uint8Array();
-  const { lock, spelling } = await openLock(dict, fileId, password, pacer);
+  const lock = await openLock(dict, fileId, password, pacer);
 
   const [forStreams, forStrings] = [methodOf(dict, 'StmF'), methodOf(dict, 'StrF')];
   const coversMetadata =
@@ -115,10 +132,5 @@ export async function unlock(file: PdfFile, password: string, { pacer }: Work): 
     if (pacer.due) await pacer.breathe();
   }
   context.trailerInfo.Encrypt = undefined;
-
-  if (spelling === '') return null;
-  // Using the file's own lock again keeps both of its passwords and its permissions. RC4 is too weak to keep.
-  return forStreams === forStrings && forStreams.startsWith('aes')
-    ? protectionFrom(lock, forStreams, coversMetadata)
-    : protectionFrom(newAes128Lock(spelling), 'aes-128', true);
+  return protectionFrom(dict, lock, coversMetadata);
 }
