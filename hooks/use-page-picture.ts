@@ -31,7 +31,7 @@ export function usePageSource(session: EditSession, page: number, changes: reado
     let isWanted = true;
     let preview: RenderablePdf | undefined;
     async function make(): Promise<PageSource> {
-      if (ops.length === 0 && !session.editable.needsPreview(page)) return { pdf: session.original, page };
+      if (ops.length === 0) return { pdf: session.original, page };
       const bytes = await session.editable.previewPage(page, ops);
       if (!isWanted) throw cancelled();
       preview = await openSourceForRendering(memorySource(bytes));

@@ -28,13 +28,16 @@ export function inkBox(pdfBytes, page = 1) {
   return box.right === 0 ? null : box;
 }
 
-/** The same for a PNG, in pixels. */
-export async function pngInkBox(pngBytes) {
+/** One point for each pixel. */
+export async function pdfOfPng(pngBytes) {
   const pdf = await PDFDocument.create();
   const image = await pdf.embedPng(Buffer.from(pngBytes).toString('base64'));
   pdf.addPage([image.width, image.height]).drawImage(image);
-  return inkBox(await pdf.save());
+  return pdf.save();
 }
+
+/** The same as `inkBox` for a PNG, in pixels. */
+export const pngInkBox = async (pngBytes) => inkBox(await pdfOfPng(pngBytes));
 
 /** The largest distance between matching edges of two boxes. */
 export const boxDistance = (a, b) =>

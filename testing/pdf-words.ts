@@ -35,20 +35,37 @@ export function pictureOf(pdf, options = {}) {
   return { width, height, pixels, colorAt };
 }
 
-/** The box around the pixels that clearly differ, or null. */
-export function changedBox(before, after) {
+function boxOfPixels({ width, pixels }, isWanted) {
   const box = { left: Infinity, top: Infinity, right: 0, bottom: 0 };
-  const { width, pixels } = before;
-  const others = after.pixels;
-  for (let at = 0; at < pixels.length; at += 1) {
-    if (pixels[at] - others[at] <= 48 && others[at] - pixels[at] <= 48) continue;
-    const [x, y] = [Math.floor(at / 3) % width, Math.floor(at / 3 / width)];
+  for (let at = 0; at < pixels.length; at += 3) {
+    if (!isWanted(at)) continue;
+    const [x, y] = [(at / 3) % width, Math.floor(at / 3 / width)];
     box.left = Math.min(box.left, x);
     box.top = Math.min(box.top, y);
     box.right = Math.max(box.right, x + 1);
     box.bottom = Math.max(box.bottom, y + 1);
   }
   return box.right === 0 ? null : box;
+}
+
+const differs = (one, at, other, otherAt) => {
+  for (let part = 0; part < 3; part += 1) {
+    const difference = one[at + part] - other[otherAt + part];
+    if (difference > 48 || difference < -48) return true;
+  }
+  return false;
+};
+
+/** The box around the pixels that clearly differ, or null. */
+export const changedBox = (before, after) =>
+  boxOfPixels(before, (at) => differs(before.pixels, at, after.pixels, at));
+
+/** The box around the pixels that are near "#rrggbb". Throws if there are none. */
+export function boxOfColor(picture, color) {
+  const wanted = Buffer.from(color.slice(1), 'hex');
+  const box = boxOfPixels(picture, (at) => !differs(picture.pixels, at, wanted, 0));
+  if (!box) throw new Error(`Nothing is ${color}`);
+  return box;
 }
 
 /** Up to `count` words that occur once on the page, spread over it. */

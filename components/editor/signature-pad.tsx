@@ -9,9 +9,9 @@ import { Caption } from '@/components/ui/text';
 import { INK_COLORS } from '@/constants/ink';
 import { MAX_SAVED_SIGNATURES } from '@/constants/pdf-editor-limits';
 import { border, corner, palette, space } from '@/constants/theme';
+import { clamp } from '@/lib/clamp';
 import type { Point } from '@/lib/pdf/edit/edit-op';
 import { pathOf, SIGNATURE_PEN_WIDTH } from '@/lib/pdf/editor/strokes';
-import { clamp } from '@/lib/pdf/editor/view';
 import { showError } from '@/stores/notices';
 import { keepSignature, useSignatures } from '@/stores/signatures';
 

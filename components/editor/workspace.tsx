@@ -12,7 +12,7 @@ import { useChanges } from '@/hooks/use-changes';
 import type { EditSession } from '@/hooks/use-edit-session';
 import { useEditorPage } from '@/hooks/use-editor-page';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { clamp } from '@/lib/pdf/editor/view';
+import { clamp } from '@/lib/clamp';
 
 import { EDITOR_MODES, type EditorMode } from './modes';
 import { PageEditor } from './page-editor';

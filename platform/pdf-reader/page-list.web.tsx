@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@/constants/pdf-view-limits';
 import { palette, space } from '@/constants/theme';
-import { clamp } from '@/lib/pdf/editor/view';
+import { clamp } from '@/lib/clamp';
 import type { RenderablePdf } from '@/lib/pdf/engine/engine';
 
 import { PagePicture } from './page-picture.web';

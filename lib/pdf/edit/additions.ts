@@ -1,10 +1,10 @@
 // Added text and signatures become part of the page, so that every reader shows and prints them.
 import { drawnForm, type ShippedFont } from '../fonts/shipped-font';
 import { rgbSetting } from './content/paint';
+import type { Draft, Resources } from './draft';
 import { ADDED_TEXT, type Point, type Rotation, type SignatureOp, type TextAddOp } from './edit-op';
 import type { TextBlock } from './editable-pdf';
 import { uprightFrame } from './geometry';
-import type { PageRewrite } from './page-rewrite';
 import { checkSize } from './text/plan-edit';
 import { numeral, numerals } from './values';
 
@@ -38,25 +38,24 @@ export function wrapText(text: string, size: number, maxWidth: number, font: Shi
   return { lines, width, height: lines.length * size * ADDED_TEXT.lineHeight };
 }
 
-export async function addText(
-  rewrite: PageRewrite,
+export async function textOperations(
   op: TextAddOp,
   rotation: Rotation,
   font: ShippedFont,
-): Promise<void> {
+  draft: Draft,
+  resources: Resources,
+): Promise<string> {
   const { text, size } = op.payload;
   const { matrix, width, height } = uprightFrame(op, rotation);
   const { lines } = wrapText(text, size, width, font);
-  const embedded = await rewrite.draft.addFont(font);
-  rewrite.add(
-    [
-      `${numerals(matrix)} cm ${rgbSetting(op.color, 'rg')} BT`,
-      `${rewrite.resourcesOf().nameOf('Font', embedded.ref)} ${numeral(size)} Tf`,
-      `${numeral(size * ADDED_TEXT.lineHeight)} TL 0 ${numeral(height - size * ADDED_TEXT.baseline)} Td`,
-      ...lines.map((line) => `${embedded.encodeText(line)} Tj T*`),
-      'ET',
-    ].join('\n'),
-  );
+  const embedded = await draft.addFont(font);
+  return [
+    `${numerals(matrix)} cm ${rgbSetting(op.color, 'rg')} BT`,
+    `${resources.nameOf('Font', embedded.ref)} ${numeral(size)} Tf`,
+    `${numeral(size * ADDED_TEXT.lineHeight)} TL 0 ${numeral(height - size * ADDED_TEXT.baseline)} Td`,
+    ...lines.map((line) => `${embedded.encodeText(line)} Tj T*`),
+    'ET',
+  ].join('\n');
 }
 
 export const roundedPoint = ({ x, y }: Point) => [Math.round(x * 100) / 100, Math.round(y * 100) / 100];
@@ -75,10 +74,10 @@ export function strokeOperations(strokes: Point[][], width: number, color: strin
   return `${rgbSetting(color, 'RG')} ${numeral(width)} w 1 J 1 j\n${paths.join('')}S`;
 }
 
-export function addSignature(rewrite: PageRewrite, op: SignatureOp, rotation: Rotation): void {
+export function signatureOperations(op: SignatureOp, rotation: Rotation): string {
   const { matrix, width, height } = uprightFrame(op, rotation);
   const strokes = op.payload.strokes.map((points) =>
     points.map(({ x, y }) => ({ x: x * width, y: (1 - y) * height })),
   );
-  rewrite.add(`${numerals(matrix)} cm\n${strokeOperations(strokes, op.payload.width * width, op.color)}`);
+  return `${numerals(matrix)} cm\n${strokeOperations(strokes, op.payload.width * width, op.color)}`;
 }

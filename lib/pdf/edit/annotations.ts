@@ -16,21 +16,26 @@ import type { Draft } from './draft';
 import {
   HIGHLIGHTER_OPACITY,
   NOTE_SIZE,
+  type Box,
   type EditablePage,
   type EditOp,
   type InkOp,
   type NoteOp,
   type Rotation,
 } from './edit-op';
-import { boxAround, boxAt, cornersOf, pointsOf, rotationOf } from './geometry';
+import { boxAround, boxAt, cornersOf, meets, pointsOf, rotationOf } from './geometry';
 import { shownNoteBox, storedNoteBox } from './upright-notes';
 import { colorOf, nameAt, numbersAt, rgbOf, textAt } from './values';
 
 /** Marks a stroke as this app's, and says which tool drew it. */
 const TOOL_KEY = 'PdfOfficeViewerTool';
-export const HIDDEN = 2;
+const HIDDEN = 2;
 const PRINTED = 4;
 const NOT_ROTATED = 16;
+const NOT_VIEWED = 32;
+const LOCKED = 128;
+/** Kinds of annotation that can be opaque. */
+const DRAWINGS = ['Square', 'Circle', 'Polygon', 'FreeText', 'Stamp'];
 const NOTE_COLOR = '#ffd60a';
 /** A sheet with a folded corner and three lines, in a square of NOTE_SIZE. */
 const NOTE_ICON =
@@ -44,11 +49,15 @@ export function annotationsOf(page: PDFPageLeaf) {
   });
 }
 
+/** Null for an annotation that readers don't show. */
+export const shownBoxOf = (annotation: PDFDict) =>
+  (numberAt(annotation, 'F') ?? 0) & (HIDDEN | NOT_VIEWED) ? null : boxAt(annotation, 'Rect');
+
 export function readMarks(page: PDFPageLeaf): Omit<EditablePage, 'runs'> {
   const marks: Omit<EditablePage, 'runs'> = { notes: [], strokes: [] };
   for (const { id, dict } of annotationsOf(page)) {
-    const box = dict && boxAt(dict, 'Rect');
-    if (!box || (numberAt(dict, 'F') ?? 0) & HIDDEN) continue;
+    const box = dict && shownBoxOf(dict);
+    if (!box) continue;
     const components = numbersAt(dict, 'C');
     const mark = { id, ...box, color: components.length > 0 ? colorOf(components) : NOTE_COLOR };
     // A note with a state only records that someone accepted or ticked another.
@@ -71,53 +80,70 @@ export function readMarks(page: PDFPageLeaf): Omit<EditablePage, 'runs'> {
   return marks;
 }
 
+function appearanceOf(draft: Draft, operations: string, BBox: number[], Resources: PDFDict) {
+  return {
+    N: draft.addStream(operations, draft.context.obj({ Type: 'XObject', Subtype: 'Form', BBox, Resources })),
+  };
+}
+
+export const isUnderDrawing = ({ context }: Draft, annotations: readonly PDFObject[], box: Box) =>
+  annotations.some((item) => {
+    const dict = context.lookup(item);
+    const drawing = dict instanceof PDFDict && DRAWINGS.includes(nameAt(dict, 'Subtype')) && shownBoxOf(dict);
+    return drawing && meets(drawing, box);
+  });
+
+/** `operations` draw in the page's coordinates. The margin holds accents and the pen's width. */
+export function stampOf(
+  draft: Draft,
+  page: PDFRef,
+  box: Box,
+  operations: string,
+  resources: PDFDict,
+): PDFRef {
+  const Rect = cornersOf(boxAround(pointsOf(cornersOf(box)), Math.min(box.w, box.h) / 4));
+  const AP = appearanceOf(draft, operations, Rect, resources);
+  return draft.context.register(
+    draft.context.obj({ Type: 'Annot', Subtype: 'Stamp', P: page, F: PRINTED | LOCKED, Rect, AP }),
+  );
+}
+
 function inkEntries(draft: Draft, { payload: { tool, points, width }, color }: InkOp) {
   const corners = cornersOf(boxAround(points, width / 2 + 1));
   const isHighlight = tool === 'highlighter';
   const blending = isHighlight ? { CA: HIGHLIGHTER_OPACITY, BM: 'Multiply' } : {};
-  const form = draft.context.obj({
-    Type: 'XObject',
-    Subtype: 'Form',
-    BBox: corners,
-    Resources: { ExtGState: { Ink: { Type: 'ExtGState', ...blending } } },
-  });
+  const resources = draft.context.obj({ ExtGState: { Ink: { Type: 'ExtGState', ...blending } } });
   return {
     ...blending,
     Subtype: 'Ink',
     Rect: corners,
     InkList: [points.flatMap(roundedPoint)],
     BS: { W: width },
-    AP: { N: draft.addStream(`/Ink gs ${strokeOperations([points], width, color)}`, form) },
+    AP: appearanceOf(draft, `/Ink gs ${strokeOperations([points], width, color)}`, corners, resources),
     [TOOL_KEY]: tool,
   };
 }
 
 function noteEntries(draft: Draft, op: NoteOp, rotation: Rotation) {
   const box = op.w > 0 && op.h > 0 ? op : { ...op, w: NOTE_SIZE, h: NOTE_SIZE };
-  const form = draft.context.obj({
-    Type: 'XObject',
-    Subtype: 'Form',
-    BBox: [0, 0, NOTE_SIZE, NOTE_SIZE],
-    Resources: {},
-  });
+  const icon = `${rgbSetting(op.color, 'rg')} ${NOTE_ICON}`;
   return {
     Subtype: 'Text',
     Name: 'Note',
     F: PRINTED | NOT_ROTATED,
     Rect: cornersOf(storedNoteBox(box, rotation)),
     Contents: PDFHexString.fromText(op.payload.text),
-    AP: { N: draft.addStream(`${rgbSetting(op.color, 'rg')} ${NOTE_ICON}`, form) },
+    AP: appearanceOf(draft, icon, [0, 0, NOTE_SIZE, NOTE_SIZE], draft.context.obj({})),
   };
 }
 
-/** The page's annotations after these ops, or null if the ops leave them alone. */
+/** The page's annotations after these ops. */
 export function annotationsAfter(
   draft: Draft,
   page: PDFPageLeaf,
   pageRef: PDFRef,
   ops: readonly EditOp[],
-): PDFObject[] | null {
-  if (!ops.some(({ type }) => type === 'ink' || type === 'note' || type === 'erase')) return null;
+): PDFObject[] {
   const { context } = draft;
   const saved = annotationsOf(page);
   const added: PDFRef[] = [];

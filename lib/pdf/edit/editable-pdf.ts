@@ -31,8 +31,6 @@ export interface EditablePdf {
    * Ops of other pages are ignored.
    */
   previewPage(page: number, ops: readonly EditOp[]): Promise<Uint8Array>;
-  /** Whether pdf.js would misplace something on the file's own page: the notes of a turned page. */
-  needsPreview(page: number): boolean;
   /** The whole file with the ops applied, protected as the original was. */
   save(ops: readonly EditOp[], work?: Work): Promise<Uint8Array>;
 }

@@ -61,6 +61,8 @@ export const contains = (outer: Box, inner: Box) =>
 
 export const hasArea = ({ w, h }: Box) => w > 0 && h > 0;
 
+export const meets = (one: Box, other: Box) => hasArea(overlapOf(one, other));
+
 export const pointsOf = (flat: readonly number[]): Point[] =>
   Array.from({ length: flat.length >> 1 }, (_, index) => ({ x: flat[2 * index]!, y: flat[2 * index + 1]! }));
 

@@ -7,40 +7,19 @@ import { Pacer, type Work } from '@/lib/pacer';
 import { dictAt, itemsAt, key } from '../file/objects';
 import type { FontSource } from '../fonts/shipped-font';
 import { openPdf, savePdf, type OpenPdf } from '../open';
-import { addSignature, addText, wrapText } from './additions';
-import { annotationsAfter, readMarks } from './annotations';
-import { interpretPage } from './content/interpret';
-import type { PageContent } from './content/model';
+import { wrapText } from './additions';
+import { analysePage, holdsRunOf, type Analysis } from './analysis';
+import { readMarks } from './annotations';
+import { applyOps } from './apply-ops';
 import { Draft } from './draft';
-import type { EditOp, TextEditOp, TextRun } from './edit-op';
+import type { EditOp, TextEditOp } from './edit-op';
 import type { EditablePdf } from './editable-pdf';
-import { rotationOf } from './geometry';
-import { PageRewrite } from './page-rewrite';
-import {
-  editAnnotationText,
-  readAnnotationTexts,
-  valueAfter,
-  type AnnotationText,
-} from './text/annotation-texts';
-import { applyEdits } from './text/apply-edits';
-import { findRuns } from './text/find-runs';
-import { clearTextCopies, emptyUndrawnForms } from './text/old-copies';
+import { valueAfter } from './text/annotation-texts';
+import { emptyUndrawnForms } from './text/old-copies';
 import { planEdit } from './text/plan-edit';
-import { boxOfLine, type Run } from './text/run';
-import { swingNotes } from './upright-notes';
-
-interface Analysis {
-  content: PageContent;
-  runs: Run[];
-  /** Of form fields and comments. */
-  texts: AnnotationText[];
-  locked: TextRun[];
-}
+import { boxOfLine } from './text/run';
 
 const INHERITED = ['Resources', 'MediaBox', 'CropBox', 'Rotate'].map(key);
-
-const holdsRunOf = (op: TextEditOp, { runs }: AnnotationText) =>
-  runs.some(({ shown }) => shown.id === op.payload.runId);
 
 function hasSignature({ catalog, context }: PDFDocument): boolean {
   if (dictAt(dictAt(catalog, 'Perms'), 'DocMDP')) return true;
@@ -79,16 +58,11 @@ class OpenDocument implements EditablePdf {
     const { analyses } = this;
     const known = analyses.get(page);
     if (known) return known;
-    const content = await interpretPage(this.pageAt(page).node, pacer).catch((error: unknown) => {
+    const analysis = await analysePage(this.pageAt(page).node, pacer).catch((error: unknown) => {
       throw error instanceof UserError
         ? error
         : refused(`Page ${page} is damaged, so it can't be changed.`, error);
     });
-    const analysis = {
-      content,
-      runs: findRuns(content.glyphs),
-      ...(await readAnnotationTexts(this.pageAt(page).node, pacer)),
-    };
     if (analyses.size >= REMEMBERED_PAGES) analyses.delete(analyses.keys().next().value!);
     analyses.set(page, analysis);
     return analysis;
@@ -115,36 +89,12 @@ class OpenDocument implements EditablePdf {
     return wrapText(text, size, maxWidth, await this.fonts('regular'));
   }
 
-  private async applyTo(draft: Draft, page: number, ops: readonly EditOp[], pacer: Pacer): Promise<PDFDict> {
+  private applyTo(draft: Draft, page: number, ops: readonly EditOp[], pacer: Pacer): Promise<PDFDict> {
     const { ref, node } = this.pageAt(page);
-    const revised = draft.revise(ref);
-    const annotations = annotationsAfter(draft, node, ref, ops);
-    if (annotations) revised.set(key('Annots'), draft.context.obj(annotations));
-    if (!ops.some(({ type }) => type === 'textEdit' || type === 'textAdd' || type === 'signature'))
-      return revised;
-
-    const analysis = await this.analyse(page, pacer);
-    const rewrite = new PageRewrite(draft, analysis.content);
-    const edits = new Map<string, TextEditOp>();
-    for (const op of ops) {
-      if (op.type === 'textEdit') edits.set(op.payload.runId, op);
-      if (op.type === 'textAdd') await addText(rewrite, op, rotationOf(node), await this.fonts('regular'));
-      if (op.type === 'signature') addSignature(rewrite, op, rotationOf(node));
-    }
-    const plans = [];
-    for (const op of edits.values()) {
-      if (analysis.texts.some((text) => holdsRunOf(op, text))) continue;
-      plans.push(...(await planEdit(op, analysis.runs, this.fonts)));
-    }
-    for (const text of analysis.texts) await editAnnotationText(draft, text, edits, this.fonts);
-    clearTextCopies(rewrite, node, await applyEdits(rewrite, plans));
-    rewrite.finish(node, revised);
-    return revised;
-  }
-
-  needsPreview(page: number) {
-    const { node } = this.pageAt(page);
-    return rotationOf(node) !== 0 && readMarks(node).notes.length > 0;
+    return applyOps(
+      { draft, ref, node, pacer, fonts: this.fonts, analyse: () => this.analyse(page, pacer) },
+      ops.filter((op) => op.page === page),
+    );
   }
 
   async previewPage(page: number, ops: readonly EditOp[]) {
@@ -152,13 +102,7 @@ class OpenDocument implements EditablePdf {
     const draft = new Draft(this.source.document);
     const { context } = draft;
     const { ref, node } = this.pageAt(page);
-    const revised = await this.applyTo(
-      draft,
-      page,
-      ops.filter((op) => op.page === page),
-      pacer,
-    );
-    if (rotationOf(node) !== 0) swingNotes(draft, revised, rotationOf(node));
+    const revised = await this.applyTo(draft, page, ops, pacer);
     for (const name of INHERITED) {
       const value = revised.get(name) ?? node.getInheritableAttribute(name);
       if (value) revised.set(name, value);
@@ -178,12 +122,7 @@ class OpenDocument implements EditablePdf {
   async save(ops: readonly EditOp[], work: Work = { pacer: new Pacer() }) {
     const draft = new Draft(this.source.document);
     for (const page of new Set(ops.map((op) => op.page))) {
-      await this.applyTo(
-        draft,
-        page,
-        ops.filter((op) => op.page === page),
-        work.pacer,
-      );
+      await this.applyTo(draft, page, ops, work.pacer);
       await work.pacer.breathe();
     }
     await emptyUndrawnForms(draft, work.pacer);

@@ -53,7 +53,7 @@ export class PageRewrite {
 
   /** Draws above the page, in its own coordinates and with the default state. */
   add(operations: string): void {
-    this.additions += `q\n${operations}\nQ\n`;
+    if (operations) this.additions += `q\n${operations}\nQ\n`;
   }
 
   private copyOf(stream: PDFRawStream, content: Content): PDFRef {
@@ -83,6 +83,7 @@ export class PageRewrite {
   /** Writes the changes into `revised`, the draft's copy of `page`. */
   finish(page: PDFPageLeaf, revised: PDFDict): void {
     const { draft, additions } = this;
+    if (!additions && this.changes.size === 0) return;
     const { root, strayRestores, closing } = this.content;
     this.copyForms();
     // These would undo the q that keeps the page's state away from the additions.

@@ -1,6 +1,7 @@
+import { clamp } from '@/lib/clamp';
+
 import type { Box, Point } from '../edit/edit-op';
 import type { ChangeOf } from './changes';
-import { clamp } from './view';
 
 export const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
 

@@ -1,6 +1,8 @@
+import { clamp } from '@/lib/clamp';
+
 import type { Box, Point } from '../edit/edit-op';
 import type { PageGeometry, Region } from '../engine/protocol';
-import { clamp, type Size } from './view';
+import type { Size } from './view';
 
 const A4_WIDTH = 595;
 

@@ -1,9 +1,11 @@
 // What one finger does on the page, from touching to lifting. Points come in as dp on the canvas.
+import { clamp } from '@/lib/clamp';
+
 import type { Point, Stroke, TextRun } from '../edit/edit-op';
 import { newKey, type Mark } from './changes';
 import { boxAt, distance, isErased } from './hit-test';
 import { asBox, boundsOf, type PageFrame } from './page-frame';
-import { canvasToShown, clamp, type PageView } from './view';
+import { canvasToShown, type PageView } from './view';
 
 /** In dp. */
 const TAP_TRAVEL = 8;

@@ -1,6 +1,7 @@
 // How the shown page lies on the canvas. "Shown" coordinates are the page's units, from the top left
 // of the page as it is displayed; page-frame.ts joins them to the page's own.
 import { MAX_ZOOM } from '@/constants/pdf-view-limits';
+import { clamp } from '@/lib/clamp';
 
 import type { Point } from '../edit/edit-op';
 import type { Region } from '../engine/protocol';
@@ -19,8 +20,6 @@ export interface PageView extends Point {
 export const WHOLE_PAGE: PageView = { x: 0, y: 0, scale: 0 };
 
 const MARGIN = 8;
-
-export const clamp = (value: number, least: number, most: number) => Math.max(least, Math.min(most, value));
 
 function allowedScale(scale: number, page: Size, canvas: Size): number {
   const fittingWidth = Math.max(1, canvas.width - 2 * MARGIN) / page.width;

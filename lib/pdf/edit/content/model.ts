@@ -94,6 +94,15 @@ export interface Glyph {
   isUnderScan?: boolean;
 }
 
+/** One operation that fills a path. */
+export interface Fill extends Place {
+  operator: string;
+  /** The operations that make the path. */
+  path: string;
+  box: Box;
+  state: GraphicsState;
+}
+
 export interface PageContent {
   root: Content;
   /** In the order drawn. */

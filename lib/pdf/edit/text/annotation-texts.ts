@@ -7,12 +7,11 @@ import type { Pacer } from '@/lib/pacer';
 
 import { dictAt, hasName, itemsAt, key, numberAt } from '../../file/objects';
 import type { FontSource } from '../../fonts/shipped-font';
-import { annotationsOf, HIDDEN } from '../annotations';
+import { annotationsOf, shownBoxOf } from '../annotations';
 import { interpretAppearance } from '../content/interpret';
 import type { PageContent } from '../content/model';
 import type { Draft } from '../draft';
 import type { TextEditOp, TextRun } from '../edit-op';
-import { boxAt } from '../geometry';
 import { PageRewrite } from '../page-rewrite';
 import { streamAt, textAt } from '../values';
 import { applyEdits } from './apply-edits';
@@ -66,8 +65,8 @@ export async function readAnnotationTexts(page: PDFPageLeaf, pacer: Pacer) {
   const texts: AnnotationText[] = [];
   const locked: TextRun[] = [];
   for (const { id, item, dict } of annotationsOf(page)) {
-    const box = dict && boxAt(dict, 'Rect');
-    if (!box || (numberAt(dict, 'F') ?? 0) & HIDDEN) continue;
+    const box = dict && shownBoxOf(dict);
+    if (!box) continue;
     const isField = hasName(dict, 'Subtype', 'Widget');
     if (!isField && !hasName(dict, 'Subtype', 'FreeText')) continue;
     const entry = isField ? 'V' : 'Contents';

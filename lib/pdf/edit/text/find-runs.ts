@@ -1,5 +1,5 @@
 import type { Glyph } from '../content/model';
-import { contains, hasArea, overlapOf } from '../geometry';
+import { contains, meets } from '../geometry';
 import { drawnGlyphs } from './drawn-glyphs';
 import { clipOf, type Run } from './run';
 import { RunBuilder } from './run-builder';
@@ -36,7 +36,7 @@ function withTwinsFolded(runs: Run[]): Run[] {
   return runs.filter((run) => !folded.has(run));
 }
 
-const isVisible = (run: Run) => run.shown.text.trim() !== '' && hasArea(overlapOf(run.shown, clipOf(run)));
+const isVisible = (run: Run) => run.shown.text.trim() !== '' && meets(run.shown, clipOf(run));
 
 /** Gathers glyphs, in the order drawn, into the runs that can be seen on the page. */
 export function findRuns(glyphs: readonly Glyph[], idPrefix = ''): Run[] {

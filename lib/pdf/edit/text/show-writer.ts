@@ -76,11 +76,12 @@ export class ShowWriter {
     ];
     const wasThickened = state.renderMode === THICKENED;
     const thickens = plan.isThickened && !wasThickened;
-    if (plan.color) changes.push([rgbSetting(plan.color, 'rg'), paintSetting(state.fill, 'rg', content)]);
+    if (plan.color)
+      changes.push([rgbSetting(plan.color, 'rg'), paintSetting(state.fill, 'rg', content.resources)]);
     if (thickens || (plan.color && state.renderMode !== 0)) {
       changes.push([
         rgbSetting(plan.color ?? plan.run.shown.color, 'RG'),
-        paintSetting(state.stroke, 'RG', content),
+        paintSetting(state.stroke, 'RG', content.resources),
       ]);
     }
     if (plan.isThickened !== wasThickened)

@@ -1,5 +1,4 @@
 import {
-  AnnotationMode,
   getDocument,
   PDFDataRangeTransport,
   PDFWorker,
@@ -10,6 +9,7 @@ import {
 import type { Drawing, Input, Output, PageGeometry } from '@/lib/pdf/engine/protocol';
 
 import { readRange } from './bridge';
+import { drawPage } from './draw-page';
 import { PackedResources, resource } from './resources';
 
 const CHUNK_BYTES = 128 * 1024;
@@ -61,11 +61,8 @@ export class OpenDocument {
     const height = Math.max(1, Math.round(region.height * scale));
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
     try {
-      await page.render({
-        canvas,
-        viewport: page.getViewport({ scale, offsetX: -region.x * scale, offsetY: -region.y * scale }),
-        annotationMode: AnnotationMode.ENABLE,
-      }).promise;
+      const viewport = page.getViewport({ scale, offsetX: -region.x * scale, offsetY: -region.y * scale });
+      await drawPage(page, viewport, canvas);
       const dataUri = canvas.toDataURL(format === 'png' ? 'image/png' : 'image/jpeg', JPEG_QUALITY);
       return { dataUri, width, height };
     } finally {

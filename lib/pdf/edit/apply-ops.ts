@@ -1,0 +1,82 @@
+import type { PDFDict, PDFObject, PDFPageLeaf, PDFRef } from 'pdf-lib';
+
+import type { Pacer } from '@/lib/pacer';
+
+import { key } from '../file/objects';
+import type { FontSource } from '../fonts/shipped-font';
+import { signatureOperations, textOperations } from './additions';
+import { holdsRunOf, type Analysis } from './analysis';
+import { annotationsAfter, isUnderDrawing, stampOf } from './annotations';
+import { Resources, type Draft } from './draft';
+import type { Box, EditOp, SignatureOp, TextAddOp, TextEditOp } from './edit-op';
+import { takeFieldBackgrounds } from './field-backgrounds';
+import { boxAround, rotationOf } from './geometry';
+import { PageRewrite } from './page-rewrite';
+import { editAnnotationText } from './text/annotation-texts';
+import { applyEdits } from './text/apply-edits';
+import { clearTextCopies } from './text/old-copies';
+import { planEdit } from './text/plan-edit';
+
+export interface PageInDraft {
+  draft: Draft;
+  ref: PDFRef;
+  node: PDFPageLeaf;
+  fonts: FontSource;
+  pacer: Pacer;
+  /** Throws if the page's content can't be read. */
+  analyse(): Promise<Analysis>;
+}
+
+function coveredBy(op: EditOp): Box[] {
+  if (op.type === 'textEdit' || op.type === 'erase') return [];
+  return [op.type === 'ink' ? boxAround(op.payload.points, op.payload.width / 2) : op];
+}
+
+/** Into the page's content or, where another app's drawing would hide it there, into a stamp above that. */
+async function add(
+  page: PageInDraft,
+  rewrite: PageRewrite,
+  annotations: PDFObject[],
+  op: TextAddOp | SignatureOp,
+) {
+  const { draft, node, fonts } = page;
+  const isStamp = isUnderDrawing(draft, annotations, op);
+  const resources = isStamp ? new Resources(draft.context, undefined) : rewrite.resourcesOf();
+  const operations =
+    op.type === 'signature'
+      ? signatureOperations(op, rotationOf(node))
+      : await textOperations(op, rotationOf(node), await fonts('regular'), draft, resources);
+  if (isStamp) annotations.push(stampOf(draft, page.ref, op, operations, resources.dict));
+  else rewrite.add(operations);
+}
+
+/** Puts one page's ops into the draft, and gives the draft's copy of the page. */
+export async function applyOps(page: PageInDraft, ops: readonly EditOp[]): Promise<PDFDict> {
+  const { draft, ref, node, fonts, pacer } = page;
+  const revised = draft.revise(ref);
+  const annotations = annotationsAfter(draft, node, ref, ops);
+  const edits = new Map<string, TextEditOp>();
+  for (const op of ops) if (op.type === 'textEdit') edits.set(op.payload.runId, op);
+  const additions = ops.filter((op) => op.type === 'textAdd' || op.type === 'signature');
+
+  // A page whose content can't be read can still be annotated.
+  const analysis = await (edits.size + additions.length > 0
+    ? page.analyse()
+    : page.analyse().catch(() => null));
+  if (analysis) {
+    const { content, runs, texts } = analysis;
+    const rewrite = new PageRewrite(draft, content);
+    for (const text of texts) await editAnnotationText(draft, text, edits, fonts);
+    rewrite.add(await takeFieldBackgrounds(draft, annotations, ops.flatMap(coveredBy), pacer));
+    for (const op of additions) await add(page, rewrite, annotations, op);
+    const plans = [];
+    for (const op of edits.values()) {
+      if (!texts.some((text) => holdsRunOf(op, text))) plans.push(...(await planEdit(op, runs, fonts)));
+    }
+    clearTextCopies(rewrite, node, await applyEdits(rewrite, plans));
+    rewrite.finish(node, revised);
+  }
+  if (annotations.length > 0) revised.set(key('Annots'), draft.context.obj(annotations));
+  else revised.delete(key('Annots'));
+  return revised;
+}

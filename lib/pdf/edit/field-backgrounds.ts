@@ -1,0 +1,106 @@
+// PDFium and pdf.js draw form fields last, over the page and over all other annotations, so a field's
+// background would hide any mark. It moves into the page, beneath the marks, and the field stays a field.
+import { PDFBool, PDFDict, PDFRawStream, PDFRef, type PDFObject } from 'pdf-lib';
+
+import type { Pacer } from '@/lib/pacer';
+
+import { dictAt, hasName, key } from '../file/objects';
+import { shownBoxOf } from './annotations';
+import { interpretAppearance } from './content/interpret';
+import type { Fill } from './content/model';
+import { rgbSetting, settingOf } from './content/paint';
+import type { Draft } from './draft';
+import type { Box } from './edit-op';
+import { meets } from './geometry';
+import { PageRewrite } from './page-rewrite';
+import { colorOf, numbersAt, numerals, rgbOf } from './values';
+
+/** A smaller or darker fill may be the field's value, as a ticked box's is. */
+const MIN_BACKGROUND_SHARE = 0.5;
+const MIN_PALE_COMPONENT = 0.7;
+/** What is left of an operator that also draws the outline. */
+const WITHOUT_FILL: Record<string, string> = { B: 'S', 'B*': 'S', b: 's', 'b*': 's' };
+
+const rectangle = ({ x, y, w, h }: Box) => `${numerals([x, y, w, h])} re`;
+
+interface Field {
+  box: Box;
+  /** The background that readers paint when they draw the field anew. */
+  color: string | undefined;
+}
+
+function isBackground({ box, state: { fill, opacity, blends } }: Fill, field: Field): boolean {
+  const isPale = rgbOf(fill.color).every((component) => component >= MIN_PALE_COMPONENT);
+  const isLarge = box.w * box.h >= MIN_BACKGROUND_SHARE * field.box.w * field.box.h;
+  return isLarge && opacity === 1 && !blends && (isPale || fill.color === field.color);
+}
+
+const repainting = ({ path, operator, state: { clip, matrix, fill } }: Fill) =>
+  [
+    `q ${rectangle(clip)} W n ${numerals(matrix)} cm ${settingOf(fill, 'rg', undefined)}`,
+    path,
+    `${operator.endsWith('*') ? 'f*' : 'f'} Q\n`,
+  ].join('\n');
+
+/** An appearance without its background, and the operations that paint that on the page. */
+async function parted(draft: Draft, appearance: PDFObject, field: Field, pacer: Pacer) {
+  const whole = { rest: appearance, background: '' };
+  const stream = draft.context.lookup(appearance);
+  if (!(stream instanceof PDFRawStream)) return whole;
+  const content = await interpretAppearance(stream, field.box, pacer).catch(() => null);
+  const fills = content?.fills.filter((fill) => isBackground(fill, field)) ?? [];
+  if (!content || fills.length === 0) return whole;
+  const rewrite = new PageRewrite(draft, content);
+  for (const fill of fills) rewrite.replace(fill, `\n${WITHOUT_FILL[fill.operator] ?? 'n'}\n`);
+  return { rest: rewrite.finishAppearance(stream), background: fills.map(repainting).join('') };
+}
+
+/** Takes the background out of `widget`, which is the draft's own, and gives the operations that paint it. */
+async function takeBackground(draft: Draft, widget: PDFDict, box: Box, pacer: Pacer): Promise<string> {
+  const components = numbersAt(dictAt(widget, 'MK'), 'BG');
+  const field = { box, color: components.length > 0 ? colorOf(components) : undefined };
+  const copyAt = (dict: PDFDict | undefined, name: string) => {
+    const copy = dictAt(dict, name)?.clone(draft.context);
+    if (copy) dict!.set(key(name), copy);
+    return copy;
+  };
+  copyAt(widget, 'MK')?.delete(key('BG'));
+
+  // A check box has an appearance for each state, and any other field has one.
+  const appearances = copyAt(widget, 'AP');
+  const states = copyAt(appearances, 'N');
+  const holder = states ?? appearances;
+  const current = states ? widget.lookup(key('AS')) : key('N');
+  let shown: string | undefined;
+  for (const [name, appearance] of holder?.entries() ?? []) {
+    if (!states && name !== current) continue;
+    const { rest, background } = await parted(draft, appearance, field, pacer);
+    holder!.set(name, rest);
+    if (name === current) shown = background;
+  }
+
+  const form = dictAt(draft.document.catalog, 'AcroForm');
+  const isDrawnAnew = shown === undefined || form?.lookup(key('NeedAppearances')) === PDFBool.True;
+  if (shown || !isDrawnAnew || !field.color) return shown ?? '';
+  return `q ${rgbSetting(field.color, 'rg')} ${rectangle(box)} f Q\n`;
+}
+
+/** Makes each field that meets one of `marks` see-through, in `annotations`. Gives what the page must paint. */
+export async function takeFieldBackgrounds(
+  draft: Draft,
+  annotations: PDFObject[],
+  marks: readonly Box[],
+  pacer: Pacer,
+): Promise<string> {
+  let backgrounds = '';
+  for (const [index, item] of annotations.entries()) {
+    const dict = draft.context.lookup(item);
+    if (!(dict instanceof PDFDict && hasName(dict, 'Subtype', 'Widget'))) continue;
+    const box = shownBoxOf(dict);
+    if (!box || !marks.some((mark) => meets(mark, box))) continue;
+    const widget =
+      item instanceof PDFRef ? draft.revise(item) : (annotations[index] = dict.clone(draft.context));
+    backgrounds += await takeBackground(draft, widget, box, pacer);
+  }
+  return backgrounds;
+}
