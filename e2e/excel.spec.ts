@@ -112,4 +112,6 @@ test('at 320 dp with text at 200%, the Excel and text viewers keep their control
   for (const name of ['Go to the last lines', 'Encoding: UTF-8'])
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
+  await button(page, 'Encoding: UTF-8').click();
+  await expect(page.getByRole('radio', { name: 'Automatic' })).toBeChecked();
 });

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { type Grid, layOut } from '@/lib/formats/excel/grid/grid';
 import type { Sheet, SheetTab } from '@/lib/formats/excel/model';
-import { shortDateFormat } from '@/lib/formats/excel/number-formats';
+import { regionOf } from '@/lib/formats/excel/region';
 import { Pacer } from '@/lib/pacer';
 
 interface SheetState {
@@ -26,7 +26,7 @@ export function useSheet(tab: SheetTab): SheetState {
       signal.aborted || setState((now) => (now.isComplete ? now : { ...now, ...change }));
     const fail = (failure: unknown) => update({ failure });
     const show = async (sheet: Sheet, isComplete: boolean) =>
-      update({ grid: await layOut(sheet, pacer, shortDateFormat()), isComplete });
+      update({ grid: await layOut(sheet, pacer, regionOf()), isComplete });
     // Whole percents, so that most reports change nothing on screen.
     let percent = 0;
     const onProgress = (progress: number) => {

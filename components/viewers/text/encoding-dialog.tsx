@@ -1,9 +1,21 @@
-import { View } from 'react-native';
-
 import { Button } from '@/components/ui/button';
+import { ChoiceGroup } from '@/components/ui/choice-group';
 import { Dialog } from '@/components/ui/dialog';
-import { MenuItem } from '@/components/ui/menu-item';
 import { ALL_ENCODINGS, type Encoding, ENCODINGS } from '@/lib/formats/text/encodings';
+
+const AUTOMATIC = 'automatic';
+
+const SCRIPTS = [...new Set(ALL_ENCODINGS.map((encoding) => ENCODINGS[encoding].script))];
+const GROUPS = [
+  { label: 'From the text', choices: [{ value: AUTOMATIC, label: 'Automatic' } as const] },
+  ...SCRIPTS.map((script) => ({
+    label: script,
+    choices: ALL_ENCODINGS.filter((encoding) => ENCODINGS[encoding].script === script).map((encoding) => ({
+      value: encoding,
+      label: ENCODINGS[encoding].name,
+    })),
+  })),
+];
 
 interface EncodingDialogProps {
   /** Null stands for automatic detection. */
@@ -19,16 +31,14 @@ export function EncodingDialog({ chosen, onChoose, onDismiss }: EncodingDialogPr
       onDismiss={onDismiss}
       actions={<Button compact look="plain" label="Cancel" onPress={onDismiss} />}
     >
-      <View>
-        {[null, ...ALL_ENCODINGS].map((encoding) => (
-          <MenuItem
-            key={encoding}
-            icon={encoding === chosen ? 'radio-button-checked' : 'radio-button-unchecked'}
-            label={encoding ? `${ENCODINGS[encoding].script}: ${ENCODINGS[encoding].name}` : 'Automatic'}
-            onPress={() => onChoose(encoding)}
-          />
-        ))}
-      </View>
+      {GROUPS.map((group) => (
+        <ChoiceGroup<Encoding | typeof AUTOMATIC>
+          key={group.label}
+          {...group}
+          value={chosen ?? AUTOMATIC}
+          onChange={(value) => onChoose(value === AUTOMATIC ? null : value)}
+        />
+      ))}
     </Dialog>
   );
 }

@@ -17,7 +17,7 @@ test('the detected encoding is shown and can be changed', async () => {
   await open(Buffer.from([0xdc, 0x62, 0x65, 0x72]));
   expect(await screen.findByText('Über')).toBeOnTheScreen();
   await press('Encoding: Windows-1252');
-  await press('Cyrillic: Windows-1251');
+  await press('Windows-1251', 'radio');
   expect(await screen.findByText('Ьber')).toBeOnTheScreen();
 });
 

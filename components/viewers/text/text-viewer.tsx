@@ -4,27 +4,25 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { LONG_TEXT_BYTES, TEXT_SIZES, TEXT_STEP_BYTES } from '@/constants/text-limits';
-import { border, palette, space } from '@/constants/theme';
+import { LONG_TEXT_BYTES, TEXT_STEP_BYTES } from '@/constants/text-limits';
+import { palette, space } from '@/constants/theme';
 import { usePassages } from '@/hooks/use-passages';
+import { clamp } from '@/lib/clamp';
 import { fileSource } from '@/lib/files/file-system';
-import { type Encoding, ENCODINGS } from '@/lib/formats/text/encodings';
+import type { Encoding } from '@/lib/formats/text/encodings';
 import { TextFile } from '@/lib/formats/text/text-file';
 import { fileSystem } from '@/platform/file-system';
-import { loadTextStyle, saveTextStyle, useTextStyle } from '@/stores/text-style';
+import { loadTextStyle, useTextStyle } from '@/stores/text-style';
 
 import { Opening } from '../opening';
 import type { ViewerProps } from '../viewer-props';
-import { EncodingDialog } from './encoding-dialog';
-import { RangeSlider } from './range-slider';
+import { PositionControls, TextToolbar } from './text-toolbar';
 
 const LINE_SPACING = 1.4;
 
 export default function TextViewer({ path, sizeBytes, onFailure }: ViewerProps) {
   const { fontSize, isMonospaced } = useTextStyle();
   const [chosenEncoding, setChosenEncoding] = useState<Encoding | null>(null);
-  const [isChoosing, setChoosing] = useState(false);
   const [start, setStart] = useState(0);
   const [percent, setPercent] = useState(0);
 
@@ -40,14 +38,12 @@ export default function TextViewer({ path, sizeBytes, onFailure }: ViewerProps) 
     return <EmptyState icon="notes" title="No text" message="This file is empty." />;
   }
 
-  const jumpTo = (offset: number) =>
-    setStart(Math.max(0, Math.min(Math.round(offset), sizeBytes - TEXT_STEP_BYTES)));
+  const jumpTo = (offset: number) => setStart(clamp(Math.round(offset), 0, sizeBytes - TEXT_STEP_BYTES));
   const lineHeight = Math.round(fontSize * LINE_SPACING);
   const textStyle = [
     styles.text,
     { fontSize, lineHeight, minHeight: lineHeight, fontFamily: isMonospaced ? 'monospace' : 'sans-serif' },
   ];
-  const encodingName = ENCODINGS[loaded.encoding].name;
 
   return (
     <View style={styles.filling}>
@@ -80,59 +76,15 @@ export default function TextViewer({ path, sizeBytes, onFailure }: ViewerProps) 
         }
         contentContainerStyle={styles.page}
       />
-      <View style={styles.toolbar}>
+      <TextToolbar
+        encoding={loaded.encoding}
+        chosenEncoding={chosenEncoding}
+        onChooseEncoding={setChosenEncoding}
+      >
         {sizeBytes > LONG_TEXT_BYTES && (
-          <View style={styles.controls}>
-            <RangeSlider
-              icon="swap-vert"
-              label="Position in the file"
-              value={percent}
-              minimumValue={0}
-              maximumValue={100}
-              onSlidingComplete={(value) => jumpTo((value / 100) * sizeBytes)}
-            />
-            <IconButton
-              icon="vertical-align-bottom"
-              label="Go to the last lines"
-              onPress={() => jumpTo(sizeBytes)}
-            />
-          </View>
+          <PositionControls percent={percent} onJump={(to) => jumpTo((to / 100) * sizeBytes)} />
         )}
-        <View style={styles.controls}>
-          <RangeSlider
-            icon="format-size"
-            label="Text size"
-            value={fontSize}
-            minimumValue={TEXT_SIZES.min}
-            maximumValue={TEXT_SIZES.max}
-            onValueChange={(size) => useTextStyle.setState({ fontSize: size })}
-            onSlidingComplete={(size) => saveTextStyle({ fontSize: size })}
-          />
-          <IconButton
-            icon="code"
-            label="Monospaced font"
-            selected={isMonospaced}
-            onPress={() => saveTextStyle({ isMonospaced: !isMonospaced })}
-          />
-          <Button
-            compact
-            look="outlined"
-            label={encodingName}
-            description={`Encoding: ${encodingName}`}
-            onPress={() => setChoosing(true)}
-          />
-        </View>
-      </View>
-      {isChoosing && (
-        <EncodingDialog
-          chosen={chosenEncoding}
-          onChoose={(encoding) => {
-            setChosenEncoding(encoding);
-            setChoosing(false);
-          }}
-          onDismiss={() => setChoosing(false)}
-        />
-      )}
+      </TextToolbar>
     </View>
   );
 }
@@ -141,6 +93,4 @@ const styles = StyleSheet.create({
   filling: { flex: 1 },
   page: { padding: space.md },
   text: { color: palette.text, includeFontPadding: false },
-  toolbar: { padding: space.sm, borderTopWidth: border.thick, borderColor: palette.blue },
-  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

@@ -1,6 +1,7 @@
 import { CellDisplay } from './display';
 import { PLAIN_STYLE } from './model';
-import { builtInFormat, shortDateFormat } from './number-formats';
+import { builtInFormat } from './number-formats';
+import { regionOf } from './region';
 
 const styled = (numberFormat) => ({ ...PLAIN_STYLE, numberFormat });
 const in1900 = new CellDisplay({ date1904: false });
@@ -54,8 +55,21 @@ test.each([
   ['ja-JP', '2016/12/26'],
   ['fa-IR', '2016-12-26'],
 ])('the short date follows a phone set to %s', (locale, shown) => {
-  const display = new CellDisplay({ date1904: false }, shortDateFormat(locale));
+  const display = new CellDisplay({ date1904: false }, regionOf(locale));
   expect(display.text(42730, styled(builtInFormat(14)))).toBe(shown);
+});
+
+test.each([
+  ['de-DE', '1.234,50 p.a.', '0,25'],
+  ['fr-FR', '1\u202f234,50 p.a.', '0,25'],
+  ['en-IN', '1,234.50 p.a.', '0.25'],
+  ['fa-IR', '1,234.50 p.a.', '0.25'],
+])('separators follow a phone set to %s, in numbers only', (locale, amount, plain) => {
+  const display = new CellDisplay({ date1904: false }, regionOf(locale));
+  expect(display.text(1234.5, styled('#,##0.00" p.a."'))).toBe(amount);
+  expect([display.text(0.25, PLAIN_STYLE), display.fullText(0.25, PLAIN_STYLE)]).toEqual([plain, plain]);
+  expect(display.text(42730, styled('dd.mm.yyyy'))).toBe('26.12.2016');
+  expect(in1900.text(0.25, PLAIN_STYLE)).toBe('0.25');
 });
 
 test("a format's own colour wins over the font's", () => {

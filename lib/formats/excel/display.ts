@@ -1,11 +1,13 @@
-import { format, formatColor, getFormatDateInfo, isDateFormat, isValidFormat } from 'numfmt';
+import { addLocale, format, formatColor, getFormatDateInfo, isDateFormat, isValidFormat } from 'numfmt';
 
 import { inOwnCalendar, inOwnDigits } from './calendars';
 import { type CellStyle, type CellValue, DAYS_FROM_1900_TO_1904, type Sheet } from './model';
-import { SHORT_DATE, US_SHORT_DATE } from './number-formats';
+import { SHORT_DATE } from './number-formats';
+import { type Region, UNITED_STATES } from './region';
 
 interface Pattern {
   code: string;
+  isDateOrTime: boolean;
   /** For a date: its format on a given day. */
   dateCode?: (serial: number) => string;
   /** For a time: the format of a negative one's magnitude. */
@@ -26,21 +28,31 @@ function patternOf(stored: string): Pattern {
     code: isDateOrTime
       ? valid
       : valid.replace(LOCALE_TAG, (_, currency: string) => currency && `[$${currency}]`),
+    isDateOrTime,
     dateCode: showsDay ? inOwnCalendar(valid) : undefined,
     withDigits: inOwnDigits(valid),
     negativeTime: isDateOrTime && !showsDay ? (negative === '@' ? `-${positive}` : negative) : undefined,
   };
 }
 
+/** numfmt takes separators only as a locale, so each pair becomes one, under a tag that means "no language". */
+function localeWith({ decimal, group }: Region): string {
+  const tag = `zxx-${decimal.charCodeAt(0)}x${group.charCodeAt(0)}`;
+  addLocale({ decimal, group }, tag);
+  return tag;
+}
+
 /** Turns a sheet's values into what Excel shows for them. */
 export class CellDisplay {
   private readonly patterns = new Map<string, Pattern>();
   private readonly date1904: boolean;
-  private readonly shortDate: string;
+  private readonly region: Region;
+  private readonly separators: { locale: string };
 
-  constructor({ date1904 }: Pick<Sheet, 'date1904'>, shortDate = US_SHORT_DATE) {
+  constructor({ date1904 }: Pick<Sheet, 'date1904'>, region = UNITED_STATES) {
     this.date1904 = date1904;
-    this.shortDate = shortDate;
+    this.region = region;
+    this.separators = { locale: localeWith(region) };
   }
 
   text(value: CellValue, style: CellStyle): string {
@@ -56,7 +68,7 @@ export class CellDisplay {
   fullText(value: CellValue, style: CellStyle): string {
     const isGeneral = /^(general|@)$/i.test(style.numberFormat);
     return typeof value === 'number' && isGeneral
-      ? String(Number(value.toPrecision(15)))
+      ? String(Number(value.toPrecision(15))).replace('.', this.region.decimal)
       : this.text(value, style);
   }
 
@@ -67,8 +79,9 @@ export class CellDisplay {
     return typeof own === 'string' ? own : style.font.color;
   }
 
-  private numberText(value: number, { code, dateCode, negativeTime }: Pattern): string {
+  private numberText(value: number, { code, isDateOrTime, dateCode, negativeTime }: Pattern): string {
     if (!Number.isFinite(value)) return '#NUM!';
+    if (!isDateOrTime) return format(code, value, this.separators);
     const serial = this.date1904 ? value + DAYS_FROM_1900_TO_1904 : value;
     if (dateCode) return format(dateCode(serial), serial);
     // Timesheets hold negative times, which numfmt takes for a time on the day before.
@@ -79,7 +92,7 @@ export class CellDisplay {
   private pattern(numberFormat: string): Pattern {
     let pattern = this.patterns.get(numberFormat);
     if (!pattern) {
-      pattern = patternOf(numberFormat.replace(SHORT_DATE, this.shortDate));
+      pattern = patternOf(numberFormat.replace(SHORT_DATE, this.region.shortDate));
       this.patterns.set(numberFormat, pattern);
     }
     return pattern;

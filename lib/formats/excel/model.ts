@@ -16,7 +16,8 @@ export interface SheetTab {
 
 /** Rows and columns count from 0. Heights are in points, widths in digits of the default font. */
 export interface Sheet {
-  rows: ReadonlyMap<number, Row>;
+  /** By row number, with holes. A Map of a million rows holds the thread each time that it grows. */
+  rows: readonly (Row | undefined)[];
   /** The extent of the values, merges and drawings. */
   rowCount: number;
   columnCount: number;
@@ -39,7 +40,10 @@ export interface SheetView {
   gridLines: boolean;
 }
 
-/** A row's cells as parallel arrays in column order, because an object for each cell doubles the memory. */
+/**
+ * A row's cells as parallel arrays in column order, because an object for each cell doubles the memory.
+ * Rows that are alike share their `columns` and `styles`.
+ */
 export interface Row {
   columns: number[];
   values: CellValue[];

@@ -24,9 +24,8 @@ function sheetLines(sheet: Sheet): string[] {
   const places = Array.from({ length: sheet.columnCount }, (_, column) =>
     sheet.columnWidths.get(column) === 0 ? undefined : visible++,
   );
-  const rows = [...sheet.rows].filter(([, row]) => row.height !== 0).sort(([a], [b]) => a - b);
   return [
-    ...rows.map(([, row]) => rowText(row, display, places)),
+    ...sheet.rows.map((row) => row && row.height !== 0 && rowText(row, display, places)),
     ...sheet.drawings.map(drawingText),
     ...sheet.notes.map(({ row, column, text }) => `Note on ${cellName(row, column)}: ${text}`),
   ].filter((line): line is string => !!line);

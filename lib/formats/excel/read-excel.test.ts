@@ -64,7 +64,7 @@ describe('a damaged copy is drawn or refused, and nothing else', () => {
       return error.kind;
     }
     const grid = await layOut(sheet, newWork().pacer);
-    for (const row of sheet.rows.keys()) rowBoxes(grid, row, [0, 20]);
+    sheet.rows.forEach((_, row) => rowBoxes(grid, row, [0, 20]));
     for (const merge of sheet.merges) mergeBoxes(grid, merge);
     return Number.isFinite(grid.rows.length + grid.columns.length) ? 'drawn' : 'unmeasurable';
   }

@@ -25,12 +25,18 @@ export interface SharedTables {
 const COLUMN_PADDING = 1.14;
 const MAX_COLUMN_DIGITS = 256;
 
+function areAlike<Item>(one: Item[], other: Item[]): boolean {
+  if (one.length !== other.length) return false;
+  for (let at = one.length - 1; at >= 0; at--) if (one[at] !== other[at]) return false;
+  return true;
+}
+
 /** Collects what either reader finds on a sheet, in any order. */
 export class SheetBuilder {
   rowCount = 0;
   readonly view: SheetView = { frozenRows: 0, frozenColumns: 0, rightToLeft: false, gridLines: true };
 
-  private readonly rows = new Map<number, Row>();
+  private readonly rows: (Row | undefined)[] = [];
   private readonly columnWidths = new Map<number, number>();
   private readonly merges: CellRange[] = [];
   private readonly drawings: Drawing[] = [];
@@ -42,6 +48,7 @@ export class SheetBuilder {
   private cellCount = 0;
   private latestIndex = -1;
   private latestRow: Row | undefined;
+  private earlierRow: Row | undefined;
 
   constructor(date1904: boolean) {
     this.date1904 = date1904;
@@ -59,7 +66,8 @@ export class SheetBuilder {
       if (column >= this.columnCount) this.columnCount = column + 1;
     }
 
-    const { columns, values, styles } = rowIndex === this.latestIndex ? this.latestRow! : this.row(rowIndex);
+    const { columns, values, styles } =
+      rowIndex === this.latestIndex ? this.latestRow! : this.turnTo(rowIndex);
     const end = columns.length;
     if (end === 0 || columns[end - 1]! < column) {
       columns.push(column);
@@ -150,13 +158,30 @@ export class SheetBuilder {
 
   private row(index: number): Row {
     if (!(index >= 0 && index < MAX_SHEET_ROWS)) throw damagedFile();
-    let row = this.rows.get(index);
-    if (!row) {
-      row = { columns: [], values: [], styles: [], height: undefined, fixedHeight: false };
-      this.rows.set(index, row);
+    return (this.rows[index] ??= {
+      columns: [],
+      values: [],
+      styles: [],
+      height: undefined,
+      fixedHeight: false,
+    });
+  }
+
+  /** Makes a row the one that takes cells, and lets the one before share what it can. */
+  private turnTo(index: number): Row {
+    const { earlierRow, latestRow } = this;
+    const row = this.row(index);
+    if (row.columns.length > 0) {
+      // It was left once, so these may be another row's too.
+      row.columns = row.columns.slice();
+      row.styles = row.styles.slice();
+    } else if (earlierRow && latestRow) {
+      if (areAlike(earlierRow.columns, latestRow.columns)) latestRow.columns = earlierRow.columns;
+      if (areAlike(earlierRow.styles, latestRow.styles)) latestRow.styles = earlierRow.styles;
     }
-    this.latestIndex = index;
+    this.earlierRow = latestRow;
     this.latestRow = row;
+    this.latestIndex = index;
     return row;
   }
 }

@@ -12,7 +12,7 @@ const BY_DETECTED_NAME = new Map(
 );
 const CANDIDATES = [...BY_DETECTED_NAME.keys()];
 
-/** Null for what the detector takes for binary. A byte beyond the sample's size says that it is cut short. */
+/** Null for binary data, and for ASCII with control codes. A byte past the sample's size says that it is cut. */
 export function detectEncoding(sample: Uint8Array): Encoding | null {
   const options = { maxBytes: TEXT_SAMPLE_BYTES, includeEncodings: CANDIDATES, compatNames: false };
   const { encoding } = detect(sample, options);

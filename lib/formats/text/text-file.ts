@@ -24,10 +24,6 @@ function firstTellingByte(bytes: Uint8Array): number | null {
   return null;
 }
 
-/** The detector also calls a log binary, for its colour codes or the zeros that a crash left. Those are shown. */
-const holdsBinaryData = (bytes: Uint8Array) =>
-  bytes.some((byte) => byte > 0x7f) && bytes.some((byte) => byte > 0 && byte < 7);
-
 const aligned = (offset: number) => Math.max(0, offset - (offset % UNIT_BYTES));
 
 /** A text file of any size, read in ranges. */
@@ -82,7 +78,7 @@ export class TextFile {
     if (telling === null) return bytes;
     const sample = await this.source.read(aligned(offset + telling - LEAD_IN_BYTES), TEXT_SAMPLE_BYTES + 1);
     const detected = detectEncoding(sample);
-    if (!detected && offset === 0 && holdsBinaryData(sample)) {
+    if (!detected && offset === 0 && sample.some((byte) => byte > 0x7f)) {
       throw new CannotOpenError(
         'It is not text. It may be damaged, or another kind of file under this name.',
       );

@@ -129,7 +129,7 @@ export function rowBoxes(grid: Grid, rowIndex: number, span: Span): { paints: Pa
 
   const paints: PaintBox[] = [];
   const texts: TextBox[] = [];
-  const row = grid.sheet.rows.get(rowIndex);
+  const row = grid.sheet.rows[rowIndex];
   const [first, last] = row ? placesAround(row, span) : [0, -1];
   for (let at = first; row && at <= last; at++) {
     const [column, value, style] = [row.columns[at]!, row.values[at]!, row.styles[at]!];

@@ -12,6 +12,7 @@ import {
   PLAIN_STYLE,
   type Sheet,
 } from '../model';
+import type { Region } from '../region';
 import { firstAtLeast } from '../sorted';
 import { Axis } from './axis';
 import { Merges } from './merges';
@@ -39,7 +40,7 @@ export interface Cell {
 }
 
 export function cellAt({ sheet }: Grid, rowIndex: number, column: number): Cell {
-  const row = sheet.rows.get(rowIndex);
+  const row = sheet.rows[rowIndex];
   const at = row ? firstAtLeast(row.columns, column) : 0;
   if (row?.columns[at] !== column) return { value: null, style: PLAIN_STYLE };
   return { value: row.values[at]!, style: row.styles[at]! };
@@ -56,7 +57,7 @@ export const rangeOf = (row: number, column: number): CellRange => ({
 
 /** Libraries store no heights, and those that Excel fitted suit its own font, so rows are fitted here. */
 function rowHeight(sheet: Sheet, index: number, columns: Axis, merges: Merges): number {
-  const row = sheet.rows.get(index);
+  const row = sheet.rows[index];
   let height = (row?.height ?? sheet.defaultRowHeight) * DP_PER_POINT;
   if (!row || row.fixedHeight || height === 0) return height;
   const { values, styles } = row;
@@ -72,7 +73,7 @@ function rowHeight(sheet: Sheet, index: number, columns: Axis, merges: Merges): 
   return height;
 }
 
-export async function layOut(sheet: Sheet, pacer: Pacer, shortDate?: string): Promise<Grid> {
+export async function layOut(sheet: Sheet, pacer: Pacer, region?: Region): Promise<Grid> {
   const rowCount = clamp(sheet.rowCount + SPARE_ROWS, LEAST_ROWS, MAX_SHEET_ROWS);
   const columnCount = Math.min(sheet.columnCount + SPARE_COLUMNS, MAX_SHEET_COLUMNS);
   const merges = new Merges();
@@ -86,5 +87,5 @@ export async function layOut(sheet: Sheet, pacer: Pacer, shortDate?: string): Pr
     (sheet.columnWidths.get(column) ?? sheet.defaultColumnWidth) * DP_PER_DIGIT;
   const columns = await Axis.measure(columnCount, widthOf, pacer);
   const rows = await Axis.measure(rowCount, (row) => rowHeight(sheet, row, columns, merges), pacer);
-  return { sheet, display: new CellDisplay(sheet, shortDate), rows, columns, merges, notes };
+  return { sheet, display: new CellDisplay(sheet, region), rows, columns, merges, notes };
 }

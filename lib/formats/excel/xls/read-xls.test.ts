@@ -114,7 +114,7 @@ test("reads sizes, merges, frozen panes and colours from the workbook's own pale
   ]);
   expect(sheet.view).toMatchObject({ frozenColumns: 1, frozenRows: 2, gridLines: true });
   expect(sheet.merges).toEqual([{ top: 0, bottom: 1, left: 0, right: 2 }]);
-  expect(sheet.rows.get(0)).toMatchObject({
+  expect(sheet.rows[0]).toMatchObject({
     height: 30,
     fixedHeight: true,
     styles: [

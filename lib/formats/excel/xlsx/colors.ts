@@ -42,8 +42,7 @@ function tinted(color: string, tint: number): string {
   return `#${bytes.map((byte) => byte.toString(16).padStart(2, '0').toUpperCase()).join('')}`;
 }
 
-export function colorReader(styleSheet: XmlElement | undefined, theme: XmlElement | undefined): ColorReader {
-  const scheme = childAt(theme, 'themeElements', 'clrScheme');
+export function colorReader(styleSheet: XmlElement, scheme: XmlElement | undefined): ColorReader {
   const themeColors = THEME_SLOTS.map(([slot, usual]) => {
     const [color] = children(child(scheme, slot));
     return fromHex(attribute(color, 'lastClr') ?? attribute(color, 'val')) ?? `#${usual}`;

@@ -1,4 +1,5 @@
 import { MAX_SHEET_COLUMNS } from '@/constants/excel-limits';
+import { readXml } from '@/lib/formats/office/stream-xml';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import {
   attribute,
@@ -17,6 +18,9 @@ import { CHART_SHEET_EDGES, chartPlaceholder, pictureContent, placeInGroup } fro
 import { type Drawing, type DrawingContent, type Edges, POINTS_PER_DIGIT, type Sheet } from '../model';
 
 const EMU_PER_POINT = 12_700;
+const ANCHORS = { names: ['twoCellAnchor', 'oneCellAnchor', 'absoluteAnchor'] };
+/** The titles of axes lie in the plot area. */
+const TITLES = { names: ['title'], containers: ['plotArea'] };
 
 /** The row or column, with its fraction, that lies `emu` past the start of `index`. */
 function advance(index: number, emu: number, pointsAt: (index: number) => number): number {
@@ -27,7 +31,7 @@ function advance(index: number, emu: number, pointsAt: (index: number) => number
 }
 
 function anchorEdges(anchor: XmlElement, sheet: Sheet): Edges {
-  const height = (row: number) => sheet.rows.get(row)?.height ?? sheet.defaultRowHeight;
+  const height = (row: number) => sheet.rows[row]?.height ?? sheet.defaultRowHeight;
   const width = (column: number) =>
     (sheet.columnWidths.get(column) ?? sheet.defaultColumnWidth) * POINTS_PER_DIGIT;
   const corner = (marker: XmlElement | undefined, across = 0, down = 0) => {
@@ -60,11 +64,16 @@ function paragraphsText(body: XmlElement | undefined): string {
     .trim();
 }
 
-function frameContent(frame: XmlElement, file: OfficePackage, part: string): DrawingContent {
+async function frameContent(
+  frame: XmlElement,
+  file: OfficePackage,
+  part: string,
+  work: Work,
+): Promise<DrawingContent> {
   const reference = descendant(frame, 'chart');
   if (!reference) return { kind: 'placeholder', label: descendant(frame, 'relIds') ? 'Diagram' : 'Object' };
   const chartPart = file.target(part, attribute(reference, 'id'));
-  const title = chartPart ? childAt(file.xml(chartPart), 'chart', 'title', 'tx') : undefined;
+  const title = childAt(await readXml(file, chartPart, TITLES, work), 'title', 'tx');
   return chartPlaceholder(paragraphsText(child(title, 'rich')) || textOf(descendant(title, 'v')));
 }
 
@@ -79,8 +88,8 @@ export async function readDrawings(
   if (!part) return [];
   const pictures = new Map<string | undefined, DrawingContent>();
 
-  const contentOf = (shape: XmlElement): DrawingContent | undefined => {
-    if (shape.tagName === 'graphicFrame') return frameContent(shape, file, part);
+  const contentOf = async (shape: XmlElement): Promise<DrawingContent | undefined> => {
+    if (shape.tagName === 'graphicFrame') return frameContent(shape, file, part, work);
     if (shape.tagName === 'pic') {
       const target = file.target(part, attribute(descendant(shape, 'blip'), 'embed'));
       if (!pictures.has(target)) pictures.set(target, pictureContent(target ? file.picture(target) : null));
@@ -91,19 +100,19 @@ export async function readDrawings(
   };
 
   const drawings: Drawing[] = [];
-  const place = (shape: XmlElement, edges: Edges) => {
+  const place = async (shape: XmlElement, edges: Edges) => {
     if (booleanAttribute(child(children(shape)[0], 'cNvPr'), 'hidden')) return;
-    const content = contentOf(shape);
+    const content = await contentOf(shape);
     if (content) drawings.push({ ...edges, content });
     if (shape.tagName !== 'grpSp') return;
     const space = transformEdges(shape, 'chOff', 'chExt');
     for (const member of children(shape)) {
-      place(member, placeInGroup(transformEdges(member, 'off', 'ext'), space, edges));
+      await place(member, placeInGroup(transformEdges(member, 'off', 'ext'), space, edges));
     }
   };
-  for (const anchor of children(file.xml(part))) {
+  for (const anchor of children(await readXml(file, part, ANCHORS, work))) {
     const edges = sheet ? anchorEdges(anchor, sheet) : CHART_SHEET_EDGES;
-    for (const shape of children(anchor)) place(shape, edges);
+    for (const shape of children(anchor)) await place(shape, edges);
     await work.pacer.breathe();
   }
   return drawings;

@@ -57,7 +57,7 @@ test('shared strings keep their places, join their runs and drop phonetic hints'
     '<si><t>a_x000D_\nb_x005F_x0041_</t></si>';
   const cells = [0, 1, 2].map((index) => `<c t="s"><v>${index}</v></c>`).join('');
   const { rows } = await firstSheet(withCells(cells, { strings }));
-  expect(rows.get(0)).toMatchObject({ columns: [1, 2], values: ['Tokyo ', 'a\nb_x0041_'] });
+  expect(rows[0]).toMatchObject({ columns: [1, 2], values: ['Tokyo ', 'a\nb_x0041_'] });
 });
 
 test('reads prefixed tags, and dates from 1904', async () => {
@@ -97,7 +97,7 @@ test('reads the view, merges and styles', async () => {
   const sheet = await firstSheet(buildXlsx({ styles, sheets: [{ head, rows: rowsXml([['a']]), tail }] }));
   expect(sheet.view).toEqual({ frozenRows: 2, frozenColumns: 1, rightToLeft: true, gridLines: false });
   expect(sheet.merges).toEqual([{ top: 0, left: 0, bottom: 1, right: 2 }]);
-  expect(sheet.rows.get(0).styles[0]).toMatchObject({
+  expect(sheet.rows[0].styles[0]).toMatchObject({
     font: { size: 14, bold: true, italic: false, color: '#FFFFFF' },
     fill: '#2F5597',
     borders: { bottom: { color: '#FF0000', thick: true } },
@@ -158,7 +158,7 @@ describe('a long sheet', () => {
     ).sheets[0].read(newWork(), (top) => previews.push(top.rowCount));
     expect(previews).toHaveLength(1);
     expect(previews[0]).toBeLessThan(1000);
-    const numbers = [...sheet.rows.values()].map(({ values }) => values.length === 10 && values[0]);
+    const numbers = sheet.rows.map(({ values }) => values.length === 10 && values[0]);
     expect(numbers).toEqual(Array.from({ length: 4000 }, (_, row) => `INV-${100_000 + row}`));
   });
 

@@ -1,3 +1,5 @@
+import { readXml } from '@/lib/formats/office/stream-xml';
+import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import {
   attribute,
   booleanAttribute,
@@ -7,13 +9,17 @@ import {
   numberAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import type { Work } from '@/lib/pacer';
 
 import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT } from '../model';
 import { builtInFormat } from '../number-formats';
 import { AUTOMATIC_COLOR } from '../palette';
 import { type ColorReader, colorReader } from './colors';
 
-export const STYLE_SECTIONS = ['numFmts', 'fonts', 'fills', 'borders', 'cellXfs', 'colors'];
+const STYLE_SHEET = {
+  containers: ['fonts', 'fills', 'borders', 'cellXfs'],
+  names: ['font', 'fill', 'border', 'xf', 'numFmts', 'colors'],
+};
 
 const ALIGNMENTS = new Map<string | undefined, Alignment>([
   ['left', 'left'],
@@ -61,8 +67,10 @@ function readBorders(border: XmlElement, colorOf: ColorReader): Borders | undefi
 }
 
 /** The cell styles, by the number in a cell's `s` attribute. */
-export function readStyles(styleSheet: XmlElement | undefined, theme: XmlElement | undefined): CellStyle[] {
-  const colorOf = colorReader(styleSheet, theme);
+export async function readStyles(file: OfficePackage, main: string, work: Work): Promise<CellStyle[]> {
+  const styleSheet = await readXml(file, file.related(main, 'styles'), STYLE_SHEET, work);
+  const theme = await readXml(file, file.related(main, 'theme'), { names: ['clrScheme'] }, work);
+  const colorOf = colorReader(styleSheet, child(theme, 'clrScheme'));
   const listed = (list: string, name: string) => children(child(styleSheet, list), name);
   const formats = new Map(
     listed('numFmts', 'numFmt').map((format) => [
@@ -74,12 +82,13 @@ export function readStyles(styleSheet: XmlElement | undefined, theme: XmlElement
   const fills = listed('fills', 'fill').map((fill) => readFill(fill, colorOf));
   const borders = listed('borders', 'border').map((border) => readBorders(border, colorOf));
 
-  return listed('cellXfs', 'xf').map((style) => {
+  const styles: CellStyle[] = [];
+  await work.pacer.each(listed('cellXfs', 'xf'), (style) => {
     const id = (name: string) => numberAttribute(style, name) ?? 0;
     const alignment = child(style, 'alignment');
     const horizontal = attribute(alignment, 'horizontal');
     const vertical = attribute(alignment, 'vertical');
-    return {
+    styles.push({
       numberFormat: formats.get(id('numFmtId')) || builtInFormat(id('numFmtId')),
       font: fonts[id('fontId')] ?? PLAIN_FONT,
       fill: fills[id('fillId')],
@@ -88,6 +97,7 @@ export function readStyles(styleSheet: XmlElement | undefined, theme: XmlElement
       verticalAlign: vertical === 'top' || vertical === 'center' ? vertical : 'bottom',
       wrap: !!booleanAttribute(alignment, 'wrapText') || horizontal === 'justify' || vertical === 'justify',
       indent: numberAttribute(alignment, 'indent') ?? 0,
-    };
+    });
   });
+  return styles;
 }
