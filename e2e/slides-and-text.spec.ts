@@ -3,8 +3,10 @@ import { expect, test } from '@playwright/test';
 import { buildPptx, talkSlides } from '../testing/fixtures/decks';
 import { buildPpt, lectureSlides } from '../testing/fixtures/old-decks';
 import { encodeText, logLine, makeLog, SENTENCES } from '../testing/fixtures/texts';
+import { expectAccessible } from './accessibility';
 import { button, openDocument } from './app';
 import { line, pinch, touch } from './fingers';
+import { enlargeText } from './large-text';
 
 const onSlide = (page, number, text) => page.getByTestId(`slide-${number}`).getByText(text, { exact: true });
 
@@ -114,3 +116,20 @@ test('a long log is read on as it is scrolled, and can be entered at its end', a
   await expect(button(page, 'Earlier text')).toBeVisible();
   await expect.poll(scrollOn, { intervals: [100] }).toBe(lineCount);
 });
+
+for (const [name, content, text, control] of [
+  ['Talk.pptx', buildPptx(talkSlides(4)), 'Topic 1', 'Zoom in'],
+  ['Lecture.ppt', buildPpt(lectureSlides(4)), 'Lesson 1', 'Zoom in'],
+  ['Server.txt', makeLog(400_000).bytes, logLine(1), /^Encoding/],
+]) {
+  test(`${name} fits a small phone with the largest text, and passes the accessibility check`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await enlargeText(page);
+    await openDocument(page, name, content);
+    await expect(page.getByText(text).first()).toBeInViewport();
+    await expect(button(page, control)).toBeInViewport({ ratio: 1 });
+    await expectAccessible(page);
+  });
+}

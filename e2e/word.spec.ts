@@ -2,8 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import { doc, letter } from '../testing/fixtures/word-doc';
 import { docx, longDocx, paragraph, REPORT, table, zipped } from '../testing/fixtures/word-docx';
+import { expectAccessible } from './accessibility';
 import { button, openDocument } from './app';
 import { pinch } from './fingers';
+import { enlargeText } from './large-text';
 
 const sizeOf = (text) => text.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
 
@@ -52,6 +54,29 @@ test('a wide table scrolls sideways as one', async ({ page }) => {
   await expect(page.getByText('Amount_8_7')).not.toBeInViewport();
   await page.getByText('Amount_0_7').scrollIntoViewIfNeeded();
   await expect(page.getByText('Amount_8_7')).toBeInViewport();
+});
+
+test('figures that were typed down one cell stay beside their labels', async ({ page }) => {
+  const lines = (...texts) => texts.map((text) => paragraph(text)).join('');
+  const labels = lines('Deductions as a share of all gross income', 'Levies', '', '', 'Total');
+  await openDocument(
+    page,
+    'Bill.docx',
+    docx(table([300, 150], [[labels, lines('4.7%', '€10', '€20', '€30', '€60')]])),
+  );
+  const topOf = async (text) => (await page.getByText(text, { exact: true }).boundingBox()).y;
+  expect([await topOf('Levies'), await topOf('Total')]).toEqual([await topOf('€10'), await topOf('€60')]);
+});
+
+test('a small phone with the largest text shows the controls, and passes the accessibility check', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(page);
+  await openDocument(page, 'Report.docx', zipped(REPORT));
+  await expect(page.getByRole('heading', { name: 'Garden report' })).toBeInViewport();
+  for (const name of ['Zoom out', 'Zoom in']) await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
 });
 
 test('a DOC shows its text and table', async ({ page }) => {

@@ -3,10 +3,11 @@ import { PixelRatio, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Image, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { MAX_DRAWING_PIXELS } from '@/constants/slides-limits';
+import { uncropped } from '@/lib/formats/office/crop';
 import { radians } from '@/lib/formats/slides/geometry/pen';
 import type { Deck, Frame, GradientFill, Outline, PictureFill, ShapeItem } from '@/lib/formats/slides/model';
 
-import { uncropped, usePicture } from './figures';
+import { usePicture } from './figures';
 
 function Gradient({ id, fill: { stops, angle, centre } }: { id: string; fill: GradientFill }) {
   // A stop takes its opacity separately: on Android, that of its colour is dropped.
@@ -61,7 +62,7 @@ function ClippedPicture({
 }) {
   const uri = usePicture(fill.load);
   if (!uri) return null;
-  const { left, top, width, height } = uncropped(fill, frame.width, frame.height);
+  const { left, top, width, height } = uncropped(fill.crop, frame.width, frame.height);
   return (
     <>
       <Defs>

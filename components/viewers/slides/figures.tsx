@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { font, palette } from '@/constants/theme';
 import { useInTurn } from '@/hooks/use-in-turn';
+import { uncropped } from '@/lib/formats/office/crop';
 import type { Frame, PictureItem, PictureLoader, PlaceholderItem } from '@/lib/formats/slides/model';
 
 const LABEL_POINTS = 20;
@@ -56,13 +57,6 @@ export function SlidePlaceholder({
   );
 }
 
-/** Where the whole picture lies, for the part that is left after cropping to fill a box of this size. */
-export function uncropped({ crop }: PictureItem['picture'], boxWidth: number, boxHeight: number) {
-  const width = boxWidth / (1 - crop.left - crop.right);
-  const height = boxHeight / (1 - crop.top - crop.bottom);
-  return { left: -crop.left * width, top: -crop.top * height, width, height };
-}
-
 export function SlidePicture({
   item: { frame, picture, description },
   scale,
@@ -73,7 +67,7 @@ export function SlidePicture({
   const uri = usePicture(picture.load);
   if (uri === undefined) return null;
   if (uri === null) return <SlidePlaceholder item={{ frame }} scale={scale} />;
-  const bounds = uncropped(picture, frame.width * scale, frame.height * scale);
+  const bounds = uncropped(picture.crop, frame.width * scale, frame.height * scale);
   return (
     <Framed frame={frame} scale={scale}>
       <Image

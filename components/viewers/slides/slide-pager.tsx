@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
+import { clamp } from '@/lib/clamp';
 import type { Deck } from '@/lib/formats/slides/model';
 
 import { SlidePage } from './slide-page';
@@ -29,7 +30,7 @@ export function SlidePager({ deck, current, onTurn, width, height, zoom, swipes 
   }, [current, width]);
 
   const follow = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const index = Math.max(0, Math.min(deck.slideCount - 1, Math.round(nativeEvent.contentOffset.x / width)));
+    const index = clamp(Math.round(nativeEvent.contentOffset.x / width), 0, deck.slideCount - 1);
     if (index === inView.current) return;
     inView.current = index;
     onTurn(index);
@@ -39,6 +40,7 @@ export function SlidePager({ deck, current, onTurn, width, height, zoom, swipes 
     <FlatList
       ref={list}
       testID="slide-pager"
+      tabIndex={0}
       horizontal
       pagingEnabled
       scrollEnabled={swipes}

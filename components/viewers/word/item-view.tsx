@@ -10,7 +10,7 @@ import { ParagraphView } from './paragraph-view';
 import { TableView } from './table-view';
 
 function Blocks({ blocks, frame }: { blocks: Block[]; frame: Frame }) {
-  return withoutBlankRuns(blocks).map((block, index) => <ItemView key={index} item={block} frame={frame} />);
+  return blocks.map((block, index) => <ItemView key={index} item={block} frame={frame} />);
 }
 
 export function ItemView({ item, frame }: { item: ScreenItem | Block; frame: Frame }) {
@@ -27,7 +27,7 @@ export function ItemView({ item, frame }: { item: ScreenItem | Block; frame: Fra
       return (
         <View style={styles.box}>
           <Blocks
-            blocks={item.blocks}
+            blocks={withoutBlankRuns(item.blocks)}
             frame={{ ...frame, width: Math.max(frame.width - 2 * (space.sm + 1), 1) }}
           />
         </View>

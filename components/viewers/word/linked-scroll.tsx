@@ -21,8 +21,15 @@ class Link {
 const links = new WeakMap<object, Link>();
 const linkOf = (group: object) => links.get(group) ?? links.set(group, new Link()).get(group)!;
 
+interface LinkedScrollProps {
+  group: object;
+  /** A bar that stays in sight says that there are more columns. */
+  hasBar: boolean;
+  children: ReactNode;
+}
+
 /** Scrolls sideways together with the others of its group: the pieces of one wide table. */
-export function LinkedScroll({ group, children }: { group: object; children: ReactNode }) {
+export function LinkedScroll({ group, hasBar, children }: LinkedScrollProps) {
   const scroller = useRef<ScrollView>(null);
   const catchUp = () => scroller.current?.scrollTo({ x: linkOf(group).x, animated: false });
 
@@ -40,7 +47,8 @@ export function LinkedScroll({ group, children }: { group: object; children: Rea
       ref={scroller}
       horizontal
       tabIndex={0}
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={hasBar}
+      persistentScrollbar
       scrollEventThrottle={16}
       onContentSizeChange={catchUp}
       onScroll={({ nativeEvent }) =>

@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import { clamp } from '@/lib/clamp';
 import type { Paragraph } from '@/lib/formats/word/model';
 
 import { PictureView } from './figure-view';
@@ -24,11 +25,12 @@ export function ParagraphView({ paragraph, frame }: { paragraph: Paragraph; fram
   const fontSize = shownSize(sizePt || paragraph.sizePt) * scale;
   // A fixed line height would cut off a picture that stands in the line.
   const hasFigure = inlines.some((inline) => inline.kind === 'figure');
-  const lineHeight = hasFigure
-    ? undefined
-    : fontSize * LINE_HEIGHT * Math.min(Math.max(layout.lineSpacing, 1), 1.25);
+  const lineHeight = hasFigure ? undefined : fontSize * LINE_HEIGHT * clamp(layout.lineSpacing, 1, 1.25);
   const indentPt = layout.indentPt + (marker ? layout.firstLinePt : Math.min(layout.firstLinePt, 0));
-  const indent = Math.min(indentPt * INDENT_SHARE * scale, frame.width * DEEPEST_INDENT_SHARE);
+  const indent =
+    layout.align === 'center'
+      ? 0
+      : Math.min(indentPt * INDENT_SHARE * scale, frame.width * DEEPEST_INDENT_SHARE);
   const isAtEnd = (layout.align === 'right') !== isRightToLeft;
   const label = marker && shownRun(marker, layout, scale, shading);
   const hasFirstLineIndent = !marker && layout.firstLinePt > 0 && layout.align !== 'center';

@@ -1,4 +1,4 @@
-import { inkOn } from '@/lib/formats/word/formatting';
+import { inkOn } from '@/lib/formats/word/colors';
 import type { ParagraphLayout, Run } from '@/lib/formats/word/model';
 
 import { runLook } from '../run-look';

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { columnEdges, fitColumns } from '@/lib/formats/word/column-widths';
+import { isLinedUp } from '@/lib/formats/word/lined-up-rows';
 import type { Block, Table } from '@/lib/formats/word/model';
+import { withoutBlankRuns } from '@/lib/formats/word/screen-items';
 
 import { type Frame, LINE_COLOR } from './frame';
 import { LinkedScroll } from './linked-scroll';
@@ -40,7 +42,9 @@ export function TableView({ table, frame, from = 0, to = Infinity, Content }: Ta
   const line = table.hasBorders ? LINE : 0;
   const [start, end] = table.isRightToLeft ? ['Right', 'Left'] : ['Left', 'Right'];
 
-  const rows = table.rows.slice(from, to).map(({ cells }, offset) => {
+  const rows = table.rows.slice(from, to).map((row, offset) => {
+    const { cells } = row;
+    const keepsLines = isLinedUp(row);
     const isLastRow = from + offset === table.rows.length - 1;
     return (
       <View key={offset} style={{ width, flexDirection: table.isRightToLeft ? 'row-reverse' : 'row' }}>
@@ -61,7 +65,7 @@ export function TableView({ table, frame, from = 0, to = Infinity, Content }: Ta
           return (
             <View key={index} style={[styles.cell, style]}>
               <Content
-                blocks={blocks}
+                blocks={keepsLines ? blocks : withoutBlankRuns(blocks)}
                 frame={{ ...frame, shading, width: Math.max(cellWidth - 2 * padding - line, 1) }}
               />
             </View>
@@ -74,7 +78,7 @@ export function TableView({ table, frame, from = 0, to = Infinity, Content }: Ta
   return (
     <View style={[from === 0 && styles.first, to >= table.rows.length && styles.last]}>
       {width > frame.width + LINE ? (
-        <LinkedScroll group={table}>
+        <LinkedScroll group={table} hasBar={to >= table.rows.length}>
           <View>{rows}</View>
         </LinkedScroll>
       ) : (

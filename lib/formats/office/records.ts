@@ -1,3 +1,5 @@
+import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
+
 import { viewOf } from '../binary';
 
 // The drawings of DOC, XLS and PPT, and all the rest of a PPT, are trees of records with one kind of header.
@@ -43,3 +45,7 @@ export const recordIn = (container: OfficeRecord | undefined, ...path: number[])
   path.reduce((parent, type) => ofType(recordsIn(parent), type), container);
 
 export const uint32At = ({ body }: OfficeRecord, offset: number) => viewOf(body).getUint32(offset, true);
+
+/** UTF-16 text that ends with a zero, or with the bytes. */
+export const endedText = (bytes: Uint8Array = new Uint8Array()) =>
+  utf16toStringLoose(bytes.subarray(0, bytes.length & ~1), 'uint8-le').split('\0')[0]!;

@@ -1,3 +1,6 @@
+import type { Crop } from '@/lib/formats/office/crop';
+import type { Script } from '@/lib/formats/office/scripts';
+
 // What a presentation looks like once it is read. Lengths are in points and angles in degrees, clockwise.
 
 /** `#rrggbb` or `#rrggbbaa`. */
@@ -35,8 +38,7 @@ export interface GradientFill {
 export interface PictureFill {
   kind: 'picture';
   load: PictureLoader;
-  /** The fraction cut from each side. */
-  crop: Edges;
+  crop: Crop;
   opacity: number;
 }
 
@@ -68,7 +70,7 @@ export interface Run {
   underline: boolean;
   strike: boolean;
   capitals: boolean;
-  shift: 'super' | 'sub' | null;
+  shift: Script | null;
 }
 
 export interface Paragraph {

@@ -1,4 +1,6 @@
+import { isLinedUp } from './lined-up-rows';
 import type { Block, Table } from './model';
+import { blockText } from './reading-order';
 
 /** A letter's width as a fraction of its size, on the generous side of average. */
 const LETTER_WIDTH = 0.58;
@@ -36,11 +38,27 @@ function leastWidth(blocks: Block[], paddingPt: number): number {
   return least;
 }
 
+const longestLine = (blocks: Block[]) =>
+  blocks.reduce(
+    (most, block) =>
+      block.kind === 'paragraph'
+        ? Math.max(most, blockText(block).length * block.sizePt * LETTER_WIDTH)
+        : most,
+    0,
+  );
+
 function leastColumns({ columnsPt, rows }: Table, paddingPt: number): number[] {
   const least = columnsPt.map(() => 0);
-  const cells = rows.slice(0, SAMPLED_ROWS).flatMap((row) => row.cells);
-  for (const { column, span, blocks } of cells.sort((a, b) => a.span - b.span)) {
-    const lack = leastWidth(blocks, paddingPt) + 2 * paddingPt - sum(least.slice(column, column + span));
+  const needs = rows.slice(0, SAMPLED_ROWS).flatMap((row) => {
+    const keepsLines = isLinedUp(row);
+    return row.cells.map(({ column, span, blocks }) => {
+      const onPage = sum(columnsPt.slice(column, column + span));
+      const forLines = keepsLines ? Math.min(longestLine(blocks) + 2 * paddingPt, onPage) : 0;
+      return { column, span, width: Math.max(leastWidth(blocks, paddingPt) + 2 * paddingPt, forLines) };
+    });
+  });
+  for (const { column, span, width } of needs.sort((a, b) => a.span - b.span)) {
+    const lack = width - sum(least.slice(column, column + span));
     for (let index = column; lack > 0 && index < column + span; index++) least[index]! += lack / span;
   }
   return least;
@@ -48,7 +66,7 @@ function leastColumns({ columnsPt, rows }: Table, paddingPt: number): number[] {
 
 /**
  * The document's own column widths, narrowed to fit and then evened out so that words stay whole.
- * They add up to more than `availablePt` only when the words need it.
+ * They add up to more than `availablePt` only when the words, or lines that are lined up, need it.
  */
 export function fitColumns(table: Table, availablePt: number, paddingPt: number): number[] {
   const least = leastColumns(table, paddingPt);

@@ -1,6 +1,7 @@
 import { clamp } from '@/lib/clamp';
+import type { Crop } from '@/lib/formats/office/crop';
 
-import type { Crop, Figure } from './model';
+import type { Figure } from './model';
 
 export type Size = Pick<Figure, 'widthPt' | 'heightPt'>;
 
@@ -25,19 +26,4 @@ export function figure(
     heightPt: clamp(heightPt || UNSTATED_SIZE_PT, 1, 3168),
     crop,
   };
-}
-
-/** Undefined when nothing is cut off, or nothing would be left. */
-export function cropOf(cut: (side: keyof Crop) => number): Crop | undefined {
-  const crop = { left: cut('left'), top: cut('top'), right: cut('right'), bottom: cut('bottom') };
-  const leavesSome = crop.left + crop.right < 0.99 && crop.top + crop.bottom < 0.99;
-  return leavesSome && Object.values(crop).some(Boolean) ? crop : undefined;
-}
-
-/** Where the whole picture lies, from the top left of a frame that shows only its cropped part. */
-export function uncropped(crop: Crop | undefined, frameWidth: number, frameHeight: number) {
-  const { left = 0, top = 0, right = 0, bottom = 0 } = crop ?? {};
-  const width = frameWidth / (1 - left - right);
-  const height = frameHeight / (1 - top - bottom);
-  return { left: -left * width, top: -top * height, width, height };
 }

@@ -1,3 +1,4 @@
+import type { Crop } from '@/lib/formats/office/crop';
 import type { FontFamily } from '@/lib/formats/office/font-family';
 import type { Script } from '@/lib/formats/office/scripts';
 import type { Picture } from '@/lib/formats/picture';
@@ -25,9 +26,6 @@ export interface Run {
   /** The text is the number that Word last showed, which a paged layout should replace. */
   field?: 'page' | 'pages';
 }
-
-/** The part cut off each side, as a fraction of the whole picture. */
-export type Crop = Record<'left' | 'top' | 'right' | 'bottom', number>;
 
 export interface Figure {
   kind: 'figure';

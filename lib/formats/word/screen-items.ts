@@ -1,10 +1,11 @@
+import { isLinedUp } from './lined-up-rows';
 import type { Block, Row, Table, WordDocument } from './model';
 import { isEmpty, readingOrder } from './reading-order';
 
 /** A long table is drawn in pieces, so that only those in sight are built. */
 const CELLS_PER_PIECE = 24;
 /** A row with more is a frame around pages of text, as in a saved web page. Its cells follow one another. */
-const MOST_BLOCKS_IN_ROW = 80;
+const MOST_BLOCKS_IN_ROW = 120;
 
 interface Rows {
   kind: 'rows';
@@ -40,7 +41,7 @@ function countBlocks(blocks: Block[]): number {
 const countInRow = ({ cells }: Row) => cells.reduce((count, { blocks }) => count + countBlocks(blocks), 0);
 
 /** Beyond a first paragraph in each cell, so that a wide row is not taken for a tall one. */
-const holdsPages = (row: Row) => countInRow(row) - row.cells.length > MOST_BLOCKS_IN_ROW;
+const holdsPages = (row: Row) => countInRow(row) - row.cells.length > MOST_BLOCKS_IN_ROW && !isLinedUp(row);
 
 function addTable(table: Table, items: ScreenItem[]): void {
   let piece: Rows | undefined;

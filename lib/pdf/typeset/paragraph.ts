@@ -1,4 +1,4 @@
-import { inkOn } from '@/lib/formats/word/formatting';
+import { inkOn } from '@/lib/formats/word/colors';
 import type { Align, Paragraph, ParagraphLayout } from '@/lib/formats/word/model';
 
 import { atomsOf } from './atoms';

@@ -1,12 +1,19 @@
 import { MAX_GROUP_DEPTH } from '@/constants/slides-limits';
 import { viewOf } from '@/lib/formats/binary';
 import { ART, PROPERTY, rectangleOf, shapeProperties } from '@/lib/formats/office/office-art';
-import { type OfficeRecord, ofType, recordIn, recordsIn, uint32At } from '@/lib/formats/office/records';
+import {
+  endedText,
+  type OfficeRecord,
+  ofType,
+  recordIn,
+  recordsIn,
+  uint32At,
+} from '@/lib/formats/office/records';
 import { nestedTooDeeply } from '@/lib/formats/ooxml/xml';
 
 import type { Block, Edges, PictureLoader } from '../model';
 import { laterRecord, TYPE } from './records';
-import { readText, type TextContext, utf16 } from './text';
+import { readText, type TextContext } from './text';
 
 export interface DrawingContext extends TextContext {
   /** The placeholders' text, which is stored with the list of slides and not with the shapes. */
@@ -36,7 +43,7 @@ function readShape(shape: OfficeRecord, context: DrawingContext): Block[] {
     const aspectRatio = right > left && bottom > top ? (right - left) / (bottom - top) : 1;
     blocks.push({ kind: 'picture', load: context.picture(picture.value), aspectRatio });
   }
-  const wordArt = utf16(properties.get(PROPERTY.wordArt)?.data).replace(/\r\n?/g, '\n');
+  const wordArt = endedText(properties.get(PROPERTY.wordArt)?.data).replace(/\r\n?/g, '\n');
   if (wordArt.trim()) blocks.push({ kind: 'paragraph', text: wordArt, level: 0, marker: '' });
 
   let text = recordsIn(recordIn(shape, ART.clientTextbox));

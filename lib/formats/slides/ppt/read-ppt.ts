@@ -1,6 +1,7 @@
 import { viewOf } from '@/lib/formats/binary';
 import { ART, storedPicture } from '@/lib/formats/office/office-art';
 import {
+  endedText,
   type OfficeRecord,
   ofType,
   recordAt,
@@ -15,7 +16,7 @@ import { readDrawing, readMasterText } from './drawing';
 import { expectRecord, TYPE } from './records';
 import { attachNumbering, listSlides } from './slide-list';
 import { openStreams } from './streams';
-import { readText, utf16 } from './text';
+import { readText } from './text';
 import { readBodyBullets } from './text-styles';
 
 const UNITS_PER_POINT = 8;
@@ -32,7 +33,7 @@ function readFooters(settings: OfficeRecord | undefined) {
   const atom = ofType(records, TYPE.headersFootersAtom);
   const flags = atom ? viewOf(atom.body).getUint16(2, true) : 0;
   const shown = (needed: number, instance: number) =>
-    (flags & needed) === needed ? utf16(ofType(records, TYPE.cString, instance)?.body) : '';
+    (flags & needed) === needed ? endedText(ofType(records, TYPE.cString, instance)?.body) : '';
   return { date: shown(FOOTER_FLAGS.date | FOOTER_FLAGS.userDate, 0), footer: shown(FOOTER_FLAGS.footer, 2) };
 }
 
@@ -46,7 +47,7 @@ export function readPpt(bytes: Uint8Array): Deck {
   attachNumbering(slides, document);
   const fonts: string[] = [];
   for (const font of recordsIn(recordIn(document, TYPE.environment, TYPE.fontCollection))) {
-    if (font.type === TYPE.fontEntityAtom) fonts[font.instance] = utf16(font.body.subarray(0, 64));
+    if (font.type === TYPE.fontEntityAtom) fonts[font.instance] = endedText(font.body.subarray(0, 64));
   }
   const store = recordsIn(recordIn(document, TYPE.drawingGroup, ART.drawingGroup, ART.pictureStore));
   let pictures: Uint8Array | undefined;

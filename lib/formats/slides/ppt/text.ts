@@ -12,9 +12,6 @@ const TITLE_TYPES = [0, 6];
 /** Body, half body and quarter body. */
 const BODY_TYPES = [1, 7, 8];
 
-export const utf16 = (bytes: Uint8Array | undefined) =>
-  new TextDecoder('utf-16le', { ignoreBOM: true }).decode(bytes).split('\0')[0]!;
-
 export interface TextContext {
   fonts: string[];
   /** By level, as the master sets them. */

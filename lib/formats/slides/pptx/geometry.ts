@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+import { EMUS_PER_POINT } from '@/lib/formats/office/drawing-ml';
 import {
   attribute,
   child,
@@ -11,7 +13,7 @@ import { ARROWS } from '../geometry/arrows';
 import { type Geometry, Pen, type Point, radians } from '../geometry/pen';
 import { POLYGONS, rectangle } from '../geometry/polygons';
 import { ROUNDED } from '../geometry/rounded';
-import { EMUS_PER_POINT, STEPS_PER_DEGREE, STEPS_PER_WHOLE } from './units';
+import { STEPS_PER_DEGREE, STEPS_PER_WHOLE } from './units';
 
 const PRESETS = new Map(Object.entries({ ...POLYGONS, ...ROUNDED, ...ARROWS }));
 
@@ -46,7 +48,7 @@ const FORMULAS = new Map(
     max: (x, y) => Math.max(x, y),
     min: (x, y) => Math.min(x, y),
     mod: Math.hypot,
-    pin: (x, y, z) => Math.min(Math.max(x, y), z),
+    pin: (x, y, z) => clamp(y, x, z),
     sin: (x, y) => x * Math.sin(angleOf(y)),
     cos: (x, y) => x * Math.cos(angleOf(y)),
     tan: (x, y) => x * Math.tan(angleOf(y)),

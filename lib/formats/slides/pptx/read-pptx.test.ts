@@ -206,6 +206,22 @@ test('what is not drawn gets a label: a chart, a diagram without shapes, an unkn
   expect(await textOf(shapes, options)).toBe('[Chart: Sales]\n[Diagram: Plan · Do]\n[Shape]');
 });
 
+test('SmartArt is drawn from its stored shapes, and scaled by a group around it', async () => {
+  const options = {
+    links: [
+      ['data', 'diagramData', '../data.xml'],
+      ['drawn', 'diagramDrawing', '../drawn.xml'],
+    ],
+    parts: {
+      'ppt/data.xml': '<dataModel><extLst><ext><dataModelExt relId="drawn"/></ext></extLst></dataModel>',
+      'ppt/drawn.xml': `<drawing><spTree>${shape({ box: [50, 0, 50, 50], text: 'Plan' })}</spTree></drawing>`,
+    },
+  };
+  const inner = [0, 0, 100, 50];
+  const [item] = await itemsOf(group(BOX, inner, graphic(inner, '<d:relIds r:dm="data"/>')), options);
+  expect([firstRun(item).text, boxOf(item)]).toEqual(['Plan', [110, 20, 100, 100]]);
+});
+
 test('a damaged slide is refused by itself, and the others still show', async () => {
   const deck = await open([title('One'), title('Two')], {
     parts: { 'ppt/slides/slide1.xml': '<p:sld><p:cSld><p:sp' },

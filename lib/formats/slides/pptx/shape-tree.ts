@@ -1,5 +1,6 @@
 import { MAX_GROUP_DEPTH, MAX_SLIDE_ITEMS } from '@/constants/slides-limits';
 import { CannotOpenError } from '@/lib/errors';
+import { diagramLines, linesIn } from '@/lib/formats/office/drawing-ml';
 import {
   attribute,
   booleanAttribute,
@@ -8,8 +9,6 @@ import {
   children,
   descendant,
   nestedTooDeeply,
-  textOf,
-  type XmlElement,
 } from '@/lib/formats/ooxml/xml';
 
 import type { Frame, Item } from '../model';
@@ -26,27 +25,21 @@ const labelled = (frame: Frame, kind: string, detail = ''): Item[] => [
   { kind: 'placeholder', frame, label: detail ? `${kind}: ${detail}` : kind },
 ];
 
-const paragraphsIn = (body: XmlElement | undefined) =>
-  children(body, 'p').map((paragraph) =>
-    children(paragraph)
-      .map((run) => textOf(child(run, 't')))
-      .join(''),
-  );
-
 function readChart({ element, part }: Sourced, frame: Frame, { pack }: Scope): Item[] {
   const target = pack.target(part, attribute(child(element, 'chart'), 'id'));
   const title = target ? childAt(pack.xml(target), 'chart', 'title', 'tx', 'rich') : undefined;
-  return labelled(frame, 'Chart', paragraphsIn(title).join(' ').trim());
+  return labelled(frame, 'Chart', linesIn(title).join(' '));
 }
 
 /** PowerPoint 2010 and later store the shapes that SmartArt came out as. Before that, only its words. */
 async function readDiagram(
   { element, part }: Sourced,
-  frame: Frame,
+  own: Frame,
   group: Group,
   scope: Scope,
 ): Promise<Item[]> {
   const { pack } = scope;
+  const frame = group.place(own);
   const dataPart = pack.target(part, attribute(child(element, 'relIds'), 'dm'));
   const data = dataPart ? pack.xml(dataPart) : undefined;
   const drawingPart = pack.target(
@@ -54,24 +47,24 @@ async function readDiagram(
     attribute(descendant(child(data, 'extLst'), 'dataModelExt'), 'relId'),
   );
   const tree = drawingPart ? child(pack.xml(drawingPart), 'spTree') : undefined;
-  if (tree && group.depth === 0) {
-    const place = groupPlacement(frame, plainFrame(frame.width, frame.height));
+  if (tree) {
+    const place = groupPlacement(frame, plainFrame(own.width, own.height));
     const items = await readMembers(
       { element: tree, part: drawingPart! },
-      { place, fill: null, depth: 1 },
+      { place, fill: null, depth: group.depth + 1 },
       scope,
     );
     if (items.length > 0) return items;
   }
-  const words = children(child(data, 'ptLst')).flatMap((point) => paragraphsIn(child(point, 't')));
-  return labelled(frame, 'Diagram', words.filter((line) => line.trim()).join(' · '));
+  return labelled(frame, 'Diagram', diagramLines(data).join(' · '));
 }
 
 async function readGraphic(graphic: Sourced, group: Group, scope: Scope): Promise<Item[]> {
   const transforms = lineageOf(graphic, scope).map(({ element }) => element);
-  const frame = group.place(
-    readFrame(inherited(transforms, (shape) => child(shape, 'xfrm') ?? childAt(shape, 'spPr', 'xfrm'))),
+  const own = readFrame(
+    inherited(transforms, (shape) => child(shape, 'xfrm') ?? childAt(shape, 'spPr', 'xfrm')),
   );
+  const frame = group.place(own);
   const element = childAt(graphic.element, 'graphic', 'graphicData');
   if (!element) return [];
   const content = { element, part: graphic.part };
@@ -79,7 +72,7 @@ async function readGraphic(graphic: Sourced, group: Group, scope: Scope): Promis
   const table = child(element, 'tbl');
   if (table) return [readTable(table, frame, scope)];
   if (child(element, 'chart')) return readChart(content, frame, scope);
-  if (child(element, 'relIds')) return readDiagram(content, frame, group, scope);
+  if (child(element, 'relIds')) return readDiagram(content, own, group, scope);
   const preview = childAt(element, 'oleObj', 'pic', 'blipFill');
   const picture = preview && readFill({ element: preview, part: graphic.part }, scope);
   const name = attribute(child(element, 'oleObj'), 'name');
@@ -88,7 +81,6 @@ async function readGraphic(graphic: Sourced, group: Group, scope: Scope): Promis
 }
 
 function readGroup(source: Sourced, outer: Group, scope: Scope): Promise<Item[]> {
-  if (outer.depth >= MAX_GROUP_DEPTH) throw nestedTooDeeply();
   const properties = child(source.element, 'grpSpPr');
   const transform = child(properties, 'xfrm');
   const element = fillElementIn(properties);
@@ -123,6 +115,7 @@ function readMember(member: Sourced, group: Group, scope: Scope): Item[] | Promi
 }
 
 async function readMembers({ element, part }: Sourced, group: Group, scope: Scope): Promise<Item[]> {
+  if (group.depth > MAX_GROUP_DEPTH) throw nestedTooDeeply();
   const items: Item[] = [];
   for (const member of children(element)) {
     const read = readMember({ element: member, part }, group, scope);

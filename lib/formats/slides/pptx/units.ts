@@ -1,6 +1,6 @@
+import { EMUS_PER_POINT } from '@/lib/formats/office/drawing-ml';
 import { attribute, numberAttribute, type XmlElement } from '@/lib/formats/ooxml/xml';
 
-export const EMUS_PER_POINT = 12_700;
 export const STEPS_PER_DEGREE = 60_000;
 export const STEPS_PER_WHOLE = 100_000;
 

@@ -1,6 +1,7 @@
-import { viewOf } from '@/lib/formats/binary';
+import { cropOf } from '@/lib/formats/office/crop';
 import { ART, PROPERTY, rectangleOf, shapeProperties, storedPicture } from '@/lib/formats/office/office-art';
 import {
+  endedText,
   type OfficeRecord,
   ofType,
   recordIn,
@@ -9,10 +10,10 @@ import {
   uint32At,
 } from '@/lib/formats/office/records';
 
-import { cropOf, figure, type Size } from '../figures';
+import { figure, type Size } from '../figures';
 import { TWIPS_PER_POINT } from '../formatting';
 import type { Figure } from '../model';
-import { bytesOf, endedText, slice, times, type WordFile } from './word-file';
+import { bytesOf, slice, times, type WordFile } from './word-file';
 
 const CROPS = {
   top: PROPERTY.cropTop,
@@ -28,7 +29,7 @@ export type ShapeContent = Figure | WordArt | { kind: 'text-box'; index: number 
 
 function wordArtIn(shape: OfficeRecord | undefined): WordArt | undefined {
   const data = shapeProperties(shape).get(PROPERTY.wordArt)?.data;
-  return data && { kind: 'word-art', text: endedText(viewOf(data)) };
+  return data && { kind: 'word-art', text: endedText(data) };
 }
 
 function shapeFigure(

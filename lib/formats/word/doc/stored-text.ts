@@ -8,7 +8,7 @@ import { bytesOf, slice, type Span, spanAt, spansOf, times, type WordFile } from
 
 const PAGE_BYTES = 512;
 const IS_ONE_BYTE_TEXT = 0x40000000;
-export const NO_PROPERTIES = viewOf(new Uint8Array());
+const NO_PROPERTIES = viewOf(new Uint8Array());
 /** The properties, by their short numbers, that a fast save can attach to a piece and that are read here. */
 const SHORT_PROPERTIES: Record<number, number> = {
   5: 0x2461,

@@ -1,7 +1,9 @@
+import { endedText } from '@/lib/formats/office/records';
+
 import type { ParagraphFormat, RunFormat } from '../formatting';
 import { paragraphFormat, runFormat } from './properties';
 import { type Property, propertiesOf } from './property-list';
-import { endedText, slice, type WordFile } from './word-file';
+import { bytesOf, slice, type WordFile } from './word-file';
 
 const PARAGRAPH_STYLE = 1;
 const CHARACTER_STYLE = 2;
@@ -19,7 +21,7 @@ function readFonts(view: DataView): string[] {
   const fonts: string[] = [];
   for (let at = 4; at < view.byteLength; at += 1 + view.getUint8(at)) {
     const name = slice(view, at + FONT_NAME_OFFSET, view.getUint8(at) + 1 - FONT_NAME_OFFSET);
-    fonts.push(endedText(name));
+    fonts.push(endedText(bytesOf(name)));
   }
   return fonts;
 }

@@ -1,5 +1,3 @@
-import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
-
 import { damagedFile, protectedFile } from '@/lib/errors';
 import { viewOf } from '@/lib/formats/binary';
 import { isCompoundFile, openCompoundFile } from '@/lib/formats/compound-file';
@@ -57,10 +55,6 @@ export const countedText = (view: DataView, at: number) =>
   times(view.getUint16(at, true), (index) =>
     String.fromCharCode(view.getUint16(at + 2 + index * 2, true)),
   ).join('');
-
-/** UTF-16 text that ends with a zero. */
-export const endedText = (view: DataView) =>
-  utf16toStringLoose(bytesOf(slice(view, 0, view.byteLength & ~1)), 'uint8-le').split('\0')[0]!;
 
 /** A stretch of the text, or of the file, and what is recorded about it. */
 export interface Span {

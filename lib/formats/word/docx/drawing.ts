@@ -1,3 +1,5 @@
+import { cropOf } from '@/lib/formats/office/crop';
+import { diagramLines, EMUS_PER_POINT } from '@/lib/formats/office/drawing-ml';
 import {
   attribute,
   child,
@@ -6,17 +8,15 @@ import {
   descendant,
   numberAttribute,
   prefixedAttribute,
-  textOf,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
 
-import { cropOf, figure, type Size } from '../figures';
+import { figure, type Size } from '../figures';
 import type { Flow } from '../flow';
 import type { Block } from '../model';
 import { toPoints } from './properties';
 import type { Story } from './story';
 
-const EMU_PER_POINT = 12_700;
 const THICKEST_RULE_PT = 24;
 const CONTENTS = ['blipFill', 'chart', 'relIds', 'txbxContent'];
 
@@ -48,8 +48,7 @@ function styled(frame: Frame, shape: XmlElement): Frame {
 
 function diagramText(story: Story, id: string | undefined): string[] {
   const part = story.source.target(story.part, id);
-  const nodes = children(child(part ? story.source.xml(part) : undefined, 'ptLst'), 'pt');
-  return nodes.flatMap((node) => children(child(node, 't'), 'p').map((line) => textOf(line).trim()));
+  return diagramLines(part ? story.source.xml(part) : undefined);
 }
 
 /** Adds the pictures and text of a drawing, old style or new. Floating lines and shapes are decoration. */
@@ -122,5 +121,5 @@ export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void 
     return children(element).forEach((inner) => visit(inner, frame));
   }
 
-  visit(drawing, { widthPt: 0, heightPt: 0, label: undefined, isFloating: false, scale: 1 / EMU_PER_POINT });
+  visit(drawing, { widthPt: 0, heightPt: 0, label: undefined, isFloating: false, scale: 1 / EMUS_PER_POINT });
 }

@@ -7,13 +7,8 @@ import {
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
 
-import {
-  mixShading,
-  NAMED_COLORS,
-  type ParagraphFormat,
-  type RunFormat,
-  TWIPS_PER_POINT,
-} from '../formatting';
+import { mixShading, NAMED_COLORS } from '../colors';
+import { type ParagraphFormat, type RunFormat, TWIPS_PER_POINT } from '../formatting';
 import type { Align, TabStop } from '../model';
 
 type Maybe = XmlElement | undefined;

@@ -19,7 +19,7 @@ import {
   zipped,
 } from '@/testing/fixtures/word-docx';
 
-import { inkOn } from '../formatting';
+import { inkOn } from '../colors';
 import { wordPlainText } from '../plain-text';
 import { readWord } from '../read-word';
 import { screenItems } from '../screen-items';

@@ -18,7 +18,7 @@ export interface Style {
 
 const LONGEST_ANCESTRY = 32;
 
-export const NO_STYLE: Style = { run: {}, paragraph: {} };
+const NO_STYLE: Style = { run: {}, paragraph: {} };
 
 export const layer = (under: Style, over: Style): Style => ({
   run: { ...under.run, ...over.run },
