@@ -4,38 +4,12 @@ import { readJpeg } from '../lib/pdf/images/jpeg';
 import { alphaPng, PLACE, quartered, quartersOf, UPRIGHT, withExif } from '../testing/fixtures/pictures';
 import { numberedPdf } from '../testing/fixtures/tool-pdfs';
 import { complaints, encrypted, pageSizes, pageTexts, picturesIn } from '../testing/pdf-checks';
-import { button, openApp, readStorage, row, tab } from './app';
+import { button, readStorage, row, tab } from './app';
+import { choose, choosePdf, FAKE_CAMERA, holdWrites, openTool, pickImages, resumeWrites } from './tool-steps';
 
 const OUT = 'Documents/Converted';
 
-test.use({
-  launchOptions: ({ launchOptions }, provide) =>
-    provide({ ...launchOptions, args: [...launchOptions.args, '--use-fake-device-for-media-stream'] }),
-});
-
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-
-async function openTool(page, title, files = {}) {
-  await openApp(page, files);
-  await button(page, 'Tools').click();
-  await button(page, title).click();
-}
-
-async function choosePdf(page, name) {
-  await button(page, 'Choose a PDF').click();
-  await row(page.getByRole('dialog'), name).click();
-}
-
-async function pickImages(page, buttonName, images) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
-  const files = Object.entries(images).map(([name, buffer]) => ({
-    name,
-    buffer,
-    mimeType: `image/${name.split('.')[1]}`,
-  }));
-  await (await chooser).setFiles(files);
-}
+test.use(FAKE_CAMERA);
 
 /** Runs the tool, and gives the bytes of the one file in the output folder. */
 async function run(page, label) {
@@ -112,7 +86,7 @@ test('acceptance check 9: page 1 is exported as a JPG at 150 dpi', async ({ page
   expect(readJpeg(image)).toMatchObject({ width: 875, height: 1240 });
 
   await button(page, 'Show in folder').click();
-  await button(page, 'Open three_1.jpg').click();
+  await row(page, 'three_1.jpg').click();
   await expect(page.getByRole('img', { name: 'three_1.jpg' })).toBeVisible();
 });
 
@@ -167,4 +141,18 @@ test('typed text is kept when a character can not be drawn', async ({ page }) =>
   await page.getByLabel('Text').press('End');
   await page.getByLabel('Text').press('Backspace');
   expect(pageTexts(await run(page, 'Create PDF'))).toEqual(['Привет']);
+});
+
+test('a job that fails after its screen was left keeps its pages for another try', async ({ page }) => {
+  await openTool(page, 'Scan to PDF');
+  await pickImages(page, 'Pick images', { 'photo.jpeg': quartered('jpeg', 60, 80) });
+  await expect(button(page, 'Make PDF')).toBeEnabled();
+  await holdWrites(page);
+  await button(page, 'Make PDF').click();
+  await expect(button(page, 'Cancel')).toBeVisible();
+  await button(page, 'Back').click();
+  await resumeWrites(page, 'full');
+  await button(page, 'Scan to PDF: Not enough space').click();
+  await resumeWrites(page);
+  expect(quartersOf(await run(page, 'Make PDF'))).toEqual(UPRIGHT);
 });

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { MAX_IMAGES } from '@/constants/tool-limits';
 import { uniqueToken } from '@/lib/files/names';
+import { nameOf } from '@/lib/files/paths';
 import { aboutInput, checkInputSize } from '@/lib/jobs/inputs';
 import type { JobInput, JobKind } from '@/lib/jobs/job';
 import { Pacer } from '@/lib/pacer';
@@ -12,6 +13,7 @@ import { pickPhotos, type Photo } from '@/platform/images';
 import { openForRendering } from '@/platform/pdf-engine';
 import { discardInputs } from '@/stores/jobs';
 import { showError } from '@/stores/notices';
+import { passwordInUse } from '@/stores/pdf-passwords';
 
 export interface ToolInput extends JobInput {
   /** One file can be in a merge twice. */
@@ -59,7 +61,7 @@ function admit(kind: JobKind, path: string, ask: (locked: Locked) => void): Prom
         throw error;
       }
     }
-    onTry().then(
+    onTry(passwordInUse(path)).then(
       (isOpen) => isOpen || ask({ path, onTry, onFailure: reject, onCancel: () => resolve(null) }),
       reject,
     );
@@ -67,13 +69,14 @@ function admit(kind: JobKind, path: string, ask: (locked: Locked) => void): Prom
 }
 
 /** The files chosen for a tool. Documents are checked one by one, which may take a password. */
-export function useToolInputs(kind: JobKind, firstPath: string | undefined) {
-  const [inputs, setInputs] = useState<ToolInput[]>([]);
+export function useToolInputs(kind: JobKind, firstPath: string | undefined, firstInputs: ToolInput[] = []) {
+  const [inputs, setInputs] = useState(firstInputs);
+  /** The name of what is being read. */
   const [checking, setChecking] = useState<string>();
   const [locked, setLocked] = useState<Locked | null>(null);
   const [failures, setFailures] = useState<unknown[]>([]);
   // Without the first file, which a viewer underneath may still be showing.
-  const [brought] = useState(() => new Set<string>());
+  const [brought] = useState(() => new Set(firstInputs.flatMap(({ photo }) => photo?.path ?? [])));
   useEffect(() => () => discardInputs(brought), [brought]);
 
   const addDocuments = useCallback(
@@ -81,7 +84,7 @@ export function useToolInputs(kind: JobKind, firstPath: string | undefined) {
       setFailures([]);
       for (const path of paths) {
         if (path !== firstPath) brought.add(path);
-        setChecking(path);
+        setChecking(nameOf(path));
         await admit(kind, path, setLocked).then(
           (input) => input && setInputs((earlier) => (kind === 'merge' ? [...earlier, input] : [input])),
           (error: unknown) => setFailures((earlier) => [...earlier, aboutInput(path, error)]),
@@ -109,7 +112,13 @@ export function useToolInputs(kind: JobKind, firstPath: string | undefined) {
     locked,
     addDocuments,
     addPhotos,
-    pickPhotos: () => void pickPhotos(MAX_IMAGES - inputs.length).then(addPhotos, showError),
+    pickPhotos() {
+      // The picker copies every photo before it answers.
+      setChecking('the images');
+      void pickPhotos(MAX_IMAGES - inputs.length)
+        .then(addPhotos, showError)
+        .then(() => setChecking(undefined));
+    },
     changeEdit: (key: string, change: (edit: ImageEdit) => ImageEdit) =>
       setInputs((all) =>
         all.map((input) => (input.key === key ? { ...input, edit: change(input.edit) } : input)),

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { nameOf } from '@/lib/files/paths';
-import type { Job, JobRequest } from '@/lib/jobs/job';
+import { isActive, type Job, type JobRequest } from '@/lib/jobs/job';
 import { removeUnfinishedOutputs } from '@/lib/jobs/outputs';
 import { JobQueue } from '@/lib/jobs/queue';
 import { fileSystem } from '@/platform/file-system';
@@ -61,9 +61,20 @@ export function saveOutput(id: string, path: string): void {
   }, showError);
 }
 
-/** For a tool that was left: its picked copies and photos go, once the jobs that may need them have ended. */
-export const discardInputs = (paths: Iterable<string>) =>
-  void queue.inTurn(() => removeIfTemporary(paths)).catch(() => undefined);
+/**
+ * For a tool that was left: its picked copies and photos go, once the jobs that may need them have ended.
+ * Those of a job that then does not succeed stay, for another try.
+ */
+export function discardInputs(paths: Iterable<string>): void {
+  const underWay = Object.values(useJobs.getState()).filter(isActive);
+  const discard = () => {
+    const kept = underWay.flatMap(({ id, inputs }) =>
+      useJobs.getState()[id]?.status === 'done' ? [] : inputs,
+    );
+    return removeIfTemporary([...paths].filter((path) => !kept.includes(path)));
+  };
+  queue.inTurn(discard).catch(() => undefined);
+}
 
 /** For launch. If it fails, the next job does it. */
 export const tidyAfterKilledJob = () =>

@@ -20,7 +20,7 @@ const VISITS = [
   ['viewer', '/viewer?path=PDF', '1 / 3'],
   ['editor', '/editor?mode=annotate&path=PDF', 'Save'],
   ['tools/index', '/tools', TOOLS.merge.title],
-  ['tools/exported', '/tools/exported', /images/i],
+  ['picture', '/picture?path=PDF', 'a.pdf'],
   ...Object.entries(TOOLS).map(([kind, { runLabel }]) => [
     'tools/[kind]',
     `/tools/${kind}`,

@@ -1,9 +1,11 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Button, ButtonRow } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Ground } from '@/components/ui/screen';
+import { space } from '@/constants/theme';
 import { pickAndOpenFile } from '@/hooks/open-file';
 import { isKind } from '@/lib/errors';
 import { accessRequests } from '@/platform/access-requests';
@@ -34,16 +36,31 @@ export function PermissionGate() {
 
   return (
     <Ground>
-      <EmptyState large icon="folder-open" title="Find every document" message={accessRequests.explanation}>
-        {accessRequests.requests.map((request) => (
-          <Button key={request.label} label={request.label} onPress={() => ask(request)} />
-        ))}
-        <Button
-          look="outlined"
-          label="Pick a file instead"
-          onPress={() => goOnLimited().then(pickAndOpenFile)}
-        />
-      </EmptyState>
+      <EmptyState large icon="folder-open" title="Find every document" message={accessRequests.explanation} />
+      <View style={styles.choices}>
+        <ButtonRow>
+          {accessRequests.requests.map((request) => (
+            <Button
+              key={request.label}
+              label={request.label}
+              onPress={() => ask(request)}
+              style={styles.choice}
+            />
+          ))}
+          <Button
+            look="outlined"
+            label="Pick a file instead"
+            onPress={() => goOnLimited().then(pickAndOpenFile)}
+            style={styles.choice}
+          />
+        </ButtonRow>
+      </View>
     </Ground>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { padding: space.md, paddingBottom: space.lg },
+  // Wide enough that an upright phone stacks them.
+  choice: { flexBasis: 220 },
+});

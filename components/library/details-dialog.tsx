@@ -6,19 +6,24 @@ import { Body, Label } from '@/components/ui/text';
 import { palette } from '@/constants/theme';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { toFileEntry } from '@/lib/catalog/file-entry';
+import { folderOf } from '@/lib/files/paths';
 import { CATEGORY_NAMES } from '@/lib/formats/format';
 import { formatCount, formatMoment, formatSize } from '@/lib/wording';
 import { isRecentCopy, useLibrary } from '@/stores/library';
+import { folderLabel } from '@/stores/places';
 
 export function DetailsDialog({ document, onClose }: { document: IndexedDocument; onClose: () => void }) {
   const marks = useLibrary((library) => library.marks);
   const entry = toFileEntry(document, marks);
+  const bytes = `${formatCount(entry.sizeBytes)} bytes`;
   const facts = {
     Name: entry.name,
-    Path: isRecentCopy(entry.path) ? 'Recent: a private copy of a file from another app' : entry.path,
+    Folder: isRecentCopy(entry.path)
+      ? 'Recent: a private copy of a file from another app'
+      : folderLabel(folderOf(entry.path)),
     Type: `${CATEGORY_NAMES[entry.category]} (.${entry.ext})`,
     "Can't be opened": entry.problem,
-    Size: `${formatSize(entry.sizeBytes)} (${formatCount(entry.sizeBytes)} bytes)`,
+    Size: entry.sizeBytes < 1000 ? bytes : `${formatSize(entry.sizeBytes)} (${bytes})`,
     Pages: entry.pageCount && formatCount(entry.pageCount),
     Modified: formatMoment(entry.modifiedAt),
     'Last opened': entry.accessedAt === null ? 'Never' : formatMoment(entry.accessedAt),

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { Modal } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Button, ButtonRow } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { NoticeBar } from '@/components/ui/notice-bar';
 import { Screen } from '@/components/ui/screen';
+import { palette } from '@/constants/theme';
 import { useDocuments } from '@/hooks/use-documents';
 import { problemOf } from '@/lib/catalog/document';
 import { ALL_FORMATS, CATEGORY_NAMES, FORMATS, type Category } from '@/lib/formats/format';
@@ -46,27 +47,28 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label="Choose files" onRequestClose={onCancel}>
       <Screen
-        title={`Choose ${multiple ? '' : 'a '}${CATEGORY_NAMES[category]} ${multiple ? 'files' : 'file'}`}
+        title={
+          multiple ? `Choose ${CATEGORY_NAMES[category]} files` : `Choose a ${CATEGORY_NAMES[category]} file`
+        }
         onBack={onCancel}
         footer={
-          chosen.length > 0 ? (
-            <Button label={`Add ${chosen.length}`} onPress={() => onChoose(chosen)} />
-          ) : (
+          <ButtonRow>
             <Button
               look="outlined"
-              icon="folder-open"
+              icon={chosen.length > 0 ? undefined : 'folder-open'}
               label="Browse"
               description="Browse other places"
               onPress={browse}
             />
-          )
+            {chosen.length > 0 && <Button label={`Add ${chosen.length}`} onPress={() => onChoose(chosen)} />}
+          </ButtonRow>
         }
       >
         <SearchBar typed={typed} onType={setTyped} />
         {documents.length === 0 ? (
           <EmptyState
             icon="search-off"
-            title="Nothing here"
+            title={typed.trim() === '' ? `No ${CATEGORY_NAMES[category]} files` : 'No matches'}
             message="Browse to pick a file from another place."
           />
         ) : (
@@ -84,9 +86,10 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
               >
                 {multiple && (
                   <IconButton
-                    icon={chosen.includes(item.path) ? 'check' : 'check-box-outline-blank'}
+                    icon={chosen.includes(item.path) ? 'check-box' : 'check-box-outline-blank'}
                     label={`Choose ${item.name}`}
-                    selected={chosen.includes(item.path)}
+                    color={palette.blueDeep}
+                    checked={chosen.includes(item.path)}
                     onPress={() => tap(item.path)}
                   />
                 )}

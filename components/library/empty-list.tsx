@@ -15,6 +15,11 @@ interface EmptyListProps extends Pick<ComponentProps<typeof EmptyState>, 'refres
   typed: string;
 }
 
+export function NoMatches({ typed }: { typed: string }) {
+  const message = `No name in this list has “${typed.trim()}”. Try fewer letters.`;
+  return <EmptyState icon="search-off" title="No matches" message={message} />;
+}
+
 /** Says why a list has no rows, and what to do about it. */
 export function EmptyList({ filter, typed, refreshControl }: EmptyListProps) {
   const isLoaded = useLibrary((library) => library.isLoaded);
@@ -24,15 +29,7 @@ export function EmptyList({ filter, typed, refreshControl }: EmptyListProps) {
   const title = filter.category ? `No ${CATEGORY_NAMES[filter.category]} files` : 'No documents';
 
   if (!isLoaded) return null;
-  if (typed.trim() !== '') {
-    return (
-      <EmptyState
-        icon="search-off"
-        title="No matches"
-        message={`No name in this list has “${typed.trim()}”. Try fewer letters.`}
-      />
-    );
-  }
+  if (typed.trim() !== '') return <NoMatches typed={typed} />;
   if (filter.favoritesOnly) {
     const message = 'Tap the star beside a file to keep it here.';
     return (

@@ -6,11 +6,11 @@ import { Dialog } from '@/components/ui/dialog';
 import { MenuItem } from '@/components/ui/menu-item';
 import { palette } from '@/constants/theme';
 import type { IndexedDocument } from '@/lib/catalog/document';
-import { folderOf } from '@/lib/files/paths';
+import { folderOf, nameOf } from '@/lib/files/paths';
 import { shareFile } from '@/platform/share';
 import { deleteFile, isRecentCopy, setFavorite } from '@/stores/library';
 import { showError, showNotice } from '@/stores/notices';
-import { folderLabel, isVolumeRoot } from '@/stores/places';
+import { isVolumeRoot } from '@/stores/places';
 import { setFolderExcluded } from '@/stores/scan';
 
 import { DetailsDialog } from './details-dialog';
@@ -24,7 +24,7 @@ interface FileMenuProps {
 
 function exclude(folder: string): Promise<void> {
   const undo = () => setFolderExcluded(folder, false).catch(showError);
-  showNotice(`${folderLabel(folder)} is excluded. Settings can bring it back.`, {
+  showNotice(`“${nameOf(folder)}” is left out of the lists. Settings can bring it back.`, {
     label: 'Undo',
     onPress: undo,
   });
@@ -49,10 +49,11 @@ export function FileMenu({ document, onClose }: FileMenuProps) {
       <ConfirmDialog
         danger
         title={isCopy ? 'Remove from Recent?' : 'Delete this file?'}
+        name={name}
         message={
           isCopy
-            ? `This app's copy of “${name}” is removed. The original is not touched.`
-            : `“${name}” is deleted from storage. This can't be undone.`
+            ? "Only this app's copy goes. The original is not touched."
+            : "It is deleted from storage. This can't be undone."
         }
         confirmLabel={isCopy ? 'Remove' : 'Delete'}
         onCancel={onClose}

@@ -1,44 +1,51 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { ChoiceGroup } from '@/components/ui/choice-group';
 import { Screen } from '@/components/ui/screen';
-import type { FoundFile } from '@/lib/catalog/document';
-import { nameMatches } from '@/lib/catalog/search';
+import { space } from '@/constants/theme';
+import { usePictures } from '@/hooks/use-pictures';
 import { nameOf } from '@/lib/files/paths';
 import { CATEGORY_NAMES, type Category } from '@/lib/formats/format';
-import { fileSystem } from '@/platform/file-system';
 
 import { FileList } from './file-list';
+import { PictureList } from './picture-list';
 import { ScanStrip } from './scan-strip';
 import { SearchBar } from './search-bar';
 
-const PICTURE_NAME = /^[^.].*\.(jpe?g|png)$/i;
+const VIEWS = [
+  { value: 'documents', label: 'Documents' },
+  { value: 'pictures', label: 'Images' },
+] as const;
 
-/** Exported pages are pictures, which the index does not hold. Newest first. */
-function usePictures(folder: string | undefined): FoundFile[] | undefined {
-  const [pictures, setPictures] = useState<FoundFile[]>();
-  useEffect(() => {
-    if (!folder) return;
-    void fileSystem
-      .listEntries(folder)
-      .catch(() => [])
-      .then((entries) => {
-        const found = entries.filter(({ name, isFolder }) => !isFolder && PICTURE_NAME.test(name));
-        found.sort((a, b) => b.modifiedAt - a.modifiedAt);
-        setPictures(found.map((entry) => ({ ...entry, path: `${folder}/${entry.name}` })));
-      });
-  }, [folder]);
-  return pictures;
+interface FolderScreenProps {
+  category?: Category;
+  folder?: string;
+  firstView: (typeof VIEWS)[number]['value'];
 }
 
-/** The files of one type, or of one folder on storage. */
-export function FolderScreen({ category, folder }: { category?: Category; folder?: string }) {
+/** The files of one type, or of one folder on storage. A folder that holds pictures lists them apart. */
+export function FolderScreen({ category, folder, firstView }: FolderScreenProps) {
   const [typed, setTyped] = useState('');
-  const pictures = usePictures(folder)?.filter(({ path }) => nameMatches(nameOf(path), typed));
+  const [view, setView] = useState(firstView);
+  const pictures = usePictures(folder);
+  const showsPictures = view === 'pictures';
   return (
     <Screen title={category ? CATEGORY_NAMES[category] : nameOf(folder ?? '')} titleIsName={!category}>
-      <SearchBar typed={typed} onType={setTyped} />
-      <FileList filter={{ category, folder }} typed={typed} pictures={pictures} />
+      <SearchBar typed={typed} onType={setTyped} hidesSort={showsPictures} />
+      {(showsPictures || !!pictures?.length) && (
+        <View style={styles.views}>
+          <ChoiceGroup compact label="Show" choices={VIEWS} value={view} onChange={setView} />
+        </View>
+      )}
+      {showsPictures ? (
+        pictures && <PictureList pictures={pictures} typed={typed} />
+      ) : (
+        <FileList filter={{ category, folder }} typed={typed} />
+      )}
       <ScanStrip />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ views: { paddingHorizontal: space.md, paddingBottom: space.sm } });

@@ -43,7 +43,7 @@ export function RenameDialog({ document, onClose }: { document: IndexedDocument;
     >
       <TextField
         label="New name"
-        hint={`It keeps its ending, ${name.slice(stemOf(name).length)}`}
+        hint={`The ending ${name.slice(stemOf(name).length)} is kept.`}
         error={error}
         value={typed}
         onChangeText={type}

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
-import { Body, Caption } from '@/components/ui/text';
+import { Caption, FileName } from '@/components/ui/text';
 import { border, palette, space } from '@/constants/theme';
 import type { FoundFile } from '@/lib/catalog/document';
 import { highlight } from '@/lib/catalog/search';
@@ -11,6 +11,9 @@ import { formatDay, formatSize } from '@/lib/wording';
 import { placeOf } from '@/stores/places';
 
 import { TypeTile } from './type-tile';
+
+/** Past this text size a name needs a third line to be told from others. */
+const LARGE_TEXT = 1.25;
 
 interface RowProps {
   file: FoundFile;
@@ -40,7 +43,7 @@ export function Row({ file, type, typed, cannotOpen, onPress, onLongPress, child
       >
         <TypeTile type={type} />
         <View style={styles.words}>
-          <Body testID="file-name" bold numberOfLines={2}>
+          <FileName testID="file-name" numberOfLines={PixelRatio.getFontScale() > LARGE_TEXT ? 3 : 2}>
             {highlight(name, typed).map(({ text, isMatch }, at) =>
               isMatch ? (
                 <Text key={at} testID="match" style={styles.match}>
@@ -50,10 +53,10 @@ export function Row({ file, type, typed, cannotOpen, onPress, onLongPress, child
                 text
               ),
             )}
-          </Body>
+          </FileName>
           <View style={styles.facts}>
             {cannotOpen && <Badge label="Can't open" />}
-            <Caption numberOfLines={2} style={styles.caption}>
+            <Caption numberOfLines={2} maxFontSizeMultiplier={1.6} style={styles.caption}>
               {facts.join(' · ')}
             </Caption>
           </View>

@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Dialog } from '@/components/ui/dialog';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { useFocus } from '@/components/ui/text-field';
 import { border, corner, font, fontSize, palette, space, TOUCH_TARGET } from '@/constants/theme';
 
-import { SortChoices } from './sort-choices';
+import { SortDialog } from './sort-dialog';
 
 interface SearchBarProps {
   typed: string;
   onType: (typed: string) => void;
+  /** For a list that has one order only. */
+  hidesSort?: boolean;
 }
 
 /** The search field, with the sort menu beside it. */
-export function SearchBar({ typed, onType }: SearchBarProps) {
+export function SearchBar({ typed, onType, hidesSort }: SearchBarProps) {
   const [isSorting, setIsSorting] = useState(false);
-  const [isFocused, setIsFocused] = useState(false);
-  const closeSort = () => setIsSorting(false);
+  const [isFocused, focusEvents] = useFocus();
   return (
     <View style={styles.bar}>
       <View style={[styles.field, isFocused && styles.focused]}>
@@ -29,8 +29,7 @@ export function SearchBar({ typed, onType }: SearchBarProps) {
           placeholderTextColor={palette.textSoft}
           value={typed}
           onChangeText={onType}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          {...focusEvents}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
@@ -39,16 +38,8 @@ export function SearchBar({ typed, onType }: SearchBarProps) {
         />
         {typed !== '' && <IconButton icon="close" label="Clear search" onPress={() => onType('')} />}
       </View>
-      <IconButton outlined icon="sort" label="Sort" onPress={() => setIsSorting(true)} />
-      {isSorting && (
-        <Dialog
-          title="Sort"
-          onDismiss={closeSort}
-          actions={<Button compact label="Done" onPress={closeSort} />}
-        >
-          <SortChoices label="Sort by" />
-        </Dialog>
-      )}
+      {!hidesSort && <IconButton outlined icon="sort" label="Sort" onPress={() => setIsSorting(true)} />}
+      {isSorting && <SortDialog onClose={() => setIsSorting(false)} />}
     </View>
   );
 }

@@ -25,6 +25,7 @@ function GoToPageDialog({ pageCount, onGoTo, onClose }: PageIndicatorProps & { o
   return (
     <Dialog
       title="Go to page"
+      ignoresTapOutside
       onDismiss={onClose}
       actions={
         <>

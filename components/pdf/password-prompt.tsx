@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Body } from '@/components/ui/text';
+import { FileName } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { PASSWORD_TRIES } from '@/constants/pdf-view-limits';
 import { CannotOpenError } from '@/lib/errors';
@@ -50,9 +50,10 @@ export function PasswordPrompt({ name, onTry, onFailure, onCancel }: PasswordPro
         </>
       }
     >
-      <Body>{`"${name}" is protected. The password is not saved.`}</Body>
+      <FileName>{name}</FileName>
       <TextField
         label="Password"
+        hint="It is not saved."
         value={password}
         error={triesLeft < PASSWORD_TRIES ? `Wrong password. ${triesLeftText}` : null}
         secureTextEntry

@@ -43,7 +43,9 @@ export function Toolbar({ role, children }: { role: 'toolbar' | 'tablist'; child
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', borderTopWidth: border.thick, borderTopColor: palette.blue },
   item: {
-    flex: 1,
+    // Each takes its label's width first, so that the longest is never cut.
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET + space.sm,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ClearSignatures } from '@/components/editor/clear-signatures';
-import { SortChoices } from '@/components/library/sort-choices';
+import { SortDialog, sortText } from '@/components/library/sort-dialog';
 import { Button } from '@/components/ui/button';
-import { ChoiceGroup } from '@/components/ui/choice-group';
+import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
-import { Body, Caption, Label } from '@/components/ui/text';
+import { Caption, Heading, Label } from '@/components/ui/text';
+import { Toggle } from '@/components/ui/toggle';
 import { OUTPUT_FOLDER } from '@/constants/library-limits';
-import { space } from '@/constants/theme';
+import { palette, space } from '@/constants/theme';
 import { formatCount, formatMoment } from '@/lib/wording';
 import { refreshLibrary } from '@/stores/launch';
 import { showError } from '@/stores/notices';
@@ -16,86 +18,121 @@ import { folderLabel } from '@/stores/places';
 import { changeScope, setFolderExcluded, useScan } from '@/stores/scan';
 import { useSettings } from '@/stores/settings';
 
-const OFF_OR_ON = [
-  { value: false, label: 'Off' },
-  { value: true, label: 'On' },
-];
-
-function ExcludedFolders() {
-  const excludedFolders = useSettings((settings) => settings.excludedFolders);
+function Group({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <View style={styles.section}>
-      <Label role="heading">Excluded folders</Label>
-      {excludedFolders.length === 0 && (
-        <Caption>None. Long press a file to leave its folder out of the lists.</Caption>
-      )}
-      {excludedFolders.map((folder) => (
-        <View key={folder} style={styles.line}>
-          <Body size="md" style={styles.words}>
-            {folderLabel(folder)}
-          </Body>
-          <Button
-            compact
-            look="outlined"
-            label="Include"
-            description={`Include ${folderLabel(folder)}`}
-            onPress={() => setFolderExcluded(folder, false).catch(showError)}
-          />
-        </View>
-      ))}
+    <Card style={styles.group}>
+      <Heading size="lg" color={palette.blueDeep}>
+        {title}
+      </Heading>
+      {children}
+    </Card>
+  );
+}
+
+interface LineProps {
+  label?: string;
+  value: string;
+  /** A button that changes the value. With large text it moves below. */
+  children?: ReactNode;
+}
+
+function Line({ label, value, children }: LineProps) {
+  return (
+    <View style={styles.line}>
+      <View style={styles.words}>
+        {label && <Label>{label}</Label>}
+        <Caption size="md" maxFontSizeMultiplier={1.6}>
+          {value}
+        </Caption>
+      </View>
+      {children}
     </View>
   );
 }
 
-function Storage() {
-  const isGranted = useSettings((settings) => settings.permission === 'granted');
-  const { status, foundCount, lastScanAt, error } = useScan();
-  const summary = `${formatCount(foundCount)} found${lastScanAt ? `, last scanned ${formatMoment(lastScanAt)}` : ''}`;
+function DefaultSort() {
+  const sort = useSettings((settings) => settings.sort);
+  const [isSorting, setIsSorting] = useState(false);
   return (
-    <View style={styles.section}>
-      <Label role="heading">Storage</Label>
-      <Body size="md">
-        {isGranted ? (error ?? summary) : 'Limited mode: only files that you pick are listed.'}
-      </Body>
-      {isGranted ? (
-        <Button
-          compact
-          look="outlined"
-          label={status === 'scanning' ? 'Scanning' : 'Scan again'}
-          disabled={status === 'scanning'}
-          onPress={refreshLibrary}
-        />
-      ) : (
-        <Button compact look="outlined" label="Allow access" onPress={() => router.push('/gate')} />
-      )}
-    </View>
+    <Line label="Default sort" value={sortText(sort)}>
+      <Button
+        compact
+        look="outlined"
+        label="Change"
+        description="Change the default sort"
+        onPress={() => setIsSorting(true)}
+      />
+      {isSorting && <SortDialog onClose={() => setIsSorting(false)} />}
+    </Line>
+  );
+}
+
+function ExcludedFolders() {
+  const excludedFolders = useSettings((settings) => settings.excludedFolders);
+  if (excludedFolders.length === 0)
+    return (
+      <Line label="Excluded folders" value="None. Long press a file to leave its folder out of the lists." />
+    );
+  return excludedFolders.map((folder, index) => (
+    <Line key={folder} label={index === 0 ? 'Excluded folders' : undefined} value={folderLabel(folder)}>
+      <Button
+        compact
+        look="outlined"
+        label="Include"
+        description={`Include ${folderLabel(folder)}`}
+        onPress={() => setFolderExcluded(folder, false).catch(showError)}
+      />
+    </Line>
+  ));
+}
+
+function LastScan() {
+  const { status, foundCount, lastScanAt, error } = useScan();
+  const summary = `${formatCount(foundCount)} found${lastScanAt ? `, ${formatMoment(lastScanAt)}` : ''}`;
+  return (
+    <Line label="Last scan" value={error ?? summary}>
+      <Button
+        compact
+        look="outlined"
+        label={status === 'scanning' ? 'Scanning' : 'Scan again'}
+        disabled={status === 'scanning'}
+        onPress={refreshLibrary}
+      />
+    </Line>
   );
 }
 
 export function SettingsScreen() {
   const showHidden = useSettings((settings) => settings.showHidden);
+  const isGranted = useSettings((settings) => settings.permission === 'granted');
   return (
     <Screen title="Settings" scrolls>
-      <SortChoices label="Default sort" />
-      <ChoiceGroup
-        label="Show hidden files"
-        choices={OFF_OR_ON}
-        value={showHidden}
-        onChange={(value) => changeScope({ showHidden: value }).catch(showError)}
-      />
-      <ExcludedFolders />
-      <View style={styles.section}>
-        <Label role="heading">Output folder</Label>
-        <Body size="md">{OUTPUT_FOLDER}</Body>
-      </View>
-      <ClearSignatures />
-      <Storage />
+      <Group title="Lists">
+        <DefaultSort />
+        <Toggle
+          label="Show hidden files"
+          value={showHidden}
+          onChange={(value) => changeScope({ showHidden: value }).catch(showError)}
+        />
+        <ExcludedFolders />
+      </Group>
+      <Group title="Storage">
+        {isGranted ? (
+          <LastScan />
+        ) : (
+          <Line label="Limited mode" value="Only files that you pick are listed.">
+            <Button compact look="outlined" label="Allow access" onPress={() => router.push('/gate')} />
+          </Line>
+        )}
+        <Line label="Output folder" value={OUTPUT_FOLDER} />
+        <ClearSignatures />
+      </Group>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
+  group: { gap: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  words: { flexGrow: 1, flexBasis: 160, maxWidth: '100%', gap: space.xs },
 });

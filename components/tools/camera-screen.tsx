@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Button, ButtonRow } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
+import { goBack, Screen } from '@/components/ui/screen';
 import { Label } from '@/components/ui/text';
-import { palette, space } from '@/constants/theme';
+import { border, corner, palette, space } from '@/constants/theme';
 import { MAX_IMAGES } from '@/constants/tool-limits';
 import type { ToolInput } from '@/hooks/use-tool-inputs';
 import { pageCountText } from '@/lib/pdf/ranges';
@@ -33,6 +33,7 @@ export function CameraScreen({ pages, onPhoto, onPickInstead, onClose }: CameraS
   const [state, setState] = useState<'asking' | 'busy' | 'ready' | keyof typeof WITHOUT_CAMERA>('asking');
   const shutter = useRef<Shutter>(null);
   const last = pages.at(-1);
+  const back = last ? onClose : goBack;
 
   useEffect(() => {
     void askForCamera().then((isAllowed) => setState(isAllowed ? 'busy' : 'refused'));
@@ -48,33 +49,26 @@ export function CameraScreen({ pages, onPhoto, onPickInstead, onClose }: CameraS
 
   if (state === 'refused' || state === 'unavailable') {
     return (
-      <Screen title={TOOLS.scan.title} onBack={onClose}>
+      <Screen title={TOOLS.scan.title} onBack={back}>
         <EmptyState icon="no-photography" title="No camera" message={WITHOUT_CAMERA[state]}>
           <Button icon="add-photo-alternate" label="Pick images" onPress={onPickInstead} />
         </EmptyState>
       </Screen>
     );
   }
-  const footer = (
-    <>
-      <View style={styles.row}>
-        {last?.photo && <Thumbnail photo={last.photo} edit={last.edit} />}
-        <Label size="md" aria-live="polite" style={styles.fill}>
-          {pageCountText(pages.length)}
-        </Label>
-        <Button compact look="outlined" label="Done" onPress={onClose} />
-      </View>
-      <Button
-        icon="photo-camera"
-        label="Take photo"
-        disabled={state !== 'ready' || pages.length >= MAX_IMAGES}
-        onPress={takePhoto}
-      />
-    </>
-  );
+  const isFull = pages.length >= MAX_IMAGES;
   return (
-    <Screen title={TOOLS.scan.title} onBack={onClose} footer={footer}>
-      <View style={[styles.fill, styles.dark]}>
+    <Screen
+      title={TOOLS.scan.title}
+      onBack={back}
+      footer={
+        <ButtonRow>
+          <Button look={isFull ? 'filled' : 'outlined'} label="Done" disabled={!last} onPress={onClose} />
+          <Button label="Take photo" disabled={state !== 'ready' || isFull} onPress={takePhoto} />
+        </ButtonRow>
+      }
+    >
+      <View style={styles.stage}>
         {state !== 'asking' && (
           <Viewfinder
             ref={shutter}
@@ -82,13 +76,32 @@ export function CameraScreen({ pages, onPhoto, onPickInstead, onClose }: CameraS
             onUnavailable={() => setState('unavailable')}
           />
         )}
+        {last?.photo && (
+          <View style={styles.taken}>
+            <Thumbnail photo={last.photo} edit={last.edit} />
+            <Label aria-live="polite" maxFontSizeMultiplier={1.5}>
+              {isFull ? `${pageCountText(pages.length)}, the most` : pageCountText(pages.length)}
+            </Label>
+          </View>
+        )}
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  dark: { backgroundColor: palette.text },
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stage: { flex: 1, backgroundColor: palette.text },
+  taken: {
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingRight: space.sm,
+    borderWidth: border.thin,
+    borderColor: palette.blue,
+    borderRadius: corner.control,
+    backgroundColor: palette.ground,
+  },
 });

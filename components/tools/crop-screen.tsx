@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Button } from '@/components/ui/button';
+import { Button, ButtonRow } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { border, palette, space, TOUCH_TARGET } from '@/constants/theme';
@@ -71,16 +71,10 @@ export function CropScreen({ photo, edit: { crop, quarterTurns }, onChange, onCl
       onBack={onClose}
       actions={<IconButton icon="restart-alt" label="Reset" onPress={() => onChange(() => NO_EDIT)} />}
       footer={
-        <View style={styles.buttons}>
-          <Button
-            look="outlined"
-            icon="rotate-right"
-            label="Rotate"
-            onPress={() => onChange(turned)}
-            style={styles.button}
-          />
-          <Button label="Done" onPress={onClose} style={styles.button} />
-        </View>
+        <ButtonRow>
+          <Button look="outlined" label="Rotate" onPress={() => onChange(turned)} />
+          <Button label="Done" onPress={onClose} />
+        </ButtonRow>
       }
     >
       <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={styles.stage}>
@@ -141,6 +135,4 @@ const styles = StyleSheet.create({
     borderColor: palette.blue,
     backgroundColor: palette.ground,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  button: { flexGrow: 1 },
 });

@@ -2,28 +2,30 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { Body, Heading, Label } from '@/components/ui/text';
 import { palette, space } from '@/constants/theme';
-import { JOB_KINDS, type Job } from '@/lib/jobs/job';
-import { useJobs } from '@/stores/jobs';
+import { isActive, JOB_KINDS } from '@/lib/jobs/job';
+import { useJobs, type TrackedJob } from '@/stores/jobs';
 
-import { statusText } from './job-status';
+import { isUnsaved, statusText } from './job-status';
 import { openTool, TOOLS } from './tools';
 
 /** At the usual text size, the longest word of a title fits a card this wide. */
 const CARD_WIDTH = 136;
 
-function JobCard({ job }: { job: Job }) {
+function JobCard({ job }: { job: TrackedJob }) {
   const { title } = TOOLS[job.kind];
-  const status = statusText(job);
+  const status = isUnsaved(job) ? `Not saved yet: ${statusText(job)}` : statusText(job);
   return (
     <Card label={`${title}: ${status}`} onPress={() => openTool(job.kind, job.id)} style={styles.job}>
       <View style={styles.jobText}>
         <Label>{title}</Label>
-        <Body size="md" numberOfLines={2}>
+        <Body size="md" numberOfLines={2} color={job.error ? palette.redDeep : palette.text}>
           {status}
         </Body>
+        {isActive(job) && <ProgressBar label={title} fraction={job.progress || undefined} />}
       </View>
       <Icon name="chevron-right" />
     </Card>
@@ -44,10 +46,12 @@ export function Hub() {
               accent="purple"
               label={TOOLS[kind].title}
               onPress={() => openTool(kind)}
-              style={styles.tool}
+              style={columns === 1 ? styles.toolLine : styles.tool}
             >
               <Icon name={TOOLS[kind].icon} size={40} color={palette.purple} />
-              <Label size="md">{TOOLS[kind].title}</Label>
+              <Label size="md" style={styles.title}>
+                {TOOLS[kind].title}
+              </Label>
             </Card>
           </View>
         ))}
@@ -64,6 +68,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.sm },
   cell: { padding: space.sm },
   tool: { flexGrow: 1, minHeight: 132, justifyContent: 'space-between', gap: space.sm },
+  toolLine: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  title: { flexShrink: 1 },
   job: { flexDirection: 'row', alignItems: 'center' },
   jobText: { flex: 1, gap: space.xs },
 });

@@ -4,9 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { Body, Caption } from '@/components/ui/text';
+import { Caption, FileName } from '@/components/ui/text';
 import { border, corner, hardShadow, palette, space, TOUCH_TARGET } from '@/constants/theme';
 import type { ToolInput } from '@/hooks/use-tool-inputs';
+import { clamp } from '@/lib/clamp';
 import { nameOf } from '@/lib/files/paths';
 import { pageCountText } from '@/lib/pdf/ranges';
 
@@ -29,7 +30,7 @@ interface InputRowProps {
 function InputRow({ input, index, count, shift, onDrag, onMove, onRemove, onEdit }: InputRowProps) {
   const [pitch, setPitch] = useState(1);
   const [dragged, setDragged] = useState<number | null>(null);
-  const placeAt = (offset: number) => Math.max(0, Math.min(count - 1, index + Math.round(offset / pitch)));
+  const placeAt = (offset: number) => clamp(index + Math.round(offset / pitch), 0, count - 1);
   const drag = Gesture.Pan()
     .runOnJS(true)
     // Sooner than the page starts to scroll.
@@ -47,10 +48,12 @@ function InputRow({ input, index, count, shift, onDrag, onMove, onRemove, onEdit
   const { photo, pageCount, password } = input;
   const name = onEdit ? `Page ${index + 1}` : nameOf(input.path);
   const facts = [
-    count > 1 && `${index + 1} of ${count}`,
+    count > 1 && !onEdit && `${index + 1} of ${count}`,
     pageCount && pageCountText(pageCount),
     password && 'Protected',
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View
       role="listitem"
@@ -72,9 +75,18 @@ function InputRow({ input, index, count, shift, onDrag, onMove, onRemove, onEdit
         {photo && <Thumbnail photo={photo} edit={input.edit} />}
         <View style={styles.fill}>
           <View style={styles.line}>
-            <Body bold size="md" numberOfLines={1} ellipsizeMode="middle" style={styles.fill}>
+            <FileName size="md" style={styles.fill}>
               {name}
-            </Body>
+            </FileName>
+            <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />
+          </View>
+          <View style={styles.line}>
+            <Caption
+              maxFontSizeMultiplier={1.3}
+              style={[styles.fill, count === 1 && facts !== '' && styles.lastLine]}
+            >
+              {facts}
+            </Caption>
             {onEdit && (
               <IconButton
                 icon="crop-rotate"
@@ -83,12 +95,6 @@ function InputRow({ input, index, count, shift, onDrag, onMove, onRemove, onEdit
                 onPress={onEdit}
               />
             )}
-            <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />
-          </View>
-          <View style={styles.line}>
-            <Caption numberOfLines={1} style={[styles.fill, count === 1 && styles.lastLine]}>
-              {facts.filter(Boolean).join(' · ')}
-            </Caption>
             {count > 1 && (
               <>
                 <IconButton

@@ -27,11 +27,13 @@ export function InputSection({ kind, chosen, onScan, onEdit }: InputSectionProps
   const [isChoosing, setIsChoosing] = useState(false);
   const { inputs, checking, locked, failures } = chosen;
   const look = inputs.length === 0 ? 'filled' : 'outlined';
-  const isFull = inputs.length >= MAX_IMAGES;
+  const takesNoMore = inputs.length >= MAX_IMAGES || checking !== undefined;
 
   function addButton() {
     if (kind === 'scan') {
-      return <Button look={look} icon="photo-camera" label="Scan pages" disabled={isFull} onPress={onScan} />;
+      return (
+        <Button look={look} icon="photo-camera" label="Scan pages" disabled={takesNoMore} onPress={onScan} />
+      );
     }
     if (kind === 'img2pdf') {
       return (
@@ -39,7 +41,7 @@ export function InputSection({ kind, chosen, onScan, onEdit }: InputSectionProps
           look={look}
           icon="add-photo-alternate"
           label="Add images"
-          disabled={isFull}
+          disabled={takesNoMore}
           onPress={chosen.pickPhotos}
         />
       );
@@ -59,6 +61,9 @@ export function InputSection({ kind, chosen, onScan, onEdit }: InputSectionProps
 
   return (
     <View style={styles.section}>
+      {failures.map((failure, index) => (
+        <ErrorText key={index}>{messageOf(failure)}</ErrorText>
+      ))}
       {inputs.length > 0 && (
         <InputList
           inputs={inputs}
@@ -68,14 +73,14 @@ export function InputSection({ kind, chosen, onScan, onEdit }: InputSectionProps
       )}
       {checking && !locked && (
         <>
-          <Caption numberOfLines={1}>{`Reading ${nameOf(checking)}`}</Caption>
+          <Caption numberOfLines={1}>{`Reading ${checking}`}</Caption>
           <ProgressBar label="Reading the file" />
         </>
       )}
-      {failures.map((failure, index) => (
-        <ErrorText key={index}>{messageOf(failure)}</ErrorText>
-      ))}
       {addButton()}
+      {inputs[0]?.photo && inputs.length >= MAX_IMAGES && (
+        <Caption>{`A PDF takes at most ${MAX_IMAGES} images.`}</Caption>
+      )}
       {isChoosing && (
         <DocumentChooser
           category={kind === 'word2pdf' ? 'word' : 'pdf'}

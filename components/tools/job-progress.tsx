@@ -1,7 +1,10 @@
+import { useState } from 'react';
+
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
+import { space } from '@/constants/theme';
 import type { Job } from '@/lib/jobs/job';
 import { cancelJob } from '@/stores/jobs';
 
@@ -9,20 +12,31 @@ import { statusText } from './job-status';
 import { TOOLS } from './tools';
 
 export function JobProgress({ job }: { job: Job }) {
+  // A job stops at its next pause, which can be a whole page or picture away.
+  const [isCancelling, setIsCancelling] = useState(false);
   const { title, icon } = TOOLS[job.kind];
+  const cancel = () => {
+    setIsCancelling(true);
+    cancelJob(job.id);
+  };
   return (
     <Screen title={title}>
       <EmptyState
         icon={icon}
-        title={statusText(job)}
-        message="You can go on using the app. The result will be under Tools."
+        title={isCancelling ? 'Cancelling' : statusText(job)}
+        message={
+          isCancelling
+            ? 'What was made so far is being removed.'
+            : 'You can go on using the app. The result will be under Tools.'
+        }
       >
         <ProgressBar
           label={title}
-          fraction={job.status === 'running' ? job.progress : undefined}
-          height={16}
+          fraction={job.progress > 0 && !isCancelling ? job.progress : undefined}
+          height={space.md}
         />
-        <Button look="outlined" label="Cancel" onPress={() => cancelJob(job.id)} />
+        {/* Not in the footer, where a double tap on the tool's button would hit it. */}
+        <Button look="outlined" label="Cancel" disabled={isCancelling} onPress={cancel} />
       </EmptyState>
     </Screen>
   );

@@ -1,34 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { Body, Heading } from '@/components/ui/text';
+import { Body, FileName, Heading } from '@/components/ui/text';
 import { OUTPUT_FOLDER } from '@/constants/library-limits';
 import { palette, space } from '@/constants/theme';
+import { openFile, openPicture, share } from '@/hooks/open-file';
 import { folderOf, nameOf } from '@/lib/files/paths';
 import { saveOutput, type TrackedJob } from '@/stores/jobs';
 
-import { fileCountText } from './job-status';
-import { OutputList, share } from './output-list';
+import { fileCountText, isUnsaved } from './job-status';
+import { OutputRow } from './output-row';
 import { TOOLS } from './tools';
 
 function Summary({ job }: { job: TrackedJob }) {
   const { outputs, unsaved, protectedLike } = job;
-  const isUnsaved = unsaved !== undefined && unsaved.length > 0;
   const place = unsaved ? 'Saved where you chose.' : `Saved in ${OUTPUT_FOLDER}.`;
+  const advice = `Not saved yet. In Limited mode you choose where ${outputs.length === 1 ? 'it' : 'each'} goes.`;
   return (
     <Card accent="purple" style={styles.summary}>
-      <Icon name={isUnsaved ? 'save-alt' : 'check-circle'} size={40} color={palette.purple} />
-      <Heading size="xl" aria-live="polite">{`${fileCountText(outputs.length)} ready`}</Heading>
-      {outputs.length === 1 && <Body bold>{nameOf(outputs[0]!)}</Body>}
-      <Body size="md">
-        {isUnsaved ? 'Not saved yet. In Limited mode, choose where each file goes with Save as.' : place}
+      <View style={styles.title}>
+        <Icon name={isUnsaved(job) ? 'save-alt' : 'check-circle'} size={32} color={palette.purple} />
+        <Heading
+          size="xl"
+          aria-live="polite"
+          style={styles.fill}
+        >{`${fileCountText(outputs.length)} ready`}</Heading>
+      </View>
+      {outputs.length === 1 && <FileName numberOfLines={4}>{nameOf(outputs[0]!)}</FileName>}
+      <Body size="md" maxFontSizeMultiplier={1.6}>
+        {isUnsaved(job) ? advice : place}
       </Body>
-      {protectedLike && <Body size="md">{`Protected by the same password as "${protectedLike}".`}</Body>}
+      {protectedLike && (
+        <Body
+          size="md"
+          maxFontSizeMultiplier={1.6}
+        >{`Protected by the same password as "${protectedLike}".`}</Body>
+      )}
     </Card>
   );
 }
@@ -37,46 +50,61 @@ export function JobResult({ job }: { job: TrackedJob }) {
   const { id, kind, outputs, unsaved } = job;
   const first = outputs[0]!;
   const isSingle = outputs.length === 1;
+  const arePictures = kind === 'pdf2img';
+  const open = arePictures ? openPicture : openFile;
   const showInFolder = () =>
-    router.push(
-      kind === 'pdf2img' ? '/tools/exported' : { pathname: '/folder', params: { path: folderOf(first) } },
-    );
+    router.push({
+      pathname: '/folder',
+      params: { path: folderOf(first), view: arePictures ? 'pictures' : 'documents' },
+    });
 
-  const header = (open: (path: string) => void) => (
-    <View style={styles.header}>
-      <Summary job={job} />
+  // What is done with the whole result stays in sight, however many files it has.
+  const footer = (isSingle || !unsaved) && (
+    <>
       {isSingle && (
-        <>
-          {unsaved && <Button icon="save-alt" label="Save as" onPress={() => saveOutput(id, first)} />}
-          <Button
-            look={unsaved ? 'outlined' : 'filled'}
-            icon="open-in-new"
-            label="Open"
-            onPress={() => open(first)}
-          />
-          <Button look="outlined" icon="share" label="Share" onPress={() => share(first)} />
-        </>
+        <ButtonRow>
+          <Button look="outlined" label="Share" onPress={() => share(first)} />
+          <Button look={isUnsaved(job) ? 'outlined' : 'filled'} label="Open" onPress={() => open(first)} />
+        </ButtonRow>
       )}
-      {!unsaved && <Button look="outlined" icon="folder" label="Show in folder" onPress={showInFolder} />}
-    </View>
+      {unsaved ? (
+        <Button
+          look={isUnsaved(job) ? 'filled' : 'outlined'}
+          label="Save as"
+          onPress={() => saveOutput(id, first)}
+        />
+      ) : (
+        <Button look="outlined" label="Show in folder" onPress={showInFolder} />
+      )}
+    </>
   );
-  const saveButton = (path: string) =>
-    unsaved && (
-      <IconButton
-        icon={unsaved.includes(path) ? 'save-alt' : 'check'}
-        label={`Save ${nameOf(path)}`}
-        onPress={() => saveOutput(id, path)}
-      />
-    );
+  const renderRow = ({ item: path }: { item: string }) => (
+    <OutputRow path={path} onOpen={() => open(path)}>
+      {unsaved && (
+        <IconButton
+          icon={unsaved.includes(path) ? 'save-alt' : 'check'}
+          label={`Save ${nameOf(path)}${unsaved.includes(path) ? '' : ' again'}`}
+          color={palette.blueDeep}
+          onPress={() => saveOutput(id, path)}
+        />
+      )}
+    </OutputRow>
+  );
 
   return (
-    <Screen title={TOOLS[kind].title}>
-      <OutputList paths={isSingle ? [] : outputs} header={header} action={saveButton} />
+    <Screen title={TOOLS[kind].title} footer={footer}>
+      <FlashList
+        tabIndex={0}
+        data={isSingle ? [] : outputs}
+        ListHeaderComponent={<Summary job={job} />}
+        renderItem={renderRow}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.md, padding: space.md },
-  summary: { gap: space.sm, marginBottom: space.sm },
+  summary: { gap: space.sm, margin: space.md },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
 });

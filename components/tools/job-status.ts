@@ -1,9 +1,11 @@
 import { nameOf } from '@/lib/files/paths';
-import type { Job } from '@/lib/jobs/job';
+import type { TrackedJob } from '@/stores/jobs';
 
 export const fileCountText = (count: number) => (count === 1 ? '1 file' : `${count} files`);
 
-export function statusText({ status, progress, outputs, error }: Job): string {
+export const isUnsaved = ({ unsaved }: TrackedJob) => unsaved !== undefined && unsaved.length > 0;
+
+export function statusText({ status, progress, outputs, error }: TrackedJob): string {
   if (status === 'queued') return 'Waiting for another job';
   if (status === 'running') return `${Math.floor(progress * 100)}% done`;
   if (status === 'done') return outputs.length === 1 ? nameOf(outputs[0]!) : fileCountText(outputs.length);

@@ -127,3 +127,17 @@ test('in Limited mode the result goes through "save as"', async () => {
   expect(pageTexts(`${phone.root}/chosen.pdf`)).toEqual(['Hello']);
   expect(fs.readdirSync(phone.internal)).toEqual([]);
 });
+
+test("the system's Back leads from the crop to the pages, and asks before it discards them", async () => {
+  bootPhone();
+  cameraAndGallery().inView = quartered('jpeg', 60, 80);
+  await openAt('/tools/scan');
+  await pressWhenEnabled('Take photo');
+  await screen.findByText('1 page');
+  for (const name of ['Done', 'Crop and rotate Page 1']) await press(name);
+  act(() => router.back());
+  expect(await screen.findByText('Make PDF')).toBeVisible();
+  act(() => router.back());
+  await press('Discard');
+  await waitFor(() => expect(screen.queryByText('Make PDF')).toBeNull());
+});

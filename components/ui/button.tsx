@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { border, corner, hardShadow, palette, space, sunken, TOUCH_TARGET } from '@/constants/theme';
 
@@ -12,6 +13,17 @@ const LOOKS = {
   plain: { fill: 'transparent', edge: 'transparent', ink: palette.blueDeep },
 };
 const DISABLED = { fill: palette.surfaceDeep, edge: palette.hairline, ink: palette.textSoft };
+
+const InRow = createContext(false);
+
+/** Buttons that share the width, and stack when their labels need more of it. The main one comes last. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return (
+    <InRow value>
+      <View style={styles.row}>{children}</View>
+    </InRow>
+  );
+}
 
 interface ButtonProps {
   label: string;
@@ -37,6 +49,7 @@ export function Button({
 }: ButtonProps) {
   const { fill, edge, ink } = disabled && look !== 'plain' ? DISABLED : LOOKS[look];
   const color = disabled ? DISABLED.ink : ink;
+  const isInRow = use(InRow);
   const isRaised = look === 'filled' && !disabled;
   return (
     <Pressable
@@ -47,6 +60,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         compact && styles.compact,
+        isInRow && styles.inRow,
         { backgroundColor: fill, borderColor: edge },
         isRaised ? (pressed ? sunken : hardShadow)('blue') : pressed && styles.pressed,
         style,
@@ -74,6 +88,8 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md - space.xs },
+  inRow: { flexGrow: 1, maxWidth: '100%' },
   pressed: { opacity: 0.6 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -12,6 +12,8 @@ export interface Choice<T> {
 interface ChoiceGroupProps<T> {
   label: string;
   choices: readonly Choice<T>[];
+  /** For a bar that is always in sight: the label is only spoken, and large text grows less. */
+  compact?: boolean;
   value: T;
   onChange: (value: T) => void;
 }
@@ -20,7 +22,7 @@ interface ChoiceGroupProps<T> {
 export function ChoiceGroup<T extends string | number | boolean>(props: ChoiceGroupProps<T>) {
   return (
     <View style={styles.group}>
-      <Label aria-hidden>{props.label}</Label>
+      {!props.compact && <Label aria-hidden>{props.label}</Label>}
       <View role="radiogroup" aria-label={props.label} style={styles.choices}>
         {props.choices.map(({ value, label }) => {
           const isChosen = value === props.value;
@@ -33,7 +35,11 @@ export function ChoiceGroup<T extends string | number | boolean>(props: ChoiceGr
               onPress={() => props.onChange(value)}
               style={({ pressed }) => [styles.choice, pressed && styles.pressed, isChosen && styles.chosen]}
             >
-              <Label color={isChosen ? palette.ground : palette.blueDeep} style={styles.label}>
+              <Label
+                color={isChosen ? palette.ground : palette.blueDeep}
+                maxFontSizeMultiplier={props.compact ? 1.3 : undefined}
+                style={styles.label}
+              >
                 {label}
               </Label>
             </Pressable>

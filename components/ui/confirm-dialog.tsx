@@ -1,9 +1,11 @@
 import { Button } from './button';
 import { Dialog } from './dialog';
-import { Body } from './text';
+import { Body, FileName } from './text';
 
 interface ConfirmDialogProps {
   title: string;
+  /** The file that the question is about. */
+  name?: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -14,7 +16,7 @@ interface ConfirmDialogProps {
 }
 
 export function ConfirmDialog(props: ConfirmDialogProps) {
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, onConfirm, onCancel } = props;
+  const { title, name, message, confirmLabel, cancelLabel = 'Cancel', danger, onConfirm, onCancel } = props;
   return (
     <Dialog
       title={title}
@@ -26,6 +28,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         </>
       }
     >
+      {name && <FileName numberOfLines={3}>{name}</FileName>}
       <Body>{message}</Body>
     </Dialog>
   );

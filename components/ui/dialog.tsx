@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, space } from '@/constants/theme';
 
 import { AboveKeyboard } from './above-keyboard';
+import { ButtonRow } from './button';
 import { Card } from './card';
-import { Body, Heading } from './text';
+import { FileName, Heading } from './text';
 
 interface DialogProps {
   title: string;
@@ -40,21 +41,25 @@ export function Dialog({ title, titleIsName, onDismiss, children, actions, ignor
             <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
           )}
           <Card style={[styles.card, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
-            {titleIsName ? (
-              <Body role="heading" bold numberOfLines={3}>
-                {title}
-              </Body>
-            ) : (
-              <Heading size="xl">{title}</Heading>
-            )}
+            {/* The title scrolls too, which leaves a field more room above the keyboard. */}
             <ScrollView
+              // Keys can scroll it. Where there is a field, that takes the focus.
+              tabIndex={ignoresTapOutside ? undefined : 0}
+              persistentScrollbar
               keyboardShouldPersistTaps="handled"
               style={styles.scroll}
               contentContainerStyle={styles.content}
             >
+              {titleIsName ? (
+                <FileName role="heading" numberOfLines={3}>
+                  {title}
+                </FileName>
+              ) : (
+                <Heading size="xl">{title}</Heading>
+              )}
               {children}
             </ScrollView>
-            {actions && <View style={styles.actions}>{actions}</View>}
+            {actions && <ButtonRow>{actions}</ButtonRow>}
           </Card>
         </AboveKeyboard>
       </GestureHandlerRootView>
@@ -71,7 +76,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.scrim,
   },
   card: { width: '100%', maxWidth: 440, flexShrink: 1, gap: space.md },
-  scroll: { flexGrow: 0 },
-  content: { gap: space.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  // The scroll bar runs in the card's padding, clear of the content.
+  scroll: { flexGrow: 0, marginRight: -space.md, outlineStyle: 'solid', outlineWidth: 0 },
+  content: { gap: space.md, paddingRight: space.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 
 import { border, hardShadow, palette, space } from '@/constants/theme';
 
@@ -16,27 +16,41 @@ interface EmptyStateProps {
   refreshControl?: ScrollViewProps['refreshControl'];
 }
 
+/** In a window lower than this, in units of the text size, the words and buttons need the emblem's room. */
+const LEAST_HEIGHT_FOR_EMBLEM = 440;
+
 /** Fills a screen that has nothing else to show: an empty list, an error, a question. */
 export function EmptyState({ icon, title, message, children, large, refreshControl }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = height / fontScale >= LEAST_HEIGHT_FOR_EMBLEM;
   const emblem = large ? 120 : 80;
   return (
-    <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.page}>
-      <View style={[styles.emblem, { width: emblem, height: emblem }]}>
-        <Icon name={icon} size={emblem / 2} color={palette.blueDeep} />
-      </View>
+    <ScrollView
+      tabIndex={0}
+      persistentScrollbar
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.page, isRoomy && styles.roomy]}
+    >
+      {isRoomy && (
+        <View style={[styles.emblem, { width: emblem, height: emblem }]}>
+          <Icon name={icon} size={emblem / 2} color={palette.blueDeep} />
+        </View>
+      )}
       <Heading size={large ? 'display' : 'xl'} style={styles.centered}>
         {title}
       </Heading>
-      <Body color={palette.textSoft} style={styles.centered}>
+      <Body size={isRoomy ? 'lg' : 'md'} color={palette.textSoft} style={styles.centered}>
         {message}
       </Body>
-      <View style={styles.actions}>{children}</View>
+      {children && <View style={styles.actions}>{children}</View>}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.lg },
+  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.md },
+  roomy: { padding: space.lg },
   emblem: {
     alignItems: 'center',
     justifyContent: 'center',

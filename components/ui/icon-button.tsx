@@ -13,16 +13,19 @@ interface IconButtonProps {
   outlined?: boolean;
   /** Given for a button that stays on or off, such as a chosen tool. */
   selected?: boolean;
+  /** Like `selected`, where the icon itself shows the state. */
+  checked?: boolean;
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, outlined, selected, disabled }: IconButtonProps) {
+export function IconButton(props: IconButtonProps) {
+  const { icon, label, onPress, color, outlined, selected, checked = selected, disabled } = props;
   const ink = selected ? palette.ground : (color ?? (outlined ? palette.blueDeep : palette.text));
   return (
     <Pressable
-      role={selected === undefined ? 'button' : 'checkbox'}
+      role={checked === undefined ? 'button' : 'checkbox'}
       aria-label={label}
-      aria-checked={selected}
+      aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [

@@ -18,7 +18,7 @@ export function MenuItem({ icon, label, color, onPress }: MenuItemProps) {
     <TouchableRipple role="button" aria-label={label} onPress={() => onPress()}>
       <View style={styles.item}>
         <Icon name={icon} color={color ?? palette.blueDeep} />
-        <Label size="md" color={color} style={styles.label}>
+        <Label size="md" color={color} maxFontSizeMultiplier={1.6} style={styles.label}>
           {label}
         </Label>
       </View>
@@ -27,6 +27,12 @@ export function MenuItem({ icon, label, color, onPress }: MenuItemProps) {
 }
 
 const styles = StyleSheet.create({
-  item: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  item: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
   label: { flex: 1 },
 });

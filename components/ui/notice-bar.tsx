@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { border, corner, palette } from '@/constants/theme';
+import { border, corner, hardShadow, palette, space, TOUCH_TARGET } from '@/constants/theme';
 import { dismissNotice, useNotices } from '@/stores/notices';
 
+import { Button } from './button';
+import { IconButton } from './icon-button';
 import { Body } from './text';
 
 const NOTICE_MS = 4000;
@@ -12,26 +14,49 @@ const ERROR_MS = 8000;
 export function NoticeBar() {
   const notice = useNotices((state) => state.notice);
   if (!notice) return null;
+  const { id, message, isError, action } = notice;
+  const act = () => {
+    dismissNotice();
+    action?.onPress();
+  };
+  // Paper's own buttons are under 48 dp, and with large text they squeeze the message into a strip.
   return (
     <Snackbar
-      key={notice.id}
+      key={id}
       visible
       elevation={0}
-      duration={notice.isError || notice.action ? ERROR_MS : NOTICE_MS}
-      action={notice.action && { ...notice.action, textColor: palette.cyan }}
+      duration={isError || action ? ERROR_MS : NOTICE_MS}
       onDismiss={dismissNotice}
-      onIconPress={dismissNotice}
-      iconAccessibilityLabel="Dismiss"
-      icon="close"
-      style={[styles.bar, { borderColor: notice.isError ? palette.red : palette.blue }]}
+      style={[styles.bar, isError ? styles.error : styles.news]}
+      contentStyle={styles.content}
     >
-      <Body role="alert" size="md" color={palette.ground}>
-        {notice.message}
-      </Body>
+      <View style={styles.line}>
+        <Body role="alert" size="md" maxFontSizeMultiplier={1.6} style={styles.message}>
+          {message}
+        </Body>
+        <IconButton icon="close" label="Dismiss" onPress={dismissNotice} />
+      </View>
+      {action && <Button compact look="outlined" label={action.label} onPress={act} style={styles.action} />}
     </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderWidth: border.thick, borderRadius: corner.control, backgroundColor: palette.text },
+  bar: {
+    margin: space.md,
+    borderWidth: border.thick,
+    borderRadius: corner.card,
+    backgroundColor: palette.surfaceDeep,
+  },
+  news: { borderColor: palette.purple, ...hardShadow('purple') },
+  error: { borderColor: palette.redDeep },
+  content: { marginHorizontal: 0, marginVertical: 0 },
+  line: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
+  message: { flex: 1, paddingVertical: space.sm },
+  action: {
+    alignSelf: 'flex-end',
+    minWidth: 2 * TOUCH_TARGET,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
+  },
 });

@@ -7,7 +7,10 @@ import { border, palette, space } from '@/constants/theme';
 
 import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './icon-button';
-import { Body, Heading } from './text';
+import { FileName, Heading } from './text';
+
+/** The header is always in sight, so it leaves most of large text's room to the content. */
+const TITLE_GROWTH = 1.3;
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
@@ -48,18 +51,22 @@ export function Screen({
       <View style={styles.header}>
         <IconButton icon="arrow-back" label="Back" onPress={onBack} />
         {titleIsName ? (
-          <Body role="heading" bold numberOfLines={1} ellipsizeMode="middle" style={styles.fill}>
+          <FileName role="heading" maxFontSizeMultiplier={TITLE_GROWTH} style={styles.title}>
             {title}
-          </Body>
+          </FileName>
         ) : (
-          <Heading size="xl" numberOfLines={2} style={styles.fill}>
+          <Heading size="xl" numberOfLines={2} maxFontSizeMultiplier={TITLE_GROWTH} style={styles.title}>
             {title}
           </Heading>
         )}
         {actions}
       </View>
       {scrolls ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          persistentScrollbar
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       ) : (
@@ -73,6 +80,7 @@ export function Screen({
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: palette.ground },
   fill: { flex: 1 },
+  title: { flex: 1, marginRight: space.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -82,5 +90,10 @@ const styles = StyleSheet.create({
     borderBottomColor: palette.blue,
   },
   content: { gap: space.lg, padding: space.md, paddingBottom: space.xl },
-  footer: { gap: space.sm, padding: space.md, borderTopWidth: border.thin, borderTopColor: palette.hairline },
+  footer: {
+    gap: space.md - space.xs,
+    padding: space.md,
+    borderTopWidth: border.thin,
+    borderTopColor: palette.hairline,
+  },
 });

@@ -1,8 +1,12 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { border, corner, font, fontSize, palette, space, TOUCH_TARGET } from '@/constants/theme';
 
 import { Caption, ErrorText, Label } from './text';
+
+/** Any larger, and a hint or an error would push its input under the keyboard. */
+const NOTE_GROWTH = 1.4;
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -10,25 +14,49 @@ interface TextFieldProps extends TextInputProps {
   error?: string | null;
 }
 
+/** Whether an input has the focus, and the props that find it out. */
+export function useFocus() {
+  const [isFocused, setIsFocused] = useState(false);
+  return [isFocused, { onFocus: () => setIsFocused(true), onBlur: () => setIsFocused(false) }] as const;
+}
+
+/** The hint or the error stands above the input, where the keyboard can't cover it. */
 export function TextField({ label, hint, error, style, ...input }: TextFieldProps) {
+  const [isFocused, focusEvents] = useFocus();
   return (
     <View style={styles.field}>
       <Label aria-hidden>{label}</Label>
+      {error ? (
+        <ErrorText maxFontSizeMultiplier={NOTE_GROWTH}>{error}</ErrorText>
+      ) : hint ? (
+        <Caption size="md" maxFontSizeMultiplier={NOTE_GROWTH}>
+          {hint}
+        </Caption>
+      ) : null}
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.textSoft}
+        {...focusEvents}
         {...input}
-        style={[styles.input, input.multiline && styles.multiline, !!error && styles.invalid, style]}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+          style,
+        ]}
       />
-      {error ? <ErrorText>{error}</ErrorText> : hint ? <Caption>{hint}</Caption> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.sm },
+  field: { gap: space.xs },
   input: {
     minHeight: TOUCH_TARGET,
+    marginTop: space.xs,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     padding: space.sm,
     borderWidth: border.thick,
     borderColor: palette.blue,
@@ -39,5 +67,6 @@ const styles = StyleSheet.create({
     fontSize: fontSize.lg,
   },
   multiline: { minHeight: TOUCH_TARGET * 3, textAlignVertical: 'top' },
+  focused: { borderColor: palette.purple },
   invalid: { borderColor: palette.red },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { font, fontSize, palette, upperCase } from '@/constants/theme';
 
@@ -7,23 +7,24 @@ interface Props extends TextProps {
   color?: string;
 }
 
-/** Upper-case words can't wrap, so large ones grow less with the system's text size. */
-const HEADING_SCALE_LIMIT = 1.3;
+const LINE_SPACING = 1.4;
+/** Upper-case words can't wrap, so a heading grows with the system's text size only up to this size. */
+const LARGEST_HEADING = 28;
+const LEAST_HEADING_GROWTH = 1.25;
 
-export function Heading({ size = 'title', color = palette.text, style, ...rest }: Props) {
-  return (
-    <Text
-      role="heading"
-      maxFontSizeMultiplier={HEADING_SCALE_LIMIT}
-      {...rest}
-      style={[upperCase, { fontSize: fontSize[size], color }, style]}
-    />
-  );
-}
+/** Android holds only the font size to `maxFontSizeMultiplier`. This holds line height and letter spacing too. */
+const heldTo = (limit: Props['maxFontSizeMultiplier'], length: number) =>
+  limit ? length * Math.min(1, limit / PixelRatio.getFontScale()) : length;
 
 /** Heavy upper case, for buttons, tabs and the names of fields. */
 export function Label({ size = 'sm', color = palette.text, style, ...rest }: Props) {
-  return <Text {...rest} style={[upperCase, { fontSize: fontSize[size], color }, style]} />;
+  const letterSpacing = heldTo(rest.maxFontSizeMultiplier, upperCase.letterSpacing);
+  return <Text {...rest} style={[upperCase, { fontSize: fontSize[size], letterSpacing, color }, style]} />;
+}
+
+export function Heading({ size = 'title', ...rest }: Props) {
+  const growth = Math.max(LEAST_HEADING_GROWTH, LARGEST_HEADING / fontSize[size]);
+  return <Label role="heading" size={size} maxFontSizeMultiplier={growth} {...rest} />;
 }
 
 export function Body({
@@ -33,8 +34,9 @@ export function Body({
   style,
   ...rest
 }: Props & { bold?: boolean }) {
-  const sizes = { fontSize: fontSize[size], lineHeight: Math.round(fontSize[size] * 1.4) };
-  return <Text {...rest} style={[bold ? styles.bold : styles.regular, sizes, { color }, style]} />;
+  const lineHeight = heldTo(rest.maxFontSizeMultiplier, Math.round(fontSize[size] * LINE_SPACING));
+  const look = { fontSize: fontSize[size], lineHeight, color };
+  return <Text {...rest} style={[bold ? styles.bold : styles.regular, look, style]} />;
 }
 
 export function Caption(props: Props) {
@@ -43,6 +45,20 @@ export function Caption(props: Props) {
 
 export function ErrorText(props: Props) {
   return <Body role="alert" aria-live="polite" size="md" color={palette.redDeep} bold {...props} />;
+}
+
+/** A name that stands alone. On one line it loses its middle, since names tend to differ at their ends. */
+export function FileName({ numberOfLines = 1, ...rest }: Props) {
+  const ellipsizeMode = numberOfLines === 1 ? 'middle' : 'tail';
+  return (
+    <Body
+      bold
+      maxFontSizeMultiplier={1.6}
+      numberOfLines={numberOfLines}
+      ellipsizeMode={ellipsizeMode}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

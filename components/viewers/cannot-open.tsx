@@ -1,9 +1,8 @@
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { goBack } from '@/components/ui/screen';
+import { share } from '@/hooks/open-file';
 import { CANNOT_OPEN, CannotOpenError, isKind, messageOf } from '@/lib/errors';
-import { shareFile } from '@/platform/share';
-import { showError } from '@/stores/notices';
 
 export function CannotOpen({ path, failure }: { path: string; failure: unknown }) {
   if (isKind(failure, 'missing')) {
@@ -19,12 +18,7 @@ export function CannotOpen({ path, failure }: { path: string; failure: unknown }
       title={CANNOT_OPEN}
       message={failure instanceof CannotOpenError ? failure.reason : messageOf(failure)}
     >
-      <Button
-        icon="share"
-        label="Share"
-        description="Share with another app"
-        onPress={() => shareFile(path).catch(showError)}
-      />
+      <Button icon="share" label="Share" description="Share with another app" onPress={() => share(path)} />
     </EmptyState>
   );
 }

@@ -3,12 +3,10 @@ import { Suspense } from 'react';
 import { FailureBoundary } from '@/components/ui/failure-boundary';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
+import { share } from '@/hooks/open-file';
 import { useOpenedFile } from '@/hooks/use-opened-file';
-import { isKind } from '@/lib/errors';
 import { nameOf } from '@/lib/files/paths';
 import { FORMATS } from '@/lib/formats/format';
-import { shareFile } from '@/platform/share';
-import { showError } from '@/stores/notices';
 
 import { CannotOpen } from './cannot-open';
 import { Opening } from './opening';
@@ -18,10 +16,15 @@ export function ViewerScreen({ path }: { path: string }) {
   const { file, failure, fail } = useOpenedFile(path);
   const name = nameOf(path);
   const Viewer = file && VIEWERS[FORMATS[file.format].category];
-  const share = <IconButton icon="share" label="Share" onPress={() => shareFile(path).catch(showError)} />;
+  // A PDF's toolbar has Share, and so has the screen that explains a failure.
+  const offersShare = file && file.format !== 'pdf' && !failure;
 
   return (
-    <Screen title={name} titleIsName actions={!isKind(failure, 'missing') && share}>
+    <Screen
+      title={name}
+      titleIsName
+      actions={offersShare && <IconButton icon="share" label="Share" onPress={() => share(path)} />}
+    >
       {failure ? (
         <CannotOpen path={path} failure={failure} />
       ) : Viewer ? (

@@ -8,6 +8,7 @@ import { PasswordPrompt } from '@/components/pdf/password-prompt';
 import { Toolbar, ToolbarItem } from '@/components/pdf/toolbar';
 import { goBack } from '@/components/ui/screen';
 import { palette, space } from '@/constants/theme';
+import { share } from '@/hooks/open-file';
 import { useReadablePath } from '@/hooks/use-readable-path';
 import { useRouteParam } from '@/hooks/use-route-param';
 import { PasswordError } from '@/lib/pdf/password-error';
@@ -89,6 +90,7 @@ function PdfFromPage({ path, name, firstPage, onFailure }: ViewerProps & { first
         )}
       </View>
       <Toolbar role="toolbar">
+        <ToolbarItem icon="share" label="Share" onPress={() => share(path)} />
         {EDITOR_MODES.map(({ mode, icon, label }) => (
           <ToolbarItem
             key={mode}

@@ -1,4 +1,6 @@
+import { Button } from '@/components/ui/button';
 import { ChoiceGroup } from '@/components/ui/choice-group';
+import { Dialog } from '@/components/ui/dialog';
 import { SORT_KEYS, type SortKey, type SortPref } from '@/lib/catalog/order';
 import { showError } from '@/stores/notices';
 import { updateSettings, useSettings } from '@/stores/settings';
@@ -23,13 +25,16 @@ const directionsOf = (key: SortKey) =>
 
 const choose = (sort: SortPref) => updateSettings({ sort }).catch(showError);
 
+export const sortText = ({ key, direction }: SortPref) =>
+  `${SORTS[key].label}: ${SORTS[key].directions[direction]}`;
+
 /** Every list follows this order, and it is remembered. */
-export function SortChoices({ label }: { label: string }) {
+export function SortDialog({ onClose }: { onClose: () => void }) {
   const sort = useSettings((settings) => settings.sort);
   return (
-    <>
+    <Dialog title="Sort" onDismiss={onClose} actions={<Button compact label="Done" onPress={onClose} />}>
       <ChoiceGroup
-        label={label}
+        label="Sort by"
         choices={SORT_KEYS.map((value) => ({ value, label: SORTS[value].label }))}
         value={sort.key}
         onChange={(key) => key === sort.key || choose({ key, direction: directionsOf(key)[0]!.value })}
@@ -40,6 +45,6 @@ export function SortChoices({ label }: { label: string }) {
         value={sort.direction}
         onChange={(direction) => choose({ ...sort, direction })}
       />
-    </>
+    </Dialog>
   );
 }

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { FileName } from '@/components/ui/text';
+import { border, palette, space, TOUCH_TARGET } from '@/constants/theme';
+import { share } from '@/hooks/open-file';
+import { nameOf } from '@/lib/files/paths';
+
+interface OutputRowProps {
+  path: string;
+  onOpen: () => void;
+  /** Goes before Share. */
+  children?: ReactNode;
+}
+
+/** One of several files that a job made. */
+export function OutputRow({ path, onOpen, children }: OutputRowProps) {
+  const name = nameOf(path);
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="button"
+        aria-label={`Open ${name}`}
+        onPress={onOpen}
+        style={({ pressed }) => [styles.name, pressed && styles.pressed]}
+      >
+        <FileName>{name}</FileName>
+      </Pressable>
+      {children}
+      <IconButton icon="share" label={`Share ${name}`} color={palette.blueDeep} onPress={() => share(path)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.sm,
+    borderBottomWidth: border.thin,
+    borderBottomColor: palette.hairline,
+  },
+  name: { flex: 1, minHeight: TOUCH_TARGET + space.sm, justifyContent: 'center', paddingLeft: space.md },
+  pressed: { backgroundColor: palette.hairline },
+});
