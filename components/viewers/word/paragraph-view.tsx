@@ -11,6 +11,8 @@ const LINE_HEIGHT = 1.3;
 /** A phone's line is about half as long as a page's, and its indents shrink to match. */
 const INDENT_SHARE = 0.5;
 const DEEPEST_INDENT_SHARE = 0.3;
+/** Large text gives up its indent before its words have to break. */
+const SHORTEST_LINE_EMS = 9;
 const WIDEST_GAP_PT = 24;
 
 export function ParagraphView({ paragraph, frame }: { paragraph: Paragraph; frame: Frame }) {
@@ -27,10 +29,8 @@ export function ParagraphView({ paragraph, frame }: { paragraph: Paragraph; fram
   const hasFigure = inlines.some((inline) => inline.kind === 'figure');
   const lineHeight = hasFigure ? undefined : fontSize * LINE_HEIGHT * clamp(layout.lineSpacing, 1, 1.25);
   const indentPt = layout.indentPt + (marker ? layout.firstLinePt : Math.min(layout.firstLinePt, 0));
-  const indent =
-    layout.align === 'center'
-      ? 0
-      : Math.min(indentPt * INDENT_SHARE * scale, frame.width * DEEPEST_INDENT_SHARE);
+  const deepest = clamp(frame.width - SHORTEST_LINE_EMS * fontSize, 0, frame.width * DEEPEST_INDENT_SHARE);
+  const indent = Math.min(indentPt * INDENT_SHARE * scale, deepest);
   const isAtEnd = (layout.align === 'right') !== isRightToLeft;
   const label = marker && shownRun(marker, layout, scale, shading);
   const hasFirstLineIndent = !marker && layout.firstLinePt > 0 && layout.align !== 'center';

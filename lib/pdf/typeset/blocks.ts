@@ -1,11 +1,14 @@
 import { columnEdges, fitColumns, sum } from '@/lib/formats/word/column-widths';
 import type { Block, Figure, Table } from '@/lib/formats/word/model';
+import { isEmpty } from '@/lib/formats/word/reading-order';
 
 import { alignedOffset, paragraphStrips } from './paragraph';
-import { CELL_PADDING_PT, rowStrip } from './row';
+import { CELL_PADDING_PT, rowStrip, type SetCell } from './row';
 import { blank, heightOf, type Setting, type Strip } from './strip';
 
 const FIGURE_GAP_PT = 4;
+/** Lines and gaps: a few pages' worth. */
+const STRIPS_PER_PART = 200;
 
 function figureStrip(figure: Figure, setting: Setting): Strip {
   const scale = Math.min(1, setting.width / figure.widthPt, setting.tallestFigure / figure.heightPt);
@@ -15,9 +18,30 @@ function figureStrip(figure: Figure, setting: Setting): Strip {
   return { height, draw: (canvas, x, y) => canvas.figure(figure, { x: x + offset, y, width, height }) };
 }
 
-const inCell = (blocks: Block[], setting: Setting, width: number, shading = setting.shading) => [
-  ...stripsOf(blocks, { ...setting, shading, width: Math.max(width - 2 * CELL_PADDING_PT, 1) }),
-];
+const inCell = (blocks: Block[], setting: Setting, width: number, shading = setting.shading) =>
+  stripsOf(blocks, { ...setting, shading, width: Math.max(width - 2 * CELL_PADDING_PT, 1) });
+
+type OpenCell = Omit<SetCell, 'strips'> & { strips: Generator<Strip>; hasContent: boolean };
+
+/** A row whose only content is in one cell may frame a whole document, so that cell is set in parts. */
+function* rowParts(cells: OpenCell[]): Generator<SetCell[]> {
+  const most = cells.filter(({ hasContent }) => hasContent).length === 1 ? STRIPS_PER_PART : Infinity;
+  const next = cells.map(({ strips }) => strips.next());
+  for (let isFirst = true, isLast = false; !isLast; isFirst = false) {
+    const taken = cells.map(({ strips }, index) => {
+      const part: Strip[] = [];
+      for (let step = next[index]!; !step.done && part.length < most; step = next[index] = strips.next())
+        part.push(step.value);
+      return part;
+    });
+    isLast = next.every(({ done }) => done);
+    yield cells.map(({ border, ...cell }, index) => ({
+      ...cell,
+      strips: taken[index]!,
+      border: border && { top: border.top && isFirst, bottom: border.bottom && isLast },
+    }));
+  }
+}
 
 function* tableStrips(table: Table, setting: Setting): Generator<Strip> {
   const widths = fitColumns(table, setting.width, CELL_PADDING_PT);
@@ -31,14 +55,17 @@ function* tableStrips(table: Table, setting: Setting): Generator<Strip> {
       const x = table.isRightToLeft ? setting.width - edges[column + span]! : edges[column]!;
       const bottom = !below?.some((cell) => cell.continuesAbove && cell.column === column);
       const border = table.hasBorders ? { top: !continuesAbove, bottom } : undefined;
-      return { x, width, shading, border, strips: inCell(blocks, setting, width, shading) };
+      const strips = inCell(blocks, setting, width, shading);
+      return { x, width, shading, border, strips, hasContent: !blocks.every(isEmpty) };
     });
     const isHeader = row.isHeader && headerRows.length === index;
     const repeats = !isHeader && heightOf(headerRows) < setting.tallestFigure / 4;
-    const strip = rowStrip(cells, repeats ? headerRows : undefined);
-    strip.staysWithNext = isHeader;
-    if (isHeader) headerRows.push(strip);
-    yield strip;
+    for (const part of rowParts(cells)) {
+      const strip = rowStrip(part, repeats ? headerRows : undefined);
+      strip.staysWithNext = isHeader;
+      if (isHeader) headerRows.push(strip);
+      yield strip;
+    }
   }
 }
 
@@ -57,7 +84,12 @@ export function* stripsOf(blocks: Block[], setting: Setting, onBlock?: () => voi
     else {
       const { width } = setting;
       yield rowStrip([
-        { x: 0, width, border: { top: true, bottom: true }, strips: inCell(block.blocks, setting, width) },
+        {
+          x: 0,
+          width,
+          border: { top: true, bottom: true },
+          strips: [...inCell(block.blocks, setting, width)],
+        },
       ]);
     }
     onBlock?.();

@@ -62,6 +62,15 @@ describe('Word to PDF', () => {
     ]);
   });
 
+  test('keeps every line of a cell that holds the whole document', async () => {
+    const lines = numbered(300, (index) => `Line${index};`);
+    const pages = pageTexts(
+      await convert(docx(table([20, 400], [['', lines.map((line) => paragraph(line)).join('')]]))),
+    );
+    expect(pages.join('')).toBe(lines.join(''));
+    expect(pages.length).toBeLessThan(11);
+  });
+
   test('converts a DOC', async () => {
     expect(pageTexts(await convert(letter(), 'doc'))[0]).toMatch(/высокие.*\(iv\)Bread.*Total/);
   });

@@ -34,12 +34,11 @@ function readChart({ element, part }: Sourced, frame: Frame, { pack }: Scope): I
 /** PowerPoint 2010 and later store the shapes that SmartArt came out as. Before that, only its words. */
 async function readDiagram(
   { element, part }: Sourced,
-  own: Frame,
+  frame: Frame,
   group: Group,
   scope: Scope,
 ): Promise<Item[]> {
   const { pack } = scope;
-  const frame = group.place(own);
   const dataPart = pack.target(part, attribute(child(element, 'relIds'), 'dm'));
   const data = dataPart ? pack.xml(dataPart) : undefined;
   const drawingPart = pack.target(
@@ -48,7 +47,8 @@ async function readDiagram(
   );
   const tree = drawingPart ? child(pack.xml(drawingPart), 'spTree') : undefined;
   if (tree) {
-    const place = groupPlacement(frame, plainFrame(own.width, own.height));
+    // They are stored at the size at which they are shown, also inside a group that is scaled.
+    const place = groupPlacement(frame, plainFrame(frame.width, frame.height));
     const items = await readMembers(
       { element: tree, part: drawingPart! },
       { place, fill: null, depth: group.depth + 1 },
@@ -72,7 +72,7 @@ async function readGraphic(graphic: Sourced, group: Group, scope: Scope): Promis
   const table = child(element, 'tbl');
   if (table) return [readTable(table, frame, scope)];
   if (child(element, 'chart')) return readChart(content, frame, scope);
-  if (child(element, 'relIds')) return readDiagram(content, own, group, scope);
+  if (child(element, 'relIds')) return readDiagram(content, frame, group, scope);
   const preview = childAt(element, 'oleObj', 'pic', 'blipFill');
   const picture = preview && readFill({ element: preview, part: graphic.part }, scope);
   const name = attribute(child(element, 'oleObj'), 'name');
