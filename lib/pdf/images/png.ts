@@ -1,5 +1,5 @@
 import { toHex } from '@exodus/bytes/hex.js';
-import { Unzlib, Zlib } from 'fflate';
+import { Unzlib } from 'fflate';
 import { PDFHexString, type PDFContext, type PDFObject } from 'pdf-lib';
 
 import { viewOf } from '@/lib/formats/binary';
@@ -8,12 +8,13 @@ import type { Pacer } from '@/lib/pacer';
 import { textOf } from '../file/syntax';
 import { joined } from '../file/write-file';
 import { deviceColors, imageEntries, type EmbeddableImage } from './image';
+import { RunDeflater } from './run-deflater';
 
 const SIGNATURE_BYTES = 8;
 const [INDEXED, HAS_COLOR, HAS_ALPHA] = [3, 2, 4];
 /** Flat colour inflates a thousandfold, so the pieces are small. */
 const PIECE_BYTES = 2048;
-/** Taking out the alpha channel means deflating again, which on a phone takes seconds beyond this size. */
+/** Taking out the alpha channel means deflating again, which is slower and larger than a JPEG beyond this size. */
 const MAX_SEPARATED_PIXELS = 1_000_000;
 /** Tells a PDF reader that each row starts with its PNG filter. */
 const PNG_PREDICTOR = 15;
@@ -28,31 +29,6 @@ function chunksOf(bytes: Uint8Array): Map<string, Uint8Array[]> {
     at = end + 4;
   }
   return chunks;
-}
-
-function deflater() {
-  const pieces: Uint8Array[] = [];
-  const zlib = new Zlib({ level: 1 }, (piece) => pieces.push(piece));
-  return {
-    push: (bytes: Uint8Array) => zlib.push(bytes),
-    finish() {
-      zlib.push(new Uint8Array(), true);
-      return joined(pieces);
-    },
-  };
-}
-
-/** A PNG filter works within one channel, so the channels come apart with their filters still on. */
-function separateRow(row: Uint8Array, color: Uint8Array, alpha: Uint8Array, hasColor: boolean): void {
-  color[0] = alpha[0] = row[0] as number;
-  for (let from = 1, to = 1, pixel = 1, end = row.length; from < end; pixel += 1) {
-    color[to++] = row[from++] as number;
-    if (hasColor) {
-      color[to++] = row[from++] as number;
-      color[to++] = row[from++] as number;
-    }
-    alpha[pixel] = row[from++] as number;
-  }
 }
 
 interface Pixels {
@@ -92,14 +68,23 @@ function isOpaqueRow(row: Uint8Array, y: number, step: number): boolean {
   return row[step] === filtered(0);
 }
 
+/** A PNG filter works within one channel, so the channels come apart with their filters still on. */
 async function separateAlpha(pixels: Pixels, pacer: Pacer) {
   const { width, colors } = pixels;
-  const [color, alpha] = [deflater(), deflater()];
-  const [colorRow, alphaRow] = [new Uint8Array(1 + width * colors), new Uint8Array(1 + width)];
+  const [color, alpha] = [new RunDeflater(colors), new RunDeflater(1)];
+  const samples = colors === 3 ? new Int32Array(width) : new Uint16Array(width);
+  const sampleBytes = new Uint8Array(samples.buffer);
+  const colorBits = 8 * colors;
   await everyRow(pixels, pacer, (row) => {
-    separateRow(row, colorRow, alphaRow, colors === 3);
-    color.push(colorRow);
-    alpha.push(alphaRow);
+    color.startRow(row[0]!, width);
+    alpha.startRow(row[0]!, width);
+    sampleBytes.set(row.subarray(1));
+    for (let start = 0, end = 1; start < width; start = end++) {
+      const pixel = samples[start]!;
+      while (samples[end] === pixel) end += 1;
+      color.add(pixel & ((1 << colorBits) - 1), end - start);
+      alpha.add(pixel >>> colorBits, end - start);
+    }
     return true;
   });
   return { color: color.finish(), alpha: alpha.finish() };
