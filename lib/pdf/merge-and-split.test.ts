@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { degrees, PDFDocument } from 'pdf-lib';
+import { degrees, PDFDocument, PDFString } from 'pdf-lib';
 
 import { Pacer } from '@/lib/pacer';
 import {
@@ -108,6 +108,22 @@ describe('merging', () => {
       '<</Type/OCG/Name(Draft)>>',
     );
     expect(inkBox(await merged(await numberedPdf('A', 1), layered), 2)).toBeNull();
+  });
+
+  test('keeps page labels and attached files, and a part keeps its labels alone', async () => {
+    const book = await numberedDocument('Book', 4);
+    const labels = [0, { S: 'r' }, 2, { S: 'D', P: PDFString.of('A-'), St: 7 }];
+    book.catalog.set(book.context.obj('PageLabels'), book.context.obj({ Nums: labels }));
+    await book.attach(Buffer.from('Figures').toString('base64'), 'data.csv');
+    const bytes = await book.save();
+    const labelsOf = ({ pages }) => pages.map(({ label }) => Object.values(label).join(' '));
+    const filesOf = ({ attachments }) => Object.values(attachments).map((file) => file.preferredname);
+
+    const whole = structure(await merged(bytes, await numberedPdf('B', 1), bytes));
+    expect(labelsOf(whole).slice(1, 6)).toEqual(['/r 2', 'u:A- /D 7', 'u:A- /D 8', '/D 5', '/r 1']);
+    expect(filesOf(whole)).toEqual(['data.csv', 'data.csv']);
+    const middle = structure(await part(bytes, 2, 3));
+    expect([labelsOf(middle), filesOf(middle)]).toEqual([['/r 2', 'u:A- /D 7'], []]);
   });
 
   test('takes the first password, whichever file has it', async () => {

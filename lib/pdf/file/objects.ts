@@ -39,6 +39,20 @@ export function itemsAt(dict: PDFDict | undefined, name: string): PDFObject[] {
   return value instanceof PDFArray ? value.asArray() : [];
 }
 
+/** The keys and values of a name tree or a number tree. */
+export function treeEntries(tree: PDFDict | undefined, kind: 'Names' | 'Nums') {
+  const entries: [key: PDFObject | undefined, value: PDFObject][] = [];
+  const nodes = new Set<PDFObject | undefined>([tree]);
+  for (const node of nodes) {
+    if (!(node instanceof PDFDict)) continue;
+    for (const kid of itemsAt(node, 'Kids')) nodes.add(node.context.lookup(kid));
+    const pairs = itemsAt(node, kind);
+    for (let at = 1; at < pairs.length; at += 2)
+      entries.push([node.context.lookup(pairs[at - 1]), pairs[at]!]);
+  }
+  return entries;
+}
+
 export const hasName = (dict: PDFDict, name: string, value: string) => dict.lookup(key(name)) === key(value);
 
 export function forEachReference(object: PDFObject | undefined, visit: (ref: PDFRef) => void): void {

@@ -1,23 +1,16 @@
 import { PDFArray, PDFDict, PDFName, PDFRef, type PDFObject } from 'pdf-lib';
 
-import { dictAt, hasName, isText, itemsAt, key } from '../file/objects';
+import { dictAt, hasName, isText, key, treeEntries } from '../file/objects';
 import { textOf } from '../file/syntax';
 
 const spelling = (name: PDFObject | undefined) =>
   isText(name) || name instanceof PDFName ? textOf(name.asBytes()) : undefined;
 
 function readNames(catalog: PDFDict): Map<string | undefined, PDFObject | undefined> {
-  const { context } = catalog;
   const named = new Map<string | undefined, PDFObject | undefined>();
   for (const [name, value] of dictAt(catalog, 'Dests')?.entries() ?? []) named.set(spelling(name), value);
-  const nodes = new Set<PDFObject | undefined>([dictAt(dictAt(catalog, 'Names'), 'Dests')]);
-  for (const node of nodes) {
-    if (!(node instanceof PDFDict)) continue;
-    for (const kid of itemsAt(node, 'Kids')) nodes.add(context.lookup(kid));
-    const pairs = itemsAt(node, 'Names');
-    for (let at = 0; at < pairs.length; at += 2)
-      named.set(spelling(context.lookup(pairs[at])), pairs[at + 1]);
-  }
+  for (const [name, value] of treeEntries(dictAt(dictAt(catalog, 'Names'), 'Dests'), 'Names'))
+    named.set(spelling(name), value);
   return named;
 }
 

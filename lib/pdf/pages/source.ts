@@ -2,12 +2,14 @@ import type { PDFDict, PDFDocument, PDFPageLeaf, PDFRawStream, PDFRef } from 'pd
 
 import { readBookmarks, type Bookmark } from './bookmarks';
 import { Destinations } from './destinations';
+import { readNumberings, type Numbering } from './page-labels';
 import { usedResources } from './used-resources';
 
 /** A document that pages are taken from, with what is worked out once for all of its parts. */
 export class Source {
   readonly catalog: PDFDict;
-  readonly pages: { ref: PDFRef; page: PDFPageLeaf }[] = [];
+  readonly pages: { ref: PDFRef; page: PDFPageLeaf; index: number }[] = [];
+  readonly numberings: (Numbering | undefined)[];
   readonly destinations: Destinations;
   readonly bookmarks: Bookmark[];
   private readonly bookmarksByPage = new Map<PDFRef | undefined, Bookmark[]>();
@@ -16,8 +18,9 @@ export class Source {
   constructor({ catalog }: PDFDocument) {
     this.catalog = catalog;
     catalog.Pages().traverse((node, ref) => {
-      if ('Contents' in node) this.pages.push({ ref, page: node });
+      if ('Contents' in node) this.pages.push({ ref, page: node, index: this.pages.length });
     });
+    this.numberings = readNumberings(catalog, this.pages.length);
     this.destinations = new Destinations(catalog);
     this.bookmarks = readBookmarks(catalog, this.destinations);
     for (const bookmark of this.bookmarks) {

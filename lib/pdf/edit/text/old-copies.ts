@@ -8,9 +8,9 @@ import {
   dictAt,
   forEachReference,
   hasName,
-  itemsAt,
   key,
   numberAt,
+  treeEntries,
 } from '../../file/objects';
 import type { Show, Span } from '../content/model';
 import { OperationReader } from '../content/operations';
@@ -19,29 +19,15 @@ import { contentBytesOf, resourcesOf } from '../content/streams';
 import type { Draft } from '../draft';
 import type { PageRewrite } from '../page-rewrite';
 
-function lookUpNumber(tree: PDFDict | undefined, number: number): PDFObject | undefined {
-  const nodes = new Set(tree ? [tree] : []);
-  for (const node of nodes) {
-    const entries = itemsAt(node, 'Nums');
-    const at = entries.findIndex(
-      (entry, index) => index % 2 === 0 && entry instanceof PDFNumber && entry.asNumber() === number,
-    );
-    if (at >= 0) return node.context.lookup(entries[at + 1]);
-    for (const kid of itemsAt(node, 'Kids').map((item) => node.context.lookup(item))) {
-      if (kid instanceof PDFDict) nodes.add(kid);
-    }
-  }
-  return undefined;
-}
-
 /** A span's structure element and those around it. A figure's description is no copy of its text. */
 function clearStructure(draft: Draft, page: PDFPageLeaf, { id, content }: Span): void {
   const parentsKey = numberAt(content.form?.stream.dict, 'StructParents') ?? numberAt(page, 'StructParents');
   if (id === undefined || parentsKey === undefined) return;
-  const elements = lookUpNumber(
-    dictAt(dictAt(draft.document.catalog, 'StructTreeRoot'), 'ParentTree'),
-    parentsKey,
+  const tree = dictAt(dictAt(draft.document.catalog, 'StructTreeRoot'), 'ParentTree');
+  const entry = treeEntries(tree, 'Nums').find(
+    ([number]) => number instanceof PDFNumber && number.asNumber() === parentsKey,
   );
+  const elements = draft.context.lookup(entry?.[1]);
   const chain = new Set([elements instanceof PDFArray ? elements.get(id) : undefined]);
   for (const ref of chain) {
     const element = draft.context.lookup(ref);
