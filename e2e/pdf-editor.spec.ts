@@ -5,8 +5,11 @@ import { degrees, PDFDocument } from 'pdf-lib';
 
 import { numberedPdf } from '../testing/fixtures/viewed-pdfs';
 import { boxDistance, inkBox, pngInkBox } from '../testing/ink';
+import { wordsOf } from '../testing/pdf-words';
+import { expectAccessible } from './accessibility';
 import { button, openDocument, readStorage, tab } from './app';
 import { line, pinch, touch } from './fingers';
+import { enlargeText } from './large-text';
 
 const picture = (page, number) => page.getByRole('img', { name: `Page ${number}`, exact: true });
 const backdrop = (page, number) =>
@@ -115,6 +118,10 @@ test('changes and adds text, with one undo for all modes, and overwrites the ori
   await button(page, 'Done').click();
   await expect(field).toBeHidden();
   await touch(page, line(at(297, 421), at(297, 700)));
+  const typed = await page
+    .getByTestId('page-canvas')
+    .locator('text')
+    .evaluate((text) => text.getComputedTextLength());
   await tab(page, 'Annotate').click();
   await touch(page, line(at(20, 20), at(580, 820)));
   for (const step of ['Undo', 'Undo', 'Redo']) await button(page, step).click();
@@ -130,6 +137,8 @@ test('changes and adds text, with one undo for all modes, and overwrites the ori
   const saved = await readStorage(page, 'Download/a%20b.pdf');
   expect(textOf(saved).trim().split(/\n+/)).toEqual(['Sheet 9', 'Paid in full']);
   expect(Math.abs(inkBox(saved).bottom - 706)).toBeLessThan(4);
+  const words = wordsOf(saved);
+  expect(typed).toBeCloseTo(words.at(-1).right - words.at(-3).left, 0);
 });
 
 test('after reopening, a note can be read and a stroke erased', async ({ page }) => {
@@ -154,4 +163,57 @@ test('after reopening, a note can be read and a stroke erased', async ({ page })
   await touch(page, line(at(280, 250), at(280, 350)));
   const saved = await saveCopy(page, 'Draft_edited_edited.pdf');
   expect(boxDistance(inkBox(saved), { left: 88, top: 88, right: 112, bottom: 112 })).toBeLessThan(3);
+});
+
+test('every mode and dialog is usable and accessible at 320 dp with 200% text', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(page);
+  await openDocument(page, 'Tenancy agreement 2027.pdf', await numberedPdf(120));
+  async function check(...names) {
+    for (const name of names) await expect(button(page, name).last()).toBeInViewport({ ratio: 0.99 });
+    await expectAccessible(page);
+  }
+  await button(page, 'Edit').click();
+  const at = await screenOf(page, 1, 595);
+  await expect(page.getByTestId('page-canvas').locator('path')).toHaveCount(1);
+  await check('Save', 'Add text', 'Zoom in', 'Next page');
+  await touch(page, [at(150, 130)]);
+  await check('Cancel', 'Done');
+  await button(page, 'Cancel').click();
+  await button(page, 'Add text').click();
+  await page.getByRole('textbox', { name: 'Text' }).fill('Paid in full');
+  await button(page, 'Done').click();
+  await expect(button(page, 'Done')).toBeHidden();
+  await touch(page, [at(297, 421)]);
+  await check('Delete', 'Cancel', 'Done');
+  await button(page, 'Cancel').click();
+
+  await tab(page, 'Annotate').click();
+  await check('Color and width');
+  await button(page, 'Color and width').click();
+  await check('Done');
+  await button(page, 'Done').click();
+  await tool(page, 'Sticky note').click();
+  await touch(page, [at(300, 300)]);
+  await check('Cancel', 'Done');
+  await button(page, 'Cancel').click();
+
+  await tab(page, 'Sign').click();
+  await button(page, 'Add signature').click();
+  const { x, y } = await page.getByLabel('Signature pad').boundingBox();
+  await touch(page, line({ x: x + 30, y: y + 120 }, { x: x + 130, y: y + 50 }));
+  await check('Cancel', 'Place');
+  await button(page, 'Place').click();
+  await check('Add signature', 'Remove signature');
+  await button(page, 'Add signature').click();
+  await check('Place signature 1', 'Draw new');
+  await button(page, 'Cancel').click();
+
+  await button(page, 'Back').click();
+  await check('Leave', 'Keep editing');
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await check('Save a copy', 'Overwrite the original', 'Cancel');
+  await button(page, 'Overwrite the original').click();
+  await check('Overwrite');
 });

@@ -1,11 +1,13 @@
 import { memo } from 'react';
-import { G, Path, Rect, Text } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '@/constants/theme';
-import { ADDED_TEXT, HIGHLIGHTER_OPACITY } from '@/lib/pdf/edit/edit-op';
+import { HIGHLIGHTER_OPACITY } from '@/lib/pdf/edit/edit-op';
 import type { Mark } from '@/lib/pdf/editor/changes';
 import type { PageFrame } from '@/lib/pdf/editor/page-frame';
 import { pathOf } from '@/lib/pdf/editor/strokes';
+
+import { AddedText } from './added-text';
 
 export const PEN = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
@@ -46,21 +48,7 @@ export const MarkShape = memo(function MarkShape({ mark, frame }: { mark: Mark; 
         </G>
       );
     }
-    case 'textAdd': {
-      const { size } = mark.payload;
-      return mark.lines?.map((line, index) => (
-        <Text
-          key={index}
-          x={x}
-          y={y + size * (ADDED_TEXT.baseline + index * ADDED_TEXT.lineHeight)}
-          fill={mark.color}
-          fontSize={size}
-          fontFamily="sans-serif"
-        >
-          {/* SVG would fold a row of ordinary spaces into one. */}
-          {line.replaceAll(' ', '\u00a0')}
-        </Text>
-      ));
-    }
+    case 'textAdd':
+      return <AddedText mark={mark} corner={{ x, y }} />;
   }
 });
