@@ -58,7 +58,7 @@ export async function textOperations(
   ].join('\n');
 }
 
-export const roundedPoint = ({ x, y }: Point) => [Math.round(x * 100) / 100, Math.round(y * 100) / 100];
+export const rounded = (coordinate: number) => Math.round(coordinate * 100) / 100;
 
 /** Draws lines with round ends. Readers differ on a line of no length, so a dot is given a little. */
 export function strokeOperations(strokes: Point[][], width: number, color: string): string {
@@ -68,7 +68,7 @@ export function strokeOperations(strokes: Point[][], width: number, color: strin
       ? rest
       : [{ x: first.x + 0.02, y: first.y }];
     return [first, ...onward]
-      .map((point, index) => `${roundedPoint(point).join(' ')} ${index ? 'l' : 'm'}\n`)
+      .map(({ x, y }, index) => `${rounded(x)} ${rounded(y)} ${index ? 'l' : 'm'}\n`)
       .join('');
   });
   return `${rgbSetting(color, 'RG')} ${numeral(width)} w 1 J 1 j\n${paths.join('')}S`;

@@ -10,7 +10,7 @@ import {
 } from 'pdf-lib';
 
 import { dictAt, hasName, itemsAt, key, numberAt } from '../file/objects';
-import { roundedPoint, strokeOperations } from './additions';
+import { rounded, strokeOperations } from './additions';
 import { rgbSetting } from './content/paint';
 import type { Draft } from './draft';
 import {
@@ -117,7 +117,7 @@ function inkEntries(draft: Draft, { payload: { tool, points, width }, color }: I
     ...blending,
     Subtype: 'Ink',
     Rect: corners,
-    InkList: [points.flatMap(roundedPoint)],
+    InkList: [points.flatMap(({ x, y }) => [rounded(x), rounded(y)])],
     BS: { W: width },
     AP: appearanceOf(draft, `/Ink gs ${strokeOperations([points], width, color)}`, corners, resources),
     [TOOL_KEY]: tool,

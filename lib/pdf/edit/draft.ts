@@ -11,7 +11,7 @@ import {
 
 import { dictAt, key } from '../file/objects';
 import { bytesOf } from '../file/syntax';
-import { deflated } from '../file/write-file';
+import { deflated, MIN_DEFLATED_ONCE } from '../file/write-file';
 import { embedShippedFont } from '../fonts/embed';
 import type { ShippedFont } from '../fonts/shipped-font';
 
@@ -32,6 +32,12 @@ export class Draft {
     const objects: Map<PDFRef, PDFObject> = source['indirectObjects'];
     objects.forEach((object, ref) => this.context.assign(ref, object));
     this.context.trailerInfo = { ...source.trailerInfo };
+    // pdf-lib would deflate each part of an added font, however small.
+    this.context.flateStream = (contents, entries) =>
+      this.streamOf(
+        typeof contents === 'string' ? bytesOf(contents) : contents,
+        this.context.obj(entries ?? {}),
+      );
     this.document = Reflect.construct(PDFDocument, [this.context, false, false]) as PDFDocument;
   }
 
@@ -46,9 +52,13 @@ export class Draft {
   addStream(text: string, like?: PDFDict): PDFRef {
     const dict = like?.clone(this.context) ?? this.context.obj({});
     for (const name of STORAGE_KEYS) dict.delete(key(name));
-    const [filter, contents] = deflated(bytesOf(text));
+    return this.context.register(this.streamOf(bytesOf(text), dict));
+  }
+
+  private streamOf(bytes: Uint8Array, dict: PDFDict): PDFRawStream {
+    const [filter, contents] = deflated(bytes, MIN_DEFLATED_ONCE);
     if (filter) dict.set(key('Filter'), key('FlateDecode'));
-    return this.context.register(PDFRawStream.of(dict, contents));
+    return PDFRawStream.of(dict, contents);
   }
 
   async addFont(face: StandardFonts | ShippedFont): Promise<PDFFont> {

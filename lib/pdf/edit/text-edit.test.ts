@@ -196,6 +196,7 @@ describe('no copy of the old text stays in the file', () => {
       {},
     ],
     ['a shadow', `.7 g ${showing('secret')} 0 g 1 0 0 1 1 1 cm ${showing('secret')}`, {}],
+    ['a copy that is cut off', `${showing('secret')} 0 0 5 5 re W n ${showing('secret')}`, {}],
     [
       'nested forms',
       '/A Do',

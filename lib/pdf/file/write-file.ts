@@ -23,6 +23,8 @@ const HEADER = '%PDF-1.7\n%\xe2\xe3\xcf\xd3\n';
 const OBJECTS_PER_PACK = 200;
 /** Deflating less than this takes longer than writing it. */
 const MIN_DEFLATED_BYTES = 4096;
+/** For what a file has few of. Deflating is most of the time that a small save takes, and would spare little. */
+export const MIN_DEFLATED_ONCE = 32 * 1024;
 /** A cross-reference row: its kind, then an offset or a pack, then a place in that pack. */
 const ROW_WIDTHS = [1, 4, 1];
 const ROW_BYTES = 6;
@@ -108,7 +110,11 @@ export class FileWriter {
       index += `${number} ${body.length} `;
       body += `${text}\n`;
     });
-    const [filter, contents] = deflated(bytesOf(index + body));
+    const isFull = this.pack.length === OBJECTS_PER_PACK;
+    const [filter, contents] = deflated(
+      bytesOf(index + body),
+      isFull ? MIN_DEFLATED_BYTES : MIN_DEFLATED_ONCE,
+    );
     const entries = `/Type/ObjStm/N ${this.pack.length}/First ${index.length}${filter}`;
     this.pack = [];
     await this.putProtectedStream(packNumber, entries, contents);
@@ -185,8 +191,11 @@ export class FileWriter {
   }
 }
 
-export const deflated = (bytes: Uint8Array): [filter: string, contents: Uint8Array] =>
-  bytes.length < MIN_DEFLATED_BYTES ? ['', bytes] : ['/Filter/FlateDecode', zlibSync(bytes, { level: 1 })];
+export const deflated = (
+  bytes: Uint8Array,
+  least = MIN_DEFLATED_BYTES,
+): [filter: string, contents: Uint8Array] =>
+  bytes.length < least ? ['', bytes] : ['/Filter/FlateDecode', zlibSync(bytes, { level: 1 })];
 
 export function joined(pieces: Uint8Array[]): Uint8Array {
   const whole = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));

@@ -26,28 +26,39 @@ export interface Lettering {
   isSlanted: boolean;
 }
 
-/** The glyphs that these runs show, which their fonts are sure to have. Later runs win. */
-function shownLetters(runs: Run[], accepts: (font: PageFont) => boolean) {
-  const letters = new Map<string, Letter & { face: PageFont }>();
-  const fonts = new Set<PageFont>();
-  for (const { glyphs, text } of runs.flatMap((run) => (run.shown.problem ? [] : run.cells))) {
-    const [only] = glyphs;
-    if (!only || !accepts(only.font)) continue;
-    fonts.add(only.font);
-    if (glyphs.length === 1 && only.glyph.code.text === text && !only.glyph.hasActualText)
-      letters.set(text, { face: only.font, code: only.glyph.code });
+type ShownCodes = Map<PageFont, Map<string, Code>>;
+
+/** The glyphs that these runs show, which their fonts are sure to have. */
+function shownCodes(runs: Run[]): ShownCodes {
+  const fonts: ShownCodes = new Map();
+  for (const { cells, shown } of runs) {
+    if (shown.problem) continue;
+    for (let at = 0; at < cells.length; at += 1) {
+      const { glyphs, text } = cells[at]!;
+      if (glyphs.length === 0) continue;
+      const { font, glyph } = glyphs[0]!;
+      if (!fonts.has(font)) fonts.set(font, new Map());
+      if (glyphs.length === 1 && glyph.code.text === text && !glyph.hasActualText)
+        fonts.get(font)!.set(text, glyph.code);
+    }
   }
-  return { letters, fonts: [...fonts] };
+  return fonts;
 }
 
-/** Draws with the page's own fonts, if they have every character but the space. */
+const codesOfPages = new WeakMap<Run[], ShownCodes>();
+
+/** Draws with the page's own fonts, the run's first, if they have every character but the space. */
 function fromPage(text: string, run: Run, page: Run[], accepts: (font: PageFont) => boolean) {
-  const { letters, fonts } = shownLetters([...page, run], accepts);
-  for (const character of text) {
-    if (letters.has(character) || character === ' ') continue;
-    const face = fonts.find((font) => font.codeFor(character));
-    if (!face) return null;
-    letters.set(character, { face, code: face.codeFor(character)! });
+  if (!codesOfPages.has(page)) codesOfPages.set(page, shownCodes(page));
+  const fonts = [...shownCodes([run]), ...codesOfPages.get(page)!].filter(([font]) => accepts(font));
+  const letters = new Map<string, Letter>();
+  for (const character of new Set(text)) {
+    const [face, codes] =
+      fonts.find(([, shown]) => shown.has(character)) ??
+      (character === ' ' ? undefined : fonts.find(([font]) => font.codeFor(character))) ??
+      [];
+    if (face) letters.set(character, { face, code: codes?.get(character) ?? face.codeFor(character)! });
+    else if (character !== ' ') return null;
   }
   return (character: string) => letters.get(character);
 }

@@ -10,6 +10,8 @@ const MAX_TWIN_SHIFT = 0.12;
 const TWIN_REACH = 4;
 const SIDES = ['x', 'y', 'w', 'h'] as const;
 
+const isVisible = (run: Run) => run.shown.text.trim() !== '' && meets(run.shown, clipOf(run));
+
 function withTwinsFolded(runs: Run[]): Run[] {
   const byText = new Map<string, Run[]>();
   const folded = new Set<Run>();
@@ -20,7 +22,7 @@ function withTwinsFolded(runs: Run[]): Run[] {
     const twin = earlier.findLast(({ shown }) =>
       SIDES.every((side) => Math.abs(shown[side] - run.shown[side]) <= reach),
     );
-    if (twin && !contains(clipOf(run), clipOf(twin))) {
+    if (twin && isVisible(twin) && !contains(clipOf(run), clipOf(twin))) {
       // The copy that is cut off the least speaks for both.
       twin.twins.push(run);
       folded.add(run);
@@ -36,8 +38,6 @@ function withTwinsFolded(runs: Run[]): Run[] {
   return runs.filter((run) => !folded.has(run));
 }
 
-const isVisible = (run: Run) => run.shown.text.trim() !== '' && meets(run.shown, clipOf(run));
-
 /** Gathers glyphs, in the order drawn, into the runs that can be seen on the page. */
 export function findRuns(glyphs: readonly Glyph[], idPrefix = ''): Run[] {
   const drawsSpaces = glyphs.some((glyph) => glyph.text === ' ');
@@ -47,5 +47,5 @@ export function findRuns(glyphs: readonly Glyph[], idPrefix = ''): Run[] {
     if (builder?.take(drawn) || drawn.glyph.text === ' ') continue;
     builders.push((builder = new RunBuilder(drawn, drawsSpaces)));
   }
-  return withTwinsFolded(builders.map((one, index) => one.finish(idPrefix + index)).filter(isVisible));
+  return withTwinsFolded(builders.map((one, index) => one.finish(idPrefix + index))).filter(isVisible);
 }
