@@ -6,5 +6,3 @@ export const MAX_EDITED_BYTES = 400 * MB;
 
 export const MAX_SAVED_SIGNATURES = 3;
 export const MAX_UNDO_STEPS = 500;
-/** In points. */
-export const TEXT_SIZE = { least: 1, most: 500 };

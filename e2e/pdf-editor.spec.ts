@@ -186,6 +186,7 @@ test('every mode and dialog is usable and accessible at 320 dp with 200% text', 
   await expect(button(page, 'Done')).toBeHidden();
   await touch(page, [at(297, 421)]);
   await check('Delete', 'Cancel', 'Done');
+  await expect(page.getByRole('textbox', { name: 'Text' })).toBeFocused();
   await button(page, 'Cancel').click();
 
   await tab(page, 'Annotate').click();

@@ -45,7 +45,14 @@ export function PageCanvas({ session, changes, scene, control, actions }: PageCa
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(finger, ...twoFingers(control.pan, control.zoom))}>
-      <View testID="page-canvas" collapsable={false} onLayout={control.onLayout} style={styles.canvas}>
+      <View
+        testID="page-canvas"
+        collapsable={false}
+        onLayout={control.onLayout}
+        // A browser would follow a tap with a click on the dialog that the tap opened.
+        onTouchEnd={(event) => event.cancelable && event.preventDefault()}
+        style={styles.canvas}
+      >
         {canvas.width > 0 && (
           <>
             <Backdrop key={page} {...{ session, page, changes, frame, view, canvas }} />

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ErrorText } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { INK_COLORS } from '@/constants/ink';
-import { TEXT_SIZE } from '@/constants/pdf-editor-limits';
+import { MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '@/constants/pdf-edit-limits';
 import { space } from '@/constants/theme';
 import { messageOf } from '@/lib/errors';
 import type { TextStyle } from '@/lib/pdf/edit/edit-op';
@@ -37,7 +37,7 @@ export function TextDialog({ kind, initial, onSubmit, onDelete, onClose }: TextD
   const change = (changes: Partial<TextValues>) => setValues({ ...values, ...changes });
 
   const size = typedSize === initialSize ? initial.size : Number(typedSize.replace(',', '.'));
-  const isSizeValid = size === initial.size || (size >= TEXT_SIZE.least && size <= TEXT_SIZE.most);
+  const isSizeValid = size === initial.size || (size >= MIN_TEXT_SIZE && size <= MAX_TEXT_SIZE);
   const isChanged = JSON.stringify({ ...values, size }) !== JSON.stringify(initial);
   const canSubmit = !isBusy && isSizeValid && (kind === 'run' || values.text.trim() !== '');
 
@@ -90,7 +90,7 @@ export function TextDialog({ kind, initial, onSubmit, onDelete, onClose }: TextD
           </>
         )}
       </View>
-      {!isSizeValid && <ErrorText>{`Type a size from ${TEXT_SIZE.least} to ${TEXT_SIZE.most}.`}</ErrorText>}
+      {!isSizeValid && <ErrorText>{`Type a size from ${MIN_TEXT_SIZE} to ${MAX_TEXT_SIZE}.`}</ErrorText>}
       <ColorPicker
         colors={INK_COLORS}
         original={initial.color}

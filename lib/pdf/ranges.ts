@@ -44,7 +44,7 @@ export function parseRanges(typed: string, pageCount: number): PageRange[] {
 
 export const rangeText = ({ first, last }: PageRange) => (first === last ? `${first}` : `${first}-${last}`);
 
-export const pagesOf = ({ first, last }: PageRange) =>
+const pagesOf = ({ first, last }: PageRange) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 /** Each page once, in the order in which it was first named. All of them if `typed` is absent. */

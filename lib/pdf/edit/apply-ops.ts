@@ -6,16 +6,17 @@ import { key } from '../file/objects';
 import type { FontSource } from '../fonts/shipped-font';
 import { signatureOperations, textOperations } from './additions';
 import { holdsRunOf, type Analysis } from './analysis';
-import { annotationsAfter, isUnderDrawing, stampOf } from './annotations';
 import { Resources, type Draft } from './draft';
 import type { Box, EditOp, SignatureOp, TextAddOp, TextEditOp } from './edit-op';
-import { takeFieldBackgrounds } from './field-backgrounds';
-import { boxAround, rotationOf } from './geometry';
+import { fieldsUnder, takeBackground } from './field-backgrounds';
+import { boxAround } from './geometry';
+import { rotationOf } from './page-boxes';
 import { PageRewrite } from './page-rewrite';
 import { editAnnotationText } from './text/annotation-texts';
 import { applyEdits } from './text/apply-edits';
 import { clearTextCopies } from './text/old-copies';
 import { planEdit } from './text/plan-edit';
+import { annotationsAfter, isUnderDrawing, stampOf } from './write-annotations';
 
 export interface PageInDraft {
   draft: Draft;
@@ -58,16 +59,17 @@ export async function applyOps(page: PageInDraft, ops: readonly EditOp[]): Promi
   const edits = new Map<string, TextEditOp>();
   for (const op of ops) if (op.type === 'textEdit') edits.set(op.payload.runId, op);
   const additions = ops.filter((op) => op.type === 'textAdd' || op.type === 'signature');
+  const fields = fieldsUnder(draft, annotations, ops.flatMap(coveredBy));
 
+  let analysis;
+  if (edits.size + additions.length > 0) analysis = await page.analyse();
   // A page whose content can't be read can still be annotated.
-  const analysis = await (edits.size + additions.length > 0
-    ? page.analyse()
-    : page.analyse().catch(() => null));
+  else if (fields.length > 0) analysis = await page.analyse().catch(() => undefined);
   if (analysis) {
     const { content, runs, texts } = analysis;
     const rewrite = new PageRewrite(draft, content);
     for (const text of texts) await editAnnotationText(draft, text, edits, fonts);
-    rewrite.add(await takeFieldBackgrounds(draft, annotations, ops.flatMap(coveredBy), pacer));
+    for (const field of fields) rewrite.add(await takeBackground(draft, annotations, field, pacer));
     for (const op of additions) await add(page, rewrite, annotations, op);
     const plans = [];
     for (const op of edits.values()) {

@@ -5,14 +5,14 @@ import { PDFBool, PDFDict, PDFRawStream, PDFRef, type PDFObject } from 'pdf-lib'
 import type { Pacer } from '@/lib/pacer';
 
 import { dictAt, hasName, key } from '../file/objects';
-import { shownBoxOf } from './annotations';
 import { interpretAppearance } from './content/interpret';
 import type { Fill } from './content/model';
-import { rgbSetting, settingOf } from './content/paint';
+import { paintSetting, rgbSetting } from './content/paint';
 import type { Draft } from './draft';
 import type { Box } from './edit-op';
 import { meets } from './geometry';
 import { PageRewrite } from './page-rewrite';
+import { shownBoxOf } from './read-annotations';
 import { colorOf, numbersAt, numerals, rgbOf } from './values';
 
 /** A smaller or darker fill may be the field's value, as a ticked box's is. */
@@ -37,7 +37,7 @@ function isBackground({ box, state: { fill, opacity, blends } }: Fill, field: Fi
 
 const repainting = ({ path, operator, state: { clip, matrix, fill } }: Fill) =>
   [
-    `q ${rectangle(clip)} W n ${numerals(matrix)} cm ${settingOf(fill, 'rg', undefined)}`,
+    `q ${rectangle(clip)} W n ${numerals(matrix)} cm ${paintSetting(fill, 'rg', undefined)}`,
     path,
     `${operator.endsWith('*') ? 'f*' : 'f'} Q\n`,
   ].join('\n');
@@ -55,8 +55,16 @@ async function parted(draft: Draft, appearance: PDFObject, field: Field, pacer: 
   return { rest: rewrite.finishAppearance(stream), background: fills.map(repainting).join('') };
 }
 
-/** Takes the background out of `widget`, which is the draft's own, and gives the operations that paint it. */
-async function takeBackground(draft: Draft, widget: PDFDict, box: Box, pacer: Pacer): Promise<string> {
+/** Makes one field of `annotations` see-through, and gives the operations that paint what it lost. */
+export async function takeBackground(
+  draft: Draft,
+  annotations: PDFObject[],
+  { index, box }: { index: number; box: Box },
+  pacer: Pacer,
+): Promise<string> {
+  const item = annotations[index] as PDFRef | PDFDict;
+  const widget =
+    item instanceof PDFRef ? draft.revise(item) : (annotations[index] = item.clone(draft.context));
   const components = numbersAt(dictAt(widget, 'MK'), 'BG');
   const field = { box, color: components.length > 0 ? colorOf(components) : undefined };
   const copyAt = (dict: PDFDict | undefined, name: string) => {
@@ -85,22 +93,10 @@ async function takeBackground(draft: Draft, widget: PDFDict, box: Box, pacer: Pa
   return `q ${rgbSetting(field.color, 'rg')} ${rectangle(box)} f Q\n`;
 }
 
-/** Makes each field that meets one of `marks` see-through, in `annotations`. Gives what the page must paint. */
-export async function takeFieldBackgrounds(
-  draft: Draft,
-  annotations: PDFObject[],
-  marks: readonly Box[],
-  pacer: Pacer,
-): Promise<string> {
-  let backgrounds = '';
-  for (const [index, item] of annotations.entries()) {
-    const dict = draft.context.lookup(item);
-    if (!(dict instanceof PDFDict && hasName(dict, 'Subtype', 'Widget'))) continue;
-    const box = shownBoxOf(dict);
-    if (!box || !marks.some((mark) => meets(mark, box))) continue;
-    const widget =
-      item instanceof PDFRef ? draft.revise(item) : (annotations[index] = dict.clone(draft.context));
-    backgrounds += await takeBackground(draft, widget, box, pacer);
-  }
-  return backgrounds;
-}
+/** The place of each field that meets one of `marks` among the annotations, and its box. */
+export const fieldsUnder = ({ context }: Draft, annotations: readonly PDFObject[], marks: readonly Box[]) =>
+  annotations.flatMap((item, index) => {
+    const dict = context.lookup(item);
+    const box = dict instanceof PDFDict && hasName(dict, 'Subtype', 'Widget') && shownBoxOf(dict);
+    return box && marks.some((mark) => meets(mark, box)) ? [{ index, box }] : [];
+  });

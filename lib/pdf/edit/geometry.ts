@@ -1,13 +1,8 @@
-import type { PDFDict, PDFPageLeaf } from 'pdf-lib';
-
-import { dictAt, key, numberAt } from '../file/objects';
 import type { Box, Point, Rotation } from './edit-op';
-import { numbersAt } from './values';
 
 export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
 
 export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
-const LETTER_PAGE: Box = { x: 0, y: 0, w: 612, h: 792 };
 
 /** `m`, then `n`. */
 export const multiply = (m: Matrix, n: Matrix): Matrix => [
@@ -66,29 +61,7 @@ export const meets = (one: Box, other: Box) => hasArea(overlapOf(one, other));
 export const pointsOf = (flat: readonly number[]): Point[] =>
   Array.from({ length: flat.length >> 1 }, (_, index) => ({ x: flat[2 * index]!, y: flat[2 * index + 1]! }));
 
-export const boxOf = (corners: readonly number[]) =>
-  corners.length === 4 ? boxAround(pointsOf(corners)) : null;
-export const boxAt = (dict: PDFDict, name: string) => boxOf(numbersAt(dict, name));
 export const cornersOf = ({ x, y, w, h }: Box) => [x, y, x + w, y + h];
-
-function inherited(page: PDFPageLeaf, name: string) {
-  let node: PDFDict | undefined = page;
-  while (node && !node.lookup(key(name))) node = dictAt(node, 'Parent');
-  return node;
-}
-
-/** The part of a page that is shown. */
-export function visibleBoxOf(page: PDFPageLeaf): Box {
-  const [media, crop] = ['MediaBox', 'CropBox'].map((name) => boxOf(numbersAt(inherited(page, name), name)));
-  const sheet = media && hasArea(media) ? media : LETTER_PAGE;
-  const cropped = overlapOf(sheet, crop ?? sheet);
-  return hasArea(cropped) ? cropped : sheet;
-}
-
-export function rotationOf(page: PDFPageLeaf): Rotation {
-  const degrees = numberAt(inherited(page, 'Rotate'), 'Rotate') ?? 0;
-  return (degrees % 90 === 0 ? ((degrees % 360) + 360) % 360 : 0) as Rotation;
-}
 
 /** A box as the reader sees it. `matrix` maps points with y upwards from its shown bottom left onto the page. */
 export function uprightFrame({ x, y, w, h }: Box, rotation: Rotation) {

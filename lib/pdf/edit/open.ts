@@ -9,15 +9,15 @@ import type { FontSource } from '../fonts/shipped-font';
 import { openPdf, savePdf, type OpenPdf } from '../open';
 import { wrapText } from './additions';
 import { analysePage, holdsRunOf, type Analysis } from './analysis';
-import { readMarks } from './annotations';
 import { applyOps } from './apply-ops';
 import { Draft } from './draft';
 import type { EditOp, TextEditOp } from './edit-op';
 import type { EditablePdf } from './editable-pdf';
+import { readMarks } from './read-annotations';
 import { valueAfter } from './text/annotation-texts';
-import { emptyUndrawnForms } from './text/old-copies';
 import { planEdit } from './text/plan-edit';
 import { boxOfLine } from './text/run';
+import { emptyUndrawnForms } from './text/undrawn-forms';
 
 const INHERITED = ['Resources', 'MediaBox', 'CropBox', 'Rotate'].map(key);
 

@@ -1,6 +1,8 @@
 // Reads and writes the small values of PDF syntax.
 import { PDFHexString, PDFName, PDFNumber, PDFRawStream, PDFString, type PDFDict } from 'pdf-lib';
 
+import { clamp } from '@/lib/clamp';
+
 import { decodedContents, itemsAt, key } from '../file/objects';
 import { textOf } from '../file/syntax';
 
@@ -57,7 +59,7 @@ export function colorOf(components: readonly number[]): string {
       : components.length === 3
         ? components
         : [first, first, first];
-  const bytes = rgb.map((share) => Math.round(255 * Math.min(1, Math.max(0, share))));
+  const bytes = rgb.map((share) => Math.round(255 * clamp(share, 0, 1)));
   return `#${hexOf(String.fromCharCode(...bytes))}`;
 }
 

@@ -38,8 +38,7 @@ const erasing = ({ key, page, x, y, w, h, color }: Change, markId: string): Chan
 /** Something that lies on the page and can be touched. `savedId` is set if the file holds it. */
 export type Mark = ChangeOf<'ink' | 'note' | 'textAdd' | 'signature'> & { savedId?: string };
 
-export const isMark = (change: Change): change is Mark =>
-  change.type !== 'textEdit' && change.type !== 'erase';
+const isMark = (change: Change): change is Mark => change.type !== 'textEdit' && change.type !== 'erase';
 
 function markOfSaved(page: number, saved: SavedNote | SavedStroke): Mark {
   const { id, x, y, w, h, color } = saved;

@@ -9,7 +9,7 @@ const distanceToBox = (point: Point, { x, y, w, h }: Box) =>
   distance(point, { x: clamp(point.x, x, x + w), y: clamp(point.y, y, y + h) });
 
 /** The nearest box within `reach` of the point. Of several that hold it, the topmost. */
-export function boxAt<T extends Box>(boxes: readonly T[], point: Point, reach: number): T | undefined {
+export function nearestBox<T extends Box>(boxes: readonly T[], point: Point, reach: number): T | undefined {
   let found: T | undefined;
   let least = reach;
   for (const box of boxes) {

@@ -1,23 +1,11 @@
 import { clamp } from '@/lib/clamp';
 
 import type { Box, Point } from '../edit/edit-op';
+import { boxAround } from '../edit/geometry';
 import type { PageGeometry, Region } from '../engine/protocol';
 import type { Size } from './view';
 
 const A4_WIDTH = 595;
-
-export function boundsOf(points: readonly Point[]): Region {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of points) {
-    left = Math.min(left, x);
-    top = Math.min(top, y);
-    right = Math.max(right, x);
-    bottom = Math.max(bottom, y);
-  }
-  return { x: left, y: top, width: right - left, height: bottom - top };
-}
-
-export const asBox = ({ x, y, width, height }: Region): Box => ({ x, y, w: width, h: height });
 
 /** The one mapping between the page as it is shown, cropped and turned, and its own coordinates. */
 export class PageFrame implements Size {
@@ -56,14 +44,15 @@ export class PageFrame implements Size {
   }
 
   regionOf({ x, y, w, h }: Box): Region {
-    return boundsOf([this.toShown({ x, y }), this.toShown({ x: x + w, y: y + h })]);
+    const shown = boxAround([this.toShown({ x, y }), this.toShown({ x: x + w, y: y + h })]);
+    return { x: shown.x, y: shown.y, width: shown.w, height: shown.h };
   }
 
   /** The box of a shown region, which is first moved back onto the page if it sticks out. */
   place({ width, height, ...corner }: Region): Box {
     const x = clamp(corner.x, 0, this.width - width);
     const y = clamp(corner.y, 0, this.height - height);
-    return asBox(boundsOf([this.toPage({ x, y }), this.toPage({ x: x + width, y: y + height })]));
+    return boxAround([this.toPage({ x, y }), this.toPage({ x: x + width, y: y + height })]);
   }
 
   placeAround(middle: Point, { width, height }: Size): Box {

@@ -1,5 +1,5 @@
 import type { Point } from '../edit/edit-op';
-import { boundsOf } from './page-frame';
+import { boxAround } from '../edit/geometry';
 
 const coordinates = ({ x, y }: Point) => `${x.toFixed(2)} ${y.toFixed(2)}`;
 
@@ -25,12 +25,17 @@ export const SIGNATURE_PEN_WIDTH = 3;
 
 /** A signature without the empty part of its pad, in the form that a SignatureOp takes. */
 export function signatureShape(strokes: readonly Point[][]) {
-  const bounds = boundsOf(strokes.flat());
-  const pen = SIGNATURE_PEN_WIDTH;
-  const size = { width: bounds.width + 2 * pen, height: bounds.height + 2 * pen };
+  const bounds = boxAround(strokes.flat(), SIGNATURE_PEN_WIDTH);
+  const size = { width: bounds.w, height: bounds.h };
   const scaled = ({ x, y }: Point) => ({
-    x: (x - bounds.x + pen) / size.width,
-    y: (y - bounds.y + pen) / size.height,
+    x: (x - bounds.x) / size.width,
+    y: (y - bounds.y) / size.height,
   });
-  return { size, payload: { strokes: strokes.map((points) => points.map(scaled)), width: pen / size.width } };
+  return {
+    size,
+    payload: {
+      strokes: strokes.map((points) => points.map(scaled)),
+      width: SIGNATURE_PEN_WIDTH / size.width,
+    },
+  };
 }

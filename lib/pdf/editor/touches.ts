@@ -2,9 +2,10 @@
 import { clamp } from '@/lib/clamp';
 
 import type { Point, Stroke, TextRun } from '../edit/edit-op';
+import { boxAround } from '../edit/geometry';
 import { newKey, type Mark } from './changes';
-import { boxAt, distance, isErased } from './hit-test';
-import { asBox, boundsOf, type PageFrame } from './page-frame';
+import { distance, isErased, nearestBox } from './hit-test';
+import type { PageFrame } from './page-frame';
 import { canvasToShown, type PageView } from './view';
 
 /** In dp. */
@@ -70,7 +71,7 @@ function drawing(scene: Scene, tool: Stroke['tool'], start: Point, effects: Effe
   const points = [onPage(scene, start)];
   let last = start;
   const stroke = (): Mark => ({
-    ...{ key, type: 'ink', page: scene.page, color, ...asBox(boundsOf(points)) },
+    ...{ key, type: 'ink', page: scene.page, color, ...boxAround(points) },
     payload: { tool, points: [...points], width: width * scene.frame.bigness },
   });
   return {
@@ -172,7 +173,7 @@ function resizing({ frame, view, selected }: Scene, start: Point, effects: Effec
 function moving(scene: Scene, start: Point, effects: Effects): Touch | undefined {
   const { frame, view, marks, tool } = scene;
   const movable = marks.filter(({ type }) => type === MOVED_BY[tool]);
-  const mark = boxAt(movable, onPage(scene, start), REACH / view.scale);
+  const mark = nearestBox(movable, onPage(scene, start), REACH / view.scale);
   if (!mark) return undefined;
   const region = frame.regionOf(mark);
   return reshaping(mark, start, effects, (by) => ({
@@ -186,7 +187,7 @@ function panning(scene: Scene, start: Point, effects: Effects): Touch {
   return tapOrDrag(start, {
     drag: (by) => effects.setView({ ...view, x: view.x + by.x, y: view.y + by.y }),
     tap() {
-      const run = tool === 'text' ? boxAt(runs, onPage(scene, start), REACH / view.scale) : undefined;
+      const run = tool === 'text' ? nearestBox(runs, onPage(scene, start), REACH / view.scale) : undefined;
       if (run) effects.tapRun(run);
       else effects.tapPage(canvasToShown(view, start));
     },

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+
 import type { Crop, ImageEdit } from './redraw';
 
 /** As a fraction of the picture, so that the corners can still be told apart. */
@@ -10,8 +12,8 @@ export interface Corner {
 
 /** Moves one corner by fractions of the picture, keeping it inside and clear of the opposite corner. */
 export function movedCorner(crop: Crop, { across, down }: Corner, x: number, y: number): Crop {
-  const start = (value: number, end: number) => Math.max(0, Math.min(value, end - LEAST_SPAN));
-  const end = (value: number, from: number) => Math.min(1, Math.max(value, from + LEAST_SPAN));
+  const start = (value: number, end: number) => clamp(value, 0, end - LEAST_SPAN);
+  const end = (value: number, from: number) => clamp(value, from + LEAST_SPAN, 1);
   return {
     ...crop,
     [across]: across === 'left' ? start(crop.left + x, crop.right) : end(crop.right + x, crop.left),

@@ -47,7 +47,7 @@ export function repainted(
 export const rgbSetting = (color: string, operator: 'rg' | 'RG') => `${numerals(rgbOf(color))} ${operator}`;
 
 /** The operations that bring a paint back. A form can't name the colour spaces of the page that places it. */
-export const settingOf = (paint: Paint, operator: 'rg' | 'RG', resources: PDFDict | undefined) =>
+export const paintSetting = (paint: Paint, operator: 'rg' | 'RG', resources: PDFDict | undefined) =>
   paint.resources && paint.resources !== resources
     ? rgbSetting(paint.color, operator)
     : `${paint.space} ${paint.setting}`;

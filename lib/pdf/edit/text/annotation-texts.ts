@@ -7,12 +7,12 @@ import type { Pacer } from '@/lib/pacer';
 
 import { dictAt, hasName, itemsAt, key, numberAt } from '../../file/objects';
 import type { FontSource } from '../../fonts/shipped-font';
-import { annotationsOf, shownBoxOf } from '../annotations';
 import { interpretAppearance } from '../content/interpret';
 import type { PageContent } from '../content/model';
 import type { Draft } from '../draft';
 import type { TextEditOp, TextRun } from '../edit-op';
 import { PageRewrite } from '../page-rewrite';
+import { annotationsOf, shownBoxOf } from '../read-annotations';
 import { streamAt, textAt } from '../values';
 import { applyEdits } from './apply-edits';
 import { findRuns } from './find-runs';

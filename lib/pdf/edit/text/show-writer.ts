@@ -1,7 +1,7 @@
 import { PDFHexString } from 'pdf-lib';
 
 import type { Glyph, Show } from '../content/model';
-import { rgbSetting, settingOf as paintSetting } from '../content/paint';
+import { paintSetting, rgbSetting } from '../content/paint';
 import { multiply } from '../geometry';
 import { hexOf, numeral, numerals } from '../values';
 import { isSubstitute, type Face, type Letter } from './choose-font';

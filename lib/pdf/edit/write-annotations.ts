@@ -1,15 +1,6 @@
-import {
-  PDFArray,
-  PDFDict,
-  PDFHexString,
-  PDFNumber,
-  PDFRef,
-  PDFString,
-  type PDFObject,
-  type PDFPageLeaf,
-} from 'pdf-lib';
+import { PDFDict, PDFHexString, PDFRef, PDFString, type PDFObject, type PDFPageLeaf } from 'pdf-lib';
 
-import { dictAt, hasName, itemsAt, key, numberAt } from '../file/objects';
+import { hasName, key } from '../file/objects';
 import { rounded, strokeOperations } from './additions';
 import { rgbSetting } from './content/paint';
 import type { Draft } from './draft';
@@ -17,68 +8,25 @@ import {
   HIGHLIGHTER_OPACITY,
   NOTE_SIZE,
   type Box,
-  type EditablePage,
   type EditOp,
   type InkOp,
   type NoteOp,
   type Rotation,
 } from './edit-op';
-import { boxAround, boxAt, cornersOf, meets, pointsOf, rotationOf } from './geometry';
-import { shownNoteBox, storedNoteBox } from './upright-notes';
-import { colorOf, nameAt, numbersAt, rgbOf, textAt } from './values';
+import { boxAround, cornersOf, meets, pointsOf } from './geometry';
+import { rotationOf } from './page-boxes';
+import { annotationsOf, shownBoxOf, TOOL_KEY } from './read-annotations';
+import { storedNoteBox } from './upright-notes';
+import { nameAt, rgbOf } from './values';
 
-/** Marks a stroke as this app's, and says which tool drew it. */
-const TOOL_KEY = 'PdfOfficeViewerTool';
-const HIDDEN = 2;
 const PRINTED = 4;
 const NOT_ROTATED = 16;
-const NOT_VIEWED = 32;
 const LOCKED = 128;
 /** Kinds of annotation that can be opaque. */
 const DRAWINGS = ['Square', 'Circle', 'Polygon', 'FreeText', 'Stamp'];
-const NOTE_COLOR = '#ffd60a';
 /** A sheet with a folded corner and three lines, in a square of NOTE_SIZE. */
 const NOTE_ICON =
   '0.2 G 1 w 1 j 1 J 1 1 m 1 23 l 23 23 l 23 7 l 17 1 l b 17 1 m 17 7 l 23 7 l 5 18 m 19 18 l 5 14 m 19 14 l 5 10 m 13 10 l S';
-
-/** A mark's id is its place among the page's annotations. */
-export function annotationsOf(page: PDFPageLeaf) {
-  return itemsAt(page, 'Annots').map((item, index) => {
-    const dict = page.context.lookup(item);
-    return { id: String(index), item, dict: dict instanceof PDFDict ? dict : undefined };
-  });
-}
-
-/** Null for an annotation that readers don't show. */
-export const shownBoxOf = (annotation: PDFDict) =>
-  (numberAt(annotation, 'F') ?? 0) & (HIDDEN | NOT_VIEWED) ? null : boxAt(annotation, 'Rect');
-
-export function readMarks(page: PDFPageLeaf): Omit<EditablePage, 'runs'> {
-  const marks: Omit<EditablePage, 'runs'> = { notes: [], strokes: [] };
-  for (const { id, dict } of annotationsOf(page)) {
-    const box = dict && shownBoxOf(dict);
-    if (!box) continue;
-    const components = numbersAt(dict, 'C');
-    const mark = { id, ...box, color: components.length > 0 ? colorOf(components) : NOTE_COLOR };
-    // A note with a state only records that someone accepted or ticked another.
-    if (hasName(dict, 'Subtype', 'Text') && !dict.has(key('State'))) {
-      marks.notes.push({
-        ...mark,
-        ...shownNoteBox(box, rotationOf(page)),
-        text: (textAt(dict, 'Contents') ?? '').replace(/\r\n?/g, '\n'),
-      });
-    }
-    const tool = nameAt(dict, TOOL_KEY);
-    const line = dict.context.lookup(itemsAt(dict, 'InkList')[0]);
-    if ((tool === 'pen' || tool === 'highlighter') && line instanceof PDFArray) {
-      const points = pointsOf(
-        line.asArray().map((value) => (value instanceof PDFNumber ? value.asNumber() : 0)),
-      );
-      marks.strokes.push({ ...mark, tool, points, width: numberAt(dictAt(dict, 'BS'), 'W') ?? 1 });
-    }
-  }
-  return marks;
-}
 
 function appearanceOf(draft: Draft, operations: string, BBox: number[], Resources: PDFDict) {
   return {
