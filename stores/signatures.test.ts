@@ -12,7 +12,9 @@ const privateFiles = () =>
 beforeEach(() => void ({ device } = bootPhone()));
 
 test('keeps three signatures in private storage, and no fourth', async () => {
-  const results = await Promise.allSettled([1, 2, 3, 4].map((x) => keepSignature(`M${x} 0L9 9`, PNG)));
+  const results = await Promise.allSettled(
+    [1, 2, 3, 4].map((x) => keepSignature(`M${x} 0L9 9`, async () => PNG)),
+  );
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'fulfilled', 'rejected']);
   useSignatures.setState({ signatures: [] });
   expect((await loadSignatures()).map(({ strokesSvg }) => strokesSvg)).toEqual([
@@ -24,7 +26,7 @@ test('keeps three signatures in private storage, and no fourth', async () => {
 });
 
 test('deleting one, or all, takes the files too', async () => {
-  for (const x of [1, 2]) await keepSignature(`M${x} 0L9 9`, PNG);
+  for (const x of [1, 2]) await keepSignature(`M${x} 0L9 9`, async () => PNG);
   const [first, second] = await loadSignatures();
   await removeSignature(first);
   expect(await loadSignatures()).toEqual([second]);
@@ -39,6 +41,6 @@ test('leaves no file when the list cannot be stored', async () => {
   device.beforeCall = (call) => {
     if (call === 'database' && privateFiles().length > 0) throw new Error('database or disk is full');
   };
-  await expect(keepSignature('M0 0L9 9', PNG)).rejects.toThrow('Not enough space');
+  await expect(keepSignature('M0 0L9 9', async () => PNG)).rejects.toThrow('Not enough space');
   expect(privateFiles()).toEqual([]);
 });

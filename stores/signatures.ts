@@ -39,7 +39,8 @@ async function write(signatures: Signature[]): Promise<void> {
 
 export const loadSignatures = () => oneAtATime(read);
 
-export const keepSignature = (strokesSvg: string, png: Uint8Array) =>
+/** The picture is drawn in turn, so that a list asked for meanwhile already holds the signature. */
+export const keepSignature = (strokesSvg: string, drawPng: () => Promise<Uint8Array>) =>
   oneAtATime(async () => {
     const kept = await read();
     if (kept.length >= MAX_SAVED_SIGNATURES)
@@ -47,7 +48,7 @@ export const keepSignature = (strokesSvg: string, png: Uint8Array) =>
     const id = uniqueToken();
     const pngPath = `${folder()}/${id}.png`;
     await fileSystem.makeFolder(folder());
-    await fileSystem.write(pngPath, png);
+    await fileSystem.write(pngPath, await drawPng());
     try {
       await write([...kept, { id, strokesSvg, pngPath, createdAt: Date.now() }]);
     } catch (error) {

@@ -56,10 +56,7 @@ export function SignaturePad({ onDone, onClose }: SignaturePadProps) {
   });
 
   function done() {
-    if (keeps && hasRoom)
-      signaturePicture(strokes)
-        .then((png) => keepSignature(pathOf(strokes), png))
-        .catch(showError);
+    if (keeps && hasRoom) keepSignature(pathOf(strokes), () => signaturePicture(strokes)).catch(showError);
     onDone(strokes);
   }
 
