@@ -78,7 +78,7 @@ export class TextFile {
     if (telling === null) return bytes;
     const sample = await this.source.read(aligned(offset + telling - LEAD_IN_BYTES), TEXT_SAMPLE_BYTES + 1);
     const detected = detectEncoding(sample);
-    if (!detected && offset === 0 && sample.some((byte) => byte > 0x7f)) {
+    if (!detected && offset === 0 && sample.includes(0) && sample.some((byte) => byte > 0x7f)) {
       throw new CannotOpenError(
         'It is not text. It may be damaged, or another kind of file under this name.',
       );

@@ -33,14 +33,6 @@ async function replacedModules(): Promise<Record<string, string>> {
     'models/langnorm.bin.js': tableModule(new Uint8Array()),
     // The file is known to be text by now, and this stage takes "BMW service" for a bitmap.
     'pipeline/magic.js': 'export const detectMagic = () => null;',
-    // Zeros, a terminal's codes and the end mark of DOS are found in text. Without a high byte, name nothing.
-    'pipeline/binary.js': `import { isBinary as original } from './binary.js?original';
-      export const isBinary = (data) =>
-        data.every((byte) => byte < 0x80) || original(data.filter((byte) => byte > 0x1b || ![0, 7, 8, 0x1a, 0x1b].includes(byte)));`,
-    // This stage comes before the one for UTF-8, and takes UTF-8 with a few zero bytes for UTF-16.
-    'pipeline/utf1632.js': `import { scanUtf8 } from './utf8.js';
-      import { detectUtf1632Patterns as original } from './utf1632.js?original';
-      export const detectUtf1632Patterns = (data) => (scanUtf8(data)[1] ? null : original(data));`,
   };
 }
 
@@ -54,7 +46,7 @@ const replaceModules: Plugin = {
       ]),
     );
     onLoad({ filter: /jschardet/ }, (file) => {
-      const contents = replacements.get(file.path + file.suffix);
+      const contents = replacements.get(file.path);
       return contents === undefined ? undefined : { contents };
     });
   },

@@ -1,8 +1,9 @@
 import { viewOf } from '@/lib/formats/binary';
+import { obsoleteFile } from '@/lib/formats/content';
 
 import { type CellValue, PLAIN_STYLE } from '../model';
 import type { SharedTables, SheetBuilder } from '../sheet-builder';
-import { type Records, tooOld } from './records';
+import type { Records } from './records';
 
 const FORMULA = 0x0006;
 const MULRK = 0x00bd;
@@ -81,7 +82,7 @@ export function cellReader(record: Records, sheet: SheetBuilder, { strings, styl
       return true;
     }
     const readValue = readers.get(type);
-    if (!readValue && EXCEL_2_CELLS.includes(type)) throw tooOld();
+    if (!readValue && EXCEL_2_CELLS.includes(type)) throw obsoleteFile();
     if (!readValue) return false;
     row = record.uint16();
     column = record.uint16() - 1;

@@ -1,6 +1,7 @@
 import { damagedFile, protectedFile } from '@/lib/errors';
 import { viewOf } from '@/lib/formats/binary';
 import { isCompoundFile, openCompoundFile } from '@/lib/formats/compound-file';
+import { obsoleteFile } from '@/lib/formats/content';
 import type { Picture } from '@/lib/formats/picture';
 import type { Work } from '@/lib/pacer';
 
@@ -9,7 +10,7 @@ import { type StoredSheet, workbookOf } from '../workbook';
 import { encodingOfCodePage, WESTERN } from './code-pages';
 import { unlock } from './default-password';
 import { storedPictures } from './office-art';
-import { BOF, BOUNDSHEET, EOF, FILEPASS, Records, tooOld } from './records';
+import { BOF, BOUNDSHEET, EOF, FILEPASS, Records } from './records';
 import { StyleTable } from './styles';
 import { readWorksheet, type XlsBook } from './worksheet';
 
@@ -69,7 +70,7 @@ function sheetStart(stream: Uint8Array, stored: number, index: number): number {
 async function readStream(stream: Uint8Array, work: Work, isUnlocked = false): Promise<Workbook> {
   const record = new Records(stream);
   const firstType = record.next();
-  if (firstType !== BOF) throw BOF_OF_EXCEL_2_TO_4.includes(firstType) ? tooOld() : damagedFile();
+  if (firstType !== BOF) throw BOF_OF_EXCEL_2_TO_4.includes(firstType) ? obsoleteFile() : damagedFile();
   const isExcel5 = record.uint16() !== EXCEL_97;
   const entries = record.uint16() === WORKSHEET ? [{ start: 0, hidden: false, name: 'Sheet1' }] : [];
 

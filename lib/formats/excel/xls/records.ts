@@ -1,6 +1,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
-import { CannotOpenError, damagedFile } from '@/lib/errors';
+import { damagedFile } from '@/lib/errors';
 import { viewOf } from '@/lib/formats/binary';
 
 export const BOF = 0x0809;
@@ -8,8 +8,6 @@ export const EOF = 0x000a;
 export const FILEPASS = 0x002f;
 export const CONTINUE = 0x003c;
 export const BOUNDSHEET = 0x0085;
-
-export const tooOld = () => new CannotOpenError('It is in an Excel format from before 1997.');
 
 const HEADER_BYTES = 4;
 const IS_WIDE = 0x01;
