@@ -166,3 +166,10 @@ test('a note that brings no icon is given one', async () => {
     2,
   );
 });
+
+test('on a turned page with a note, a read-only field turns with the page', async () => {
+  const field = '<</Subtype/Widget/FT/Tx/Ff 1/T(a)/Rect[100 100 250 150]/AP<</N 4 0 R>>>>';
+  const page = `/Rotate 270/Annots[<</Subtype/Text/Rect[50 50 72 72]>>${field}]`;
+  const pictures = await picturesOf(pagePdf('', { page, objects: [formOf('1 0 0 rg 0 0 100 80 re f')] }));
+  expect(boxDistance(...pictures.map((picture) => boxOfColor(picture, RED)))).toBeLessThan(2);
+});

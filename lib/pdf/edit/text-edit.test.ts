@@ -311,3 +311,8 @@ describe('text that cannot be edited', () => {
     expect(await runTexts(pagePdf('/A Do', options))).toEqual(['once']);
   });
 });
+
+test('a line that two bands of the page draw in different pieces is refused', async () => {
+  const bands = `q 0 55 300 9 re W n ${showing('old words')} Q 0 45 300 10 re W n ${showing('old words, more')}`;
+  await expect(edited(pagePdf(bands), 'old', { text: 'new words' })).rejects.toThrow('drawn twice');
+});

@@ -1,10 +1,11 @@
 // Reads and writes the small values of PDF syntax.
+import { toHex } from '@exodus/bytes/hex.js';
 import { PDFHexString, PDFName, PDFNumber, PDFRawStream, PDFString, type PDFDict } from 'pdf-lib';
 
 import { clamp } from '@/lib/clamp';
 
 import { decodedContents, itemsAt, key } from '../file/objects';
-import { textOf } from '../file/syntax';
+import { bytesOf, textOf } from '../file/syntax';
 
 export const numbersAt = (dict: PDFDict | undefined, name: string): number[] =>
   itemsAt(dict, name).map((item) => {
@@ -39,8 +40,7 @@ export function textAt(dict: PDFDict | undefined, name: string): string | undefi
 }
 
 /** `bytes` has one character for each byte. */
-export const hexOf = (bytes: string) =>
-  Array.from(bytes, (byte) => byte.charCodeAt(0).toString(16).padStart(2, '0')).join('');
+export const hexOf = (bytes: string) => toHex(bytesOf(bytes));
 
 /** PDF has no exponents. */
 export const numeral = (value: number) =>

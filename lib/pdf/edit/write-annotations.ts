@@ -1,4 +1,13 @@
-import { PDFDict, PDFHexString, PDFRef, PDFString, type PDFObject, type PDFPageLeaf } from 'pdf-lib';
+import {
+  PDFArray,
+  PDFDict,
+  PDFHexString,
+  PDFNumber,
+  PDFRef,
+  PDFString,
+  type PDFObject,
+  type PDFPageLeaf,
+} from 'pdf-lib';
 
 import { hasName, key } from '../file/objects';
 import { rounded, strokeOperations } from './additions';
@@ -58,6 +67,11 @@ export function stampOf(
 
 function inkEntries(draft: Draft, { payload: { tool, points, width }, color }: InkOp) {
   const corners = cornersOf(boxAround(points, width / 2 + 1));
+  const line = PDFArray.withContext(draft.context);
+  for (const { x, y } of points) {
+    line.push(PDFNumber.of(rounded(x)));
+    line.push(PDFNumber.of(rounded(y)));
+  }
   const isHighlight = tool === 'highlighter';
   const blending = isHighlight ? { CA: HIGHLIGHTER_OPACITY, BM: 'Multiply' } : {};
   const resources = draft.context.obj({ ExtGState: { Ink: { Type: 'ExtGState', ...blending } } });
@@ -65,7 +79,7 @@ function inkEntries(draft: Draft, { payload: { tool, points, width }, color }: I
     ...blending,
     Subtype: 'Ink',
     Rect: corners,
-    InkList: [points.flatMap(({ x, y }) => [rounded(x), rounded(y)])],
+    InkList: [line],
     BS: { W: width },
     AP: appearanceOf(draft, `/Ink gs ${strokeOperations([points], width, color)}`, corners, resources),
     [TOOL_KEY]: tool,

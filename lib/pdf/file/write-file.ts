@@ -1,6 +1,15 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { zlibSync } from 'fflate';
-import { PDFArray, PDFDict, PDFName, PDFRef, PDFStream, type PDFContext, type PDFObject } from 'pdf-lib';
+import {
+  PDFArray,
+  PDFDict,
+  PDFName,
+  PDFNumber,
+  PDFRef,
+  PDFStream,
+  type PDFContext,
+  type PDFObject,
+} from 'pdf-lib';
 
 import type { Pacer, Work } from '@/lib/pacer';
 
@@ -63,6 +72,7 @@ export class FileWriter {
   /** Strings are encrypted only outside a pack, in the object `encryptedIn`. */
   private syntax(object: PDFObject, encryptedIn = 0): string {
     if (object instanceof PDFName) return object.asString();
+    if (object instanceof PDFNumber) return object.toString();
     if (object instanceof PDFRef) return this.reference(object);
     if (object instanceof PDFDict) return `<<${this.entries(object, encryptedIn)}>>`;
     if (object instanceof PDFArray) {
