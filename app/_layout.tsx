@@ -15,7 +15,7 @@ function Screens() {
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 
-export default function RootLayout() {
+export default function App() {
   const isReady = useLaunch();
   if (!isReady) return null;
   return (

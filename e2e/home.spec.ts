@@ -85,6 +85,8 @@ test('acceptance check 4: renaming', async ({ page }) => {
   await button(page, 'Rename').click();
   await expect(page.getByText("can't contain these characters")).toBeVisible();
   expect(await readStorage(page, '')).toEqual(['report.docx']);
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep').click();
 
   await page.getByLabel('New name').fill('Report');
   await button(page, 'Rename').click();

@@ -9,7 +9,16 @@ import { expectAccessible } from './accessibility';
 import { button, longPress, openApp, row, tab } from './app';
 import { enlargeText } from './large-text';
 import { expectToFit } from './layout';
-import { choose, choosePdf, FAKE_CAMERA, holdWrites, openTool, pickImages, resumeWrites } from './tool-steps';
+import {
+  choose,
+  choosePdf,
+  FAKE_CAMERA,
+  holdWrites,
+  openTool,
+  pickImages,
+  resumeWrites,
+  writeIsHeld,
+} from './tool-steps';
 
 /** With SCREENSHOTS=folder, every screen is also walked on more phones, and pictured there. */
 const SCREENSHOTS = process.env.SCREENSHOTS;
@@ -46,6 +55,11 @@ for (const { textScale, ...viewport } of SCREENSHOTS ? [TIGHTEST, ...OTHERS] : [
     test('the gate and Limited mode', async ({ page }) => {
       await page.goto('/');
       await check(page, 'gate', 'Find every document');
+      // Fails if a new react-native-web slips past enlargeText, which would make every check here an easy one.
+      await expect(page.getByText('In a browser')).toHaveCSS(
+        'font-size',
+        new RegExp(`^(${14 * textScale}|${16 * textScale})px`),
+      );
       page.once('filechooser', (chooser) => chooser.element().dispatchEvent('cancel'));
       await button(page, 'Pick a file instead').click();
       await check(page, 'gate-limited-empty', 'Limited mode');
@@ -95,7 +109,8 @@ for (const { textScale, ...viewport } of SCREENSHOTS ? [TIGHTEST, ...OTHERS] : [
       await button(page, 'Clear search').click();
       await button(page, 'Sort').click();
       await check(page, 'home-sort', 'Sort by');
-      await button(page, 'Done').click();
+      await page.touchscreen.tap(4, 200);
+      await expect(page.getByRole('dialog')).toBeHidden();
       await tab(page, 'Favorites').click();
       await check(page, 'home-favorites', 'No favorites');
       await tab(page, 'By type').click();
@@ -129,6 +144,7 @@ for (const { textScale, ...viewport } of SCREENSHOTS ? [TIGHTEST, ...OTHERS] : [
       await expect(page.getByRole('img', { name: 'Page 1', exact: true })).toBeVisible();
       await check(page, 'viewer-pdf', '1 / 12');
       await button(page, /Go to page/).click();
+      await expect(page.getByLabel('Page number')).toBeFocused();
       await button(page, 'Go').click();
       await check(page, 'viewer-go-to', 'Type a number');
       await button(page, 'Cancel').click();
@@ -155,6 +171,7 @@ for (const { textScale, ...viewport } of SCREENSHOTS ? [TIGHTEST, ...OTHERS] : [
 
       await holdWrites(page);
       await button(page, 'Merge PDFs').click();
+      await writeIsHeld(page);
       await check(page, 'merge-4-progress', '% done');
       await button(page, 'Cancel').click();
       await check(page, 'merge-5-cancelling', 'Cancelling');

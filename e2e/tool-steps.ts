@@ -41,9 +41,11 @@ export const holdWrites = (page) =>
       resumed.resolve();
     };
     prototype.createWritable = async function (...options) {
+      window.isWriteHeld = true;
       await resumed.promise;
       if (isFull) throw new DOMException('Full', 'QuotaExceededError');
       return createWritable.apply(this, options);
     };
   });
 export const resumeWrites = (page, outcome) => page.evaluate((given) => window.resumeWrites(given), outcome);
+export const writeIsHeld = (page) => page.waitForFunction(() => window.isWriteHeld);

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Dialog } from '@/components/ui/dialog';
+import { FormDialog } from '@/components/editor/form-dialog';
 import { TextField } from '@/components/ui/text-field';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { renameProblem } from '@/lib/catalog/file-actions';
@@ -30,16 +29,13 @@ export function RenameDialog({ document, onClose }: { document: IndexedDocument;
   };
 
   return (
-    <Dialog
+    <FormDialog
       title="Rename"
-      ignoresTapOutside
-      onDismiss={onClose}
-      actions={
-        <>
-          <Button compact look="outlined" label="Cancel" onPress={onClose} />
-          <Button compact label="Rename" disabled={isRenaming} onPress={rename} />
-        </>
-      }
+      hasInput={typed !== stemOf(name)}
+      submitLabel="Rename"
+      canSubmit={!isRenaming}
+      onSubmit={rename}
+      onClose={onClose}
     >
       <TextField
         label="New name"
@@ -52,6 +48,6 @@ export function RenameDialog({ document, onClose }: { document: IndexedDocument;
         autoCorrect={false}
         selectTextOnFocus
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/ui/button';
 import { ChoiceGroup } from '@/components/ui/choice-group';
 import { Dialog } from '@/components/ui/dialog';
+import { space } from '@/constants/theme';
 import { SORT_KEYS, type SortKey, type SortPref } from '@/lib/catalog/order';
 import { showError } from '@/stores/notices';
 import { updateSettings, useSettings } from '@/stores/settings';
@@ -32,7 +35,11 @@ export const sortText = ({ key, direction }: SortPref) =>
 export function SortDialog({ onClose }: { onClose: () => void }) {
   const sort = useSettings((settings) => settings.sort);
   return (
-    <Dialog title="Sort" onDismiss={onClose} actions={<Button compact label="Done" onPress={onClose} />}>
+    <Dialog
+      title="Sort"
+      onDismiss={onClose}
+      actions={<Button compact label="Done" onPress={onClose} style={styles.done} />}
+    >
       <ChoiceGroup
         label="Sort by"
         choices={SORT_KEYS.map((value) => ({ value, label: SORTS[value].label }))}
@@ -48,3 +55,6 @@ export function SortDialog({ onClose }: { onClose: () => void }) {
     </Dialog>
   );
 }
+
+// At full width it would look like one more choice.
+const styles = StyleSheet.create({ done: { flexGrow: 0, marginLeft: 'auto', paddingHorizontal: space.lg } });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { FormDialog } from '@/components/editor/form-dialog';
 import { Button } from '@/components/ui/button';
-import { Dialog } from '@/components/ui/dialog';
 import { TextField } from '@/components/ui/text-field';
 
 interface PageIndicatorProps {
@@ -23,16 +23,13 @@ function GoToPageDialog({ pageCount, onGoTo, onClose }: PageIndicatorProps & { o
   }
 
   return (
-    <Dialog
+    <FormDialog
       title="Go to page"
-      ignoresTapOutside
-      onDismiss={onClose}
-      actions={
-        <>
-          <Button compact look="outlined" label="Cancel" onPress={onClose} />
-          <Button compact label="Go" onPress={go} />
-        </>
-      }
+      hasInput={false}
+      submitLabel="Go"
+      canSubmit
+      onSubmit={go}
+      onClose={onClose}
     >
       <TextField
         label="Page number"
@@ -45,7 +42,7 @@ function GoToPageDialog({ pageCount, onGoTo, onClose }: PageIndicatorProps & { o
         onChangeText={setTyped}
         onSubmitEditing={go}
       />
-    </Dialog>
+    </FormDialog>
   );
 }
 

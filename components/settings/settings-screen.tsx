@@ -134,5 +134,5 @@ export function SettingsScreen() {
 const styles = StyleSheet.create({
   group: { gap: space.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  words: { flexGrow: 1, flexBasis: 160, maxWidth: '100%', gap: space.xs },
+  words: { flexGrow: 1, flexBasis: 128, maxWidth: '100%', gap: space.xs },
 });

@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { Body, Heading, Label } from '@/components/ui/text';
 import { palette, space } from '@/constants/theme';
+import { clamp } from '@/lib/clamp';
 import { isActive, JOB_KINDS } from '@/lib/jobs/job';
 import { useJobs, type TrackedJob } from '@/stores/jobs';
 
@@ -14,6 +15,7 @@ import { openTool, TOOLS } from './tools';
 
 /** At the usual text size, the longest word of a title fits a card this wide. */
 const CARD_WIDTH = 136;
+const MOST_COLUMNS = 4;
 
 function JobCard({ job }: { job: TrackedJob }) {
   const { title } = TOOLS[job.kind];
@@ -36,7 +38,7 @@ export function Hub() {
   const { width, fontScale } = useWindowDimensions();
   const jobs = Object.values(useJobs()).filter(({ status }) => status !== 'cancelled');
   const fitting = Math.floor((width - space.md) / (CARD_WIDTH * Math.max(1, fontScale) + space.md));
-  const columns = Math.min(4, Math.max(1, fitting));
+  const columns = clamp(fitting, 1, MOST_COLUMNS);
   return (
     <Screen title="Tools" scrolls>
       <View style={styles.grid}>

@@ -60,12 +60,12 @@ export function JobResult({ job }: { job: TrackedJob }) {
 
   // What is done with the whole result stays in sight, however many files it has.
   const footer = (isSingle || !unsaved) && (
-    <>
+    <ButtonRow>
       {isSingle && (
-        <ButtonRow>
+        <>
           <Button look="outlined" label="Share" onPress={() => share(first)} />
           <Button look={isUnsaved(job) ? 'outlined' : 'filled'} label="Open" onPress={() => open(first)} />
-        </ButtonRow>
+        </>
       )}
       {unsaved ? (
         <Button
@@ -76,7 +76,7 @@ export function JobResult({ job }: { job: TrackedJob }) {
       ) : (
         <Button look="outlined" label="Show in folder" onPress={showInFolder} />
       )}
-    </>
+    </ButtonRow>
   );
   const renderRow = ({ item: path }: { item: string }) => (
     <OutputRow path={path} onOpen={() => open(path)}>

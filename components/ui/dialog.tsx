@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,7 @@ interface DialogProps {
 /** Shown for as long as it is mounted. */
 export function Dialog({ title, titleIsName, onDismiss, children, actions, ignoresTapOutside }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
+  const [isLaidOut, setIsLaidOut] = useState(false);
   return (
     <Modal
       transparent
@@ -37,14 +38,12 @@ export function Dialog({ title, titleIsName, onDismiss, children, actions, ignor
       {/* A dialog is a window of its own. Its root is above the ScrollView, which would else take a pen's stroke. */}
       <GestureHandlerRootView>
         <AboveKeyboard style={styles.scrim}>
-          {!ignoresTapOutside && (
-            <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-          )}
           <Card style={[styles.card, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
             {/* The title scrolls too, which leaves a field more room above the keyboard. */}
             <ScrollView
-              // Keys can scroll it. Where there is a field, that takes the focus.
-              tabIndex={ignoresTapOutside ? undefined : 0}
+              // Keys can scroll it. Not at first, when it would take the focus from a field.
+              tabIndex={isLaidOut ? 0 : undefined}
+              onLayout={() => setIsLaidOut(true)}
               persistentScrollbar
               keyboardShouldPersistTaps="handled"
               style={styles.scroll}
@@ -61,6 +60,10 @@ export function Dialog({ title, titleIsName, onDismiss, children, actions, ignor
             </ScrollView>
             {actions && <ButtonRow>{actions}</ButtonRow>}
           </Card>
+          {/* After the card, since a browser gives the focus to whatever comes first. */}
+          {!ignoresTapOutside && (
+            <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+          )}
         </AboveKeyboard>
       </GestureHandlerRootView>
     </Modal>
@@ -75,7 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     backgroundColor: palette.scrim,
   },
-  card: { width: '100%', maxWidth: 440, flexShrink: 1, gap: space.md },
+  card: { zIndex: 1, width: '100%', maxWidth: 440, flexShrink: 1, gap: space.md },
   // The scroll bar runs in the card's padding, clear of the content.
   scroll: { flexGrow: 0, marginRight: -space.md, outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: space.md, paddingRight: space.md },

@@ -17,7 +17,7 @@ interface EmptyStateProps {
 }
 
 /** In a window lower than this, in units of the text size, the words and buttons need the emblem's room. */
-const LEAST_HEIGHT_FOR_EMBLEM = 440;
+const LEAST_HEIGHT_FOR_EMBLEM = 580;
 
 /** Fills a screen that has nothing else to show: an empty list, an error, a question. */
 export function EmptyState({ icon, title, message, children, large, refreshControl }: EmptyStateProps) {
