@@ -45,7 +45,11 @@ function scaleText(scale) {
     };
     define(run, ...rest);
   };
-  Object.defineProperty(window, '__d', { get: () => defineAndPatch, set: (value) => (define = value) });
+  // An export's runtime sets `__d` only if it finds none.
+  Object.defineProperty(window, '__d', {
+    get: () => define && defineAndPatch,
+    set: (value) => (define = value),
+  });
 }
 
 /** Shows text as Android does at its largest font size. Call it before the app opens. */
