@@ -1,14 +1,12 @@
-import { lazy, Suspense } from 'react';
-
+import { onFirstUse } from '@/components/ui/on-first-use';
 import { useRouteParam } from '@/hooks/use-route-param';
 
-const PictureScreen = lazy(() => import('@/components/viewers/picture-screen'));
+const PictureScreen = onFirstUse(
+  () => import('@/components/viewers/picture-screen'),
+  () => null,
+);
 
 export default function PictureRoute() {
   const path = useRouteParam('path') ?? '';
-  return (
-    <Suspense>
-      <PictureScreen key={path} path={path} />
-    </Suspense>
-  );
+  return <PictureScreen key={path} path={path} />;
 }

@@ -1,5 +1,3 @@
-import { Suspense } from 'react';
-
 import { FailureBoundary } from '@/components/ui/failure-boundary';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -29,15 +27,7 @@ export function ViewerScreen({ path }: { path: string }) {
         <CannotOpen path={path} failure={failure} />
       ) : Viewer ? (
         <FailureBoundary key={file.modifiedAt} onFailure={fail}>
-          <Suspense fallback={<Opening />}>
-            <Viewer
-              path={path}
-              name={name}
-              format={file.format}
-              sizeBytes={file.sizeBytes}
-              onFailure={fail}
-            />
-          </Suspense>
+          <Viewer path={path} name={name} format={file.format} sizeBytes={file.sizeBytes} onFailure={fail} />
         </FailureBoundary>
       ) : (
         <Opening />
