@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { FormDialog } from '@/components/ui/form-dialog';
 import { TextField } from '@/components/ui/text-field';
 import { MARKER_COLORS } from '@/constants/ink';
 import type { ChangeOf } from '@/lib/pdf/editor/changes';
 
 import { ColorPicker } from './color-picker';
-import { FormDialog } from './form-dialog';
 
 interface NoteDialogProps {
   /** Absent for a new note. */

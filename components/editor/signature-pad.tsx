@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Button } from '@/components/ui/button';
 import { ChoiceGroup } from '@/components/ui/choice-group';
+import { FormDialog } from '@/components/ui/form-dialog';
 import { Caption } from '@/components/ui/text';
 import { INK_COLORS } from '@/constants/ink';
 import { MAX_SAVED_SIGNATURES } from '@/constants/pdf-editor-limits';
@@ -15,7 +16,6 @@ import { pathOf, SIGNATURE_PEN_WIDTH } from '@/lib/pdf/editor/strokes';
 import { showError } from '@/stores/notices';
 import { keepSignature, useSignatures } from '@/stores/signatures';
 
-import { FormDialog } from './form-dialog';
 import { PEN } from './mark-shape';
 import { signaturePicture } from './signature-picture';
 import { useOneFinger } from './use-gestures';

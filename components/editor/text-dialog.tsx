@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FormDialog } from '@/components/ui/form-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { ErrorText } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -11,7 +12,6 @@ import { messageOf } from '@/lib/errors';
 import type { TextStyle } from '@/lib/pdf/edit/edit-op';
 
 import { ColorPicker } from './color-picker';
-import { FormDialog } from './form-dialog';
 
 export interface TextValues extends TextStyle {
   text: string;

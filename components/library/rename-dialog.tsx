@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { FormDialog } from '@/components/editor/form-dialog';
+import { FormDialog } from '@/components/ui/form-dialog';
 import { TextField } from '@/components/ui/text-field';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { renameProblem } from '@/lib/catalog/file-actions';

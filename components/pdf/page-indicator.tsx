@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { FormDialog } from '@/components/editor/form-dialog';
 import { Button } from '@/components/ui/button';
+import { FormDialog } from '@/components/ui/form-dialog';
 import { TextField } from '@/components/ui/text-field';
 
 interface PageIndicatorProps {

@@ -1,6 +1,6 @@
 import { compoundFile } from '@/testing/fixtures/office-binary';
 
-import { viewOf } from './binary';
+import { viewOf } from '@/lib/binary';
 import { openCompoundFile } from './compound-file';
 
 const patterned = (length) => Buffer.alloc(length, 'seventeen letters');

@@ -1,6 +1,6 @@
 import { damagedFile } from '@/lib/errors';
 
-import { startsWith, viewOf } from './binary';
+import { startsWith, viewOf } from '@/lib/binary';
 
 /** The container of DOC, XLS and PPT files, and of encrypted DOCX, XLSX and PPTX files. */
 export interface CompoundFile {

@@ -1,6 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { startsWith } from './binary';
+import { startsWith } from '@/lib/binary';
 
 const SIGNATURES = {
   'image/png': [0x89, 0x50, 0x4e, 0x47],

@@ -1,4 +1,4 @@
-import { viewOf } from '../binary';
+import { viewOf } from '@/lib/binary';
 import { type Picture, pictureFrom } from '../picture';
 import { type OfficeRecord, recordAt, recordIn, uint32At } from './records';
 

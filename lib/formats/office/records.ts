@@ -1,6 +1,6 @@
 import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
 
-import { viewOf } from '../binary';
+import { viewOf } from '@/lib/binary';
 
 // The drawings of DOC, XLS and PPT, and all the rest of a PPT, are trees of records with one kind of header.
 

@@ -2,7 +2,7 @@ import { buf as crc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
 import { damagedFile, protectedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 
 export interface ZipEntry {
   name: string;

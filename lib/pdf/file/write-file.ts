@@ -11,6 +11,7 @@ import {
   type PDFObject,
 } from 'pdf-lib';
 
+import { joined } from '@/lib/binary';
 import type { Pacer, Work } from '@/lib/pacer';
 
 import { hasName, isText } from './objects';
@@ -206,16 +207,6 @@ export const deflated = (
   least = MIN_DEFLATED_BYTES,
 ): [filter: string, contents: Uint8Array] =>
   bytes.length < least ? ['', bytes] : ['/Filter/FlateDecode', zlibSync(bytes, { level: 1 })];
-
-export function joined(pieces: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
-  let at = 0;
-  for (const piece of pieces) {
-    whole.set(piece, at);
-    at += piece.length;
-  }
-  return whole;
-}
 
 /** Writes only what the catalog and the document's information lead to, so nothing removed lingers. */
 export const writeFile = (context: PDFContext, protection: Protection | null, work: Work) =>

@@ -1,4 +1,4 @@
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 
 /** Gives the glyph of a character code, or 0 where the font has none. */
 export type CharacterMap = (code: number) => number;

@@ -1,7 +1,6 @@
-import { viewOf } from '@/lib/formats/binary';
+import { joined, viewOf } from '@/lib/binary';
 
 import { hasAt } from '../file/syntax';
-import { joined } from '../file/write-file';
 import { deviceColors, imageEntries, type EmbeddableImage } from './image';
 
 const MARKER = 0xff;

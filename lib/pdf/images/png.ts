@@ -2,11 +2,10 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { Unzlib } from 'fflate';
 import { PDFHexString, type PDFContext, type PDFObject } from 'pdf-lib';
 
-import { viewOf } from '@/lib/formats/binary';
+import { joined, viewOf } from '@/lib/binary';
 import type { Pacer } from '@/lib/pacer';
 
 import { textOf } from '../file/syntax';
-import { joined } from '../file/write-file';
 import { deviceColors, imageEntries, type EmbeddableImage } from './image';
 import { RunDeflater } from './run-deflater';
 

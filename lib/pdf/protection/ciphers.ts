@@ -1,10 +1,10 @@
 // AES is @noble's, which on Hermes is about five times as fast as the fork's.
 import { cbc } from '@noble/ciphers/aes';
 
+import { joined } from '@/lib/binary';
 import type { Pacer } from '@/lib/pacer';
 
 import { bytesOf } from '../file/syntax';
-import { joined } from '../file/write-file';
 import { md5, rc4 } from './fork';
 
 export type Method = 'none' | 'rc4' | 'aes-128' | 'aes-256';

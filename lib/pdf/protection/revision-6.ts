@@ -3,11 +3,11 @@
 import { sha256, sha384, sha512 } from '@noble/hashes/sha2';
 import type { PDFDict } from 'pdf-lib';
 
+import { joined } from '@/lib/binary';
 import type { Pacer } from '@/lib/pacer';
 
 import { bytesAt } from '../file/objects';
 import { textOf } from '../file/syntax';
-import { joined } from '../file/write-file';
 import { wholeBlocks } from './ciphers';
 
 const DIGESTS = [sha256, sha384, sha512];

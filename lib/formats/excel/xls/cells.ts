@@ -1,4 +1,4 @@
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 import { obsoleteFile } from '@/lib/formats/content';
 
 import { type CellValue, PLAIN_STYLE } from '../model';

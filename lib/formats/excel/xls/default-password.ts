@@ -3,7 +3,7 @@ import { md5, sha1 } from '@noble/hashes/legacy';
 import { concatBytes } from '@noble/hashes/utils';
 
 import { protectedFile } from '@/lib/errors';
-import { startsWith, viewOf } from '@/lib/formats/binary';
+import { startsWith, viewOf } from '@/lib/binary';
 import type { Work } from '@/lib/pacer';
 
 import { BOF, BOUNDSHEET, FILEPASS } from './records';

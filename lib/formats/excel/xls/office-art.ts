@@ -1,5 +1,5 @@
 import { MAX_XML_DEPTH } from '@/constants/office-limits';
-import { viewOf } from '@/lib/formats/binary';
+import { joined, viewOf } from '@/lib/binary';
 import { ART, PROPERTY, rectangleOf, shapeProperties, storedPicture } from '@/lib/formats/office/office-art';
 import { type OfficeRecord, recordAt, recordIn, recordsIn, recordsOf } from '@/lib/formats/office/records';
 import { nestedTooDeeply } from '@/lib/formats/ooxml/xml';
@@ -11,16 +11,6 @@ import type { Edges } from '../model';
 const HIDDEN = 0x20002;
 
 /** A workbook stores each tree of drawing records cut into pieces. */
-function joined(pieces: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(pieces.reduce((length, piece) => length + piece.length, 0));
-  let filled = 0;
-  for (const piece of pieces) {
-    bytes.set(piece, filled);
-    filled += piece.length;
-  }
-  return bytes;
-}
-
 /** The pictures in a workbook's drawing group. */
 export const storedPictures = (pieces: Uint8Array[]): (Picture | null)[] =>
   recordsIn(recordIn(recordAt(joined(pieces), 0), ART.pictureStore)).map((entry) => storedPicture(entry));

@@ -1,5 +1,5 @@
 import { damagedFile, protectedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 import { isCompoundFile, openCompoundFile } from '@/lib/formats/compound-file';
 import { obsoleteFile } from '@/lib/formats/content';
 import type { Picture } from '@/lib/formats/picture';

@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
 import { damagedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 
 export const BOF = 0x0809;
 export const EOF = 0x000a;

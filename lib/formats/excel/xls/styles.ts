@@ -1,6 +1,6 @@
 import { toHex } from '@exodus/bytes/hex.js';
 
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 
 import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT } from '../model';
 import { builtInFormat } from '../number-formats';

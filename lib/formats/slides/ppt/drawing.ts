@@ -1,5 +1,5 @@
 import { MAX_GROUP_DEPTH } from '@/constants/slides-limits';
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 import { ART, PROPERTY, rectangleOf, shapeProperties } from '@/lib/formats/office/office-art';
 import {
   endedText,

@@ -1,4 +1,4 @@
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 import { ART, storedPicture } from '@/lib/formats/office/office-art';
 import {
   endedText,

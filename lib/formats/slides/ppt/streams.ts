@@ -1,5 +1,5 @@
 import { damagedFile, protectedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 import { openCompoundFile } from '@/lib/formats/compound-file';
 import { obsoleteFile } from '@/lib/formats/content';
 import { uint32At } from '@/lib/formats/office/records';

@@ -1,4 +1,4 @@
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 import type { OfficeRecord } from '@/lib/formats/office/records';
 
 export interface ParagraphRun {

@@ -2,7 +2,7 @@ import { windows1252toString } from '@exodus/bytes/single-byte.js';
 import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
 
 import { damagedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 
 import { bytesOf, slice, type Span, spanAt, spansOf, times, type WordFile } from './word-file';
 

@@ -1,4 +1,4 @@
-import { startsWith } from '@/lib/formats/binary';
+import { startsWith } from '@/lib/binary';
 import { visitXml, type XmlPlan, type XmlVisitor } from '@/lib/formats/office/stream-xml';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
 import { attribute, type XmlElement } from '@/lib/formats/ooxml/xml';

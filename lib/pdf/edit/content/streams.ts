@@ -1,7 +1,8 @@
 import { PDFRawStream, type PDFDict, type PDFObject, type PDFPageLeaf } from 'pdf-lib';
 
+import { joined } from '@/lib/binary';
+
 import { decodedContents, dictAt, itemsAt, key } from '../../file/objects';
-import { joined } from '../../file/write-file';
 import { streamAt } from '../values';
 
 const LINE_BREAK = Uint8Array.of(0x0a);

@@ -1,5 +1,5 @@
 // Reads which glyphs a font in the Compact Font Format has, after Adobe's Technical Note 5176.
-import { viewOf } from '@/lib/formats/binary';
+import { viewOf } from '@/lib/binary';
 
 import { textOf } from '../../file/syntax';
 import { characterNamed, COMPACT_FONT_CHARACTERS, standardEncoding } from './characters';
