@@ -112,6 +112,16 @@ test('scanned pages are cropped and turned', async ({ page, context }) => {
   expect(edited[0] / whole[1]).toBeCloseTo(0.7, 1);
 });
 
+test('a picture is turned clockwise, and the part that was chosen is kept', async ({ page }) => {
+  await openTool(page, 'Scan to PDF');
+  await pickImages(page, 'Pick images', { 'photo.jpeg': quartered('jpeg', 600, 400) });
+  await button(page, /^Crop and rotate/).click();
+  await button(page, 'Rotate').click();
+  await drag(page, page.getByLabel('Crop from the top left'), 160, 0);
+  await button(page, 'Done').click();
+  expect(quartersOf(await run(page, 'Make PDF'))).toEqual(['red', 'red', 'green', 'green']);
+});
+
 test('without the camera, a large photo is picked, scaled and stood upright', async ({ page }) => {
   await openTool(page, 'Scan to PDF');
   await pickImages(page, 'Pick images', { 'photo.jpeg': withExif(quartered('jpeg', 4000, 1000), 3) });

@@ -20,6 +20,8 @@ export const NO_EDIT: ImageEdit = { crop: { left: 0, top: 0, right: 1, bottom: 1
 export const changesImage = ({ crop, quarterTurns }: ImageEdit) =>
   quarterTurns !== 0 || crop.right - crop.left < 1 || crop.bottom - crop.top < 1;
 
+export const JPEG_QUALITY = 0.9;
+
 /** What the platform does with pictures. */
 export interface ImageTools {
   read(path: string): Promise<Uint8Array>;
