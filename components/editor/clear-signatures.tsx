@@ -23,7 +23,7 @@ export function ClearSignatures() {
   return (
     <View style={styles.section}>
       <Label>Signatures</Label>
-      <Caption>
+      <Caption size="md" maxFontSizeMultiplier={1.6}>
         {count === 0
           ? 'None is saved.'
           : `${count} of ${MAX_SAVED_SIGNATURES} saved, where only this app can read them.`}

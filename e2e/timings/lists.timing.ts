@@ -58,7 +58,7 @@ async function scroll(page, speed) {
 
 for (const count of sizes([200], [200, 2000, 50_000])) {
   test(`Home with ${count} documents`, async ({ page }) => {
-    await fillStorage(page, [...documentPaths(count - 1), 'Zzz last.txt']);
+    await fillStorage(page, [...documentPaths(count - 1), '龥 zzz.txt']);
     const firstScan = await timeFromLaunch(page, A_ROW);
     await scanEnded(page);
     const launch = await timeFromLaunch(page, A_ROW);
@@ -66,15 +66,15 @@ for (const count of sizes([200], [200, 2000, 50_000])) {
 
     const field = page.getByLabel('Search file names');
     const search = await timeToShow(page, () => field.fill('zzz'), { selector: '[data-testid=match]' });
-    const star = await timeToShow(page, () => button(page, 'Add Zzz last.txt to favorites').click(), {
-      selector: '[aria-label^="Remove Zzz"]',
+    const star = await timeToShow(page, () => button(page, 'Add 龥 zzz.txt to favorites').click(), {
+      selector: '[aria-label^="Remove 龥"]',
     });
     await field.fill('');
     await button(page, 'Sort').click();
     await page.getByRole('radio', { name: 'Type' }).click();
     await page.getByRole('radio', { name: 'Name' }).click();
     const reverse = () => page.getByRole('radio', { name: 'Z to A' }).click();
-    const sort = await timeToShow(page, reverse, rowWith('Zzz last'));
+    const sort = await timeToShow(page, reverse, rowWith('龥 zzz'));
     await button(page, 'Done').click();
     const types = await timeToShow(page, () => tab(page, 'By type').click(), { text: 'PDF (' });
     report('Home in Chromium', {
