@@ -22,6 +22,11 @@ export class Pen {
     this.scale = [scaleX, scaleY];
   }
 
+  /** Without it there is nothing to fill, and Android throws on a radial gradient of no radius. */
+  get hasWidth(): boolean {
+    return this.points.some(([x]) => format(x) !== format(this.points[0]![0]));
+  }
+
   move(x: number, y: number): this {
     return this.add('M', [x, y]);
   }
@@ -72,7 +77,7 @@ export class Pen {
 
   private add(command: string, ...points: Point[]): this {
     const scaled = points.map(([x, y]): Point => [x * this.scale[0], y * this.scale[1]]);
-    if (this.data === '' && command !== 'M') this.data = 'M0 0';
+    if (this.data === '' && command !== 'M') this.move(0, 0);
     this.data += command + scaled.map(([x, y]) => `${format(x)} ${format(y)}`).join(' ');
     this.points.push(...scaled);
     this.position = points[points.length - 1]!;

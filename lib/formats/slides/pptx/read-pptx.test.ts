@@ -153,6 +153,12 @@ describe('shapes', () => {
     );
   });
 
+  test('a shape of no width keeps its outline and has no fill', async () => {
+    const look = `${preset('rect')}${rgb('FF0000')}<a:ln>${rgb('000000')}</a:ln>`;
+    const [{ outlines }] = await itemsOf(shape({ box: [0, 0, 0, 100], look }));
+    expect(outlines).toMatchObject([{ fill: null, stroke: { color: '#000000' } }]);
+  });
+
   test('a line has its arrowhead at its end', async () => {
     const look = `${preset('line')}<a:ln>${rgb('000000')}<a:tailEnd type="triangle"/></a:ln>`;
     const [{ outlines }] = await itemsOf(shape({ box: [0, 0, 100, 0], look }));

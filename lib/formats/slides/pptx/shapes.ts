@@ -125,9 +125,9 @@ export function readShape(shape: Sourced, group: Group, scope: Scope): Item[] {
   }
   if (geometry) {
     const outlines = geometry.paths
-      .map(({ data, isFilled, isStroked }) => ({
+      .map(({ data, isFilled, isStroked, hasWidth }) => ({
         data,
-        fill: isFilled && !isPlainPicture ? fill : null,
+        fill: isFilled && hasWidth && !isPlainPicture ? fill : null,
         stroke: isStroked ? stroke : null,
       }))
       .filter((drawn) => drawn.fill ?? drawn.stroke);
