@@ -6,11 +6,9 @@ import { Body, Label } from '@/components/ui/text';
 import { palette } from '@/constants/theme';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { toFileEntry } from '@/lib/catalog/file-entry';
-import { folderOf } from '@/lib/files/paths';
 import { CATEGORY_NAMES } from '@/lib/formats/format';
 import { formatCount, formatMoment, formatSize } from '@/lib/wording';
 import { isRecentCopy, useLibrary } from '@/stores/library';
-import { folderLabel } from '@/stores/places';
 
 export function DetailsDialog({ document, onClose }: { document: IndexedDocument; onClose: () => void }) {
   const marks = useLibrary((library) => library.marks);
@@ -18,9 +16,7 @@ export function DetailsDialog({ document, onClose }: { document: IndexedDocument
   const bytes = `${formatCount(entry.sizeBytes)} bytes`;
   const facts = {
     Name: entry.name,
-    Folder: isRecentCopy(entry.path)
-      ? 'Recent: a private copy of a file from another app'
-      : folderLabel(folderOf(entry.path)),
+    Path: isRecentCopy(entry.path) ? 'Recent: a private copy of a file from another app' : entry.path,
     Type: `${CATEGORY_NAMES[entry.category]} (.${entry.ext})`,
     "Can't be opened": entry.problem,
     Size: entry.sizeBytes < 1000 ? bytes : `${formatSize(entry.sizeBytes)} (${bytes})`,
