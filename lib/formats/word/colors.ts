@@ -1,3 +1,5 @@
+import { channelsOf, colorFrom } from '@/lib/color';
+
 import type { TextStyle } from './model';
 
 /** Word's sixteen named colours, in the order in which DOC numbers them from 1. */
@@ -19,12 +21,6 @@ export const NAMED_COLORS: Record<string, string> = {
   darkGray: '#808080',
   lightGray: '#c0c0c0',
 };
-
-export const channelsOf = (color: string) =>
-  [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16)) as [number, number, number];
-
-export const colorFrom = (channels: number[]) =>
-  `#${channels.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('')}`;
 
 /** Shading is a pattern of one colour over another, which reads as their mixture. */
 export function mixShading(fill: string | undefined, pattern: string | undefined, coverage: number) {

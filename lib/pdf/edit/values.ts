@@ -3,6 +3,7 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { PDFHexString, PDFName, PDFNumber, PDFRawStream, PDFString, type PDFDict } from 'pdf-lib';
 
 import { clamp } from '@/lib/clamp';
+import { channelsOf } from '@/lib/color';
 
 import { decodedContents, itemsAt, key } from '../file/objects';
 import { bytesOf, textOf } from '../file/syntax';
@@ -64,4 +65,4 @@ export function colorOf(components: readonly number[]): string {
 }
 
 export const rgbOf = (color: string) =>
-  [1, 3, 5].map((at) => Math.round((parseInt(color.slice(at, at + 2), 16) / 255) * 1e4) / 1e4);
+  channelsOf(color).map((channel) => Math.round((channel / 255) * 1e4) / 1e4);

@@ -1,7 +1,7 @@
 import type { PDFRef } from 'pdf-lib';
 
+import { channelsOf } from '@/lib/color';
 import { uncropped } from '@/lib/formats/office/crop';
-import { channelsOf } from '@/lib/formats/word/colors';
 import type { Figure } from '@/lib/formats/word/model';
 
 import { drawnForm, type ShippedFont } from '../fonts/shipped-font';

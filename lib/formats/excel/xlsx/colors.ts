@@ -1,3 +1,4 @@
+import { channelsOf, colorFrom } from '@/lib/color';
 import {
   attribute,
   child,
@@ -33,13 +34,12 @@ const fromHex = (hex: string | undefined) =>
 
 /** Moves the lightness towards white (1) or black (-1), and keeps hue and saturation. */
 function tinted(color: string, tint: number): string {
-  const channels = [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16) / 255);
+  const channels = channelsOf(color).map((channel) => channel / 255);
   const before = (Math.max(...channels) + Math.min(...channels)) / 2;
   const after = tint < 0 ? before * (1 + tint) : before + (1 - before) * tint;
   const room = (lightness: number) => 1 - Math.abs(2 * lightness - 1);
   const spread = room(before) > 0 ? room(after) / room(before) : 0;
-  const bytes = channels.map((channel) => Math.round((after + (channel - before) * spread) * 255));
-  return `#${bytes.map((byte) => byte.toString(16).padStart(2, '0').toUpperCase()).join('')}`;
+  return colorFrom(channels.map((channel) => (after + (channel - before) * spread) * 255)).toUpperCase();
 }
 
 export function colorReader(styleSheet: XmlElement, scheme: XmlElement | undefined): ColorReader {

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+
 import type { Edges } from '../model';
 
 export type Point = readonly [x: number, y: number];
@@ -46,7 +48,7 @@ export class Pen {
 
   /** Goes on from the current point, which lies at angle `start` of the ellipse as seen from its centre. */
   arc(radiusX: number, radiusY: number, start: number, sweep: number): this {
-    const limitedSweep = Math.max(-360, Math.min(360, sweep));
+    const limitedSweep = clamp(sweep, -360, 360);
     const from = parameterOf(radiusX, radiusY, start);
     const total = parameterOf(radiusX, radiusY, start + limitedSweep) - from;
     const centreX = this.position[0] - radiusX * Math.cos(from);

@@ -1,4 +1,6 @@
-import { colorFrom, mixShading, NAMED_COLORS } from '../colors';
+import { colorFrom } from '@/lib/color';
+
+import { mixShading, NAMED_COLORS } from '../colors';
 import { slice } from './word-file';
 
 /** By the top three bits of a property's code. 0 is "given by the first byte". */
