@@ -8,6 +8,7 @@ import { longDocx } from '../../testing/fixtures/word-docx';
 import { ledgerXlsx } from '../../testing/fixtures/xlsx';
 import { button, openApp, openDocument, row } from '../app';
 import { line, touch } from '../fingers';
+import { choose, choosePdf, openTool, pickImages } from '../tool-steps';
 import { report, sizes, timeToShow } from './stopwatch';
 
 const FIRST_PAGE = { selector: 'img[alt="Page 1"]' };
@@ -65,29 +66,22 @@ timeBoth('Save a stroke', 'pages', [3, 2000], async (page, pages) => {
   });
 });
 
-function timeTool(title, unit, inputSizes, runLabel, { files = () => ({}), choose }) {
+function timeTool(title, unit, inputSizes, runLabel, { files = () => ({}), fillIn }) {
   timeBoth(title, unit, inputSizes, async (page, size) => {
-    await openApp(page, await files(size));
-    await button(page, 'Tools').click();
-    await button(page, title).click();
-    await choose(page, size);
+    await openTool(page, title, await files(size));
+    await fillIn(page, size);
     return timeToShow(page, () => button(page, runLabel).click(), { text: ' ready' });
   });
 }
 
-const choosing = (label, name) => async (page) => {
-  await button(page, label).click();
-  await row(page.getByRole('dialog'), name).click();
-};
-const choosePdf = choosing('Choose a PDF', 'a.pdf');
 const onePdf = async (pages) => ({ 'a.pdf': await pdf(pages) });
 
 timeTool('Create PDF', 'lines', [10, 2000], 'Create PDF', {
-  choose: (page, lines) => page.getByLabel('Text').fill(`${logLine(1)}\n`.repeat(lines)),
+  fillIn: (page, lines) => page.getByLabel('Text').fill(`${logLine(1)}\n`.repeat(lines)),
 });
 timeTool('Merge', 'pages', [6, 2000], 'Merge PDFs', {
   files: async (pages) => ({ 'a.pdf': await pdf(pages / 2), 'b.pdf': await pdf(pages / 2) }),
-  async choose(page) {
+  async fillIn(page) {
     await button(page, 'Add PDFs').click();
     for (const name of ['a.pdf', 'b.pdf'])
       await page.getByRole('checkbox', { name: `Choose ${name}` }).click();
@@ -96,23 +90,26 @@ timeTool('Merge', 'pages', [6, 2000], 'Merge PDFs', {
 });
 timeTool('Split', 'pages', [3, 500], 'Split PDF', {
   files: onePdf,
-  async choose(page) {
-    await choosePdf(page);
-    await page.getByRole('radio', { name: 'One file a page' }).click();
+  async fillIn(page) {
+    await choosePdf(page, 'a.pdf');
+    await choose(page, 'One file a page');
   },
 });
 timeTool('Images to PDF', 'photos', [2, 100], 'Make PDF', {
-  async choose(page, count) {
-    const photo = { buffer: quartered('jpeg', 4000, 3000), mimeType: 'image/jpeg' };
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Add images').click();
-    await (
-      await chooser
-    ).setFiles(Array.from({ length: count }, (_, at) => ({ ...photo, name: `${at}.jpg` })));
+  async fillIn(page, count) {
+    const photo = quartered('jpeg', 4000, 3000);
+    const photos = Array.from({ length: count }, (_, at) => [`${at}.jpeg`, photo]);
+    await pickImages(page, 'Add images', Object.fromEntries(photos));
   },
 });
-timeTool('PDF to images', 'pages', [3, 200], 'Export images', { files: onePdf, choose: choosePdf });
+timeTool('PDF to images', 'pages', [3, 200], 'Export images', {
+  files: onePdf,
+  fillIn: (page) => choosePdf(page, 'a.pdf'),
+});
 timeTool('Word to PDF', 'pages', [3, 300], 'Convert to PDF', {
   files: (pages) => ({ 'a.docx': longDocx(pages) }),
-  choose: choosing(/^Choose a/, 'a.docx'),
+  async fillIn(page) {
+    await button(page, /^Choose a/).click();
+    await row(page.getByRole('dialog'), 'a.docx').click();
+  },
 });

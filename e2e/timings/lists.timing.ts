@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { chance } from '../../bench/library/names';
 import { button, scanEnded, tab } from '../app';
 import { fillStorage } from '../many-files';
+import { choose } from '../tool-steps';
 import { report, sizes, timeFromLaunch, timeToShow } from './stopwatch';
 
 const A_ROW = { selector: '[data-testid=file-name]' };
@@ -71,9 +72,9 @@ for (const count of sizes([200], [200, 2000, 50_000])) {
     });
     await field.fill('');
     await button(page, 'Sort').click();
-    await page.getByRole('radio', { name: 'Type' }).click();
-    await page.getByRole('radio', { name: 'Name' }).click();
-    const reverse = () => page.getByRole('radio', { name: 'Z to A' }).click();
+    await choose(page, 'Type');
+    await choose(page, 'Name');
+    const reverse = () => choose(page, 'Z to A');
     const sort = await timeToShow(page, reverse, rowWith('龥 zzz'));
     await button(page, 'Done').click();
     const types = await timeToShow(page, () => tab(page, 'By type').click(), { text: 'PDF (' });
