@@ -1,5 +1,6 @@
 // Changes go through the editor's own screen-to-page code, are saved, and are drawn by pdf.js and poppler.
 import { act } from '@testing-library/react-native';
+import { PDFDocument } from 'pdf-lib';
 import { create } from 'react-test-renderer';
 
 import { memorySource } from '@/lib/files/file-system';
@@ -156,6 +157,31 @@ describe('marks show above', () => {
     expect(fieldsOf(saved)).toEqual(fieldsOf(before));
     expect(pageTexts(saved)[0]).toContain('HH');
     expect(complaints(saved)).toEqual([]);
+  });
+
+  const DARK = formOf('0.2 g 0 0 300 200 re f');
+
+  test('a dark fill that a field does not call its background', async () => {
+    const editor = await editorOf(formPdf('/FT/Tx/AP<</N 5 0 R>>', [DARK]));
+    for (const picture of await picturesOf(await editor.pdf.save([editor.marks[0]]))) {
+      expect(
+        boxDistance(boxOfColor(picture, RED), { left: 18, top: 18, right: 62, bottom: 32 }),
+      ).toBeLessThan(2);
+      expect(boxOfColor(picture, '#333333')).toMatchObject({ left: 0, top: 0 });
+    }
+  });
+
+  test('the background of a box, whose dark tick still goes when it is cleared', async () => {
+    const editor = await editorOf(
+      formPdf('/FT/Btn/V/On/AS/On/AP<</N<</On 5 0 R/Off 6 0 R>>>>', [DARK, PAPER]),
+    );
+    const saved = await editor.pdf.save([editor.marks[0]]);
+    const cleared = await PDFDocument.load(saved);
+    cleared.getForm().getCheckBox('name').uncheck();
+    const darkOf = (bytes) => boxOfColor(pictureOf(bytes), '#333333');
+    expect(darkOf(saved)).toMatchObject({ left: 0, top: 0 });
+    const unticked = await cleared.save({ updateFieldAppearances: false });
+    expect(() => darkOf(unticked)).toThrow('Nothing is #333333');
   });
 });
 

@@ -15,9 +15,10 @@ import { PageRewrite } from './page-rewrite';
 import { shownBoxOf } from './read-annotations';
 import { colorOf, numbersAt, numerals, rgbOf } from './values';
 
-/** A smaller or darker fill may be the field's value, as a ticked box's is. */
+/** A smaller or darker fill may be the field's value, as a tick, a bar code or a signature is. */
 const MIN_BACKGROUND_SHARE = 0.5;
 const MIN_PALE_COMPONENT = 0.7;
+const ONE_RECTANGLE = /^[\d\s.+-]+re\s*$/;
 /** What is left of an operator that also draws the outline. */
 const WITHOUT_FILL: Record<string, string> = { B: 'S', 'B*': 'S', b: 's', 'b*': 's' };
 
@@ -27,12 +28,15 @@ interface Field {
   box: Box;
   /** The background that readers paint when they draw the field anew. */
   color: string | undefined;
+  /** A check box or radio button, which has an appearance for each state. */
+  hasStates: boolean;
 }
 
-function isBackground({ box, state: { fill, opacity, blends } }: Fill, field: Field): boolean {
+function isBackground({ box, path, state: { fill, opacity, blends } }: Fill, field: Field): boolean {
   const isPale = rgbOf(fill.color).every((component) => component >= MIN_PALE_COMPONENT);
   const isLarge = box.w * box.h >= MIN_BACKGROUND_SHARE * field.box.w * field.box.h;
-  return isLarge && opacity === 1 && !blends && (isPale || fill.color === field.color);
+  const isPanel = !field.hasStates && ONE_RECTANGLE.test(path);
+  return isLarge && opacity === 1 && !blends && (isPale || isPanel || fill.color === field.color);
 }
 
 const repainting = ({ path, operator, state: { clip, matrix, fill } }: Fill) =>
@@ -66,7 +70,6 @@ export async function takeBackground(
   const widget =
     item instanceof PDFRef ? draft.revise(item) : (annotations[index] = item.clone(draft.context));
   const components = numbersAt(dictAt(widget, 'MK'), 'BG');
-  const field = { box, color: components.length > 0 ? colorOf(components) : undefined };
   const copyAt = (dict: PDFDict | undefined, name: string) => {
     const copy = dictAt(dict, name)?.clone(draft.context);
     if (copy) dict!.set(key(name), copy);
@@ -74,9 +77,10 @@ export async function takeBackground(
   };
   copyAt(widget, 'MK')?.delete(key('BG'));
 
-  // A check box has an appearance for each state, and any other field has one.
   const appearances = copyAt(widget, 'AP');
   const states = copyAt(appearances, 'N');
+  const color = components.length > 0 ? colorOf(components) : undefined;
+  const field = { box, color, hasStates: states !== undefined };
   const holder = states ?? appearances;
   const current = states ? widget.lookup(key('AS')) : key('N');
   let shown: string | undefined;
@@ -89,8 +93,8 @@ export async function takeBackground(
 
   const form = dictAt(draft.document.catalog, 'AcroForm');
   const isDrawnAnew = shown === undefined || form?.lookup(key('NeedAppearances')) === PDFBool.True;
-  if (shown || !isDrawnAnew || !field.color) return shown ?? '';
-  return `q ${rgbSetting(field.color, 'rg')} ${rectangle(box)} f Q\n`;
+  if (shown || !isDrawnAnew || !color) return shown ?? '';
+  return `q ${rgbSetting(color, 'rg')} ${rectangle(box)} f Q\n`;
 }
 
 /** The place of each field that meets one of `marks` among the annotations, and its box. */
