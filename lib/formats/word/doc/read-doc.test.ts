@@ -20,6 +20,11 @@ describe('a DOC', () => {
     ]);
   });
 
+  test('keeps every emoji of a long text whole', async () => {
+    const text = `a${'😀'.repeat(40_000)}`;
+    expect(wordPlainText(await read(doc([`${text}\r`])))).toBe(text);
+  });
+
   test('keeps headings and emphasis, and puts uneven rows on one grid', async () => {
     const [title, text, , , table] = (await read(letter())).sections[0].blocks;
     expect(title).toMatchObject({ layout: { heading: 1 }, inlines: [{ style: { bold: true, sizePt: 16 } }] });

@@ -5,6 +5,7 @@ import type { Block, Running, Section, WordDocument } from '../model';
 import type { Opening } from '../opening';
 import { type PageFormat, pageSetup, runningInUse } from '../page-setup';
 import { propertiesOf, signed } from './property-list';
+import { StoredText } from './stored-text';
 import { StoryReader } from './stories';
 import { slice, WordFile } from './word-file';
 
@@ -44,7 +45,7 @@ function sectionFormat(file: WordFile, record: DataView | undefined) {
 export async function readDoc(bytes: Uint8Array, work: Work, opening: Opening): Promise<WordDocument> {
   const file = new WordFile(bytes);
   await work.pacer.breathe();
-  const reader = new StoryReader(file);
+  const reader = new StoryReader(file, await StoredText.read(file, work.pacer));
   const bodyEnd = file.story('body').end;
   const settings = file.structure('settings');
   const hasEvenPages = settings.byteLength > 0 && (settings.getUint8(0) & 1) === 1;

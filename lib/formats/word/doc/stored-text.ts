@@ -1,12 +1,13 @@
-import { windows1252toString } from '@exodus/bytes/single-byte.js';
-import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import { damagedFile } from '@/lib/errors';
 import { viewOf } from '@/lib/binary';
+import type { Pacer } from '@/lib/pacer';
 
-import { bytesOf, slice, type Span, spanAt, spansOf, times, type WordFile } from './word-file';
+import { bytesOf, slice, type Span, spanAt, times, type WordFile } from './word-file';
 
 const PAGE_BYTES = 512;
+const DECODED_BYTES_PER_TURN = 64 * 1024;
 const IS_ONE_BYTE_TEXT = 0x40000000;
 const NO_PROPERTIES = viewOf(new Uint8Array());
 /** The properties, by their short numbers, that a fast save can attach to a piece and that are read here. */
@@ -28,7 +29,7 @@ interface Piece {
   changes: DataView;
 }
 
-function readPieces(view: DataView): Piece[] {
+async function readPieces(view: DataView, pacer: Pacer): Promise<Piece[]> {
   const shared: DataView[] = [];
   let at = 0;
   for (; view.getUint8(at) === 1; at += 3 + view.getUint16(at + 1, true)) {
@@ -40,12 +41,43 @@ function readPieces(view: DataView): Piece[] {
     const code = SHORT_PROPERTIES[(reference & 0xff) >> 1];
     return code ? viewOf(Uint8Array.of(code, code >> 8, reference >> 8)) : undefined;
   };
-  return spansOf(slice(view, at + 5, view.getUint32(at + 1, true)), 8).map(({ start, end, data }) => {
-    const position = data.getUint32(2, true);
+  // A file that was saved fast many times has too many pieces to list in one turn.
+  const table = slice(view, at + 5, view.getUint32(at + 1, true));
+  const count = Math.floor((table.byteLength - 4) / 12);
+  const pieces: Piece[] = [];
+  for (let index = 0; index < count; index++) {
+    const record = (count + 1) * 4 + index * 8;
+    const position = table.getUint32(record + 2, true);
     const unitBytes = position & IS_ONE_BYTE_TEXT ? 1 : 2;
-    const offset = unitBytes === 1 ? (position - IS_ONE_BYTE_TEXT) >> 1 : position;
-    return { start, end, offset, unitBytes, changes: changesOf(data.getUint16(6, true)) ?? NO_PROPERTIES };
-  });
+    pieces.push({
+      start: table.getInt32(index * 4, true),
+      end: table.getInt32(index * 4 + 4, true),
+      offset: unitBytes === 1 ? (position - IS_ONE_BYTE_TEXT) >> 1 : position,
+      unitBytes,
+      changes: changesOf(table.getUint16(record + 6, true)) ?? NO_PROPERTIES,
+    });
+    if (pacer.due) await pacer.breathe();
+  }
+  return pieces;
+}
+
+async function readText(main: Uint8Array, pieces: Piece[], pacer: Pacer): Promise<string> {
+  const narrow = new TextDecoder('windows-1252');
+  const wide = new TextDecoder('utf-16le', { ignoreBOM: true });
+  const parts: string[] = [];
+  let reached = 0;
+  for (const { start, end, offset, unitBytes } of pieces) {
+    const limit = offset + (end - start) * unitBytes;
+    const isWhole = start === reached && (start === end || (offset < limit && limit <= main.length));
+    if (!isWhole || end > main.length) throw damagedFile();
+    reached = end;
+    for (let from = offset; from < limit; from += DECODED_BYTES_PER_TURN) {
+      const to = Math.min(from + DECODED_BYTES_PER_TURN, limit);
+      parts.push((unitBytes === 1 ? narrow : wide).decode(main.subarray(from, to), { stream: to < limit }));
+      if (pacer.due) await pacer.breathe();
+    }
+  }
+  return parts.join('');
 }
 
 function runProperties(page: DataView, at: number): DataView {
@@ -93,19 +125,16 @@ export class StoredText {
   private readonly findRun;
   private readonly findParagraph;
 
-  constructor(file: WordFile) {
-    this.pieces = readPieces(file.structure('pieces'));
-    let reached = 0;
-    this.text = this.pieces
-      .map(({ start, end, offset, unitBytes }) => {
-        const bytes = bytesOf(slice(file.main, offset, (end - start) * unitBytes));
-        const isWhole = start === reached && bytes.length === (end - start) * unitBytes;
-        if (!isWhole || end > file.main.byteLength) throw damagedFile();
-        reached = end;
-        return unitBytes === 1 ? windows1252toString(bytes) : utf16toStringLoose(bytes, 'uint8-le');
-      })
-      .join('');
-    if (this.text.length < file.story('body').end) throw damagedFile();
+  static async read(file: WordFile, pacer: Pacer): Promise<StoredText> {
+    const pieces = await readPieces(file.structure('pieces'), pacer);
+    const text = await readText(bytesOf(file.main), pieces, pacer);
+    if (text.length < file.story('body').end) throw damagedFile();
+    return new StoredText(file, pieces, text);
+  }
+
+  private constructor(file: WordFile, pieces: Piece[], text: string) {
+    this.pieces = pieces;
+    this.text = text;
     this.findRun = propertyFinder(file, 'runPages');
     this.findParagraph = propertyFinder(file, 'paragraphPages');
   }

@@ -9,7 +9,7 @@ import { formValue } from './form-fields';
 import { readLists } from './numbering';
 import { type DocRunFormat, paragraphFormat, runFormat } from './properties';
 import { propertiesOf } from './property-list';
-import { StoredText } from './stored-text';
+import type { StoredText } from './stored-text';
 import { StyleSheet } from './styles';
 import { tablePosition, TableStack } from './tables';
 import type { Span, WordFile } from './word-file';
@@ -37,9 +37,9 @@ export class StoryReader {
   private readonly noteMarks = new Map<number, { kind: NoteKind; index: number; hasOwnMark: boolean }>();
   private readonly anchors = new Map<number, { data: DataView; boxes: Span[] }>();
 
-  constructor(file: WordFile) {
+  constructor(file: WordFile, stored: StoredText) {
     this.file = file;
-    this.stored = new StoredText(file);
+    this.stored = stored;
     this.styles = new StyleSheet(file);
     const lists = readLists(file, this.styles.fonts);
     this.composer = new Composer((id) => lists[id - 1]);

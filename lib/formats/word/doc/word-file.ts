@@ -64,7 +64,7 @@ export interface Span {
 }
 
 /** The format's usual table: n + 1 positions, then n records. */
-export function spansOf(view: DataView, recordBytes: number): Span[] {
+function spansOf(view: DataView, recordBytes: number): Span[] {
   const count = Math.max(0, Math.floor((view.byteLength - 4) / (4 + recordBytes)));
   return times(count, (index) => ({
     start: view.getInt32(index * 4, true),
