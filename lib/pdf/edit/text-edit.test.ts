@@ -122,6 +122,14 @@ describe('changing text', () => {
     await expect(edited(before, 'Total', { text: 'Total before all taxes' })).rejects.toThrow("doesn't fit");
   });
 
+  test('in a line that runs off the page, a longer word pushes nothing out of sight', async () => {
+    const line = `a ${'word '.repeat(8)}last, and much more that the page has no room for`;
+    const before = pagePdf(showing(line));
+    const { saved } = await edited(before, line, { text: line.replace('a', 'another') });
+    expect(textOf(before)).not.toContain('room');
+    expect(textOf(saved)).toContain(textOf(before).replace('a', 'another'));
+  });
+
   test("text that its cell or the page's edge would cut off is refused", async () => {
     const before = pagePdf(`18 45 40 16 re W n ${showing('Total')}`);
     await expect(edited(before, 'Total', { text: 'Total before all taxes' })).rejects.toThrow("doesn't fit");

@@ -110,6 +110,7 @@ function roomFor(run: Run, page: Run[]) {
   const keptGap = Math.min(MAX_KEPT_GAP * size, (edge - run.width) / 2);
   return {
     width: Math.max(run.width, edge - keptGap),
+    cutAt: clip.x + clip.w,
     height: Math.max(LETTER_HEIGHT * size, clip.y + clip.h),
   };
 }
@@ -141,7 +142,10 @@ async function planRun(
   const { pieces, width } = layOut(run, ends()[0], middle(), ends()[1], lettering);
   const scale = style.size === shown.size ? 1 : style.size / settingOf(run.anchor.glyph.show).size;
 
-  const squeeze = width * scale > room.width + 0.01 ? room.width / (width * scale) : 1;
+  // Of a line that is already cut off, it is the part in sight that must still fit.
+  const outOfSight = run.width - (ends()[1].find(({ start }) => start >= room.cutAt)?.start ?? run.width);
+  const [needed, allowed] = [(width - outOfSight) * scale, room.width - outOfSight];
+  const squeeze = needed > allowed + 0.01 ? allowed / needed : 1;
   if (squeeze < MIN_TEXT_SQUEEZE || LETTER_HEIGHT * style.size > room.height + 0.01) {
     throw refused("The new text doesn't fit in its place. Shorten it, or choose a smaller size.");
   }
