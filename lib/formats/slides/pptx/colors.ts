@@ -1,4 +1,5 @@
 import { clamp } from '@/lib/clamp';
+import { channelsOf, colorFrom } from '@/lib/color';
 import { attribute, child, childAt, children, type XmlElement } from '@/lib/formats/ooxml/xml';
 
 import type { Color } from '../model';
@@ -35,8 +36,7 @@ const GREY = '808080';
 
 const each = (triple: Triple, change: (value: number, index: number) => number) =>
   triple.map(change) as Triple;
-const byteAt = (hex: string, index: number) => parseInt(hex.slice(2 * index, 2 * index + 2), 16) / 255;
-const fromHex = (hex: string) => each([0, 1, 2], (index) => byteAt(hex, index) || 0);
+const fromHex = (hex: string) => each(channelsOf(`#${hex}`), (channel) => channel / 255 || 0);
 const toLinear = (value: number) => clamp(value, 0, 1) ** 2.2;
 const fromLinear = (value: number) => clamp(value, 0, 1) ** (1 / 2.2);
 
@@ -101,15 +101,9 @@ function themeHex(name: string, { theme, colorMap }: Scope): string {
 }
 
 const toColor = (rgb: Triple, alpha: number): Color =>
-  `#${(alpha < 1 ? [...rgb, alpha] : rgb)
-    .map((value) =>
-      Math.round(clamp(value || 0, 0, 1) * 255)
-        .toString(16)
-        .padStart(2, '0'),
-    )
-    .join('')}`;
+  colorFrom((alpha < 1 ? [...rgb, alpha] : rgb).map((value) => clamp(value || 0, 0, 1) * 255));
 
-const alphaOf = (color: Color) => (color.length > 7 ? byteAt(color.slice(1), 3) : 1);
+const alphaOf = (color: Color) => (color.length > 7 ? parseInt(color.slice(7, 9), 16) / 255 : 1);
 
 export const themeColor = (name: string, scope: Scope) => toColor(fromHex(themeHex(name, scope)), 1);
 
