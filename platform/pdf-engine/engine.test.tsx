@@ -68,10 +68,15 @@ describe('the pdf.js page, from a file:// address with no network', () => {
     expect(Math.abs(part.top - (whole.top - 100) * 2)).toBeLessThan(4);
   });
 
-  test.each(['Helvetica', 'Times-Bold', 'Courier', 'ZapfDingbats'])('draws unembedded %s', async (name) => {
-    const bytes = await standardFontPdf(name, 'abcd');
-    const pdf = await open(bytes);
-    expect(boxDistance(await drawnInk(pdf, 1), inkBox(bytes))).toBeLessThan(7);
+  // The boxes follow from Adobe's metrics. poppler's would depend on the fonts that the machine has.
+  test.each([
+    ['Helvetica', { left: 12, top: 27, right: 137, bottom: 71 }],
+    ['Times-Bold', { left: 12, top: 29, right: 132, bottom: 71 }],
+    ['Courier', { left: 13, top: 32, right: 153, bottom: 71 }],
+    ['ZapfDingbats', { left: 12, top: 28, right: 188, bottom: 71 }],
+  ])('draws unembedded %s', async (name, box) => {
+    const pdf = await open(await standardFontPdf(name, 'abcd'));
+    expect(boxDistance(await drawnInk(pdf, 1), box)).toBeLessThan(4);
     pdf.close();
   });
 
