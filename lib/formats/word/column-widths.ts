@@ -1,11 +1,9 @@
 import { isLinedUp } from './lined-up-rows';
-import type { Block, Table } from './model';
-import { blockText } from './reading-order';
+import type { Block, Paragraph, Table } from './model';
+import { textWidth, WIDEST_LETTER } from './text-width';
 
-/** A letter's width as a fraction of its size, on the generous side of average. */
-const LETTER_WIDTH = 0.58;
 /** A longer word, such as an address, is broken rather than given a column of its length. */
-const LONGEST_WHOLE_WORD = 14;
+const LONGEST_WHOLE_WORD_EMS = 9;
 const SAMPLED_ROWS = 200;
 const LEAST_FIGURE_PT = 48;
 
@@ -18,6 +16,22 @@ export function columnEdges(widths: number[]): number[] {
   return edges;
 }
 
+const markerWidth = ({ marker }: Paragraph) => (marker ? textWidth(`${marker.text}\t`, marker.style) : 0);
+
+function widenedForWords(width: number, paragraph: Paragraph): number {
+  const marker = markerWidth(paragraph);
+  for (const inline of paragraph.inlines) {
+    if (inline.kind !== 'run') continue;
+    const { text, style } = inline;
+    const longest = LONGEST_WHOLE_WORD_EMS * style.sizePt;
+    for (const word of text.split(/\s/)) {
+      const couldWiden = marker + Math.min(word.length * WIDEST_LETTER * style.sizePt, longest) > width;
+      if (couldWiden) width = Math.max(width, marker + Math.min(textWidth(word, style), longest));
+    }
+  }
+  return width;
+}
+
 function leastWidth(blocks: Block[], paddingPt: number): number {
   let least = 0;
   for (const block of blocks) {
@@ -25,27 +39,17 @@ function leastWidth(blocks: Block[], paddingPt: number): number {
     else if (block.kind === 'box')
       least = Math.max(least, leastWidth(block.blocks, paddingPt) + 2 * paddingPt);
     else if (block.kind === 'figure') least = Math.max(least, Math.min(block.widthPt, LEAST_FIGURE_PT));
-    else if (block.kind === 'paragraph') {
-      for (const inline of block.inlines) {
-        if (inline.kind !== 'run') continue;
-        const letters = inline.text.split(/\s/).reduce((most, word) => Math.max(most, word.length), 0);
-        const word =
-          Math.min(letters, LONGEST_WHOLE_WORD) + (block.marker ? block.marker.text.length + 1 : 0);
-        least = Math.max(least, word * inline.style.sizePt * LETTER_WIDTH);
-      }
-    }
+    else if (block.kind === 'paragraph') least = widenedForWords(least, block);
   }
   return least;
 }
 
+const lineWidth = (paragraph: Paragraph) =>
+  markerWidth(paragraph) +
+  sum(paragraph.inlines.map((inline) => (inline.kind === 'run' ? textWidth(inline.text, inline.style) : 0)));
+
 const longestLine = (blocks: Block[]) =>
-  blocks.reduce(
-    (most, block) =>
-      block.kind === 'paragraph'
-        ? Math.max(most, blockText(block).length * block.sizePt * LETTER_WIDTH)
-        : most,
-    0,
-  );
+  blocks.reduce((most, block) => (block.kind === 'paragraph' ? Math.max(most, lineWidth(block)) : most), 0);
 
 function leastColumns({ columnsPt, rows }: Table, paddingPt: number): number[] {
   const least = columnsPt.map(() => 0);
