@@ -4,7 +4,7 @@ import { damagedFile } from '@/lib/errors';
 import { viewOf } from '@/lib/binary';
 import type { Pacer } from '@/lib/pacer';
 
-import { bytesOf, slice, type Span, spanAt, times, type WordFile } from './word-file';
+import { bytesOf, slice, type Span, spanAt, spansOf, times, type WordFile } from './word-file';
 
 const PAGE_BYTES = 512;
 const DECODED_BYTES_PER_TURN = 64 * 1024;
@@ -42,22 +42,19 @@ async function readPieces(view: DataView, pacer: Pacer): Promise<Piece[]> {
     return code ? viewOf(Uint8Array.of(code, code >> 8, reference >> 8)) : undefined;
   };
   // A file that was saved fast many times has too many pieces to list in one turn.
-  const table = slice(view, at + 5, view.getUint32(at + 1, true));
-  const count = Math.floor((table.byteLength - 4) / 12);
   const pieces: Piece[] = [];
-  for (let index = 0; index < count; index++) {
-    const record = (count + 1) * 4 + index * 8;
-    const position = table.getUint32(record + 2, true);
+  await pacer.each(spansOf(slice(view, at + 5, view.getUint32(at + 1, true)), 8), ({ start, end, data }) => {
+    const position = data.getUint32(2, true);
     const unitBytes = position & IS_ONE_BYTE_TEXT ? 1 : 2;
+    const offset = unitBytes === 1 ? (position - IS_ONE_BYTE_TEXT) >> 1 : position;
     pieces.push({
-      start: table.getInt32(index * 4, true),
-      end: table.getInt32(index * 4 + 4, true),
-      offset: unitBytes === 1 ? (position - IS_ONE_BYTE_TEXT) >> 1 : position,
+      start,
+      end,
+      offset,
       unitBytes,
-      changes: changesOf(table.getUint16(record + 6, true)) ?? NO_PROPERTIES,
+      changes: changesOf(data.getUint16(6, true)) ?? NO_PROPERTIES,
     });
-    if (pacer.due) await pacer.breathe();
-  }
+  });
   return pieces;
 }
 

@@ -64,13 +64,15 @@ export interface Span {
 }
 
 /** The format's usual table: n + 1 positions, then n records. */
-function spansOf(view: DataView, recordBytes: number): Span[] {
-  const count = Math.max(0, Math.floor((view.byteLength - 4) / (4 + recordBytes)));
-  return times(count, (index) => ({
-    start: view.getInt32(index * 4, true),
-    end: view.getInt32(index * 4 + 4, true),
-    data: slice(view, (count + 1) * 4 + index * recordBytes, recordBytes),
-  }));
+export function* spansOf(view: DataView, recordBytes: number): Generator<Span> {
+  const count = Math.floor((view.byteLength - 4) / (4 + recordBytes));
+  for (let index = 0; index < count; index++) {
+    yield {
+      start: view.getInt32(index * 4, true),
+      end: view.getInt32(index * 4 + 4, true),
+      data: slice(view, (count + 1) * 4 + index * recordBytes, recordBytes),
+    };
+  }
 }
 
 /** The first of some ordered spans that ends after `position`. */
@@ -113,7 +115,7 @@ export class WordFile {
   }
 
   spans(name: Structure, recordBytes: number): Span[] {
-    return spansOf(this.structure(name), recordBytes);
+    return [...spansOf(this.structure(name), recordBytes)];
   }
 
   story(name: (typeof STORIES)[number]): { start: number; end: number } {
