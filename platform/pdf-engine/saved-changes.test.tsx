@@ -22,6 +22,7 @@ import { usePageRequest } from './page-request';
 
 const [RED, GREEN, BLUE, PINK, CYAN] = ['#ff0000', '#00ff00', '#0000ff', '#ff00ff', '#00ffff'];
 const VIEW = { x: -40, y: 25, scale: 2.5 };
+const PEN_STROKE = { left: 18, top: 18, right: 62, bottom: 32 };
 const CORNER = [0, 0, 0, 60, 120, 60];
 
 let host, keptOpen;
@@ -83,7 +84,7 @@ async function editorOf(bytes) {
 function expectMarks(picture, { frame, marks }) {
   const { x, y, width, height } = frame.regionOf(marks[4]);
   const places = {
-    [RED]: { left: 18, top: 18, right: 62, bottom: 32 },
+    [RED]: PEN_STROKE,
     '#ffff99': { left: 15, top: 45, right: 65, bottom: 55 },
     [BLUE]: { left: 100, top: 20, right: 120, bottom: 40 },
     [GREEN]: { left: 20.5, top: 125, right: 59, bottom: 145.5 },
@@ -164,9 +165,7 @@ describe('marks show above', () => {
   test('a dark fill that a field does not call its background', async () => {
     const editor = await editorOf(formPdf('/FT/Tx/AP<</N 5 0 R>>', [DARK]));
     for (const picture of await picturesOf(await editor.pdf.save([editor.marks[0]]))) {
-      expect(
-        boxDistance(boxOfColor(picture, RED), { left: 18, top: 18, right: 62, bottom: 32 }),
-      ).toBeLessThan(2);
+      expect(boxDistance(boxOfColor(picture, RED), PEN_STROKE)).toBeLessThan(2);
       expect(boxOfColor(picture, '#333333')).toMatchObject({ left: 0, top: 0 });
     }
   });

@@ -139,11 +139,12 @@ async function planRun(
     lettering = await letteringFor(middle(), style, run, page, fonts);
   }
 
-  const { pieces, width } = layOut(run, ends()[0], middle(), ends()[1], lettering);
+  const [before, after] = ends();
+  const { pieces, width } = layOut(run, before, middle(), after, lettering);
   const scale = style.size === shown.size ? 1 : style.size / settingOf(run.anchor.glyph.show).size;
 
   // Of a line that is already cut off, it is the part in sight that must still fit.
-  const outOfSight = run.width - (ends()[1].find(({ start }) => start >= room.cutAt)?.start ?? run.width);
+  const outOfSight = run.width - (after.find(({ start }) => start >= room.cutAt)?.start ?? run.width);
   const [needed, allowed] = [(width - outOfSight) * scale, room.width - outOfSight];
   const squeeze = needed > allowed + 0.01 ? allowed / needed : 1;
   if (squeeze < MIN_TEXT_SQUEEZE || LETTER_HEIGHT * style.size > room.height + 0.01) {
