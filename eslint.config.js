@@ -8,11 +8,11 @@ const globals = require('globals');
 const { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATICS } = require('./testing/hermes-gaps');
 
 /** A layer imports only from the layers after it. */
-const LAYERS = ['app', 'components', 'hooks', 'stores', 'platform', 'lib', 'constants'];
+const LAYERS = ['app', 'components', 'hooks', 'services', 'stores', 'platform', 'lib', 'constants'];
 const TOOLING = ['bench', 'e2e', 'plugins', 'scripts', 'stand-in', 'testing'];
 
 const TESTS = '**/*.test.{ts,tsx}';
-const RUNS_IN_A_BROWSER = '**/*.web.{ts,tsx}';
+const RUNS_IN_A_BROWSER = ['**/*.web.{ts,tsx}', 'platform/pdf-engine/webview/**'];
 const sourceOf = (layers) => layers.map((layer) => `${layer}/**/*.{ts,tsx}`);
 
 /** Packages that reach the device, or draw nothing in a browser. */
@@ -20,6 +20,7 @@ const DEVICE_PACKAGES = [
   '@dr.pogodin/react-native-fs',
   '@react-native-async-storage/async-storage',
   '@react-native-documents/picker',
+  '@sqlite.org/sqlite-wasm',
   'expo-asset',
   'expo-camera',
   'expo-crypto',
@@ -31,10 +32,12 @@ const DEVICE_PACKAGES = [
   'expo-intent-launcher',
   'expo-linking',
   'expo-sharing',
+  'expo-sqlite',
   'idb-keyval',
   'react-native-blob-util',
   'react-native-file-access',
   'react-native-pdf',
+  'react-native-share',
   'react-native-webview',
 ];
 
@@ -75,7 +78,7 @@ module.exports = defineConfig([
   },
 
   // The rule's version in eslint-config-expo does not know useEffectEvent.
-  { files: ['hooks/use-document-model.ts'], rules: { 'react-hooks/exhaustive-deps': 'off' } },
+  { files: ['components/viewers/use-document-model.ts'], rules: { 'react-hooks/exhaustive-deps': 'off' } },
 
   // A factory for jest.mock cannot use an import.
   { files: [TESTS, 'testing/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
@@ -113,7 +116,7 @@ module.exports = defineConfig([
 
   {
     files: sourceOf(LAYERS),
-    ignores: [TESTS, RUNS_IN_A_BROWSER],
+    ignores: [TESTS, ...RUNS_IN_A_BROWSER],
     rules: {
       'no-restricted-globals': [
         'error',

@@ -1,9 +1,9 @@
-import { onFirstUse } from '@/components/ui/on-first-use';
+import { lazyComponent } from '@/components/ui/on-first-use';
 import { Ground } from '@/components/ui/screen';
 import { Opening } from '@/components/viewers/opening';
 import { useRouteParam } from '@/hooks/use-route-param';
 
-const EditorScreen = onFirstUse(
+const EditorScreen = lazyComponent(
   () => import('@/components/editor/editor-screen'),
   () => (
     <Ground>

@@ -1,7 +1,7 @@
-import { onFirstUse } from '@/components/ui/on-first-use';
+import { lazyComponent } from '@/components/ui/on-first-use';
 import { useRouteParam } from '@/hooks/use-route-param';
 
-const PictureScreen = onFirstUse(
+const PictureScreen = lazyComponent(
   () => import('@/components/viewers/picture-screen'),
   () => null,
 );

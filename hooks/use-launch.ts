@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { font } from '@/constants/theme';
-import { launch, refreshLibrary } from '@/stores/launch';
+import { launch, refreshLibrary } from '@/services/launch';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
 import { otherApps } from '@/platform/other-apps';
+import { openFile } from '@/services/open-file';
+import { receiveUri } from '@/services/recent';
 import { showError } from '@/stores/notices';
-import { receiveUri } from '@/stores/recent';
-
-import { openFile } from './open-file';
 
 /** Opens the files that other apps hand in. */
 export function useOpenWith(): void {

@@ -2,7 +2,7 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 import { PermissionsAndroid } from 'react-native';
 
-import { cancelled, refused } from '@/lib/errors';
+import { cancelled, refused } from '@/lib/utils/errors';
 
 import { applicationId } from './application-id';
 import { LEGACY_PERMISSIONS, usesAllFilesAccess } from './storage-grant';

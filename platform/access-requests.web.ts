@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import { cancelled, refused } from '@/lib/errors';
 import { folderOf } from '@/lib/files/paths';
+import { cancelled, refused } from '@/lib/utils/errors';
 
 import { chooseFolder, SAMPLES_VOLUME, type FolderHandle } from './browser-storage';
 import { fileSystem } from './file-system';

@@ -2,7 +2,7 @@ import { Camera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { refused } from '@/lib/errors';
+import { refused } from '@/lib/utils/errors';
 
 import { keepPhoto, type Photo } from './images';
 

@@ -3,9 +3,9 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import { File } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 
-import { missingFile, noSpace, refused } from '@/lib/errors';
 import type { FileInfo, FileSystem } from '@/lib/files/file-system';
 import { folderOf, nameOf, toFileUri } from '@/lib/files/paths';
+import { missingFile, noSpace, refused } from '@/lib/utils/errors';
 
 import { onStorage, storageError } from './storage-errors';
 

@@ -1,8 +1,8 @@
 import { toHex } from '@exodus/bytes/hex.js';
 
-import { refused } from '@/lib/errors';
 import type { FileInfo, FileSystem } from '@/lib/files/file-system';
 import { folderOf, nameOf } from '@/lib/files/paths';
+import { refused } from '@/lib/utils/errors';
 
 import { browserFile, fileHandle, folderHandle, type FileHandle } from './browser-storage';
 import { onStorage } from './storage-errors';

@@ -1,8 +1,8 @@
 import * as Sharing from 'expo-sharing';
 
-import { missingFile } from '@/lib/errors';
 import { extensionOf, isInside, nameOf, toFileUri } from '@/lib/files/paths';
 import { mimeTypeOf } from '@/lib/formats/format';
+import { missingFile } from '@/lib/utils/errors';
 
 import { fileSystem } from './file-system';
 import { folders } from './folders';

@@ -1,4 +1,4 @@
-import { missingFile, noSpace, rawMessage, refused, UserError } from '@/lib/errors';
+import { missingFile, noSpace, rawMessage, refused, UserError } from '@/lib/utils/errors';
 
 /** Native modules give one code to many failures, so the cause is read from the message. */
 export function storageError(error: unknown): UserError {

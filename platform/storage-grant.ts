@@ -1,7 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 
-import { isKind } from '@/lib/errors';
 import { partialPath } from '@/lib/files/save-new';
+import { isKind } from '@/lib/utils/errors';
 
 import { fileSystem } from './file-system';
 import { folders } from './folders';

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 
-import { isKind } from '@/lib/errors';
 import { nameOf } from '@/lib/files/paths';
+import { isKind } from '@/lib/utils/errors';
 import { provide, systemScreens } from '@/stand-in/system-screens';
 import { bootPhone } from '@/testing/phone';
 

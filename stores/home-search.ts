@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
 /** One search bar serves all three tabs. */
-export const useHomeSearch = create<{ typed: string }>(() => ({ typed: '' }));
+export const useHomeSearch = create<{ query: string }>(() => ({ query: '' }));
 
-export const setHomeSearch = (typed: string) => useHomeSearch.setState({ typed });
+export const setHomeSearch = (query: string) => useHomeSearch.setState({ query });

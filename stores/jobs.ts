@@ -9,9 +9,9 @@ import { folders } from '@/platform/folders';
 import { saveAs } from '@/platform/save-as';
 import { removeIfTemporary, temporaryFolder } from '@/platform/temporary-files';
 
-import { refreshAccess } from './access';
 import { recordWritten } from './library';
 import { showError } from './notices';
+import { refreshAccess } from './settings';
 
 export interface TrackedJob extends Job {
   /** The name of the input whose password the outputs have. */

@@ -3,28 +3,27 @@ import { create } from 'zustand';
 import { EMPTY_CATALOG, type Catalog } from '@/lib/catalog/catalog';
 import { DocumentIndex } from '@/lib/catalog/document-index';
 import * as actions from '@/lib/catalog/file-actions';
-import type { Marks } from '@/lib/catalog/marks';
-import { missingFile } from '@/lib/errors';
+import type { UserDataByPath } from '@/lib/catalog/marks';
 import { isInside } from '@/lib/files/paths';
 import { removeCopy } from '@/lib/recent/tidy';
+import { missingFile } from '@/lib/utils/errors';
 import { fileSystem } from '@/platform/file-system';
 import { folders } from '@/platform/folders';
 import { keyValueStore } from '@/platform/key-value';
 import { announceToSystem } from '@/platform/media-index';
 
-import { refreshAccess } from './access';
 import { showError } from './notices';
-import { useSettings } from './settings';
+import { refreshAccess, useSettings } from './settings';
 
 interface LibraryState {
   catalog: Catalog;
-  marks: Marks;
+  userData: UserDataByPath;
   volumes: readonly string[];
   /** The whole stored index has been read. Rows can show before that. */
   isLoaded: boolean;
 }
 
-const UNLOADED: LibraryState = { catalog: EMPTY_CATALOG, marks: new Map(), volumes: [], isLoaded: false };
+const UNLOADED: LibraryState = { catalog: EMPTY_CATALOG, userData: new Map(), volumes: [], isLoaded: false };
 
 export const useLibrary = create<LibraryState>(() => UNLOADED);
 
@@ -44,7 +43,7 @@ export function openLibrary(): Promise<actions.Library> {
     recentFolder,
     onChange: () => useLibrary.setState(shown()),
   });
-  const shown = () => ({ catalog: index.catalog, marks: index.marks, volumes: index.history.mounted });
+  const shown = () => ({ catalog: index.catalog, userData: index.userData, volumes: index.history.mounted });
   opened = index.load().then(() => {
     useLibrary.setState({ ...shown(), isLoaded: true });
     return { index, files: fileSystem };
@@ -58,7 +57,7 @@ export async function setFavorite(path: string, isFavorite: boolean): Promise<vo
   const { index } = await library();
   if (!index.byPath.has(path)) throw missingFile();
   index.mark(path, { isFavorite });
-  await index.saveMarks();
+  await index.saveUserData();
 }
 
 /** Reading goes on if this can't be stored: the next save tries again. */
@@ -68,7 +67,7 @@ async function recordQuietly(
 ): Promise<void> {
   const { index } = await library();
   index.mark(path, fields);
-  await index.saveMarks().catch(() => undefined);
+  await index.saveUserData().catch(() => undefined);
 }
 
 export const recordOpened = (path: string) => recordQuietly(path, { accessedAt: Date.now() });

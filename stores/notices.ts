@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { isKind, messageOf } from '@/lib/errors';
+import { isKind, messageOf } from '@/lib/utils/errors';
 
 interface Notice {
   id: number;

@@ -1,14 +1,13 @@
 import { create } from 'zustand';
 
 import { countOf } from '@/lib/catalog/catalog';
-import { Pacer } from '@/lib/pacer';
 import { scan, type ScanOutcome, type ScanState } from '@/lib/scan/scan';
-import type { Settings } from '@/lib/settings';
+import type { Settings } from '@/lib/storage/settings';
+import { Pacer } from '@/lib/utils/pacer';
 import { folders } from '@/platform/folders';
 
-import { refreshAccess } from './access';
 import { library } from './library';
-import { updateSettings, useSettings } from './settings';
+import { refreshAccess, updateSettings, useSettings } from './settings';
 
 const NOTHING_READABLE = 'No storage could be read. Check that it is mounted and that this app has access.';
 /** The count can change thousands of times a second, and nobody reads that fast. */

@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 
-import { DEFAULT_SETTINGS, storedSettings, type Settings } from '@/lib/settings';
+import { DEFAULT_SETTINGS, storedSettings, type Settings } from '@/lib/storage/settings';
 import { keyValueStore } from '@/platform/key-value';
+import { hasStorageGrant } from '@/platform/storage-grant';
+
+import { showError } from './notices';
 
 export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 
@@ -13,4 +16,18 @@ export async function loadSettings(): Promise<void> {
 export function updateSettings(changes: Partial<Settings>): Promise<void> {
   useSettings.setState(changes);
   return keyValueStore.setMany([storedSettings.encode(useSettings.getState())]);
+}
+
+/** Tests the grant and records it. Losing it brings the gate back; Limited mode stays as it is. */
+export async function refreshAccess(): Promise<boolean> {
+  const isGranted = await hasStorageGrant();
+  if (isGranted !== (useSettings.getState().permission === 'granted')) {
+    await updateSettings({ permission: isGranted ? 'granted' : 'denied' }).catch(showError);
+  }
+  return isGranted;
+}
+
+export async function enterLimitedMode(): Promise<void> {
+  if (useSettings.getState().permission === 'denied')
+    await updateSettings({ permission: 'limited' }).catch(showError);
 }

@@ -3,10 +3,10 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 
 import { MAX_SAVED_SIGNATURES } from '@/constants/pdf-editor-limits';
-import { refused } from '@/lib/errors';
 import { uniqueToken } from '@/lib/files/names';
-import { serial } from '@/lib/serial';
 import { storedValue } from '@/lib/storage/stored-value';
+import { refused } from '@/lib/utils/errors';
+import { createMutex } from '@/lib/utils/mutex';
 import { fileSystem } from '@/platform/file-system';
 import { folders } from '@/platform/folders';
 import { keyValueStore } from '@/platform/key-value';
@@ -22,7 +22,7 @@ export type Signature = v.InferOutput<typeof SignatureSchema>;
 
 const stored = storedValue('signatures', v.array(SignatureSchema));
 const folder = () => `${folders.private()}/signatures`;
-const oneAtATime = serial();
+const oneAtATime = createMutex();
 
 export const useSignatures = create<{ signatures: Signature[] }>(() => ({ signatures: [] }));
 

@@ -1,5 +1,5 @@
 import { toDocument } from '@/lib/catalog/document';
-import { DEFAULT_SETTINGS } from '@/lib/settings';
+import { DEFAULT_SETTINGS } from '@/lib/storage/settings';
 import { database } from '@/stand-in/modules/@react-native-async-storage/async-storage';
 import FORMAT_1 from '@/testing/fixtures/stored-format-1.json';
 import { entries, names, restart, scannedPhone, starred } from '@/testing/library';
@@ -24,7 +24,7 @@ test('format 1 opens whole', async () => {
   const index = await restart();
   expect(useSettings.getState()).toEqual(FORMAT_1.settings.data);
   expect(index.history).toEqual(FORMAT_1.scan.data);
-  expect([...index.marks.values()]).toEqual(FORMAT_1['marks/0']);
+  expect([...index.userData.values()]).toEqual(FORMAT_1['marks/0']);
   expect(entries()).toMatchObject([
     {
       name: 'Lease.pdf',

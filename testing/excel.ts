@@ -1,6 +1,6 @@
 import { workbookText } from '@/lib/formats/excel/plain-text';
 import { readExcel } from '@/lib/formats/excel/read-excel';
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 
 export const newWork = () => ({ pacer: new Pacer() });
 

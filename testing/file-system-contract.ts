@@ -1,5 +1,5 @@
 // What every FileSystem adapter must do. It uses no test framework, so that it also runs inside a browser.
-import { isKind } from '@/lib/errors';
+import { isKind } from '@/lib/utils/errors';
 
 const bytes = (text) => new TextEncoder().encode(text);
 const text = (data) => new TextDecoder().decode(data);

@@ -2,11 +2,10 @@
 import { toFileEntry } from '@/lib/catalog/file-entry';
 import { search } from '@/lib/catalog/search';
 import { sortedList } from '@/lib/catalog/sorted-list';
-import { refreshAccess } from '@/stores/access';
 import { openLibrary, useLibrary } from '@/stores/library';
 import { dismissNotice } from '@/stores/notices';
 import { rescan, stopScan } from '@/stores/scan';
-import { loadSettings } from '@/stores/settings';
+import { refreshAccess, loadSettings } from '@/stores/settings';
 
 import { filesAt } from './fixtures/small-documents';
 import { bootPhone } from './phone';
@@ -28,9 +27,11 @@ export async function scannedPhone(files, options) {
   return phone;
 }
 
-export function entries({ sort = { key: 'name', direction: 'asc' }, typed = '' } = {}) {
-  const { catalog, marks } = useLibrary.getState();
-  return search(sortedList(catalog, marks, sort), typed).map((document) => toFileEntry(document, marks));
+export function entries({ sort = { key: 'name', direction: 'asc' }, query = '' } = {}) {
+  const { catalog, userData } = useLibrary.getState();
+  return search(sortedList(catalog, userData, sort), query).map((document) =>
+    toFileEntry(document, userData),
+  );
 }
 
 export const names = (options) => entries(options).map(({ name }) => name);

@@ -1,8 +1,8 @@
 // Judges a text edit by what poppler, which shares no code with the app, reads and draws.
 import { execFileSync } from 'node:child_process';
 
-import { UserError } from '@/lib/errors';
 import { replacementOf } from '@/lib/pdf/edit/replace-text';
+import { UserError } from '@/lib/utils/errors';
 
 const poppler = (tool, options, pdf, { page = 1, password = '' }, output = []) =>
   execFileSync(tool, [...options, '-upw', password, '-f', `${page}`, '-l', `${page}`, '-', ...output], {

@@ -5,10 +5,10 @@ import { ExpoRoot } from 'expo-router';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { AppState, StyleSheet } from 'react-native';
 
+import { tidyRecentFiles } from '@/services/recent';
 import { setHomeSearch } from '@/stores/home-search';
 import { library } from '@/stores/library';
 import { dismissNotice } from '@/stores/notices';
-import { tidyRecentFiles } from '@/stores/recent';
 import { stopScan, useScan } from '@/stores/scan';
 
 // A screen's first render also compiles its libraries.

@@ -1,6 +1,6 @@
 import { wordPlainText } from '@/lib/formats/word/plain-text';
 import { readWord } from '@/lib/formats/word/read-word';
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 
 export default (files) =>
   Promise.all(

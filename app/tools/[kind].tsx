@@ -1,13 +1,13 @@
 import { Redirect } from 'expo-router';
 
 import { TOOLS } from '@/components/tools/tools';
-import { onFirstUse } from '@/components/ui/on-first-use';
+import { lazyComponent } from '@/components/ui/on-first-use';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { useRouteParam } from '@/hooks/use-route-param';
 import { isJobKind } from '@/lib/jobs/job';
 
-const ToolFlow = onFirstUse(
+const ToolFlow = lazyComponent(
   () => import('@/components/tools/tool-flow'),
   ({ kind }) => (
     <Screen title={TOOLS[kind].title}>

@@ -1,8 +1,8 @@
 import { useFonts } from 'expo-font';
 import { Text } from 'react-native-svg';
 
+import type { ChangeOf } from '@/lib/editor-state/changes';
 import { ADDED_TEXT, type Point } from '@/lib/pdf/edit/edit-op';
-import type { ChangeOf } from '@/lib/pdf/editor/changes';
 import { PDF_FONT_ASSETS } from '@/platform/pdf-font-assets';
 
 const FAMILY = 'PdfRegular';

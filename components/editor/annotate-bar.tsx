@@ -5,7 +5,7 @@ import { ChoiceGroup } from '@/components/ui/choice-group';
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { INK_COLORS, MARKER_COLORS, STROKE_WIDTHS } from '@/constants/ink';
-import type { Pen, Scene, Tool } from '@/lib/pdf/editor/touches';
+import type { Pen, Scene, Tool } from '@/lib/editor-state/touches';
 
 import { ColorPicker } from './color-picker';
 

@@ -1,12 +1,13 @@
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 
 import { palette } from '@/constants/theme';
-import { usePagePicture, usePageSource, type Picture } from '@/hooks/use-page-picture';
-import type { EditSession } from '@/hooks/use-edit-session';
-import type { Change } from '@/lib/pdf/editor/changes';
-import type { PageFrame } from '@/lib/pdf/editor/page-frame';
-import { visibleRegion, type PageView, type Size } from '@/lib/pdf/editor/view';
+import type { Change } from '@/lib/editor-state/changes';
+import type { PageFrame } from '@/lib/editor-state/page-frame';
+import { visibleRegion, type PageView, type Size } from '@/lib/editor-state/view';
 import type { Region } from '@/lib/pdf/engine/protocol';
+
+import type { EditSession } from './use-edit-session';
+import { usePagePicture, usePageSource, type Picture } from './use-page-picture';
 
 /** A sharper picture is drawn once the fingers have rested this long. */
 const REST_MS = 150;

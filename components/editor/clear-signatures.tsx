@@ -30,7 +30,7 @@ export function ClearSignatures() {
       </Caption>
       <Button
         compact
-        look="outlined"
+        variant="outlined"
         icon="delete"
         label="Clear signatures"
         disabled={count === 0}

@@ -3,11 +3,11 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { goBack, Screen } from '@/components/ui/screen';
 import { CannotOpen } from '@/components/viewers/cannot-open';
 import { Opening } from '@/components/viewers/opening';
-import { useEditSession } from '@/hooks/use-edit-session';
 import { nameOf } from '@/lib/files/paths';
-import { formatSize } from '@/lib/wording';
+import { formatSize } from '@/lib/utils/format';
 
 import { EDITOR_MODES } from './modes';
+import { useEditSession } from './use-edit-session';
 import { Workspace } from './workspace';
 
 interface EditorScreenProps {

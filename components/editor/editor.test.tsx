@@ -9,12 +9,12 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { MAX_EDITED_BYTES, WARN_BEFORE_EDITING_BYTES } from '@/constants/pdf-editor-limits';
-import { PageFrame } from '@/lib/pdf/editor/page-frame';
+import { PageFrame } from '@/lib/editor-state/page-frame';
+import { pickFileToOpen } from '@/services/recent';
 import { pdfViews } from '@/stand-in/modules/react-native-pdf';
 import { webViewPages } from '@/stand-in/modules/react-native-webview';
 import { provide, systemScreens } from '@/stand-in/system-screens';
 import { setFavorite, useLibrary } from '@/stores/library';
-import { pickFileToOpen } from '@/stores/recent';
 import { useSignatures } from '@/stores/signatures';
 import { numberedPdf, withPassword } from '@/testing/fixtures/viewed-pdfs';
 import { inkBox } from '@/testing/ink';

@@ -1,9 +1,9 @@
 import { ADDED_TEXT_SIZE, INK_COLORS } from '@/constants/ink';
+import { keyOfSaved, type Change, type Mark } from '@/lib/editor-state/changes';
+import { noteMark, textMark } from '@/lib/editor-state/new-marks';
+import type { PageFrame } from '@/lib/editor-state/page-frame';
 import { FONT_NOTICE, textEditOf, type Point, type TextRun } from '@/lib/pdf/edit/edit-op';
 import type { EditablePdf } from '@/lib/pdf/edit/editable-pdf';
-import { keyOfSaved, type Change, type Mark } from '@/lib/pdf/editor/changes';
-import { noteMark, textMark } from '@/lib/pdf/editor/new-marks';
-import type { PageFrame } from '@/lib/pdf/editor/page-frame';
 import { showNotice } from '@/stores/notices';
 
 import { NoteDialog } from './note-dialog';

@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
 import { palette } from '@/constants/theme';
+import type { Mark } from '@/lib/editor-state/changes';
+import type { PageFrame } from '@/lib/editor-state/page-frame';
+import { pathOf } from '@/lib/editor-state/strokes';
 import { HIGHLIGHTER_OPACITY } from '@/lib/pdf/edit/edit-op';
-import type { Mark } from '@/lib/pdf/editor/changes';
-import type { PageFrame } from '@/lib/pdf/editor/page-frame';
-import { pathOf } from '@/lib/pdf/editor/strokes';
 
 import { AddedText } from './added-text';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FormDialog } from '@/components/ui/form-dialog';
 import { TextField } from '@/components/ui/text-field';
 import { MARKER_COLORS } from '@/constants/ink';
-import type { ChangeOf } from '@/lib/pdf/editor/changes';
+import type { ChangeOf } from '@/lib/editor-state/changes';
 
 import { ColorPicker } from './color-picker';
 

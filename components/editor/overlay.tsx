@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { border, palette, space } from '@/constants/theme';
+import type { Mark } from '@/lib/editor-state/changes';
+import type { PageFrame } from '@/lib/editor-state/page-frame';
+import type { PageView } from '@/lib/editor-state/view';
 import type { TextRun } from '@/lib/pdf/edit/edit-op';
-import type { Mark } from '@/lib/pdf/editor/changes';
-import type { PageFrame } from '@/lib/pdf/editor/page-frame';
-import type { PageView } from '@/lib/pdf/editor/view';
 
 import { MarkShape } from './mark-shape';
 

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { palette } from '@/constants/theme';
-import type { EditSession } from '@/hooks/use-edit-session';
-import type { PageViewControl } from '@/hooks/use-page-view';
-import type { Change, Mark } from '@/lib/pdf/editor/changes';
-import { beginTouch, type Effects, type Scene } from '@/lib/pdf/editor/touches';
+import type { Change, Mark } from '@/lib/editor-state/changes';
+import { beginTouch, type Effects, type Scene } from '@/lib/editor-state/touches';
 
 import { Backdrop } from './backdrop';
 import { DraftLayer, MarksLayer, type DraftHandle } from './overlay';
+import type { EditSession } from './use-edit-session';
 import { twoFingers, useOneFinger } from './use-gestures';
+import type { PageViewControl } from './use-page-view';
 
 export type PageActions = Omit<Effects, 'setView' | 'draft' | 'conceal'>;
 

@@ -4,13 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Caption } from '@/components/ui/text';
 import { border, palette, space, TOUCH_TARGET } from '@/constants/theme';
-import type { ChangeList } from '@/hooks/use-changes';
-import type { EditSession } from '@/hooks/use-edit-session';
-import { NO_CONTENT, type EditorPage } from '@/hooks/use-editor-page';
-import { usePageView } from '@/hooks/use-page-view';
+import { marksOn, runsOn, type Mark } from '@/lib/editor-state/changes';
+import type { Tool } from '@/lib/editor-state/touches';
 import { NO_TEXT_HERE } from '@/lib/pdf/edit/edit-op';
-import { marksOn, runsOn, type Mark } from '@/lib/pdf/editor/changes';
-import type { Tool } from '@/lib/pdf/editor/touches';
 import { showNotice } from '@/stores/notices';
 
 import { AnnotateBar, FIRST_PENS } from './annotate-bar';
@@ -19,6 +15,10 @@ import type { EditorMode } from './modes';
 import { PageBar } from './page-bar';
 import { PageCanvas, type PageActions } from './page-canvas';
 import { SignBar } from './sign-bar';
+import type { ChangeList } from './use-changes';
+import type { EditSession } from './use-edit-session';
+import { NO_CONTENT, type EditorPage } from './use-editor-page';
+import { usePageView } from './use-page-view';
 
 interface PageEditorProps {
   session: EditSession;
@@ -86,7 +86,7 @@ export function PageEditor({
             </Caption>
             <Button
               compact
-              look="outlined"
+              variant="outlined"
               icon="add"
               label="Add text"
               onPress={() => setEntry({ kind: 'text', at: control.focus })}

@@ -6,11 +6,12 @@ import { Dialog } from '@/components/ui/dialog';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Body, ErrorText } from '@/components/ui/text';
 import { shadowOffset } from '@/constants/theme';
-import type { EditSession } from '@/hooks/use-edit-session';
-import { useSaveEdits } from '@/hooks/use-save-edits';
 import type { EditOp } from '@/lib/pdf/edit/edit-op';
-import { editedStem } from '@/lib/pdf/editor/save-edited';
-import { canSaveInPlace } from '@/stores/edited-pdfs';
+import { editedStem } from '@/lib/pdf/edit/save-edited';
+
+import { canSaveInPlace } from './store-edited';
+import type { EditSession } from './use-edit-session';
+import { useSaveEdits } from './use-save-edits';
 
 /** Room for the shadow, which the dialog's scrolling area would cut off. */
 const RAISED = { marginRight: shadowOffset.blue, marginBottom: shadowOffset.blue };
@@ -36,7 +37,7 @@ export function SaveDialog({ session, ops, onSaved, onClose }: SaveDialogProps) 
         title="Saving"
         ignoresTapOutside
         onDismiss={cancel}
-        actions={<Button compact look="outlined" label="Cancel" disabled={!canCancel} onPress={cancel} />}
+        actions={<Button compact variant="outlined" label="Cancel" disabled={!canCancel} onPress={cancel} />}
       >
         <ProgressBar label="Saving" fraction={canCancel ? state.fraction : undefined} />
       </Dialog>
@@ -63,7 +64,7 @@ export function SaveDialog({ session, ops, onSaved, onClose }: SaveDialogProps) 
     <Dialog
       title="Save changes"
       onDismiss={onClose}
-      actions={<Button compact look="plain" label="Cancel" onPress={onClose} />}
+      actions={<Button compact variant="plain" label="Cancel" onPress={onClose} />}
     >
       {state.problem && <ErrorText>{`Not saved. ${state.problem}`}</ErrorText>}
       {session.editable.isSigned && (
@@ -77,7 +78,7 @@ export function SaveDialog({ session, ops, onSaved, onClose }: SaveDialogProps) 
           <Button compact label="Save a copy" style={RAISED} onPress={() => save('copy')} />
           <Button
             compact
-            look="outlined"
+            variant="outlined"
             label="Overwrite the original"
             onPress={() => setIsConfirming(true)}
           />

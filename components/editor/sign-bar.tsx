@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import type { Mark } from '@/lib/editor-state/changes';
+import { signatureMark, type Spot } from '@/lib/editor-state/new-marks';
+import { resized } from '@/lib/editor-state/touches';
 import type { Point } from '@/lib/pdf/edit/edit-op';
-import type { Mark } from '@/lib/pdf/editor/changes';
-import { signatureMark, type Spot } from '@/lib/pdf/editor/new-marks';
-import { resized } from '@/lib/pdf/editor/touches';
 import { loadSignatures } from '@/stores/signatures';
 
 import { SignatureChooser } from './signature-chooser';
@@ -36,7 +36,7 @@ export function SignBar({ spot, selected, onPut, onRemove }: SignBarProps) {
     <>
       <Button
         compact
-        look="outlined"
+        variant="outlined"
         icon="add"
         label={selected ? 'Add' : 'Add signature'}
         description="Add signature"

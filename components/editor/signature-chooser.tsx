@@ -6,8 +6,8 @@ import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Body } from '@/components/ui/text';
 import { border, corner, palette, space } from '@/constants/theme';
+import { strokesOfPath } from '@/lib/editor-state/strokes';
 import type { Point } from '@/lib/pdf/edit/edit-op';
-import { strokesOfPath } from '@/lib/pdf/editor/strokes';
 import { showError } from '@/stores/notices';
 import { pictureOf, removeSignature, useSignatures, type Signature } from '@/stores/signatures';
 
@@ -31,7 +31,7 @@ export function SignatureChooser({ onChoose, onDrawNew, onClose }: SignatureChoo
       onDismiss={onClose}
       actions={
         <>
-          <Button compact look="outlined" label="Cancel" onPress={onClose} />
+          <Button compact variant="outlined" label="Cancel" onPress={onClose} />
           <Button compact label="Draw new" onPress={onDrawNew} />
         </>
       }

@@ -10,9 +10,9 @@ import { Caption } from '@/components/ui/text';
 import { INK_COLORS } from '@/constants/ink';
 import { MAX_SAVED_SIGNATURES } from '@/constants/pdf-editor-limits';
 import { border, corner, palette, space } from '@/constants/theme';
-import { clamp } from '@/lib/clamp';
+import { pathOf, SIGNATURE_PEN_WIDTH } from '@/lib/editor-state/strokes';
 import type { Point } from '@/lib/pdf/edit/edit-op';
-import { pathOf, SIGNATURE_PEN_WIDTH } from '@/lib/pdf/editor/strokes';
+import { clamp } from '@/lib/utils/clamp';
 import { showError } from '@/stores/notices';
 import { keepSignature, useSignatures } from '@/stores/signatures';
 
@@ -89,7 +89,13 @@ export function SignaturePad({ onDone, onClose }: SignaturePadProps) {
           </View>
         </GestureDetector>
       </View>
-      <Button compact look="plain" label="Start again" disabled={!isDrawn} onPress={() => setStrokes([])} />
+      <Button
+        compact
+        variant="plain"
+        label="Start again"
+        disabled={!isDrawn}
+        onPress={() => setStrokes([])}
+      />
       {hasRoom ? (
         <ChoiceGroup label="For next time" choices={KEEPING} value={keeps} onChange={setKeeps} />
       ) : (

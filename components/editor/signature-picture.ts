@@ -1,8 +1,8 @@
 import { LineCapStyle, LineJoinStyle, PDFDocument, setLineJoin } from 'pdf-lib';
 
+import { pathOf, SIGNATURE_PEN_WIDTH, signatureShape } from '@/lib/editor-state/strokes';
 import { memorySource } from '@/lib/files/file-system';
 import type { Point } from '@/lib/pdf/edit/edit-op';
-import { pathOf, SIGNATURE_PEN_WIDTH, signatureShape } from '@/lib/pdf/editor/strokes';
 import { imageBytes } from '@/lib/pdf/engine/engine';
 import { openSourceForRendering } from '@/platform/pdf-engine';
 

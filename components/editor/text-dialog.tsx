@@ -8,8 +8,8 @@ import { TextField } from '@/components/ui/text-field';
 import { INK_COLORS } from '@/constants/ink';
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '@/constants/pdf-edit-limits';
 import { space } from '@/constants/theme';
-import { messageOf } from '@/lib/errors';
 import type { TextStyle } from '@/lib/pdf/edit/edit-op';
+import { messageOf } from '@/lib/utils/errors';
 
 import { ColorPicker } from './color-picker';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Gesture, State, type PanGesture } from 'react-native-gesture-handler';
 
+import type { Touch } from '@/lib/editor-state/touches';
 import type { Point } from '@/lib/pdf/edit/edit-op';
-import type { Touch } from '@/lib/pdf/editor/touches';
 
 function oneFinger(held: { touch?: Touch }, testId: string, begin: (point: Point) => Touch): PanGesture {
   return Gesture.Pan()

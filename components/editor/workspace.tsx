@@ -8,15 +8,15 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/theme';
-import { useChanges } from '@/hooks/use-changes';
-import type { EditSession } from '@/hooks/use-edit-session';
-import { useEditorPage } from '@/hooks/use-editor-page';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { clamp } from '@/lib/clamp';
+import { clamp } from '@/lib/utils/clamp';
 
 import { EDITOR_MODES, type EditorMode } from './modes';
 import { PageEditor } from './page-editor';
 import { SaveDialog } from './save-dialog';
+import { useChanges } from './use-changes';
+import type { EditSession } from './use-edit-session';
+import { useEditorPage } from './use-editor-page';
 
 interface WorkspaceProps {
   session: EditSession;

@@ -27,11 +27,11 @@ function useBackEndsSearch(isSearching: boolean) {
 }
 
 export function HomeHeader() {
-  const typed = useHomeSearch((search) => search.typed);
+  const query = useHomeSearch((search) => search.query);
   const { width, fontScale } = useWindowDimensions();
-  useBackEndsSearch(typed !== '');
+  useBackEndsSearch(query !== '');
   const isWide = width >= WIDTH_FOR.searchInLine;
-  const searchBar = <SearchBar typed={typed} onType={setHomeSearch} />;
+  const searchBar = <SearchBar query={query} onType={setHomeSearch} />;
   return (
     <>
       <View style={[styles.top, !isWide && styles.aboveSearch]}>

@@ -12,22 +12,22 @@ import { LimitedBanner } from './limited-banner';
 /** A tab out of sight keeps the text that it last had, so that a keystroke searches only one list. */
 function useTypedInSight(): string {
   const isFocused = useIsFocused();
-  const typed = useHomeSearch((search) => (isFocused ? search.typed : null));
-  const [lastTyped, setLastTyped] = useState(typed ?? '');
-  if (typed !== null && typed !== lastTyped) setLastTyped(typed);
-  return typed ?? lastTyped;
+  const query = useHomeSearch((search) => (isFocused ? search.query : null));
+  const [lastTyped, setLastTyped] = useState(query ?? '');
+  if (query !== null && query !== lastTyped) setLastTyped(query);
+  return query ?? lastTyped;
 }
 
 export function HomeTab({ tab }: { tab: 'all' | 'types' | 'favorites' }) {
-  const typed = useTypedInSight();
+  const query = useTypedInSight();
   const isLimited = useSettings((settings) => settings.permission !== 'granted');
   return (
     <View style={styles.tab}>
       {isLimited && tab === 'all' && <LimitedBanner />}
-      {tab === 'types' && typed.trim() === '' ? (
+      {tab === 'types' && query.trim() === '' ? (
         <TypeFolders />
       ) : (
-        <FileList filter={{ favoritesOnly: tab === 'favorites' }} typed={typed} />
+        <FileList filter={{ favoritesOnly: tab === 'favorites' }} query={query} />
       )}
     </View>
   );

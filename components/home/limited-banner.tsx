@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Caption, Heading } from '@/components/ui/text';
 import { border, palette, space } from '@/constants/theme';
-import { pickAndOpenFile } from '@/hooks/open-file';
+import { pickAndOpenFile } from '@/services/open-file';
 
 /** Heads the list of all files when the app can't scan. */
 export function LimitedBanner() {
@@ -18,7 +18,7 @@ export function LimitedBanner() {
         </View>
         <Button
           compact
-          look="plain"
+          variant="plain"
           label="Allow"
           description="Allow access to all files"
           onPress={() => router.push('/gate')}
@@ -30,7 +30,7 @@ export function LimitedBanner() {
         </Heading>
         <Button
           compact
-          look="plain"
+          variant="plain"
           icon="add"
           label="Add"
           description="Add a file"

@@ -6,14 +6,13 @@ import { Button, ButtonRow } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Ground } from '@/components/ui/screen';
 import { space } from '@/constants/theme';
-import { pickAndOpenFile } from '@/hooks/open-file';
-import { isKind } from '@/lib/errors';
+import { isKind } from '@/lib/utils/errors';
 import { accessRequests } from '@/platform/access-requests';
 import type { AccessRequest } from '@/platform/types';
-import { enterLimitedMode, refreshAccess } from '@/stores/access';
-import { refreshLibrary } from '@/stores/launch';
+import { refreshLibrary } from '@/services/launch';
+import { pickAndOpenFile } from '@/services/open-file';
 import { showError } from '@/stores/notices';
-import { useSettings } from '@/stores/settings';
+import { enterLimitedMode, refreshAccess, useSettings } from '@/stores/settings';
 
 const goHome = () => router.dismissTo('/all');
 
@@ -48,7 +47,7 @@ export function PermissionGate() {
             />
           ))}
           <Button
-            look="outlined"
+            variant="outlined"
             label="Pick a file instead"
             onPress={() => goOnLimited().then(pickAndOpenFile)}
             style={styles.choice}

@@ -7,12 +7,12 @@ import { palette } from '@/constants/theme';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { toFileEntry } from '@/lib/catalog/file-entry';
 import { CATEGORY_NAMES } from '@/lib/formats/format';
-import { formatCount, formatMoment, formatSize } from '@/lib/wording';
+import { formatCount, formatMoment, formatSize } from '@/lib/utils/format';
 import { isRecentCopy, useLibrary } from '@/stores/library';
 
 export function DetailsDialog({ document, onClose }: { document: IndexedDocument; onClose: () => void }) {
-  const marks = useLibrary((library) => library.marks);
-  const entry = toFileEntry(document, marks);
+  const userData = useLibrary((library) => library.userData);
+  const entry = toFileEntry(document, userData);
   const bytes = `${formatCount(entry.sizeBytes)} bytes`;
   const facts = {
     Name: entry.name,

@@ -7,7 +7,6 @@ import { IconButton } from '@/components/ui/icon-button';
 import { NoticeBar } from '@/components/ui/notice-bar';
 import { Screen } from '@/components/ui/screen';
 import { palette } from '@/constants/theme';
-import { useDocuments } from '@/hooks/use-documents';
 import { problemOf } from '@/lib/catalog/document';
 import { ALL_FORMATS, CATEGORY_NAMES, FORMATS, type Category } from '@/lib/formats/format';
 import { pickDocuments } from '@/platform/pickers';
@@ -16,6 +15,7 @@ import { showError } from '@/stores/notices';
 import { Row } from './row';
 import { Rows } from './rows';
 import { SearchBar } from './search-bar';
+import { useDocuments } from './use-documents';
 
 interface DocumentChooserProps {
   category: Category;
@@ -27,9 +27,9 @@ interface DocumentChooserProps {
 
 /** Covers the screen for as long as it is mounted: the listed files of one type, and the system picker. */
 export function DocumentChooser({ category, multiple = false, onChoose, onCancel }: DocumentChooserProps) {
-  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<string[]>([]);
-  const { documents, showMore } = useDocuments({ category }, typed);
+  const { documents, showMore } = useDocuments({ category }, query);
 
   const tap = (path: string) => {
     if (multiple)
@@ -54,7 +54,7 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
         footer={
           <ButtonRow>
             <Button
-              look="outlined"
+              variant="outlined"
               icon={chosen.length > 0 ? undefined : 'folder-open'}
               label="Browse"
               description="Browse other places"
@@ -64,23 +64,23 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
           </ButtonRow>
         }
       >
-        <SearchBar typed={typed} onType={setTyped} />
+        <SearchBar query={query} onType={setQuery} />
         {documents.length === 0 ? (
           <EmptyState
             icon="search-off"
-            title={typed.trim() === '' ? `No ${CATEGORY_NAMES[category]} files` : 'No matches'}
+            title={query.trim() === '' ? `No ${CATEGORY_NAMES[category]} files` : 'No matches'}
             message="Browse to pick a file from another place."
           />
         ) : (
           <Rows
             data={documents}
             onEndReached={showMore}
-            typed={typed}
+            query={query}
             renderItem={({ item }) => (
               <Row
                 file={item}
                 type={category}
-                typed={typed}
+                query={query}
                 cannotOpen={problemOf(item) !== null}
                 onPress={() => tap(item.path)}
               >

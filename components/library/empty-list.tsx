@@ -2,26 +2,27 @@ import type { ComponentProps } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { pickAndOpenFile } from '@/hooks/open-file';
-import type { DocumentFilter } from '@/hooks/use-documents';
 import { CATEGORY_NAMES } from '@/lib/formats/format';
-import { refreshLibrary } from '@/stores/launch';
+import { refreshLibrary } from '@/services/launch';
+import { pickAndOpenFile } from '@/services/open-file';
 import { useLibrary } from '@/stores/library';
 import { useScan } from '@/stores/scan';
 import { useSettings } from '@/stores/settings';
 
+import type { DocumentFilter } from './use-documents';
+
 interface EmptyListProps extends Pick<ComponentProps<typeof EmptyState>, 'refreshControl'> {
   filter: DocumentFilter;
-  typed: string;
+  query: string;
 }
 
-export function NoMatches({ typed }: { typed: string }) {
-  const message = `No name in this list has “${typed.trim()}”. Try fewer letters.`;
+export function NoMatches({ query }: { query: string }) {
+  const message = `No name in this list has “${query.trim()}”. Try fewer letters.`;
   return <EmptyState icon="search-off" title="No matches" message={message} />;
 }
 
 /** Says why a list has no rows, and what to do about it. */
-export function EmptyList({ filter, typed, refreshControl }: EmptyListProps) {
+export function EmptyList({ filter, query, refreshControl }: EmptyListProps) {
   const isLoaded = useLibrary((library) => library.isLoaded);
   const isScanning = useScan((scan) => scan.status === 'scanning');
   const scanError = useScan((scan) => scan.error);
@@ -29,7 +30,7 @@ export function EmptyList({ filter, typed, refreshControl }: EmptyListProps) {
   const title = filter.category ? `No ${CATEGORY_NAMES[filter.category]} files` : 'No documents';
 
   if (!isLoaded) return null;
-  if (typed.trim() !== '') return <NoMatches typed={typed} />;
+  if (query.trim() !== '') return <NoMatches query={query} />;
   if (filter.favoritesOnly) {
     const message = 'Tap the star beside a file to keep it here.';
     return (
@@ -58,7 +59,7 @@ export function EmptyList({ filter, typed, refreshControl }: EmptyListProps) {
       message={scanError ?? 'Files that you download or save appear here by themselves.'}
       refreshControl={refreshControl}
     >
-      <Button look="outlined" label="Scan again" onPress={refreshLibrary} />
+      <Button variant="outlined" label="Scan again" onPress={refreshLibrary} />
     </EmptyState>
   );
 }

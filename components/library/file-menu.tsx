@@ -8,9 +8,9 @@ import { palette } from '@/constants/theme';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { folderOf, nameOf } from '@/lib/files/paths';
 import { shareFile } from '@/platform/share';
+import { isVolumeRoot } from '@/services/locations';
 import { deleteFile, isRecentCopy, setFavorite } from '@/stores/library';
 import { showError, showNotice } from '@/stores/notices';
-import { isVolumeRoot } from '@/stores/places';
 import { setFolderExcluded } from '@/stores/scan';
 
 import { DetailsDialog } from './details-dialog';

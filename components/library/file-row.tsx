@@ -2,9 +2,9 @@ import { memo } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { palette } from '@/constants/theme';
-import { openFile } from '@/hooks/open-file';
 import { problemOf, type IndexedDocument } from '@/lib/catalog/document';
 import { tick } from '@/platform/haptics';
+import { openFile } from '@/services/open-file';
 import { setFavorite, useLibrary } from '@/stores/library';
 import { showError } from '@/stores/notices';
 
@@ -12,21 +12,21 @@ import { Row } from './row';
 
 interface FileRowProps {
   document: IndexedDocument;
-  typed: string;
+  query: string;
   onMenu: (document: IndexedDocument) => void;
 }
 
 export const useIsFavorite = (path: string) =>
-  useLibrary(({ marks }) => marks.get(path)?.isFavorite ?? false);
+  useLibrary(({ userData }) => userData.get(path)?.isFavorite ?? false);
 
-export const FileRow = memo(function FileRow({ document, typed, onMenu }: FileRowProps) {
+export const FileRow = memo(function FileRow({ document, query, onMenu }: FileRowProps) {
   const { path, name, category } = document;
   const isFavorite = useIsFavorite(path);
   return (
     <Row
       file={document}
       type={category}
-      typed={typed}
+      query={query}
       cannotOpen={problemOf(document) !== null}
       onPress={() => openFile(path)}
       onLongPress={() => {

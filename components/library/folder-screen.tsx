@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceGroup } from '@/components/ui/choice-group';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/theme';
-import { usePictures } from '@/hooks/use-pictures';
 import { nameOf } from '@/lib/files/paths';
 import { CATEGORY_NAMES, type Category } from '@/lib/formats/format';
 
@@ -12,6 +11,7 @@ import { FileList } from './file-list';
 import { PictureList } from './picture-list';
 import { ScanStrip } from './scan-strip';
 import { SearchBar } from './search-bar';
+import { usePictures } from './use-pictures';
 
 const VIEWS = [
   { value: 'documents', label: 'Documents' },
@@ -26,22 +26,22 @@ interface FolderScreenProps {
 
 /** The files of one type, or of one folder on storage. A folder that holds pictures lists them apart. */
 export function FolderScreen({ category, folder, firstView }: FolderScreenProps) {
-  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
   const [view, setView] = useState(firstView);
   const pictures = usePictures(folder);
   const showsPictures = view === 'pictures';
   return (
     <Screen title={category ? CATEGORY_NAMES[category] : nameOf(folder ?? '')} titleIsName={!category}>
-      <SearchBar typed={typed} onType={setTyped} hidesSort={showsPictures} />
+      <SearchBar query={query} onType={setQuery} hidesSort={showsPictures} />
       {(showsPictures || !!pictures?.length) && (
         <View style={styles.views}>
           <ChoiceGroup compact label="Show" choices={VIEWS} value={view} onChange={setView} />
         </View>
       )}
       {showsPictures ? (
-        pictures && <PictureList pictures={pictures} typed={typed} />
+        pictures && <PictureList pictures={pictures} query={query} />
       ) : (
-        <FileList filter={{ category, folder }} typed={typed} />
+        <FileList filter={{ category, folder }} query={query} />
       )}
       <ScanStrip />
     </Screen>

@@ -4,8 +4,8 @@ import { FormDialog } from '@/components/ui/form-dialog';
 import { TextField } from '@/components/ui/text-field';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { renameProblem } from '@/lib/catalog/file-actions';
-import { messageOf } from '@/lib/errors';
 import { stemOf } from '@/lib/files/paths';
+import { messageOf } from '@/lib/utils/errors';
 import { renameFile } from '@/stores/library';
 
 export function RenameDialog({ document, onClose }: { document: IndexedDocument; onClose: () => void }) {

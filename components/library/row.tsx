@@ -7,8 +7,8 @@ import { border, palette, space } from '@/constants/theme';
 import type { FoundFile } from '@/lib/catalog/document';
 import { highlight } from '@/lib/catalog/search';
 import { nameOf } from '@/lib/files/paths';
-import { formatDay, formatSize } from '@/lib/wording';
-import { placeOf } from '@/stores/places';
+import { formatDay, formatSize } from '@/lib/utils/format';
+import { locationLabel } from '@/services/locations';
 
 import { TypeTile } from './type-tile';
 
@@ -19,7 +19,7 @@ interface RowProps {
   file: FoundFile;
   type: ComponentProps<typeof TypeTile>['type'];
   /** The search text, whose matches are highlighted. */
-  typed: string;
+  query: string;
   cannotOpen?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
@@ -28,9 +28,9 @@ interface RowProps {
 }
 
 /** How a file looks in any list. */
-export function Row({ file, type, typed, cannotOpen, onPress, onLongPress, children }: RowProps) {
+export function Row({ file, type, query, cannotOpen, onPress, onLongPress, children }: RowProps) {
   const name = nameOf(file.path);
-  const facts = [formatSize(file.sizeBytes), formatDay(file.modifiedAt), placeOf(file.path)];
+  const facts = [formatSize(file.sizeBytes), formatDay(file.modifiedAt), locationLabel(file.path)];
   return (
     <View testID="file-row" style={styles.row}>
       <Pressable
@@ -44,7 +44,7 @@ export function Row({ file, type, typed, cannotOpen, onPress, onLongPress, child
         <TypeTile type={type} />
         <View style={styles.words}>
           <FileName testID="file-name" numberOfLines={PixelRatio.getFontScale() > LARGE_TEXT ? 3 : 2}>
-            {highlight(name, typed).map(({ text, isMatch }, at) =>
+            {highlight(name, query).map(({ text, isMatch }, at) =>
               isMatch ? (
                 <Text key={at} testID="match" style={styles.match}>
                   {text}

@@ -13,10 +13,10 @@ const STAY_PUT = { disabled: true };
 const keyOf = ({ path }: FoundFile) => path;
 
 /** A list of files that goes back to its top when the search or the order changes. */
-export function Rows<T extends FoundFile>({ typed, ...list }: FlashListProps<T> & { typed: string }) {
+export function Rows<T extends FoundFile>({ query, ...list }: FlashListProps<T> & { query: string }) {
   const ref = useRef<FlashListRef<T>>(null);
   const sort = useSettings((settings) => settings.sort);
-  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [typed, sort]);
+  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [query, sort]);
   return (
     <FlashList
       ref={ref}

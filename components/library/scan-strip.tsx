@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Label } from '@/components/ui/text';
 import { border, palette, space } from '@/constants/theme';
-import { formatCount } from '@/lib/wording';
+import { formatCount } from '@/lib/utils/format';
 import { stopScan, useScan } from '@/stores/scan';
 
 /** Shown while a scan runs. It sits below the list, so rows never move under a finger when it comes or goes. */
@@ -18,7 +18,7 @@ export function ScanStrip() {
         <Label maxFontSizeMultiplier={1.5} style={styles.count}>
           {checked === null ? 'Scanning' : 'Checking'} · {formatCount(foundCount)} found
         </Label>
-        <Button compact look="plain" label="Stop" description="Stop scanning" onPress={stopScan} />
+        <Button compact variant="plain" label="Stop" description="Stop scanning" onPress={stopScan} />
       </View>
     </View>
   );

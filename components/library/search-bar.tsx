@@ -9,14 +9,14 @@ import { border, corner, font, fontSize, palette, space, TOUCH_TARGET } from '@/
 import { SortDialog } from './sort-dialog';
 
 interface SearchBarProps {
-  typed: string;
-  onType: (typed: string) => void;
+  query: string;
+  onType: (query: string) => void;
   /** For a list that has one order only. */
   hidesSort?: boolean;
 }
 
 /** The search field, with the sort menu beside it. */
-export function SearchBar({ typed, onType, hidesSort }: SearchBarProps) {
+export function SearchBar({ query, onType, hidesSort }: SearchBarProps) {
   const [isSorting, setIsSorting] = useState(false);
   const [isFocused, focusEvents] = useFocus();
   return (
@@ -27,7 +27,7 @@ export function SearchBar({ typed, onType, hidesSort }: SearchBarProps) {
           aria-label="Search file names"
           placeholder="Search file names"
           placeholderTextColor={palette.textSoft}
-          value={typed}
+          value={query}
           onChangeText={onType}
           {...focusEvents}
           autoCapitalize="none"
@@ -36,7 +36,7 @@ export function SearchBar({ typed, onType, hidesSort }: SearchBarProps) {
           maxFontSizeMultiplier={1.3}
           style={styles.input}
         />
-        {typed !== '' && <IconButton icon="close" label="Clear search" onPress={() => onType('')} />}
+        {query !== '' && <IconButton icon="close" label="Clear search" onPress={() => onType('')} />}
       </View>
       {!hidesSort && <IconButton outlined icon="sort" label="Sort" onPress={() => setIsSorting(true)} />}
       {isSorting && <SortDialog onClose={() => setIsSorting(false)} />}

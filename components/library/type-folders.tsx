@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Caption, Label } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { CATEGORIES, CATEGORY_NAMES } from '@/lib/formats/format';
-import { formatCount, formatSize } from '@/lib/wording';
+import { formatCount, formatSize } from '@/lib/utils/format';
 import { useLibrary } from '@/stores/library';
 
 import { TypeTile } from './type-tile';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { palette } from '@/constants/theme';
-import { refreshLibrary } from '@/stores/launch';
+import { refreshLibrary } from '@/services/launch';
 
 /** The scan has its own strip with a count and Stop, so the spinner only answers the pull. */
 const SPINNER_MS = 600;

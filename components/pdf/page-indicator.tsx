@@ -54,7 +54,7 @@ export function PageIndicator(props: PageIndicatorProps) {
     <>
       <Button
         compact
-        look="outlined"
+        variant="outlined"
         label={label}
         description={`Page ${label}. Go to page`}
         onPress={() => setIsAsking(true)}

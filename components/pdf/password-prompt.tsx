@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { FileName } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { PASSWORD_TRIES } from '@/constants/pdf-view-limits';
-import { CannotOpenError } from '@/lib/errors';
+import { CannotOpenError } from '@/lib/utils/errors';
 
 interface PasswordPromptProps {
   /** The file's name. */
@@ -45,7 +45,7 @@ export function PasswordPrompt({ name, onTry, onFailure, onCancel }: PasswordPro
       onDismiss={onCancel}
       actions={
         <>
-          <Button compact look="outlined" label="Cancel" onPress={onCancel} />
+          <Button compact variant="outlined" label="Cancel" onPress={onCancel} />
           <Button compact label="Unlock" disabled={password === '' || isChecking} onPress={submit} />
         </>
       }

@@ -11,10 +11,10 @@ import { Caption, Heading, Label } from '@/components/ui/text';
 import { Toggle } from '@/components/ui/toggle';
 import { OUTPUT_FOLDER } from '@/constants/library-limits';
 import { palette, space } from '@/constants/theme';
-import { formatCount, formatMoment } from '@/lib/wording';
-import { refreshLibrary } from '@/stores/launch';
+import { formatCount, formatMoment } from '@/lib/utils/format';
+import { refreshLibrary } from '@/services/launch';
+import { folderLabel } from '@/services/locations';
 import { showError } from '@/stores/notices';
-import { folderLabel } from '@/stores/places';
 import { changeScope, setFolderExcluded, useScan } from '@/stores/scan';
 import { useSettings } from '@/stores/settings';
 
@@ -57,7 +57,7 @@ function DefaultSort() {
     <Line label="Default sort" value={sortText(sort)}>
       <Button
         compact
-        look="outlined"
+        variant="outlined"
         label="Change"
         description="Change the default sort"
         onPress={() => setIsSorting(true)}
@@ -77,7 +77,7 @@ function ExcludedFolders() {
     <Line key={folder} label={index === 0 ? 'Excluded folders' : undefined} value={folderLabel(folder)}>
       <Button
         compact
-        look="outlined"
+        variant="outlined"
         label="Include"
         description={`Include ${folderLabel(folder)}`}
         onPress={() => setFolderExcluded(folder, false).catch(showError)}
@@ -93,7 +93,7 @@ function LastScan() {
     <Line label="Last scan" value={error ?? summary}>
       <Button
         compact
-        look="outlined"
+        variant="outlined"
         label={status === 'scanning' ? 'Scanning' : 'Scan again'}
         disabled={status === 'scanning'}
         onPress={refreshLibrary}
@@ -121,7 +121,7 @@ export function SettingsScreen() {
           <LastScan />
         ) : (
           <Line label="Limited mode" value="Only files that you pick are listed.">
-            <Button compact look="outlined" label="Allow access" onPress={() => router.push('/gate')} />
+            <Button compact variant="outlined" label="Allow access" onPress={() => router.push('/gate')} />
           </Line>
         )}
         <Line label="Output folder" value={OUTPUT_FOLDER} />

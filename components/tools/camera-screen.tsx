@@ -7,7 +7,6 @@ import { goBack, Screen } from '@/components/ui/screen';
 import { Label } from '@/components/ui/text';
 import { border, corner, palette, space } from '@/constants/theme';
 import { MAX_IMAGES } from '@/constants/tool-limits';
-import type { ToolInput } from '@/hooks/use-tool-inputs';
 import { pageCountText } from '@/lib/pdf/ranges';
 import { askForCamera, Viewfinder, type Shutter } from '@/platform/camera';
 import type { Photo } from '@/platform/images';
@@ -15,6 +14,7 @@ import { showError } from '@/stores/notices';
 
 import { Thumbnail } from './photo-views';
 import { TOOLS } from './tools';
+import type { ToolInput } from './use-tool-inputs';
 
 const WITHOUT_CAMERA = {
   refused:
@@ -63,7 +63,7 @@ export function CameraScreen({ pages, onPhoto, onPickInstead, onClose }: CameraS
       onBack={back}
       footer={
         <ButtonRow>
-          <Button look={isFull ? 'filled' : 'outlined'} label="Done" disabled={!last} onPress={onClose} />
+          <Button variant={isFull ? 'filled' : 'outlined'} label="Done" disabled={!last} onPress={onClose} />
           <Button label="Take photo" disabled={state !== 'ready' || isFull} onPress={takePhoto} />
         </ButtonRow>
       }

@@ -72,7 +72,7 @@ export function CropScreen({ photo, edit: { crop, quarterTurns }, onChange, onCl
       actions={<IconButton icon="restart-alt" label="Reset" onPress={() => onChange(() => NO_EDIT)} />}
       footer={
         <ButtonRow>
-          <Button look="outlined" label="Rotate" onPress={() => onChange(turned)} />
+          <Button variant="outlined" label="Rotate" onPress={() => onChange(turned)} />
           <Button label="Done" onPress={onClose} />
         </ButtonRow>
       }

@@ -6,8 +6,8 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { Body, Heading, Label } from '@/components/ui/text';
 import { palette, space } from '@/constants/theme';
-import { clamp } from '@/lib/clamp';
 import { isActive, JOB_KINDS } from '@/lib/jobs/job';
+import { clamp } from '@/lib/utils/clamp';
 import { useJobs, type TrackedJob } from '@/stores/jobs';
 
 import { isUnsaved, statusText } from './job-status';

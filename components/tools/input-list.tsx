@@ -6,12 +6,12 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Caption, FileName } from '@/components/ui/text';
 import { border, corner, hardShadow, palette, space, TOUCH_TARGET } from '@/constants/theme';
-import type { ToolInput } from '@/hooks/use-tool-inputs';
-import { clamp } from '@/lib/clamp';
 import { nameOf } from '@/lib/files/paths';
 import { pageCountText } from '@/lib/pdf/ranges';
+import { clamp } from '@/lib/utils/clamp';
 
 import { Thumbnail } from './photo-views';
+import type { ToolInput } from './use-tool-inputs';
 
 const GAP = space.sm;
 

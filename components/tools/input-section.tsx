@@ -8,12 +8,12 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Caption, ErrorText } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { MAX_IMAGES } from '@/constants/tool-limits';
-import type { ToolInput, ToolInputs } from '@/hooks/use-tool-inputs';
-import { messageOf } from '@/lib/errors';
 import { nameOf } from '@/lib/files/paths';
 import type { JobKind } from '@/lib/jobs/job';
+import { messageOf } from '@/lib/utils/errors';
 
 import { InputList } from './input-list';
+import type { ToolInput, ToolInputs } from './use-tool-inputs';
 
 interface InputSectionProps {
   kind: Exclude<JobKind, 'create'>;
@@ -26,19 +26,25 @@ interface InputSectionProps {
 export function InputSection({ kind, chosen, onScan, onEdit }: InputSectionProps) {
   const [isChoosing, setIsChoosing] = useState(false);
   const { inputs, checking, locked, failures } = chosen;
-  const look = inputs.length === 0 ? 'filled' : 'outlined';
+  const variant = inputs.length === 0 ? 'filled' : 'outlined';
   const takesNoMore = inputs.length >= MAX_IMAGES || checking !== undefined;
 
   function addButton() {
     if (kind === 'scan') {
       return (
-        <Button look={look} icon="photo-camera" label="Scan pages" disabled={takesNoMore} onPress={onScan} />
+        <Button
+          variant={variant}
+          icon="photo-camera"
+          label="Scan pages"
+          disabled={takesNoMore}
+          onPress={onScan}
+        />
       );
     }
     if (kind === 'img2pdf') {
       return (
         <Button
-          look={look}
+          variant={variant}
           icon="add-photo-alternate"
           label="Add images"
           disabled={takesNoMore}
@@ -50,7 +56,7 @@ export function InputSection({ kind, chosen, onScan, onEdit }: InputSectionProps
     const label = kind === 'merge' ? 'Add PDFs' : inputs.length === 0 ? first : 'Choose another';
     return (
       <Button
-        look={look}
+        variant={variant}
         icon={kind === 'merge' ? 'add' : 'folder-open'}
         label={label}
         disabled={checking !== undefined}

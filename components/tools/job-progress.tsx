@@ -36,7 +36,7 @@ export function JobProgress({ job }: { job: Job }) {
           height={space.md}
         />
         {/* Not in the footer, where a double tap on the tool's button would hit it. */}
-        <Button look="outlined" label="Cancel" disabled={isCancelling} onPress={cancel} />
+        <Button variant="outlined" label="Cancel" disabled={isCancelling} onPress={cancel} />
       </EmptyState>
     </Screen>
   );

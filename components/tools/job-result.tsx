@@ -10,8 +10,8 @@ import { Screen } from '@/components/ui/screen';
 import { Body, FileName, Heading } from '@/components/ui/text';
 import { OUTPUT_FOLDER } from '@/constants/library-limits';
 import { palette, space } from '@/constants/theme';
-import { openFile, openPicture, share } from '@/hooks/open-file';
 import { folderOf, nameOf } from '@/lib/files/paths';
+import { openFile, openPicture, share } from '@/services/open-file';
 import { saveOutput, type TrackedJob } from '@/stores/jobs';
 
 import { fileCountText, isUnsaved } from './job-status';
@@ -63,18 +63,18 @@ export function JobResult({ job }: { job: TrackedJob }) {
     <ButtonRow>
       {isSingle && (
         <>
-          <Button look="outlined" label="Share" onPress={() => share(first)} />
-          <Button look={isUnsaved(job) ? 'outlined' : 'filled'} label="Open" onPress={() => open(first)} />
+          <Button variant="outlined" label="Share" onPress={() => share(first)} />
+          <Button variant={isUnsaved(job) ? 'outlined' : 'filled'} label="Open" onPress={() => open(first)} />
         </>
       )}
       {unsaved ? (
         <Button
-          look={isUnsaved(job) ? 'filled' : 'outlined'}
+          variant={isUnsaved(job) ? 'filled' : 'outlined'}
           label="Save as"
           onPress={() => saveOutput(id, first)}
         />
       ) : (
-        <Button look="outlined" label="Show in folder" onPress={showInFolder} />
+        <Button variant="outlined" label="Show in folder" onPress={showInFolder} />
       )}
     </ButtonRow>
   );

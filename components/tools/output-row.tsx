@@ -4,8 +4,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { FileName } from '@/components/ui/text';
 import { border, palette, space, TOUCH_TARGET } from '@/constants/theme';
-import { share } from '@/hooks/open-file';
 import { nameOf } from '@/lib/files/paths';
+import { share } from '@/services/open-file';
 
 interface OutputRowProps {
   path: string;

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useToolInputs, type ToolInput } from '@/hooks/use-tool-inputs';
 import { isActive, type Job, type JobKind, type JobOptions } from '@/lib/jobs/job';
 import { saveOutput, startJob, useJobs } from '@/stores/jobs';
 import { showNotice } from '@/stores/notices';
@@ -14,6 +13,7 @@ import { statusText } from './job-status';
 import { FIRST_OPTIONS } from './options';
 import { ToolForm } from './tool-form';
 import { openTool, TOOLS } from './tools';
+import { useToolInputs, type ToolInput } from './use-tool-inputs';
 
 interface ToolFlowProps {
   kind: JobKind;

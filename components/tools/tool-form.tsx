@@ -4,12 +4,12 @@ import { Screen } from '@/components/ui/screen';
 import { Body, Caption, ErrorText } from '@/components/ui/text';
 import { palette } from '@/constants/theme';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import type { ToolInput, ToolInputs } from '@/hooks/use-tool-inputs';
 import { checkRequest, problemOf, type JobKind, type JobOptions, type JobRequest } from '@/lib/jobs/job';
 
 import { InputSection } from './input-section';
 import { Options } from './options';
 import { TOOLS } from './tools';
+import type { ToolInput, ToolInputs } from './use-tool-inputs';
 
 interface ToolFormProps {
   request: JobRequest;

@@ -6,7 +6,7 @@ import { border, corner, hardShadow, palette, space, sunken, TOUCH_TARGET } from
 import { Icon, type IconName } from './icon';
 import { Label } from './text';
 
-const LOOKS = {
+const VARIANTS = {
   filled: { fill: palette.blueDeep, edge: palette.blueDeep, ink: palette.ground },
   outlined: { fill: palette.ground, edge: palette.blue, ink: palette.blueDeep },
   danger: { fill: palette.redDeep, edge: palette.redDeep, ink: palette.ground },
@@ -28,7 +28,7 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  look?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   icon?: IconName;
   compact?: boolean;
   disabled?: boolean;
@@ -40,17 +40,17 @@ interface ButtonProps {
 export function Button({
   label,
   onPress,
-  look = 'filled',
+  variant = 'filled',
   icon,
   compact,
   disabled,
   description,
   style,
 }: ButtonProps) {
-  const { fill, edge, ink } = disabled && look !== 'plain' ? DISABLED : LOOKS[look];
+  const { fill, edge, ink } = disabled && variant !== 'plain' ? DISABLED : VARIANTS[variant];
   const color = disabled ? DISABLED.ink : ink;
   const isInRow = use(InRow);
-  const isRaised = look === 'filled' && !disabled;
+  const isRaised = variant === 'filled' && !disabled;
   return (
     <Pressable
       role="button"

@@ -13,14 +13,14 @@ interface CardProps {
 }
 
 export function Card({ children, accent = 'blue', onPress, label, style }: CardProps) {
-  const look = [styles.card, styles[accent], style];
-  if (!onPress) return <View style={[look, hardShadow(accent)]}>{children}</View>;
+  const appearance = [styles.card, styles[accent], style];
+  if (!onPress) return <View style={[appearance, hardShadow(accent)]}>{children}</View>;
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      style={({ pressed }) => [look, (pressed ? sunken : hardShadow)(accent)]}
+      style={({ pressed }) => [appearance, (pressed ? sunken : hardShadow)(accent)]}
     >
       {children}
     </Pressable>

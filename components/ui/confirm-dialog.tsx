@@ -23,8 +23,8 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
       onDismiss={onCancel}
       actions={
         <>
-          <Button compact look="outlined" label={cancelLabel} onPress={onCancel} />
-          <Button compact look={danger ? 'danger' : 'filled'} label={confirmLabel} onPress={onConfirm} />
+          <Button compact variant="outlined" label={cancelLabel} onPress={onCancel} />
+          <Button compact variant={danger ? 'danger' : 'filled'} label={confirmLabel} onPress={onConfirm} />
         </>
       }
     >

@@ -26,8 +26,8 @@ export function FormDialog(props: FormDialogProps) {
       onDismiss={() => (hasInput ? setIsAsking(true) : onClose())}
       actions={
         <>
-          {onDelete && <Button compact look="danger" label="Delete" onPress={onDelete} />}
-          <Button compact look="outlined" label="Cancel" onPress={onClose} />
+          {onDelete && <Button compact variant="danger" label="Delete" onPress={onDelete} />}
+          <Button compact variant="outlined" label="Cancel" onPress={onClose} />
           <Button compact label={submitLabel} disabled={!canSubmit} onPress={onSubmit} />
         </>
       }

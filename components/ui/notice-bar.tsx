@@ -36,7 +36,9 @@ export function NoticeBar() {
         </Body>
         <IconButton icon="close" label="Dismiss" onPress={dismissNotice} />
       </View>
-      {action && <Button compact look="outlined" label={action.label} onPress={act} style={styles.action} />}
+      {action && (
+        <Button compact variant="outlined" label={action.label} onPress={act} style={styles.action} />
+      )}
     </Snackbar>
   );
 }

@@ -4,7 +4,7 @@ import { useEffect, useState, type ComponentType } from 'react';
  * A component whose code loads when it is first shown. With React's `lazy`, Suspense would keep the
  * placeholder up for 300 ms, however soon the code is there.
  */
-export function onFirstUse<Props extends object>(
+export function lazyComponent<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
   Placeholder: ComponentType<NoInfer<Props>>,
 ): ComponentType<Props> {

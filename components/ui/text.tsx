@@ -35,8 +35,8 @@ export function Body({
   ...rest
 }: Props & { bold?: boolean }) {
   const lineHeight = heldTo(rest.maxFontSizeMultiplier, Math.round(fontSize[size] * LINE_SPACING));
-  const look = { fontSize: fontSize[size], lineHeight, color };
-  return <Text {...rest} style={[bold ? styles.bold : styles.regular, look, style]} />;
+  const appearance = { fontSize: fontSize[size], lineHeight, color };
+  return <Text {...rest} style={[bold ? styles.bold : styles.regular, appearance, style]} />;
 }
 
 export function Caption(props: Props) {

@@ -1,8 +1,8 @@
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { goBack } from '@/components/ui/screen';
-import { share } from '@/hooks/open-file';
-import { CANNOT_OPEN, CannotOpenError, isKind, messageOf } from '@/lib/errors';
+import { CANNOT_OPEN, CannotOpenError, isKind, messageOf } from '@/lib/utils/errors';
+import { share } from '@/services/open-file';
 
 export function CannotOpen({ path, failure }: { path: string; failure: unknown }) {
   if (isKind(failure, 'missing')) {

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { palette } from '@/constants/theme';
-import { share } from '@/hooks/open-file';
-import { damagedFile } from '@/lib/errors';
 import { nameOf } from '@/lib/files/paths';
+import { damagedFile } from '@/lib/utils/errors';
 import { imageUri } from '@/platform/image-uris';
+import { share } from '@/services/open-file';
 
 import { CannotOpen } from './cannot-open';
 

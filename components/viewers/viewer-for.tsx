@@ -1,13 +1,13 @@
 import type { ComponentType } from 'react';
 
-import { onFirstUse } from '@/components/ui/on-first-use';
+import { lazyComponent } from '@/components/ui/on-first-use';
 import type { Category } from '@/lib/formats/format';
 
 import { Opening } from './opening';
 import type { ViewerProps } from './viewer-props';
 
 const viewer = (load: () => Promise<{ default: ComponentType<ViewerProps> }>) =>
-  onFirstUse(load, () => <Opening />);
+  lazyComponent(load, () => <Opening />);
 
 /** Each viewer, with its libraries, loads on first use. */
 export const VIEWERS: Record<Category, ComponentType<ViewerProps>> = {

@@ -1,13 +1,13 @@
 import { FailureBoundary } from '@/components/ui/failure-boundary';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { share } from '@/hooks/open-file';
-import { useOpenedFile } from '@/hooks/use-opened-file';
 import { nameOf } from '@/lib/files/paths';
 import { FORMATS } from '@/lib/formats/format';
+import { share } from '@/services/open-file';
 
 import { CannotOpen } from './cannot-open';
 import { Opening } from './opening';
+import { useOpenedFile } from './use-opened-file';
 import { VIEWERS } from './viewer-for';
 
 export function ViewerScreen({ path }: { path: string }) {

@@ -1,5 +1,5 @@
 import { CATEGORIES, type Category } from '@/lib/formats/format';
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import type { IndexedDocument } from './document';
 import { KEPT_ORDERS, type KeptOrder } from './order';
@@ -40,7 +40,7 @@ export async function changedCatalog(
   const orders = { ...catalog.orders };
   for (const key of Object.keys(KEPT_ORDERS) as KeptOrder[]) {
     const { compare } = KEPT_ORDERS[key];
-    await pacer.breathe();
+    await pacer.yieldIfDue();
     const kept = removed.size === 0 ? orders[key] : orders[key].filter((document) => !removed.has(document));
     orders[key] = await mergePaced(kept, await sortPaced(added, compare, pacer), compare, pacer);
   }

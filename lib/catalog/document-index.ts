@@ -1,11 +1,11 @@
-import { Pacer } from '@/lib/pacer';
-import { serial } from '@/lib/serial';
-import type { Settings } from '@/lib/settings';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
+import type { Settings } from '@/lib/storage/settings';
+import { createMutex } from '@/lib/utils/mutex';
+import { Pacer } from '@/lib/utils/pacer';
 
 import { changedCatalog, EMPTY_CATALOG, type Catalog } from './catalog';
 import { toDocument, type IndexedDocument } from './document';
-import { isBlank, markOfPresentFile, type Mark, type Marks } from './marks';
+import { isBlank, markOfPresentFile, type UserData, type UserDataByPath } from './marks';
 import { appFoldersOf, covers, type Scope } from './scope';
 import { sortedList } from './sorted-list';
 import { NO_HISTORY, StoredIndex, type IndexChanges, type ScanHistory } from './stored-index';
@@ -21,13 +21,13 @@ export interface IndexOptions {
 /** Every known document and mark: in memory, in order, and written through to the store. */
 export class DocumentIndex {
   catalog: Catalog = EMPTY_CATALOG;
-  marks: Marks = new Map();
+  userData: UserDataByPath = new Map();
   history: ScanHistory = NO_HISTORY;
   readonly byPath = new Map<string, IndexedDocument>();
   /** While a scan runs: the paths that the app itself changed, of which the scan's view may be stale. */
   changedDuringScan: Set<string> | null = null;
   /** `load`, `change` and `relist` pause midway, so they and whatever they depend on run in here. */
-  readonly exclusively = serial();
+  readonly exclusively = createMutex();
 
   /** Known but out of scope: on an ejected card, hidden or excluded. */
   private unlisted: ReadonlySet<IndexedDocument> = new Set();
@@ -37,7 +37,7 @@ export class DocumentIndex {
   private marksWereUnreadable = false;
   private readonly options: IndexOptions;
   private readonly stored: StoredIndex;
-  private readonly inWriteOrder = serial();
+  private readonly inWriteOrder = createMutex();
 
   constructor(options: IndexOptions) {
     this.options = options;
@@ -56,22 +56,22 @@ export class DocumentIndex {
 
   /** The first slice is stored in screen order, and is shown before the rest is read. */
   async load(): Promise<void> {
-    const [history, { marks, condition }] = await Promise.all([
+    const [history, { userData, condition }] = await Promise.all([
       this.stored.readHistory(),
-      this.stored.readMarks(),
+      this.stored.readUserData(),
     ]);
     this.history = history ?? NO_HISTORY;
-    this.marks = marks;
+    this.userData = userData;
     this.marksWereUnreadable = condition === 'unreadable';
-    this.saved = { history: this.history, marks };
+    this.saved = { history: this.history, userData };
     this.listedScope = JSON.stringify(this.scope);
 
     const pacer = new Pacer();
     let generation = this.history.generation;
-    for (const mark of marks.values()) generation = Math.max(generation, mark.followsAfter ?? 0);
+    for (const mark of userData.values()) generation = Math.max(generation, mark.followsAfter ?? 0);
     const waiting: IndexedDocument[] = [];
     const documentsCondition = await this.stored.readDocuments(async (slice) => {
-      pacer.rested();
+      pacer.resetTimer();
       await pacer.each(slice, (stored) => {
         generation = Math.max(generation, stored.foundIn);
         waiting.push(toDocument(stored));
@@ -136,7 +136,7 @@ export class DocumentIndex {
   ): Promise<void> {
     this.catalog = await changedCatalog(this.catalog, added, removed, pacer);
     this.unlisted = unlisted;
-    await pacer.breathe();
+    await pacer.yieldIfDue();
     this.options.onChange();
   }
 
@@ -145,37 +145,40 @@ export class DocumentIndex {
   }
 
   /** `edit` gets a copy, which is kept if it differs. */
-  editMarks(edit: (marks: Map<string, Mark>) => void): void {
-    const edited = new Map(this.marks);
+  editUserData(edit: (userData: Map<string, UserData>) => void): void {
+    const edited = new Map(this.userData);
     edit(edited);
     for (const mark of edited.values()) if (isBlank(mark)) edited.delete(mark.path);
-    if (edited.size === this.marks.size && [...edited].every(([path, mark]) => this.marks.get(path) === mark))
+    if (
+      edited.size === this.userData.size &&
+      [...edited].every(([path, mark]) => this.userData.get(path) === mark)
+    )
       return;
-    this.marks = edited;
+    this.userData = edited;
     this.options.onChange();
   }
 
   /** Does nothing for a path that is not in the index. */
-  mark(path: string, fields: Partial<Pick<Mark, 'isFavorite' | 'accessedAt' | 'pageCount'>>): void {
+  mark(path: string, fields: Partial<Pick<UserData, 'isFavorite' | 'accessedAt' | 'pageCount'>>): void {
     const document = this.byPath.get(path);
     if (!document) return;
-    this.editMarks((marks) =>
-      marks.set(path, {
-        ...markOfPresentFile(document, marks.get(path), this.history.generation),
+    this.editUserData((userData) =>
+      userData.set(path, {
+        ...markOfPresentFile(document, userData.get(path), this.history.generation),
         ...fields,
       }),
     );
   }
 
   /** Writes the marks alone, so that a star never rewrites the index. */
-  saveMarks = () => this.inWriteOrder(() => this.write({}));
+  saveUserData = () => this.inWriteOrder(() => this.write({}));
 
   /** Writes whatever differs from the store. What fails to be written stays in memory for the next time. */
   save = () =>
     this.inWriteOrder(async () => {
       const { hasUnsavedDocuments, history } = this;
       const documents = hasUnsavedDocuments
-        ? sortedList(this.catalog, this.marks, this.options.settings().sort).concat([...this.unlisted])
+        ? sortedList(this.catalog, this.userData, this.options.settings().sort).concat([...this.unlisted])
         : undefined;
       this.hasUnsavedDocuments = false;
       try {
@@ -190,23 +193,23 @@ export class DocumentIndex {
 
   private async write({ documents, history = this.saved.history }: IndexChanges): Promise<void> {
     if (this.marksWereUnreadable) await this.recoverMarks();
-    const { marks, saved } = this;
+    const { userData, saved } = this;
     await this.stored.write({
       documents,
       history: history === saved.history ? undefined : history,
-      marks: marks === saved.marks ? undefined : marks,
+      userData: userData === saved.userData ? undefined : userData,
     });
-    this.saved = { history, marks };
+    this.saved = { history, userData };
   }
 
   /** A read can fail once and work later. Writing first would replace stars that are still there. */
   private async recoverMarks(): Promise<void> {
-    const { marks: stored, condition } = await this.stored.readMarks();
+    const { userData: stored, condition } = await this.stored.readUserData();
     this.marksWereUnreadable = condition === 'unreadable';
-    this.editMarks((marks) =>
+    this.editUserData((userData) =>
       stored.forEach((mark, path) => {
-        const newer = marks.get(path);
-        marks.set(path, newer ? { ...newer, isFavorite: newer.isFavorite || mark.isFavorite } : mark);
+        const newer = userData.get(path);
+        userData.set(path, newer ? { ...newer, isFavorite: newer.isFavorite || mark.isFavorite } : mark);
       }),
     );
   }

@@ -1,9 +1,9 @@
 // What the app itself does to files, with the index and the marks kept in step.
-import { missingFile, refused } from '@/lib/errors';
 import { fileSource, type FileSystem } from '@/lib/files/file-system';
 import { freeName, nameKey, nameProblem } from '@/lib/files/names';
 import { extensionOf, folderOf, isAtOrInside, nameOf, stemOf } from '@/lib/files/paths';
 import { detectContent } from '@/lib/formats/detect';
+import { missingFile, refused } from '@/lib/utils/errors';
 
 import { isDocumentName, isSameVersion, toDocument, type IndexedDocument } from './document';
 import type { DocumentIndex } from './document-index';
@@ -38,11 +38,11 @@ export function indexFiles(library: Library, paths: readonly string[]): Promise<
       const document = await describe(library, path);
       if (document && document !== index.byPath.get(path)) changed.push(document);
     }
-    index.editMarks((marks) => {
-      for (const document of changed.filter(({ path }) => marks.has(path))) {
-        marks.set(
+    index.editUserData((userData) => {
+      for (const document of changed.filter(({ path }) => userData.has(path))) {
+        userData.set(
           document.path,
-          markOfPresentFile(document, marks.get(document.path), index.history.generation),
+          markOfPresentFile(document, userData.get(document.path), index.history.generation),
         );
       }
     });
@@ -56,10 +56,10 @@ async function moveDocument(library: Library, from: string, to: string): Promise
   await files.move(from, to);
   index.changedDuringScan?.add(from);
   const moved = (await describe(library, to)) ?? toDocument({ ...index.byPath.get(from)!, path: to });
-  index.editMarks((marks) => {
-    const mark = marks.get(from);
-    marks.delete(to);
-    if (mark) handOver(marks, mark, moved, index.history.generation);
+  index.editUserData((userData) => {
+    const mark = userData.get(from);
+    userData.delete(to);
+    if (mark) handOver(userData, mark, moved, index.history.generation);
   });
   await index.change([moved], [from]);
 }
@@ -128,7 +128,7 @@ export function deleteDocument(library: Library, path: string): Promise<void> {
     if (!(await isConfirmedGone(library, path)))
       throw refused(`"${nameOf(path)}" can't be reached. Its storage may be ejected.`);
     index.changedDuringScan?.add(path);
-    index.editMarks((marks) => marks.delete(path));
+    index.editUserData((userData) => userData.delete(path));
     await index.change([], [path]);
   });
 }

@@ -1,7 +1,7 @@
 import type { Category, Format } from '@/lib/formats/format';
 
 import { problemOf, type IndexedDocument } from './document';
-import type { Marks } from './marks';
+import type { UserDataByPath } from './marks';
 
 /** A document with its mark, as Details and the command line show it. */
 export interface FileEntry {
@@ -30,9 +30,9 @@ function hashOf(path: string): string {
   return [first, second].map((half) => (half >>> 0).toString(16).padStart(8, '0')).join('');
 }
 
-export function toFileEntry(document: IndexedDocument, marks: Marks): FileEntry {
+export function toFileEntry(document: IndexedDocument, userData: UserDataByPath): FileEntry {
   const { path, name, ext, category, sizeBytes, modifiedAt } = document;
-  const { accessedAt = null, isFavorite = false, pageCount = null } = marks.get(path) ?? {};
+  const { accessedAt = null, isFavorite = false, pageCount = null } = userData.get(path) ?? {};
   const problem = problemOf(document);
   return {
     id: hashOf(path),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 
 import { changedCatalog, EMPTY_CATALOG } from './catalog';
 import { toDocument } from './document';
@@ -13,16 +13,16 @@ const documentOf = (name, fields) =>
   toDocument({ path: `/s/${name}`, sizeBytes: 1, modifiedAt: 1, content: null, foundIn: 0, ...fields });
 const catalogOf = (documents) => changedCatalog(EMPTY_CATALOG, documents, new Set(), new Pacer());
 const namesOf = (documents) => documents.map(({ name }) => name);
-const found = (names, typed) =>
+const found = (names, query) =>
   namesOf(
     search(
       names.map((name) => documentOf(name)),
-      typed,
+      query,
     ),
   );
 
-async function sorted(documents, key, direction, marks = new Map()) {
-  return namesOf(sortedList(await catalogOf(documents), marks, { key, direction }));
+async function sorted(documents, key, direction, userData = new Map()) {
+  return namesOf(sortedList(await catalogOf(documents), userData, { key, direction }));
 }
 
 describe('search', () => {
@@ -41,14 +41,14 @@ describe('search', () => {
     ['2026 report', 'Report_2026.pdf'],
     ['report pdf', 'Report.pdf'],
     ['(1) 100%', 'Sale 100% (1).pdf'],
-  ])('"%s" finds %s', (typed, name) => {
-    expect(found([name, 'zzz.ppt'], typed)).toEqual([name]);
+  ])('"%s" finds %s', (query, name) => {
+    expect(found([name, 'zzz.ppt'], query)).toEqual([name]);
   });
 
   test.each(['.*', 'a.c', '[a-z]', '^abc', '\\', 'abc zzz', 'कि'])(
     '"%s" is only its own letters',
-    (typed) => {
-      expect(found(['abc.pdf', 'का.pdf'], typed)).toEqual([]);
+    (query) => {
+      expect(found(['abc.pdf', 'का.pdf'], query)).toEqual([]);
     },
   );
 
@@ -68,8 +68,8 @@ describe('search', () => {
   });
 
   test('highlights the original characters', () => {
-    const marked = (name, typed) =>
-      highlight(name, typed)
+    const marked = (name, query) =>
+      highlight(name, query)
         .map(({ text, isMatch }) => (isMatch ? `[${text}]` : text))
         .join('');
     expect(marked('Re\u0301sume\u0301 Straße.pdf', 'strass resume')).toBe(
@@ -81,14 +81,14 @@ describe('search', () => {
   test('its shortcuts find exactly the names that hold every word', () => {
     const text = fc.string({ unit: fc.constantFrom(...'abAé ß1-я报📎'), maxLength: 6 });
     fc.assert(
-      fc.property(fc.array(text), text, (stems, typed) => {
+      fc.property(fc.array(text), text, (stems, query) => {
         const names = stems.map((stem) => `${stem}.txt`);
         const plainly = names.filter((name) =>
-          fold(typed)
+          fold(query)
             .split(' ')
             .every((word) => fold(name).includes(word)),
         );
-        expect(found(names, typed).sort()).toEqual(plainly.sort());
+        expect(found(names, query).sort()).toEqual(plainly.sort());
       }),
       { seed: 1, numRuns: 500 },
     );
@@ -100,11 +100,11 @@ test('a limited search gives the start of the full result', () => {
   fc.assert(
     fc.property(
       fc.array(text, { size: 'large' }),
-      text.filter((typed) => typed.trim() !== ''),
+      text.filter((query) => query.trim() !== ''),
       fc.integer({ min: 1, max: 6 }),
-      (stems, typed, limit) => {
+      (stems, query, limit) => {
         const documents = stems.map((stem) => documentOf(`${stem}.docx`));
-        expect(search(documents, typed, limit)).toEqual(search(documents, typed).slice(0, limit));
+        expect(search(documents, query, limit)).toEqual(search(documents, query).slice(0, limit));
       },
     ),
     { seed: 1, numRuns: 500 },
@@ -133,13 +133,13 @@ describe('sorting', () => {
 
   test('files never opened come last in both directions', async () => {
     const documents = ['a.pdf', 'early.pdf', 'late.pdf'].map((name) => documentOf(name));
-    const marks = new Map([
+    const userData = new Map([
       ['/s/a.pdf', { accessedAt: null }],
       ['/s/early.pdf', { accessedAt: 1 }],
       ['/s/late.pdf', { accessedAt: 2 }],
     ]);
-    expect(await sorted(documents, 'accessed', 'asc', marks)).toEqual(['early.pdf', 'late.pdf', 'a.pdf']);
-    expect(await sorted(documents, 'accessed', 'desc', marks)).toEqual(['late.pdf', 'early.pdf', 'a.pdf']);
+    expect(await sorted(documents, 'accessed', 'asc', userData)).toEqual(['early.pdf', 'late.pdf', 'a.pdf']);
+    expect(await sorted(documents, 'accessed', 'desc', userData)).toEqual(['late.pdf', 'early.pdf', 'a.pdf']);
   });
 
   test('a catalog changed in batches equals one built at once', async () => {

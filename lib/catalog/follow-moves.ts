@@ -1,12 +1,12 @@
 import { extensionOf, nameOf } from '@/lib/files/paths';
 
 import type { FoundFile, IndexedDocument } from './document';
-import { handOver, type Mark } from './marks';
+import { handOver, type UserData } from './marks';
 import { volumeOf } from './scope';
 
 interface Aftermath {
   /** Marks whose file a whole scan did not find. */
-  lost: Mark[];
+  lost: UserData[];
   /** What that scan removed from the index, marked or not. */
   vanished: readonly FoundFile[];
   documents: readonly IndexedDocument[];
@@ -42,7 +42,7 @@ function lookAlikeFinder<T extends FoundFile>(
 
 /** Moves each lost mark to the one new file that its own has become. The others are kept, as gone. */
 export function followMoves(
-  marks: Map<string, Mark>,
+  userData: Map<string, UserData>,
   { lost, vanished, documents, volumes, generation }: Aftermath,
 ) {
   const followable = lost.filter((mark) => mark.followsAfter !== null);
@@ -61,11 +61,11 @@ export function followMoves(
       rivals.length === 0 ? newcomers : rivals.some(hasOwnName) ? [] : newcomers.filter(hasOwnName);
 
     if (heirs.length === 1) {
-      handOver(marks, mark, heirs[0]!, generation);
+      handOver(userData, mark, heirs[0]!, generation);
     } else {
       const followsAfter = lookAlikes.length + rivals.length === 0 ? generation : null;
       if (!mark.isGone || mark.followsAfter !== followsAfter)
-        marks.set(mark.path, { ...mark, isGone: true, followsAfter });
+        userData.set(mark.path, { ...mark, isGone: true, followsAfter });
     }
   }
 }

@@ -1,7 +1,7 @@
 import { isSameVersion, type FoundFile } from './document';
 
 /** What the user did with a file. Kept apart from the index, with enough to know the file again if it moves. */
-export interface Mark extends FoundFile {
+export interface UserData extends FoundFile {
   readonly isFavorite: boolean;
   readonly accessedAt: number | null;
   readonly pageCount: number | null;
@@ -11,13 +11,17 @@ export interface Mark extends FoundFile {
   readonly followsAfter: number | null;
 }
 
-export type Marks = ReadonlyMap<string, Mark>;
+export type UserDataByPath = ReadonlyMap<string, UserData>;
 
 /** A stranger that takes the name of a file long gone does not get its mark. */
-export const belongsTo = (mark: Mark, file: FoundFile) => !mark.isGone || isSameVersion(mark, file);
+export const belongsTo = (mark: UserData, file: FoundFile) => !mark.isGone || isSameVersion(mark, file);
 
 /** The mark of a file that is known to be there now. The same object, if nothing about it changed. */
-export function markOfPresentFile(file: FoundFile, previous: Mark | undefined, generation: number): Mark {
+export function markOfPresentFile(
+  file: FoundFile,
+  previous: UserData | undefined,
+  generation: number,
+): UserData {
   const kept = previous && belongsTo(previous, file) ? previous : undefined;
   const isUnchanged = kept !== undefined && isSameVersion(kept, file);
   if (isUnchanged && kept.path === file.path && !kept.isGone && kept.followsAfter === generation) return kept;
@@ -34,10 +38,15 @@ export function markOfPresentFile(file: FoundFile, previous: Mark | undefined, g
 }
 
 /** Gives `file` the star and access time of `mark`, which was another path's, on top of its own. */
-export function handOver(marks: Map<string, Mark>, mark: Mark, file: FoundFile, generation: number): void {
-  marks.delete(mark.path);
-  const own = markOfPresentFile(file, marks.get(file.path), generation);
-  marks.set(file.path, {
+export function handOver(
+  userData: Map<string, UserData>,
+  mark: UserData,
+  file: FoundFile,
+  generation: number,
+): void {
+  userData.delete(mark.path);
+  const own = markOfPresentFile(file, userData.get(file.path), generation);
+  userData.set(file.path, {
     ...own,
     isFavorite: own.isFavorite || mark.isFavorite,
     accessedAt: Math.max(own.accessedAt ?? 0, mark.accessedAt ?? 0) || null,
@@ -45,5 +54,5 @@ export function handOver(marks: Map<string, Mark>, mark: Mark, file: FoundFile, 
   });
 }
 
-export const isBlank = (mark: Mark) =>
+export const isBlank = (mark: UserData) =>
   !mark.isFavorite && mark.accessedAt === null && mark.pageCount === null;

@@ -1,4 +1,4 @@
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 type Compare<T> = (a: T, b: T) => number;
 
@@ -48,14 +48,14 @@ export async function mergePaced<T>(
   let next = 0;
   for (let start = 0; start < extra.length; start += ITEMS_PER_STEP) {
     next = mergeStep(merged, base, next, extra.slice(start, start + ITEMS_PER_STEP), compare);
-    if (pacer.due) await pacer.breathe();
+    if (pacer.due) await pacer.yieldIfDue();
   }
   return merged.concat(base.slice(next));
 }
 
 /** A sorted copy, made without holding the thread. */
 export async function sortPaced<T>(items: readonly T[], compare: Compare<T>, pacer: Pacer): Promise<T[]> {
-  if (pacer.due) await pacer.breathe();
+  if (pacer.due) await pacer.yieldIfDue();
   if (items.length <= ITEMS_PER_STEP) return items.slice().sort(compare);
   const half = items.length >> 1;
   const first = await sortPaced(items.slice(0, half), compare, pacer);

@@ -13,8 +13,8 @@ const NO_MATCH = -1;
 const LONGEST_ENDING = '.docx'.length;
 
 /** Longest first: it is the least likely to be found, which ends a name's turn soonest. */
-const wordsOf = (typed: string) =>
-  [...new Set(fold(typed).split(/\s+/))].filter((word) => word !== '').sort((a, b) => b.length - a.length);
+const wordsOf = (query: string) =>
+  [...new Set(fold(query).split(/\s+/))].filter((word) => word !== '').sort((a, b) => b.length - a.length);
 
 /** Where `word` best matches: at its first place that starts a word, or else its first place. -1 if nowhere. */
 function bestPlace(folded: string, word: string): number {
@@ -24,12 +24,12 @@ function bestPlace(folded: string, word: string): number {
 }
 
 /** `typedLength` counts one separator between words, whichever the name uses. */
-const rankAtStart = ({ folded, ext }: IndexedDocument, typedLength: number) =>
-  typedLength === folded.length || typedLength === folded.length - ext.length - 1
+const rankAtStart = ({ folded, ext }: IndexedDocument, queryLength: number) =>
+  queryLength === folded.length || queryLength === folded.length - ext.length - 1
     ? WHOLE_NAME
     : START_OF_NAME;
 
-function rankOf(document: IndexedDocument, words: string[], typedLength: number): number {
+function rankOf(document: IndexedDocument, words: string[], queryLength: number): number {
   const { folded } = document;
   let startsName = false;
   let isInsideWord = false;
@@ -40,17 +40,17 @@ function rankOf(document: IndexedDocument, words: string[], typedLength: number)
     if (first === 0) startsName = true;
     else if (!startsWord(folded, first) && !startsWord(folded, bestPlace(folded, word))) isInsideWord = true;
   }
-  return isInsideWord ? INSIDE_WORD : startsName ? rankAtStart(document, typedLength) : START_OF_WORD;
+  return isInsideWord ? INSIDE_WORD : startsName ? rankAtStart(document, queryLength) : START_OF_WORD;
 }
 
 /**
  * The first `limit` documents whose names hold every typed word: best matches first, and otherwise in the
  * order given. Once enough are found, only a name that could rank higher is still read.
  */
-export function search(documents: Documents, typed: string, limit = Infinity): Documents {
-  const words = wordsOf(typed);
+export function search(documents: Documents, query: string, limit = Infinity): Documents {
+  const words = wordsOf(query);
   if (words.length === 0) return documents;
-  const typedLength = words.join(' ').length;
+  const queryLength = words.join(' ').length;
   const letters = letterBits(words.join(''));
   const initials = words.reduce((bits, word) => bits | initialBits(word[0]!), 0);
   const firsts = words.reduce((bits, word) => bits | firstBit(word), 0);
@@ -64,9 +64,9 @@ export function search(documents: Documents, typed: string, limit = Infinity): D
     if (worstWanted < INSIDE_WORD) {
       if ((document.initials & initials) !== initials) continue;
       if (worstWanted < START_OF_WORD && (document.first & firsts) === 0) continue;
-      if (worstWanted < START_OF_NAME && document.folded.length > typedLength + LONGEST_ENDING) continue;
+      if (worstWanted < START_OF_NAME && document.folded.length > queryLength + LONGEST_ENDING) continue;
     }
-    const rank = rankOf(document, words, typedLength);
+    const rank = rankOf(document, words, queryLength);
     if (rank === NO_MATCH || rank > worstWanted) continue;
     ranks[rank]!.push(document);
     wantedCount += 1;
@@ -81,8 +81,8 @@ export interface NamePart {
 }
 
 /** `name` cut into the parts that match what was typed and the parts between them. */
-export function highlight(name: string, typed: string): NamePart[] {
-  const words = wordsOf(typed);
+export function highlight(name: string, query: string): NamePart[] {
+  const words = wordsOf(query);
   if (words.length === 0) return [{ text: name, isMatch: false }];
   const folded = fold(name);
   const spans = words.map((word) => ({ start: bestPlace(folded, word), length: word.length }));
@@ -102,5 +102,5 @@ export function highlight(name: string, typed: string): NamePart[] {
 }
 
 /** For the few names that are not in the index. */
-export const nameMatches = (name: string, typed: string) =>
-  wordsOf(typed).every((word) => fold(name).includes(word));
+export const nameMatches = (name: string, query: string) =>
+  wordsOf(query).every((word) => fold(name).includes(word));

@@ -2,7 +2,7 @@ import { ALL_FORMATS } from '@/lib/formats/format';
 
 import type { Catalog } from './catalog';
 import type { IndexedDocument } from './document';
-import type { Marks } from './marks';
+import type { UserDataByPath } from './marks';
 import { KEPT_ORDERS, type KeptOrder, type SortPref } from './order';
 
 type Documents = readonly IndexedDocument[];
@@ -31,22 +31,26 @@ function byType(byName: Documents, sign: number): Documents {
   return ([] as IndexedDocument[]).concat(...(sign > 0 ? inOrder : inOrder.reverse()));
 }
 
-function byAccess(byName: Documents, marks: Marks, sign: number): Documents {
-  const accessedAt = (document: IndexedDocument) => marks.get(document.path)!.accessedAt!;
+function byAccess(byName: Documents, userData: UserDataByPath, sign: number): Documents {
+  const accessedAt = (document: IndexedDocument) => userData.get(document.path)!.accessedAt!;
   const opened: IndexedDocument[] = [];
   const neverOpened: IndexedDocument[] = [];
   for (let at = 0; at < byName.length; at += 1) {
     const document = byName[at]!;
-    (marks.get(document.path)?.accessedAt == null ? neverOpened : opened).push(document);
+    (userData.get(document.path)?.accessedAt == null ? neverOpened : opened).push(document);
   }
   opened.sort((a, b) => sign * (accessedAt(a) - accessedAt(b)) || KEPT_ORDERS.name.compare(a, b));
   return opened.concat(neverOpened);
 }
 
 /** Every listed document in the chosen order. `marks` matters only to the order by access. */
-export function sortedList({ orders }: Catalog, marks: Marks, { key, direction }: SortPref): Documents {
+export function sortedList(
+  { orders }: Catalog,
+  userData: UserDataByPath,
+  { key, direction }: SortPref,
+): Documents {
   const sign = direction === 'asc' ? 1 : -1;
   if (key === 'type') return byType(orders.name, sign);
-  if (key === 'accessed') return byAccess(orders.name, marks, sign);
+  if (key === 'accessed') return byAccess(orders.name, userData, sign);
   return sign > 0 ? orders[key] : falling(orders[key], key);
 }

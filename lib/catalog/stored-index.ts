@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
 import { ALL_CONTENTS } from '@/lib/formats/content';
-import { Pacer } from '@/lib/pacer';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 import { StoredList } from '@/lib/storage/stored-list';
 import { storedValue } from '@/lib/storage/stored-value';
+import { Pacer } from '@/lib/utils/pacer';
 
 import { isDocumentName, type StoredDocument } from './document';
-import type { Mark, Marks } from './marks';
+import type { UserData, UserDataByPath } from './marks';
 
 const paths = v.array(v.string());
 
@@ -56,14 +56,14 @@ const toStored = ({ path, sizeBytes, modifiedAt, content, foundIn }: StoredDocum
 export interface IndexChanges {
   documents?: readonly StoredDocument[];
   history?: ScanHistory;
-  marks?: Marks;
+  userData?: UserDataByPath;
 }
 
 /** The index, the marks and the scan history in the key-value store. docs/stored-data.md has the format. */
 export class StoredIndex {
   private readonly store: KeyValueStore;
   private readonly documents = new StoredList<StoredDocument>('index', documentSchema);
-  private readonly marks = new StoredList<Mark>('marks', markSchema);
+  private readonly userData = new StoredList<UserData>('marks', markSchema);
 
   constructor(store: KeyValueStore) {
     this.store = store;
@@ -74,20 +74,20 @@ export class StoredIndex {
   readDocuments = (onSlice: (slice: StoredDocument[]) => Promise<void>) =>
     this.documents.read(this.store, onSlice);
 
-  async readMarks() {
-    const marks = new Map<string, Mark>();
-    const condition = await this.marks.read(this.store, (slice) =>
-      slice.forEach((mark) => marks.set(mark.path, mark)),
+  async readUserData() {
+    const userData = new Map<string, UserData>();
+    const condition = await this.userData.read(this.store, (slice) =>
+      slice.forEach((mark) => userData.set(mark.path, mark)),
     );
-    return { marks, condition };
+    return { userData, condition };
   }
 
   /** Writes the given parts in one transaction. */
-  async write({ documents, history, marks }: IndexChanges): Promise<void> {
+  async write({ documents, history, userData }: IndexChanges): Promise<void> {
     const pacer = new Pacer();
     const lists = [];
     if (documents) lists.push(await this.documents.encode(documents, toStored, pacer));
-    if (marks) lists.push(await this.marks.encode([...marks.values()], (mark) => mark, pacer));
+    if (userData) lists.push(await this.userData.encode([...userData.values()], (mark) => mark, pacer));
     const pairs = lists.flatMap((list) => list.pairs);
     if (history) pairs.push(storedHistory.encode(history));
     if (pairs.length > 0) await this.store.setMany(pairs);

@@ -1,4 +1,4 @@
-import { CannotOpenError } from '@/lib/errors';
+import { CannotOpenError } from '@/lib/utils/errors';
 
 import { FORMATS, isFormat, type Category, type Format } from './format';
 

@@ -1,12 +1,12 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 
-import { CannotOpenError, protectedFile } from '@/lib/errors';
 import type { ByteSource } from '@/lib/files/file-system';
 import { extensionOf } from '@/lib/files/paths';
+import { CannotOpenError, protectedFile } from '@/lib/utils/errors';
 
-import { compoundRootNames } from './compound-root';
 import { mismatch, type Content } from './content';
 import { isFormat, type Format } from './format';
+import { compoundRootNames } from './ole/compound-root';
 
 const HEAD_BYTES = 4096;
 /** A zip lists its parts at its end. Most lists fit in the first size. */

@@ -17,7 +17,7 @@ export const imagesToPdf: Maker<'img2pdf' | 'scan'> = async (request, outputs, t
   const stem = `${kind === 'scan' ? 'Scan' : 'Images'} ${today()}`;
   await outputs.add({ stem, extension: 'pdf' }, new Uint8Array());
   for (const [index, { path }] of inputs.entries()) {
-    await work.pacer.breathe();
+    await work.pacer.yieldIfDue();
     await outputs.append(await naming(path, () => pages.add(path, edits[index] ?? NO_EDIT)));
     work.onProgress?.((index + 1) / inputs.length);
   }

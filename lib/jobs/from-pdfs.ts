@@ -1,10 +1,10 @@
-import type { Work } from '@/lib/pacer';
 import { imageBytes } from '@/lib/pdf/engine/engine';
 import { mergePdfs } from '@/lib/pdf/merge';
 import { openPdf } from '@/lib/pdf/open';
 import { chosenPages, parseRanges, rangeText } from '@/lib/pdf/ranges';
 import { splitterFor } from '@/lib/pdf/split';
-import { stageOf, turnOf, unlessCancelled } from '@/lib/stages';
+import type { Work } from '@/lib/utils/pacer';
+import { progressRange, progressStep, raceCancellation } from '@/lib/utils/progress';
 
 import { checkInputSize, naming, stemFor } from './inputs';
 import type { JobInput } from './job';
@@ -27,7 +27,7 @@ export const merge: Maker<'merge'> = async ({ inputs }, outputs, tools, work) =>
 export const split: Maker<'split'> = async ({ inputs, options }, outputs, tools, work) => {
   const input = inputs[0]!;
   await checkInputSize(tools.files, inputs);
-  const opened = await openInput(input, tools, stageOf(work, 0, 0.3));
+  const opened = await openInput(input, tools, progressRange(work, 0, 0.3));
   const pageCount = opened.document.getPageCount();
   const ranges =
     options.ranges === undefined
@@ -36,11 +36,11 @@ export const split: Maker<'split'> = async ({ inputs, options }, outputs, tools,
 
   const partOf = splitterFor(opened);
   for (const [index, range] of ranges.entries()) {
-    const turn = turnOf(stageOf(work, 0.3, 1), index, ranges.length);
+    const turn = progressStep(progressRange(work, 0.3, 1), index, ranges.length);
     const name = { stem: stemFor(input.path), suffix: `_${rangeText(range)}`, extension: 'pdf' };
     await outputs.add(name, await partOf(range, turn));
     turn.onProgress?.(1);
-    await work.pacer.breathe();
+    await work.pacer.yieldIfDue();
   }
 };
 
@@ -52,7 +52,7 @@ export const pdfToImages: Maker<'pdf2img'> = async ({ inputs, options }, outputs
     const pages = chosenPages(options.pages, pdf.pageCount);
     for (const [index, page] of pages.entries()) {
       const drawing = naming(path, () => pdf.render(page, { scale: dpi / POINTS_PER_INCH, format }));
-      const image = await unlessCancelled(drawing, work);
+      const image = await raceCancellation(drawing, work);
       await outputs.add({ stem: stemFor(path), suffix: `_${page}`, extension: format }, imageBytes(image));
       work.onProgress?.((index + 1) / pages.length);
     }

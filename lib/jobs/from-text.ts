@@ -1,12 +1,12 @@
 import { memorySource } from '@/lib/files/file-system';
-import { CannotOpenError } from '@/lib/errors';
 import { nameOf } from '@/lib/files/paths';
 import { formatToOpen } from '@/lib/formats/detect';
 import { FORMATS } from '@/lib/formats/format';
 import { readWord } from '@/lib/formats/word/read-word';
 import { textToPdf } from '@/lib/pdf/typeset/text-to-pdf';
 import { wordToPdf } from '@/lib/pdf/typeset/word-to-pdf';
-import { stageOf } from '@/lib/stages';
+import { CannotOpenError } from '@/lib/utils/errors';
+import { progressRange } from '@/lib/utils/progress';
 
 import { checkInputSize, naming, stemFor } from './inputs';
 import type { Maker } from './tools';
@@ -25,7 +25,11 @@ export const convertWord: Maker<'word2pdf'> = async ({ inputs }, outputs, { file
     const content = await files.readAll(path);
     const format = await formatToOpen(memorySource(content), nameOf(path));
     if (FORMATS[format].category !== 'word') throw new CannotOpenError('It is not a Word document.');
-    return wordToPdf(await readWord(content, format, stageOf(work, 0, 0.3)), fonts, stageOf(work, 0.3, 1));
+    return wordToPdf(
+      await readWord(content, format, progressRange(work, 0, 0.3)),
+      fonts,
+      progressRange(work, 0.3, 1),
+    );
   });
   await outputs.add({ stem: stemFor(path), extension: 'pdf' }, bytes);
 };

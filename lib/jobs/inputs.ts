@@ -1,7 +1,7 @@
 import { MAX_INPUT_MEGABYTES } from '@/constants/tool-limits';
-import { CannotOpenError, isKind, refused, UserError } from '@/lib/errors';
 import type { FileSystem } from '@/lib/files/file-system';
 import { nameOf, stemOf } from '@/lib/files/paths';
+import { CannotOpenError, isKind, refused, UserError } from '@/lib/utils/errors';
 
 import type { JobInput } from './job';
 

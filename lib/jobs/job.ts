@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import { MAX_IMAGES, MAX_MERGED_PAGES, MIN_MERGED_FILES } from '@/constants/tool-limits';
-import { messageOf, refused } from '@/lib/errors';
 import { chosenPages } from '@/lib/pdf/ranges';
+import { messageOf, refused } from '@/lib/utils/errors';
 
 const imageOptions = { pageSize: v.picklist(['a4', 'letter', 'fit']), margin: v.number() };
 const crop = v.object({ left: v.number(), top: v.number(), right: v.number(), bottom: v.number() });

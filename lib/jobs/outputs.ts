@@ -1,6 +1,6 @@
 import type { FileSystem } from '@/lib/files/file-system';
 import { freeName, nameKey, safeName, uniqueToken } from '@/lib/files/names';
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 /** Hidden, and of no type that a scan or a gallery would list. The editor's drafts are named otherwise. */
 const UNFINISHED = /^\.job-\w+\.partial$/;
@@ -43,7 +43,7 @@ export class Outputs {
   async publish({ pacer, onProgress }: Work): Promise<string[]> {
     const taken = new Set((await this.files.listNames(this.folder))?.map(nameKey));
     for (const [index, draft] of this.drafts.entries()) {
-      await pacer.breathe();
+      await pacer.yieldIfDue();
       const name = freeName(draft.stem, draft.extension, taken);
       await this.files.move(draft.path, `${this.folder}/${name}`);
       draft.path = `${this.folder}/${name}`;

@@ -1,7 +1,7 @@
-import { cancelled, isKind, messageOf } from '@/lib/errors';
 import { uniqueToken } from '@/lib/files/names';
-import { Pacer, type Work } from '@/lib/pacer';
-import { serial } from '@/lib/serial';
+import { cancelled, isKind, messageOf } from '@/lib/utils/errors';
+import { createMutex } from '@/lib/utils/mutex';
+import { Pacer, type Work } from '@/lib/utils/pacer';
 
 import type { Job, JobRequest } from './job';
 
@@ -11,7 +11,7 @@ const PROGRESS_STEP = 0.01;
 /** Runs jobs one at a time, in the order in which they came. */
 export class JobQueue {
   /** Runs other work between jobs. */
-  readonly inTurn = serial();
+  readonly inTurn = createMutex();
   private readonly cancellers = new Map<string, () => void>();
 
   constructor(private readonly onChange: (job: Job) => void = () => undefined) {}

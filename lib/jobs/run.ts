@@ -1,5 +1,5 @@
-import type { Work } from '@/lib/pacer';
-import { stageOf } from '@/lib/stages';
+import type { Work } from '@/lib/utils/pacer';
+import { progressRange } from '@/lib/utils/progress';
 
 import { imagesToPdf } from './from-images';
 import { merge, pdfToImages, split } from './from-pdfs';
@@ -28,8 +28,8 @@ export async function runJob<Kind extends JobKind>(
   checkInputCount(request.kind, request.inputs.length);
   const outputs = new Outputs(tools.files, folder);
   try {
-    await MAKERS[request.kind](request, outputs, tools, stageOf(work, 0, 0.9));
-    return await outputs.publish(stageOf(work, 0.9, 1));
+    await MAKERS[request.kind](request, outputs, tools, progressRange(work, 0, 0.9));
+    return await outputs.publish(progressRange(work, 0.9, 1));
   } catch (error) {
     await outputs.discard();
     throw error;

@@ -1,8 +1,8 @@
 import type { FileSystem } from '@/lib/files/file-system';
-import type { Work } from '@/lib/pacer';
 import type { RenderablePdf } from '@/lib/pdf/engine/engine';
 import type { FontSource } from '@/lib/pdf/fonts/shipped-font';
 import type { ImageTools } from '@/lib/pdf/images/redraw';
+import type { Work } from '@/lib/utils/pacer';
 
 import type { JobKind, JobRequest } from './job';
 import type { Outputs } from './outputs';

@@ -1,6 +1,6 @@
 import { checkMergedPages } from '@/lib/jobs/job';
-import type { Work } from '@/lib/pacer';
-import { stageOf, turnOf } from '@/lib/stages';
+import type { Work } from '@/lib/utils/pacer';
+import { progressRange, progressStep } from '@/lib/utils/progress';
 
 import type { OpenPdf, Protection } from './open';
 import { Assembly } from './pages/assembly';
@@ -17,13 +17,13 @@ export async function mergePdfs(
   const assembly = new Assembly();
   const protections: Protection[] = [];
   for (const [index, open] of inputs.entries()) {
-    const turn = turnOf(stageOf(work, 0, 0.7), index, inputs.length);
-    const opened = await open(stageOf(turn, 0, 0.7));
+    const turn = progressStep(progressRange(work, 0, 0.7), index, inputs.length);
+    const opened = await open(progressRange(turn, 0, 0.7));
     const source = new Source(opened.document);
     checkMergedPages(assembly.pageCount + source.pages.length);
     if (opened.protection) protections.push(opened.protection);
-    await assembly.add(source, source.pages, stageOf(turn, 0.7, 1));
+    await assembly.add(source, source.pages, progressRange(turn, 0.7, 1));
   }
   const protection = protections.find(({ needsPassword }) => needsPassword) ?? protections[0] ?? null;
-  return assembly.write(protection, stageOf(work, 0.7, 1));
+  return assembly.write(protection, progressRange(work, 0.7, 1));
 }

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { PDFName, PDFString } from 'pdf-lib';
 
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 import {
   HELVETICA,
   numberedDocument,

@@ -1,7 +1,7 @@
 import { PDFCatalog, PDFDict, PDFDocument, PDFRawStream, type PDFContext } from 'pdf-lib';
 
-import { parsing } from '@/lib/errors';
-import type { Work } from '@/lib/pacer';
+import { parsing } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 import { key } from './file/objects';
 import { arePagesWhole, mendPageTree } from './file/page-tree';

@@ -1,4 +1,4 @@
-import { CannotOpenError } from '@/lib/errors';
+import { CannotOpenError } from '@/lib/utils/errors';
 
 export class PasswordError extends CannotOpenError {
   readonly problem: 'needed' | 'wrong';

@@ -1,4 +1,4 @@
-import { refused } from '@/lib/errors';
+import { refused } from '@/lib/utils/errors';
 
 /** Pages count from 1, and both ends are included. */
 export interface PageRange {

@@ -1,5 +1,5 @@
-import type { Work } from '@/lib/pacer';
-import { stageOf } from '@/lib/stages';
+import type { Work } from '@/lib/utils/pacer';
+import { progressRange } from '@/lib/utils/progress';
 
 import type { OpenPdf } from './open';
 import { Assembly } from './pages/assembly';
@@ -11,7 +11,7 @@ export function splitterFor({ document, protection }: OpenPdf) {
   const source = new Source(document);
   return async ({ first, last }: PageRange, work: Work): Promise<Uint8Array> => {
     const assembly = new Assembly();
-    await assembly.add(source, source.pages.slice(first - 1, last), stageOf(work, 0, 0.5));
-    return assembly.write(protection, stageOf(work, 0.5, 1));
+    await assembly.add(source, source.pages.slice(first - 1, last), progressRange(work, 0, 0.5));
+    return assembly.write(protection, progressRange(work, 0.5, 1));
   };
 }

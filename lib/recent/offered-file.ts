@@ -1,5 +1,5 @@
-import { refused } from '@/lib/errors';
 import { isInside, nameOf } from '@/lib/files/paths';
+import { refused } from '@/lib/utils/errors';
 
 /** A file that the system picker or another app holds out. */
 export interface OfferedFile {

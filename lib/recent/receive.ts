@@ -1,12 +1,12 @@
 import { isDocumentName, type IndexedDocument } from '@/lib/catalog/document';
 import { indexFiles, type Library } from '@/lib/catalog/file-actions';
 import { covers } from '@/lib/catalog/scope';
-import { refused, isKind } from '@/lib/errors';
 import { fileSource } from '@/lib/files/file-system';
 import { nameKey, safeName, safeOfferedName, uniqueToken } from '@/lib/files/names';
 import { folderOf, isInside, nameOf } from '@/lib/files/paths';
 import { detectContent } from '@/lib/formats/detect';
 import { isFormat } from '@/lib/formats/format';
+import { refused, isKind } from '@/lib/utils/errors';
 
 import { sharedPathOf, unescaped, type OfferedFile, type SharedStorage } from './offered-file';
 import { readOriginalNote, writeOriginalNote, type DescribeOriginal } from './originals';

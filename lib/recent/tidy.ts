@@ -25,11 +25,11 @@ async function yieldToOriginal(
   );
   const original = await firstTwin(files, copy.path, candidates);
   if (!original) return false;
-  index.editMarks((marks) => {
-    const mark = marks.get(copy.path);
-    if (mark) handOver(marks, mark, original, index.history.generation);
+  index.editUserData((userData) => {
+    const mark = userData.get(copy.path);
+    if (mark) handOver(userData, mark, original, index.history.generation);
   });
-  await index.saveMarks();
+  await index.saveUserData();
   await removeCopy(library, copy.path);
   return true;
 }
@@ -37,7 +37,8 @@ async function yieldToOriginal(
 /** Keeps Recent free of duplicates and within its limits. Copies that are `inUse` are left alone. */
 export async function tidyRecent(library: Library, recentFolder: string, inUse: (path: string) => boolean) {
   const { index } = library;
-  const usedAt = ({ path, modifiedAt }: IndexedDocument) => index.marks.get(path)?.accessedAt ?? modifiedAt;
+  const usedAt = ({ path, modifiedAt }: IndexedDocument) =>
+    index.userData.get(path)?.accessedAt ?? modifiedAt;
   const copies = index.catalog.orders.name.filter(({ path }) => isInside(path, recentFolder));
 
   let keptFiles = 0;
@@ -45,7 +46,7 @@ export async function tidyRecent(library: Library, recentFolder: string, inUse: 
   for (const copy of copies.sort((a, b) => usedAt(b) - usedAt(a))) {
     const isFree = !inUse(copy.path);
     if (isFree && (await yieldToOriginal(library, copy, recentFolder))) continue;
-    if (index.marks.get(copy.path)?.isFavorite) continue;
+    if (index.userData.get(copy.path)?.isFavorite) continue;
     const isOverLimit =
       keptFiles >= MAX_RECENT_FILES || (keptFiles > 0 && keptBytes + copy.sizeBytes > MAX_RECENT_BYTES);
     if (isFree && isOverLimit) {

@@ -2,7 +2,7 @@ import { problemOf, type IndexedDocument } from '@/lib/catalog/document';
 import type { Library } from '@/lib/catalog/file-actions';
 import { fileSource } from '@/lib/files/file-system';
 import { detectContent } from '@/lib/formats/detect';
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 import { CALLS_AT_ONCE } from './walk';
 
@@ -41,7 +41,7 @@ export async function checkContent({ index, files }: Library, { pacer, onProgres
     for (let start = 0; start < unchecked.length; start += CALLS_AT_ONCE) {
       onProgress?.(start / unchecked.length);
       await Promise.all(unchecked.slice(start, start + CALLS_AT_ONCE).map(check));
-      pacer.rested();
+      pacer.resetTimer();
       if (Date.now() - shownAt < SHOW_EVERY_MS) continue;
       await showMismatched();
       shownAt = Date.now();

@@ -1,9 +1,9 @@
 import { isSameVersion, toDocument, type FoundFile, type IndexedDocument } from '@/lib/catalog/document';
 import type { DocumentIndex } from '@/lib/catalog/document-index';
 import { followMoves } from '@/lib/catalog/follow-moves';
-import { markOfPresentFile, type Mark } from '@/lib/catalog/marks';
+import { markOfPresentFile, type UserData } from '@/lib/catalog/marks';
 import { covers, isAtOrUnderAny, type Scope } from '@/lib/catalog/scope';
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 
 import type { WalkResult } from './walk';
 
@@ -60,7 +60,7 @@ export class Findings {
   endEarly(): Promise<void> {
     return this.index.exclusively(async () => {
       await this.show();
-      this.index.editMarks((marks) => this.refreshMarks(marks));
+      this.index.editUserData((userData) => this.refreshMarks(userData));
       this.index.changedDuringScan = null;
     });
   }
@@ -82,11 +82,11 @@ export class Findings {
       );
 
       const volumes = [...new Set([...scope.volumes, ...(index.history.covered?.volumes ?? [])])];
-      await pacer.breathe();
-      index.editMarks((marks) => {
-        this.refreshMarks(marks);
-        const lost = [...marks.values()].filter(({ path }) => isGone(path));
-        followMoves(marks, {
+      await pacer.yieldIfDue();
+      index.editUserData((userData) => {
+        this.refreshMarks(userData);
+        const lost = [...userData.values()].filter(({ path }) => isGone(path));
+        followMoves(userData, {
           lost,
           vanished,
           documents: present,
@@ -111,10 +111,10 @@ export class Findings {
   }
 
   /** A file seen in this scan has not moved, so nothing found up to now can be it under another name. */
-  private refreshMarks(marks: Map<string, Mark>): void {
-    for (const mark of marks.values()) {
+  private refreshMarks(userData: Map<string, UserData>): void {
+    for (const mark of userData.values()) {
       const document = this.seen.has(mark.path) && this.index.byPath.get(mark.path);
-      if (document) marks.set(mark.path, markOfPresentFile(document, mark, this.index.history.generation));
+      if (document) userData.set(mark.path, markOfPresentFile(document, mark, this.index.history.generation));
     }
   }
 }

@@ -1,6 +1,6 @@
 import { extensionOf, stemOf } from '@/lib/files/paths';
 import { isFormat } from '@/lib/formats/format';
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 const MEDIA_EXTENSIONS = new Set(
   (

@@ -1,7 +1,7 @@
 import type { Library } from '@/lib/catalog/file-actions';
-import { isKind } from '@/lib/errors';
 import { folderOf } from '@/lib/files/paths';
-import type { Pacer } from '@/lib/pacer';
+import { isKind } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { checkContent } from './check-content';
 import { Findings } from './findings';
@@ -74,7 +74,7 @@ async function listDocuments(library: Library, options: ScanOptions): Promise<Sc
 
     // Access or a card may have gone midway, and what was not found there then means nothing.
     await mount(library, options);
-    pacer.rested();
+    pacer.resetTimer();
     const volumes = scope.volumes.filter((volume) => index.scope.volumes.includes(volume));
     await findings.endWhole({ ...scope, volumes }, result);
     return shared?.every((volume) => result.unread.has(volume)) ? 'nothing-readable' : 'done';

@@ -1,11 +1,11 @@
 import { isDocumentName, type FoundFile } from '@/lib/catalog/document';
 import { isAtOrUnderAny, type Scope } from '@/lib/catalog/scope';
-import { isKind } from '@/lib/errors';
 import type { FileInfo, FileSystem } from '@/lib/files/file-system';
 import { nameKey } from '@/lib/files/names';
 import { folderOf, nameOf } from '@/lib/files/paths';
 import { removeAbandonedPartials } from '@/lib/files/save-new';
-import type { Pacer } from '@/lib/pacer';
+import { isKind } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { AliasFinder } from './aliases';
 import { planFolder } from './folder-plan';
@@ -45,7 +45,7 @@ export async function walk({ files, scope, knownFolders, pacer, onFound }: WalkO
     for (let start = 0; start < names.length; start += CALLS_AT_ONCE) {
       const paths = names.slice(start, start + CALLS_AT_ONCE).map((name) => `${folder}/${name}`);
       const answers = await Promise.all(paths.map((path) => files.stat(path)));
-      pacer.rested();
+      pacer.resetTimer();
       answers.forEach((entry, at) => (entry ? entries.push(entry) : unread.add(paths[at]!)));
     }
     return entries;
@@ -68,8 +68,8 @@ export async function walk({ files, scope, knownFolders, pacer, onFound }: WalkO
       : await statEach(folder, plan.documents);
     if (!plan.listsEverything) await pacer.each(new Set([...plan.others, ...knownHere]), enter);
     // Turning a large folder's answer into objects took a stretch of its own.
-    if (entries.length > LARGE_FOLDER) await pacer.breathe();
-    else pacer.rested();
+    if (entries.length > LARGE_FOLDER) await pacer.yieldIfDue();
+    else pacer.resetTimer();
 
     const found: FoundFile[] = [];
     const doubtful: string[] = [];
@@ -99,7 +99,7 @@ export async function walk({ files, scope, knownFolders, pacer, onFound }: WalkO
     const listings = await Promise.all(
       folders.map(({ path }) => files.listNames(path).catch(skipUnread(path))),
     );
-    pacer.rested();
+    pacer.resetTimer();
     for (const [at, folder] of folders.entries()) {
       const names = listings[at];
       if (names) await visit(folder, names).catch(skipUnread(folder.path));

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import type { KeyValueStore, Pair } from './key-value-store';
 import { storedValue } from './stored-value';
@@ -70,7 +70,7 @@ export class StoredList<T> {
     const slices: string[] = [];
     for (let start = 0; start < items.length; start += SLICE_ITEMS) {
       slices.push(...toSlices(items.slice(start, start + SLICE_ITEMS).map(toStored)));
-      await pacer.breathe();
+      await pacer.yieldIfDue();
     }
     const keys = this.sliceKeys(0, slices.length);
     const pairs = [

@@ -1,6 +1,6 @@
-import { missingFile } from '@/lib/errors';
 import { fileSource } from '@/lib/files/file-system';
 import { createEngine, type RenderablePdf } from '@/lib/pdf/engine/engine';
+import { missingFile } from '@/lib/utils/errors';
 
 import { fileSystem } from '../file-system';
 import { loadEnginePage } from './page';

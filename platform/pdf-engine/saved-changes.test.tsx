@@ -3,12 +3,12 @@ import { act } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib';
 import { create } from 'react-test-renderer';
 
+import { runsOn } from '@/lib/editor-state/changes';
+import { noteMark, signatureMark, textMark } from '@/lib/editor-state/new-marks';
+import { PageFrame } from '@/lib/editor-state/page-frame';
+import { beginTouch } from '@/lib/editor-state/touches';
 import { memorySource } from '@/lib/files/file-system';
 import { textEditOf } from '@/lib/pdf/edit/edit-op';
-import { runsOn } from '@/lib/pdf/editor/changes';
-import { noteMark, signatureMark, textMark } from '@/lib/pdf/editor/new-marks';
-import { PageFrame } from '@/lib/pdf/editor/page-frame';
-import { beginTouch } from '@/lib/pdf/editor/touches';
 import { imageBytes } from '@/lib/pdf/engine/engine';
 import { formOf, opened, pagePdf } from '@/testing/fixtures/edited-pdfs';
 import { boxDistance, pdfOfPng } from '@/testing/ink';

@@ -2,8 +2,8 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@/constants/pdf-view-limits';
 import { palette, space } from '@/constants/theme';
-import { clamp } from '@/lib/clamp';
 import type { RenderablePdf } from '@/lib/pdf/engine/engine';
+import { clamp } from '@/lib/utils/clamp';
 
 import { PagePicture } from './page-picture.web';
 import { watchPinch } from './pinch.web';

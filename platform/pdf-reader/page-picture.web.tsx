@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { font, palette, space } from '@/constants/theme';
-import { isKind } from '@/lib/errors';
 import type { RenderablePdf } from '@/lib/pdf/engine/engine';
+import { isKind } from '@/lib/utils/errors';
 
 /** A page that is only scrolled past, or is still being pinched, is not drawn. */
 const SETTLE_MS = 60;

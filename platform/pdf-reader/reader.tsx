@@ -4,9 +4,9 @@ import Pdf, { type PdfRef } from 'react-native-pdf';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@/constants/pdf-view-limits';
 import { palette, space } from '@/constants/theme';
-import { damagedFile, rawMessage } from '@/lib/errors';
 import { toFileUri } from '@/lib/files/paths';
 import { PasswordError } from '@/lib/pdf/password-error';
+import { damagedFile, rawMessage } from '@/lib/utils/errors';
 
 import type { PdfReaderProps } from './types';
 

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import { messageOf, rawMessage } from '@/lib/errors';
+import { messageOf, rawMessage } from '@/lib/utils/errors';
 import { bootDevice } from '@/stand-in/device';
 
 import { usageError, type Verb } from './verb';

@@ -14,6 +14,7 @@ const SOURCES = [
   'platform',
   'plugins',
   'scripts',
+  'services',
   'stand-in',
   'stores',
 ];

@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { refused } from '@/lib/utils/errors';
 import { bootDevice } from '@/stand-in/device';
 import { openLibrary } from '@/stores/library';
 import { useNotices } from '@/stores/notices';
 import { loadSettings } from '@/stores/settings';
-import { refused } from '@/lib/errors';
 
 import { absolutePath } from './verb';
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { refused } from '@/lib/errors';
+import { refused } from '@/lib/utils/errors';
 
 /** What each file in verbs/ exports. `run` gets the words after the verb and returns what to print. */
 export interface Verb {

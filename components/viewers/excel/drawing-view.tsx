@@ -7,7 +7,7 @@ import { Caption } from '@/components/ui/text';
 import { palette, space } from '@/constants/theme';
 import type { Grid } from '@/lib/formats/excel/grid/grid';
 import type { Drawing } from '@/lib/formats/excel/model';
-import { pictureUri } from '@/lib/formats/picture';
+import { pictureUri } from '@/lib/formats/pictures/picture';
 
 import { mirrorOf } from './cells';
 import { sheetColors } from './sheet-colors';

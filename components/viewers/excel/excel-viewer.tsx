@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Opening } from '@/components/viewers/opening';
+import { useDocumentModel } from '@/components/viewers/use-document-model';
 import type { ViewerProps } from '@/components/viewers/viewer-props';
 import { ZoomButtons } from '@/components/viewers/zoom-buttons';
 import { border, palette } from '@/constants/theme';
-import { useDocumentModel } from '@/hooks/use-document-model';
 import { readExcel } from '@/lib/formats/excel/read-excel';
 
 import { SheetTabs } from './sheet-tabs';

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Opening } from '@/components/viewers/opening';
-import { CannotOpenError } from '@/lib/errors';
 import { rangeOf } from '@/lib/formats/excel/grid/grid';
 import type { SheetTab } from '@/lib/formats/excel/model';
 import { CANNOT_OPEN_SHEET } from '@/lib/formats/excel/workbook';
+import { CannotOpenError } from '@/lib/utils/errors';
 
 import { CellBar } from './cell-bar';
 import { SheetGrid } from './sheet-grid';

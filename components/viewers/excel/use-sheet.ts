@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { type Grid, layOut } from '@/lib/formats/excel/grid/grid';
 import type { Sheet, SheetTab } from '@/lib/formats/excel/model';
 import { regionOf } from '@/lib/formats/excel/region';
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 
 interface SheetState {
   /** Until `isComplete`, only the top of the sheet. */

@@ -2,10 +2,10 @@ import fs from 'node:fs';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { passwordInUse } from '@/components/pdf/passwords';
 import { pdfViews } from '@/stand-in/modules/react-native-pdf';
 import { webViewPages } from '@/stand-in/modules/react-native-webview';
 import { useLibrary } from '@/stores/library';
-import { passwordInUse } from '@/stores/pdf-passwords';
 import { numberedPdf, withPassword } from '@/testing/fixtures/viewed-pdfs';
 import { bootPhone } from '@/testing/phone';
 import { findRow, press, renderApp } from '@/testing/render-app';
@@ -36,7 +36,7 @@ test('acceptance check 5: zoom is capped at 500%, and the indicator shows "n / 1
   expect(await screen.findByText('7 / 10')).toBeOnTheScreen();
   // A second load would have reset the zoom.
   expect(view).toMatchObject({ zoom: 5, page: 7, loads: 1 });
-  await waitFor(() => expect(useLibrary.getState().marks.get(path).pageCount).toBe(10));
+  await waitFor(() => expect(useLibrary.getState().userData.get(path).pageCount).toBe(10));
   expect(webViewPages().size).toBe(0);
 });
 

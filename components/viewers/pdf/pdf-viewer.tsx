@@ -5,20 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { EDITOR_MODES } from '@/components/editor/modes';
 import { PageIndicator } from '@/components/pdf/page-indicator';
 import { PasswordPrompt } from '@/components/pdf/password-prompt';
+import { sharePassword } from '@/components/pdf/passwords';
 import { Toolbar, ToolbarItem } from '@/components/pdf/toolbar';
 import { goBack } from '@/components/ui/screen';
 import { palette, space } from '@/constants/theme';
-import { share } from '@/hooks/open-file';
-import { useReadablePath } from '@/hooks/use-readable-path';
 import { useRouteParam } from '@/hooks/use-route-param';
 import { PasswordError } from '@/lib/pdf/password-error';
 import { PdfReader } from '@/platform/pdf-reader/reader';
 import type { PdfReaderHandle } from '@/platform/pdf-reader/types';
+import { share } from '@/services/open-file';
 import { recordPageCount } from '@/stores/library';
-import { sharePassword } from '@/stores/pdf-passwords';
 
 import { Opening } from '../opening';
 import type { ViewerProps } from '../viewer-props';
+import { useReadablePath } from './use-readable-path';
 
 /** One try at opening the file. The first has no password. */
 interface Attempt {

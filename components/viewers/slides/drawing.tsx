@@ -3,7 +3,7 @@ import { PixelRatio, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Image, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { MAX_DRAWING_PIXELS } from '@/constants/slides-limits';
-import { uncropped } from '@/lib/formats/office/crop';
+import { uncropped } from '@/lib/formats/pictures/crop';
 import { radians } from '@/lib/formats/slides/geometry/pen';
 import type { Deck, Frame, GradientFill, Outline, PictureFill, ShapeItem } from '@/lib/formats/slides/model';
 

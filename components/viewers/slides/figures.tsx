@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { font, palette } from '@/constants/theme';
-import { useInTurn } from '@/hooks/use-in-turn';
-import { uncropped } from '@/lib/formats/office/crop';
+import { uncropped } from '@/lib/formats/pictures/crop';
 import type { Frame, PictureItem, PictureLoader, PlaceholderItem } from '@/lib/formats/slides/model';
+
+import { useInTurn } from './use-in-turn';
 
 const LABEL_POINTS = 20;
 const UNDRAWN_PICTURE = 'Picture or object';

@@ -1,9 +1,8 @@
 import type { TextStyle } from 'react-native';
 
-import { familyOf } from '@/lib/formats/office/font-family';
+import { runAppearance } from '@/components/viewers/run-appearance';
 import type { Run } from '@/lib/formats/slides/model';
-
-import { runLook } from '../run-look';
+import { familyOf } from '@/lib/formats/typography/font-family';
 
 /**
  * A phone has none of a deck's fonts. Type is scaled by how wide the deck's font runs beside the phone's,
@@ -19,7 +18,7 @@ const WIDTHS: [RegExp, number][] = [
 export function drawnRun(run: Run, shrink: number): { text: string; style: TextStyle } {
   const width = WIDTHS.find(([names]) => names.test(run.font))?.[1] ?? 1;
   // Text views have no tab stops, so a tab is one wide space.
-  const { text, style } = runLook(run.text.replace(/\t/g, '\u2003'), {
+  const { text, style } = runAppearance(run.text.replace(/\t/g, '\u2003'), {
     ...run,
     family: familyOf(run.font),
     size: run.size * shrink * width,

@@ -9,12 +9,12 @@ import {
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { fontSize, palette } from '@/constants/theme';
-import { useInTurn } from '@/hooks/use-in-turn';
-import { CannotOpenError, messageOf } from '@/lib/errors';
 import type { Deck } from '@/lib/formats/slides/model';
+import { CannotOpenError, messageOf } from '@/lib/utils/errors';
 
 import { DrawnSlideView } from './drawn-slide';
 import { ListedSlideView } from './listed-slide';
+import { useInTurn } from './use-in-turn';
 
 interface SlidePageProps {
   deck: Deck;

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
-import { clamp } from '@/lib/clamp';
 import type { Deck } from '@/lib/formats/slides/model';
+import { clamp } from '@/lib/utils/clamp';
 
 import { SlidePage } from './slide-page';
 

@@ -1,5 +1,5 @@
 import { EmptyState } from '@/components/ui/empty-state';
-import { useDocumentModel } from '@/hooks/use-document-model';
+import { useDocumentModel } from '@/components/viewers/use-document-model';
 import { readSlides } from '@/lib/formats/slides/read-slides';
 
 import { Opening } from '../opening';

@@ -3,11 +3,11 @@ import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 
 import { Label } from '@/components/ui/text';
 import { border, palette, space } from '@/constants/theme';
-import { useInTurn } from '@/hooks/use-in-turn';
 import type { Deck } from '@/lib/formats/slides/model';
 
 import { DrawnSlideView } from './drawn-slide';
 import { ListedSlideView } from './listed-slide';
+import { useInTurn } from './use-in-turn';
 
 const PICTURE_WIDTH = 96;
 const PICTURE_HEIGHT = 60;

@@ -29,7 +29,7 @@ export function EncodingDialog({ chosen, onChoose, onDismiss }: EncodingDialogPr
     <Dialog
       title="Encoding"
       onDismiss={onDismiss}
-      actions={<Button compact look="plain" label="Cancel" onPress={onDismiss} />}
+      actions={<Button compact variant="plain" label="Cancel" onPress={onDismiss} />}
     >
       {GROUPS.map((group) => (
         <ChoiceGroup<Encoding | typeof AUTOMATIC>

@@ -46,7 +46,7 @@ export function TextToolbar({ encoding, chosenEncoding, onChooseEncoding, childr
         />
         <Button
           compact
-          look="outlined"
+          variant="outlined"
           label={name}
           description={`Encoding: ${name}`}
           onPress={() => setChoosing(true)}

@@ -6,17 +6,17 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { LONG_TEXT_BYTES, TEXT_STEP_BYTES } from '@/constants/text-limits';
 import { palette, space } from '@/constants/theme';
-import { usePassages } from '@/hooks/use-passages';
-import { clamp } from '@/lib/clamp';
 import { fileSource } from '@/lib/files/file-system';
 import type { Encoding } from '@/lib/formats/text/encodings';
 import { TextFile } from '@/lib/formats/text/text-file';
+import { clamp } from '@/lib/utils/clamp';
 import { fileSystem } from '@/platform/file-system';
 import { loadTextStyle, useTextStyle } from '@/stores/text-style';
 
 import { Opening } from '../opening';
 import type { ViewerProps } from '../viewer-props';
 import { PositionControls, TextToolbar } from './text-toolbar';
+import { usePassages } from './use-passages';
 
 const LINE_SPACING = 1.4;
 
@@ -62,7 +62,7 @@ export default function TextViewer({ path, sizeBytes, onFailure }: ViewerProps) 
           start > 0 ? (
             <Button
               compact
-              look="plain"
+              variant="plain"
               icon="expand-less"
               label="Earlier text"
               onPress={() => jumpTo(start - TEXT_STEP_BYTES)}

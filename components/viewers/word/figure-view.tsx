@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Caption } from '@/components/ui/text';
 import { palette, space } from '@/constants/theme';
-import { uncropped } from '@/lib/formats/office/crop';
-import { pictureUri } from '@/lib/formats/picture';
+import { uncropped } from '@/lib/formats/pictures/crop';
+import { pictureUri } from '@/lib/formats/pictures/picture';
 import type { Figure } from '@/lib/formats/word/model';
 
 import { type Frame, LINE_COLOR } from './frame';

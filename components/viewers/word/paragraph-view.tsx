@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 
-import { clamp } from '@/lib/clamp';
 import type { Paragraph } from '@/lib/formats/word/model';
+import { clamp } from '@/lib/utils/clamp';
 
 import { PictureView } from './figure-view';
 import { type Frame, LINE_COLOR } from './frame';

@@ -1,7 +1,6 @@
+import { runAppearance } from '@/components/viewers/run-appearance';
 import { inkOn } from '@/lib/formats/word/colors';
 import type { ParagraphLayout, Run } from '@/lib/formats/word/model';
-
-import { runLook } from '../run-look';
 
 /** A title that fills a page's width would not fit one word on a phone, so sizes past this grow less. */
 const LARGE_TEXT_PT = 18;
@@ -16,9 +15,9 @@ function tabText({ tabs }: ParagraphLayout): string {
 
 export function shownRun({ text, style }: Run, layout: ParagraphLayout, scale: number, shading?: string) {
   const spaced = text.replace(/\t+/g, style.underline ? '\u2003'.repeat(4) : tabText(layout));
-  const look = runLook(spaced, { ...style, size: shownSize(style.sizePt) * scale });
+  const appearance = runAppearance(spaced, { ...style, size: shownSize(style.sizePt) * scale });
   return {
-    ...look,
-    style: { ...look.style, color: inkOn(style, shading), backgroundColor: style.highlight },
+    ...appearance,
+    style: { ...appearance.style, color: inkOn(style, shading), backgroundColor: style.highlight },
   };
 }

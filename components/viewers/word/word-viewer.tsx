@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Label } from '@/components/ui/text';
+import { useDocumentModel } from '@/components/viewers/use-document-model';
 import { border, palette, space } from '@/constants/theme';
 import { WORD_ZOOM_STEPS } from '@/constants/word-limits';
-import { useDocumentModel } from '@/hooks/use-document-model';
 import { readWord } from '@/lib/formats/word/read-word';
 import { type ScreenItem, screenItems } from '@/lib/formats/word/screen-items';
 

@@ -1,4 +1,4 @@
-import type { Picture } from '@/lib/formats/picture';
+import type { Picture } from '@/lib/formats/pictures/picture';
 
 import type { Drawing, DrawingContent, Edges } from './model';
 

@@ -1,5 +1,5 @@
-import type { Picture } from '@/lib/formats/picture';
-import type { Work } from '@/lib/pacer';
+import type { Picture } from '@/lib/formats/pictures/picture';
+import type { Work } from '@/lib/utils/pacer';
 
 export interface Workbook {
   /** In tab order, without the sheets that the author hid. */

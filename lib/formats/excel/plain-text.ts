@@ -1,5 +1,5 @@
-import { CannotOpenError } from '@/lib/errors';
-import type { Work } from '@/lib/pacer';
+import { CannotOpenError } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 import { cellName } from './cell-address';
 import { CellDisplay } from './display';

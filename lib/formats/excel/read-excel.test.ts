@@ -4,7 +4,7 @@ import path from 'node:path';
 import * as fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 
-import { openCompoundFile } from '@/lib/formats/compound-file';
+import { openCompoundFile } from '@/lib/formats/ole/compound-file';
 import { newWork, openWorkbook, shownText } from '@/testing/excel';
 import { convertedToXls } from '@/testing/fixtures/xls';
 import { budgetXlsx, ledgerXlsx } from '@/testing/fixtures/xlsx';

@@ -1,6 +1,6 @@
-import { parsing } from '@/lib/errors';
 import type { Format } from '@/lib/formats/format';
-import type { Work } from '@/lib/pacer';
+import { parsing } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 import type { Workbook } from './model';
 import { readXls } from './xls/read-xls';

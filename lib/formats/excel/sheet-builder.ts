@@ -1,5 +1,5 @@
 import { MAX_SHEET_CELLS, MAX_SHEET_COLUMNS, MAX_SHEET_ROWS } from '@/constants/excel-limits';
-import { CannotOpenError, damagedFile } from '@/lib/errors';
+import { CannotOpenError, damagedFile } from '@/lib/utils/errors';
 
 import {
   type CellRange,

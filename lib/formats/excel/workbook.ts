@@ -1,4 +1,4 @@
-import { damagedFile, parsing } from '@/lib/errors';
+import { damagedFile, parsing } from '@/lib/utils/errors';
 
 import type { SheetTab, Workbook } from './model';
 

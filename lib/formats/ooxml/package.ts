@@ -1,10 +1,10 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import { MAX_STREAMED_PART_BYTES, MAX_WHOLE_PART_BYTES } from '@/constants/office-limits';
-import { CannotOpenError, damagedFile, protectedFile } from '@/lib/errors';
-import { isCompoundFile, openCompoundFile } from '@/lib/formats/compound-file';
-import { type Picture, pictureFrom } from '@/lib/formats/picture';
-import type { Work } from '@/lib/pacer';
+import { isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
+import { type Picture, pictureFrom } from '@/lib/formats/pictures/picture';
+import { CannotOpenError, damagedFile, protectedFile } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 import { attribute, children, parseXml, type XmlElement, type XmlOptions } from './xml';
 import { zipEntries, type ZipEntry } from './zip';
@@ -100,7 +100,7 @@ export class OfficePackage {
       if ((await onText(decoder.decode(piece, { stream: true }))) === false) return;
       done += piece.length;
       if (done - reported > entry.sizeBytes / 100) work.onProgress?.((reported = done) / entry.sizeBytes);
-      await work.pacer.breathe();
+      await work.pacer.yieldIfDue();
     }
   }
 

@@ -1,7 +1,7 @@
 import { parse } from 'txml/txml';
 
 import { MAX_XML_DEPTH } from '@/constants/office-limits';
-import { CannotOpenError, damagedFile } from '@/lib/errors';
+import { CannotOpenError, damagedFile } from '@/lib/utils/errors';
 
 /** `tagName` has no prefix. Read attributes with `attribute`, since theirs are kept. */
 export interface XmlElement {

@@ -1,8 +1,8 @@
 import { buf as crc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
-import { damagedFile, protectedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/binary';
+import { dataViewOf } from '@/lib/utils/bytes';
+import { damagedFile, protectedFile } from '@/lib/utils/errors';
 
 export interface ZipEntry {
   name: string;
@@ -76,7 +76,7 @@ function* unpack(
 
 /** Reads the directory only: fflate's own readers either unpack an entry in one go or scan the whole file. */
 export function zipEntries(bytes: Uint8Array): ZipEntry[] {
-  const view = viewOf(bytes);
+  const view = dataViewOf(bytes);
   const decoder = new TextDecoder();
   const entries: ZipEntry[] = [];
   let next = directoryStart(view);

@@ -1,4 +1,4 @@
-import { formatNumber } from '@/lib/formats/office/number-formats';
+import { formatNumber } from '@/lib/formats/typography/list-numbering';
 
 /** By the start of a scheme's name, such as `romanUcParenR`. */
 const NUMBER_FORMATS = Object.entries({

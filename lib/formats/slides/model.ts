@@ -1,5 +1,5 @@
-import type { Crop } from '@/lib/formats/office/crop';
-import type { Script } from '@/lib/formats/office/scripts';
+import type { Crop } from '@/lib/formats/pictures/crop';
+import type { Script } from '@/lib/formats/typography/superscript';
 
 // What a presentation looks like once it is read. Lengths are in points and angles in degrees, clockwise.
 

@@ -1,5 +1,5 @@
 import { PICTURE_CACHE_CHARACTERS } from '@/constants/slides-limits';
-import { type Picture, pictureUri } from '@/lib/formats/picture';
+import { type Picture, pictureUri } from '@/lib/formats/pictures/picture';
 
 import type { PictureLoader } from './model';
 

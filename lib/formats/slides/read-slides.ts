@@ -1,6 +1,6 @@
 import { KEPT_SLIDES, MAX_SLIDES } from '@/constants/slides-limits';
-import { CannotOpenError, parsing } from '@/lib/errors';
 import type { Format } from '@/lib/formats/format';
+import { CannotOpenError, parsing } from '@/lib/utils/errors';
 
 import type { Deck, Slide } from './model';
 import { readPpt } from './ppt/read-ppt';

@@ -8,7 +8,7 @@ import { encodeText, logLine, makeLog, SENTENCES } from '@/testing/fixtures/text
 import { runOnHermes, testOnHermes } from '@/testing/hermes';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 
-import { splitPassages } from './passages';
+import { splitPassages } from './chunks';
 import { readPlainText } from './plain-text';
 import { TextFile } from './text-file';
 

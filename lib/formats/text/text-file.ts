@@ -1,6 +1,6 @@
 import { TEXT_RANGE_BYTES, TEXT_SAMPLE_BYTES } from '@/constants/text-limits';
-import { CannotOpenError } from '@/lib/errors';
 import type { ByteSource } from '@/lib/files/file-system';
+import { CannotOpenError } from '@/lib/utils/errors';
 
 import { rangeDecoder } from './decoder';
 import { detectEncoding } from './detect-encoding';

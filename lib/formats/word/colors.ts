@@ -1,4 +1,4 @@
-import { channelsOf, colorFrom } from '@/lib/color';
+import { channelsOf, colorFrom } from '@/lib/utils/color';
 
 import type { TextStyle } from './model';
 

@@ -1,6 +1,6 @@
 import { PDFDocument, StandardFonts } from 'pdf-lib';
 
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 import { docx, paragraph, run, table } from '@/testing/fixtures/word-docx';
 
 import { fitColumns } from './column-widths';

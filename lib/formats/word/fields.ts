@@ -1,4 +1,4 @@
-import { unicodeText } from '@/lib/formats/office/symbols';
+import { unicodeText } from '@/lib/formats/typography/symbols';
 
 import type { Run } from './model';
 

@@ -1,5 +1,5 @@
-import { clamp } from '@/lib/clamp';
-import type { Crop } from '@/lib/formats/office/crop';
+import type { Crop } from '@/lib/formats/pictures/crop';
+import { clamp } from '@/lib/utils/clamp';
 
 import type { Figure } from './model';
 

@@ -1,5 +1,5 @@
-import { clamp } from '@/lib/clamp';
-import { unicodeText } from '@/lib/formats/office/symbols';
+import { unicodeText } from '@/lib/formats/typography/symbols';
+import { clamp } from '@/lib/utils/clamp';
 
 import { Fields } from './fields';
 import { type ParagraphFormat, PLAIN_LAYOUT, type RunFormat, TextStyles } from './formatting';

@@ -1,5 +1,5 @@
-import { clamp } from '@/lib/clamp';
-import { familyOf } from '@/lib/formats/office/font-family';
+import { familyOf } from '@/lib/formats/typography/font-family';
+import { clamp } from '@/lib/utils/clamp';
 
 import type { ParagraphLayout, TextStyle } from './model';
 

@@ -1,5 +1,5 @@
-import { formatNumber } from '@/lib/formats/office/number-formats';
-import { bulletText, unicodeText } from '@/lib/formats/office/symbols';
+import { formatNumber } from '@/lib/formats/typography/list-numbering';
+import { bulletText, unicodeText } from '@/lib/formats/typography/symbols';
 
 import type { ParagraphFormat, RunFormat } from './formatting';
 

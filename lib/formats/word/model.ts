@@ -1,7 +1,7 @@
-import type { Crop } from '@/lib/formats/office/crop';
-import type { FontFamily } from '@/lib/formats/office/font-family';
-import type { Script } from '@/lib/formats/office/scripts';
-import type { Picture } from '@/lib/formats/picture';
+import type { Crop } from '@/lib/formats/pictures/crop';
+import type { Picture } from '@/lib/formats/pictures/picture';
+import type { FontFamily } from '@/lib/formats/typography/font-family';
+import type { Script } from '@/lib/formats/typography/superscript';
 
 // A DOC or DOCX file with its styles, numbering and fields resolved. Lengths are in points, colours `#rrggbb`.
 

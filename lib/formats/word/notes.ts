@@ -1,4 +1,4 @@
-import { formatNumber } from '@/lib/formats/office/number-formats';
+import { formatNumber } from '@/lib/formats/typography/list-numbering';
 
 import type { Block } from './model';
 

@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/clamp';
+import { clamp } from '@/lib/utils/clamp';
 
 import { A4_PAGE, type PageSetup, type Running } from './model';
 

@@ -3,9 +3,9 @@ import fs from 'node:fs';
 import * as fc from 'fast-check';
 import { strToU8 } from 'fflate';
 
-import { CannotOpenError } from '@/lib/errors';
-import { Pacer } from '@/lib/pacer';
 import { wordToPdf } from '@/lib/pdf/typeset/word-to-pdf';
+import { CannotOpenError } from '@/lib/utils/errors';
+import { Pacer } from '@/lib/utils/pacer';
 import { letter } from '@/testing/fixtures/word-doc';
 import { REPORT, zipped } from '@/testing/fixtures/word-docx';
 import { runOnHermes, testOnHermes } from '@/testing/hermes';

@@ -1,6 +1,6 @@
 import type { PDFPageLeaf } from 'pdf-lib';
 
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { interpretPage } from './content/interpret';
 import type { PageContent } from './content/model';

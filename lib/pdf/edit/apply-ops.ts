@@ -1,6 +1,6 @@
 import type { PDFDict, PDFObject, PDFPageLeaf, PDFRef } from 'pdf-lib';
 
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { key } from '../file/objects';
 import type { FontSource } from '../fonts/shipped-font';

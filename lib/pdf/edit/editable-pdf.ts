@@ -1,4 +1,4 @@
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 import type { Box, EditablePage, EditOp, TextEditOp } from './edit-op';
 

@@ -2,7 +2,7 @@
 // background would hide any mark. It moves into the page, beneath the marks, and the field stays a field.
 import { PDFBool, PDFDict, PDFRawStream, PDFRef, type PDFObject } from 'pdf-lib';
 
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { dictAt, hasName, key } from '../file/objects';
 import { interpretAppearance } from './content/interpret';

@@ -1,8 +1,8 @@
 import { PDFDict, PDFRef, type PDFDocument, type PDFPageLeaf } from 'pdf-lib';
 
 import { REMEMBERED_PAGES } from '@/constants/pdf-edit-limits';
-import { refused, UserError } from '@/lib/errors';
-import { Pacer, type Work } from '@/lib/pacer';
+import { refused, UserError } from '@/lib/utils/errors';
+import { Pacer, type Work } from '@/lib/utils/pacer';
 
 import { dictAt, itemsAt, key } from '../file/objects';
 import type { FontSource } from '../fonts/shipped-font';
@@ -123,7 +123,7 @@ class OpenDocument implements EditablePdf {
     const draft = new Draft(this.source.document);
     for (const page of new Set(ops.map((op) => op.page))) {
       await this.applyTo(draft, page, ops, work.pacer);
-      await work.pacer.breathe();
+      await work.pacer.yieldIfDue();
     }
     await emptyUndrawnForms(draft, work.pacer);
     return savePdf({ document: draft.document, protection: this.source.protection }, work);

@@ -1,4 +1,4 @@
-import { refused } from '@/lib/errors';
+import { refused } from '@/lib/utils/errors';
 
 import { drawnForm } from '../fonts/shipped-font';
 import { textEditOf, type TextEditOp } from './edit-op';

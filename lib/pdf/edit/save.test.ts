@@ -1,6 +1,6 @@
 import { PDFDocument } from 'pdf-lib';
 
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 import { opened, pagePdf } from '@/testing/fixtures/edited-pdfs';
 import { numberedPdf, showing, streamOf } from '@/testing/fixtures/tool-pdfs';
 import { boxDistance, inkBox } from '@/testing/ink';

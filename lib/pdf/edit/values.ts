@@ -2,8 +2,8 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { PDFHexString, PDFName, PDFNumber, PDFRawStream, PDFString, type PDFDict } from 'pdf-lib';
 
-import { clamp } from '@/lib/clamp';
-import { channelsOf } from '@/lib/color';
+import { clamp } from '@/lib/utils/clamp';
+import { channelsOf } from '@/lib/utils/color';
 
 import { decodedContents, itemsAt, key } from '../file/objects';
 import { bytesOf, textOf } from '../file/syntax';

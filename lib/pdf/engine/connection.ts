@@ -1,6 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { cancelled, damagedFile, refused } from '../../errors';
+import { cancelled, damagedFile, refused } from '@/lib/utils/errors';
+
 import type { ByteSource } from '../../files/file-system';
 import { PasswordError } from '../password-error';
 import type { Commands, Input, Output, ToApp, ToPage } from './protocol';

@@ -1,8 +1,8 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import { MAX_RENDER_PIXELS, MAX_RENDER_SIDE } from '@/constants/pdf-view-limits';
+import { damagedFile } from '@/lib/utils/errors';
 
-import { damagedFile } from '../../errors';
 import type { ByteSource } from '../../files/file-system';
 import { Connection, type LoadPage } from './connection';
 import type { ImageFormat, PageGeometry, Region } from './protocol';

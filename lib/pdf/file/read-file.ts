@@ -1,6 +1,6 @@
 import { PDFContext, PDFDict, PDFName, PDFNumber, PDFRawStream, PDFRef, type PDFObject } from 'pdf-lib';
 
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 import { ObjectReader } from './object-reader';
 import { decodedContents, hasName, key, numberAt } from './objects';
@@ -115,7 +115,7 @@ export async function readFile(bytes: Uint8Array, { pacer, onProgress }: Work): 
     }
     if (pacer.due) {
       onProgress?.(reader.at / bytes.length);
-      await pacer.breathe();
+      await pacer.yieldIfDue();
     }
   }
   file.isIntact &&= hasEnded;
@@ -155,6 +155,6 @@ export async function settleObjects(file: PdfFile, { pacer }: Work): Promise<voi
     } catch {
       file.isIntact = false;
     }
-    if (pacer.due) await pacer.breathe();
+    if (pacer.due) await pacer.yieldIfDue();
   }
 }

@@ -11,8 +11,8 @@ import {
   type PDFObject,
 } from 'pdf-lib';
 
-import { joined } from '@/lib/binary';
-import type { Pacer, Work } from '@/lib/pacer';
+import { concatBytes } from '@/lib/utils/bytes';
+import type { Pacer, Work } from '@/lib/utils/pacer';
 
 import { hasName, isText } from './objects';
 import { bytesOf } from './syntax';
@@ -173,7 +173,7 @@ export class FileWriter {
       }
       if (pacer.due) {
         onProgress?.(Math.min(1, this.written / context.largestObjectNumber));
-        await pacer.breathe();
+        await pacer.yieldIfDue();
       }
     }
   }
@@ -184,7 +184,7 @@ export class FileWriter {
     this.reference(ref);
     await this.putNumbered();
     for (const released of this.numbered.slice(before)) this.context.delete(released);
-    return joined(this.pieces.splice(0));
+    return concatBytes(this.pieces.splice(0));
   }
 
   /** The rest of the file. */
@@ -198,7 +198,7 @@ export class FileWriter {
     await this.putNumbered();
     if (this.pack.length > 0) await this.putPack();
     this.putCrossReferences(trailer);
-    return joined(this.pieces);
+    return concatBytes(this.pieces);
   }
 }
 

@@ -1,4 +1,4 @@
-import { refused } from '@/lib/errors';
+import { refused } from '@/lib/utils/errors';
 
 import { TrueTypeFont, type CharacterMap } from './true-type';
 

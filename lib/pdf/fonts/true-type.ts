@@ -1,4 +1,4 @@
-import { viewOf } from '@/lib/binary';
+import { dataViewOf } from '@/lib/utils/bytes';
 
 /** Gives the glyph of a character code, or 0 where the font has none. */
 export type CharacterMap = (code: number) => number;
@@ -41,12 +41,12 @@ export class TrueTypeFont {
   private readonly tables = new Map<string, DataView>();
 
   constructor(bytes: Uint8Array) {
-    const view = viewOf(bytes);
+    const view = dataViewOf(bytes);
     for (let index = 0; index < view.getUint16(4); index += 1) {
       const record = 12 + 16 * index;
       const start = view.getUint32(record + 8);
       const tag = String.fromCharCode(...bytes.subarray(record, record + 4));
-      this.tables.set(tag, viewOf(bytes.subarray(start, start + view.getUint32(record + 12))));
+      this.tables.set(tag, dataViewOf(bytes.subarray(start, start + view.getUint32(record + 12))));
     }
   }
 

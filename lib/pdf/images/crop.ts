@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/clamp';
+import { clamp } from '@/lib/utils/clamp';
 
 import type { Crop, ImageEdit } from './redraw';
 

@@ -1,9 +1,9 @@
 import { PDFContext, type PDFRef } from 'pdf-lib';
 
 import { MAX_IMAGE_EDGE } from '@/constants/tool-limits';
-import { parsing } from '@/lib/errors';
-import { pictureFrom } from '@/lib/formats/picture';
-import type { Pacer } from '@/lib/pacer';
+import { pictureFrom } from '@/lib/formats/pictures/picture';
+import { parsing } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { FileWriter } from '../file/write-file';
 import type { EmbeddableImage } from './image';

@@ -1,6 +1,6 @@
 import type { PDFContext, PDFRef } from 'pdf-lib';
 
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 /** A picture whose pixels can go into a PDF without being drawn again. Nothing else of its file goes in. */
 export interface EmbeddableImage {

@@ -1,4 +1,4 @@
-import { joined, viewOf } from '@/lib/binary';
+import { concatBytes, dataViewOf } from '@/lib/utils/bytes';
 
 import { hasAt } from '../file/syntax';
 import { deviceColors, imageEntries, type EmbeddableImage } from './image';
@@ -13,7 +13,7 @@ const FIRST_NOTE = 0xe0;
 const ORIENTATION_TAG = 0x0112;
 
 function orientationIn(tiff: Uint8Array): number {
-  const view = viewOf(tiff);
+  const view = dataViewOf(tiff);
   const isLittleEndian = hasAt(tiff, 0, 'II');
   const directory = tiff.length < 8 ? Infinity : view.getUint32(4, isLittleEndian);
   const count = directory + 2 > tiff.length ? 0 : view.getUint16(directory, isLittleEndian);
@@ -36,7 +36,7 @@ function endOfScan(bytes: Uint8Array, start: number): number {
 
 /** Null for a JPEG that must be drawn again, such as one in CMYK or without its end. */
 export function readJpeg(bytes: Uint8Array): EmbeddableImage | null {
-  const view = viewOf(bytes);
+  const view = dataViewOf(bytes);
   const kept = [bytes.subarray(0, 2)];
   const profile: Uint8Array[] = [];
   let frame: DataView | undefined;
@@ -53,7 +53,7 @@ export function readJpeg(bytes: Uint8Array): EmbeddableImage | null {
     const body = bytes.subarray(at + 4, at + 2 + view.getUint16(at + 2));
     const end = kind === SCAN ? endOfScan(bytes, at + 4 + body.length) : at + 4 + body.length;
     if (kind < FIRST_NOTE || kind === ADOBE) kept.push(bytes.subarray(at, end));
-    if (FRAMES.includes(kind) && body.length >= 6) frame = viewOf(body);
+    if (FRAMES.includes(kind) && body.length >= 6) frame = dataViewOf(body);
     if (kind === EXIF && hasAt(body, 0, 'Exif\0')) orientation ??= orientationIn(body.subarray(6));
     if (kind === PROFILE && hasAt(body, 0, 'ICC_PROFILE\0')) profile.push(body.subarray(14));
     at = end;
@@ -72,10 +72,10 @@ export function readJpeg(bytes: Uint8Array): EmbeddableImage | null {
     async embed(context) {
       const hasProfile = profile[0] && hasAt(profile[0], 16, channels === 1 ? 'GRAY' : 'RGB ');
       const ColorSpace = hasProfile
-        ? ['ICCBased', context.register(context.stream(joined(profile), { N: channels }))]
+        ? ['ICCBased', context.register(context.stream(concatBytes(profile), { N: channels }))]
         : deviceColors(channels);
       const entries = { ...imageEntries(width, height, bits), Filter: 'DCTDecode', ColorSpace };
-      return context.register(context.stream(joined(kept), entries));
+      return context.register(context.stream(concatBytes(kept), entries));
     },
   };
 }

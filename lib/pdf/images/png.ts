@@ -2,8 +2,8 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { Unzlib } from 'fflate';
 import { PDFHexString, type PDFContext, type PDFObject } from 'pdf-lib';
 
-import { joined, viewOf } from '@/lib/binary';
-import type { Pacer } from '@/lib/pacer';
+import { concatBytes, dataViewOf } from '@/lib/utils/bytes';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { textOf } from '../file/syntax';
 import { deviceColors, imageEntries, type EmbeddableImage } from './image';
@@ -21,7 +21,7 @@ const PNG_PREDICTOR = 15;
 function chunksOf(bytes: Uint8Array): Map<string, Uint8Array[]> {
   const chunks = new Map<string, Uint8Array[]>();
   for (let at = SIGNATURE_BYTES; at + 8 <= bytes.length && !chunks.has('IEND');) {
-    const end = at + 8 + viewOf(bytes).getUint32(at);
+    const end = at + 8 + dataViewOf(bytes).getUint32(at);
     const name = textOf(bytes, at + 4, at + 8);
     const body = bytes.subarray(at + 8, end);
     if (!chunks.get(name)?.push(body)) chunks.set(name, [body]);
@@ -43,7 +43,7 @@ async function everyRow(pixels: Pixels, pacer: Pacer, visit: (row: Uint8Array, y
   const { deflated, width, height, colors } = pixels;
   const rowBytes = 1 + width * (colors + 1);
   let inflated: Uint8Array = new Uint8Array();
-  const inflater = new Unzlib((piece) => (inflated = joined([inflated, piece])));
+  const inflater = new Unzlib((piece) => (inflated = concatBytes([inflated, piece])));
   for (let y = 0, read = 0; y < height;) {
     if (inflated.length >= rowBytes) {
       if (!visit(inflated.subarray(0, rowBytes), y++)) return false;
@@ -53,7 +53,7 @@ async function everyRow(pixels: Pixels, pacer: Pacer, visit: (row: Uint8Array, y
     } else {
       throw new Error('Rows are missing');
     }
-    if (pacer.due) await pacer.breathe();
+    if (pacer.due) await pacer.yieldIfDue();
   }
   return true;
 }
@@ -97,7 +97,7 @@ export function readPng(bytes: Uint8Array): EmbeddableImage | null {
   const parts = chunks.get('IDAT');
   if (header?.length !== 13 || !parts || !chunks.has('IEND') || chunks.has('tRNS')) return null;
 
-  const [width, height] = [viewOf(header).getUint32(0), viewOf(header).getUint32(4)];
+  const [width, height] = [dataViewOf(header).getUint32(0), dataViewOf(header).getUint32(4)];
   const [bits = 0, kind = 0, , , isInterlaced] = header.subarray(8);
   if (
     isInterlaced ||
@@ -107,7 +107,7 @@ export function readPng(bytes: Uint8Array): EmbeddableImage | null {
   )
     return null;
   const colors = kind & HAS_COLOR && kind !== INDEXED ? 3 : 1;
-  const pixels = { deflated: joined(parts), width, height, colors };
+  const pixels = { deflated: concatBytes(parts), width, height, colors };
 
   function put(context: PDFContext, rows: Uint8Array, Colors: number, SMask?: PDFObject) {
     const ColorSpace =

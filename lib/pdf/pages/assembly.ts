@@ -1,6 +1,6 @@
 import { PDFContext, type PDFDict, type PDFRef } from 'pdf-lib';
 
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 import { writeFile, type Protection } from '../file/write-file';
 import { addAttachments } from './attachments';
@@ -33,7 +33,7 @@ export class Assembly {
       this.pages.push(copier.page(page, this.pageTree));
       if (pacer.due) {
         onProgress?.((this.pages.length - before) / pages.length);
-        await pacer.breathe();
+        await pacer.yieldIfDue();
       }
     }
 

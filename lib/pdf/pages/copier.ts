@@ -10,7 +10,7 @@ import {
   type PDFObject,
 } from 'pdf-lib';
 
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { dictAt, itemsAt, key } from '../file/objects';
 import type { Source } from './source';
@@ -152,7 +152,7 @@ export class Copier {
   async finish(pacer: Pacer): Promise<void> {
     for (let next = this.waiting.pop(); next; next = this.waiting.pop()) {
       this.target.assign(next[1], this.copy(next[0]));
-      if (pacer.due) await pacer.breathe();
+      if (pacer.due) await pacer.yieldIfDue();
     }
   }
 }

@@ -1,8 +1,8 @@
 // AES is @noble's, which on Hermes is about five times as fast as the fork's.
 import { cbc } from '@noble/ciphers/aes';
 
-import { joined } from '@/lib/binary';
-import type { Pacer } from '@/lib/pacer';
+import { concatBytes } from '@/lib/utils/bytes';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { bytesOf } from '../file/syntax';
 import { md5, rc4 } from './fork';
@@ -25,9 +25,9 @@ export async function paced({ input, next, finish }: Conversion, pacer: Pacer): 
   const pieces = [];
   for (let start = 0; start < input.length; start += PIECE_BYTES) {
     pieces.push(next(input.subarray(start, start + PIECE_BYTES)));
-    if (pacer.due) await pacer.breathe();
+    if (pacer.due) await pacer.yieldIfDue();
   }
-  return finish(joined(pieces));
+  return finish(concatBytes(pieces));
 }
 
 export const wholeBlocks = (key: Uint8Array, vector: Uint8Array = new Uint8Array(BLOCK_BYTES)) =>
@@ -37,7 +37,7 @@ export function objectKey(method: Method, fileKey: Uint8Array, number: number, g
   if (method === 'aes-256') return fileKey;
   const place = Uint8Array.of(number, number >> 8, number >> 16, generation, generation >> 8);
   const salt = bytesOf(method === 'aes-128' ? 'sAlT' : '');
-  return md5(joined([fileKey, place, salt])).subarray(0, Math.min(fileKey.length + 5, 16));
+  return md5(concatBytes([fileKey, place, salt])).subarray(0, Math.min(fileKey.length + 5, 16));
 }
 
 /** Some programs write no padding. */
@@ -71,12 +71,12 @@ export function encryption(method: Method, key: Uint8Array, bytes: Uint8Array): 
   const firstVector = crypto.getRandomValues(new Uint8Array(BLOCK_BYTES));
   let vector: Uint8Array = firstVector;
   return {
-    input: joined([bytes, new Uint8Array(paddingBytes).fill(paddingBytes)]),
+    input: concatBytes([bytes, new Uint8Array(paddingBytes).fill(paddingBytes)]),
     next(piece) {
       const encrypted = wholeBlocks(key, vector).encrypt(piece);
       vector = encrypted.subarray(-BLOCK_BYTES);
       return encrypted;
     },
-    finish: (encrypted) => joined([firstVector, encrypted]),
+    finish: (encrypted) => concatBytes([firstVector, encrypted]),
   };
 }

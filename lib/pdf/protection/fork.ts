@@ -1,10 +1,10 @@
 // The only module that uses @cantoo/pdf-lib, and only for passwords and RC4. Its parser spoils decrypted
 // strings and its writer leaves strings in the clear. The files are named by path because the package's
 // one entry would bring a second whole PDF library into the app.
-import { rawMessage } from '@/lib/errors';
+import { rawMessage } from '@/lib/utils/errors';
+import PDFContext from '@/node_modules/@cantoo/pdf-lib/cjs/core/PDFContext';
 import * as ciphers from '@/node_modules/@cantoo/pdf-lib/cjs/core/crypto';
 import PDFObjectParser from '@/node_modules/@cantoo/pdf-lib/cjs/core/parser/PDFObjectParser';
-import PDFContext from '@/node_modules/@cantoo/pdf-lib/cjs/core/PDFContext';
 
 import { bytesOf } from '../file/syntax';
 

@@ -9,8 +9,8 @@ import {
   type PDFObject,
 } from 'pdf-lib';
 
-import { CannotOpenError } from '@/lib/errors';
-import type { Pacer, Work } from '@/lib/pacer';
+import { CannotOpenError } from '@/lib/utils/errors';
+import type { Pacer, Work } from '@/lib/utils/pacer';
 
 import { dictAt, hasName, isText, itemsAt, key, numberAt } from '../file/objects';
 import type { PdfFile } from '../file/read-file';
@@ -129,7 +129,7 @@ export async function unlock(file: PdfFile, password: string, { pacer }: Work): 
     } else {
       entry[1] = withClearStrings(object, decryptString);
     }
-    if (pacer.due) await pacer.breathe();
+    if (pacer.due) await pacer.yieldIfDue();
   }
   context.trailerInfo.Encrypt = undefined;
   return protectionFrom(dict, lock, coversMetadata);

@@ -3,8 +3,8 @@
 import { sha256, sha384, sha512 } from '@noble/hashes/sha2';
 import type { PDFDict } from 'pdf-lib';
 
-import { joined } from '@/lib/binary';
-import type { Pacer } from '@/lib/pacer';
+import { concatBytes } from '@/lib/utils/bytes';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { bytesAt } from '../file/objects';
 import { textOf } from '../file/syntax';
@@ -14,14 +14,14 @@ const DIGESTS = [sha256, sha384, sha512];
 const MAX_PASSWORD_BYTES = 127;
 
 async function hardenedHash(password: Uint8Array, salt: Uint8Array, extra: Uint8Array, pacer: Pacer) {
-  let hash = sha256(joined([password, salt, extra]));
+  let hash = sha256(concatBytes([password, salt, extra]));
   for (let round = 0, lastByte = 0; round < 64 || lastByte > round - 32; round += 1) {
-    const repeated = joined(Array(64).fill(joined([password, hash, extra])));
+    const repeated = concatBytes(Array(64).fill(concatBytes([password, hash, extra])));
     const encrypted = wholeBlocks(hash.subarray(0, 16), hash.subarray(16, 32)).encrypt(repeated);
     const sum = encrypted.subarray(0, 16).reduce((total, byte) => total + byte, 0);
     hash = DIGESTS[sum % 3]!(encrypted);
     lastByte = encrypted.at(-1)!;
-    if (pacer.due) await pacer.breathe();
+    if (pacer.due) await pacer.yieldIfDue();
   }
   return hash.subarray(0, 32);
 }

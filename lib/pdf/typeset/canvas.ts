@@ -1,8 +1,8 @@
 import type { PDFRef } from 'pdf-lib';
 
-import { channelsOf } from '@/lib/color';
-import { uncropped } from '@/lib/formats/office/crop';
+import { uncropped } from '@/lib/formats/pictures/crop';
 import type { Figure } from '@/lib/formats/word/model';
+import { channelsOf } from '@/lib/utils/color';
 
 import { drawnForm, type ShippedFont } from '../fonts/shipped-font';
 import type { Faces } from './faces';

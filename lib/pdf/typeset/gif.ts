@@ -20,13 +20,13 @@ export function readGif(bytes: Uint8Array): EmbeddableImage | null {
       const pixels = new Uint8Array(width * height * 4);
       const [color, alpha] = [new Uint8Array(width * height * 3), new Uint8Array(width * height)];
       reader.decodeAndBlitFrameRGBA(0, pixels);
-      await pacer.breathe();
+      await pacer.yieldIfDue();
       for (let pixel = 0; pixel < alpha.length; pixel++) {
         for (let channel = 0; channel < 3; channel++)
           color[pixel * 3 + channel] = pixels[pixel * 4 + channel]!;
         alpha[pixel] = pixels[pixel * 4 + 3]!;
       }
-      await pacer.breathe();
+      await pacer.yieldIfDue();
       const put = (samples: Uint8Array, channels: number, more = {}) => {
         const entries = {
           ...imageEntries(width, height, 8),

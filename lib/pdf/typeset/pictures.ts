@@ -1,8 +1,8 @@
 import type { PDFDocument, PDFRef } from 'pdf-lib';
 
-import { isKind } from '@/lib/errors';
-import type { Picture } from '@/lib/formats/picture';
-import type { Pacer } from '@/lib/pacer';
+import type { Picture } from '@/lib/formats/pictures/picture';
+import { isKind } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { readJpeg } from '../images/jpeg';
 import { readPng } from '../images/png';

@@ -1,7 +1,7 @@
 import { PLAIN_LAYOUT, TextStyles } from '@/lib/formats/word/formatting';
 import type { Block } from '@/lib/formats/word/model';
 import { pageSetup } from '@/lib/formats/word/page-setup';
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 import type { FontSource } from '../fonts/shipped-font';
 import { PAPER, type Paper } from '../paper';

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import * as fc from 'fast-check';
 
 import { readWord } from '@/lib/formats/word/read-word';
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 import { letter } from '@/testing/fixtures/word-doc';
 import {
   cell,

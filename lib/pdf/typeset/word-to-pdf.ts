@@ -2,8 +2,8 @@ import { zlibSync } from 'fflate';
 import { PDFDocument, PDFName, PDFPageLeaf, type PDFRef } from 'pdf-lib';
 
 import type { Block, Figure, WordDocument } from '@/lib/formats/word/model';
-import type { Work } from '@/lib/pacer';
-import { stageOf } from '@/lib/stages';
+import type { Work } from '@/lib/utils/pacer';
+import { progressRange } from '@/lib/utils/progress';
 
 import { bytesOf } from '../file/syntax';
 import type { FontSource } from '../fonts/shipped-font';
@@ -34,7 +34,7 @@ async function layOut(
       paginator.add(strip);
       if (!work.pacer.due) continue;
       work.onProgress?.(done / total);
-      await work.pacer.breathe();
+      await work.pacer.yieldIfDue();
     }
   }
 
@@ -68,7 +68,7 @@ export async function wordToPdf(model: WordDocument, fonts: FontSource, work: Wo
   // Placeholders are labelled in this face.
   faces.fontFor({});
   const pictures = new Set<Figure['load']>();
-  const pages = await layOut(model, { faces, pictures }, stageOf(work, 0, 0.4));
+  const pages = await layOut(model, { faces, pictures }, progressRange(work, 0, 0.4));
 
   const document = await PDFDocument.create({ updateMetadata: false });
   const embedded = new Map<Figure['load'], PDFRef | null>();
@@ -77,7 +77,7 @@ export async function wordToPdf(model: WordDocument, fonts: FontSource, work: Wo
   for (const load of pictures) {
     embedded.set(load, await embedPicture(document, load(), pacer));
     report(embedded.size);
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
 
   const fontRefs = Object.fromEntries([...faces.embedded].map(([face, font]) => [face, font.ref]));
@@ -87,7 +87,7 @@ export async function wordToPdf(model: WordDocument, fonts: FontSource, work: Wo
     page.draw(canvas, pages.length);
     addPage(document, page, canvas, sharedFonts);
     report(pictures.size + index);
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
-  return savePdf({ document, protection: null }, stageOf(work, 0.95, 1));
+  return savePdf({ document, protection: null }, progressRange(work, 0.95, 1));
 }

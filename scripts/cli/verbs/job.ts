@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
 
-import { refused } from '@/lib/errors';
 import { parseOptions, type JobKind } from '@/lib/jobs/job';
 import { JobQueue } from '@/lib/jobs/queue';
 import { runJob } from '@/lib/jobs/run';
+import { refused } from '@/lib/utils/errors';
 import { jobTools } from '@/platform/job-tools';
 
 import { absolutePath, usageError } from '../verb';

@@ -11,8 +11,8 @@ import { usageError } from '../verb';
 
 export const usage = `list --state DIR [--search TEXT] [--sort ${SORT_KEYS.join('|')}:asc|desc]`;
 
-function parseSort(typed: string): SortPref {
-  const [name, direction = 'asc'] = typed.split(':');
+function parseSort(query: string): SortPref {
+  const [name, direction = 'asc'] = query.split(':');
   const key = SORT_KEYS.find((each) => each === name);
   if (!key || (direction !== 'asc' && direction !== 'desc')) throw usageError(usage);
   return { key, direction };
@@ -23,8 +23,8 @@ export async function run(args: string[]): Promise<string> {
   const { values } = parseArgs({ args, options: { state: text, search: text, sort: text } });
   if (!values.state) throw usageError(usage);
 
-  const { catalog, marks } = (await startApp(values.state)).index;
+  const { catalog, userData } = (await startApp(values.state)).index;
   const sort = values.sort ? parseSort(values.sort) : useSettings.getState().sort;
-  const documents = search(sortedList(catalog, marks, sort), values.search ?? '');
-  return JSON.stringify(documents.map((document) => toFileEntry(document, marks)));
+  const documents = search(sortedList(catalog, userData, sort), values.search ?? '');
+  return JSON.stringify(documents.map((document) => toFileEntry(document, userData)));
 }

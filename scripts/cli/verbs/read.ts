@@ -1,11 +1,11 @@
 import { parseArgs } from 'node:util';
 
-import { missingFile, refused } from '@/lib/errors';
 import { fileSource } from '@/lib/files/file-system';
 import { nameOf } from '@/lib/files/paths';
 import { formatToOpen } from '@/lib/formats/detect';
 import { FORMATS } from '@/lib/formats/format';
-import { Pacer } from '@/lib/pacer';
+import { missingFile, refused } from '@/lib/utils/errors';
+import { Pacer } from '@/lib/utils/pacer';
 import { fileSystem } from '@/platform/file-system';
 
 import { absolutePath, usageError } from '../verb';

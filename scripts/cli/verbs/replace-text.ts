@@ -5,7 +5,7 @@ import { saveNewFile } from '@/lib/files/save-new';
 import { FONT_NOTICE } from '@/lib/pdf/edit/edit-op';
 import { openForEditing } from '@/lib/pdf/edit/open';
 import { replacementOf } from '@/lib/pdf/edit/replace-text';
-import { editedStem } from '@/lib/pdf/editor/save-edited';
+import { editedStem } from '@/lib/pdf/edit/save-edited';
 import { fileSystem } from '@/platform/file-system';
 import { pdfFonts } from '@/platform/pdf-fonts';
 

@@ -44,5 +44,5 @@ fs.writeFileSync(
   `<!doctype html><html lang="en"><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}"><title>PDF engine</title><body>
 <script id="resources" type="text/plain">${zip}</script>
-<script>${bundle('scripts/generate/pdf-engine/page/index.ts').text}</script></body></html>`,
+<script>${bundle('platform/pdf-engine/webview/index.ts').text}</script></body></html>`,
 );

@@ -3,8 +3,8 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { rawMessage } from '@/lib/errors';
 import { fromFileUri } from '@/lib/files/paths';
+import { rawMessage } from '@/lib/utils/errors';
 
 import { nativeCall, rejection } from '../../bridge';
 import { device, onEachBoot, PACKAGE_NAME } from '../../device';

@@ -1,4 +1,4 @@
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { firstAtLeast } from '../sorted';
 
@@ -21,7 +21,7 @@ export class Axis {
     const starts = new Float64Array(count + 1);
     for (let index = 0; index < count; index++) {
       starts[index + 1] = starts[index]! + Math.round(sizeOf(index));
-      if (index % SIZES_PER_CLOCK_CHECK === 0 && pacer.due) await pacer.breathe();
+      if (index % SIZES_PER_CLOCK_CHECK === 0 && pacer.due) await pacer.yieldIfDue();
     }
     return new Axis(starts);
   }

@@ -1,4 +1,4 @@
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 
 import { PLAIN_STYLE } from '../model';
 import { SheetBuilder } from '../sheet-builder';

@@ -1,6 +1,6 @@
 import { MAX_SHEET_COLUMNS, MAX_SHEET_ROWS } from '@/constants/excel-limits';
-import { clamp } from '@/lib/clamp';
-import type { Pacer } from '@/lib/pacer';
+import { clamp } from '@/lib/utils/clamp';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { CellDisplay } from '../display';
 import {

@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/clamp';
+import { clamp } from '@/lib/utils/clamp';
 
 import { type CellStyle, type Font, POINTS_PER_DIGIT } from '../model';
 

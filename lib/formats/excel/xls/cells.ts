@@ -1,5 +1,5 @@
-import { viewOf } from '@/lib/binary';
 import { obsoleteFile } from '@/lib/formats/content';
+import { dataViewOf } from '@/lib/utils/bytes';
 
 import { type CellValue, PLAIN_STYLE } from '../model';
 import type { SharedTables, SheetBuilder } from '../sheet-builder';
@@ -67,7 +67,7 @@ export function cellReader(record: Records, sheet: SheetBuilder, { strings, styl
       const value = record.uint8();
       return record.uint8() ? errorValue(value) : value !== 0;
     },
-    [FORMULA]: () => formulaResult(viewOf(record.bytes(8))),
+    [FORMULA]: () => formulaResult(dataViewOf(record.bytes(8))),
   };
   const readers = new Map(Object.entries(valueReaders).map(([type, read]) => [Number(type), read]));
   readers

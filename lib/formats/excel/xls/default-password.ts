@@ -2,9 +2,9 @@ import { utf16fromString } from '@exodus/bytes/utf16.js';
 import { md5, sha1 } from '@noble/hashes/legacy';
 import { concatBytes } from '@noble/hashes/utils';
 
-import { protectedFile } from '@/lib/errors';
-import { startsWith, viewOf } from '@/lib/binary';
-import type { Work } from '@/lib/pacer';
+import { startsWith, dataViewOf } from '@/lib/utils/bytes';
+import { protectedFile } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 import { BOF, BOUNDSHEET, FILEPASS } from './records';
 
@@ -51,8 +51,8 @@ function excel97Scheme(info: Uint8Array, password: Uint8Array): Scheme {
 }
 
 function cryptoApiScheme(info: Uint8Array, password: Uint8Array): Scheme {
-  const keyBytes = viewOf(info).getUint32(30, true) / 8 || 5;
-  const rest = info.subarray(14 + viewOf(info).getUint32(10, true));
+  const keyBytes = dataViewOf(info).getUint32(30, true) / 8 || 5;
+  const rest = info.subarray(14 + dataViewOf(info).getUint32(10, true));
   const base = sha1(concatBytes(rest.subarray(4, 20), password));
   const padding = new Uint8Array(keyBytes === 5 ? 11 : 0);
   return {
@@ -74,10 +74,10 @@ export async function unlock(stream: Uint8Array, info: Uint8Array, work: Work): 
   const clear = new Uint8Array(stream.length);
   for (let at = 0; at < stream.length; at += BLOCK_BYTES) {
     clear.set(rc4(keyFor(at / BLOCK_BYTES), stream.subarray(at, at + BLOCK_BYTES)), at);
-    if (work.pacer.due) await work.pacer.breathe();
+    if (work.pacer.due) await work.pacer.yieldIfDue();
   }
   // Headers, a few records and each sheet's position were never encrypted.
-  const view = viewOf(stream);
+  const view = dataViewOf(stream);
   for (let at = 0; at + 4 <= stream.length;) {
     const [type, length] = [view.getUint16(at, true), view.getUint16(at + 2, true)];
     const kept = CLEAR_RECORDS.includes(type) ? length : type === BOUNDSHEET ? 4 : 0;

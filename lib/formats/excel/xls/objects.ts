@@ -1,4 +1,4 @@
-import type { Picture } from '@/lib/formats/picture';
+import type { Picture } from '@/lib/formats/pictures/picture';
 
 import { chartPlaceholder, pictureContent } from '../drawings';
 import type { DrawingContent, Note } from '../model';

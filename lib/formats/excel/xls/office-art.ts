@@ -1,9 +1,9 @@
 import { MAX_XML_DEPTH } from '@/constants/office-limits';
-import { joined, viewOf } from '@/lib/binary';
-import { ART, PROPERTY, rectangleOf, shapeProperties, storedPicture } from '@/lib/formats/office/office-art';
-import { type OfficeRecord, recordAt, recordIn, recordsIn, recordsOf } from '@/lib/formats/office/records';
+import { ART, PROPERTY, rectangleOf, shapeProperties, storedPicture } from '@/lib/formats/ole/office-art';
+import { type OfficeRecord, recordAt, recordIn, recordsIn, recordsOf } from '@/lib/formats/ole/records';
 import { nestedTooDeeply } from '@/lib/formats/ooxml/xml';
-import type { Picture } from '@/lib/formats/picture';
+import type { Picture } from '@/lib/formats/pictures/picture';
+import { concatBytes, dataViewOf } from '@/lib/utils/bytes';
 
 import { placeInGroup } from '../drawings';
 import type { Edges } from '../model';
@@ -13,7 +13,9 @@ const HIDDEN = 0x20002;
 /** A workbook stores each tree of drawing records cut into pieces. */
 /** The pictures in a workbook's drawing group. */
 export const storedPictures = (pieces: Uint8Array[]): (Picture | null)[] =>
-  recordsIn(recordIn(recordAt(joined(pieces), 0), ART.pictureStore)).map((entry) => storedPicture(entry));
+  recordsIn(recordIn(recordAt(concatBytes(pieces), 0), ART.pictureStore)).map((entry) =>
+    storedPicture(entry),
+  );
 
 export interface Shape {
   edges?: Edges;
@@ -26,7 +28,7 @@ export interface Shape {
 function edgesOf(shape: OfficeRecord, group: Shape | undefined): Edges | undefined {
   const anchor = recordIn(shape, ART.clientAnchor)?.body;
   if (anchor && anchor.length >= 18) {
-    const view = viewOf(anchor);
+    const view = dataViewOf(anchor);
     const edge = (at: number, parts: number) =>
       view.getUint16(at, true) + Math.min(1, view.getUint16(at + 2, true) / parts);
     return { left: edge(2, 1024), top: edge(6, 256), right: edge(10, 1024), bottom: edge(14, 256) };
@@ -59,6 +61,6 @@ export function sheetShapes(pieces: Uint8Array[]): Shape[] {
       if (recordIn(member, ART.clientData)) shapes.push(shape);
     }
   };
-  visit(recordsOf(joined(pieces)), undefined, 0);
+  visit(recordsOf(concatBytes(pieces)), undefined, 0);
   return shapes;
 }

@@ -1,9 +1,9 @@
-import { damagedFile, protectedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/binary';
-import { isCompoundFile, openCompoundFile } from '@/lib/formats/compound-file';
 import { obsoleteFile } from '@/lib/formats/content';
-import type { Picture } from '@/lib/formats/picture';
-import type { Work } from '@/lib/pacer';
+import { isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
+import type { Picture } from '@/lib/formats/pictures/picture';
+import { dataViewOf } from '@/lib/utils/bytes';
+import { damagedFile, protectedFile } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 import type { Workbook } from '../model';
 import { type StoredSheet, workbookOf } from '../workbook';
@@ -43,7 +43,7 @@ async function readSharedStrings(record: Records, work: Work): Promise<string[]>
     strings.push(record.text(record.uint16()));
     if (strings.length % STRINGS_PER_CLOCK_CHECK !== 0 || !work.pacer.due) continue;
     work.onProgress?.(strings.length / Math.max(claimed, strings.length));
-    await work.pacer.breathe();
+    await work.pacer.yieldIfDue();
   }
   return strings;
 }
@@ -57,7 +57,7 @@ function readSheetEntry(record: Records) {
 
 /** Where a sheet begins. Some writers store a wrong position, and then the sheets are counted off instead. */
 function sheetStart(stream: Uint8Array, stored: number, index: number): number {
-  if (stored >= 0 && stored + 2 <= stream.length && viewOf(stream).getUint16(stored, true) === BOF)
+  if (stored >= 0 && stored + 2 <= stream.length && dataViewOf(stream).getUint16(stored, true) === BOF)
     return stored;
   const record = new Records(stream);
   for (let passed = 0; passed <= index; passed++) {

@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
-import { damagedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/binary';
+import { dataViewOf } from '@/lib/utils/bytes';
+import { damagedFile } from '@/lib/utils/errors';
 
 export const BOF = 0x0809;
 export const EOF = 0x000a;
@@ -26,7 +26,7 @@ export class Records {
 
   constructor(stream: Uint8Array, start = 0, encoding?: string) {
     this.stream = stream;
-    this.view = viewOf(stream);
+    this.view = dataViewOf(stream);
     this.at = this.end = start;
     this.encoding = encoding;
   }

@@ -1,6 +1,6 @@
 import { toHex } from '@exodus/bytes/hex.js';
 
-import { viewOf } from '@/lib/binary';
+import { dataViewOf } from '@/lib/utils/bytes';
 
 import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT } from '../model';
 import { builtInFormat } from '../number-formats';
@@ -84,7 +84,7 @@ export class StyleTable {
     const fonts = this.fonts.map(({ font, colorIndex }) => ({ ...font, color: this.palette[colorIndex] }));
     return this.cellFormats.map((bytes) => {
       // Some writers cut the record short.
-      const xf = viewOf(Uint8Array.from({ length: 20 }, (_, at) => bytes[at] ?? 0));
+      const xf = dataViewOf(Uint8Array.from({ length: 20 }, (_, at) => bytes[at] ?? 0));
       const [fontId, formatId, alignment] = [xf.getUint16(0, true), xf.getUint16(2, true), xf.getUint8(6)];
       const { pattern, colors, sides } = paintOf(xf, isExcel5);
       let borders: Borders | undefined;

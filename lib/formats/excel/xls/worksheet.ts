@@ -1,6 +1,6 @@
-import { damagedFile } from '@/lib/errors';
-import type { Picture } from '@/lib/formats/picture';
-import type { Work } from '@/lib/pacer';
+import type { Picture } from '@/lib/formats/pictures/picture';
+import { damagedFile } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 import { CHART_SHEET_EDGES, chartPlaceholder } from '../drawings';
 import type { Sheet } from '../model';
@@ -118,7 +118,7 @@ export async function readWorksheet(
     offerPreview();
     if (!work.pacer.due) continue;
     work.onProgress?.((checkedAt - start) / (Math.max(end, checkedAt) - start));
-    await work.pacer.breathe();
+    await work.pacer.yieldIfDue();
   }
   objects.addTo(sheet, book.picture);
   return sheet.build();

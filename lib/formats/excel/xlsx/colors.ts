@@ -1,4 +1,3 @@
-import { channelsOf, colorFrom } from '@/lib/color';
 import {
   attribute,
   child,
@@ -7,6 +6,7 @@ import {
   numberAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { channelsOf, colorFrom } from '@/lib/utils/color';
 
 import { DEFAULT_PALETTE } from '../palette';
 

@@ -1,6 +1,6 @@
 import { MAX_SHEET_COLUMNS } from '@/constants/excel-limits';
-import { readXml } from '@/lib/formats/office/stream-xml';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
+import { readXml } from '@/lib/formats/ooxml/stream-xml';
 import {
   attribute,
   booleanAttribute,
@@ -12,7 +12,7 @@ import {
   textOf,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 import { CHART_SHEET_EDGES, chartPlaceholder, pictureContent, placeInGroup } from '../drawings';
 import { type Drawing, type DrawingContent, type Edges, POINTS_PER_DIGIT, type Sheet } from '../model';
@@ -113,7 +113,7 @@ export async function readDrawings(
   for (const anchor of children(await readXml(file, part, ANCHORS, work))) {
     const edges = sheet ? anchorEdges(anchor, sheet) : CHART_SHEET_EDGES;
     for (const shape of children(anchor)) await place(shape, edges);
-    await work.pacer.breathe();
+    await work.pacer.yieldIfDue();
   }
   return drawings;
 }

@@ -1,7 +1,7 @@
-import { readXml } from '@/lib/formats/office/stream-xml';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
+import { readXml } from '@/lib/formats/ooxml/stream-xml';
 import { attribute, child, children, textOf } from '@/lib/formats/ooxml/xml';
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 import { parseRange } from '../cell-address';
 import type { Note } from '../model';

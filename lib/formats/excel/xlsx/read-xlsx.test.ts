@@ -1,5 +1,6 @@
 import { zipSync } from 'fflate';
 
+import { Pacer } from '@/lib/utils/pacer';
 import { firstSheet, newWork, openWorkbook, shownLines, shownText } from '@/testing/excel';
 import { inCompoundFile } from '@/testing/fixtures/xls';
 import {
@@ -10,7 +11,6 @@ import {
   rowsXml,
   xlsxParts,
 } from '@/testing/fixtures/xlsx';
-import { Pacer } from '@/lib/pacer';
 
 const withCells = (cells, book = {}) =>
   buildXlsx({ ...book, sheets: [{ rows: `<row r="1">${cells}</row>` }] });

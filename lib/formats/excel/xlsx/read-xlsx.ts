@@ -1,6 +1,5 @@
-import { CannotOpenError, damagedFile } from '@/lib/errors';
-import { readXml } from '@/lib/formats/office/stream-xml';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
+import { readXml } from '@/lib/formats/ooxml/stream-xml';
 import {
   attribute,
   booleanAttribute,
@@ -10,7 +9,8 @@ import {
   numberAttribute,
   prefixedAttribute,
 } from '@/lib/formats/ooxml/xml';
-import type { Work } from '@/lib/pacer';
+import { CannotOpenError, damagedFile } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 import type { Sheet, Workbook } from '../model';
 import { type SharedTables, SheetBuilder } from '../sheet-builder';

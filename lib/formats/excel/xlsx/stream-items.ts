@@ -1,6 +1,6 @@
-import { damagedFile } from '@/lib/errors';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
-import type { Work } from '@/lib/pacer';
+import { damagedFile } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 interface ItemStream {
   /** The element that holds the items, such as `sheetData`. */

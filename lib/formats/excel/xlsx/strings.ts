@@ -1,7 +1,7 @@
-import { damagedFile } from '@/lib/errors';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { child, children, parseXml, textOf, type XmlElement } from '@/lib/formats/ooxml/xml';
-import type { Work } from '@/lib/pacer';
+import { damagedFile } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 import { streamItems } from './stream-items';
 

@@ -1,5 +1,5 @@
-import { readXml } from '@/lib/formats/office/stream-xml';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
+import { readXml } from '@/lib/formats/ooxml/stream-xml';
 import {
   attribute,
   booleanAttribute,
@@ -9,7 +9,7 @@ import {
   numberAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT } from '../model';
 import { builtInFormat } from '../number-formats';

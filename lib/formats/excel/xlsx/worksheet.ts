@@ -6,7 +6,7 @@ import {
   parseXmlFragment,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 import { parseRange } from '../cell-address';
 import type { Sheet } from '../model';

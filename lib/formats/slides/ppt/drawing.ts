@@ -1,6 +1,5 @@
 import { MAX_GROUP_DEPTH } from '@/constants/slides-limits';
-import { viewOf } from '@/lib/binary';
-import { ART, PROPERTY, rectangleOf, shapeProperties } from '@/lib/formats/office/office-art';
+import { ART, PROPERTY, rectangleOf, shapeProperties } from '@/lib/formats/ole/office-art';
 import {
   endedText,
   type OfficeRecord,
@@ -8,8 +7,9 @@ import {
   recordIn,
   recordsIn,
   uint32At,
-} from '@/lib/formats/office/records';
+} from '@/lib/formats/ole/records';
 import { nestedTooDeeply } from '@/lib/formats/ooxml/xml';
+import { dataViewOf } from '@/lib/utils/bytes';
 
 import type { Block, Edges, PictureLoader } from '../model';
 import { laterRecord, TYPE } from './records';
@@ -27,7 +27,7 @@ function boundsOf(shape: OfficeRecord): Edges {
   if (inGroup) return inGroup;
   const anchor = recordIn(shape, ART.clientAnchor);
   if (!anchor) return { left: 0, top: 0, right: 0, bottom: 0 };
-  const view = viewOf(anchor.body);
+  const view = dataViewOf(anchor.body);
   const at = (index: number) =>
     view.byteLength >= 16 ? view.getInt32(4 * index, true) : view.getInt16(2 * index, true);
   return { top: at(0), left: at(1), right: at(2), bottom: at(3) };

@@ -1,5 +1,4 @@
-import { viewOf } from '@/lib/binary';
-import { ART, storedPicture } from '@/lib/formats/office/office-art';
+import { ART, storedPicture } from '@/lib/formats/ole/office-art';
 import {
   endedText,
   type OfficeRecord,
@@ -8,7 +7,8 @@ import {
   recordIn,
   recordsIn,
   uint32At,
-} from '@/lib/formats/office/records';
+} from '@/lib/formats/ole/records';
+import { dataViewOf } from '@/lib/utils/bytes';
 
 import type { Block, Deck } from '../model';
 import { pictureLoaders } from '../picture-cache';
@@ -31,7 +31,7 @@ const showsMaster = (slide: OfficeRecord) => ((recordIn(slide, TYPE.slideAtom)?.
 function readFooters(settings: OfficeRecord | undefined) {
   const records = recordsIn(settings);
   const atom = ofType(records, TYPE.headersFootersAtom);
-  const flags = atom ? viewOf(atom.body).getUint16(2, true) : 0;
+  const flags = atom ? dataViewOf(atom.body).getUint16(2, true) : 0;
   const shown = (needed: number, instance: number) =>
     (flags & needed) === needed ? endedText(ofType(records, TYPE.cString, instance)?.body) : '';
   return { date: shown(FOOTER_FLAGS.date | FOOTER_FLAGS.userDate, 0), footer: shown(FOOTER_FLAGS.footer, 2) };
@@ -75,7 +75,7 @@ export function readPpt(bytes: Uint8Array): Deck {
         recordIn(slide, TYPE.headersFooters) ?? ofType(records, TYPE.headersFooters, SLIDE_FOOTERS),
       );
       const fields = new Map([
-        [TYPE.slideNumberMetaCharAtom, `${index + viewOf(settings.body).getUint16(32, true)}`],
+        [TYPE.slideNumberMetaCharAtom, `${index + dataViewOf(settings.body).getUint16(32, true)}`],
         [TYPE.genericDateMetaCharAtom, date],
         [TYPE.footerMetaCharAtom, footer],
         [TYPE.dateTimeMetaCharAtom, ''],

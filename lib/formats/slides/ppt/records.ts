@@ -1,5 +1,5 @@
-import { damagedFile } from '@/lib/errors';
-import { type OfficeRecord, recordAt, recordIn, recordsIn } from '@/lib/formats/office/records';
+import { type OfficeRecord, recordAt, recordIn, recordsIn } from '@/lib/formats/ole/records';
+import { damagedFile } from '@/lib/utils/errors';
 
 /** Record types, named as in [MS-PPT]. */
 export const TYPE = {

@@ -1,4 +1,4 @@
-import { type OfficeRecord, recordIn, recordsIn, uint32At } from '@/lib/formats/office/records';
+import { type OfficeRecord, recordIn, recordsIn, uint32At } from '@/lib/formats/ole/records';
 
 import { laterRecord, TYPE } from './records';
 

@@ -1,8 +1,8 @@
-import { damagedFile, protectedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/binary';
-import { openCompoundFile } from '@/lib/formats/compound-file';
 import { obsoleteFile } from '@/lib/formats/content';
-import { uint32At } from '@/lib/formats/office/records';
+import { openCompoundFile } from '@/lib/formats/ole/compound-file';
+import { uint32At } from '@/lib/formats/ole/records';
+import { dataViewOf } from '@/lib/utils/bytes';
+import { damagedFile, protectedFile } from '@/lib/utils/errors';
 
 import { expectRecord, TYPE } from './records';
 
@@ -43,7 +43,7 @@ export function openStreams(bytes: Uint8Array) {
   }
   const [stream, user] = [file.stream('PowerPoint Document'), file.stream('Current User')];
   if (!stream || !user) throw damagedFile();
-  if (viewOf(user).getUint32(12, true) === ENCRYPTED_TOKEN) throw protectedFile();
+  if (dataViewOf(user).getUint32(12, true) === ENCRYPTED_TOKEN) throw protectedFile();
 
-  return { file, stream, ...locateObjects(stream, viewOf(user).getUint32(16, true)) };
+  return { file, stream, ...locateObjects(stream, dataViewOf(user).getUint32(16, true)) };
 }

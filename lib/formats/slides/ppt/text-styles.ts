@@ -1,5 +1,5 @@
-import { viewOf } from '@/lib/binary';
-import type { OfficeRecord } from '@/lib/formats/office/records';
+import type { OfficeRecord } from '@/lib/formats/ole/records';
+import { dataViewOf } from '@/lib/utils/bytes';
 
 export interface ParagraphRun {
   /** The offset of the first character after the run. */
@@ -34,7 +34,7 @@ class Fields {
   private offset = 0;
 
   constructor(record: OfficeRecord) {
-    this.view = viewOf(record.body);
+    this.view = dataViewOf(record.body);
   }
 
   get hasMore(): boolean {

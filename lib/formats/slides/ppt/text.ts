@@ -1,7 +1,7 @@
 import { isomorphicDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-import { type OfficeRecord, ofType, uint32At } from '@/lib/formats/office/records';
-import { unicodeText } from '@/lib/formats/office/symbols';
+import { type OfficeRecord, ofType, uint32At } from '@/lib/formats/ole/records';
+import { unicodeText } from '@/lib/formats/typography/symbols';
 
 import { ListCounter } from '../list-counter';
 import type { Block } from '../model';

@@ -1,6 +1,6 @@
-import { clamp } from '@/lib/clamp';
-import { channelsOf, colorFrom } from '@/lib/color';
 import { attribute, child, childAt, children, type XmlElement } from '@/lib/formats/ooxml/xml';
+import { clamp } from '@/lib/utils/clamp';
+import { channelsOf, colorFrom } from '@/lib/utils/color';
 
 import type { Color } from '../model';
 import { choice, type Scope } from './scope';

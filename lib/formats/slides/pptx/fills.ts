@@ -1,4 +1,3 @@
-import { clamp } from '@/lib/clamp';
 import {
   attribute,
   child,
@@ -7,6 +6,7 @@ import {
   numberAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { clamp } from '@/lib/utils/clamp';
 
 import type { Color, Edges, Fill, Stroke } from '../model';
 import { colorIn, colorOf, mix } from './colors';

@@ -1,5 +1,4 @@
-import { clamp } from '@/lib/clamp';
-import { EMUS_PER_POINT } from '@/lib/formats/office/drawing-ml';
+import { EMUS_PER_POINT } from '@/lib/formats/drawingml/text';
 import {
   attribute,
   child,
@@ -8,6 +7,7 @@ import {
   numberAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { clamp } from '@/lib/utils/clamp';
 
 import { ARROWS } from '../geometry/arrows';
 import { type Geometry, Pen, type Point, radians } from '../geometry/pen';

@@ -1,5 +1,5 @@
-import { bulletText } from '@/lib/formats/office/symbols';
 import { attribute, numberAttribute, type XmlElement } from '@/lib/formats/ooxml/xml';
+import { bulletText } from '@/lib/formats/typography/symbols';
 
 import type { ListCounter } from '../list-counter';
 

@@ -1,7 +1,5 @@
-import { clamp } from '@/lib/clamp';
-import { damagedFile } from '@/lib/errors';
-import { readXml, type XmlPlan } from '@/lib/formats/office/stream-xml';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
+import { readXml, type XmlPlan } from '@/lib/formats/ooxml/stream-xml';
 import {
   booleanAttribute,
   child,
@@ -11,7 +9,9 @@ import {
   prefixedAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
-import { Pacer } from '@/lib/pacer';
+import { clamp } from '@/lib/utils/clamp';
+import { damagedFile } from '@/lib/utils/errors';
+import { Pacer } from '@/lib/utils/pacer';
 
 import type { Deck, DrawnSlide, Fill, Frame, Item } from '../model';
 import { pictureLoaders } from '../picture-cache';

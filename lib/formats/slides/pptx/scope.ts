@@ -1,6 +1,6 @@
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import type { PictureLoader } from '../model';
 

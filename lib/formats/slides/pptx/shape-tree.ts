@@ -1,6 +1,5 @@
 import { MAX_GROUP_DEPTH, MAX_SLIDE_ITEMS } from '@/constants/slides-limits';
-import { CannotOpenError } from '@/lib/errors';
-import { diagramLines, linesIn } from '@/lib/formats/office/drawing-ml';
+import { diagramLines, linesIn } from '@/lib/formats/drawingml/text';
 import {
   attribute,
   booleanAttribute,
@@ -10,6 +9,7 @@ import {
   descendant,
   nestedTooDeeply,
 } from '@/lib/formats/ooxml/xml';
+import { CannotOpenError } from '@/lib/utils/errors';
 
 import type { Frame, Item } from '../model';
 import { fillElementIn, readFill } from './fills';
@@ -122,7 +122,7 @@ async function readMembers({ element, part }: Sourced, group: Group, scope: Scop
     for (const item of Array.isArray(read) ? read : await read) items.push(item);
     if (items.length > MAX_SLIDE_ITEMS)
       throw new CannotOpenError(`A slide holds over ${MAX_SLIDE_ITEMS} shapes.`);
-    if (scope.pacer.due) await scope.pacer.breathe();
+    if (scope.pacer.due) await scope.pacer.yieldIfDue();
   }
   return items;
 }

@@ -1,5 +1,3 @@
-import { clamp } from '@/lib/clamp';
-import { unicodeText } from '@/lib/formats/office/symbols';
 import {
   attribute,
   booleanAttribute,
@@ -10,6 +8,8 @@ import {
   textOf,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { unicodeText } from '@/lib/formats/typography/symbols';
+import { clamp } from '@/lib/utils/clamp';
 
 import { ListCounter } from '../list-counter';
 import type { Color, Paragraph, Run, TextBody } from '../model';

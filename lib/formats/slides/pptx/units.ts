@@ -1,4 +1,4 @@
-import { EMUS_PER_POINT } from '@/lib/formats/office/drawing-ml';
+import { EMUS_PER_POINT } from '@/lib/formats/drawingml/text';
 import { attribute, numberAttribute, type XmlElement } from '@/lib/formats/ooxml/xml';
 
 export const STEPS_PER_DEGREE = 60_000;

@@ -1,5 +1,4 @@
-import { cropOf } from '@/lib/formats/office/crop';
-import { ART, PROPERTY, rectangleOf, shapeProperties, storedPicture } from '@/lib/formats/office/office-art';
+import { ART, PROPERTY, rectangleOf, shapeProperties, storedPicture } from '@/lib/formats/ole/office-art';
 import {
   endedText,
   type OfficeRecord,
@@ -8,7 +7,8 @@ import {
   recordsIn,
   recordsOf,
   uint32At,
-} from '@/lib/formats/office/records';
+} from '@/lib/formats/ole/records';
+import { cropOf } from '@/lib/formats/pictures/crop';
 
 import { figure, type Size } from '../figures';
 import { TWIPS_PER_POINT } from '../formatting';

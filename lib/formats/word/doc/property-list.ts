@@ -1,4 +1,4 @@
-import { colorFrom } from '@/lib/color';
+import { colorFrom } from '@/lib/utils/color';
 
 import { mixShading, NAMED_COLORS } from '../colors';
 import { slice } from './word-file';

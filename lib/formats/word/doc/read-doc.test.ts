@@ -1,4 +1,4 @@
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 import { AT_DATA, doc, letter, wordArtData } from '@/testing/fixtures/word-doc';
 
 import { wordPlainText } from '../plain-text';

@@ -1,4 +1,4 @@
-import type { Work } from '@/lib/pacer';
+import type { Work } from '@/lib/utils/pacer';
 
 import { TWIPS_PER_POINT } from '../formatting';
 import type { Block, Running, Section, WordDocument } from '../model';
@@ -44,7 +44,7 @@ function sectionFormat(file: WordFile, record: DataView | undefined) {
 
 export async function readDoc(bytes: Uint8Array, work: Work, opening: Opening): Promise<WordDocument> {
   const file = new WordFile(bytes);
-  await work.pacer.breathe();
+  await work.pacer.yieldIfDue();
   const reader = new StoryReader(file, await StoredText.read(file, work.pacer));
   const bodyEnd = file.story('body').end;
   const settings = file.structure('settings');

@@ -1,15 +1,15 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-import { damagedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/binary';
-import type { Pacer } from '@/lib/pacer';
+import { dataViewOf } from '@/lib/utils/bytes';
+import { damagedFile } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { bytesOf, slice, type Span, spanAt, spansOf, times, type WordFile } from './word-file';
 
 const PAGE_BYTES = 512;
 const DECODED_BYTES_PER_TURN = 64 * 1024;
 const IS_ONE_BYTE_TEXT = 0x40000000;
-const NO_PROPERTIES = viewOf(new Uint8Array());
+const NO_PROPERTIES = dataViewOf(new Uint8Array());
 /** The properties, by their short numbers, that a fast save can attach to a piece and that are read here. */
 const SHORT_PROPERTIES: Record<number, number> = {
   5: 0x2461,
@@ -39,7 +39,7 @@ async function readPieces(view: DataView, pacer: Pacer): Promise<Piece[]> {
   const changesOf = (reference: number) => {
     if (reference & 1) return shared[reference >> 1];
     const code = SHORT_PROPERTIES[(reference & 0xff) >> 1];
-    return code ? viewOf(Uint8Array.of(code, code >> 8, reference >> 8)) : undefined;
+    return code ? dataViewOf(Uint8Array.of(code, code >> 8, reference >> 8)) : undefined;
   };
   // A file that was saved fast many times has too many pieces to list in one turn.
   const pieces: Piece[] = [];
@@ -71,7 +71,7 @@ async function readText(main: Uint8Array, pieces: Piece[], pacer: Pacer): Promis
     for (let from = offset; from < limit; from += DECODED_BYTES_PER_TURN) {
       const to = Math.min(from + DECODED_BYTES_PER_TURN, limit);
       parts.push((unitBytes === 1 ? narrow : wide).decode(main.subarray(from, to), { stream: to < limit }));
-      if (pacer.due) await pacer.breathe();
+      if (pacer.due) await pacer.yieldIfDue();
     }
   }
   return parts.join('');

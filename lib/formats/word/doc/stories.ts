@@ -1,4 +1,4 @@
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { Composer, type Flow } from '../flow';
 import type { RunFormat } from '../formatting';
@@ -64,7 +64,7 @@ export class StoryReader {
     const steps = this.paragraphs(stretch);
     for (let step = steps.next(); ; step = steps.next()) {
       if (step.done) return step.value;
-      if (pacer.due) await pacer.breathe();
+      if (pacer.due) await pacer.yieldIfDue();
     }
   }
 

@@ -1,4 +1,4 @@
-import { endedText } from '@/lib/formats/office/records';
+import { endedText } from '@/lib/formats/ole/records';
 
 import type { ParagraphFormat, RunFormat } from '../formatting';
 import { paragraphFormat, runFormat } from './properties';

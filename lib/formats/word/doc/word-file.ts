@@ -1,7 +1,7 @@
-import { damagedFile, protectedFile } from '@/lib/errors';
-import { viewOf } from '@/lib/binary';
-import { isCompoundFile, openCompoundFile } from '@/lib/formats/compound-file';
 import { obsoleteFile } from '@/lib/formats/content';
+import { isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
+import { dataViewOf } from '@/lib/utils/bytes';
+import { damagedFile, protectedFile } from '@/lib/utils/errors';
 
 // The layout of every structure in this folder is that of Microsoft's [MS-DOC].
 
@@ -43,7 +43,7 @@ const STORIES = [
 const FIRST_1997_VERSION = 0xc0;
 
 export const slice = (view: DataView, start: number, length = view.byteLength - start) =>
-  viewOf(bytesOf(view).subarray(start, start + length));
+  dataViewOf(bytesOf(view).subarray(start, start + length));
 
 export const bytesOf = (view: DataView) => new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
 
@@ -95,7 +95,7 @@ export class WordFile {
   constructor(bytes: Uint8Array) {
     if (!isCompoundFile(bytes)) throw bytes[1] === 0xa5 ? obsoleteFile() : damagedFile();
     const container = openCompoundFile(bytes);
-    const stream = (name: string) => viewOf(container.stream(name) ?? new Uint8Array());
+    const stream = (name: string) => dataViewOf(container.stream(name) ?? new Uint8Array());
     if (container.has('EncryptedPackage')) throw protectedFile();
     this.main = stream('WordDocument');
     if (this.main.getUint16(2, true) < FIRST_1997_VERSION) throw obsoleteFile();

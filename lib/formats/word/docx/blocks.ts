@@ -1,7 +1,7 @@
-import { startsWith } from '@/lib/binary';
-import { visitXml, type XmlPlan, type XmlVisitor } from '@/lib/formats/office/stream-xml';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
+import { visitXml, type XmlPlan, type XmlVisitor } from '@/lib/formats/ooxml/stream-xml';
 import { attribute, type XmlElement } from '@/lib/formats/ooxml/xml';
+import { startsWith } from '@/lib/utils/bytes';
 
 import { figure } from '../figures';
 import { Flow } from '../flow';

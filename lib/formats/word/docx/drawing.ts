@@ -1,5 +1,4 @@
-import { cropOf } from '@/lib/formats/office/crop';
-import { diagramLines, EMUS_PER_POINT } from '@/lib/formats/office/drawing-ml';
+import { diagramLines, EMUS_PER_POINT } from '@/lib/formats/drawingml/text';
 import {
   attribute,
   child,
@@ -10,6 +9,7 @@ import {
   prefixedAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { cropOf } from '@/lib/formats/pictures/crop';
 
 import { figure, type Size } from '../figures';
 import type { Flow } from '../flow';

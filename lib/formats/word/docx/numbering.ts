@@ -1,5 +1,5 @@
 import { child, children, numberAttribute, type XmlElement } from '@/lib/formats/ooxml/xml';
-import { remembered } from '@/lib/remembered';
+import { memoize } from '@/lib/utils/memoize';
 
 import { type List, LIST_LEVELS, type ListLevel } from '../lists';
 import { childNumber, childValue, isOn } from './properties';
@@ -50,5 +50,5 @@ export function listFinder(
     };
   }
 
-  return remembered(read);
+  return memoize(read);
 }

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { Pacer } from '@/lib/pacer';
+import { Pacer } from '@/lib/utils/pacer';
 import {
   cell,
   docx,

@@ -1,9 +1,9 @@
-import { damagedFile } from '@/lib/errors';
-import { readXml, streamXml } from '@/lib/formats/office/stream-xml';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
+import { readXml, streamXml } from '@/lib/formats/ooxml/stream-xml';
 import { attribute, child, childAt, children, descendant, type XmlElement } from '@/lib/formats/ooxml/xml';
-import type { Work } from '@/lib/pacer';
-import { remembered } from '@/lib/remembered';
+import { damagedFile } from '@/lib/utils/errors';
+import { memoize } from '@/lib/utils/memoize';
+import type { Work } from '@/lib/utils/pacer';
 
 import { Composer } from '../flow';
 import type { Block, Running, Section, WordDocument } from '../model';
@@ -34,7 +34,7 @@ function themeFonts(source: OfficePackage): Story['themeFonts'] {
 /** Turns each `sectPr` into a section. One that names no header or footer keeps the last one named. */
 function sectionMaker(story: Story, hasEvenPages: boolean) {
   const named: Record<'header' | 'footer', Running> = { header: {}, footer: {} };
-  const blocksOf = remembered((part: string) =>
+  const blocksOf = memoize((part: string) =>
     readBlocks(story.source.xml(part, { understood }), { ...story, part }),
   );
 
@@ -64,14 +64,14 @@ function sectionMaker(story: Story, hasEvenPages: boolean) {
 }
 
 function readNotes(story: Story, work: Work): Promise<Block[]> {
-  const notesOf = remembered(async (kind: string) => {
+  const notesOf = memoize(async (kind: string) => {
     const notes = children(await partWith(story.source, `${kind}s`, [kind], work));
     const byId = new Map(notes.map((note) => [attribute(note, 'id'), note]));
     return { byId, part: story.source.related(story.part, `${kind}s`) ?? story.part };
   });
   return story.notes.gather(async (kind, id, noteLabel) => {
     const { byId, part } = await notesOf(kind);
-    await work.pacer.breathe();
+    await work.pacer.yieldIfDue();
     return readBlocks(byId.get(id), { ...story, part, noteLabel });
   });
 }

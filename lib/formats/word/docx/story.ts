@@ -1,6 +1,6 @@
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import type { XmlElement } from '@/lib/formats/ooxml/xml';
-import { remembered } from '@/lib/remembered';
+import { memoize } from '@/lib/utils/memoize';
 
 import type { Composer, Flow } from '../flow';
 import type { Block, Figure } from '../model';
@@ -33,4 +33,4 @@ export interface Place {
 }
 
 export const pictureLoaderFor = (source: OfficePackage): Story['pictureLoader'] =>
-  remembered((part) => () => (part ? source.picture(part) : null));
+  memoize((part) => () => (part ? source.picture(part) : null));

@@ -1,5 +1,5 @@
-import { clamp } from '@/lib/clamp';
 import { attribute, booleanAttribute, child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
+import { clamp } from '@/lib/utils/clamp';
 
 import { Flow } from '../flow';
 import type { Block, Cell, Table } from '../model';

@@ -1,6 +1,6 @@
 import type { PDFDict, PDFPageLeaf, PDFRawStream } from 'pdf-lib';
 
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { decodedContents, dictAt } from '../../file/objects';
 import { textOf } from '../../file/syntax';

@@ -1,8 +1,8 @@
 import type { PDFDict, PDFRawStream } from 'pdf-lib';
 
 import { MAX_FORM_DEPTH, MAX_PAGE_CONTENT_BYTES } from '@/constants/pdf-edit-limits';
-import { refused } from '@/lib/errors';
-import type { Pacer } from '@/lib/pacer';
+import { refused } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { decodedContents, dictAt, hasName, key } from '../../file/objects';
 import { textOf } from '../../file/syntax';
@@ -84,7 +84,7 @@ export class Interpreter {
       else if (!this.followPath(operator, operands) && !this.followText(operator, operands)) {
         this.followState(operator, operands);
       }
-      if (count % OPERATIONS_PER_CHECK === 0 && reading.pacer.due) await reading.pacer.breathe();
+      if (count % OPERATIONS_PER_CHECK === 0 && reading.pacer.due) await reading.pacer.yieldIfDue();
     }
   }
 

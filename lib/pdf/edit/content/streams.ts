@@ -1,6 +1,6 @@
 import { PDFRawStream, type PDFDict, type PDFObject, type PDFPageLeaf } from 'pdf-lib';
 
-import { joined } from '@/lib/binary';
+import { concatBytes } from '@/lib/utils/bytes';
 
 import { decodedContents, dictAt, itemsAt, key } from '../../file/objects';
 import { streamAt } from '../values';
@@ -13,7 +13,7 @@ export const contentsOf = (page: PDFPageLeaf): PDFObject[] =>
 
 /** An operation can begin in one of a page's streams and end in the next. */
 export const contentBytesOf = (page: PDFPageLeaf) =>
-  joined(
+  concatBytes(
     contentsOf(page).flatMap((item) => {
       const stream = page.context.lookup(item);
       return stream instanceof PDFRawStream ? [decodedContents(stream), LINE_BREAK] : [];

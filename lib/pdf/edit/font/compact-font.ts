@@ -1,5 +1,5 @@
 // Reads which glyphs a font in the Compact Font Format has, after Adobe's Technical Note 5176.
-import { viewOf } from '@/lib/binary';
+import { dataViewOf } from '@/lib/utils/bytes';
 
 import { textOf } from '../../file/syntax';
 import { characterNamed, COMPACT_FONT_CHARACTERS, standardEncoding } from './characters';
@@ -70,7 +70,7 @@ function encodingAt(view: DataView, start: number, characters: (string | undefin
 }
 
 export function readCompactFont(bytes: Uint8Array): OutlineFont {
-  const view = viewOf(bytes);
+  const view = dataViewOf(bytes);
   const tops = indexAt(view, indexAt(view, view.getUint8(2)).at(-1)!);
   const strings = indexAt(view, tops.at(-1)!);
   const top = dictAt(view, tops[0]!, tops[1]!);

@@ -2,8 +2,8 @@
 // value and as an appearance, and an edit has to change both.
 import { PDFHexString, PDFRef, type PDFDict, type PDFPageLeaf, type PDFRawStream } from 'pdf-lib';
 
-import { refused } from '@/lib/errors';
-import type { Pacer } from '@/lib/pacer';
+import { refused } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { dictAt, hasName, itemsAt, key, numberAt } from '../../file/objects';
 import type { FontSource } from '../../fonts/shipped-font';

@@ -1,5 +1,5 @@
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE, MIN_TEXT_SQUEEZE } from '@/constants/pdf-edit-limits';
-import { refused } from '@/lib/errors';
+import { refused } from '@/lib/utils/errors';
 
 import { drawnForm, type FontSource } from '../../fonts/shipped-font';
 import type { TextEditOp } from '../edit-op';

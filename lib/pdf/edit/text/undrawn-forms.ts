@@ -1,7 +1,7 @@
 // Old text can outlive its glyphs, in a form that nothing draws any more.
 import { PDFDict, PDFPageLeaf, PDFRawStream, PDFRef, type PDFObject } from 'pdf-lib';
 
-import type { Pacer } from '@/lib/pacer';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { decodedContents, dictAt, forEachReference, key } from '../../file/objects';
 import { OperationReader } from '../content/operations';
@@ -57,7 +57,7 @@ export async function emptyUndrawnForms(draft: Draft, pacer: Pacer): Promise<voi
       // A form without resources uses those of the page that places it.
       for (const name of namesPlacedBy(object)) names.get(name)?.forEach(draw);
     }
-    if (pacer.due) await pacer.breathe();
+    if (pacer.due) await pacer.yieldIfDue();
   }
 
   for (const form of replacedForms) {

@@ -1,0 +1,90 @@
+import { type Picture, pictureFrom } from '@/lib/formats/pictures/picture';
+import { dataViewOf } from '@/lib/utils/bytes';
+
+import { type OfficeRecord, recordAt, recordIn, uint32At } from './records';
+
+/** The records of a drawing, as laid out in Microsoft's [MS-ODRAW]. */
+export const ART = {
+  drawingGroup: 0xf000,
+  pictureStore: 0xf001,
+  drawing: 0xf002,
+  /** Its first member is a shape that stands for the group itself. */
+  group: 0xf003,
+  shape: 0xf004,
+  pictureEntry: 0xf007,
+  groupSpace: 0xf009,
+  shapeId: 0xf00a,
+  properties: 0xf00b,
+  clientTextbox: 0xf00d,
+  childAnchor: 0xf00f,
+  clientAnchor: 0xf010,
+  clientData: 0xf011,
+  deviceBitmap: 0xf01f,
+  tertiaryProperties: 0xf122,
+} as const;
+
+export const PROPERTY = {
+  textBox: 0x80,
+  wordArt: 0xc0,
+  cropTop: 0x100,
+  cropBottom: 0x101,
+  cropLeft: 0x102,
+  cropRight: 0x103,
+  /** Counts the entries of the picture store from 1. */
+  picture: 0x104,
+  table: 0x39f,
+  visibility: 0x3bf,
+} as const;
+
+const PROPERTY_BYTES = 6;
+const IS_COMPLEX = 0x8000;
+const ENTRY_BYTES = 36;
+const BITMAP_HEADER_BYTES = 40;
+
+/** By id. A complex property has `data`, which is stored after the table of all of them. */
+export function shapeProperties(shape: OfficeRecord | undefined, type: number = ART.properties) {
+  const properties = new Map<number, { value: number; data?: Uint8Array }>();
+  const table = recordIn(shape, type);
+  if (!table) return properties;
+  const view = dataViewOf(table.body);
+  const end = Math.min(table.instance * PROPERTY_BYTES, view.byteLength);
+  for (let at = 0, dataStart = end; at + PROPERTY_BYTES <= end; at += PROPERTY_BYTES) {
+    const [key, value] = [view.getUint16(at, true), view.getInt32(at + 2, true)];
+    const data = key & IS_COMPLEX ? table.body.subarray(dataStart, dataStart + value) : undefined;
+    dataStart += data?.length ?? 0;
+    properties.set(key & 0x3fff, { value, data });
+  }
+  return properties;
+}
+
+/** A group's own space, or a member's place in it. */
+export function rectangleOf(bytes: Uint8Array | undefined) {
+  if (!bytes || bytes.length < 16) return undefined;
+  const side = (index: number) => dataViewOf(bytes).getInt32(index * 4, true);
+  return { left: side(0), top: side(1), right: side(2), bottom: side(3) };
+}
+
+/** A bitmap is stored without the 14 bytes that would make it a BMP file. */
+function bitmapFile(bitmap: Uint8Array): Uint8Array {
+  const file = new Uint8Array(14 + bitmap.length);
+  const [stored, header] = [dataViewOf(bitmap), dataViewOf(file)];
+  const depth = stored.getUint16(14, true);
+  const colors = stored.getUint32(32, true) || (depth <= 8 ? 2 ** depth : 0);
+  header.setUint16(0, 0x424d);
+  header.setUint32(2, file.length, true);
+  header.setUint32(10, 14 + stored.getUint32(0, true) + colors * 4, true);
+  file.set(bitmap, 14);
+  return file;
+}
+
+/** The picture of an entry in the picture store. It follows the entry, or lies in `stream`. */
+export function storedPicture(entry: OfficeRecord | undefined, stream?: Uint8Array): Picture | null {
+  if (!entry || entry.body.length < ENTRY_BYTES) return null;
+  const stored =
+    recordAt(entry.body, ENTRY_BYTES + entry.body[33]!) ?? (stream && recordAt(stream, uint32At(entry, 28)));
+  if (!stored) return null;
+  // One or two ids and a tag come first.
+  const content = stored.body.subarray(stored.instance & 1 ? 33 : 17);
+  const isBitmap = stored.type === ART.deviceBitmap && content.length >= BITMAP_HEADER_BYTES;
+  return pictureFrom(isBitmap ? bitmapFile(content) : content);
+}

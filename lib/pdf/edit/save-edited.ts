@@ -1,0 +1,57 @@
+import { isKind, refused } from '@/lib/utils/errors';
+
+import { fileSource, type ByteSource, type FileInfo, type FileSystem } from '../../files/file-system';
+import { folderOf, nameOf, stemOf } from '../../files/paths';
+import { partialPath, saveNewFile } from '../../files/save-new';
+
+export const editedStem = (name: string) => `${stemOf(name)}_edited`;
+
+/** Beside the original or, if that folder can't be written, in `spareFolder`. Gives the copy's path. */
+export async function saveCopy(files: FileSystem, original: string, bytes: Uint8Array, spareFolder: string) {
+  const saveIn = (folder: string) =>
+    saveNewFile(files, { folder, stem: editedStem(nameOf(original)), extension: 'pdf' }, bytes);
+  return saveIn(folderOf(original)).catch((error: unknown) => {
+    if (!isKind(error, 'refused')) throw error;
+    return saveIn(spareFolder);
+  });
+}
+
+interface Overwriting {
+  path: string;
+  /** The file as it was when the editor read it. */
+  opened: FileInfo;
+  bytes: Uint8Array;
+  /** Fails unless the source is a PDF that opens. */
+  check(source: ByteSource): Promise<void>;
+}
+
+const isSame = (a: FileInfo | null, b: FileInfo) =>
+  a?.sizeBytes === b.sizeBytes && a.modifiedAt === b.modifiedAt;
+
+/** The original is touched only once its successor lies whole beside it and opens. */
+export async function overwrite(files: FileSystem, { path, opened, bytes, check }: Overwriting) {
+  const partial = partialPath(folderOf(path));
+  const discard = () => files.removeFile(partial).catch(() => undefined);
+  await files.write(partial, bytes);
+  try {
+    await check(fileSource(files, partial, bytes.length));
+    if (!isSame(await files.stat(path), opened))
+      throw refused('The original was changed or moved since you opened it. Save a copy instead.');
+  } catch (error) {
+    await discard();
+    throw error;
+  }
+
+  try {
+    await files.replace(partial, path);
+  } catch (error) {
+    if (isSame(await files.stat(path), opened)) {
+      await discard();
+      throw error;
+    }
+    // Where it can't rename, Android's driver copies, and that stopped halfway. The original's space is
+    // then worth nothing, and giving it back lets the whole successor take its name.
+    await files.removeFile(path);
+    await files.move(partial, path);
+  }
+}

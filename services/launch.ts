@@ -1,0 +1,25 @@
+import { removeEarlierTemporaryFiles } from '@/platform/temporary-files';
+import { tidyAfterKilledJob } from '@/stores/jobs';
+import { openLibrary } from '@/stores/library';
+import { showError } from '@/stores/notices';
+import { rescan, stopScan } from '@/stores/scan';
+import { refreshAccess, loadSettings } from '@/stores/settings';
+
+import { tidyRecentFiles } from './recent';
+
+/** Looks at storage again: at launch, on return to the app, on a new grant and on pull to refresh. */
+export async function refreshLibrary(): Promise<void> {
+  await rescan().catch(showError);
+  await tidyRecentFiles();
+}
+
+/** Resolves as soon as the first screen can be chosen. The stored index loads, and then a scan runs, behind it. */
+export async function launch(): Promise<void> {
+  // Android rebuilds the screen, as for a new font size, while the last launch's scan may still be saving.
+  await stopScan();
+  await loadSettings();
+  await refreshAccess();
+  void openLibrary();
+  void tidyAfterKilledJob();
+  void refreshLibrary().then(() => removeEarlierTemporaryFiles().catch(() => undefined));
+}
