@@ -26,7 +26,10 @@ refresh({ name: 'packages', inputs: ['npm-shrinkwrap.json'], output: 'node_modul
 );
 
 /** Source that a generator bundles from outside its own folder. */
-const BUNDLED_SOURCES = { 'pdf-engine': ['platform/pdf-engine/webview'] };
+const BUNDLED_SOURCES = {
+  'pdf-engine': ['platform/pdf-engine/webview'],
+  'sqlite-worker': ['platform/database/worker.web.ts'],
+};
 
 // Each folder in scripts/generate has a main.ts that makes files which the app ships and git does not keep.
 for (const name of fs.readdirSync('scripts/generate')) {

@@ -3,6 +3,8 @@
 const BASE_LETTERS: Record<string, string> = {
   ł: 'l', ø: 'o', ß: 'ss', đ: 'd', ð: 'd', ħ: 'h', ı: 'i', ŧ: 't', æ: 'ae', œ: 'oe', þ: 'th', ς: 'σ',
   '‘': "'", '’': "'", '‐': '-', '–': '-', '—': '-',
+  // Persian keyboards and Arabic ones type different forms of yeh and kaf.
+  '\u06cc': '\u064a', '\u0649': '\u064a', '\u06a9': '\u0643',
 };
 
 /**
@@ -12,8 +14,8 @@ const BASE_LETTERS: Record<string, string> = {
 const IGNORED =
   /[\u0300-\u036f\u05b0-\u05bc\u064b-\u065f\u0670]|[\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
 
-/** Arabic, Persian and Devanagari zero. */
-const OTHER_ZEROS = [0x660, 0x6f0, 0x966];
+/** Arabic, Persian, Devanagari, Bengali and Thai zero. */
+const OTHER_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 
 const NOT_ASCII = /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f]/g;
 
