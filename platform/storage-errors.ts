@@ -1,4 +1,12 @@
-import { missingFile, noSpace, rawMessage, refused, UserError } from '@/lib/utils/errors';
+import {
+  internalError,
+  isBug,
+  missingFile,
+  noSpace,
+  rawMessage,
+  refused,
+  UserError,
+} from '@/lib/utils/errors';
 
 /** Native modules give one code to many failures, so the cause is read from the message. */
 export function storageError(error: unknown): UserError {
@@ -6,8 +14,9 @@ export function storageError(error: unknown): UserError {
   const text = `${(error as Partial<Error> | null)?.name} ${rawMessage(error)}`;
   if (/ENOSPC|No space left|disk is full|QuotaExceededError/.test(text)) return noSpace(error);
   if (/no such file|does not exist|NotFoundError/i.test(text)) return missingFile(error);
-  if (/OutOfMemory|Failed to allocate/.test(text))
+  if (/OutOfMemory|Failed to allocate|allocation failed|Cannot allocate/.test(text))
     return refused('This file is too large for this phone.', error);
+  if (isBug(error)) return internalError(error);
   return refused("The storage refused. It may be read-only, or this app's access may be off.", error);
 }
 

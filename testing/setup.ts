@@ -3,6 +3,7 @@ import { getRandomValues } from 'node:crypto';
 import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
 
 import { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATICS } from './hermes-gaps';
+import './reported-bugs';
 import { removeScratchFolders } from './scratch';
 
 afterAll(removeScratchFolders);
