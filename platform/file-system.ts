@@ -1,38 +1,21 @@
 import * as RNFS from '@dr.pogodin/react-native-fs';
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import { File } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
+import { FileSystem as FileAccess } from 'react-native-file-access';
 
-import type { FileInfo, FileSystem } from '@/lib/files/file-system';
+import type { FileSystem } from '@/lib/files/file-system';
 import { folderOf, nameOf, toFileUri } from '@/lib/files/paths';
 import { missingFile, noSpace, refused } from '@/lib/utils/errors';
 
+import { stat, streamPath } from './file-info';
+import { readAll, readRange, readRangeBase64 } from './file-reading';
 import { onStorage, storageError } from './storage-errors';
 
-/** Writing or decoding bytes blocks the JavaScript thread, so a large file goes in pieces. */
-const PIECE_BYTES = 2 * 1024 * 1024;
-/** A whole read holds the file twice in Java's heap, which is often 192 MB. */
-const MAX_WHOLE_READ_BYTES = 64 * 1024 * 1024;
+/** Writing bytes blocks the JavaScript thread, so a large file goes in chunks. */
+const WRITE_CHUNK_BYTES = 2 * 1024 * 1024;
 /** Linux gives up on a path after following this many links. */
 const MAX_LINKS_FOLLOWED = 40;
 const MAX_PATH_BYTES = 4095;
-
-/** RNFS takes a ':' in a path for a URI scheme when it opens a stream, and strips "file://" undecoded. */
-const streamPath = (path: string) =>
-  path.startsWith('/') && path.includes(':') ? toFileUri(path).replace('file://', 'file:') : path;
-
-/** RNFS's own stat drops the milliseconds, so the same file would look changed beside its readDir entry. */
-async function stat(path: string): Promise<FileInfo | null> {
-  const found = await BlobUtil.fs.stat(path).catch(() => null);
-  if (!found) return null;
-  return {
-    name: nameOf(path),
-    isFolder: found.type === 'directory',
-    sizeBytes: found.size,
-    // readDir passes the time through fractional seconds, which can lose a millisecond.
-    modifiedAt: Math.trunc((found.lastModified / 1000) * 1000),
-  };
-}
 
 async function listNames(folder: string): Promise<string[] | null> {
   try {
@@ -52,33 +35,6 @@ async function isLink(folder: string): Promise<boolean> {
   return above?.sort().join('/') !== parent?.sort().join('/');
 }
 
-async function readRange(path: string, offset: number, length: number): Promise<Uint8Array> {
-  try {
-    return fromBase64(await RNFS.read(streamPath(path), length, offset, 'base64'));
-  } catch (error) {
-    // At the end of a file, read can reject instead of giving nothing.
-    const found = await stat(path);
-    if (found && !found.isFolder && offset >= found.sizeBytes) return new Uint8Array();
-    throw error;
-  }
-}
-
-async function readAll(path: string): Promise<Uint8Array> {
-  const found = await stat(path);
-  // expo-file-system would report this as a missing permission.
-  if (!found) throw missingFile();
-  if (found.sizeBytes <= MAX_WHOLE_READ_BYTES) return new File(toFileUri(path)).bytes();
-
-  const bytes = new Uint8Array(found.sizeBytes);
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    const length = Math.min(PIECE_BYTES, bytes.length - start);
-    const piece = await readRange(path, start, length);
-    if (piece.length < length) throw refused('This file was changed while it was being read. Try again.');
-    bytes.set(piece, start);
-  }
-  return bytes;
-}
-
 /** unlink is recursive, and resolves even when the system refused. */
 async function unlink(path: string): Promise<void> {
   await RNFS.unlink(path);
@@ -91,7 +47,7 @@ async function removeFile(path: string): Promise<void> {
   if (found) await unlink(path);
 }
 
-async function leavingNothingOnFailure(path: string, create: () => Promise<void>): Promise<void> {
+async function removeOnFailure(path: string, create: () => Promise<void>): Promise<void> {
   try {
     await create();
   } catch (error) {
@@ -104,8 +60,8 @@ async function append(path: string, bytes: Uint8Array): Promise<void> {
   const before = await stat(path);
   if (!before) throw missingFile();
   const file = new File(toFileUri(path));
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    const end = Math.min(start + PIECE_BYTES, bytes.length);
+  for (let start = 0; start < bytes.length; start += WRITE_CHUNK_BYTES) {
+    const end = Math.min(start + WRITE_CHUNK_BYTES, bytes.length);
     file.write(bytes.subarray(start, end), { append: true });
     // The native write is not looped: on a full disk it can stop short without an error.
     if ((await stat(path))?.sizeBytes !== before.sizeBytes + end) throw noSpace();
@@ -115,14 +71,14 @@ async function append(path: string, bytes: Uint8Array): Promise<void> {
 async function write(path: string, bytes: Uint8Array): Promise<void> {
   // expo-file-system writes bytes without base64, but outside the app's folders only to a file that exists.
   await onStorage(() => RNFS.writeFile(streamPath(path), '', 'base64'));
-  if (bytes.length > 0) await leavingNothingOnFailure(path, () => append(path, bytes));
+  if (bytes.length > 0) await removeOnFailure(path, () => append(path, bytes));
 }
 
 /** Where a rename fails, moveFile copies, and then hides a failure to delete the source. */
 async function move(from: string, to: string): Promise<void> {
   if (await RNFS.exists(to)) throw refused(`A file named "${nameOf(to)}" is already there.`);
   if (!(await RNFS.exists(from))) throw missingFile();
-  await leavingNothingOnFailure(to, async () => {
+  await removeOnFailure(to, async () => {
     await RNFS.moveFile(from, to);
     if (await RNFS.exists(from))
       throw refused(`"${nameOf(from)}" can't be changed. Its storage is read-only.`);
@@ -143,11 +99,13 @@ export const fileSystem: FileSystem = {
   stat,
   isLink: (folder) => onStorage(() => isLink(folder)),
   readRange: (path, offset, length) => onStorage(() => readRange(path, offset, length)),
-  readAll: (path) => onStorage(() => readAll(path)),
-  digest: (path) => onStorage(() => RNFS.hash(path, 'sha256')),
+  readRangeBase64: (path, offset, length) => onStorage(() => readRangeBase64(path, offset, length)),
+  readAll: (path, work) => onStorage(() => readAll(path, work)),
+  // RNFS would hash on the one thread that all native modules share, and hold up their calls.
+  digest: (path) => onStorage(() => FileAccess.hash(path, 'SHA-256')),
   write,
   append: (path, bytes) => onStorage(() => append(path, bytes)),
-  copy: (from, to) => leavingNothingOnFailure(to, () => RNFS.copyFile(streamPath(from), streamPath(to))),
+  copy: (from, to) => removeOnFailure(to, () => RNFS.copyFile(streamPath(from), streamPath(to))),
   move: (from, to) => onStorage(() => move(from, to)),
   replace: (from, to) => onStorage(() => RNFS.moveFile(from, to)),
   removeFile: (path) => onStorage(() => removeFile(path)),

@@ -1,8 +1,10 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { toHex } from '@exodus/bytes/hex.js';
 
 import type { FileInfo, FileSystem } from '@/lib/files/file-system';
 import { folderOf, nameOf } from '@/lib/files/paths';
 import { refused } from '@/lib/utils/errors';
+import { raceCancellation } from '@/lib/utils/progress';
 
 import { browserFile, fileHandle, folderHandle, type FileHandle } from './browser-storage';
 import { onStorage } from './storage-errors';
@@ -27,6 +29,9 @@ const stat = (path: string) =>
   );
 
 const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+
+const readRange = (path: string, offset: number, length: number) =>
+  onStorage(async () => bytesOf((await browserFile(path)).slice(offset, offset + length)));
 
 async function remove(path: string, recursive: boolean): Promise<void> {
   const found = await stat(path);
@@ -80,9 +85,12 @@ export const fileSystem: FileSystem = {
     }),
   stat,
   isLink: async () => false,
-  readRange: (path, offset, length) =>
-    onStorage(async () => bytesOf((await browserFile(path)).slice(offset, offset + length))),
-  readAll: (path) => onStorage(async () => bytesOf(await browserFile(path))),
+  readRange,
+  readRangeBase64: async (path, offset, length) => toBase64(await readRange(path, offset, length)),
+  readAll(path, work) {
+    const reading = onStorage(async () => bytesOf(await browserFile(path)));
+    return work ? raceCancellation(reading, work) : reading;
+  },
   digest: (path) =>
     onStorage(async () =>
       toHex(

@@ -26,6 +26,13 @@ export const FILE_SYSTEM_CONTRACT = {
     },
     expected: ['0123456789', '234', '89', '', ''],
   },
+  'reads ranges as base64': {
+    async act(files, at) {
+      await files.write(at('a'), bytes('0123456789'));
+      return Promise.all([2, 8, 10].map((offset) => files.readRangeBase64(at('a'), offset, 3)));
+    },
+    expected: ['MjM0', 'ODk=', ''],
+  },
   'a write replaces longer content, and takes part of a larger buffer': {
     async act(files, at) {
       await files.write(at('a'), bytes('0123456789'));

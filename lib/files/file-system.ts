@@ -1,3 +1,5 @@
+import type { Work } from '../utils/pacer';
+
 export interface FileInfo {
   name: string;
   isFolder: boolean;
@@ -11,7 +13,7 @@ export interface FileInfo {
  * A failure is a UserError of kind `missing`, `no-space` or `refused`.
  */
 export interface FileSystem {
-  /** Costs the same whatever the folder holds. Null if the path is a file. */
+  /** Makes no metadata call for an entry. Null if the path is a file. */
   listNames(folder: string): Promise<string[] | null>;
   /** Costs three metadata calls for each entry. */
   listEntries(folder: string): Promise<FileInfo[]>;
@@ -20,8 +22,11 @@ export interface FileSystem {
   isLink(folder: string): Promise<boolean>;
   /** Shorter than `length` only at the end of the file. */
   readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
-  readAll(path: string): Promise<Uint8Array>;
-  /** SHA-256 of the content, in hexadecimal. */
+  /** The same range in base64, with no encoding or decoding in JavaScript on Android. */
+  readRangeBase64(path: string, offset: number, length: number): Promise<string>;
+  /** With `work`, the read of a large file reports progress and can be cancelled. */
+  readAll(path: string, work?: Work): Promise<Uint8Array>;
+  /** SHA-256 of the content, in hexadecimal, computed off the JavaScript thread. */
   digest(path: string): Promise<string>;
   /** Creates or replaces a file, and is not atomic. A failed write leaves no file. */
   write(path: string, bytes: Uint8Array): Promise<void>;
@@ -45,11 +50,14 @@ export interface FileSystem {
 export interface ByteSource {
   sizeBytes: number;
   read(offset: number, length: number): Promise<Uint8Array>;
+  /** Present where base64 costs less than bytes. For a consumer that wants base64, such as the WebView. */
+  readBase64?(offset: number, length: number): Promise<string>;
 }
 
 export const fileSource = (files: FileSystem, path: string, sizeBytes: number): ByteSource => ({
   sizeBytes,
   read: (offset, length) => files.readRange(path, offset, length),
+  readBase64: (offset, length) => files.readRangeBase64(path, offset, length),
 });
 
 export const memorySource = (bytes: Uint8Array): ByteSource => ({

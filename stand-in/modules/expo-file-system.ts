@@ -1,9 +1,12 @@
-// After FileSystemFile.kt and FilePermissionService.kt of expo-file-system 55.
+// After FileSystemFile.kt, FileSystemFileHandle.kt and FilePermissionService.kt of expo-file-system 55.
+import fs from 'node:fs';
+
 import { fromFileUri, isInside } from '@/lib/files/paths';
 
 import { nativeCall } from '../bridge';
 import { device } from '../device';
 import * as disk from '../disk';
+import { sharedObjectId } from '../shared-objects';
 
 export class File {
   readonly uri: string;
@@ -24,12 +27,34 @@ export class File {
   }
 
   bytes(): Promise<Uint8Array> {
+    const resolve = sharedObjectId(this);
     return nativeCall(() => {
-      const bytes = disk.read(this.permittedPath('READ'));
+      const bytes = disk.read(resolve().permittedPath('READ'));
       // Kotlin's readBytes fills a buffer and then copies it.
       if (2 * bytes.length > device().javaHeapBytes) throw new Error('java.lang.OutOfMemoryError');
       return new Uint8Array(bytes);
     });
+  }
+
+  get exists(): boolean {
+    const path = fromFileUri(this.uri);
+    return disk.canRead(path) && !disk.isDirectory(path);
+  }
+
+  /** Always in mode "rw", which fails on read-only storage and creates a missing file. */
+  open() {
+    const path = fromFileUri(this.uri);
+    if (!fs.existsSync(path)) disk.write(path, new Uint8Array());
+    if (!disk.canWrite(path)) throw new disk.OpenFailure(path, 'EACCES');
+    return {
+      offset: 0,
+      readBytes(length: number) {
+        const bytes = new Uint8Array(disk.read(path, this.offset, length));
+        this.offset += bytes.length;
+        return bytes;
+      },
+      close() {},
+    };
   }
 
   write(bytes: Uint8Array, { append = false } = {}): void {
