@@ -151,7 +151,7 @@ test('overwriting survives a full disk, and keeps the star and the password', as
   expect(fs.readdirSync(phone.at('Download'))).toEqual(['Lease.pdf']);
   expect(execFileSync('pdftotext', ['-upw', 'sesame', path, '-']).toString().trim()).toBe('Sheet 9');
   expect(() => execFileSync('pdftotext', [path, '-'], { stdio: 'pipe' })).toThrow('password');
-  expect(useLibrary.getState().marks.get(path).isFavorite).toBe(true);
+  expect(useLibrary.getState().userData.get(path).isFavorite).toBe(true);
 });
 
 test('in Limited mode it saves through "save as", and warns of a digital signature', async () => {
