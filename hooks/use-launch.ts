@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 
 import { font } from '@/constants/theme';
 import { launch, refreshLibrary } from '@/services/launch';
+import { pauseBackgroundWork } from '@/stores/background';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -29,10 +30,17 @@ export function useLaunch(): boolean {
   useEffect(() => {
     if (!isReady) return;
     SplashScreen.hide();
+    let resume: (() => void) | undefined;
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refreshLibrary();
+      if (state !== 'active') return void (resume ??= pauseBackgroundWork());
+      void refreshLibrary();
+      resume?.();
+      resume = undefined;
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      resume?.();
+    };
   }, [isReady]);
 
   return isReady;

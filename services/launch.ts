@@ -5,6 +5,7 @@ import { showError } from '@/stores/notices';
 import { rescan, stopScan } from '@/stores/scan';
 import { refreshAccess, loadSettings } from '@/stores/settings';
 
+import { registerBackgroundTasks } from './background-tasks';
 import { tidyRecentFiles } from './recent';
 
 /** Looks at storage again: at launch, on return to the app, on a new grant and on pull to refresh. */
@@ -19,6 +20,7 @@ export async function launch(): Promise<void> {
   await stopScan();
   await loadSettings();
   await refreshAccess();
+  registerBackgroundTasks();
   void openLibrary();
   void tidyAfterKilledJob();
   void refreshLibrary().then(() => removeEarlierTemporaryFiles().catch(() => undefined));

@@ -26,7 +26,6 @@ const take = (offered: OfferedFile) =>
       offered,
     );
     inUse.add(path);
-    await opened.index.save().catch(showError);
     return path;
   });
 
@@ -47,7 +46,6 @@ export const tidyRecentFiles = () =>
   oneAtATime(async () => {
     const opened = await library();
     await tidyRecent(opened, recentFolder(), (path) => inUse.has(path));
-    await opened.index.save();
   }).catch(() => undefined);
 
 /** Brings a Recent copy up to date with its original, and keeps it until `releaseFile`. */

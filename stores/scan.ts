@@ -6,6 +6,7 @@ import type { Settings } from '@/lib/storage/settings';
 import { Pacer } from '@/lib/utils/pacer';
 import { folders } from '@/platform/folders';
 
+import { backgroundWorkSettled, pauseBackgroundWork, requestBackgroundTask } from './background';
 import { library } from './library';
 import { refreshAccess, updateSettings, useSettings } from './settings';
 
@@ -34,6 +35,7 @@ async function run(signal: AbortSignal): Promise<void> {
     useScan.setState(progress);
   };
 
+  const resumeBackgroundWork = pauseBackgroundWork();
   let outcome: ScanOutcome = 'stopped';
   try {
     outcome = await scan(opened, {
@@ -43,9 +45,11 @@ async function run(signal: AbortSignal): Promise<void> {
       privateFolders: [folders.private(), folders.cache()],
       pacer: new Pacer(signal),
       onFound: (foundCount) => showProgress({ foundCount }),
-      onChecked: (checked) => showProgress({ checked, foundCount: countOf(opened.index.catalog) }),
     });
   } finally {
+    // Even if nothing changed: a task may have work left from before a kill or a failure.
+    requestBackgroundTask();
+    resumeBackgroundWork();
     useScan.setState({
       status: ({ done: 'done', stopped: 'idle', 'nothing-readable': 'error' } as const)[outcome],
       lastScanAt: opened.index.history.lastScanAt,
@@ -62,7 +66,7 @@ export function rescan(): Promise<void> {
   const earlier = stopScan();
   const scanning = earlier.then(() => (controller.signal.aborted ? undefined : run(controller.signal)));
   running = { stop: () => controller.abort(), ended: scanning.catch(() => undefined) };
-  return scanning;
+  return scanning.then(() => backgroundWorkSettled('user-data-hashes'));
 }
 
 /** Resolves when what was found so far has been saved. */

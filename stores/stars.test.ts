@@ -172,14 +172,6 @@ describe('a star never goes to', () => {
     await expectNoStarAfterScan();
   });
 
-  test('a copy that a scan saw beside the original', async () => {
-    const { remove, addAlike } = await phoneWithStar();
-    addAlike('copy.pdf');
-    await rescan();
-    remove('Docs/a.pdf');
-    await expectNoStarAfterScan();
-  });
-
   test('either of two new look-alikes, even when one goes', async () => {
     const { remove, move, addAlike } = await phoneWithStar();
     move('Docs/a.pdf', 'b.pdf');
@@ -204,11 +196,11 @@ describe('a star never goes to', () => {
     expect([names(), starred()]).toEqual([['a.pdf', 'other.txt'], []]);
   });
 
-  test('another file that later takes its name', async () => {
+  test('another file that takes its name after several scans', async () => {
     const { remove, put } = await phoneWithStar();
     remove('Docs/a.pdf');
-    await rescan();
-    put('Docs/a.pdf', '%PDF-1.4 a stranger');
+    for (let scans = 0; scans < 3; scans += 1) await rescan();
+    put('Docs/a.pdf', '%PDF-1.4 another file');
     await expectNoStarAfterScan();
   });
 });

@@ -2,6 +2,7 @@
 import { toFileEntry } from '@/lib/catalog/file-entry';
 import { search } from '@/lib/catalog/search';
 import { sortedList } from '@/lib/catalog/sorted-list';
+import { stopBackgroundWork } from '@/stores/background';
 import { openLibrary, useLibrary } from '@/stores/library';
 import { dismissNotice } from '@/stores/notices';
 import { rescan, stopScan } from '@/stores/scan';
@@ -13,6 +14,7 @@ import { bootPhone } from './phone';
 /** Forgets all that is in memory and reads it from the store again. It does not scan. */
 export async function restart() {
   await stopScan();
+  await stopBackgroundWork();
   dismissNotice();
   await loadSettings();
   await refreshAccess();

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { FIRST_MATCHES } from '@/constants/library-limits';
-import type { UserDataByPath } from '@/lib/catalog/marks';
+import type { UserDataByPath } from '@/lib/catalog/user-data';
 import { search } from '@/lib/catalog/search';
 import { sortedList } from '@/lib/catalog/sorted-list';
 import { folderOf } from '@/lib/files/paths';

@@ -1,47 +1,109 @@
+import type { Content } from '@/lib/formats/content';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 import type { Settings } from '@/lib/storage/settings';
 import { createMutex } from '@/lib/utils/mutex';
 import { Pacer } from '@/lib/utils/pacer';
 
-import { changedCatalog, EMPTY_CATALOG, type Catalog } from './catalog';
-import { toDocument, type IndexedDocument } from './document';
-import { isBlank, markOfPresentFile, type UserData, type UserDataByPath } from './marks';
-import { appFoldersOf, covers, type Scope } from './scope';
+import type { Catalog } from './catalog';
+import { ChangeFeed, type IndexListener } from './change-feed';
+import { isSameVersion, problemOf, toDocument, type FoundFile, type IndexedDocument } from './document';
+import { DocumentTable } from './document-table';
+import { followMoves, locateMissing } from './follow-moves';
+import type { Move } from './moves';
+import { ScanSession, type ScanResult } from './scan-session';
+import { appFoldersOf, listingOf, type Scope } from './scope';
 import { sortedList } from './sorted-list';
-import { NO_HISTORY, StoredIndex, type IndexChanges, type ScanHistory } from './stored-index';
+import { NO_HISTORY, StoredIndex, type IndexParts, type ScanHistory } from './stored-index';
+import {
+  combineUserData,
+  isBlank,
+  isMissing,
+  moveUserData,
+  refreshUserData,
+  revertUserData,
+  type UserData,
+  type UserDataByPath,
+  type UserFields,
+} from './user-data';
 
 export interface IndexOptions {
   store: KeyValueStore;
   settings: () => Settings;
   /** The private folder for files that were picked or handed in. It is listed like a volume. */
   recentFolder: () => string;
+  /** The catalog, the user data or the history is a new object. */
   onChange: () => void;
+  /** A batch could not be saved. It stays in memory, and the next save tries again. */
+  onSaveError: (error: unknown) => void;
 }
 
-/** Every known document and mark: in memory, in order, and written through to the store. */
-export class DocumentIndex {
-  catalog: Catalog = EMPTY_CATALOG;
-  userData: UserDataByPath = new Map();
-  history: ScanHistory = NO_HISTORY;
-  readonly byPath = new Map<string, IndexedDocument>();
-  /** While a scan runs: the paths that the app itself changed, of which the scan's view may be stale. */
-  changedDuringScan: Set<string> | null = null;
-  /** `load`, `change` and `relist` pause midway, so they and whatever they depend on run in here. */
-  readonly exclusively = createMutex();
+/** What the app itself did to files, or found out about them. */
+export interface Batch {
+  /** New or changed. */
+  put?: readonly IndexedDocument[];
+  /** User data follows. `isEdited`: the content is not what the index knew at `from`. */
+  moved?: readonly (Move<string, IndexedDocument> & { isEdited: boolean })[];
+  /** User data is dropped. */
+  deleted?: readonly string[];
+  /** Taken away by another app. User data stays, for the next scan to follow. */
+  missing?: readonly string[];
+}
 
-  /** Known but out of scope: on an ejected card, hidden or excluded. */
-  private unlisted: ReadonlySet<IndexedDocument> = new Set();
-  private listedScope = '';
+/** A scan's way into the index. The whole scan is one batch, although its rows show as they are found. */
+export interface ScanBatch {
+  add(file: FoundFile): void;
+  /** Lists what was added since the last call. Gives whether any of it was new or changed. */
+  show(): Promise<boolean>;
+  /** Without a result, as when the scan was stopped, nothing is removed. Rejects if the save fails. */
+  end(result?: ScanResult): Promise<void>;
+}
+
+type UserDataEdit = (userData: Map<string, UserData>) => void;
+
+/** Every known document and its user data: in memory, in order, and written through to the store. */
+export class DocumentIndex {
+  private readonly table = new DocumentTable();
+  private readonly feed = new ChangeFeed(this.table.byPath);
+  private state: { userData: UserDataByPath; history: ScanHistory } = {
+    userData: new Map(),
+    history: NO_HISTORY,
+  };
+  private saved = this.state;
+  private scan: ScanSession | null = null;
   private hasUnsavedDocuments = false;
-  private saved: Omit<IndexChanges, 'documents'> = {};
-  private marksWereUnreadable = false;
+  private wasUserDataUnreadable = false;
   private readonly options: IndexOptions;
   private readonly stored: StoredIndex;
-  private readonly inWriteOrder = createMutex();
+  /** Changing the table yields to the screen midway, so changes take turns. */
+  private readonly withTableLock = createMutex();
+  private readonly withWriteLock = createMutex();
+  private readonly withCommitLock = createMutex();
 
   constructor(options: IndexOptions) {
     this.options = options;
     this.stored = new StoredIndex(options.store);
+  }
+
+  /** Every known document, listed or not. */
+  get byPath(): ReadonlyMap<string, IndexedDocument> {
+    return this.table.byPath;
+  }
+
+  get catalog(): Catalog {
+    return this.table.catalog;
+  }
+
+  get userData(): UserDataByPath {
+    return this.state.userData;
+  }
+
+  get history(): Readonly<ScanHistory> {
+    return this.state.history;
+  }
+
+  /** A whole walk has ended since the index was made or lost. Until then, documents are missing from it. */
+  get isComplete(): boolean {
+    return this.history.covered !== null;
   }
 
   get scope(): Scope {
@@ -54,145 +116,288 @@ export class DocumentIndex {
     };
   }
 
+  listingOf = (path: string) => listingOf(this.scope, path);
+
+  /** Calls `listener` once for each batch that changed a document or the scope. Gives a function that stops it. */
+  subscribe = (listener: IndexListener) => this.feed.subscribe(listener);
+
   /** The first slice is stored in screen order, and is shown before the rest is read. */
-  async load(): Promise<void> {
-    const [history, { userData, condition }] = await Promise.all([
-      this.stored.readHistory(),
-      this.stored.readUserData(),
-    ]);
-    this.history = history ?? NO_HISTORY;
-    this.userData = userData;
-    this.marksWereUnreadable = condition === 'unreadable';
-    this.saved = { history: this.history, userData };
-    this.listedScope = JSON.stringify(this.scope);
+  load = () =>
+    this.withTableLock(async () => {
+      const [history, { userData, condition }] = await Promise.all([
+        this.stored.readHistory(),
+        this.stored.readUserData(),
+      ]);
+      this.saved = this.state = { history: history ?? NO_HISTORY, userData };
+      this.wasUserDataUnreadable = condition === 'unreadable';
+      await this.table.setScope(this.scope);
 
-    const pacer = new Pacer();
-    let generation = this.history.generation;
-    for (const mark of userData.values()) generation = Math.max(generation, mark.followsAfter ?? 0);
-    const waiting: IndexedDocument[] = [];
-    const documentsCondition = await this.stored.readDocuments(async (slice) => {
-      pacer.resetTimer();
-      await pacer.each(slice, (stored) => {
-        generation = Math.max(generation, stored.foundIn);
-        waiting.push(toDocument(stored));
+      const pacer = new Pacer();
+      let { generation } = this.history;
+      userData.forEach(({ followsAfter }) => (generation = Math.max(generation, followsAfter ?? 0)));
+      const waiting: IndexedDocument[] = [];
+      const documentsCondition = await this.stored.readDocuments(async (slice) => {
+        pacer.resetTimer();
+        await pacer.each(slice, (stored) => {
+          generation = Math.max(generation, stored.foundIn);
+          waiting.push(toDocument(stored));
+        });
+        if (this.byPath.size === 0) await this.updateTable(waiting.splice(0));
       });
-      if (this.byPath.size === 0) await this.change(waiting.splice(0));
-    });
-    await this.change(waiting);
+      await this.updateTable(waiting);
 
-    const isWhole = documentsCondition === 'whole';
-    this.hasUnsavedDocuments = !isWhole;
-    this.history = { ...this.history, generation, covered: isWhole ? this.history.covered : null };
+      const isWhole = documentsCondition === 'whole';
+      this.hasUnsavedDocuments = !isWhole;
+      this.setHistory({ generation, covered: isWhole ? this.history.covered : null });
+    });
+
+  /** Applies the batch, announces it and saves once. */
+  async apply({ put = [], moved = [], deleted = [], missing = [] }: Batch): Promise<void> {
+    const documents = [...put, ...moved.map(({ to }) => to)];
+    const removedPaths = [...deleted, ...missing, ...moved.map(({ from }) => from)];
+    const paths = [...removedPaths, ...documents.map(({ path }) => path)];
+    if (paths.length === 0) return;
+    await this.withTableLock(async () => {
+      for (const path of paths) {
+        this.scan?.changedByApp.add(path);
+        this.feed.willChange(path);
+      }
+      const moves = moved.flatMap(({ from, to, isEdited }) => {
+        const source = this.byPath.get(from);
+        return source && !isEdited ? [{ from: source, to }] : [];
+      });
+      await this.updateTable(documents, removedPaths, (userData) => {
+        for (const path of deleted) userData.delete(path);
+        for (const { from, to, isEdited } of moved) {
+          const record = userData.get(from);
+          const stale = userData.get(to.path);
+          if (stale && isMissing(stale)) userData.delete(to.path);
+          const outdated = isEdited ? { contentHash: undefined, pageCount: null } : {};
+          if (record) moveUserData(userData, { ...record, ...outdated }, to, this.generation);
+        }
+        for (const { path } of put) if (userData.has(path)) this.refresh(userData, path);
+      });
+      this.feed.flush(moves, paths);
+    });
+    await this.save().catch(this.options.onSaveError);
   }
 
-  /** Adds or replaces `put`, and takes out `removedPaths`. Marks are not touched. */
-  async change(put: readonly IndexedDocument[], removedPaths: readonly string[] = []): Promise<void> {
-    if (put.length + removedPaths.length === 0) return;
-    const pacer = new Pacer();
-    const { scope } = this;
-    const added = new Set<IndexedDocument>();
-    const removed = new Set<IndexedDocument>();
-    const unlisted = new Set(this.unlisted);
-    const takeOut = (path: string) => {
-      const old = this.byPath.get(path);
-      if (old && !unlisted.delete(old) && !added.delete(old)) removed.add(old);
+  /** Lists by the current settings and, if they are given, the volumes that are now mounted. */
+  updateScope = (mounted?: string[]) =>
+    this.withTableLock(async () => {
+      if (mounted) this.setHistory({ mounted });
+      if (!(await this.table.setScope(this.scope))) return;
+      this.options.onChange();
+      this.feed.announceScope();
+    });
+
+  /** One scan runs at a time. */
+  beginScan(): ScanBatch {
+    const scan = (this.scan = new ScanSession(this.byPath, this.history));
+    const waiting: IndexedDocument[] = [];
+    const show = async () => {
+      if (waiting.length === 0) return false;
+      await this.withTableLock(() => this.addScanned(scan, waiting.splice(0)));
+      return true;
     };
-    await pacer.each(removedPaths, (path) => {
-      takeOut(path);
-      this.byPath.delete(path);
+    return {
+      add(file) {
+        const document = scan.see(file);
+        if (document) waiting.push(document);
+      },
+      show,
+      end: async (result) => {
+        await show();
+        await this.withTableLock(() => this.endScan(scan, result)).finally(() => (this.scan = null));
+        await this.save();
+      },
+    };
+  }
+
+  /** Records what the documents' first bytes say. The caller saves, since a long check calls this often. */
+  setContents = (checked: readonly [IndexedDocument, Content][]) =>
+    this.withTableLock(async () => {
+      const mismatched: IndexedDocument[] = [];
+      for (const [version, content] of checked) {
+        const document = this.byPath.get(version.path);
+        if (!document || !isSameVersion(document, version)) continue;
+        this.hasUnsavedDocuments = true;
+        // A row without a problem looks the same, so it is changed in place and the lists are not rebuilt.
+        if (problemOf({ ext: document.ext, content })) mismatched.push({ ...document, content });
+        else Object.assign(document, { content });
+      }
+      await this.updateTable(mismatched);
     });
-    await pacer.each(put, (document) => {
-      takeOut(document.path);
-      this.byPath.set(document.path, document);
-      (covers(scope, document.path) ? added : unlisted).add(document);
+
+  /** For what reading leaves behind. If the save fails, the next one tries again. */
+  async recordUserData(path: string, fields: Partial<UserFields>): Promise<void> {
+    this.editUserData((userData) => this.refresh(userData, path, (own) => ({ ...own, ...fields })));
+    await this.saveUserData().catch(() => undefined);
+  }
+
+  /** Each hash is kept only if its file is still the version that was hashed. */
+  async recordHashes(hashed: readonly [FoundFile, string][]): Promise<void> {
+    this.editUserData((userData) => {
+      for (const [version, contentHash] of hashed) {
+        const record = userData.get(version.path);
+        if (record && isSameVersion(record, version)) userData.set(record.path, { ...record, contentHash });
+      }
     });
-    await this.publish([...added], removed, unlisted, pacer);
-    this.noteUnsaved();
+    await this.saveUserData().catch(() => undefined);
   }
 
-  /** Lists what has come into scope, and stops listing what has left it. */
-  async relist(): Promise<void> {
-    const { scope } = this;
-    if (JSON.stringify(scope) === this.listedScope) return;
-    this.listedScope = JSON.stringify(scope);
-    const pacer = new Pacer();
-    const added: IndexedDocument[] = [];
-    const removed = new Set<IndexedDocument>();
-    const unlisted = new Set<IndexedDocument>();
-    await pacer.each(this.byPath.values(), (document) => {
-      const isListed = covers(scope, document.path);
-      if (!isListed) unlisted.add(document);
-      if (isListed && this.unlisted.has(document)) added.push(document);
-      if (!isListed && !this.unlisted.has(document)) removed.add(document);
-    });
-    await this.publish(added, removed, unlisted, pacer);
-  }
-
-  private async publish(
-    added: IndexedDocument[],
-    removed: Set<IndexedDocument>,
-    unlisted: Set<IndexedDocument>,
-    pacer: Pacer,
-  ): Promise<void> {
-    this.catalog = await changedCatalog(this.catalog, added, removed, pacer);
-    this.unlisted = unlisted;
-    await pacer.yieldIfDue();
-    this.options.onChange();
-  }
-
-  noteUnsaved(): void {
-    this.hasUnsavedDocuments = true;
-  }
-
-  /** `edit` gets a copy, which is kept if it differs. */
-  editUserData(edit: (userData: Map<string, UserData>) => void): void {
-    const edited = new Map(this.userData);
-    edit(edited);
-    for (const mark of edited.values()) if (isBlank(mark)) edited.delete(mark.path);
-    if (
-      edited.size === this.userData.size &&
-      [...edited].every(([path, mark]) => this.userData.get(path) === mark)
-    )
-      return;
-    this.userData = edited;
-    this.options.onChange();
-  }
-
-  /** Does nothing for a path that is not in the index. */
-  mark(path: string, fields: Partial<Pick<UserData, 'isFavorite' | 'accessedAt' | 'pageCount'>>): void {
-    const document = this.byPath.get(path);
-    if (!document) return;
-    this.editUserData((userData) =>
-      userData.set(path, {
-        ...markOfPresentFile(document, userData.get(path), this.history.generation),
-        ...fields,
-      }),
+  /** Rejects, and is undone, if it can't be saved. A copy that is older than the star never inherits it. */
+  setFavorites = (paths: readonly string[], isFavorite: boolean) =>
+    this.commitUserData(paths, (own) =>
+      own.isFavorite === isFavorite ? own : { ...own, isFavorite, followsAfter: this.generation },
     );
-  }
 
-  /** Writes the marks alone, so that a star never rewrites the index. */
-  saveUserData = () => this.inWriteOrder(() => this.write({}));
+  /** Adds the user data of each `from` to its `to`. Rejects, and is undone, if it can't be saved. */
+  mergeUserData = (merges: readonly Move<string>[]) =>
+    this.commitUserData(
+      merges.map(({ to }) => to),
+      (own, at) => {
+        const other = this.userData.get(merges[at]!.from);
+        return other ? combineUserData(own, other) : own;
+      },
+    );
 
   /** Writes whatever differs from the store. What fails to be written stays in memory for the next time. */
   save = () =>
-    this.inWriteOrder(async () => {
+    this.withWriteLock(async () => {
       const { hasUnsavedDocuments, history } = this;
       const documents = hasUnsavedDocuments
-        ? sortedList(this.catalog, this.userData, this.options.settings().sort).concat([...this.unlisted])
+        ? sortedList(this.catalog, this.userData, this.options.settings().sort).concat([
+            ...this.table.unlisted,
+          ])
         : undefined;
       this.hasUnsavedDocuments = false;
       try {
         await this.write({ documents, history });
       } catch (error) {
         this.hasUnsavedDocuments ||= hasUnsavedDocuments;
-        // The marks are small and can't be found again by scanning, so they get a second try by themselves.
+        // User data is small and can't be found again by scanning, so it gets a second try by itself.
         if (documents) await this.write({}).catch(() => undefined);
         throw error;
       }
     });
 
-  private async write({ documents, history = this.saved.history }: IndexChanges): Promise<void> {
-    if (this.marksWereUnreadable) await this.recoverMarks();
+  /** A file that the running scan finds may be newer than anything done during that scan. */
+  private get generation(): number {
+    return this.scan ? this.scan.generation - 1 : this.history.generation;
+  }
+
+  private setHistory(changes: Partial<ScanHistory>): void {
+    this.state = { ...this.state, history: { ...this.history, ...changes } };
+  }
+
+  /** Documents and user data change together, so that no screen shows a moved file without its star. */
+  private async updateTable(
+    put: readonly IndexedDocument[],
+    removedPaths: readonly string[] = [],
+    edit?: UserDataEdit,
+  ): Promise<void> {
+    const hasChanges = put.length + removedPaths.length > 0;
+    if (hasChanges) await this.table.update(put, removedPaths);
+    this.hasUnsavedDocuments ||= hasChanges;
+    if (edit) this.editUserData(edit);
+    if (hasChanges) this.options.onChange();
+  }
+
+  private async addScanned({ changedByApp, generation }: ScanSession, found: IndexedDocument[]) {
+    const fresh = found.filter(({ path }) => !changedByApp.has(path));
+    if (fresh.some(({ foundIn }) => foundIn === generation)) this.setHistory({ generation });
+    await new Pacer().each(fresh, ({ path }) => this.feed.willChange(path));
+    await this.updateTable(fresh);
+  }
+
+  private async endScan(scan: ScanSession, result: ScanResult | undefined): Promise<void> {
+    const refreshSeen: UserDataEdit = (userData) => {
+      for (const path of userData.keys()) if (scan.seen.has(path)) this.refresh(userData, path);
+    };
+    if (!result) {
+      this.editUserData(refreshSeen);
+      return this.feed.flush([]);
+    }
+
+    const { isAbsent, present, moves, removed } = await scan.conclude(result);
+    // Another file may have taken the path of one that went missing earlier.
+    const isReplaced = (record: UserData) => {
+      const document = isMissing(record) && this.byPath.get(record.path);
+      return document && !isSameVersion(document, record);
+    };
+    const missing = [...this.userData.values()].filter((each) => isAbsent(each.path) || isReplaced(each));
+    const { generation, covered } = this.history;
+    const located = await locateMissing(missing, { present, moves, removed, generation }, result.hashFile);
+
+    const removedPaths = [...removed, ...moves.map(({ from }) => from)].map(({ path }) => path);
+    for (const path of removedPaths) this.feed.willChange(path);
+    await this.updateTable(
+      moves.map(({ to }) => to),
+      removedPaths,
+      (userData) => {
+        followMoves(userData, located, generation);
+        refreshSeen(userData);
+      },
+    );
+
+    const { scope, unread } = result;
+    const volumes = [...new Set([...scope.volumes, ...(covered?.volumes ?? [])])];
+    this.setHistory({
+      covered: { volumes, showHidden: scope.showHidden, skipped: [...scope.skipped], unread: [...unread] },
+      lastScanAt: Date.now(),
+    });
+    this.feed.flush(moves);
+  }
+
+  /** Brings the user data of an indexed file up to date with it, and then applies `change`. */
+  private refresh(userData: Map<string, UserData>, path: string, change = (own: UserData) => own): void {
+    const document = this.byPath.get(path);
+    if (document) userData.set(path, change(refreshUserData(document, userData.get(path), this.generation)));
+  }
+
+  /** `edit` gets a copy, which is kept if it differs. */
+  private editUserData(edit: UserDataEdit): void {
+    const before = this.userData;
+    const userData = new Map(before);
+    edit(userData);
+    let isChanged = false;
+    userData.forEach((record, path) => {
+      if (isBlank(record)) userData.delete(path);
+      else isChanged ||= before.get(path) !== record;
+    });
+    if (!isChanged && userData.size === before.size) return;
+    this.state = { ...this.state, userData };
+    this.options.onChange();
+  }
+
+  private commitUserData(paths: readonly string[], change: (own: UserData, at: number) => UserData) {
+    return this.withCommitLock(async () => {
+      const steps: [before: UserData, after: UserData][] = [];
+      this.editUserData((userData) =>
+        paths.forEach((path, at) =>
+          this.refresh(userData, path, (before) => {
+            const after = change(before, at);
+            steps.push([before, after]);
+            return after;
+          }),
+        ),
+      );
+      await this.saveUserData().catch((error: unknown) => {
+        this.editUserData((userData) => {
+          for (const [before, after] of steps.reverse())
+            this.refresh(userData, before.path, (current) => revertUserData(current, before, after));
+        });
+        throw error;
+      });
+    });
+  }
+
+  /** A star never rewrites the documents. */
+  private saveUserData = () => this.withWriteLock(() => this.write({}));
+
+  private async write({ documents, history = this.saved.history }: IndexParts): Promise<void> {
+    if (this.wasUserDataUnreadable) await this.recoverUserData();
     const { userData, saved } = this;
     await this.stored.write({
       documents,
@@ -203,13 +408,13 @@ export class DocumentIndex {
   }
 
   /** A read can fail once and work later. Writing first would replace stars that are still there. */
-  private async recoverMarks(): Promise<void> {
+  private async recoverUserData(): Promise<void> {
     const { userData: stored, condition } = await this.stored.readUserData();
-    this.marksWereUnreadable = condition === 'unreadable';
+    this.wasUserDataUnreadable = condition === 'unreadable';
     this.editUserData((userData) =>
-      stored.forEach((mark, path) => {
+      stored.forEach((record, path) => {
         const newer = userData.get(path);
-        userData.set(path, newer ? { ...newer, isFavorite: newer.isFavorite || mark.isFavorite } : mark);
+        userData.set(path, newer ? combineUserData(newer, record) : record);
       }),
     );
   }

@@ -13,13 +13,18 @@ export interface FoundFile {
 
 export interface StoredDocument extends FoundFile {
   /** Null until the file's first bytes have been read. */
-  content: Content | null;
-  /** The generation of the scan in which it appeared, or 0 if it may have been there all along. */
+  readonly content: Content | null;
+  /** The generation of the scan that found this version, or 0 if it may have been there all along. */
   readonly foundIn: number;
+  /** When a scan saw it arrive. 0 for what was there before the first scan, and for what the app wrote. */
+  readonly addedAt?: number;
+  /** Why a viewer could not open this version. */
+  readonly openError?: string;
 }
 
 /** A file in the index, with what sorting and searching need worked out once. */
 export interface IndexedDocument extends StoredDocument {
+  readonly addedAt: number;
   readonly name: string;
   readonly ext: Format;
   readonly category: Category;
@@ -42,6 +47,8 @@ export function toDocument({
   modifiedAt,
   content,
   foundIn,
+  addedAt = 0,
+  openError,
 }: StoredDocument): IndexedDocument {
   const name = nameOf(path);
   const ext = extensionOf(name) as Format;
@@ -52,6 +59,8 @@ export function toDocument({
     modifiedAt,
     content,
     foundIn,
+    addedAt,
+    openError,
     name,
     ext,
     category: FORMATS[ext].category,
@@ -67,5 +76,9 @@ export const isSameVersion = (a: FoundFile, b: FoundFile) =>
   a.sizeBytes === b.sizeBytes && a.modifiedAt === b.modifiedAt;
 
 /** Why the file can't be opened, as far as the index knows. */
-export const problemOf = ({ ext, content }: Pick<IndexedDocument, 'ext' | 'content'>) =>
-  content && mismatch(ext, content);
+export const problemOf = ({
+  ext,
+  content,
+  openError,
+}: Pick<IndexedDocument, 'ext' | 'content' | 'openError'>) =>
+  (content && mismatch(ext, content)) ?? openError ?? null;

@@ -1,13 +1,14 @@
-// What the app itself does to files, with the index and the marks kept in step.
+// What the app itself does to files, with the index and the user data kept in step.
 import { fileSource, type FileSystem } from '@/lib/files/file-system';
 import { freeName, nameKey, nameProblem } from '@/lib/files/names';
 import { extensionOf, folderOf, isAtOrInside, nameOf, stemOf } from '@/lib/files/paths';
 import { detectContent } from '@/lib/formats/detect';
-import { missingFile, refused } from '@/lib/utils/errors';
+import { missingFile, refused, reportIfBug } from '@/lib/utils/errors';
+import { createMutex } from '@/lib/utils/mutex';
 
-import { isDocumentName, isSameVersion, toDocument, type IndexedDocument } from './document';
+import { isDocumentName, isSameVersion, toDocument, type FoundFile, type IndexedDocument } from './document';
 import type { DocumentIndex } from './document-index';
-import { handOver, markOfPresentFile } from './marks';
+import type { Move } from './moves';
 import { volumeOf } from './scope';
 
 export interface Library {
@@ -15,78 +16,78 @@ export interface Library {
   files: FileSystem;
 }
 
-/** Reads the file as it is now. Null if it is not there. */
-async function describe({ index, files }: Library, path: string): Promise<IndexedDocument | null> {
-  index.changedDuringScan?.add(path);
+/** What the file's first bytes say that it is. Null if they can't be read. */
+export const readContent = (files: FileSystem, { path, sizeBytes }: FoundFile) =>
+  detectContent(fileSource(files, path, sizeBytes), extensionOf(path)).catch((error: unknown) => {
+    reportIfBug(error);
+    return null;
+  });
+
+async function statFile(files: FileSystem, path: string): Promise<FoundFile | null> {
   const found = await files.stat(path);
-  if (!found || found.isFolder) return null;
-  const { sizeBytes, modifiedAt } = found;
-  const known = index.byPath.get(path);
-  if (known && isSameVersion(known, { path, sizeBytes, modifiedAt })) return known;
-  const content = await detectContent(fileSource(files, path, sizeBytes), extensionOf(path)).catch(
-    () => null,
-  );
-  return toDocument({ path, sizeBytes, modifiedAt, content, foundIn: 0 });
+  return found && !found.isFolder ? { path, sizeBytes: found.sizeBytes, modifiedAt: found.modifiedAt } : null;
 }
 
-/** Brings files into the index at once, without waiting for a scan. Gives whether any was new or changed. */
-export function indexFiles(library: Library, paths: readonly string[]): Promise<boolean> {
-  const { index } = library;
-  return index.exclusively(async () => {
-    const changed: IndexedDocument[] = [];
-    for (const path of paths.filter((each) => isDocumentName(each) && volumeOf(index.scope.volumes, each))) {
-      const document = await describe(library, path);
-      if (document && document !== index.byPath.get(path)) changed.push(document);
-    }
-    index.editUserData((userData) => {
-      for (const document of changed.filter(({ path }) => userData.has(path))) {
-        userData.set(
-          document.path,
-          markOfPresentFile(document, userData.get(document.path), index.history.generation),
-        );
-      }
-    });
-    await index.change(changed);
-    return changed.length > 0;
-  });
+const readDocument = async (files: FileSystem, file: FoundFile) =>
+  toDocument({ ...file, content: await readContent(files, file), foundIn: 0 });
+
+/** Brings new and changed files into the index at once, without waiting for a scan. */
+export async function indexFiles({ index, files }: Library, paths: readonly string[]): Promise<void> {
+  const { volumes } = index.scope;
+  const put: IndexedDocument[] = [];
+  for (const path of paths.filter((each) => isDocumentName(each) && volumeOf(volumes, each))) {
+    const file = await statFile(files, path);
+    const known = index.byPath.get(path);
+    if (file && !(known && isSameVersion(known, file))) put.push(await readDocument(files, file));
+  }
+  await index.apply({ put });
 }
 
-async function moveDocument(library: Library, from: string, to: string): Promise<void> {
-  const { index, files } = library;
-  await files.move(from, to);
-  index.changedDuringScan?.add(from);
-  const moved = (await describe(library, to)) ?? toDocument({ ...index.byPath.get(from)!, path: to });
-  index.editUserData((userData) => {
-    const mark = userData.get(from);
-    userData.delete(to);
-    if (mark) handOver(userData, mark, moved, index.history.generation);
-  });
-  await index.change([moved], [from]);
+/** For files that the app has moved or renamed. Their user data follows. */
+export async function indexMoves({ index, files }: Library, moves: readonly Move<string>[]): Promise<void> {
+  const { volumes } = index.scope;
+  const moved = [];
+  for (const { from, to } of moves) {
+    const known = index.byPath.get(from);
+    const file = (await statFile(files, to)) ?? (known && { ...known, path: to });
+    if (!file) continue;
+    // A move to another volume is a copy, which has a new time.
+    const isCopy = volumeOf(volumes, from) !== volumeOf(volumes, to);
+    const isIntact = known && (isCopy ? known.sizeBytes === file.sizeBytes : isSameVersion(known, file));
+    const document = isIntact ? toDocument({ ...known, ...file }) : await readDocument(files, file);
+    moved.push({ from, to: document, isEdited: !isIntact });
+  }
+  await index.apply({ moved });
 }
 
-const endingOf = (name: string) => name.slice(stemOf(name).length);
+/** The extension with its dot, in its own case. */
+const suffixOf = (name: string) => name.slice(stemOf(name).length);
 
-/** People often type the extension as well, and don't mean to have it twice. */
-function typedStem(typed: string, name: string): string {
-  const stem = typed.trim();
+/** People often type the extension as well, and don't mean to have it twice. An untouched name stays as it is. */
+function newStem(input: string, name: string): string {
+  if (input === stemOf(name)) return input;
+  const stem = input.trim();
   return extensionOf(stem) === extensionOf(name) ? stemOf(stem) : stem;
 }
 
-/** What is wrong with the typed name itself, before storage is asked. */
-export const renameProblem = (name: string, typed: string) =>
-  nameProblem(typedStem(typed, name), endingOf(name));
+/** What is wrong with the new name itself, before storage is asked. */
+export const renameProblem = (name: string, input: string) =>
+  nameProblem(newStem(input, name), suffixOf(name));
+
+/** Two renames at once could both find one name free. */
+const withRenameLock = createMutex();
 
 /** Keeps the extension, never replaces another file, and gives the new path. */
-export function renameDocument(library: Library, path: string, typed: string): Promise<string> {
+export function renameDocument(library: Library, path: string, input: string): Promise<string> {
   const { index, files } = library;
   const folder = folderOf(path);
   const oldName = nameOf(path);
-  const stem = typedStem(typed, oldName);
-  const newName = stem + endingOf(oldName);
+  const stem = newStem(input, oldName);
+  const newName = stem + suffixOf(oldName);
   const newPath = `${folder}/${newName}`;
 
-  return index.exclusively(async () => {
-    const problem = renameProblem(oldName, typed);
+  return withRenameLock(async () => {
+    const problem = newName === oldName ? null : renameProblem(oldName, input);
     if (problem) throw refused(problem);
     const names = (await files.listNames(folder)) ?? [];
     if (!index.byPath.has(path) || !names.includes(oldName)) throw missingFile();
@@ -96,23 +97,29 @@ export function renameDocument(library: Library, path: string, typed: string): P
     if (taken.has(nameKey(newName)))
       throw refused(`"${newName}" already exists in this folder. Choose another name.`);
 
-    if (nameKey(newName) !== nameKey(oldName)) {
-      await moveDocument(library, path, newPath);
+    let current = path;
+    const moveTo = async (target: string) => {
+      await files.move(current, target);
+      current = target;
+    };
+    try {
+      // Storage ignores a change of case, so that goes through a temporary name. It is a document's name, so
+      // that the file is still listed if the app is killed there.
+      if (nameKey(newName) === nameKey(oldName))
+        await moveTo(`${folder}/${freeName(stem, extensionOf(oldName), taken.add(nameKey(oldName)))}`);
+      await moveTo(newPath);
       return newPath;
-    }
-    // To the storage both spellings are one name. The stop between is a document too, in case the app dies there.
-    const between = `${folder}/${freeName(stem, extensionOf(oldName), taken.add(nameKey(oldName)))}`;
-    await moveDocument(library, path, between);
-    await moveDocument(library, between, newPath).catch(async (error: unknown) => {
-      await moveDocument(library, between, path);
+    } catch (error) {
+      if (current !== path) await moveTo(path);
       throw error;
-    });
-    return newPath;
+    } finally {
+      if (current !== path) await indexMoves(library, [{ from: path, to: current }]);
+    }
   });
 }
 
 /** True only if a folder above the file can be listed and lacks the next step of its path. */
-async function isConfirmedGone({ index, files }: Library, path: string): Promise<boolean> {
+export async function isConfirmedGone({ index, files }: Library, path: string): Promise<boolean> {
   const volume = volumeOf(index.scope.volumes, path);
   for (let child = path; volume && isAtOrInside(folderOf(child), volume); child = folderOf(child)) {
     const names = await files.listNames(folderOf(child)).catch(() => null);
@@ -121,22 +128,20 @@ async function isConfirmedGone({ index, files }: Library, path: string): Promise
   return false;
 }
 
-export function deleteDocument(library: Library, path: string): Promise<void> {
+/** Throws `missing` if another app took the file away first. Its user data then stays, for a scan to follow. */
+export async function deleteDocument(library: Library, path: string): Promise<void> {
   const { index, files } = library;
-  return index.exclusively(async () => {
-    await files.removeFile(path);
-    if (!(await isConfirmedGone(library, path)))
-      throw refused(`"${nameOf(path)}" can't be reached. Its storage may be ejected.`);
-    index.changedDuringScan?.add(path);
-    index.editUserData((userData) => userData.delete(path));
-    await index.change([], [path]);
-  });
+  const wasThere = (await files.stat(path)) !== null;
+  await files.removeFile(path);
+  if (!(await isConfirmedGone(library, path)))
+    throw refused(`"${nameOf(path)}" can't be reached. Its storage may be ejected.`);
+  if (!wasThere) throw missingFile();
+  await index.apply({ deleted: [path] });
 }
 
-/** Drops a file that another app took away. Its mark stays, for the next scan to follow. */
-export function forgetIfGone(library: Library, path: string): Promise<void> {
+/** Drops a file that another app took away. Its user data stays, for the next scan to follow. */
+export async function forgetIfGone(library: Library, path: string): Promise<void> {
   const { index } = library;
-  return index.exclusively(async () => {
-    if (index.byPath.has(path) && (await isConfirmedGone(library, path))) await index.change([], [path]);
-  });
+  if (index.byPath.has(path) && (await isConfirmedGone(library, path)))
+    await index.apply({ missing: [path] });
 }

@@ -1,71 +1,97 @@
-import { extensionOf, nameOf } from '@/lib/files/paths';
+// After a scan, finds where each missing file with user data has gone.
+import { nameOf } from '@/lib/files/paths';
 
 import type { FoundFile, IndexedDocument } from './document';
-import { handOver, type UserData } from './marks';
-import { volumeOf } from './scope';
+import { fingerprintOf, type Move } from './moves';
+import { moveUserData, type UserData } from './user-data';
 
-interface Aftermath {
-  /** Marks whose file a whole scan did not find. */
-  lost: UserData[];
-  /** What that scan removed from the index, marked or not. */
-  vanished: readonly FoundFile[];
-  documents: readonly IndexedDocument[];
-  volumes: readonly string[];
+/** An editor or a sync app takes a file away for a moment while it replaces it. */
+const MISSED_SCANS_UNTIL_GONE = 3;
+
+/** Null if the file can't be read. */
+export type HashFile = (path: string) => Promise<string | null>;
+
+interface ScanEvidence {
+  present: readonly IndexedDocument[];
+  moves: readonly Move<IndexedDocument>[];
+  /** Documents that vanished and are not among the moves. */
+  removed: readonly IndexedDocument[];
   generation: number;
 }
 
-/** A move or rename keeps a file's size, time and extension. A move to another volume may keep only its name. */
-function likenessKeys({ path, sizeBytes, modifiedAt }: FoundFile): [string, string] {
-  return [`${sizeBytes} ${modifiedAt} ${extensionOf(path)}`, `${sizeBytes}/${nameOf(path)}`];
+/** The file's new place, or else the generation after which it may still turn up. */
+export type Whereabouts = { movedTo: IndexedDocument } | { followsAfter: number | null };
+
+const hasNameOf = (record: FoundFile) => (file: FoundFile) => nameOf(file.path) === nameOf(record.path);
+const hasFingerprintOf = (record: FoundFile) => (file: FoundFile) =>
+  file.sizeBytes === record.sizeBytes && fingerprintOf(file) === fingerprintOf(record);
+
+/** Of several identical copies: the newest with the file's name, or else the only one with its time. */
+function chooseCopy(record: UserData, copies: IndexedDocument[]): IndexedDocument | undefined {
+  if (copies.length === 1) return copies[0];
+  const [named] = copies.filter(hasNameOf(record)).sort((a, b) => b.foundIn - a.foundIn);
+  const sameTime = copies.filter(hasFingerprintOf(record));
+  return named ?? (sameTime.length === 1 ? sameTime[0] : undefined);
 }
 
-/** Gives a function that finds, among `files`, the look-alikes of a file with one of the given sizes. */
-function lookAlikeFinder<T extends FoundFile>(
-  files: readonly T[],
-  sizes: Set<number>,
-  volumes: readonly string[],
-) {
-  const groups = new Map<string, T[]>();
-  for (const file of files.filter(({ sizeBytes }) => sizes.has(sizeBytes))) {
-    for (const key of likenessKeys(file)) {
-      const group = groups.get(key);
-      if (group) group.push(file);
-      else groups.set(key, [file]);
-    }
+export async function locateMissing(
+  missing: readonly UserData[],
+  { present, moves, removed, generation }: ScanEvidence,
+  hashFile: HashFile,
+): Promise<Map<string, Whereabouts>> {
+  const found = new Map<string, Whereabouts>();
+  if (missing.length === 0) return found;
+  const targets = new Map(moves.map(({ from, to }) => [from.path, to]));
+  const bySize = new Map(missing.map(({ sizeBytes }) => [sizeBytes, [] as IndexedDocument[]]));
+  present.forEach((document) => bySize.get(document.sizeBytes)?.push(document));
+
+  /** Null if that can't be told now. */
+  async function hasContentOf(record: UserData, file: FoundFile): Promise<boolean | null> {
+    // All empty files have one hash.
+    if (!record.contentHash || record.sizeBytes === 0) return hasFingerprintOf(record)(file);
+    const hash = await hashFile(file.path);
+    return hash === null ? null : hash === record.contentHash;
   }
-  return (original: FoundFile): T[] => {
-    const [sameTime = [], sameName = []] = likenessKeys(original).map((key) => groups.get(key));
-    const volume = volumeOf(volumes, original.path);
-    return [...new Set([...sameTime, ...sameName.filter(({ path }) => volumeOf(volumes, path) !== volume)])];
-  };
+
+  async function locate(record: UserData): Promise<Whereabouts> {
+    const { path, followsAfter } = record;
+    const target = targets.get(path);
+    if (target && (await hasContentOf(record, target)) !== false) return { movedTo: target };
+
+    const isRival = (other: FoundFile) => other.path !== path && hasFingerprintOf(record)(other);
+    if (followsAfter === null || (!record.contentHash && removed.some(isRival)))
+      return { followsAfter: null };
+
+    const candidates = bySize
+      .get(record.sizeBytes)!
+      .filter((document) => document.foundIn > followsAfter || document.path === path);
+    const answers: (boolean | null)[] = [];
+    for (const candidate of candidates) answers.push(await hasContentOf(record, candidate));
+    const copies = candidates.filter((_, at) => answers[at]);
+    const movedTo = copies.find((copy) => copy.path === path) ?? chooseCopy(record, copies);
+    if (movedTo) return { movedTo };
+    if (copies.length > 0) return { followsAfter: null };
+    // Files that proved different are not read again by the next scan.
+    return { followsAfter: answers.length > 0 && !answers.includes(null) ? generation : followsAfter };
+  }
+
+  for (const record of missing) found.set(record.path, await locate(record));
+  return found;
 }
 
-/** Moves each lost mark to the one new file that its own has become. The others are kept, as gone. */
+/** Moves the user data of the files that were located, and counts a missed scan for the others. */
 export function followMoves(
   userData: Map<string, UserData>,
-  { lost, vanished, documents, volumes, generation }: Aftermath,
-) {
-  const followable = lost.filter((mark) => mark.followsAfter !== null);
-  if (followable.length === 0) return;
-  const sizes = new Set(followable.map((mark) => mark.sizeBytes));
-  const presentLike = lookAlikeFinder(documents, sizes, volumes);
-  const vanishedLike = lookAlikeFinder([...vanished, ...followable], sizes, volumes);
-
-  for (const mark of followable) {
-    const lookAlikes = presentLike(mark);
-    const newcomers = lookAlikes.filter(({ foundIn }) => foundIn > mark.followsAfter!);
-    const rivals = vanishedLike(mark).filter(({ path }) => path !== mark.path);
-    // Where several alike files vanished together, as when their folder moved, only names tell them apart.
-    const hasOwnName = ({ path }: FoundFile) => nameOf(path) === nameOf(mark.path);
-    const heirs =
-      rivals.length === 0 ? newcomers : rivals.some(hasOwnName) ? [] : newcomers.filter(hasOwnName);
-
-    if (heirs.length === 1) {
-      handOver(userData, mark, heirs[0]!, generation);
-    } else {
-      const followsAfter = lookAlikes.length + rivals.length === 0 ? generation : null;
-      if (!mark.isGone || mark.followsAfter !== followsAfter)
-        userData.set(mark.path, { ...mark, isGone: true, followsAfter });
-    }
-  }
+  located: ReadonlyMap<string, Whereabouts>,
+  generation: number,
+): void {
+  located.forEach((whereabouts, path) => {
+    const record = userData.get(path);
+    if (!record) return;
+    if ('movedTo' in whereabouts) return moveUserData(userData, record, whereabouts.movedTo, generation);
+    if (record.isGone && record.followsAfter === whereabouts.followsAfter) return;
+    const missedScans = (record.missedScans ?? 0) + 1;
+    const isGone = record.isGone || missedScans >= MISSED_SCANS_UNTIL_GONE;
+    userData.set(path, { ...record, ...whereabouts, isGone, missedScans: isGone ? undefined : missedScans });
+  });
 }

@@ -17,6 +17,15 @@ export function covers({ volumes, showHidden, skipped }: Scope, path: string): b
   return skipped.length === 0 || !skipped.some((folder) => isAtOrInside(path, folder));
 }
 
+/** `unreachable`: its card is ejected, or the app has no access. */
+export type Listing = 'listed' | 'hidden' | 'excluded' | 'unreachable';
+
+export function listingOf(scope: Scope, path: string): Listing {
+  if (scope.skipped.some((folder) => isAtOrInside(path, folder))) return 'excluded';
+  if (volumeOf(scope.volumes, path) === undefined) return 'unreachable';
+  return covers(scope, path) ? 'listed' : 'hidden';
+}
+
 /** Whether `path` or a folder above it is in the set. For sets too large to test one by one. */
 export function isAtOrUnderAny(path: string, folders: ReadonlySet<string>): boolean {
   if (folders.size === 0) return false;

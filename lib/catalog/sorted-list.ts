@@ -2,7 +2,7 @@ import { ALL_FORMATS } from '@/lib/formats/format';
 
 import type { Catalog } from './catalog';
 import type { IndexedDocument } from './document';
-import type { UserDataByPath } from './marks';
+import type { UserDataByPath } from './user-data';
 import { KEPT_ORDERS, type KeptOrder, type SortPref } from './order';
 
 type Documents = readonly IndexedDocument[];

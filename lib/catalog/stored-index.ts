@@ -7,7 +7,7 @@ import { storedValue } from '@/lib/storage/stored-value';
 import { Pacer } from '@/lib/utils/pacer';
 
 import { isDocumentName, type StoredDocument } from './document';
-import type { UserData, UserDataByPath } from './marks';
+import type { UserData, UserDataByPath } from './user-data';
 
 const paths = v.array(v.string());
 
@@ -32,9 +32,11 @@ const documentSchema = v.object({
   path: v.pipe(v.string(), v.check(isDocumentName)),
   content: v.nullable(v.picklist(ALL_CONTENTS)),
   foundIn: v.number(),
+  addedAt: v.optional(v.number()),
+  openError: v.optional(v.string()),
 });
 
-const markSchema = v.object({
+const userDataSchema = v.object({
   ...fileFields,
   isFavorite: v.boolean(),
   accessedAt: v.nullable(v.number()),
@@ -45,25 +47,35 @@ const markSchema = v.object({
 
 const storedHistory = storedValue('scan', historySchema);
 
-const toStored = ({ path, sizeBytes, modifiedAt, content, foundIn }: StoredDocument): StoredDocument => ({
+const toStored = ({
   path,
   sizeBytes,
   modifiedAt,
   content,
   foundIn,
+  addedAt,
+  openError,
+}: StoredDocument): StoredDocument => ({
+  path,
+  sizeBytes,
+  modifiedAt,
+  content,
+  foundIn,
+  addedAt: addedAt || undefined,
+  openError,
 });
 
-export interface IndexChanges {
+export interface IndexParts {
   documents?: readonly StoredDocument[];
   history?: ScanHistory;
   userData?: UserDataByPath;
 }
 
-/** The index, the marks and the scan history in the key-value store. docs/stored-data.md has the format. */
+/** The index, the user data and the scan history in the key-value store. docs/stored-data.md has the format. */
 export class StoredIndex {
   private readonly store: KeyValueStore;
   private readonly documents = new StoredList<StoredDocument>('index', documentSchema);
-  private readonly userData = new StoredList<UserData>('marks', markSchema);
+  private readonly userData = new StoredList<UserData>('marks', userDataSchema);
 
   constructor(store: KeyValueStore) {
     this.store = store;
@@ -77,17 +89,17 @@ export class StoredIndex {
   async readUserData() {
     const userData = new Map<string, UserData>();
     const condition = await this.userData.read(this.store, (slice) =>
-      slice.forEach((mark) => userData.set(mark.path, mark)),
+      slice.forEach((record) => userData.set(record.path, record)),
     );
     return { userData, condition };
   }
 
   /** Writes the given parts in one transaction. */
-  async write({ documents, history, userData }: IndexChanges): Promise<void> {
+  async write({ documents, history, userData }: IndexParts): Promise<void> {
     const pacer = new Pacer();
     const lists = [];
     if (documents) lists.push(await this.documents.encode(documents, toStored, pacer));
-    if (userData) lists.push(await this.userData.encode([...userData.values()], (mark) => mark, pacer));
+    if (userData) lists.push(await this.userData.encode([...userData.values()], (record) => record, pacer));
     const pairs = lists.flatMap((list) => list.pairs);
     if (history) pairs.push(storedHistory.encode(history));
     if (pairs.length > 0) await this.store.setMany(pairs);

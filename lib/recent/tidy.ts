@@ -1,15 +1,14 @@
 import { MAX_RECENT_BYTES, MAX_RECENT_FILES } from '@/constants/library-limits';
 import type { IndexedDocument } from '@/lib/catalog/document';
-import { deleteDocument, type Library } from '@/lib/catalog/file-actions';
-import { handOver } from '@/lib/catalog/marks';
+import type { Library } from '@/lib/catalog/file-actions';
 import { folderOf, isInside } from '@/lib/files/paths';
 
 import { firstTwin } from './twins';
 
 /** Each copy has a folder of its own, which goes with it. */
-export async function removeCopy(library: Library, path: string): Promise<void> {
-  await deleteDocument(library, path);
-  await library.files.removeFolder(folderOf(path));
+export async function removeCopy({ index, files }: Library, path: string): Promise<void> {
+  await files.removeFolder(folderOf(path));
+  await index.apply({ deleted: [path] });
 }
 
 /** Once a scan lists the original, the copy's star and access time go to it and the copy is not needed. */
@@ -25,11 +24,7 @@ async function yieldToOriginal(
   );
   const original = await firstTwin(files, copy.path, candidates);
   if (!original) return false;
-  index.editUserData((userData) => {
-    const mark = userData.get(copy.path);
-    if (mark) handOver(userData, mark, original, index.history.generation);
-  });
-  await index.saveUserData();
+  await index.mergeUserData([{ from: copy.path, to: original.path }]);
   await removeCopy(library, copy.path);
   return true;
 }

@@ -1,11 +1,13 @@
-import type { Library } from '@/lib/catalog/file-actions';
+import { isConfirmedGone, type Library } from '@/lib/catalog/file-actions';
+import type { ScanResult } from '@/lib/catalog/scan-session';
 import { folderOf } from '@/lib/files/paths';
 import { isKind } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
-import { checkContent } from './check-content';
-import { Findings } from './findings';
 import { walk } from './walk';
+
+/** Each showing re-merges the lists, so rows appear in batches. The first batch does not wait. */
+const SHOW_EVERY_MS = 250;
 
 export interface ScanState {
   status: 'idle' | 'scanning' | 'done' | 'error';
@@ -24,8 +26,6 @@ export interface ScanOptions {
   privateFolders: string[];
   pacer: Pacer;
   onFound?: (count: number) => void;
-  /** Listing is over, and this share of the new files has been checked. */
-  onChecked?: (fraction: number) => void;
 }
 
 export type ScanOutcome = 'done' | 'stopped' | 'nothing-readable';
@@ -45,58 +45,49 @@ async function findVolumes({ index, files }: Library, options: ScanOptions): Pro
 async function mount(library: Library, options: ScanOptions): Promise<string[] | null> {
   const { index } = library;
   const mounted = (await options.hasAccess()) ? await findVolumes(library, options) : null;
-  await index.exclusively(() => {
-    if (mounted) index.history = { ...index.history, mounted };
-    return index.relist();
-  });
+  await index.updateScope(mounted ?? undefined);
   return mounted;
 }
 
-async function listDocuments(library: Library, options: ScanOptions): Promise<ScanOutcome> {
+/** Brings the index up to date with storage, and saves it. Throws only if the save fails. */
+export async function scan(library: Library, options: ScanOptions): Promise<ScanOutcome> {
   const { index, files } = library;
   const { pacer } = options;
   const shared = await mount(library, options);
   const { scope } = index;
-  const findings = await index.exclusively(async () => new Findings(index));
+  const batch = index.beginScan();
+  let result: ScanResult | undefined;
   try {
     const knownFolders = new Set<string>();
     await pacer.each(index.catalog.orders.name, ({ path }) => knownFolders.add(folderOf(path)));
-    const result = await walk({
+    let foundCount = 0;
+    let shownAt = 0;
+    const walked = await walk({
       files,
       scope: { ...scope, skipped: [...scope.skipped, ...options.privateFolders] },
       knownFolders,
       pacer,
       async onFound(found) {
-        await findings.add(found, pacer);
-        options.onFound?.(findings.count);
+        await pacer.each(found, batch.add);
+        if (Date.now() - shownAt >= SHOW_EVERY_MS && (await batch.show())) shownAt = Date.now();
+        options.onFound?.((foundCount += found.length));
       },
     });
 
     // Access or a card may have gone midway, and what was not found there then means nothing.
     await mount(library, options);
     pacer.resetTimer();
-    const volumes = scope.volumes.filter((volume) => index.scope.volumes.includes(volume));
-    await findings.endWhole({ ...scope, volumes }, result);
-    return shared?.every((volume) => result.unread.has(volume)) ? 'nothing-readable' : 'done';
-  } catch (error) {
-    await findings.endEarly();
-    throw error;
-  }
-}
-
-/** Brings the index up to date with storage, and saves it. Throws only if the save fails. */
-export async function scan(library: Library, options: ScanOptions): Promise<ScanOutcome> {
-  const { index } = library;
-  try {
-    const outcome = await listDocuments(library, options);
-    // Checking can take minutes, so the list is saved first. The save below reports a failure.
-    await index.save().catch(() => undefined);
-    await checkContent(library, { pacer: options.pacer, onProgress: options.onChecked });
-    return outcome;
+    result = {
+      ...walked,
+      scope: { ...scope, volumes: scope.volumes.filter((volume) => index.scope.volumes.includes(volume)) },
+      hashFile: (path) => files.digest(path).catch(() => null),
+      isConfirmedGone: async (path) => !(await files.stat(path)) && isConfirmedGone(library, path),
+    };
+    return shared?.every((volume) => walked.unread.has(volume)) ? 'nothing-readable' : 'done';
   } catch (error) {
     if (isKind(error, 'cancelled')) return 'stopped';
     throw error;
   } finally {
-    await index.save();
+    await batch.end(result);
   }
 }

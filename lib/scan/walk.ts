@@ -1,3 +1,4 @@
+import { CONCURRENT_FILE_CALLS } from '@/constants/scan-limits';
 import { isDocumentName, type FoundFile } from '@/lib/catalog/document';
 import { isAtOrUnderAny, type Scope } from '@/lib/catalog/scope';
 import type { FileInfo, FileSystem } from '@/lib/files/file-system';
@@ -11,8 +12,6 @@ import { AliasFinder } from './aliases';
 import { planFolder } from './folder-plan';
 import { FolderQueue, ORDINARY, type QueuedFolder } from './folder-queue';
 
-/** Native calls run one at a time, but keeping a few waiting hides the delay of reaching them. */
-export const CALLS_AT_ONCE = 8;
 const LARGE_FOLDER = 1000;
 
 export interface WalkOptions {
@@ -42,8 +41,8 @@ export async function walk({ files, scope, knownFolders, pacer, onFound }: WalkO
 
   async function statEach(folder: string, names: string[]): Promise<FileInfo[]> {
     const entries: FileInfo[] = [];
-    for (let start = 0; start < names.length; start += CALLS_AT_ONCE) {
-      const paths = names.slice(start, start + CALLS_AT_ONCE).map((name) => `${folder}/${name}`);
+    for (let start = 0; start < names.length; start += CONCURRENT_FILE_CALLS) {
+      const paths = names.slice(start, start + CONCURRENT_FILE_CALLS).map((name) => `${folder}/${name}`);
       const answers = await Promise.all(paths.map((path) => files.stat(path)));
       pacer.resetTimer();
       answers.forEach((entry, at) => (entry ? entries.push(entry) : unread.add(paths[at]!)));
@@ -94,7 +93,11 @@ export async function walk({ files, scope, knownFolders, pacer, onFound }: WalkO
   };
 
   for (const volume of scope.volumes) queue.add(volume, ORDINARY);
-  for (let batch = queue.take(CALLS_AT_ONCE); batch.length > 0; batch = queue.take(CALLS_AT_ONCE)) {
+  for (
+    let batch = queue.take(CONCURRENT_FILE_CALLS);
+    batch.length > 0;
+    batch = queue.take(CONCURRENT_FILE_CALLS)
+  ) {
     const folders = batch.filter(({ path }) => !isAtOrUnderAny(path, aliasFinder.scannedAliases));
     const listings = await Promise.all(
       folders.map(({ path }) => files.listNames(path).catch(skipUnread(path))),

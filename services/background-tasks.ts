@@ -1,0 +1,2 @@
+/** Adds the tasks that only the app runs after a scan. Each loads its code when it is first called. */
+export function registerBackgroundTasks(): void {}
