@@ -1,16 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 
 import { ClearSignatures } from '@/components/editor/clear-signatures';
 import { SortDialog, sortText } from '@/components/library/sort-dialog';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
-import { Caption, Heading, Label } from '@/components/ui/text';
 import { Toggle } from '@/components/ui/toggle';
 import { OUTPUT_FOLDER } from '@/constants/library-limits';
-import { palette, space } from '@/constants/theme';
 import { formatCount, formatMoment } from '@/lib/utils/format';
 import { refreshLibrary } from '@/services/launch';
 import { folderLabel } from '@/services/locations';
@@ -18,43 +14,14 @@ import { showError } from '@/stores/notices';
 import { changeScope, setFolderExcluded, useScan } from '@/stores/scan';
 import { useSettings } from '@/stores/settings';
 
-function Group({ title, children }: { title: string; children: ReactNode }) {
-  return (
-    <Card style={styles.group}>
-      <Heading size="lg" color={palette.blueDeep}>
-        {title}
-      </Heading>
-      {children}
-    </Card>
-  );
-}
-
-interface LineProps {
-  label?: string;
-  value: string;
-  /** A button that changes the value. With large text it moves below. */
-  children?: ReactNode;
-}
-
-function Line({ label, value, children }: LineProps) {
-  return (
-    <View style={styles.line}>
-      <View style={styles.words}>
-        {label && <Label>{label}</Label>}
-        <Caption size="md" maxFontSizeMultiplier={1.6}>
-          {value}
-        </Caption>
-      </View>
-      {children}
-    </View>
-  );
-}
+import { ErrorLogSetting } from './error-log-setting';
+import { SettingGroup, SettingRow } from './setting-row';
 
 function DefaultSort() {
   const sort = useSettings((settings) => settings.sort);
   const [isSorting, setIsSorting] = useState(false);
   return (
-    <Line label="Default sort" value={sortText(sort)}>
+    <SettingRow label="Default sort" value={sortText(sort)}>
       <Button
         compact
         variant="outlined"
@@ -63,7 +30,7 @@ function DefaultSort() {
         onPress={() => setIsSorting(true)}
       />
       {isSorting && <SortDialog onClose={() => setIsSorting(false)} />}
-    </Line>
+    </SettingRow>
   );
 }
 
@@ -71,10 +38,13 @@ function ExcludedFolders() {
   const excludedFolders = useSettings((settings) => settings.excludedFolders);
   if (excludedFolders.length === 0)
     return (
-      <Line label="Excluded folders" value="None. Long press a file to leave its folder out of the lists." />
+      <SettingRow
+        label="Excluded folders"
+        value="None. Long press a file to leave its folder out of the lists."
+      />
     );
   return excludedFolders.map((folder, index) => (
-    <Line key={folder} label={index === 0 ? 'Excluded folders' : undefined} value={folderLabel(folder)}>
+    <SettingRow key={folder} label={index === 0 ? 'Excluded folders' : undefined} value={folderLabel(folder)}>
       <Button
         compact
         variant="outlined"
@@ -82,7 +52,7 @@ function ExcludedFolders() {
         description={`Include ${folderLabel(folder)}`}
         onPress={() => setFolderExcluded(folder, false).catch(showError)}
       />
-    </Line>
+    </SettingRow>
   ));
 }
 
@@ -90,7 +60,7 @@ function LastScan() {
   const { status, foundCount, lastScanAt, error } = useScan();
   const summary = `${formatCount(foundCount)} found${lastScanAt ? `, ${formatMoment(lastScanAt)}` : ''}`;
   return (
-    <Line label="Last scan" value={error ?? summary}>
+    <SettingRow label="Last scan" value={error ?? summary}>
       <Button
         compact
         variant="outlined"
@@ -98,7 +68,7 @@ function LastScan() {
         disabled={status === 'scanning'}
         onPress={refreshLibrary}
       />
-    </Line>
+    </SettingRow>
   );
 }
 
@@ -107,7 +77,7 @@ export function SettingsScreen() {
   const isGranted = useSettings((settings) => settings.permission === 'granted');
   return (
     <Screen title="Settings" scrolls>
-      <Group title="Lists">
+      <SettingGroup title="Lists">
         <DefaultSort />
         <Toggle
           label="Show hidden files"
@@ -115,24 +85,21 @@ export function SettingsScreen() {
           onChange={(value) => changeScope({ showHidden: value }).catch(showError)}
         />
         <ExcludedFolders />
-      </Group>
-      <Group title="Storage">
+      </SettingGroup>
+      <SettingGroup title="Storage">
         {isGranted ? (
           <LastScan />
         ) : (
-          <Line label="Limited mode" value="Only files that you pick are listed.">
+          <SettingRow label="Limited mode" value="Only files that you pick are listed.">
             <Button compact variant="outlined" label="Allow access" onPress={() => router.push('/gate')} />
-          </Line>
+          </SettingRow>
         )}
-        <Line label="Output folder" value={OUTPUT_FOLDER} />
+        <SettingRow label="Output folder" value={OUTPUT_FOLDER} />
         <ClearSignatures />
-      </Group>
+      </SettingGroup>
+      <SettingGroup title="Problems">
+        <ErrorLogSetting />
+      </SettingGroup>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: space.md },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  words: { flexGrow: 1, flexBasis: 128, maxWidth: '100%', gap: space.xs },
-});

@@ -1,3 +1,3 @@
-import { PACKAGE_NAME } from '../device';
+import { expo } from '@/app.json';
 
-export default { expoConfig: { android: { package: PACKAGE_NAME } } };
+export default { expoConfig: expo };
