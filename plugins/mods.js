@@ -1,5 +1,13 @@
 // @ts-check
-const { AndroidConfig, withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
+const path = require('node:path');
+
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withGradleProperties,
+  XML,
+} = require('expo/config-plugins');
 
 /**
  * Sets attributes of the manifest's <application>.
@@ -18,4 +26,14 @@ const withGradleProperty = (config, { name, value }) =>
     return mod;
   });
 
-module.exports = { withApplication, withGradleProperty };
+/** @type {import('expo/config-plugins').ConfigPlugin<{ file: string, xml: XML.XMLObject }>} */
+const withSourceFile = (config, { file, xml }) =>
+  withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      await XML.writeXMLAsync({ path: path.join(mod.modRequest.platformProjectRoot, 'app/src', file), xml });
+      return mod;
+    },
+  ]);
+
+module.exports = { withApplication, withGradleProperty, withSourceFile };

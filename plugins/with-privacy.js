@@ -1,9 +1,7 @@
 // @ts-check
-const path = require('node:path');
+const { withPlugins } = require('expo/config-plugins');
 
-const { withDangerousMod, withPlugins, XML } = require('expo/config-plugins');
-
-const { withApplication } = require('./mods');
+const { withApplication, withSourceFile } = require('./mods');
 
 /** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
 
@@ -27,16 +25,6 @@ const SILENCED = [
 ];
 
 const APP_DATA_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
-
-/** @type {import('expo/config-plugins').ConfigPlugin<{ file: string, xml: XML.XMLObject }>} */
-const withSourceFile = (config, { file, xml }) =>
-  withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      await XML.writeXMLAsync({ path: path.join(mod.modRequest.platformProjectRoot, 'app/src', file), xml });
-      return mod;
-    },
-  ]);
 
 // Gradle merges this manifest into release builds alone, above the app's and every library's.
 /** @type {Plugin} */

@@ -19,6 +19,10 @@ export const systemScreens = deviceState('system-screens', () => ({
   /** The libraries that are waiting for a screen's result. */
   waiting: new Set<string>(),
   shared: [] as { path: string; mimeType?: string }[],
+  /** The files of each share sheet that took several. Null is one that the provider can't serve. */
+  sharedTogether: [] as (string | null)[][],
+  /** The data of the VIEW intent that started the activity. */
+  launchIntentUrl: null as string | null,
   /** The data of the VIEW intent that last reached the app. */
   lastIntentUrl: null as string | null,
   urlListeners: new Set<(event: { url: string }) => void>(),
@@ -52,7 +56,13 @@ export function provide(uri: string, file: string, displayName?: string): string
 /** Sends a VIEW intent. If the app is not running, it is there when the app starts. */
 export function openWith(url: string): void {
   systemScreens().lastIntentUrl = url;
+  if (systemScreens().urlListeners.size === 0) systemScreens().launchIntentUrl = url;
   systemScreens().urlListeners.forEach((listener) => listener({ url }));
+}
+
+/** expo-linking stores the launch intent again at each `onCreate`, as after a change of font size. */
+export function recreateActivity(): void {
+  systemScreens().lastIntentUrl = systemScreens().launchIntentUrl ?? systemScreens().lastIntentUrl;
 }
 
 /** Takes the user's pick, as URIs with what their providers say of them. */
