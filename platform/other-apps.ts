@@ -21,13 +21,13 @@ export const otherApps: OtherApps = {
   },
 
   onOpenWith(listener) {
-    const deliver = (url: string | null) => {
-      // expo-linking keeps the last URL and would give it again when the screen is rebuilt.
+    const deliver = (url: string | null, isLaunchIntent: boolean) => {
+      // expo-linking keeps the last URL and would give it to a later activity that has none.
       Linking.clearInitialURL();
-      if (url && FILE_URI.test(url)) listener(url);
+      if (url && FILE_URI.test(url)) listener(url, { isLaunchIntent });
     };
-    const subscription = Linking.addEventListener('url', ({ url }) => deliver(url));
-    deliver(Linking.getLinkingURL());
+    const subscription = Linking.addEventListener('url', ({ url }) => deliver(url, false));
+    deliver(Linking.getLinkingURL(), true);
     return () => subscription.remove();
   },
 

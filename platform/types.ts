@@ -28,7 +28,7 @@ export interface OtherApps {
   /** The system picker, for one file that should open again later. Null if the user cancelled. */
   pickLasting(mimeTypes: string[]): Promise<OfferedFile | null>;
   /** Calls back with each URI that "open with" hands in, the one that started the app included. */
-  onOpenWith(listener: (uri: string) => void): () => void;
+  onOpenWith(listener: (uri: string, origin: { isLaunchIntent: boolean }) => void): () => void;
   /** What the providing app says of its file, if anything. */
   describe(uri: string): Promise<(OriginalStamp & { name: string | null }) | null>;
   /** Whether a content URI is served by this app itself. */
