@@ -1,8 +1,8 @@
 /** A position in a document that its viewer can go to. Pages and slides count from 1, the rest from 0. */
 export type Place =
   | { kind: 'page'; page: number }
-  /** An index into a Word document's `readingOrder`. */
-  | { kind: 'block'; block: number }
+  /** An index into a Word document's `readingOrder`, flattened. In a table, `row` is one of its rows. */
+  | { kind: 'block'; block: number; row?: number }
   | { kind: 'cell'; sheet: number; sheetName: string; row: number; column: number }
   | { kind: 'slide'; slide: number }
   /** In bytes from the start of a text file. */
@@ -15,4 +15,6 @@ export type Place =
 export interface Passage {
   text: string;
   place: Place;
+  /** Absent for body text. */
+  role?: 'heading' | 'header-footer' | 'sheet-name';
 }

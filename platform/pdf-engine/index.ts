@@ -6,6 +6,7 @@ import { fileSystem } from '../file-system';
 import { loadEnginePage } from './page';
 
 export const openSourceForRendering = createEngine(loadEnginePage);
+export const keepPdfEngineLoaded = openSourceForRendering.keepLoaded;
 
 /** The caller closes the result. Fails with a PasswordError if the password is missing or wrong. */
 export async function openForRendering(path: string, password?: string): Promise<RenderablePdf> {

@@ -23,7 +23,7 @@ test('chooses the reader by content, whatever the name', async () => {
 test.each([
   ['gone.txt', null, 'no longer there'],
   ['slides.docx', buildPptx([title('Hello')]), 'It is a PowerPoint file under another name.'],
-  ['paper.pdf', '%PDF-1.7', 'A PDF is shown as pages'],
+  ['paper.pdf', '%PDF-1.7', 'damaged'],
 ])('refuses %s, with the cause', async (name, content, cause) => {
   await expect(read(name, content)).rejects.toThrow(cause);
 });
@@ -32,7 +32,7 @@ describeWithPublicDocuments('public files', () => {
   const firstOf = (extension) =>
     publicDocuments(extension).find(({ opens, phrases }) => opens && phrases.length > 0);
 
-  test.each(['doc', 'docx', 'xls', 'xlsx', 'ppt', 'pptx', 'txt'])('prints a %s', async (extension) => {
+  test.each(['pdf', 'doc', 'docx', 'xls', 'xlsx', 'ppt', 'pptx', 'txt'])('prints a %s', async (extension) => {
     const { path, phrases } = firstOf(extension);
     expect((await run([path])).replace(/\s/g, '')).toContain(phrases[0].replace(/\s/g, ''));
   });

@@ -1,13 +1,14 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import { MAX_STREAMED_PART_BYTES, MAX_WHOLE_PART_BYTES } from '@/constants/office-limits';
+import type { ByteSource } from '@/lib/files/file-system';
 import { isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
 import { type Picture, pictureFrom } from '@/lib/formats/pictures/picture';
-import { CannotOpenError, damagedFile, protectedFile } from '@/lib/utils/errors';
+import { CannotOpenError, damagedFile, protectedFile, reportIfBug } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 
 import { attribute, children, parseXml, type XmlElement, type XmlOptions } from './xml';
-import { zipEntries, type ZipEntry } from './zip';
+import { loadZipEntries, zipEntries, type ZipEntry } from './zip';
 
 export interface Relationship {
   id: string;
@@ -43,16 +44,33 @@ function decoderFor(start: Uint8Array) {
   return new TextDecoder(getBOMEncoding(start) ?? unmarked);
 }
 
+const MEDIA_PART =
+  /(^|[/\\])(media|embeddings|fonts)[/\\]|\.(bin|jpe?g|png|gif|bmp|tiff?|[ew]mf|mp[34]|m4[av]|mov|wav|wm[av]|avi|data)$/i;
+
+function entriesOf(bytes: Uint8Array): ZipEntry[] {
+  if (!isCompoundFile(bytes)) return zipEntries(bytes);
+  throw openCompoundFile(bytes).has('EncryptedPackage') ? protectedFile() : damagedFile();
+}
+
+/** What an Office reader takes: a whole file, or a package that is already open. */
+export type OfficeFile = Uint8Array | OfficePackage;
+
+export const packageOf = (file: OfficeFile) =>
+  file instanceof OfficePackage ? file : new OfficePackage(file);
+
 /** A DOCX, XLSX or PPTX file. Nothing is unpacked until it is asked for. Use it inside `parsing`. */
 export class OfficePackage {
   private readonly entries: Map<string, ZipEntry>;
   private readonly relationshipsByPart = new Map<string, Map<string, Relationship>>();
 
-  constructor(bytes: Uint8Array) {
-    if (isCompoundFile(bytes)) {
-      throw openCompoundFile(bytes).has('EncryptedPackage') ? protectedFile() : damagedFile();
-    }
-    this.entries = new Map(zipEntries(bytes).map((entry) => [partKey(entry.name), entry]));
+  constructor(file: Uint8Array | ZipEntry[]) {
+    const entries = Array.isArray(file) ? file : entriesOf(file);
+    this.entries = new Map(entries.map((entry) => [partKey(entry.name), entry]));
+  }
+
+  /** Reads by ranges, and leaves pictures, videos, fonts and embedded files on disk: `picture` gives null. */
+  static async withoutMedia(source: ByteSource, work: Work): Promise<OfficePackage> {
+    return new OfficePackage(await loadZipEntries(source, (name) => !MEDIA_PART.test(name), work));
   }
 
   has(part: string): boolean {
@@ -108,7 +126,8 @@ export class OfficePackage {
   picture(part: string): Picture | null {
     try {
       return pictureFrom(this.bytes(part));
-    } catch {
+    } catch (error) {
+      reportIfBug(error);
       return null;
     }
   }
@@ -159,14 +178,14 @@ export class OfficePackage {
     return !relationship.isExternal && this.sizeOf(relationship.target) > 0;
   }
 
-  private entry(part: string, maxBytes: number): ZipEntry {
-    const entry = this.entries.get(partKey(part));
-    if (!entry) throw damagedFile();
-    if (entry.sizeBytes > maxBytes) {
+  private entry(part: string, maxBytes: number) {
+    const { pieces, sizeBytes = 0 } = this.entries.get(partKey(part)) ?? {};
+    if (!pieces) throw damagedFile();
+    if (sizeBytes > maxBytes) {
       throw new CannotOpenError(
         `It is too large: one of its parts unpacks to over ${maxBytes / 2 ** 20} MB.`,
       );
     }
-    return entry;
+    return { pieces, sizeBytes };
   }
 }

@@ -1,42 +1,70 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { buf as crc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
+import { MAX_ZIP_DIRECTORY_BYTES } from '@/constants/office-limits';
+import type { ByteSource } from '@/lib/files/file-system';
+import { type RangeReader, readFromBytes, readFromSource, readRange } from '@/lib/formats/ranges';
 import { dataViewOf } from '@/lib/utils/bytes';
 import { damagedFile, protectedFile } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 export interface ZipEntry {
   name: string;
   sizeBytes: number;
-  /** Unpacks the entry a piece at a time, and never more of it than `sizeBytes`. */
-  pieces(): Generator<Uint8Array, void>;
+  /** Unpacks the entry a piece at a time, and never more of it than `sizeBytes`. Null if it was not loaded. */
+  pieces: (() => Generator<Uint8Array, void>) | null;
+}
+
+/** An entry as the central directory lists it. */
+interface DirectoryRecord {
+  name: string;
+  method: number;
+  checksum: number;
+  sizeBytes: number;
+  packedBytes: number;
+  offset: number;
 }
 
 const END_RECORD = 0x06054b50;
+const END_RECORD_BYTES = 22;
 const ZIP64_LOCATOR = 0x07064b50;
+const ZIP64_LOCATOR_BYTES = 20;
 const DIRECTORY_RECORD = 0x02014b50;
+const DIRECTORY_RECORD_BYTES = 46;
 const LOCAL_RECORD = 0x04034b50;
+const LOCAL_RECORD_BYTES = 30;
 const SEE_ZIP64 = 0xffffffff;
 const STORED = 0;
 const DEFLATED = 8;
+/** The end record is last, unless a comment of up to 64 KB follows it. */
+const TAIL_BYTES = [256, ZIP64_LOCATOR_BYTES + END_RECORD_BYTES + 0xffff];
+/** Reading through a gap this small costs less than another read. */
+const LARGEST_GAP_BYTES = 4096;
 /** XML packs about twenty to one, so this unpacks within a frame or two. */
 const PACKED_PIECE_BYTES = 4096;
 const PLAIN_PIECE_BYTES = 65536;
 
-const uint64 = (view: DataView, at: number) =>
-  view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
+function uint64(view: DataView, at: number): number {
+  if (at + 8 > view.byteLength) throw damagedFile();
+  return view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
+}
 
-function directoryStart(view: DataView): number {
-  const earliest = Math.max(0, view.byteLength - 22 - 0xffff);
-  for (let at = view.byteLength - 22; at >= earliest; at--) {
-    if (view.getUint32(at, true) !== END_RECORD) continue;
-    const isZip64 = at >= 20 && view.getUint32(at - 20, true) === ZIP64_LOCATOR;
-    return isZip64 ? uint64(view, uint64(view, at - 12) + 48) : view.getUint32(at + 16, true);
+function* directoryStart(fileBytes: number): RangeReader<number> {
+  for (const length of TAIL_BYTES) {
+    const tail = dataViewOf(yield [Math.max(0, fileBytes - length), length]);
+    for (let at = tail.byteLength - END_RECORD_BYTES; at >= ZIP64_LOCATOR_BYTES; at--) {
+      if (tail.getUint32(at, true) !== END_RECORD) continue;
+      if (tail.getUint32(at - ZIP64_LOCATOR_BYTES, true) !== ZIP64_LOCATOR)
+        return tail.getUint32(at + 16, true);
+      return uint64(dataViewOf(yield [uint64(tail, at - 12) + 48, 8]), 0);
+    }
   }
   throw damagedFile();
 }
 
 /** The unpacked size, packed size and offset. Those too large for the record follow in an extra field. */
-function measures(view: DataView, record: number, extra: number, extraEnd: number) {
+function sizesAndOffset(view: DataView, record: number, extra: number, extraEnd: number) {
   while (extra + 4 <= extraEnd && view.getUint16(extra, true) !== 1)
     extra += 4 + view.getUint16(extra + 2, true);
   let wide = extra - 4;
@@ -47,12 +75,39 @@ function measures(view: DataView, record: number, extra: number, extraEnd: numbe
   return { sizeBytes: read(24), packedBytes: read(20), offset: read(42) };
 }
 
+/** fflate's own readers either unpack an entry in one go or scan the whole file. */
+function* readDirectory(fileBytes: number): RangeReader<{ start: number; records: DirectoryRecord[] }> {
+  const start = yield* directoryStart(fileBytes);
+  if (start >= fileBytes || fileBytes - start > MAX_ZIP_DIRECTORY_BYTES) throw damagedFile();
+  const bytes = yield [start, fileBytes - start];
+  const view = dataViewOf(bytes);
+  const records: DirectoryRecord[] = [];
+  let at = 0;
+  while (at + DIRECTORY_RECORD_BYTES <= bytes.length && view.getUint32(at, true) === DIRECTORY_RECORD) {
+    const extra = at + DIRECTORY_RECORD_BYTES + view.getUint16(at + 28, true);
+    const extraEnd = extra + view.getUint16(at + 30, true);
+    if (extraEnd > bytes.length) throw damagedFile();
+    if (view.getUint16(at + 8, true) & 1) throw protectedFile();
+    records.push({
+      name: utf8toStringLoose(bytes.subarray(at + DIRECTORY_RECORD_BYTES, extra)),
+      method: view.getUint16(at + 10, true),
+      checksum: view.getInt32(at + 16, true),
+      ...sizesAndOffset(view, at, extra, extraEnd),
+    });
+    at = extraEnd + view.getUint16(at + 32, true);
+  }
+  return { start, records };
+}
+
+/** `local` starts at the entry's local header. */
 function* unpack(
-  packed: Uint8Array,
-  method: number,
-  sizeBytes: number,
-  checksum: number,
+  local: Uint8Array,
+  { method, sizeBytes, packedBytes, checksum }: DirectoryRecord,
 ): Generator<Uint8Array, void> {
+  const header = dataViewOf(local);
+  if (local.length < LOCAL_RECORD_BYTES || header.getUint32(0, true) !== LOCAL_RECORD) throw damagedFile();
+  const start = LOCAL_RECORD_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
+  const packed = local.subarray(start, start + packedBytes);
   if (method !== STORED && method !== DEFLATED) throw damagedFile();
   const ready: Uint8Array[] = [];
   const inflate = method === DEFLATED ? new Inflate((piece) => void ready.push(piece)) : null;
@@ -61,8 +116,12 @@ function* unpack(
   let sum = 0;
   for (let at = 0; at < packed.length; at += step) {
     const slice = packed.subarray(at, at + step);
-    if (inflate) inflate.push(slice, at + step >= packed.length);
-    else ready.push(slice);
+    try {
+      if (inflate) inflate.push(slice, at + step >= packed.length);
+      else ready.push(slice);
+    } catch (error) {
+      throw damagedFile(error);
+    }
     for (const piece of ready.splice(0)) {
       unpacked += piece.length;
       if (unpacked > sizeBytes) throw damagedFile();
@@ -74,33 +133,39 @@ function* unpack(
   if (unpacked < sizeBytes || (checksum !== 0 && sum !== checksum)) throw damagedFile();
 }
 
-/** Reads the directory only: fflate's own readers either unpack an entry in one go or scan the whole file. */
-export function zipEntries(bytes: Uint8Array): ZipEntry[] {
-  const view = dataViewOf(bytes);
-  const decoder = new TextDecoder();
-  const entries: ZipEntry[] = [];
-  let next = directoryStart(view);
-  while (view.getUint32(next, true) === DIRECTORY_RECORD) {
-    const record = next;
-    const extra = record + 46 + view.getUint16(record + 28, true);
-    const extraEnd = extra + view.getUint16(record + 30, true);
-    next = extraEnd + view.getUint16(record + 32, true);
-    if (view.getUint16(record + 8, true) & 1) throw protectedFile();
-    const { sizeBytes, packedBytes, offset } = measures(view, record, extra, extraEnd);
-    entries.push({
-      name: decoder.decode(bytes.subarray(record + 46, extra)),
-      sizeBytes,
-      pieces() {
-        if (view.getUint32(offset, true) !== LOCAL_RECORD) throw damagedFile();
-        const start = offset + 30 + view.getUint16(offset + 26, true) + view.getUint16(offset + 28, true);
-        return unpack(
-          bytes.subarray(start, start + packedBytes),
-          view.getUint16(record + 10, true),
-          sizeBytes,
-          view.getInt32(record + 16, true),
-        );
-      },
-    });
+const entryOf = (record: DirectoryRecord, local: Uint8Array | undefined): ZipEntry => ({
+  name: record.name,
+  sizeBytes: record.sizeBytes,
+  pieces: local ? () => unpack(local, record) : null,
+});
+
+export const zipEntries = (bytes: Uint8Array): ZipEntry[] =>
+  readFromBytes(readDirectory(bytes.length), bytes).records.map((record) =>
+    entryOf(record, bytes.subarray(record.offset)),
+  );
+
+/** Lists every entry, and loads the wanted ones, still packed. Neighbours are loaded in one read. */
+export async function loadZipEntries(
+  source: ByteSource,
+  isWanted: (name: string) => boolean,
+  work: Work,
+): Promise<ZipEntry[]> {
+  const directory = await readFromSource(readDirectory(source.sizeBytes), source);
+  const inFileOrder = [...directory.records].sort((a, b) => a.offset - b.offset);
+  const ranges: { start: number; end: number; records: DirectoryRecord[] }[] = [];
+  inFileOrder.forEach((record, index) => {
+    if (!isWanted(record.name)) return;
+    let range = ranges.at(-1);
+    if (!range || record.offset - range.end > LARGEST_GAP_BYTES)
+      ranges.push((range = { start: record.offset, end: 0, records: [] }));
+    range.end = inFileOrder[index + 1]?.offset ?? directory.start;
+    range.records.push(record);
+  });
+
+  const loaded = new Map<DirectoryRecord, Uint8Array>();
+  for (const { start, end, records } of ranges) {
+    const bytes = await readRange(source, start, end, work);
+    for (const record of records) loaded.set(record, bytes.subarray(record.offset - start));
   }
-  return entries;
+  return directory.records.map((record) => entryOf(record, loaded.get(record)));
 }

@@ -1,5 +1,6 @@
 import { KEPT_SLIDES, MAX_SLIDES } from '@/constants/slides-limits';
 import type { Format } from '@/lib/formats/format';
+import { type OfficeFile, OfficePackage, packageOf } from '@/lib/formats/ooxml/package';
 import { CannotOpenError, parsing } from '@/lib/utils/errors';
 
 import type { Deck, Slide } from './model';
@@ -7,9 +8,10 @@ import { readPpt } from './ppt/read-ppt';
 import { readPptx } from './pptx/read-pptx';
 
 /** Opens a PPTX or PPT file. Its slides are read one at a time, as they are asked for. */
-export function readSlides(bytes: Uint8Array, format: Format): Promise<Deck> {
+export function readSlides(file: OfficeFile, format: Format): Promise<Deck> {
   return parsing(() => {
-    const deck = (format === 'ppt' ? readPpt : readPptx)(bytes);
+    const deck =
+      file instanceof OfficePackage || format !== 'ppt' ? readPptx(packageOf(file)) : readPpt(file);
     if (deck.slideCount > MAX_SLIDES) throw new CannotOpenError(`It has over ${MAX_SLIDES} slides.`);
     const recent = new Map<number, Promise<Slide>>();
     return {

@@ -1,4 +1,5 @@
 import type { Format } from '@/lib/formats/format';
+import { type OfficeFile, OfficePackage, packageOf } from '@/lib/formats/ooxml/package';
 import { parsing } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 
@@ -9,10 +10,15 @@ import { Opening } from './opening';
 
 /** `onOpening` is given the start of a long document while the rest is still being read. */
 export function readWord(
-  bytes: Uint8Array,
+  file: OfficeFile,
   format: Format,
   work: Work,
   onOpening?: (start: WordDocument) => void,
 ): Promise<WordDocument> {
-  return parsing(() => (format === 'doc' ? readDoc : readDocx)(bytes, work, new Opening(onOpening)));
+  const opening = new Opening(onOpening);
+  return parsing(() =>
+    file instanceof OfficePackage || format !== 'doc'
+      ? readDocx(packageOf(file), work, opening)
+      : readDoc(file, work, opening),
+  );
 }

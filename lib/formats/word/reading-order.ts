@@ -1,23 +1,34 @@
-import type { Block, Running, WordDocument } from './model';
+import type { Block, Row, Running, WordDocument } from './model';
 
-export function blockText(block: Block): string {
+export const rowText = ({ cells }: Row, withLabels: boolean): string =>
+  cells
+    .map(({ blocks }) =>
+      blocks
+        .map((block) => textOfBlock(block, withLabels))
+        .join(' ')
+        .trim(),
+    )
+    .join('\t');
+
+/** `withLabels` puts "[Picture]" or the like where a figure stands. */
+export function textOfBlock(block: Block, withLabels: boolean): string {
   switch (block.kind) {
     case 'paragraph': {
       const text = block.inlines.map((inline) => (inline.kind === 'run' ? inline.text : '')).join('');
       return block.marker ? `${block.marker.text} ${text}` : text;
     }
     case 'table':
-      return block.rows
-        .map((row) => row.cells.map((cell) => cell.blocks.map(blockText).join(' ').trim()).join('\t'))
-        .join('\n');
+      return block.rows.map((row) => rowText(row, withLabels)).join('\n');
     case 'box':
-      return block.blocks.map(blockText).join('\n');
+      return block.blocks.map((inner) => textOfBlock(inner, withLabels)).join('\n');
     case 'figure':
-      return `[${block.label}]`;
+      return withLabels ? `[${block.label}]` : '';
     case 'page-break':
       return '';
   }
 }
+
+export const blockText = (block: Block) => textOfBlock(block, true);
 
 export const isEmpty = (block: Block) =>
   block.kind === 'paragraph'

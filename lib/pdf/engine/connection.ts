@@ -1,12 +1,22 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { cancelled, damagedFile, refused } from '@/lib/utils/errors';
+import { cancelled, damagedFile, refused, UserError } from '@/lib/utils/errors';
 
 import type { ByteSource } from '../../files/file-system';
 import { PasswordError } from '../password-error';
 import type { Commands, Input, Output, ToApp, ToPage } from './protocol';
 
 const START_TIMEOUT_MS = 30_000;
+
+const decodedLength = (base64: string) =>
+  (base64.length / 4) * 3 - (base64.endsWith('==') ? 2 : base64.endsWith('=') ? 1 : 0);
+
+/** The engine can't start on this phone, which says nothing about the document. */
+export class EngineUnavailableError extends UserError {
+  constructor() {
+    super('refused', "PDF pages can't be drawn or searched. Update Android System WebView, then try again.");
+  }
+}
 
 export interface PageEvents {
   onMessage(text: string): void;
@@ -29,17 +39,19 @@ interface Call {
   reject(error: unknown): void;
 }
 
-/** Calls to one loaded page, which lives until its last document is closed. */
+/** Calls to one loaded page, which lives while a document is open or `isHeld` says so. */
 export class Connection {
   state: 'starting' | 'ready' | 'ended' = 'starting';
   private readonly page: EnginePage;
   private readonly sources = new Map<number, ByteSource>();
   private readonly calls = new Map<number, Call>();
   private readonly startTimer: ReturnType<typeof setTimeout>;
+  private readonly isHeld: () => boolean;
   private lastId = 0;
   private endedBy: unknown;
 
-  constructor(loadPage: LoadPage) {
+  constructor(loadPage: LoadPage, isHeld: () => boolean) {
+    this.isHeld = isHeld;
     this.startTimer = setTimeout(() => this.lose(), START_TIMEOUT_MS);
     this.page = loadPage({
       onMessage: (text) => this.receive(JSON.parse(text) as ToApp),
@@ -56,10 +68,14 @@ export class Connection {
 
   detach(document: number, reason: unknown = cancelled()): void {
     if (!this.sources.has(document)) return;
-    if (this.sources.size === 1) return this.end(reason);
+    if (this.sources.size === 1 && !this.isHeld()) return this.end(reason);
     this.call('close', document, null).catch(() => undefined);
     this.sources.delete(document);
     this.rejectCalls((call) => call.document === document, reason);
+  }
+
+  endIfUnused(): void {
+    if (this.sources.size === 0 && !this.isHeld()) this.end(cancelled());
   }
 
   call<Name extends keyof Commands>(type: Name, document: number, input: Input<Name>): Promise<Output<Name>> {
@@ -75,6 +91,7 @@ export class Connection {
 
   private receive(message: ToApp): void {
     if (this.state === 'ended') return;
+    if (message.type === 'outdated') return this.end(new EngineUnavailableError());
     if (message.type === 'ready') {
       // A page that says so twice was loaded again, and has forgotten its documents.
       if (this.state === 'ready') return this.lose();
@@ -91,10 +108,15 @@ export class Connection {
 
   private async answerRead({ id, document, offset, length }: Extract<ToApp, { type: 'read' }>) {
     try {
-      const bytes = await this.sources.get(document)?.read(offset, length);
-      if (!bytes || this.state === 'ended') return;
-      if (bytes.length < length) throw refused('This file was changed while it was open. Open it again.');
-      this.page.post(JSON.stringify({ type: 'bytes', id, base64: toBase64(bytes) } satisfies ToPage));
+      const source = this.sources.get(document);
+      if (!source) return;
+      const base64 = source.readBase64
+        ? await source.readBase64(offset, length)
+        : toBase64(await source.read(offset, length));
+      if (this.state === 'ended') return;
+      if (decodedLength(base64) < length)
+        throw refused('This file was changed while it was open. Open it again.');
+      this.page.post(JSON.stringify({ type: 'bytes', id, base64 } satisfies ToPage));
     } catch (error) {
       this.detach(document, error);
     }
@@ -102,11 +124,9 @@ export class Connection {
 
   private lose(): void {
     this.end(
-      refused(
-        this.state === 'starting'
-          ? "PDF pages can't be drawn. Update Android System WebView, then try again."
-          : 'The phone ran out of memory while drawing this PDF. Close other apps, then try again.',
-      ),
+      this.state === 'starting'
+        ? new EngineUnavailableError()
+        : refused('The phone ran out of memory while reading this PDF. Close other apps, then try again.'),
     );
   }
 

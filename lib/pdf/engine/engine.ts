@@ -5,7 +5,7 @@ import { damagedFile } from '@/lib/utils/errors';
 
 import type { ByteSource } from '../../files/file-system';
 import { Connection, type LoadPage } from './connection';
-import type { ImageFormat, PageGeometry, Region } from './protocol';
+import type { Attachment, ImageFormat, PageGeometry, PdfProperties, Region } from './protocol';
 
 export interface RenderOptions {
   /** Pixels for each point, which is dpi / 72. It is lowered where the picture would pass the pixel cap. */
@@ -29,12 +29,33 @@ export interface RenderablePdf {
   pageCount: number;
   geometry(page: number): Promise<PageGeometry>;
   render(page: number, options: RenderOptions): Promise<PageImage>;
+  properties(): Promise<PdfProperties>;
+  /** The text of `firstPage` and of as many following pages as fit in one message. A damaged page gives ''. */
+  text(firstPage: number): Promise<string[]>;
+  /** The files attached to the document, as in a portfolio. Their sources can be read until it is closed. */
+  attachments(): Promise<(Attachment & { source: ByteSource })[]>;
   /** Unfinished calls fail as `cancelled`. */
   close(): void;
 }
 
+export interface OpenOptions {
+  /** Skips the font work that only drawing needs. Don't call `render` then. */
+  textOnly?: boolean;
+  /** Closes the document when it fires, even one that is still opening. */
+  signal?: AbortSignal;
+}
+
 /** Fails with a PasswordError if the password is missing or wrong. */
-export type OpenForRendering = (source: ByteSource, password?: string) => Promise<RenderablePdf>;
+export type OpenForRendering = (
+  source: ByteSource,
+  password?: string,
+  options?: OpenOptions,
+) => Promise<RenderablePdf>;
+
+export interface Engine extends OpenForRendering {
+  /** Keeps the page loaded between documents, until the result is called. It loads nothing by itself. */
+  keepLoaded(): () => void;
+}
 
 export const imageBytes = ({ dataUri }: PageImage) => fromBase64(dataUri.slice(dataUri.indexOf(',') + 1));
 
@@ -59,23 +80,48 @@ function renderable(connection: Connection, document: number, pageCount: number)
       const drawn = await connection.call('draw', document, { page, scale, format, region });
       return { ...drawn, scale };
     },
+    properties: () => connection.call('properties', document, null),
+    text: (firstPage) => connection.call('text', document, { firstPage }),
+    attachments: async () =>
+      (await connection.call('attachments', document, null)).map((attachment, index) => ({
+        ...attachment,
+        source: {
+          sizeBytes: attachment.sizeBytes,
+          read: async (offset, length) =>
+            fromBase64(
+              (await connection.call('attachmentRange', document, { index, offset, length })).base64,
+            ),
+        },
+      })),
     close: () => connection.detach(document),
   };
 }
 
 /** The page is loaded for the first open document, and removed after the last. */
-export function createEngine(loadPage: LoadPage): OpenForRendering {
+export function createEngine(loadPage: LoadPage): Engine {
   let shared: Connection | undefined;
+  const holds = new Set<object>();
 
-  return async (source, password) => {
+  function keepLoaded() {
+    const hold = {};
+    holds.add(hold);
+    return () => {
+      holds.delete(hold);
+      shared?.endIfUnused();
+    };
+  }
+
+  const open: OpenForRendering = async (source, password, { textOnly = false, signal } = {}) => {
     if (source.sizeBytes === 0) throw damagedFile();
-    if (!shared || shared.state === 'ended') shared = new Connection(loadPage);
+    if (!shared || shared.state === 'ended') shared = new Connection(loadPage, () => holds.size > 0);
     const connection = shared;
     const document = connection.attach(source);
+    signal?.addEventListener('abort', () => connection.detach(document));
     try {
       const { pageCount } = await connection.call('open', document, {
         sizeBytes: source.sizeBytes,
         password,
+        textOnly,
       });
       if (pageCount < 1) throw damagedFile();
       return renderable(connection, document, pageCount);
@@ -84,4 +130,5 @@ export function createEngine(loadPage: LoadPage): OpenForRendering {
       throw error;
     }
   };
+  return Object.assign(open, { keepLoaded });
 }

@@ -28,8 +28,24 @@ export interface Drawing {
   region: Region;
 }
 
+export interface PdfProperties {
+  title: string | null;
+  /** An XFA form whose pages hold only a "Please wait" notice. Its real content needs an XFA viewer. */
+  isDynamicForm: boolean;
+}
+
+export interface Attachment {
+  /** As the file gives it, without folders. It may hold characters that a file name can't. */
+  name: string;
+  sizeBytes: number;
+}
+
 export interface Commands {
-  open(input: { sizeBytes: number; password: string | undefined }): { pageCount: number };
+  open(input: { sizeBytes: number; password: string | undefined; textOnly: boolean }): { pageCount: number };
+  properties(input: null): PdfProperties;
+  text(input: { firstPage: number }): string[];
+  attachments(input: null): Attachment[];
+  attachmentRange(input: { index: number; offset: number; length: number }): { base64: string };
   geometry(input: { page: number }): PageGeometry;
   draw(input: Drawing): { dataUri: string; width: number; height: number };
   close(input: null): null;
@@ -46,6 +62,7 @@ export type ToPage = Command | { type: 'bytes'; id: number; base64: string };
 
 export type ToApp =
   | { type: 'ready' }
+  | { type: 'outdated' }
   | { type: 'done'; id: number; output: unknown }
   | { type: 'failed'; id: number; password: 'needed' | 'wrong' | null; message: string }
   | { type: 'read'; id: number; document: number; offset: number; length: number };

@@ -4,6 +4,7 @@ import type { Command } from '@/lib/pdf/engine/protocol';
 
 import { onCommand, send } from './bridge';
 import { OpenDocument } from './open-document';
+import { takeWorker } from './workers';
 
 // pdf.js draws between animation frames. A page that is out of sight gets none, and its timers are slowed.
 window.requestAnimationFrame = (callback) => {
@@ -18,12 +19,14 @@ window.requestAnimationFrame = (callback) => {
 
 const passwordProblem = (code?: number) => (code === PasswordResponses.NEED_PASSWORD ? 'needed' : 'wrong');
 
-const documents = new Map<number, OpenDocument>();
+const documents = new Map<number, Promise<OpenDocument>>();
 
 async function run(command: Command): Promise<unknown> {
-  if (command.type === 'open')
-    documents.set(command.document, new OpenDocument(command.document, command.input));
-  const open = documents.get(command.document);
+  if (command.type === 'open') {
+    const opening = takeWorker().then((worker) => new OpenDocument(command.document, command.input, worker));
+    documents.set(command.document, opening);
+  }
+  const open = await documents.get(command.document);
   if (!open) throw new Error('The document is closed.');
   switch (command.type) {
     case 'open':
@@ -32,6 +35,14 @@ async function run(command: Command): Promise<unknown> {
       return open.geometry(command.input.page);
     case 'draw':
       return open.draw(command.input);
+    case 'properties':
+      return open.properties();
+    case 'text':
+      return open.text(command.input.firstPage);
+    case 'attachments':
+      return open.attachments();
+    case 'attachmentRange':
+      return open.attachmentRange(command.input);
     case 'close':
       documents.delete(command.document);
       return open.close();

@@ -1,41 +1,52 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import {
   getDocument,
   PDFDataRangeTransport,
-  PDFWorker,
   VerbosityLevel,
   type PDFDocumentLoadingTask,
+  type PDFWorker,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { Drawing, Input, Output, PageGeometry } from '@/lib/pdf/engine/protocol';
 
 import { readRange } from './bridge';
 import { drawPage } from './draw-page';
-import { PackedResources, resource } from './resources';
+import { readPageText } from './read-text';
+import { PackedResources } from './resources';
+import { releaseWorker } from './workers';
 
 const CHUNK_BYTES = 128 * 1024;
 const JPEG_QUALITY = 0.92;
+/** One answer holds pages until it passes either of these, so that the app can show progress and cancel. */
+const TEXT_BATCH_CHARACTERS = 64_000;
+const TEXT_BATCH_MS = 200;
+const CLOSE_TIMEOUT_MS = 1000;
 
-const workerUrl = URL.createObjectURL(new Blob([resource('worker.js')], { type: 'text/javascript' }));
+interface AttachedFile {
+  filename: string;
+  content: Uint8Array | null;
+}
 
 export class OpenDocument {
-  /** One for each document, so that closing it stops all its work and frees all its memory. */
-  private readonly worker = new Worker(workerUrl);
+  private readonly worker: PDFWorker;
   private readonly task: PDFDocumentLoadingTask;
+  private attachedFiles: AttachedFile[] = [];
 
-  constructor(id: number, { sizeBytes, password }: Input<'open'>) {
+  constructor(id: number, { sizeBytes, password, textOnly }: Input<'open'>, worker: PDFWorker) {
+    this.worker = worker;
     const range = new PDFDataRangeTransport(sizeBytes, null);
     range.requestDataRange = async (begin, end) => range.onDataRange(begin, await readRange(id, begin, end));
     this.task = getDocument({
       range,
       password,
-      worker: PDFWorker.create({ port: this.worker, verbosity: VerbosityLevel.ERRORS }),
+      worker,
       rangeChunkSize: CHUNK_BYTES,
       disableAutoFetch: true,
       disableStream: true,
       BinaryDataFactory: PackedResources,
       useWorkerFetch: false,
-      // A phone has no Helvetica or Times, and its own fonts have other widths.
-      useSystemFonts: false,
+      // A phone has no Helvetica or Times, and its own fonts have other widths. Text needs only their metrics.
+      useSystemFonts: textOnly,
       isEvalSupported: false,
       verbosity: VerbosityLevel.ERRORS,
     });
@@ -43,7 +54,7 @@ export class OpenDocument {
 
   pageCount(): Promise<number> {
     return new Promise((resolve, reject) => {
-      this.worker.onerror = ({ message }) => reject(new Error(message));
+      this.worker.port.onerror = ({ message }) => reject(new Error(message));
       this.task.promise.then((pdf) => resolve(pdf.numPages), reject);
     });
   }
@@ -72,9 +83,46 @@ export class OpenDocument {
     }
   }
 
+  async properties(): Promise<Output<'properties'>> {
+    const { info, metadata } = await (await this.task.promise).getMetadata();
+    const facts = info as Record<string, unknown>;
+    const title: unknown = facts.Title || metadata?.get('dc:title');
+    return {
+      title: typeof title === 'string' ? title : null,
+      isDynamicForm: Boolean(facts.IsXFAPresent && facts.NeedsRendering),
+    };
+  }
+
+  async text(firstPage: number): Promise<string[]> {
+    const pdf = await this.task.promise;
+    const deadline = performance.now() + TEXT_BATCH_MS;
+    const pages: string[] = [];
+    let characters = 0;
+    for (let page = firstPage; page <= pdf.numPages; page++) {
+      const text = await readPageText(pdf, page);
+      pages.push(text);
+      characters += text.length;
+      if (characters > TEXT_BATCH_CHARACTERS || performance.now() > deadline) break;
+    }
+    return pages;
+  }
+
+  async attachments(): Promise<Output<'attachments'>> {
+    const byKey: Record<string, AttachedFile> | null = await (await this.task.promise).getAttachments();
+    this.attachedFiles = Object.values(byKey ?? {}).filter(({ content }) => content);
+    return this.attachedFiles.map(({ filename, content }) => ({
+      name: filename,
+      sizeBytes: content!.length,
+    }));
+  }
+
+  attachmentRange({ index, offset, length }: Input<'attachmentRange'>): Output<'attachmentRange'> {
+    return { base64: toBase64(this.attachedFiles[index]!.content!.subarray(offset, offset + length)) };
+  }
+
   async close(): Promise<void> {
     // A worker that is stuck in a document would never agree to stop.
-    await Promise.race([this.task.destroy(), new Promise((resolve) => setTimeout(resolve, 1000))]);
-    this.worker.terminate();
+    const timeout = new Promise<never>((_, reject) => setTimeout(reject, CLOSE_TIMEOUT_MS));
+    await releaseWorker(this.worker, Promise.race([this.task.destroy(), timeout]));
   }
 }

@@ -2,11 +2,14 @@
 // so the worker, fonts, character maps and image decoders travel inside it as a zip.
 import fs from 'node:fs';
 
-import { buildSync } from 'esbuild';
+import { buildSync, type BuildOptions } from 'esbuild';
 import { zipSync, type Zippable } from 'fflate';
 
+import { patchWorker } from './worker-patches';
+
 const PDFJS = 'node_modules/pdfjs-dist';
-const OLDEST_WEBVIEW = 'chrome90';
+/** The oldest Chromium that pdf.js's legacy build supports. */
+const OLDEST_WEBVIEW = 118;
 const RESOURCES = {
   cmaps: /\.bcmap$/,
   standard_fonts: /\.(pfb|ttf)$/,
@@ -17,20 +20,26 @@ const POLICY =
   "default-src 'none'; script-src 'unsafe-inline' 'unsafe-eval' blob:; worker-src blob:; " +
   "style-src 'unsafe-inline'; font-src data:; img-src data: blob:";
 
-function bundle(entry: string) {
+/** A script of its own in old syntax, because an outdated WebView may not even parse the engine's. */
+const VERSION_CHECK = `var version = /Chrome\\/(\\d+)/.exec(navigator.userAgent);
+if (window.ReactNativeWebView && version && version[1] < ${OLDEST_WEBVIEW})
+  ReactNativeWebView.postMessage('{"type":"outdated"}');`;
+
+function bundle(input: Pick<BuildOptions, 'entryPoints' | 'stdin'>) {
   const { outputFiles } = buildSync({
-    entryPoints: [entry],
+    ...input,
     bundle: true,
     minify: true,
     format: 'iife',
-    target: OLDEST_WEBVIEW,
+    target: `chrome${OLDEST_WEBVIEW}`,
     define: { 'import.meta.url': '""' },
     write: false,
   });
   return outputFiles[0]!;
 }
 
-const packed: Zippable = { 'worker.js': bundle(`${PDFJS}/legacy/build/pdf.worker.mjs`).contents };
+const worker = patchWorker(fs.readFileSync(`${PDFJS}/legacy/build/pdf.worker.mjs`, 'utf8'));
+const packed: Zippable = { 'worker.js': bundle({ stdin: { contents: worker } }).contents };
 for (const [folder, pattern] of Object.entries(RESOURCES)) {
   for (const name of fs.readdirSync(`${PDFJS}/${folder}`).filter((file) => pattern.test(file))) {
     packed[name] = fs.readFileSync(`${PDFJS}/${folder}/${name}`);
@@ -44,5 +53,6 @@ fs.writeFileSync(
   `<!doctype html><html lang="en"><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}"><title>PDF engine</title><body>
 <script id="resources" type="text/plain">${zip}</script>
-<script>${bundle('platform/pdf-engine/webview/index.ts').text}</script></body></html>`,
+<script>${VERSION_CHECK}</script>
+<script>${bundle({ entryPoints: ['platform/pdf-engine/webview/index.ts'] }).text}</script></body></html>`,
 );

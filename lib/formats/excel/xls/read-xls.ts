@@ -7,7 +7,7 @@ import type { Work } from '@/lib/utils/pacer';
 
 import type { Workbook } from '../model';
 import { type StoredSheet, workbookOf } from '../workbook';
-import { encodingOfCodePage, WESTERN } from './code-pages';
+import { encodingOfCodePage, WESTERN } from '@/lib/formats/code-pages';
 import { unlock } from './default-password';
 import { storedPictures } from './office-art';
 import { BOF, BOUNDSHEET, EOF, FILEPASS, Records } from './records';

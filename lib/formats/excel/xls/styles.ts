@@ -5,7 +5,7 @@ import { dataViewOf } from '@/lib/utils/bytes';
 import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT } from '../model';
 import { builtInFormat } from '../number-formats';
 import { AUTOMATIC_COLOR, DEFAULT_PALETTE } from '../palette';
-import { encodingOfFont } from './code-pages';
+import { encodingOfFont } from '@/lib/formats/code-pages';
 import type { Records } from './records';
 
 const FONT = 0x0031;

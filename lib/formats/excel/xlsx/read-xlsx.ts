@@ -1,4 +1,4 @@
-import { OfficePackage } from '@/lib/formats/ooxml/package';
+import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { readXml } from '@/lib/formats/ooxml/stream-xml';
 import {
   attribute,
@@ -26,8 +26,7 @@ async function readChartSheet(file: OfficePackage, part: string, work: Work): Pr
   return sheet.build();
 }
 
-export async function readXlsx(bytes: Uint8Array, work: Work): Promise<Workbook> {
-  const file = new OfficePackage(bytes);
+export async function readXlsx(file: OfficePackage, work: Work): Promise<Workbook> {
   const main = file.mainPart();
   if (main.endsWith('.bin')) throw new CannotOpenError('It is a binary workbook (XLSB). Save it as XLSX.');
   const book = await readXml(file, main, { names: ['workbookPr', 'bookViews', 'sheets'] }, work);

@@ -1,4 +1,4 @@
-import { OfficePackage } from '@/lib/formats/ooxml/package';
+import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { readXml, type XmlPlan } from '@/lib/formats/ooxml/stream-xml';
 import {
   booleanAttribute,
@@ -65,8 +65,7 @@ async function readSlide(slide: Part, frame: Frame, scope: Scope): Promise<Drawn
 }
 
 /** Reads only the list of slides. Each slide is unpacked when it is asked for. */
-export function readPptx(bytes: Uint8Array): Deck {
-  const pack = new OfficePackage(bytes);
+export function readPptx(pack: OfficePackage): Deck {
   const main = pack.mainPart();
   const presentation = pack.xml(main);
   if (presentation.tagName !== 'presentation') throw damagedFile();

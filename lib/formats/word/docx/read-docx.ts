@@ -1,4 +1,4 @@
-import { OfficePackage } from '@/lib/formats/ooxml/package';
+import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { readXml, streamXml } from '@/lib/formats/ooxml/stream-xml';
 import { attribute, child, childAt, children, descendant, type XmlElement } from '@/lib/formats/ooxml/xml';
 import { damagedFile } from '@/lib/utils/errors';
@@ -76,8 +76,7 @@ function readNotes(story: Story, work: Work): Promise<Block[]> {
   });
 }
 
-export async function readDocx(bytes: Uint8Array, work: Work, opening: Opening): Promise<WordDocument> {
-  const source = new OfficePackage(bytes);
+export async function readDocx(source: OfficePackage, work: Work, opening: Opening): Promise<WordDocument> {
   const part = source.mainPart();
   const styles = new StyleSheet(await partWith(source, 'styles', ['docDefaults', 'style'], work));
   const numbering = await partWith(source, 'numbering', ['abstractNum', 'num'], work);

@@ -1,0 +1,17 @@
+import { slideText } from '@/lib/formats/slides/plain-text';
+import { readSlides } from '@/lib/formats/slides/read-slides';
+
+import { type Extractor, inBatches } from './extraction';
+import { loadOfficeFile, statedProperties } from './office-file';
+
+export const extract: Extractor = async function* (source, format, work) {
+  const file = await loadOfficeFile(source, format, work);
+  const deck = await readSlides(file, format);
+  work.onProperties?.({ title: statedProperties(file).title, pageCount: deck.slideCount });
+  for (let slide = 1; slide <= deck.slideCount; slide++) {
+    await work.pacer.yieldIfDue();
+    const text = slideText(await deck.slide(slide - 1));
+    work.onProgress?.(slide / deck.slideCount);
+    yield* inBatches([{ text, place: { kind: 'slide', slide } }], work);
+  }
+};
