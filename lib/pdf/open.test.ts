@@ -14,7 +14,7 @@ import {
 import { complaints, encrypted, expanded, pageTexts, permissionsOf, qpdf } from '@/testing/pdf-checks';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 
-import { openPdf, savePdf } from './open';
+import { inspectPdf, openPdf, savePdf } from './open';
 
 const work = { pacer: new Pacer() };
 const resaved = async (bytes, password) => savePdf(await openPdf(bytes, work, password), work);
@@ -59,6 +59,40 @@ describe('a protected PDF', () => {
   test.each([['128'], ['256']])('opens with a Cyrillic password under %s bits', async (bits) => {
     const saved = await resaved(encrypted(plain, 'пароль', bits), 'пароль');
     expect(complaints(saved, 'пароль')).toEqual([]);
+  });
+
+  test.each([
+    ['PDFDocEncoding', '3130a075726f'],
+    ['Windows-1252', '31308075726f'],
+    ['UTF-8', '3130e282ac75726f'],
+  ])('opens with "10€uro" under AES-128, written in %s', async (_, hex) => {
+    const locked = qpdf(
+      plain,
+      '--password-mode=hex-bytes',
+      '--encrypt',
+      hex,
+      '41',
+      '128',
+      '--use-aes=y',
+      '--',
+      '-',
+    );
+    expect((await inspectPdf(locked, work, '10€uro')).pageCount).toBe(2);
+  });
+
+  test.each(CIPHERS.map((cipher) => [cipher]))("opens with its owner's password: %j", async (cipher) => {
+    const saved = await resaved(encrypted(plain, 'sesame', ...cipher), 'the owner');
+    expect(pageTexts(saved, 'sesame')).toEqual(['Apage1', 'Apage2']);
+  });
+
+  test('tells its restrictions', async () => {
+    const restricted = encrypted(plain, '', '256', '--print=none', '--extract=n');
+    expect(await inspectPdf(restricted, work)).toEqual({
+      pageCount: 2,
+      needsPassword: false,
+      restrictions: ['printing', 'copying'],
+    });
+    expect((await inspectPdf(plain, work)).restrictions).toEqual([]);
   });
 
   test('that opens without a password ignores one that is given', async () => {

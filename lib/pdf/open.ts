@@ -1,47 +1,58 @@
-import { PDFCatalog, PDFDict, PDFDocument, PDFRawStream, type PDFContext } from 'pdf-lib';
+import { PDFCatalog, PDFDict, PDFRef, type PDFDocument } from 'pdf-lib';
 
-import { parsing } from '@/lib/utils/errors';
+import { CannotOpenError, parsing } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 
+import { checkPages } from './damage/check-pages';
 import { key } from './file/objects';
-import { arePagesWhole, mendPageTree } from './file/page-tree';
-import { isPack, readFile, settleObjects, type PdfFile } from './file/read-file';
-import { writeFile, type Protection } from './file/write-file';
+import { readPageTree, type Page } from './file/page-tree';
+import { PdfFile } from './file/pdf-file';
+import { writeFile, type Protection, type Restriction } from './file/write-file';
+import { documentOver } from './pdf-lib-internals';
+import { isDynamicXfa } from './xfa';
 
 export { PasswordError } from './password-error';
-export type { Protection };
+export type { Protection, Restriction };
 
 export interface OpenPdf {
+  /** Its objects are parsed on first use. */
   document: PDFDocument;
   protection: Protection | null;
+  pages: readonly Page[];
+  /** Throws a CannotOpenError that names the first damaged one of these pages, which count from 1. */
+  checkPages(pageNumbers: readonly number[], work: Work): Promise<void>;
 }
 
-/** The trailer can be missing from a file whose pages are all there. */
-function settleCatalog(context: PDFContext): PDFCatalog {
-  const { trailerInfo } = context;
-  if (!(context.lookup(trailerInfo.Root) instanceof PDFDict)) {
-    trailerInfo.Root = context.enumerateIndirectObjects().findLast(([, it]) => it instanceof PDFCatalog)?.[0];
-  }
-  const catalog = PDFCatalog.fromMapWithContext(context.lookup(trailerInfo.Root, PDFDict).asMap(), context);
-  trailerInfo.Root = context.register(catalog);
-  return catalog;
-}
-
-async function openFile(file: PdfFile, work: Work, password: string): Promise<OpenPdf> {
+async function open(bytes: Uint8Array, work: Work, password: string): Promise<OpenPdf> {
+  const file = new PdfFile(bytes);
   const { context } = file;
-  let protection = null;
-  if (context.lookup(context.trailerInfo.Encrypt)) {
+  let protection: Protection | null = null;
+  await file.open(work, async () => {
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- the ciphers load on first use
     const { unlock } = require('./protection') as typeof import('./protection');
-    protection = await unlock(file, password, work);
-  }
-  await settleObjects(file, work);
+    const unlocked = await unlock(context, password, work.pacer);
+    protection = unlocked.protection;
+    return unlocked.decrypt;
+  });
 
-  const pages = mendPageTree(context, settleCatalog(context).get(key('Pages')));
-  if (pages.length === 0 || !(file.isIntact || arePagesWhole(context, pages)))
-    throw new Error('Pages are missing');
-  // PDFDocument.load would parse again, with no way to cancel. The flags: not encrypted, metadata kept.
-  return { document: Reflect.construct(PDFDocument, [context, false, false]) as PDFDocument, protection };
+  const { Root } = context.trailerInfo;
+  const catalog = PDFCatalog.fromMapWithContext(context.lookup(Root, PDFDict).asMap(), context);
+  context.assign((context.trailerInfo.Root = Root instanceof PDFRef ? Root : context.nextRef()), catalog);
+  const pages = await readPageTree(context, catalog.get(key('Pages')), work.pacer);
+  if (isDynamicXfa(catalog))
+    throw new CannotOpenError(
+      'It is an XFA form, which needs another app, such as Adobe Acrobat Reader on a computer.',
+    );
+
+  return {
+    document: documentOver(context),
+    protection,
+    pages,
+    checkPages(pageNumbers, { pacer }) {
+      const chosen = [...new Set(pageNumbers)].flatMap((number) => pages[number - 1] ?? []);
+      return parsing(() => checkPages(file, chosen, chosen.length === pages.length, pacer));
+    },
+  };
 }
 
 /**
@@ -49,21 +60,32 @@ async function openFile(file: PdfFile, work: Work, password: string): Promise<Op
  * The document's streams are views of `bytes`, which must stay as they are while it is in use.
  */
 export const openPdf = (bytes: Uint8Array, work: Work, password = ''): Promise<OpenPdf> =>
-  parsing(async () => openFile(await readFile(bytes, work), work, password));
+  parsing(() => open(bytes, work, password));
 
-/** Fails as `openPdf` does, but spends no time on decrypting what the pages show. */
-export const countPages = (bytes: Uint8Array, work: Work, password = ''): Promise<number> =>
-  parsing(async () => {
-    const file = await readFile(bytes, work);
-    file.objects = file.objects.filter(([, it]) => !(it instanceof PDFRawStream) || isPack(it));
-    return (await openFile(file, work, password)).document.getPageCount();
-  });
+export const checkAllPages = (pdf: OpenPdf, work: Work) =>
+  pdf.checkPages(
+    pdf.pages.map(({ index }) => index + 1),
+    work,
+  );
+
+/** What a tool shows about an input before it runs. Fails as `openPdf` does. */
+export async function inspectPdf(bytes: Uint8Array, work: Work, password = '') {
+  const { pages, protection } = await openPdf(bytes, work, password);
+  const { needsPassword = false, restrictions = [] } = protection ?? {};
+  return { pageCount: pages.length, needsPassword, restrictions };
+}
+
+export const countPages = async (bytes: Uint8Array, work: Work, password = '') =>
+  (await inspectPdf(bytes, work, password)).pageCount;
 
 /**
  * The document's bytes, protected as given. Objects that nothing refers to are left out.
  * On a phone, protecting needs platform/secure-random, which the root layout imports.
  */
-export async function savePdf({ document, protection }: OpenPdf, work: Work): Promise<Uint8Array> {
+export async function savePdf(
+  { document, protection }: Pick<OpenPdf, 'document' | 'protection'>,
+  work: Work,
+): Promise<Uint8Array> {
   await document.flush();
   return writeFile(document.context, protection, work);
 }

@@ -7,11 +7,16 @@ import { Source } from './pages/source';
 import type { PageRange } from './ranges';
 
 /** Gives a function that makes a PDF of one range, as often as needed, from the one parsed source. */
-export function splitterFor({ document, protection }: OpenPdf) {
-  const source = new Source(document);
+export function splitterFor(pdf: OpenPdf) {
+  const source = new Source(pdf);
   return async ({ first, last }: PageRange, work: Work): Promise<Uint8Array> => {
+    const pages = source.pages.slice(first - 1, last);
+    await pdf.checkPages(
+      pages.map(({ index }) => index + 1),
+      work,
+    );
     const assembly = new Assembly();
-    await assembly.add(source, source.pages.slice(first - 1, last), progressRange(work, 0, 0.5));
-    return assembly.write(protection, progressRange(work, 0.5, 1));
+    await assembly.add(source, pages, progressRange(work, 0, 0.5));
+    return assembly.write(pdf.protection, progressRange(work, 0.5, 1));
   };
 }

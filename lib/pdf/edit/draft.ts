@@ -1,7 +1,7 @@
 import {
-  PDFContext,
+  type PDFContext,
   PDFDict,
-  PDFDocument,
+  type PDFDocument,
   PDFRawStream,
   type PDFFont,
   type PDFObject,
@@ -14,6 +14,7 @@ import { bytesOf } from '../file/syntax';
 import { deflated, MIN_DEFLATED_ONCE } from '../file/write-file';
 import { embedShippedFont } from '../fonts/embed';
 import type { ShippedFont } from '../fonts/shipped-font';
+import { createLazyContext, documentOver } from '../pdf-lib-internals';
 
 const STORAGE_KEYS = ['Filter', 'DecodeParms', 'Length', 'DL'];
 
@@ -23,14 +24,14 @@ const STORAGE_KEYS = ['Filter', 'DecodeParms', 'Length', 'DL'];
  */
 export class Draft {
   readonly document: PDFDocument;
-  readonly context = PDFContext.create();
+  readonly context: PDFContext;
   /** Forms that a page now draws an edited copy of. */
   readonly replacedForms = new Set<PDFObject>();
   private readonly fonts = new Map<StandardFonts | ShippedFont, PDFFont>();
 
   constructor({ context: source }: PDFDocument) {
-    const objects: Map<PDFRef, PDFObject> = source['indirectObjects'];
-    objects.forEach((object, ref) => this.context.assign(ref, object));
+    this.context = createLazyContext((ref) => source.lookup(ref));
+    this.context.largestObjectNumber = source.largestObjectNumber;
     this.context.trailerInfo = { ...source.trailerInfo };
     // pdf-lib would deflate each part of an added font, however small.
     this.context.flateStream = (contents, entries) =>
@@ -38,7 +39,7 @@ export class Draft {
         typeof contents === 'string' ? bytesOf(contents) : contents,
         this.context.obj(entries ?? {}),
       );
-    this.document = Reflect.construct(PDFDocument, [this.context, false, false]) as PDFDocument;
+    this.document = documentOver(this.context);
   }
 
   /** Puts a copy of a dictionary in its place, and gives the copy to change. */

@@ -4,7 +4,7 @@ import { PDFBool, PDFDict, PDFRawStream, PDFRef, type PDFObject } from 'pdf-lib'
 
 import type { Pacer } from '@/lib/utils/pacer';
 
-import { dictAt, hasName, key } from '../file/objects';
+import { dictAt, hasName, key, numbersAt } from '../file/objects';
 import { interpretAppearance } from './content/interpret';
 import type { Fill } from './content/model';
 import { paintSetting, rgbSetting } from './content/paint';
@@ -13,7 +13,7 @@ import type { Box } from './edit-op';
 import { meets } from './geometry';
 import { PageRewrite } from './page-rewrite';
 import { shownBoxOf } from './read-annotations';
-import { colorOf, numbersAt, numerals, rgbOf } from './values';
+import { colorOf, numerals, rgbOf } from './values';
 
 /** A smaller or darker fill may be the field's value, as a tick, a bar code or a signature is. */
 const MIN_BACKGROUND_SHARE = 0.5;

@@ -1,12 +1,12 @@
-import { PDFDict, PDFRef, type PDFDocument, type PDFPageLeaf } from 'pdf-lib';
+import { PDFDict, type PDFDocument } from 'pdf-lib';
 
 import { REMEMBERED_PAGES } from '@/constants/pdf-edit-limits';
-import { refused, UserError } from '@/lib/utils/errors';
+import { parseError, refused } from '@/lib/utils/errors';
 import { Pacer, type Work } from '@/lib/utils/pacer';
 
 import { dictAt, itemsAt, key } from '../file/objects';
 import type { FontSource } from '../fonts/shipped-font';
-import { openPdf, savePdf, type OpenPdf } from '../open';
+import { checkAllPages, openPdf, savePdf, type OpenPdf } from '../open';
 import { wrapText } from './additions';
 import { analysePage, holdsRunOf, type Analysis } from './analysis';
 import { applyOps } from './apply-ops';
@@ -18,8 +18,6 @@ import { valueAfter } from './text/annotation-texts';
 import { planEdit } from './text/plan-edit';
 import { boxOfLine } from './text/run';
 import { emptyUndrawnForms } from './text/undrawn-forms';
-
-const INHERITED = ['Resources', 'MediaBox', 'CropBox', 'Rotate'].map(key);
 
 function hasSignature({ catalog, context }: PDFDocument): boolean {
   if (dictAt(dictAt(catalog, 'Perms'), 'DocMDP')) return true;
@@ -36,14 +34,14 @@ function hasSignature({ catalog, context }: PDFDocument): boolean {
 class OpenDocument implements EditablePdf {
   readonly pageCount: number;
   readonly isSigned: boolean;
-  private readonly pages: { ref: PDFRef; node: PDFPageLeaf }[];
+  private readonly pages: OpenPdf['pages'];
   private readonly analyses = new Map<number, Analysis>();
 
   constructor(
     private readonly source: OpenPdf,
     private readonly fonts: FontSource,
   ) {
-    this.pages = source.document.getPages();
+    this.pages = source.pages;
     this.pageCount = this.pages.length;
     this.isSigned = hasSignature(source.document);
   }
@@ -59,9 +57,10 @@ class OpenDocument implements EditablePdf {
     const known = analyses.get(page);
     if (known) return known;
     const analysis = await analysePage(this.pageAt(page).node, pacer).catch((error: unknown) => {
-      throw error instanceof UserError
-        ? error
-        : refused(`Page ${page} is damaged, so it can't be changed.`, error);
+      const failure = parseError(error);
+      throw failure.kind === 'cannot-open'
+        ? refused(`Page ${page} is damaged, so it can't be changed.`, error)
+        : failure;
     });
     if (analyses.size >= REMEMBERED_PAGES) analyses.delete(analyses.keys().next().value!);
     analyses.set(page, analysis);
@@ -101,12 +100,8 @@ class OpenDocument implements EditablePdf {
     const pacer = new Pacer();
     const draft = new Draft(this.source.document);
     const { context } = draft;
-    const { ref, node } = this.pageAt(page);
+    const { ref } = this.pageAt(page);
     const revised = await this.applyTo(draft, page, ops, pacer);
-    for (const name of INHERITED) {
-      const value = revised.get(name) ?? node.getInheritableAttribute(name);
-      if (value) revised.set(name, value);
-    }
     // Links and form fields lead to other pages, which would be written too.
     for (const other of this.pages) if (other.ref !== ref) context.delete(other.ref);
     const tree = context.register(context.obj({ Type: 'Pages', Kids: [ref], Count: 1 }));
@@ -141,5 +136,7 @@ export async function openForEditing(
   bytes: Uint8Array,
   { fonts, password, work = { pacer: new Pacer() } }: EditingOptions,
 ): Promise<EditablePdf> {
-  return new OpenDocument(await openPdf(bytes, work, password), fonts);
+  const source = await openPdf(bytes, work, password);
+  await checkAllPages(source, work);
+  return new OpenDocument(source, fonts);
 }

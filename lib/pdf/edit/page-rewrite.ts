@@ -1,8 +1,8 @@
 import type { PDFDict, PDFPageLeaf, PDFRawStream, PDFRef } from 'pdf-lib';
 
 import { key } from '../file/objects';
+import { contentsOf } from '../file/page-tree';
 import type { Content, PageContent, Place } from './content/model';
-import { contentsOf } from './content/streams';
 import { Resources, type Draft } from './draft';
 
 interface Change {

@@ -1,11 +1,11 @@
 import { PDFArray, PDFDict, PDFNumber, type PDFPageLeaf } from 'pdf-lib';
 
-import { dictAt, hasName, itemsAt, key, numberAt } from '../file/objects';
+import { dictAt, hasName, itemsAt, key, nameAt, numberAt, numbersAt, textAt } from '../file/objects';
 import type { EditablePage } from './edit-op';
 import { pointsOf } from './geometry';
 import { boxAt, rotationOf } from './page-boxes';
 import { shownNoteBox } from './upright-notes';
-import { colorOf, nameAt, numbersAt, textAt } from './values';
+import { colorOf } from './values';
 
 /** Marks a stroke as this app's, and says which tool drew it. */
 export const TOOL_KEY = 'PdfOfficeViewerTool';

@@ -9,7 +9,7 @@ import {
   type PDFPageLeaf,
 } from 'pdf-lib';
 
-import { hasName, key } from '../file/objects';
+import { hasName, key, nameAt } from '../file/objects';
 import { rounded, strokeOperations } from './additions';
 import { rgbSetting } from './content/paint';
 import type { Draft } from './draft';
@@ -26,7 +26,7 @@ import { boxAround, cornersOf, meets, pointsOf } from './geometry';
 import { rotationOf } from './page-boxes';
 import { annotationsOf, shownBoxOf, TOOL_KEY } from './read-annotations';
 import { storedNoteBox } from './upright-notes';
-import { nameAt, rgbOf } from './values';
+import { rgbOf } from './values';
 
 const PRINTED = 4;
 const NOT_ROTATED = 16;

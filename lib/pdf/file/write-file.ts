@@ -14,8 +14,12 @@ import {
 import { concatBytes } from '@/lib/utils/bytes';
 import type { Pacer, Work } from '@/lib/utils/pacer';
 
-import { hasName, isText } from './objects';
+import { entriesOf, itemsOf } from '../pdf-lib-internals';
+import { hasName, isString } from './objects';
+import { decryptInChunks } from './streams';
 import { bytesOf } from './syntax';
+
+export type Restriction = 'printing' | 'copying' | 'editing' | 'commenting' | 'filling in forms';
 
 /** What it takes to write a file with the passwords and restrictions of another. */
 export interface Protection {
@@ -25,17 +29,19 @@ export interface Protection {
   coversMetadata: boolean;
   /** If not, it only holds the owner's restrictions. */
   needsPassword: boolean;
+  /** What the owner does not allow. */
+  restrictions: Restriction[];
   encryptString(objectNumber: number, bytes: Uint8Array): Uint8Array;
   encryptStream(objectNumber: number, bytes: Uint8Array, pacer: Pacer): Promise<Uint8Array>;
 }
 
 const HEADER = '%PDF-1.7\n%\xe2\xe3\xcf\xd3\n';
-const OBJECTS_PER_PACK = 200;
+const OBJECTS_PER_STREAM = 200;
 /** Deflating less than this takes longer than writing it. */
 const MIN_DEFLATED_BYTES = 4096;
 /** For what a file has few of. Deflating is most of the time that a small save takes, and would spare little. */
 export const MIN_DEFLATED_ONCE = 32 * 1024;
-/** A cross-reference row: its kind, then an offset or a pack, then a place in that pack. */
+/** A cross-reference row: its type, then an offset or an object stream's number, then an index in that stream. */
 const ROW_WIDTHS = [1, 4, 1];
 const ROW_BYTES = 6;
 
@@ -48,7 +54,8 @@ export class FileWriter {
   private readonly numbers = new Map<PDFRef, number>();
   private readonly numbered: PDFRef[] = [];
   private written = 0;
-  private pack: { number: number; text: string }[] = [];
+  /** The objects for the next object stream. */
+  private pending: { number: number; text: string }[] = [];
 
   constructor(
     private readonly context: PDFContext,
@@ -70,17 +77,17 @@ export class FileWriter {
     return `${number} 0 R`;
   }
 
-  /** Strings are encrypted only outside a pack, in the object `encryptedIn`. */
+  /** Strings are encrypted only outside an object stream, in the object `encryptedIn`. */
   private syntax(object: PDFObject, encryptedIn = 0): string {
     if (object instanceof PDFName) return object.asString();
     if (object instanceof PDFNumber) return object.toString();
     if (object instanceof PDFRef) return this.reference(object);
     if (object instanceof PDFDict) return `<<${this.entries(object, encryptedIn)}>>`;
     if (object instanceof PDFArray) {
-      const items = object.asArray().map((item) => this.syntax(item, encryptedIn));
+      const items = itemsOf(object).map((item) => this.syntax(item, encryptedIn));
       return `[${items.join(' ')}]`;
     }
-    if (encryptedIn && this.protection && isText(object)) {
+    if (encryptedIn && this.protection && isString(object)) {
       return `<${toHex(this.protection.encryptString(encryptedIn, object.asBytes()))}>`;
     }
     return object.toString();
@@ -88,7 +95,7 @@ export class FileWriter {
 
   private entries(dict: PDFDict, encryptedIn: number, without?: PDFName): string {
     let text = '';
-    dict.asMap().forEach((value, name) => {
+    entriesOf(dict).forEach((value, name) => {
       if (name !== without) text += `${name.asString()} ${this.syntax(value, encryptedIn)}`;
     });
     return text;
@@ -112,23 +119,23 @@ export class FileWriter {
     this.putStream(number, entries, stored);
   }
 
-  private async putPack(): Promise<void> {
-    const packNumber = this.nextNumber();
+  private async putObjectStream(): Promise<void> {
+    const streamNumber = this.nextNumber();
     let index = '';
     let body = '';
-    this.pack.forEach(({ number, text }, place) => {
-      this.rows[number] = [2, packNumber, place];
+    this.pending.forEach(({ number, text }, place) => {
+      this.rows[number] = [2, streamNumber, place];
       index += `${number} ${body.length} `;
       body += `${text}\n`;
     });
-    const isFull = this.pack.length === OBJECTS_PER_PACK;
+    const isFull = this.pending.length === OBJECTS_PER_STREAM;
     const [filter, contents] = deflated(
       bytesOf(index + body),
       isFull ? MIN_DEFLATED_BYTES : MIN_DEFLATED_ONCE,
     );
-    const entries = `/Type/ObjStm/N ${this.pack.length}/First ${index.length}${filter}`;
-    this.pack = [];
-    await this.putProtectedStream(packNumber, entries, contents);
+    const entries = `/Type/ObjStm/N ${this.pending.length}/First ${index.length}${filter}`;
+    this.pending = [];
+    await this.putProtectedStream(streamNumber, entries, contents);
   }
 
   private putProtection({ dictionary, id }: Protection): string {
@@ -163,13 +170,16 @@ export class FileWriter {
       const number = this.numbers.get(ref) as number;
       const object = context.lookup(ref) as PDFObject;
       if (!(object instanceof PDFStream)) {
-        if (this.pack.push({ number, text: this.syntax(object) }) === OBJECTS_PER_PACK) await this.putPack();
+        if (this.pending.push({ number, text: this.syntax(object) }) === OBJECTS_PER_STREAM)
+          await this.putObjectStream();
       } else {
         const entries = this.entries(object.dict, number, PDFName.Length);
         const isProtected =
           protection && (protection.coversMetadata || !hasName(object.dict, 'Type', 'Metadata'));
-        if (isProtected) await this.putProtectedStream(number, entries, object.getContents());
-        else this.putStream(number, entries, object.getContents());
+        const decrypting = decryptInChunks(object, pacer);
+        const contents = decrypting ? await decrypting : object.getContents();
+        if (isProtected) await this.putProtectedStream(number, entries, contents);
+        else this.putStream(number, entries, contents);
       }
       if (pacer.due) {
         onProgress?.(Math.min(1, this.written / context.largestObjectNumber));
@@ -196,7 +206,7 @@ export class FileWriter {
     else if (ID instanceof PDFArray) trailer += `/ID ${this.syntax(ID)}`;
 
     await this.putNumbered();
-    if (this.pack.length > 0) await this.putPack();
+    if (this.pending.length > 0) await this.putObjectStream();
     this.putCrossReferences(trailer);
     return concatBytes(this.pieces);
   }

@@ -27,7 +27,7 @@ export class Assembly {
 
   async add(source: Source, pages: Source['pages'], { pacer, onProgress }: Work): Promise<void> {
     const copier = new Copier(source, pages, this.context);
-    if (!copier.isWhole) for (const { page } of pages) copier.admitAnnotations(page);
+    if (!copier.isWhole) for (const { node } of pages) copier.admitAnnotations(node);
     const before = this.pages.length;
     for (const page of pages) {
       this.pages.push(copier.page(page, this.pageTree));

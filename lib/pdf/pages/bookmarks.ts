@@ -1,6 +1,6 @@
 import { PDFString, type PDFContext, type PDFDict, type PDFObject, type PDFRef } from 'pdf-lib';
 
-import { dictAt, isText, key } from '../file/objects';
+import { dictAt, isString, key } from '../file/objects';
 import type { Destination, Destinations } from './destinations';
 
 export interface Bookmark {
@@ -23,7 +23,7 @@ export function readBookmarks(catalog: PDFDict, destinations: Destinations): Boo
     bookmarks.push({
       order: bookmarks.length,
       depth,
-      title: isText(title) ? title : PDFString.of(''),
+      title: isString(title) ? title : PDFString.of(''),
       destination: destinations.of(item),
     });
     waiting.push({ item: dictAt(item, 'Next'), depth }, { item: dictAt(item, 'First'), depth: depth + 1 });

@@ -3,7 +3,7 @@ import {
   PDFDict,
   PDFName,
   PDFNull,
-  PDFPageLeaf,
+  type PDFPageLeaf,
   PDFRawStream,
   PDFRef,
   type PDFContext,
@@ -13,15 +13,14 @@ import {
 import type { Pacer } from '@/lib/utils/pacer';
 
 import { dictAt, itemsAt, key } from '../file/objects';
+import { isDocumentStructure, type Page } from '../file/page-tree';
+import { withDictionary } from '../file/streams';
+import { usedResources } from '../file/used-resources';
+import { entriesOf, itemsOf } from '../pdf-lib-internals';
 import type { Source } from './source';
 
-/** Through these, one page leads to the whole of its document. */
-const DOCUMENT_TYPES = new Set<PDFObject | undefined>(
-  ['Catalog', 'Pages', 'Page', 'StructTreeRoot', 'StructElem', 'Thread', 'Bead'].map(key),
-);
 /** Article threads, tags, and an editing program's private copy of the document. */
-const DROPPED_PAGE_KEYS = ['Parent', 'B', 'StructParents', 'PieceInfo', 'DPart', 'Annots'].map(key);
-const INHERITED_KEYS = PDFPageLeaf.InheritableEntries.map(key);
+const DROPPED_PAGE_KEYS = new Set(['Parent', 'B', 'StructParents', 'PieceInfo', 'DPart', 'Annots'].map(key));
 const [ACTION_KIND, GO_TO, ACTION_TARGET, LINK_TARGET, RECT, KIDS, FIELD_NAME] = [
   key('S'),
   key('GoTo'),
@@ -70,7 +69,7 @@ export class Copier {
   }
 
   private isLeftOut(dict: PDFDict): boolean {
-    if (DOCUMENT_TYPES.has(dict.get(PDFName.Type))) return true;
+    if (isDocumentStructure(dict)) return true;
     return !this.isWhole && isAnnotationOrField(dict) && !this.annotationsAndFields.has(dict);
   }
 
@@ -89,13 +88,12 @@ export class Copier {
   copy(object: PDFObject): PDFObject {
     if (object instanceof PDFRef) return this.reference(object);
     if (object instanceof PDFDict) return this.isLeftOut(object) ? PDFNull : this.dictionary(object, object);
-    if (object instanceof PDFArray) return this.array(object.asArray());
-    if (object instanceof PDFRawStream)
-      return PDFRawStream.of(this.dictionary(object.dict, object), object.contents);
+    if (object instanceof PDFArray) return this.array(itemsOf(object));
+    if (object instanceof PDFRawStream) return withDictionary(object, this.dictionary(object.dict, object));
     return object;
   }
 
-  array(items: PDFObject[]): PDFArray {
+  array(items: readonly PDFObject[]): PDFArray {
     const array = PDFArray.withContext(this.target);
     for (const item of items) array.push(this.copy(item));
     return array;
@@ -112,13 +110,14 @@ export class Copier {
     return this.copy(target);
   }
 
-  private dictionary(dict: PDFDict, owner: PDFDict | PDFRawStream): PDFDict {
-    const entries = dict.asMap();
-    entries.forEach((value, name) => {
+  private dictionary(dict: PDFDict, owner: PDFDict | PDFRawStream, dropped?: Set<PDFName>): PDFDict {
+    const entries = new Map<PDFName, PDFObject>();
+    entriesOf(dict).forEach((value, name) => {
+      if (dropped?.has(name)) return;
       let copy;
       if (name === PDFName.Resources && !this.isWhole) {
         const resources = dictAt(dict, 'Resources');
-        copy = this.copy(resources ? this.source.resourcesUsedBy(owner, resources) : value);
+        copy = this.copy(resources ? usedResources(owner, resources) : value);
       } else if (name === LINK_TARGET || (name === ACTION_TARGET && dict.get(ACTION_KIND) === GO_TO)) {
         copy = this.destination(value);
       } else if (name === KIDS) {
@@ -126,21 +125,13 @@ export class Copier {
       } else {
         copy = this.copy(value);
       }
-      if (copy === PDFNull) entries.delete(name);
-      else entries.set(name, copy);
+      if (copy !== PDFNull) entries.set(name, copy);
     });
     return PDFDict.fromMapWithContext(entries, this.target);
   }
 
-  page({ ref, page }: Source['pages'][number], parent: PDFRef): PDFRef {
-    const alone = PDFDict.fromMapWithContext(page.asMap(), page.context);
-    for (const name of INHERITED_KEYS) {
-      const value = page.get(name) ?? page.getInheritableAttribute(name);
-      if (value) alone.set(name, value);
-    }
-    for (const name of DROPPED_PAGE_KEYS) alone.delete(name);
-
-    const copy = this.dictionary(alone, page);
+  page({ ref, node: page }: Page, parent: PDFRef): PDFRef {
+    const copy = this.dictionary(page, page, DROPPED_PAGE_KEYS);
     const annotations = this.list(itemsAt(page, 'Annots'));
     if (annotations.length > 0) copy.set(PDFName.Annots, this.target.obj(annotations));
     copy.set(PDFName.Parent, parent);

@@ -1,10 +1,10 @@
 import { PDFArray, PDFDict, PDFName, PDFRef, type PDFObject } from 'pdf-lib';
 
-import { dictAt, hasName, isText, key, treeEntries } from '../file/objects';
+import { dictAt, hasName, isString, key, treeEntries } from '../file/objects';
 import { textOf } from '../file/syntax';
 
 const spelling = (name: PDFObject | undefined) =>
-  isText(name) || name instanceof PDFName ? textOf(name.asBytes()) : undefined;
+  isString(name) || name instanceof PDFName ? textOf(name.asBytes()) : undefined;
 
 function readNames(catalog: PDFDict): Map<string | undefined, PDFObject | undefined> {
   const named = new Map<string | undefined, PDFObject | undefined>();

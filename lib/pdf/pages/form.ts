@@ -1,6 +1,6 @@
 import { PDFBool, PDFDict, PDFHexString, PDFRef, type PDFObject } from 'pdf-lib';
 
-import { dictAt, isText, itemsAt, key } from '../file/objects';
+import { dictAt, isString, isTrueAt, itemsAt, key } from '../file/objects';
 import type { Copier } from './copier';
 
 /** A form's defaults for its fields, which differ from one merged file to the next. */
@@ -10,7 +10,7 @@ const DEFAULT_KEYS = ['DA', 'Q'].map(key);
 function topFields({ pages, source, isWhole }: Copier): Set<PDFObject> {
   const { context } = source.catalog;
   const fields = new Set(isWhole ? itemsAt(dictAt(source.catalog, 'AcroForm'), 'Fields') : []);
-  for (const annotation of pages.flatMap(({ page }) => itemsAt(page, 'Annots'))) {
+  for (const annotation of pages.flatMap(({ node }) => itemsAt(node, 'Annots'))) {
     const widget = context.lookup(annotation);
     if (!(widget instanceof PDFDict) || widget.get(key('Subtype')) !== key('Widget')) continue;
     const chain = new Set([annotation]);
@@ -43,7 +43,7 @@ export class Form {
 
     fields.forEach((field) => this.fields.push(field));
     copier.list(itemsAt(form, 'CO')).forEach((field) => this.calculated.push(field));
-    this.needsAppearances ||= form?.lookup(key('NeedAppearances')) === PDFBool.True;
+    this.needsAppearances ||= isTrueAt(form, 'NeedAppearances');
     for (const [name, font] of dictAt(dictAt(form, 'DR'), 'Font')?.entries() ?? []) {
       if (!this.fonts.has(name)) this.fonts.set(name, copier.copy(font));
     }
@@ -61,7 +61,7 @@ export class Form {
         if (value && !field.has(name)) field.set(name, value);
       }
       const title = field.lookup(key('T'));
-      if (!isText(title)) continue;
+      if (!isString(title)) continue;
       const name = title.decodeText();
       const newName = newNames.get(name) ?? this.claim(name);
       newNames.set(name, newName);

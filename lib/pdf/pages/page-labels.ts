@@ -1,6 +1,6 @@
 import { PDFDict, PDFNumber, type PDFObject } from 'pdf-lib';
 
-import { dictAt, hasName, isText, key, numberAt, treeEntries } from '../file/objects';
+import { dictAt, hasName, isString, key, numberAt, treeEntries } from '../file/objects';
 
 /** How pages are numbered from `start` on, as in "iv" or "A-1". */
 export interface Numbering {
@@ -31,7 +31,7 @@ export class PageLabels {
   constructor(private readonly catalog: PDFDict) {}
 
   /** `pages` follow one another in their source, and start at `at` in the new document. */
-  add(numberings: (Numbering | undefined)[], pages: { index: number }[], at: number): void {
+  add(numberings: (Numbering | undefined)[], pages: readonly { index: number }[], at: number): void {
     pages.forEach(({ index }, offset) => {
       const numbering = numberings[index];
       if (offset > 0 && numbering === numberings[index - 1]) return;
@@ -44,7 +44,7 @@ export class PageLabels {
     this.isLabelled = true;
     const [S, prefix] = [style.lookup(key('S')), style.lookup(key('P'))];
     const St = (numberAt(style, 'St') ?? 1) + index - start;
-    return this.catalog.context.obj({ S, P: isText(prefix) ? prefix : undefined, St });
+    return this.catalog.context.obj({ S, P: isString(prefix) ? prefix : undefined, St });
   }
 
   finish(): void {

@@ -2,16 +2,17 @@ import type { PDFDict, PDFPageLeaf, PDFRawStream } from 'pdf-lib';
 
 import type { Pacer } from '@/lib/utils/pacer';
 
-import { decodedContents, dictAt } from '../../file/objects';
+import { dictAt, numbersAt } from '../../file/objects';
+import { resourcesOf } from '../../file/page-tree';
+import { decodedContents } from '../../file/streams';
 import { textOf } from '../../file/syntax';
 import type { Box } from '../edit-op';
 import { matrixOf, multiply, transformBox } from '../geometry';
 import { boxAt, visibleBoxOf } from '../page-boxes';
-import { numbersAt } from '../values';
 import { Interpreter } from './interpreter';
 import type { Fill, GraphicsState, PageContent } from './model';
 import { startingState } from './state';
-import { contentBytesOf, resourcesOf } from './streams';
+import { contentBytesOf } from './streams';
 import { TextCursor } from './text-cursor';
 
 async function interpret(

@@ -4,12 +4,13 @@ import { MAX_FORM_DEPTH, MAX_PAGE_CONTENT_BYTES } from '@/constants/pdf-edit-lim
 import { refused } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
-import { decodedContents, dictAt, hasName, key } from '../../file/objects';
+import { dictAt, hasName, key, numbersAt, streamAt } from '../../file/objects';
+import { decodedContents } from '../../file/streams';
 import { textOf } from '../../file/syntax';
 import { fontOf } from '../font/page-font';
 import { boxAround, matrixOf, multiply, overlapOf, pointsOf, transformBox } from '../geometry';
 import { boxAt } from '../page-boxes';
-import { numbersAt, numerals, streamAt } from '../values';
+import { numerals } from '../values';
 import type { Content, Fill, GraphicsState, Place, Span } from './model';
 import { OperationReader, type Operand } from './operations';
 import { repainted } from './paint';

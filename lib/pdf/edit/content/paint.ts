@@ -1,7 +1,7 @@
 import { PDFDict } from 'pdf-lib';
 
-import { dictAt, itemsAt, key, numberAt } from '../../file/objects';
-import { colorOf, numbersAt, numerals, rgbOf } from '../values';
+import { dictAt, itemsAt, key, numberAt, numbersAt } from '../../file/objects';
+import { colorOf, numerals, rgbOf } from '../values';
 import type { Content, Paint } from './model';
 import type { Operand } from './operations';
 

@@ -1,8 +1,8 @@
 import { PDFHexString } from 'pdf-lib';
 
-import { dictAt, key, numberAt } from '../../file/objects';
+import { decodeTextString, dictAt, key, numberAt, textAt } from '../../file/objects';
 import { readableText } from '../font/characters';
-import { hexOf, textAt, textStringOf } from '../values';
+import { hexOf } from '../values';
 import type { Glyph, Place, Span } from './model';
 import { Literal, type Operand } from './operations';
 
@@ -20,7 +20,8 @@ export function openSpan([tag, properties]: Operand[], place: Place, firstGlyph:
       id: typeof id === 'number' ? id : undefined,
       propertiesName: undefined,
       repeatsText: TEXT_COPIES.some((name) => properties.has(name)),
-      actualText: actual instanceof Literal ? textStringOf(PDFHexString.of(hexOf(actual.bytes))) : undefined,
+      actualText:
+        actual instanceof Literal ? decodeTextString(PDFHexString.of(hexOf(actual.bytes))) : undefined,
     };
   }
   const propertiesName = typeof properties === 'string' ? properties : undefined;

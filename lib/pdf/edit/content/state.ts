@@ -1,10 +1,9 @@
 import { PDFArray, type PDFDict } from 'pdf-lib';
 
-import { dictAt, itemsAt, key, numberAt } from '../../file/objects';
+import { dictAt, itemsAt, key, nameAt, numberAt, numbersAt } from '../../file/objects';
 import type { Box } from '../edit-op';
 import { fontOf } from '../font/page-font';
 import { IDENTITY } from '../geometry';
-import { nameAt, numbersAt } from '../values';
 import type { GraphicsState } from './model';
 import { BLACK_FILL, BLACK_STROKE } from './paint';
 

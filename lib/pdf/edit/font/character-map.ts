@@ -1,6 +1,6 @@
 import type { PDFRawStream } from 'pdf-lib';
 
-import { decodedContents } from '../../file/objects';
+import { decodedContents } from '../../file/streams';
 import { Literal, OperationReader, type Operand } from '../content/operations';
 
 /** Codes from `first` to `last` stand for `target` and the values that follow it. */

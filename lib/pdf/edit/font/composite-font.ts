@@ -1,8 +1,8 @@
 import { PDFArray, PDFDict, PDFNumber } from 'pdf-lib';
 
-import { decodedContents, dictAt, itemsAt, numberAt } from '../../file/objects';
+import { dictAt, itemsAt, nameAt, numberAt, streamAt, textAt } from '../../file/objects';
+import { decodedContents } from '../../file/streams';
 import { TrueTypeFont } from '../../fonts/true-type';
-import { nameAt, streamAt, textAt } from '../values';
 import { CharacterMap, numberOfCode } from './character-map';
 import { drawsGlyph, readProgram, type FontProgram } from './font-program';
 import type { Codes } from './page-font';

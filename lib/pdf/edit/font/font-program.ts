@@ -1,9 +1,9 @@
 import type { PDFDict } from 'pdf-lib';
 
-import { decodedContents } from '../../file/objects';
+import { streamAt } from '../../file/objects';
+import { decodedContents } from '../../file/streams';
 import { textOf } from '../../file/syntax';
 import { TrueTypeFont } from '../../fonts/true-type';
-import { streamAt } from '../values';
 import { characterNamed, standardEncoding, type Encoding } from './characters';
 import { readCompactFont } from './compact-font';
 

@@ -1,7 +1,6 @@
 import { PDFDict, type PDFObject } from 'pdf-lib';
 
-import { dictAt, hasName } from '../../file/objects';
-import { nameAt, streamAt } from '../values';
+import { dictAt, hasName, nameAt, streamAt } from '../../file/objects';
 import { CharacterMap, numberOfCode } from './character-map';
 import { readableText } from './characters';
 import { CompositeCodes, descendantOf } from './composite-font';

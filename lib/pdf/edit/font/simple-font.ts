@@ -1,8 +1,7 @@
 import { PDFName, PDFNumber, StandardFonts, type PDFDict } from 'pdf-lib';
 
-import { dictAt, hasName, itemsAt, key, numberAt } from '../../file/objects';
+import { dictAt, hasName, itemsAt, key, nameAt, numberAt, numbersAt } from '../../file/objects';
 import { TrueTypeFont } from '../../fonts/true-type';
-import { nameAt, numbersAt } from '../values';
 import type { CharacterMap } from './character-map';
 import {
   builtInEncoding,

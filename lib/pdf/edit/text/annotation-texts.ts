@@ -5,7 +5,7 @@ import { PDFHexString, PDFRef, type PDFDict, type PDFPageLeaf, type PDFRawStream
 import { refused } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
-import { dictAt, hasName, itemsAt, key, numberAt } from '../../file/objects';
+import { dictAt, hasName, itemsAt, key, numberAt, streamAt, textAt } from '../../file/objects';
 import type { FontSource } from '../../fonts/shipped-font';
 import { interpretAppearance } from '../content/interpret';
 import type { PageContent } from '../content/model';
@@ -13,7 +13,6 @@ import type { Draft } from '../draft';
 import type { TextEditOp, TextRun } from '../edit-op';
 import { PageRewrite } from '../page-rewrite';
 import { annotationsOf, shownBoxOf } from '../read-annotations';
-import { streamAt, textAt } from '../values';
 import { applyEdits } from './apply-edits';
 import { findRuns } from './find-runs';
 import { oneLine, planEdit } from './plan-edit';

@@ -3,9 +3,11 @@ import { PDFDict, PDFPageLeaf, PDFRawStream, PDFRef, type PDFObject } from 'pdf-
 
 import type { Pacer } from '@/lib/utils/pacer';
 
-import { decodedContents, dictAt, forEachReference, key } from '../../file/objects';
+import { dictAt, forEachReference, key } from '../../file/objects';
+import { resourcesOf } from '../../file/page-tree';
+import { decodedContents } from '../../file/streams';
 import { OperationReader } from '../content/operations';
-import { contentBytesOf, resourcesOf } from '../content/streams';
+import { contentBytesOf } from '../content/streams';
 import type { Draft } from '../draft';
 
 function namesPlacedBy(holder: PDFPageLeaf | PDFRawStream): Set<string> {

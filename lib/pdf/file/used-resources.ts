@@ -1,8 +1,11 @@
 import { PDFArray, PDFDict, PDFName, PDFRawStream, type PDFObject } from 'pdf-lib';
 
-import { nameFrom } from '../file/object-reader';
-import { decodedContents, dictAt, key } from '../file/objects';
-import { endOfWord, textOf } from '../file/syntax';
+import { reportIfBug } from '@/lib/utils/errors';
+
+import { nameFrom } from './object-parser';
+import { dictAt, key } from './objects';
+import { decodedContents } from './streams';
+import { endOfWord, textOf } from './syntax';
 
 /** The kinds of resource that hold something to see or read. */
 const DRAWN_KINDS = ['XObject', 'Pattern', 'Shading', 'Properties'];
@@ -10,9 +13,9 @@ const PRUNED_KINDS = [...DRAWN_KINDS, 'Font', 'ExtGState'];
 const FEW_FONTS = 8;
 const SLASH = 0x2f;
 
-function spellingsIn(stream: PDFRawStream): Set<string> {
+function namesIn(stream: PDFRawStream): Set<string> {
   const found = new Set<string>();
-  const bytes = stream.contents.length === 0 ? stream.contents : decodedContents(stream);
+  const bytes = decodedContents(stream);
   for (let at = bytes.indexOf(SLASH); at >= 0; at = bytes.indexOf(SLASH, at + 1)) {
     found.add(textOf(bytes, at + 1, endOfWord(bytes, at + 1)));
   }
@@ -20,7 +23,7 @@ function spellingsIn(stream: PDFRawStream): Set<string> {
 }
 
 /** The streams that draw a page, a form, a pattern or the letters of a Type 3 font. */
-function drawingsOf(owner: PDFDict | PDFRawStream): PDFRawStream[] {
+function contentStreamsOf(owner: PDFDict | PDFRawStream): PDFRawStream[] {
   if (owner instanceof PDFRawStream) return owner.dict.has(key('BBox')) ? [owner] : [];
   const contents = owner.lookup(PDFName.Contents);
   const parts =
@@ -29,10 +32,10 @@ function drawingsOf(owner: PDFDict | PDFRawStream): PDFRawStream[] {
 }
 
 /** One with no resources of its own draws with those of the page. */
-function borrowedDrawings(resource: PDFObject | undefined): PDFRawStream[] {
+function streamsWithoutResources(resource: PDFObject | undefined): PDFRawStream[] {
   if (!(resource instanceof PDFDict || resource instanceof PDFRawStream)) return [];
   const dict = resource instanceof PDFDict ? resource : resource.dict;
-  return dict.has(PDFName.Resources) ? [] : drawingsOf(resource);
+  return dict.has(PDFName.Resources) ? [] : contentStreamsOf(resource);
 }
 
 /** Finding what a page names means inflating it, which is not worth it for a few fonts. */
@@ -49,11 +52,7 @@ function mayHoldContent(resources: PDFDict): boolean {
   );
 }
 
-/**
- * The part of `resources` that `owner` names. Many programs list every picture of a document in one
- * dictionary that all pages share, so copying it whole would carry the other pages along.
- */
-export function usedResources(owner: PDFDict | PDFRawStream, resources: PDFDict): PDFDict {
+function prune(owner: PDFDict | PDFRawStream, resources: PDFDict): PDFDict {
   if (!mayHoldContent(resources)) return resources;
   const { context } = resources;
   const kinds = PRUNED_KINDS.flatMap((name) => {
@@ -61,20 +60,21 @@ export function usedResources(owner: PDFDict | PDFRawStream, resources: PDFDict)
     return all ? [{ name, all, used: PDFDict.withContext(context) }] : [];
   });
 
-  const drawings = new Set(drawingsOf(owner));
+  const drawings = new Set(contentStreamsOf(owner));
   try {
     for (const drawing of drawings) {
-      for (const spelling of spellingsIn(drawing)) {
+      for (const spelling of namesIn(drawing)) {
         const name = nameFrom(spelling);
         for (const { all, used } of kinds) {
           const resource = all.get(name);
           if (!resource) continue;
           used.set(name, resource);
-          for (const borrowed of borrowedDrawings(context.lookup(resource))) drawings.add(borrowed);
+          for (const borrowed of streamsWithoutResources(context.lookup(resource))) drawings.add(borrowed);
         }
       }
     }
-  } catch {
+  } catch (error) {
+    reportIfBug(error);
     // A viewer may still draw the start of a stream that can't be decoded here.
     return resources;
   }
@@ -82,4 +82,16 @@ export function usedResources(owner: PDFDict | PDFRawStream, resources: PDFDict)
   const pruned = resources.clone();
   for (const { name, used } of kinds) pruned.set(key(name), used);
   return pruned;
+}
+
+const cache = new WeakMap<PDFDict | PDFRawStream, PDFDict>();
+
+/**
+ * The part of `resources` that `owner` names. Many programs list every picture of a document in one
+ * dictionary that all pages share, so copying it whole would carry the other pages along.
+ */
+export function usedResources(owner: PDFDict | PDFRawStream, resources: PDFDict): PDFDict {
+  let used = cache.get(owner);
+  if (!used) cache.set(owner, (used = prune(owner, resources)));
+  return used;
 }

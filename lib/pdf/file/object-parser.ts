@@ -1,7 +1,6 @@
 import {
   PDFArray,
   PDFBool,
-  PDFCatalog,
   PDFDict,
   PDFHexString,
   PDFName,
@@ -13,10 +12,13 @@ import {
   type PDFObject,
 } from 'pdf-lib';
 
-import { endOfWord, hasAt, isSpace, textOf } from './syntax';
+import { damagedFile } from '@/lib/utils/errors';
+
+import { hasZeroRun, MIN_ZERO_RUN, zeroRunsIn } from '../damage/zero-runs';
+import { bytesOf, endOfWord, hasAt, isSpace, textOf } from './syntax';
 
 // Byte values are written as numbers, since Hermes looks a module's constant up on every use.
-const CATALOG = PDFName.of('Catalog');
+const MAX_NESTING = 200;
 const KEYWORDS = new Map<string, PDFObject>([
   ['true', PDFBool.True],
   ['false', PDFBool.False],
@@ -26,34 +28,49 @@ const KEYWORDS = new Map<string, PDFObject>([
 export const nameFrom = (spelling: string) =>
   PDFName.of(spelling.replace(/#[\da-f]{2}/gi, (escape) => escape.toUpperCase()));
 
-/** Reads PDF syntax into pdf-lib's objects. */
-export class ObjectReader {
-  bytes: Uint8Array;
-  at = 0;
-  private readonly context: PDFContext;
-  private readonly names = new Map<string, PDFName>();
-  private readonly numbers = new Map<number, PDFNumber>();
+/** Zeros at the end are padding, as in a signature. */
+function isPartlyZeroed(string: PDFString): boolean {
+  const text = string.asString();
+  return text.includes('\0\0\0') && zeroRunsIn(bytesOf(text)).some(({ end }) => end < text.length);
+}
 
-  constructor(bytes: Uint8Array, context: PDFContext) {
-    this.bytes = bytes;
-    this.context = context;
+/** Reads PDF syntax into pdf-lib's objects. */
+export class ObjectParser {
+  at = 0;
+  /** False until the file's objects have been located. */
+  resolvesReferences = false;
+
+  constructor(
+    readonly bytes: Uint8Array,
+    private readonly context: PDFContext,
+    private readonly names = new Map<string, PDFName>(),
+    private readonly numbers = new Map<number, PDFNumber>(),
+  ) {}
+
+  /** A parser for other bytes of the same file. */
+  over(bytes: Uint8Array): ObjectParser {
+    return new ObjectParser(bytes, this.context, this.names, this.numbers);
   }
 
-  /** Skips spaces and comments, and gives the byte after them. */
+  /** Skips white space and comments, and gives the next byte. A run of zeros is damage, and is not skipped. */
   peek(): number | undefined {
     const { bytes } = this;
     let { at } = this;
     for (;;) {
       const byte = bytes[at];
       if (byte === 0x25 /* % */) {
-        while (at < bytes.length && bytes[at] !== 0x0a && bytes[at] !== 0x0d) at += 1;
-      } else if (byte === 0x20 || ((byte as number) < 0x20 && isSpace(byte))) {
+        while (at < bytes.length && bytes[at] !== 0x0a && bytes[at] !== 0x0d && !this.isZeroRun(at)) at += 1;
+      } else if (byte === 0x20 || ((byte as number) < 0x20 && isSpace(byte) && !this.isZeroRun(at))) {
         at += 1;
       } else {
         this.at = at;
         return byte;
       }
     }
+  }
+
+  private isZeroRun(at: number): boolean {
+    return this.bytes[at] === 0 && hasZeroRun(this.bytes, at, at + MIN_ZERO_RUN);
   }
 
   /** Moves past `word` if it comes next. */
@@ -65,7 +82,7 @@ export class ObjectReader {
   }
 
   /** The digits that come next, or -1. */
-  wholeNumber(): number {
+  integer(): number {
     this.peek();
     const { bytes, at: start } = this;
     let at = start;
@@ -77,13 +94,15 @@ export class ObjectReader {
     return at === start ? -1 : value;
   }
 
-  object(): PDFObject {
+  object(depth = 0): PDFObject {
     const byte = this.peek() as number;
     if (byte === 0x2f /* / */) return this.name();
     if (byte >= 0x30 && byte <= 0x39) return this.numberOrReference();
-    if (byte === 0x5b /* [ */) return this.array();
+    if (depth > MAX_NESTING) throw damagedFile(`Objects are nested too deeply at byte ${this.at}`);
+    if (byte === 0x5b /* [ */) return this.array(depth + 1);
     if (byte === 0x28 /* ( */) return this.literalString();
-    if (byte === 0x3c /* < */) return this.bytes[this.at + 1] === 0x3c ? this.dictionary() : this.hexString();
+    if (byte === 0x3c /* < */)
+      return this.bytes[this.at + 1] === 0x3c ? this.dictionary(depth + 1) : this.hexString();
     return this.word();
   }
 
@@ -104,13 +123,13 @@ export class ObjectReader {
 
   private numberOrReference(): PDFObject {
     const start = this.at;
-    const value = this.wholeNumber();
+    const value = this.integer();
     const end = this.at;
     if (this.bytes[end] === 0x2e /* . */) {
       this.at = start;
       return this.word();
     }
-    const generation = this.wholeNumber();
+    const generation = this.integer();
     if (generation >= 0 && this.peek() === 0x52 /* R */) {
       this.at += 1;
       return PDFRef.of(value, generation);
@@ -126,34 +145,35 @@ export class ObjectReader {
     const word = textOf(this.bytes, start, this.at);
     const value = parseFloat(word);
     if (Number.isFinite(value)) return this.number(value);
-    if (word === '' || word === 'endobj') throw new Error(`No object at byte ${start}`);
+    if (word === '' || word === 'endobj') throw damagedFile(`No object at byte ${start}`);
     return KEYWORDS.get(word) ?? PDFNull;
   }
 
-  private array(): PDFArray {
+  private array(depth: number): PDFArray {
     const array = PDFArray.withContext(this.context);
     this.at += 1;
-    while (this.peek() !== 0x5d /* ] */) array.push(this.object());
+    while (this.peek() !== 0x5d /* ] */) array.push(this.object(depth));
     this.at += 1;
     return array;
   }
 
-  private dictionary(): PDFDict {
+  private dictionary(depth: number): PDFDict {
     const entries = new Map<PDFName, PDFObject>();
     this.at += 2;
     for (let byte = this.peek(); byte !== 0x3e /* > */; byte = this.peek()) {
       if (byte === 0x2f /* / */) {
         const key = this.name();
-        const value = this.peek() === 0x3e ? PDFNull : this.object();
+        const value = this.peek() === 0x3e ? PDFNull : this.object(depth);
+        if (value instanceof PDFString && isPartlyZeroed(value))
+          throw damagedFile(`The string before byte ${this.at} is partly zeroed`);
         if (value !== PDFNull) entries.set(key, value);
       } else {
         // A stray word, as after a name with an unescaped space.
-        this.object();
+        this.object(depth);
       }
     }
     this.at += 2;
-    const kind = entries.get(PDFName.Type) === CATALOG ? PDFCatalog : PDFDict;
-    return kind.fromMapWithContext(entries, this.context);
+    return PDFDict.fromMapWithContext(entries, this.context);
   }
 
   private literalString(): PDFString {
@@ -169,13 +189,14 @@ export class ObjectReader {
         return PDFString.of(textOf(bytes, start, at));
       }
     }
-    throw new Error(`The string at byte ${start} has no end`);
+    throw damagedFile(`The string at byte ${start} has no end`);
   }
 
   private hexString(): PDFHexString {
     const start = this.at + 1;
     const end = this.bytes.indexOf(0x3e /* > */, start);
-    if (end < 0) throw new Error(`The string at byte ${start} has no end`);
+    if (end < 0 || hasZeroRun(this.bytes, start, end))
+      throw damagedFile(`The string at byte ${start} has no end`);
     this.at = end + 1;
     return PDFHexString.of(textOf(this.bytes, start, end).replace(/[^\da-f]/gi, ''));
   }
