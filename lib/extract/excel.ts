@@ -38,7 +38,8 @@ function* rowPassages(
   }
 }
 
-function* sheetPassages(sheet: Sheet, placeOf: PlaceOf, options: ExtractOptions): Generator<Passage> {
+/** A loaded sheet's rows, then its drawings and notes. */
+export function* sheetPassages(sheet: Sheet, placeOf: PlaceOf, options: ExtractOptions): Generator<Passage> {
   yield* rowPassages(sheet, placeOf, options);
   for (const drawing of sheet.drawings) {
     const text = (options.forPrinting || drawing.content.kind !== 'placeholder') && drawingText(drawing);

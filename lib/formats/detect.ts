@@ -6,7 +6,7 @@ import { CannotOpenError, protectedFile } from '@/lib/utils/errors';
 
 import { mismatch, type Content } from './content';
 import { isFormat, type Format } from './format';
-import { compoundRootNames } from './ole/compound-root';
+import { compoundRootNames } from './ole/compound-file';
 
 const HEAD_BYTES = 4096;
 /** A zip lists its parts at its end. Most lists fit in the first size. */
@@ -51,10 +51,10 @@ async function zipContent(source: ByteSource, head: string): Promise<Content> {
 
 async function compoundContent(source: ByteSource, head: Uint8Array): Promise<Content> {
   try {
-    const names = (await compoundRootNames(source, head)).map((name) => name.toLowerCase());
+    const names = await compoundRootNames(source, head);
     return COMPOUND_STREAMS.find(([stream]) => names.includes(stream))?.[1] ?? 'office';
   } catch (error) {
-    if (error instanceof RangeError) return 'office';
+    if (error instanceof CannotOpenError) return 'office';
     throw error;
   }
 }

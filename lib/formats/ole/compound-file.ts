@@ -1,5 +1,9 @@
+import type { ByteSource } from '@/lib/files/file-system';
+import { readFromBytes, readFromSource } from '@/lib/formats/ranges';
 import { startsWith, dataViewOf } from '@/lib/utils/bytes';
 import { damagedFile } from '@/lib/utils/errors';
+
+import { Allocation, BLOCK_BYTES, type DirectoryEntry } from './allocation';
 
 /** The container of DOC, XLS and PPT files, and of encrypted DOCX, XLSX and PPTX files. */
 export interface CompoundFile {
@@ -11,112 +15,90 @@ export interface CompoundFile {
 }
 
 const SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1];
-const TABLES_IN_HEADER = 109;
-const ENTRY_BYTES = 128;
+const MINI_FAT_OFFSET = 60;
 const STORAGE = 1;
 const STREAM = 2;
-/** Streams shorter than this are packed, in small sectors, into the root entry's stream. */
-const SMALL_STREAM_BYTES = 4096;
-const SMALL_SECTOR_BYTES = 64;
+/** Streams shorter than this are packed, in mini sectors, into the root entry's stream. */
+const MINI_STREAM_CUTOFF = 4096;
+const MINI_SECTOR_BYTES = 64;
 
 export const isCompoundFile = (bytes: Uint8Array) => startsWith(bytes, SIGNATURE);
 
-const int = (view: DataView, at: number) => view.getInt32(at, true);
-
-/** Bytes cut into sectors, with a way to find the sector that follows each. */
-interface Sectors {
-  bytes: Uint8Array;
-  size: number;
-  after(sector: number): number;
+/**
+ * The lower-case names in the root storage, from a few small reads. An embedded document has the same streams
+ * one level down, so the names anywhere else say nothing. `head` is the file's first 4 KB.
+ */
+export async function compoundRootNames(source: ByteSource, head: Uint8Array): Promise<string[]> {
+  const allocation = new Allocation(head, source.sizeBytes);
+  const root = await readFromSource(allocation.entry(0), source);
+  return (await readFromSource(allocation.entriesIn(root), source)).map(({ name }) => name);
 }
 
-/** Without `length`, the whole chain. */
-function readChain({ bytes, size, after }: Sectors, first: number, length?: number): Uint8Array {
-  const chain = new Set<number>();
-  for (let sector = first; sector >= 0; sector = after(sector)) {
-    if (chain.has(sector) || sector * size >= bytes.length) throw damagedFile();
-    if (chain.add(sector).size * size >= (length ?? Infinity)) break;
-  }
-  if (length !== undefined && chain.size * size < length) throw damagedFile();
-  const content = new Uint8Array(chain.size * size);
-  let filled = 0;
-  for (const sector of chain) {
-    content.set(bytes.subarray(sector * size, (sector + 1) * size), filled);
-    filled += size;
+function joinSectors(
+  bytes: Uint8Array,
+  size: number,
+  chain: number[],
+  length = chain.length * size,
+): Uint8Array {
+  if (new Set(chain).size * size < length) throw damagedFile();
+  const content = new Uint8Array(chain.length * size);
+  // Sectors mostly lie in order, and are copied a run at a time.
+  for (let first = 0, end = 1; first < chain.length; first = end++) {
+    while (chain[end] === chain[end - 1]! + 1) end++;
+    content.set(bytes.subarray(chain[first]! * size, (chain[end - 1]! + 1) * size), first * size);
   }
   return content.subarray(0, length);
 }
 
-function sectorsOf(file: Uint8Array): Sectors {
-  const view = dataViewOf(file);
-  const size = view.getUint16(30, true) === 12 ? 4096 : 512;
-  const perSector = size / 4;
-  const numberIn = (sector: number, slot: number) => int(view, (sector + 1) * size + slot * 4);
-  const tables = Array.from({ length: TABLES_IN_HEADER }, (_, slot) => int(view, 76 + slot * 4));
-  const needed = file.length / size / perSector;
-  for (let more = int(view, 68); more >= 0 && tables.length < needed; more = numberIn(more, perSector - 1)) {
-    for (let slot = 0; slot < perSector - 1; slot++) tables.push(numberIn(more, slot));
-  }
-  const after = (sector: number) => numberIn(tables[Math.floor(sector / perSector)]!, sector % perSector);
-  return { bytes: file.subarray(size), size, after };
-}
-
-/** Where the entries of one kind in a storage are, by their names in lower case. */
-function entriesIn(directory: DataView, storage: number, kind: number): Map<string, number> {
-  const entries = new Map<string, number>();
-  const siblings = new Set([int(directory, storage + 76)]);
-  for (const id of siblings) {
-    if (id < 0) continue;
-    const entry = id * ENTRY_BYTES;
-    const length = Math.min(directory.getUint16(entry + 64, true) / 2 - 1, 31);
-    const units = Array.from({ length }, (_, index) => directory.getUint16(entry + index * 2, true));
-    if (directory.getUint8(entry + 66) === kind)
-      entries.set(String.fromCharCode(...units).toLowerCase(), entry);
-    siblings.add(int(directory, entry + 68)).add(int(directory, entry + 72));
-  }
-  return entries;
-}
-
 /**
  * Reads only the streams that are asked for. The cfb package copies every byte of a file into plain arrays
- * where there is no Buffer, as on a phone, and never returns from a chain that loops. Use it inside `parsing`.
+ * where there is no Buffer, as on a phone, and never returns from a chain that loops.
  */
 export function openCompoundFile(bytes: Uint8Array): CompoundFile {
   if (!isCompoundFile(bytes)) throw damagedFile();
-  const header = dataViewOf(bytes);
-  const sectors = sectorsOf(bytes);
-  const directory = dataViewOf(readChain(sectors, int(header, 48)));
+  const allocation = new Allocation(bytes.subarray(0, BLOCK_BYTES), bytes.length);
+  const { sectorBytes } = allocation;
+  // Entries are read on demand, which would not notice a directory that loops.
+  readFromBytes(allocation.chain(allocation.firstDirectorySector), bytes);
+  const root = readFromBytes(allocation.entry(0), bytes);
 
-  function smallSectors(): Sectors {
-    const table = dataViewOf(readChain(sectors, int(header, 60)));
-    const after = (sector: number) => int(table, sector * 4);
-    return { bytes: readChain(sectors, int(directory, 116)), size: SMALL_SECTOR_BYTES, after };
+  function readChain(first: number, length?: number): Uint8Array {
+    const chain = readFromBytes(allocation.chain(first, length && length / sectorBytes), bytes);
+    return joinSectors(bytes.subarray(sectorBytes), sectorBytes, chain, length);
   }
 
-  function readStream(entry: number): Uint8Array {
-    const length = directory.getUint32(entry + 120, true);
-    if (length === 0) return new Uint8Array();
-    return readChain(
-      length < SMALL_STREAM_BYTES ? smallSectors() : sectors,
-      int(directory, entry + 116),
-      length,
-    );
+  function readMiniChain(first: number, length: number): Uint8Array {
+    const miniFat = new Int32Array(readChain(dataViewOf(bytes).getInt32(MINI_FAT_OFFSET, true)).buffer);
+    const miniStream = readChain(root.firstSector);
+    const chain: number[] = [];
+    for (let sector = first; chain.length * MINI_SECTOR_BYTES < length; sector = miniFat[sector] ?? -1) {
+      if (sector < 0 || sector * MINI_SECTOR_BYTES >= miniStream.length) throw damagedFile();
+      chain.push(sector);
+    }
+    return joinSectors(miniStream, MINI_SECTOR_BYTES, chain, length);
   }
 
-  function openStorage(storage: number): CompoundFile {
-    const streams = entriesIn(directory, storage, STREAM);
+  function readStream({ firstSector, sizeBytes }: DirectoryEntry): Uint8Array {
+    if (sizeBytes === 0) return new Uint8Array();
+    return (sizeBytes < MINI_STREAM_CUTOFF ? readMiniChain : readChain)(firstSector, sizeBytes);
+  }
+
+  function openStorage(storage: DirectoryEntry): CompoundFile {
+    const entries = readFromBytes(allocation.entriesIn(storage), bytes);
+    const find = (kind: number, name: string) =>
+      entries.findLast((entry) => entry.kind === kind && entry.name === name.toLowerCase());
     return {
-      has: (name) => streams.has(name.toLowerCase()),
+      has: (name) => find(STREAM, name) !== undefined,
       stream(name) {
-        const entry = streams.get(name.toLowerCase());
-        return entry === undefined ? undefined : readStream(entry);
+        const entry = find(STREAM, name);
+        return entry && readStream(entry);
       },
       storage(name) {
-        const entry = entriesIn(directory, storage, STORAGE).get(name.toLowerCase());
-        return entry === undefined ? undefined : openStorage(entry);
+        const entry = find(STORAGE, name);
+        return entry && openStorage(entry);
       },
     };
   }
 
-  return openStorage(0);
+  return openStorage(root);
 }

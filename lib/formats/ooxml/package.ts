@@ -1,13 +1,17 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-import { MAX_STREAMED_PART_BYTES, MAX_WHOLE_PART_BYTES } from '@/constants/office-limits';
+import {
+  MAX_PARSED_PART_BYTES,
+  MAX_STREAMED_PART_BYTES,
+  MAX_WHOLE_PART_BYTES,
+} from '@/constants/office-limits';
 import type { ByteSource } from '@/lib/files/file-system';
 import { isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
 import { type Picture, pictureFrom } from '@/lib/formats/pictures/picture';
 import { CannotOpenError, damagedFile, protectedFile, reportIfBug } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 
-import { attribute, children, parseXml, type XmlElement, type XmlOptions } from './xml';
+import { attribute, children, parseXml, tooMuchXml, type XmlElement, type XmlOptions } from './xml';
 import { loadZipEntries, zipEntries, type ZipEntry } from './zip';
 
 export interface Relationship {
@@ -100,6 +104,7 @@ export class OfficePackage {
   }
 
   xml(part: string, options?: XmlOptions): XmlElement {
+    if (this.sizeOf(part) > MAX_PARSED_PART_BYTES) throw tooMuchXml();
     return parseXml(this.text(part), options);
   }
 

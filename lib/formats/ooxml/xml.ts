@@ -18,6 +18,8 @@ export interface XmlOptions {
 }
 
 export const nestedTooDeeply = () => new CannotOpenError('Its content is nested too deeply.');
+export const tooMuchXml = () =>
+  new CannotOpenError('It is too large: one of its parts would not fit in memory.');
 
 function chooseAlternative(content: XmlElement, understood: readonly string[]): XmlNode[] {
   const choices = children(content, 'Choice');

@@ -2,11 +2,24 @@ import { unicodeText } from '@/lib/formats/typography/symbols';
 
 import type { Run } from './model';
 
+/** What a field adds to the runs of its result. */
+export type FieldTraits = Pick<Run, 'field' | 'fieldFormat' | 'link'>;
+
 interface Field {
   code: string;
   hasResult: boolean;
   value?: string;
+  traits?: FieldTraits;
 }
+
+const NUMBER_FORMATS = new Map([
+  ['roman', 'lowerRoman'],
+  ['Roman', 'upperRoman'],
+  ['alphabetic', 'lowerLetter'],
+  ['Alphabetic', 'upperLetter'],
+  ['arabic', 'decimal'],
+  ['Arabic', 'decimal'],
+]);
 
 /** The fields that the text has reached. Each has a code, which is not shown, and then a stored result. */
 export class Fields {
@@ -17,8 +30,8 @@ export class Fields {
     return this.inCodes > 0;
   }
 
-  get pageField(): Run['field'] {
-    return this.open.length > 0 ? pageFieldOf(this.open[this.open.length - 1]!.code) : undefined;
+  get traits(): FieldTraits | undefined {
+    return this.open.length > 0 ? this.open[this.open.length - 1]!.traits : undefined;
   }
 
   begin(): void {
@@ -41,6 +54,7 @@ export class Fields {
     const field = this.open[this.open.length - 1];
     if (!field || field.hasResult) return;
     field.hasResult = true;
+    field.traits = traitsOf(field.code) ?? this.open[this.open.length - 2]?.traits;
     this.inCodes--;
   }
 
@@ -51,15 +65,14 @@ export class Fields {
   }
 
   /** Returns what Word shows for a field that stores no result, if it shows anything. */
-  end(): Pick<Run, 'text' | 'field'> | undefined {
+  end(): { text: string; traits?: FieldTraits } | undefined {
     const field = this.open.pop();
     if (!field) return undefined;
     if (!field.hasResult) this.inCodes--;
     if (field.value) return { text: field.value };
     if (field.hasResult) return undefined;
-    const pageField = pageFieldOf(field.code);
-    if (pageField) return { text: '1', field: pageField };
-    return { text: textInCode(field.code) };
+    const traits = traitsOf(field.code);
+    return traits?.field ? { text: '1', traits } : { text: textInCode(field.code) };
   }
 }
 
@@ -79,7 +92,28 @@ function textInCode(code: string): string {
   );
 }
 
-export function pageFieldOf(code: string): Run['field'] {
-  const name = /^\s*(PAGE|NUMPAGES)\b/i.exec(code)?.[1];
-  return name ? (name.length === 4 ? 'page' : 'pages') : undefined;
+export const linkTo = (address: string, anchor: string | undefined) =>
+  anchor ? `${address}#${anchor}` : address;
+
+function hyperlinkOf(parameters: string): FieldTraits | undefined {
+  let address: string | undefined;
+  let anchor: string | undefined;
+  for (const [, flag, quoted, bare] of parameters.matchAll(/\\[hmn]|(?:\\(\S)\s*)?(?:"([^"]*)"|(\S+))/g)) {
+    if (flag === 'l') anchor = quoted ?? bare;
+    else if (!flag) address ??= quoted ?? bare;
+  }
+  return address ? { link: linkTo(address.replace(/\\\\/g, '\\'), anchor) } : undefined;
+}
+
+export function traitsOf(code: string): FieldTraits | undefined {
+  const [, word = '', parameters = ''] = /^\s*(\w+)([^]*)/.exec(code) ?? [];
+  const name = word.toUpperCase();
+  if (name === 'HYPERLINK') return hyperlinkOf(parameters);
+  if (name !== 'PAGE' && name !== 'NUMPAGES') return undefined;
+  // The case of a switch's first letter is the case of the number.
+  const format = /\\\*\s*(roman|alphabetic|arabic)\b/i.exec(parameters)?.[1] ?? '';
+  return {
+    field: name === 'PAGE' ? 'page' : 'pages',
+    fieldFormat: NUMBER_FORMATS.get(format.charAt(0) + format.slice(1).toLowerCase()),
+  };
 }

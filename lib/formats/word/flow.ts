@@ -1,5 +1,7 @@
+import { MAX_WORD_ITEMS } from '@/constants/word-limits';
 import { unicodeText } from '@/lib/formats/typography/symbols';
 import { clamp } from '@/lib/utils/clamp';
+import { CannotOpenError } from '@/lib/utils/errors';
 
 import { Fields } from './fields';
 import { type ParagraphFormat, PLAIN_LAYOUT, type RunFormat, TextStyles } from './formatting';
@@ -15,14 +17,23 @@ export const headingOfStyle = (name: string): ParagraphFormat => {
   return level ? { heading: level } : {};
 };
 
+export const tooLong = () =>
+  new CannotOpenError('It is too long for a phone: it has too many paragraphs, cells and changes of format.');
+
 /** What is shared by all the text of one document. */
 export class Composer {
   readonly styles = new TextStyles();
   readonly counter = new ListCounter();
   readonly findList: (id: number) => List | undefined;
+  private itemCount = 0;
 
   constructor(findList: Composer['findList']) {
     this.findList = findList;
+  }
+
+  /** Call it for each paragraph, run, figure and cell that is kept. */
+  countItem(): void {
+    if (++this.itemCount > MAX_WORD_ITEMS) throw tooLong();
   }
 
   /** For text that a drawing keeps without any formatting. */
@@ -52,7 +63,7 @@ function layoutOf(format: ParagraphFormat): ParagraphLayout {
     listId: _id,
     listLevel: _level,
     startsPage: _starts,
-    hugsSameStyle: _hugs,
+    contextualSpacing: _spacing,
     clearedTabs,
     ...own
   } = format;
@@ -75,7 +86,8 @@ export class Flow {
   private readonly composer: Composer;
   private pieces: (Run | Block)[] = [];
   private floats: Block[] = [];
-  private previous: { paragraph: Paragraph; styleId: ParagraphEnd['styleId']; hugs: boolean } | undefined;
+  private previous:
+    { paragraph: Paragraph; styleId: ParagraphEnd['styleId']; contextualSpacing: boolean } | undefined;
 
   /** A field may run on from the text around a table into its cells. */
   constructor(composer: Composer, fields = new Fields()) {
@@ -83,28 +95,37 @@ export class Flow {
     this.fields = fields;
   }
 
-  addText(raw: string, format: RunFormat, field = this.fields.pageField): void {
+  addText(raw: string, format: RunFormat, traits = this.fields.traits): void {
     if (this.fields.isInCode) return this.fields.addCode(raw);
     if (format.hidden || raw === '') return;
     const text = unicodeText(format.caps ? raw.toUpperCase() : raw, format.font);
     const style = this.composer.styles.of(format);
     const last = this.pieces[this.pieces.length - 1];
-    if (last?.kind === 'run' && last.style === style && last.field === field) last.text += text;
-    else this.pieces.push(field ? { kind: 'run', text, style, field } : { kind: 'run', text, style });
+    const link = format.link ?? traits?.link;
+    if (last?.kind === 'run' && last.style === style && last.field === traits?.field && last.link === link) {
+      last.text += text;
+      return;
+    }
+    this.composer.countItem();
+    this.pieces.push(
+      traits || link ? { kind: 'run', text, style, ...traits, link } : { kind: 'run', text, style },
+    );
   }
 
   endField(format: RunFormat): void {
     const shown = this.fields.end();
-    if (shown) this.addText(shown.text, format, shown.field);
+    if (shown) this.addText(shown.text, format, shown.traits);
   }
 
   /** A picture or page break at this point of the text. */
   addInline(block: Block): void {
+    this.composer.countItem();
     if (!this.fields.isInCode) this.pieces.push(block);
   }
 
   /** Something that floats on the page, and so follows its paragraph here. */
   addFloating(block: Block): void {
+    this.composer.countItem();
     this.floats.push(block);
   }
 
@@ -113,6 +134,7 @@ export class Flow {
   }
 
   endParagraph({ styleId, inherited, direct, mark }: ParagraphEnd): void {
+    this.composer.countItem();
     const list = this.composer.findList(direct.listId ?? inherited.listId ?? 0);
     const depth = direct.listLevel ?? inherited.listLevel ?? 0;
     const level = list?.levels[depth];
@@ -127,20 +149,20 @@ export class Flow {
     const style = this.composer.styles.of(label ? { ...mark, underline: false, ...level.run } : mark);
     const marker: Run | undefined = label && !mark.hidden ? { kind: 'run', text: label, style } : undefined;
     const layout = layoutOf(format);
-    const hugs = format.hugsSameStyle ?? false;
+    const contextualSpacing = format.contextualSpacing ?? false;
     const { previous } = this;
     if (
       previous &&
       previous.styleId === styleId &&
       previous.paragraph === this.blocks[this.blocks.length - 1]
     ) {
-      if (previous.hugs) previous.paragraph.layout.afterPt = 0;
-      if (hugs) layout.beforePt = 0;
+      if (previous.contextualSpacing) previous.paragraph.layout.afterPt = 0;
+      if (contextualSpacing) layout.beforePt = 0;
     }
 
     if (format.startsPage) this.blocks.push({ kind: 'page-break' });
     const paragraph: Paragraph = { kind: 'paragraph', layout, inlines: [], marker, sizePt: style.sizePt };
-    this.previous = { paragraph: this.emit(paragraph, mark.hidden ?? false), styleId, hugs };
+    this.previous = { paragraph: this.emit(paragraph, mark.hidden ?? false), styleId, contextualSpacing };
   }
 
   /** Hands over the blocks so far, with any text whose paragraph mark was deleted. */

@@ -10,6 +10,7 @@ export interface RunFormat extends Partial<Omit<TextStyle, 'family'>> {
   font?: string;
   caps?: boolean;
   hidden?: boolean;
+  link?: string;
 }
 
 export interface ParagraphFormat extends Partial<ParagraphLayout> {
@@ -20,7 +21,7 @@ export interface ParagraphFormat extends Partial<ParagraphLayout> {
   /** The positions of inherited tab stops that are taken away. */
   clearedTabs?: number[];
   /** No space is left between this paragraph and a neighbour of the same style. */
-  hugsSameStyle?: boolean;
+  contextualSpacing?: boolean;
 }
 
 export const TWIPS_PER_POINT = 20;

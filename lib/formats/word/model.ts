@@ -25,6 +25,10 @@ export interface Run {
   style: TextStyle;
   /** The text is the number that Word last showed, which a paged layout should replace. */
   field?: 'page' | 'pages';
+  /** The field's own number format, which overrides its section's. A name for `formatNumber`. */
+  fieldFormat?: string;
+  /** An address outside the document, as its author typed it. */
+  link?: string;
 }
 
 export interface Figure {
@@ -81,6 +85,7 @@ export interface Cell {
   /** Merged with the cell above, which holds the content. */
   continuesAbove: boolean;
   shading: string | undefined;
+  verticalAlign?: 'center' | 'bottom';
   blocks: Block[];
 }
 
@@ -88,6 +93,7 @@ export interface Row {
   cells: Cell[];
   /** Repeated at the top of each page. */
   isHeader: boolean;
+  minHeightPt?: number;
 }
 
 export interface Table {
@@ -118,13 +124,15 @@ export interface PageSetup {
 }
 
 /** A header or footer. `first` and `even` are present only where the document uses them. */
-export type Running = Partial<Record<'first' | 'default' | 'even', Block[]>>;
+export type HeaderFooter = Partial<Record<'first' | 'default' | 'even', Block[]>>;
 
 export interface Section {
   page: PageSetup;
   startsPage: boolean;
-  header: Running;
-  footer: Running;
+  /** Without `start` the count goes on from the section before. `format` is a name for `formatNumber`. */
+  pageNumbers?: { start?: number; format?: string };
+  header: HeaderFooter;
+  footer: HeaderFooter;
   blocks: Block[];
 }
 

@@ -1,6 +1,6 @@
 import { clamp } from '@/lib/utils/clamp';
 
-import { A4_PAGE, type PageSetup, type Running } from './model';
+import { A4_PAGE, type PageSetup, type HeaderFooter } from './model';
 
 export type PageFormat = Partial<Record<'width' | 'height' | keyof PageSetup['marginsPt'], number>>;
 
@@ -24,7 +24,11 @@ export function pageSetup(format: PageFormat): PageSetup {
 }
 
 /** A file keeps headers for first and even pages even while they are switched off. */
-export const runningInUse = (all: Running, hasTitlePage: boolean, hasEvenPages: boolean): Running => ({
+export const variantsInUse = (
+  all: HeaderFooter,
+  hasTitlePage: boolean,
+  hasEvenPages: boolean,
+): HeaderFooter => ({
   default: all.default,
   first: hasTitlePage ? (all.first ?? []) : undefined,
   even: hasEvenPages ? (all.even ?? []) : undefined,

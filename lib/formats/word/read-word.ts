@@ -6,19 +6,19 @@ import type { Work } from '@/lib/utils/pacer';
 import { readDoc } from './doc/read-doc';
 import { readDocx } from './docx/read-docx';
 import type { WordDocument } from './model';
-import { Opening } from './opening';
+import { Preview } from './preview';
 
-/** `onOpening` is given the start of a long document while the rest is still being read. */
+/** `onPreview` is given the start of a long document while the rest is still being read. */
 export function readWord(
   file: OfficeFile,
   format: Format,
   work: Work,
-  onOpening?: (start: WordDocument) => void,
+  onPreview?: (start: WordDocument) => void,
 ): Promise<WordDocument> {
-  const opening = new Opening(onOpening);
+  const preview = new Preview(onPreview);
   return parsing(() =>
     file instanceof OfficePackage || format !== 'doc'
-      ? readDocx(packageOf(file), work, opening)
-      : readDoc(file, work, opening),
+      ? readDocx(packageOf(file), work, preview)
+      : readDoc(file, work, preview),
   );
 }

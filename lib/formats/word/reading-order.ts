@@ -1,4 +1,4 @@
-import type { Block, Row, Running, WordDocument } from './model';
+import type { Block, Row, HeaderFooter, WordDocument } from './model';
 
 export const rowText = ({ cells }: Row, withLabels: boolean): string =>
   cells
@@ -47,8 +47,8 @@ const unpaged = (blocks: Block[] = []) =>
 /** The document as one unpaged column: its first header, body and notes, then each other header and footer once. */
 export function readingOrder({ sections, notes }: WordDocument): Block[][] {
   const seen = new Set<string>();
-  const unseen = (runnings: Running[]) =>
-    [...new Set(runnings.flatMap((running) => [running.first, running.default, running.even]))].flatMap(
+  const unseen = (candidates: HeaderFooter[]) =>
+    [...new Set(candidates.flatMap((variants) => [variants.first, variants.default, variants.even]))].flatMap(
       (blocks) => {
         const shown = unpaged(blocks);
         const text = shown.map(blockText).join('\n');

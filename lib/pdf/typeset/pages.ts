@@ -1,4 +1,4 @@
-import type { Block, Running, Section } from '@/lib/formats/word/model';
+import type { Block, HeaderFooter, Section } from '@/lib/formats/word/model';
 import { isEmpty } from '@/lib/formats/word/reading-order';
 
 import { stripsOf } from './blocks';
@@ -35,7 +35,7 @@ export class Page {
     isFirstOfSection: boolean,
     private readonly resources: Resources,
   ) {
-    const shown = (running: Running) => {
+    const shown = (running: HeaderFooter) => {
       const blocks =
         (isFirstOfSection && running.first) || (number % 2 === 0 && running.even) || running.default || [];
       return blocks.every(isEmpty) ? [] : blocks;

@@ -3,6 +3,11 @@
 const PATCHES: [find: string, replacement: string][] = [
   // pdf.js reads the flag of a dynamic XFA form, and does not pass it on.
   ['IsXFAPresent: formInfo.hasXfa,', '$& NeedsRendering: catalog.needsRendering,'],
+  // A Chinese, Japanese or Korean font with no descriptor would be read as a Latin one.
+  [
+    'if (isType3Font) {\n        descriptor = Dict.empty;',
+    'if (isType3Font || composite) { descriptor = Dict.empty;',
+  ],
 ];
 
 export const patchWorker = (source: string) =>

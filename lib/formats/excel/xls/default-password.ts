@@ -1,7 +1,9 @@
 import { utf16fromString } from '@exodus/bytes/utf16.js';
-import { md5, sha1 } from '@noble/hashes/legacy';
+import { sha1 } from '@noble/hashes/legacy';
 import { concatBytes } from '@noble/hashes/utils';
 
+import { md5 } from '@/lib/crypto/md5';
+import { rc4 } from '@/lib/crypto/rc4';
 import { startsWith, dataViewOf } from '@/lib/utils/bytes';
 import { protectedFile } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
@@ -14,22 +16,6 @@ const DEFAULT_PASSWORD = 'VelvetSweatshop';
 const RC4 = 1;
 const BLOCK_BYTES = 1024;
 const CLEAR_RECORDS = [BOF, FILEPASS, 0x00e1, 0x0138, 0x0194, 0x0195, 0x0196];
-
-function rc4(key: Uint8Array, data: Uint8Array): Uint8Array {
-  const state = new Uint8Array(256).map((_, index) => index);
-  const swap = (a: number, b: number) => {
-    const held = state[a]!;
-    state[a] = state[b]!;
-    state[b] = held;
-  };
-  for (let i = 0, j = 0; i < 256; i++) swap(i, (j = (j + state[i]! + key[i % key.length]!) & 255));
-  let j = 0;
-  return data.map((byte, at) => {
-    const i = (at + 1) & 255;
-    swap(i, (j = (j + state[i]!) & 255));
-    return byte ^ state[(state[i]! + state[j]!) & 255]!;
-  });
-}
 
 const blockNumber = (block: number) => new Uint8Array(Uint32Array.of(block).buffer);
 

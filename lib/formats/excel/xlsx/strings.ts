@@ -1,9 +1,8 @@
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
+import { streamXml } from '@/lib/formats/ooxml/stream-xml';
 import { child, children, parseXml, textOf, type XmlElement } from '@/lib/formats/ooxml/xml';
 import { damagedFile } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
-
-import { streamItems } from './stream-items';
 
 /** Excel writes control characters as "_x000D_". Every line ending becomes "\n". */
 export function unescapeText(text: string): string {
@@ -35,10 +34,8 @@ export function elementAt(opening: RegExpExecArray, name: string, pattern: RegEx
 
 export async function readSharedStrings(file: OfficePackage, part: string, work: Work): Promise<string[]> {
   const strings: string[] = [];
-  await streamItems(file, part, work, {
-    list: 'sst',
-    item: 'si',
-    onItems(xml) {
+  await streamXml(file, part, { names: [], lists: { sst: 'si' } }, work, {
+    addItems(xml) {
       ITEM.lastIndex = 0;
       for (let found = ITEM.exec(xml); found; found = ITEM.exec(xml)) {
         const plain = found[1];

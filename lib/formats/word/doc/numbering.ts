@@ -4,7 +4,7 @@ import { propertiesOf } from './property-list';
 import { countedText, slice, times, type WordFile } from './word-file';
 
 /** DOC's numbers for the formats that DOCX names. */
-const FORMATS: Record<number, string> = {
+export const NUMBER_FORMATS: Record<number, string> = {
   1: 'upperRoman',
   2: 'lowerRoman',
   3: 'upperLetter',
@@ -61,7 +61,7 @@ class Cursor {
     this.take(2 + text.length * 2);
     return {
       start: fixed.getInt32(0, true),
-      format: FORMATS[fixed.getUint8(4)] ?? 'decimal',
+      format: NUMBER_FORMATS[fixed.getUint8(4)] ?? 'decimal',
       pattern: text.replace(/[\0-\b]/g, (depth) => `%${depth.charCodeAt(0) + 1}`),
       isLegal: (fixed.getUint8(5) & 4) !== 0,
       restartsAfter: fixed.getUint8(5) & 8 ? fixed.getUint8(26) : undefined,

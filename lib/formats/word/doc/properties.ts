@@ -91,7 +91,7 @@ export function paragraphFormat(properties: Property[]): ParagraphFormat {
     else if (code === 0x6426) format.hasRuleBelow = isDrawnBorder(value);
     else if (code === 0xc60d) Object.assign(format, tabChanges(operand));
     else if (code === 0x2407) format.startsPage = value !== 0;
-    else if (code === 0x246d) format.hugsSameStyle = value !== 0;
+    else if (code === 0x246d) format.contextualSpacing = value !== 0;
   }
   return format;
 }

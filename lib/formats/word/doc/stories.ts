@@ -18,7 +18,7 @@ const CHARACTER_STYLE = 0x4a30;
 const CONTROL_CHARACTERS = /([\0-\b\n-\x1f])/;
 const SHOWN_AS: Record<string, string> = { '\v': '\n', '\n': '\n', '\x0e': '\n', '\x1e': '\u2011' };
 
-export interface Stretch {
+export interface TextRange {
   start: number;
   end: number;
   /** Within a note, its number. */
@@ -60,8 +60,8 @@ export class StoryReader {
     }
   }
 
-  async read(stretch: Stretch, pacer: Pacer): Promise<Block[]> {
-    const steps = this.paragraphs(stretch);
+  async read(range: TextRange, pacer: Pacer): Promise<Block[]> {
+    const steps = this.paragraphs(range);
     for (let step = steps.next(); ; step = steps.next()) {
       if (step.done) return step.value;
       if (pacer.due) await pacer.yieldIfDue();
@@ -69,24 +69,24 @@ export class StoryReader {
   }
 
   /** Pauses after each paragraph. */
-  private *paragraphs(stretch: Stretch): Generator<void, Block[]> {
+  private *paragraphs(range: TextRange): Generator<void, Block[]> {
     const { text } = this.stored;
-    const end = Math.min(stretch.end, text.length);
+    const end = Math.min(range.end, text.length);
     const tables = new TableStack(this.composer);
     const marks = /[\r\x07]/g;
-    for (let start = Math.max(stretch.start, 0); start < end;) {
+    for (let start = Math.max(range.start, 0); start < end;) {
       marks.lastIndex = start;
       // The mark that ends a section also ends its last paragraph.
       const mark = Math.min(marks.exec(text)?.index ?? end, end - 1);
-      this.addParagraph(start, mark, stretch, tables);
+      this.addParagraph(start, mark, range, tables);
       start = mark + 1;
-      stretch.onParagraph?.(tables.root.blocks, start);
+      range.onParagraph?.(tables.root.blocks, start);
       yield;
     }
     return tables.goTo(0).take();
   }
 
-  private addParagraph(start: number, mark: number, stretch: Stretch, tables: TableStack): void {
+  private addParagraph(start: number, mark: number, range: TextRange, tables: TableStack): void {
     const { styleId, lists } = this.stored.paragraphAt(mark);
     const properties = propertiesOf(lists, this.file.data);
     const style = this.styles.paragraphStyle(styleId);
@@ -101,7 +101,7 @@ export class StoryReader {
       const run = this.stored.runAt(position);
       const runEnd = Math.min(run.end, end);
       const format = this.formatOf(run.lists, style.run);
-      if (!format.isDeleted) this.addRun(position, runEnd, format, stretch, flow);
+      if (!format.isDeleted) this.addRun(position, runEnd, format, range, flow);
       position = runEnd;
     }
     const isSkipped = markFormat.isDeleted || (markCharacter === '\f' && start === mark);
@@ -118,7 +118,7 @@ export class StoryReader {
     return { ...styled, ...runFormat(properties, styled, this.styles.fonts) };
   }
 
-  private addRun(start: number, end: number, format: DocRunFormat, stretch: Stretch, flow: Flow): void {
+  private addRun(start: number, end: number, format: DocRunFormat, range: TextRange, flow: Flow): void {
     let position = start;
     this.stored.text
       .slice(start, end)
@@ -130,7 +130,7 @@ export class StoryReader {
             ...format,
             script: 'super',
           });
-        if (index % 2) this.addControl(text, position, format, stretch, flow);
+        if (index % 2) this.addControl(text, position, format, range, flow);
         else flow.addText(format.symbol ? text.replace(/\(/g, format.symbol) : text, format);
         position += text.length;
       });
@@ -140,7 +140,7 @@ export class StoryReader {
     character: string,
     position: number,
     format: DocRunFormat,
-    stretch: Stretch,
+    range: TextRange,
     flow: Flow,
   ): void {
     switch (character) {
@@ -153,7 +153,7 @@ export class StoryReader {
       case '\f':
         return flow.addInline({ kind: 'page-break' });
       case '\x02':
-        return flow.addText(stretch.noteLabel ?? '', { ...format, script: 'super' });
+        return flow.addText(range.noteLabel ?? '', { ...format, script: 'super' });
       case '\b':
         return this.addShape(position, format, flow);
       case '\x01': {

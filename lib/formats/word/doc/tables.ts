@@ -12,6 +12,7 @@ const CELL_BYTES = 20;
 const UNSTATED_CELL_PT = 100;
 /** Edges of different rows that are this close are one edge. */
 const SAME_EDGE_PT = 3;
+const VERTICAL_ALIGNMENTS: Cell['verticalAlign'][] = [undefined, 'center', 'bottom'];
 
 const last = (properties: Property[], code: number) =>
   properties.findLast((property) => property.code === code);
@@ -58,7 +59,9 @@ class OpenTable {
         ? points(definition!.getUint16(1 + index * 2, true))
         : (count > 0 ? edge(count) : 0) + (index - count) * UNSTATED_CELL_PT;
     const [shades, oldShades] = [0xd612, 0xd609].map((code) => last(properties, code)?.operand);
-    const row: Row = { cells: [], isHeader: Boolean(last(properties, 0x3404)?.value) };
+    // A negative height is an exact one.
+    const minHeightPt = Math.abs(points(last(properties, 0x9407)?.value ?? 0)) || undefined;
+    const row: Row = { cells: [], isHeader: Boolean(last(properties, 0x3404)?.value), minHeightPt };
     this.table.isRightToLeft ||= Boolean(last(properties, 0x560b)?.value);
     this.table.hasBorders ||= hasBorders(last(properties, 0xd605)?.operand, 0);
 
@@ -78,6 +81,7 @@ class OpenTable {
         shading:
           (shades && trueShading(shades, column * 10)) ??
           (hasOldShade ? paletteShading(oldShades.getUint16(column * 2, true)) : undefined),
+        verticalAlign: VERTICAL_ALIGNMENTS[(flags >> 7) & 3],
         blocks,
       };
       this.table.columnsPt[column] ??= Math.max(edge(column + 1) - edge(column), 1);

@@ -6,16 +6,17 @@ import { startsWith } from '@/lib/utils/bytes';
 import { figure } from '../figures';
 import { Flow } from '../flow';
 import type { Block } from '../model';
+import { boundTextReader } from './content-controls';
 import { importedLines } from './imported-text';
 import { addParagraph } from './paragraph';
-import { pictureLoaderFor, type Place, type Story } from './story';
+import { pictureLoaderFor, type InsertionPoint, type Story } from './story';
 import { TableReader } from './table';
 
 /** Shapes and groups in their newer form, which says more than the fallback does. */
 export const understood = ['wps', 'wpg', 'wpc'];
 /** What a body of text is made of. One table, or even one cell, may hold a whole document. */
 export const BLOCK_PLAN: XmlPlan = {
-  names: ['p', 'tblPr', 'tblGrid', 'trPr', 'tcPr', 'altChunk', 'sectPr'],
+  names: ['p', 'tblPr', 'tblGrid', 'trPr', 'tcPr', 'altChunk', 'sectPr', 'sdtPr'],
   containers: ['tbl', 'tr', 'tc'],
   understood,
 };
@@ -27,7 +28,13 @@ function importedBlocks(altChunk: XmlElement, story: Story): Block[] {
   if (startsWith(bytes, ZIP_SIGNATURE)) {
     // As when Word merges the two, the outer document's styles apply.
     const source = new OfficePackage(bytes);
-    const inner = { ...story, source, part: source.mainPart(), pictureLoader: pictureLoaderFor(source) };
+    const inner = {
+      ...story,
+      source,
+      part: source.mainPart(),
+      pictureLoader: pictureLoaderFor(source),
+      boundText: boundTextReader(source),
+    };
     return readBlocks(source.xml(inner.part, { understood }), inner);
   }
   const lines = part && importedLines(part, bytes);
@@ -37,8 +44,10 @@ function importedBlocks(altChunk: XmlElement, story: Story): Block[] {
 }
 
 export class BlockReader implements XmlVisitor {
-  readonly root: Place;
-  private readonly open: { name: string; table: TableReader; place: Place }[] = [];
+  readonly root: InsertionPoint;
+  private readonly open: { name: string; table: TableReader; place: InsertionPoint }[] = [];
+  /** The value of the content control that wraps the next paragraph. */
+  private boundText: string | undefined;
 
   constructor(story: Story) {
     this.root = { story, flow: new Flow(story.composer) };
@@ -64,8 +73,11 @@ export class BlockReader implements XmlVisitor {
 
   add(element: XmlElement): void {
     const { table, place: { story, flow } = this.root } = this.open[this.open.length - 1] ?? {};
+    const { boundText } = this;
+    if (element.tagName === 'sdtPr') this.boundText = story.boundText(element);
+    else if (element.tagName === 'p') this.boundText = undefined;
     if (table?.isInDeletedRow) return;
-    if (element.tagName === 'p') addParagraph(element, story, flow);
+    if (element.tagName === 'p') addParagraph(element, story, flow, boundText);
     else if (element.tagName !== 'altChunk') table?.setProperties(element);
     else for (const block of importedBlocks(element, story)) flow.blocks.push(block);
   }

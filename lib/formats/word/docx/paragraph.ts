@@ -4,11 +4,12 @@ import {
   child,
   childAt,
   children,
+  descendant,
   textOf,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
 
-import { pageFieldOf } from '../fields';
+import { linkTo, traitsOf } from '../fields';
 import type { Flow } from '../flow';
 import type { RunFormat } from '../formatting';
 import { addDrawing } from './drawing';
@@ -117,7 +118,6 @@ function addInlines(parent: XmlElement | undefined, format: RunFormat, story: St
         addRun(element, format, story, flow);
         break;
       case 'pPr':
-      case 'sdtPr':
       case 'del':
       case 'moveFrom':
         break;
@@ -125,26 +125,55 @@ function addInlines(parent: XmlElement | undefined, format: RunFormat, story: St
         flow.addText(mathText(element), { ...format, font: 'Cambria', italic: true });
         break;
       case 'fldSimple': {
-        const field = pageFieldOf(attribute(element, 'instr') ?? '');
+        const traits = traitsOf(attribute(element, 'instr') ?? '');
         const own = formatOf(childAt(element, 'r', 'rPr'), format, story);
-        if (field) flow.addText(textOf(element).trim() || '1', own, field);
-        else addInlines(element, format, story, flow);
+        if (traits?.field) flow.addText(textOf(element).trim() || '1', own, traits);
+        else addInlines(element, { ...format, link: traits?.link ?? format.link }, story, flow);
         break;
       }
+      case 'hyperlink': {
+        const target = story.source.relationships(story.part).get(attribute(element, 'id') ?? '');
+        const link = target?.isExternal ? linkTo(target.target, attribute(element, 'anchor')) : undefined;
+        addInlines(element, { ...format, link }, story, flow);
+        break;
+      }
+      case 'sdt':
+        addContent(
+          child(element, 'sdtContent'),
+          story.boundText(child(element, 'sdtPr')),
+          format,
+          story,
+          flow,
+        );
+        break;
       default:
-        // Links, insertions, content controls and smart tags only wrap runs.
+        // Insertions and smart tags only wrap runs.
         addInlines(element, format, story, flow);
     }
   }
 }
 
-export function addParagraph(paragraph: XmlElement, story: Story, flow: Flow): void {
+/** Adds an element's runs or, in their place and in the first one's format, a content control's value. */
+function addContent(
+  parent: XmlElement | undefined,
+  boundText: string | undefined,
+  format: RunFormat,
+  story: Story,
+  flow: Flow,
+): void {
+  if (boundText === undefined) return addInlines(parent, format, story, flow);
+  const rPr = child(descendant(parent, 'r'), 'rPr');
+  const isPlaceholder = childValue(rPr, 'rStyle') === 'PlaceholderText';
+  flow.addText(boundText, isPlaceholder ? format : formatOf(rPr, format, story));
+}
+
+export function addParagraph(paragraph: XmlElement, story: Story, flow: Flow, boundText?: string): void {
   const pPr = child(paragraph, 'pPr');
   const styleId = childValue(pPr, 'pStyle') ?? story.styles.defaultParagraphId;
   const style = story.styles.get(styleId);
   const run = { ...story.base.run, ...style.run };
   run.font = story.themeFonts.get(run.font) ?? run.font;
-  addInlines(paragraph, run, story, flow);
+  addContent(paragraph, boundText, run, story, flow);
   flow.fields.endCodes();
 
   const mark = child(pPr, 'rPr');

@@ -188,7 +188,7 @@ export function paragraphFormat(pPr: Maybe): ParagraphFormat {
         format.startsPage = isOn(element);
         break;
       case 'contextualSpacing':
-        format.hugsSameStyle = isOn(element);
+        format.contextualSpacing = isOn(element);
     }
   }
   return format;

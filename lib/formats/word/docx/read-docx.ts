@@ -1,16 +1,26 @@
+import { MAX_WORD_BODY_BYTES } from '@/constants/word-limits';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { readXml, streamXml } from '@/lib/formats/ooxml/stream-xml';
-import { attribute, child, childAt, children, descendant, type XmlElement } from '@/lib/formats/ooxml/xml';
+import {
+  attribute,
+  child,
+  childAt,
+  children,
+  descendant,
+  numberAttribute,
+  type XmlElement,
+} from '@/lib/formats/ooxml/xml';
 import { damagedFile } from '@/lib/utils/errors';
 import { memoize } from '@/lib/utils/memoize';
 import type { Work } from '@/lib/utils/pacer';
 
-import { Composer } from '../flow';
-import type { Block, Running, Section, WordDocument } from '../model';
+import { Composer, tooLong } from '../flow';
+import type { Block, HeaderFooter, Section, WordDocument } from '../model';
 import { Notes } from '../notes';
-import type { Opening } from '../opening';
-import { pageSetup, runningInUse } from '../page-setup';
+import type { Preview } from '../preview';
+import { pageSetup, variantsInUse } from '../page-setup';
 import { BLOCK_PLAN, BlockReader, readBlocks, understood } from './blocks';
+import { boundTextReader } from './content-controls';
 import { listFinder } from './numbering';
 import { childValue, isOn, points } from './properties';
 import { pictureLoaderFor, type Story } from './story';
@@ -33,31 +43,32 @@ function themeFonts(source: OfficePackage): Story['themeFonts'] {
 
 /** Turns each `sectPr` into a section. One that names no header or footer keeps the last one named. */
 function sectionMaker(story: Story, hasEvenPages: boolean) {
-  const named: Record<'header' | 'footer', Running> = { header: {}, footer: {} };
+  const named: Record<'header' | 'footer', HeaderFooter> = { header: {}, footer: {} };
   const blocksOf = memoize((part: string) =>
     readBlocks(story.source.xml(part, { understood }), { ...story, part }),
   );
 
-  function running(sectPr: XmlElement | undefined, kind: 'header' | 'footer'): Running {
+  function headerFooter(sectPr: XmlElement | undefined, kind: 'header' | 'footer'): HeaderFooter {
     for (const reference of children(sectPr, `${kind}Reference`)) {
       const part = story.source.target(story.part, attribute(reference, 'id'));
       if (!part) continue;
       const type = attribute(reference, 'type');
       named[kind][type === 'first' || type === 'even' ? type : 'default'] = blocksOf(part);
     }
-    return runningInUse(named[kind], isOn(child(sectPr, 'titlePg')), hasEvenPages);
+    return variantsInUse(named[kind], isOn(child(sectPr, 'titlePg')), hasEvenPages);
   }
 
   return (sectPr: XmlElement | undefined, blocks: Block[]): Section => {
-    const [size, margins] = [child(sectPr, 'pgSz'), child(sectPr, 'pgMar')];
+    const [size, margins, numbering] = ['pgSz', 'pgMar', 'pgNumType'].map((name) => child(sectPr, name));
     const [left, top, right, bottom] = ['left', 'top', 'right', 'bottom'].map((side) =>
       points(margins, side),
     );
     return {
       page: pageSetup({ width: points(size, 'w'), height: points(size, 'h'), left, top, right, bottom }),
       startsPage: !['continuous', 'nextColumn'].includes(childValue(sectPr, 'type') ?? ''),
-      header: running(sectPr, 'header'),
-      footer: running(sectPr, 'footer'),
+      pageNumbers: { start: numberAttribute(numbering, 'start'), format: attribute(numbering, 'fmt') },
+      header: headerFooter(sectPr, 'header'),
+      footer: headerFooter(sectPr, 'footer'),
       blocks,
     };
   };
@@ -76,8 +87,9 @@ function readNotes(story: Story, work: Work): Promise<Block[]> {
   });
 }
 
-export async function readDocx(source: OfficePackage, work: Work, opening: Opening): Promise<WordDocument> {
+export async function readDocx(source: OfficePackage, work: Work, preview: Preview): Promise<WordDocument> {
   const part = source.mainPart();
+  if (source.sizeOf(part) > MAX_WORD_BODY_BYTES) throw tooLong();
   const styles = new StyleSheet(await partWith(source, 'styles', ['docDefaults', 'style'], work));
   const numbering = await partWith(source, 'numbering', ['abstractNum', 'num'], work);
   const settings = await partWith(source, 'settings', ['footnotePr', 'endnotePr', 'evenAndOddHeaders'], work);
@@ -93,6 +105,7 @@ export async function readDocx(source: OfficePackage, work: Work, opening: Openi
     themeFonts: themeFonts(source),
     base: styles.defaults,
     pictureLoader: pictureLoaderFor(source),
+    boundText: boundTextReader(source),
     readBlocks,
   };
 
@@ -100,7 +113,7 @@ export async function readDocx(source: OfficePackage, work: Work, opening: Openi
   const makeSection = sectionMaker(story, isOn(child(settings, 'evenAndOddHeaders')));
   const sections: Section[] = [];
   const { flow } = body.root;
-  const advance = () => opening.advance(sections, flow.blocks);
+  const advance = () => preview.advance(sections, flow.blocks);
   await streamXml(source, part, BLOCK_PLAN, work, {
     enter: (container) => body.enter(container),
     add(element) {

@@ -22,12 +22,14 @@ export interface Story {
   noteLabel?: string;
   /** One for each picture, so that a picture shown many times is unpacked and stored once. */
   pictureLoader(part: string | undefined): Figure['load'];
+  /** What a content control shows, given its `sdtPr`, if it is bound to data that decides that. */
+  boundText(properties: XmlElement | undefined): string | undefined;
   /** Reads the paragraphs and tables inside an element. */
   readBlocks(container: XmlElement | undefined, story: Story): Block[];
 }
 
 /** Where the next paragraph goes. */
-export interface Place {
+export interface InsertionPoint {
   story: Story;
   flow: Flow;
 }

@@ -6,7 +6,7 @@ import type { Block, Cell, Table } from '../model';
 import { isEmpty } from '../reading-order';
 import { isDeleted } from './paragraph';
 import { childNumber, childValue, isOn, isVisibleBorder, points, shadingOf, valueOf } from './properties';
-import type { Place } from './story';
+import type { InsertionPoint } from './story';
 import { layer, ownStyle, type Style } from './styles';
 
 const MOST_COLUMNS = 256;
@@ -19,7 +19,7 @@ const hasBorder = (borders: XmlElement | undefined) => children(borders).some(is
 /** Builds a table as its parts are met. */
 export class TableReader {
   private readonly table: Table = { kind: 'table', columnsPt: [], hasBorders: false, rows: [] };
-  private readonly around: Place;
+  private readonly around: InsertionPoint;
   private readonly outer: TableReader | undefined;
   private readonly looks = new Map<string, { base: Style; shading: string | undefined }>();
   private ancestry: XmlElement[] = [];
@@ -30,9 +30,10 @@ export class TableReader {
   private column = 0;
   private isRowDeleted = false;
 
-  constructor(around: Place, outer: TableReader | undefined) {
+  constructor(around: InsertionPoint, outer: TableReader | undefined) {
     this.around = around;
     this.outer = outer;
+    around.story.composer.countItem();
     around.flow.blocks.push(this.table);
   }
 
@@ -68,8 +69,9 @@ export class TableReader {
     }
   }
 
-  beginCell(): Place {
+  beginCell(): InsertionPoint {
     const { story, flow } = this.around;
+    story.composer.countItem();
     this.tcPr = undefined;
     return {
       story: { ...story, base: this.lookAt(this.column).base },
@@ -89,13 +91,18 @@ export class TableReader {
     else {
       const continuesAbove = this.table.rows.length > 0 && continuesMerge(child(tcPr, 'vMerge'));
       const shading = child(tcPr, 'shd') ? shadingOf(child(tcPr, 'shd')) : this.lookAt(column).shading;
-      this.cells.push({ column, span, continuesAbove, shading, blocks });
+      const align = childValue(tcPr, 'vAlign');
+      const verticalAlign = align === 'center' || align === 'bottom' ? align : undefined;
+      this.cells.push({ column, span, continuesAbove, shading, verticalAlign, blocks });
     }
   }
 
   endRow(): void {
     const { cells, trPr } = this;
-    if (cells.length > 0) this.table.rows.push({ cells, isHeader: isOn(child(trPr, 'tblHeader')) });
+    const height = child(trPr, 'trHeight');
+    const minHeightPt = attribute(height, 'hRule') === 'auto' ? undefined : points(height, 'val');
+    if (cells.length > 0)
+      this.table.rows.push({ cells, isHeader: isOn(child(trPr, 'tblHeader')), minHeightPt });
     this.cells = [];
     this.column = 0;
     this.trPr = undefined;

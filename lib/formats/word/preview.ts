@@ -1,10 +1,10 @@
 import { A4_PAGE, type Block, type Section, type WordDocument } from './model';
 
 /** Paragraphs and table rows: several screens' worth, however short they are. */
-const OPENING_LENGTH = 80;
+const PREVIEW_LENGTH = 80;
 
 /** Hands over the start of a document, once, as soon as there is enough of it to read. */
-export class Opening {
+export class Preview {
   private listener: ((start: WordDocument) => void) | undefined;
   private length = 0;
 
@@ -14,7 +14,7 @@ export class Opening {
 
   /** Call it after each paragraph or row of the body, with the finished sections and the blocks since. */
   advance(sections: Section[], blocks: Block[]): void {
-    if (!this.listener || ++this.length < OPENING_LENGTH) return;
+    if (!this.listener || ++this.length < PREVIEW_LENGTH) return;
     // A table that is still being read will gain rows.
     const settled = blocks.map((block) =>
       block.kind === 'table' ? { ...block, rows: [...block.rows] } : block,
