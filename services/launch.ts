@@ -1,4 +1,5 @@
 import { removeEarlierTemporaryFiles } from '@/platform/temporary-files';
+import { startErrorLog } from '@/stores/error-log';
 import { tidyAfterKilledJob } from '@/stores/jobs';
 import { openLibrary } from '@/stores/library';
 import { showError } from '@/stores/notices';
@@ -16,6 +17,7 @@ export async function refreshLibrary(): Promise<void> {
 
 /** Resolves as soon as the first screen can be chosen. The stored index loads, and then a scan runs, behind it. */
 export async function launch(): Promise<void> {
+  void startErrorLog();
   // Android rebuilds the screen, as for a new font size, while the last launch's scan may still be saving.
   await stopScan();
   await loadSettings();
