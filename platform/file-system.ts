@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 import { FileSystem as FileAccess } from 'react-native-file-access';
 
-import type { FileSystem } from '@/lib/files/file-system';
+import { isUnchanged, type FileSystem } from '@/lib/files/file-system';
 import { folderOf, nameOf, toFileUri } from '@/lib/files/paths';
 import { missingFile, noSpace, refused } from '@/lib/utils/errors';
 
@@ -13,6 +13,7 @@ import { onStorage, storageError } from './storage-errors';
 
 /** Writing bytes blocks the JavaScript thread, so a large file goes in chunks. */
 const WRITE_CHUNK_BYTES = 2 * 1024 * 1024;
+
 /** Linux gives up on a path after following this many links. */
 const MAX_LINKS_FOLLOWED = 40;
 const MAX_PATH_BYTES = 4095;
@@ -33,6 +34,18 @@ async function isLink(folder: string): Promise<boolean> {
   if (fits && !(await RNFS.exists(roundTrips))) return true;
   const [above, parent] = await Promise.all([listNames(`${folder}/..`), listNames(folderOf(folder))]);
   return above?.sort().join('/') !== parent?.sort().join('/');
+}
+
+/** Leads back to the root through exactly one link. */
+const ONE_LINK_DETOUR = '/proc/self/../..';
+const MAX_LINKS_COUNTED = 4;
+
+/** Spends the system's allowance of links before the path begins, and sees how much of it the path needs. */
+async function countLinks(path: string): Promise<number> {
+  for (let links = 0; links <= MAX_LINKS_COUNTED; links += 1) {
+    if (await RNFS.exists(ONE_LINK_DETOUR.repeat(MAX_LINKS_FOLLOWED - links) + path)) return links;
+  }
+  return 0;
 }
 
 /** unlink is recursive, and resolves even when the system refused. */
@@ -77,12 +90,15 @@ async function write(path: string, bytes: Uint8Array): Promise<void> {
 /** Where a rename fails, moveFile copies, and then hides a failure to delete the source. */
 async function move(from: string, to: string): Promise<void> {
   if (await RNFS.exists(to)) throw refused(`A file named "${nameOf(to)}" is already there.`);
-  if (!(await RNFS.exists(from))) throw missingFile();
-  await removeOnFailure(to, async () => {
-    await RNFS.moveFile(from, to);
-    if (await RNFS.exists(from))
-      throw refused(`"${nameOf(from)}" can't be changed. Its storage is read-only.`);
-  });
+  const source = await stat(from);
+  if (!source) throw missingFile();
+  const failure = await RNFS.moveFile(from, to).then(() => null, storageError);
+  // `to` is removed only while the source is known to be whole, since it may be the only copy.
+  if (isUnchanged(source, await stat(from))) {
+    await removeFile(to).catch(() => undefined);
+    throw failure ?? refused(`"${nameOf(from)}" can't be changed. Its storage is read-only.`);
+  }
+  if (failure) throw failure;
 }
 
 export const fileSystem: FileSystem = {
@@ -98,6 +114,7 @@ export const fileSystem: FileSystem = {
     ),
   stat,
   isLink: (folder) => onStorage(() => isLink(folder)),
+  countLinks: (path) => onStorage(() => countLinks(path)),
   readRange: (path, offset, length) => onStorage(() => readRange(path, offset, length)),
   readRangeBase64: (path, offset, length) => onStorage(() => readRangeBase64(path, offset, length)),
   readAll: (path, work) => onStorage(() => readAll(path, work)),
@@ -108,6 +125,7 @@ export const fileSystem: FileSystem = {
   copy: (from, to) => removeOnFailure(to, () => RNFS.copyFile(streamPath(from), streamPath(to))),
   move: (from, to) => onStorage(() => move(from, to)),
   replace: (from, to) => onStorage(() => RNFS.moveFile(from, to)),
+  setModifiedTime: (path, time) => onStorage(() => RNFS.touch(path, new Date(time))),
   removeFile: (path) => onStorage(() => removeFile(path)),
   removeFolder: (path) =>
     onStorage(async () => {

@@ -85,6 +85,8 @@ export const fileSystem: FileSystem = {
     }),
   stat,
   isLink: async () => false,
+  countLinks: async () => 0,
+  setModifiedTime: async () => undefined,
   readRange,
   readRangeBase64: async (path, offset, length) => toBase64(await readRange(path, offset, length)),
   readAll(path, work) {

@@ -8,6 +8,9 @@ export interface FileInfo {
   modifiedAt: number;
 }
 
+export const isUnchanged = (before: FileInfo, now: FileInfo | null) =>
+  now?.sizeBytes === before.sizeBytes && now.modifiedAt === before.modifiedAt;
+
 /**
  * Storage as the app needs it. Paths are absolute, with `/` and no escaping.
  * A failure is a UserError of kind `missing`, `no-space` or `refused`.
@@ -20,6 +23,8 @@ export interface FileSystem {
   stat(path: string): Promise<FileInfo | null>;
   /** Whether the folder's own name is a symbolic link. */
   isLink(folder: string): Promise<boolean>;
+  /** How many symbolic links the path goes through. 0 where the system can't tell. */
+  countLinks(path: string): Promise<number>;
   /** Shorter than `length` only at the end of the file. */
   readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
   /** The same range in base64, with no encoding or decoding in JavaScript on Android. */
@@ -38,6 +43,8 @@ export interface FileSystem {
   move(from: string, to: string): Promise<void>;
   /** Like `move`, but takes the place of a file at `to`. On failure `from` is still whole. */
   replace(from: string, to: string): Promise<void>;
+  /** Does nothing on storage that does not allow it. */
+  setModifiedTime(path: string, time: number): Promise<void>;
   /** Refuses a folder. A file that is already gone is not a failure. */
   removeFile(path: string): Promise<void>;
   /** With all that it holds: for the app's own folders only. */

@@ -142,3 +142,12 @@ export const scanFile = (target: string) =>
     device().announced.push(target);
     return fs.existsSync(target) ? `content://media/external/file/${device().announced.length}` : 'null';
   });
+
+/** Resolves with false when the system refuses. */
+export const touch = (target: string, mtime: Date) =>
+  method(() => {
+    const isAllowed = disk.canWrite(plain(target));
+    // Half a millisecond keeps the time from being rounded down on its way through seconds.
+    if (isAllowed) fs.utimesSync(plain(target), new Date(), (mtime.getTime() + 0.5) / 1000);
+    return isAllowed;
+  });
