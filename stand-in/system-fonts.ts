@@ -1,0 +1,14 @@
+// Android's /system/fonts, played by this machine's Noto fonts.
+import { machineFonts } from '@/scripts/machine-fonts';
+
+const FOLDER = '/system/fonts';
+
+let found: Map<string, string> | undefined;
+const fonts = () => (found ??= machineFonts());
+
+/** Undefined for any other folder. */
+export const systemFontNames = (folder: string) => (folder === FOLDER ? [...fonts().keys()] : undefined);
+
+/** The real file behind a system font. Undefined for any other path. */
+export const systemFontFile = (target: string) =>
+  target.startsWith(`${FOLDER}/`) ? fonts().get(target.slice(FOLDER.length + 1)) : undefined;
