@@ -16,7 +16,24 @@ const moduleNameMapper = {
   '^@exodus/bytes/(utf8|utf16|single-byte|multi-byte)\\.js$': '<rootDir>/node_modules/@exodus/bytes/$1.js',
 };
 
-const ES_MODULE_PACKAGES = ['@exodus/bytes', 'txml', 'numfmt', 'jschardet'];
+const ES_MODULE_PACKAGES = [
+  '@exodus/bytes',
+  'txml',
+  'numfmt',
+  'jschardet',
+  'fontkit',
+  'linebreak',
+  'restructure',
+  'dfa',
+  'unicode-trie',
+  'unicode-properties',
+  'htmlparser2',
+  'entities',
+  'domhandler',
+  'domutils',
+  'domelementtype',
+  'dom-serializer',
+];
 const NATIVE_PACKAGES = [
   '(@|jest-)?react-native',
   '@?expo',

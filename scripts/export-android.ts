@@ -20,7 +20,8 @@ const flags = ['--source-maps', ...(canCompile ? [] : ['--no-bytecode']), ...pro
 execFileSync(
   process.execPath,
   ['scripts/expo.mjs', 'export', '--platform', 'android', '--output-dir', OUTPUT, ...flags],
-  { stdio: 'inherit' },
+  // Expo copies public/ into every export, but it holds the browser's files and no APK carries it.
+  { stdio: 'inherit', env: { ...process.env, EXPO_PUBLIC_FOLDER: 'dist/no-public-files' } },
 );
 
 const files = fs

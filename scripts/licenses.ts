@@ -10,7 +10,7 @@ const PDFJS = 'node_modules/pdfjs-dist';
 /** What ships outside the JavaScript bundle, each with the file that holds its licence. */
 const ASSET_LICENSES = {
   'Inter (interface font)': 'assets/fonts/Inter-LICENSE.txt',
-  'Arimo and DejaVu Sans (fonts written into PDFs)': 'assets/pdf-fonts/LICENSE.txt',
+  'Arimo, DejaVu Sans and Noto Emoji (fonts written into PDFs)': 'assets/pdf-fonts/LICENSE.txt',
   'Material Icons (icon font, by Google)': `${PDFJS}/LICENSE`,
   'Liberation Sans (font in pdf.js)': `${PDFJS}/standard_fonts/LICENSE_LIBERATION`,
   'Foxit standard fonts (in pdf.js)': `${PDFJS}/standard_fonts/LICENSE_FOXIT`,

@@ -6,6 +6,7 @@ import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { digestOf } from './digest.mjs';
+import { copyFontsForWeb } from './machine-fonts.js';
 import { installTestTools } from './test-tools.js';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
@@ -41,3 +42,4 @@ for (const name of fs.readdirSync('scripts/generate')) {
 }
 
 if (process.argv.includes('--test-tools')) installTestTools();
+copyFontsForWeb();

@@ -3,6 +3,8 @@ const { execSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
+const { machineFonts } = require('./machine-fonts');
+
 const findOnPath = (...names) =>
   names
     .flatMap((name) => process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, name)))
@@ -18,6 +20,12 @@ const TOOLS = [
   { name: 'Chromium', packages: 'chromium', find: findChromium },
   { name: 'qpdf', packages: 'qpdf', find: () => findOnPath('qpdf') },
   { name: 'poppler', packages: 'poppler-utils poppler-data', find: () => findOnPath('pdftotext') },
+  {
+    name: 'the Noto fonts',
+    packages: 'fonts-noto-core fonts-noto-cjk',
+    find: () =>
+      ['NotoSansDevanagari-Regular.ttf', 'NotoSansCJK-Regular.ttc'].every((name) => machineFonts().has(name)),
+  },
 ];
 
 const missingTools = () => TOOLS.filter((tool) => !tool.find());
@@ -40,7 +48,7 @@ function installTestTools() {
   const names = missingTools().map((tool) => tool.name);
   if (names.length === 0) return;
   console.error(
-    `The tests need ${names.join(', ')} on PATH. Install with your package manager, such as ` +
+    `The tests need ${names.join(', ')}. Install with your package manager, such as ` +
       '"brew install qpdf poppler". CHROMIUM_PATH may name any Chrome or Chromium program instead.',
   );
   process.exit(1);
