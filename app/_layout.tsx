@@ -4,7 +4,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { NoticeBar } from '@/components/ui/notice-bar';
+import { NoticeArea } from '@/components/ui/notice-area';
 import { Themed } from '@/components/ui/themed';
 import { useLaunch } from '@/hooks/use-launch';
 import { useOpenWith } from '@/hooks/use-open-with';
@@ -21,9 +21,10 @@ export default function App() {
   return (
     <GestureHandlerRootView>
       <Themed>
-        <Screens />
+        <NoticeArea>
+          <Screens />
+        </NoticeArea>
         <PdfEngineHost />
-        <NoticeBar />
         <StatusBar style="dark" />
       </Themed>
     </GestureHandlerRootView>

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { keepClicksSingle } from './single-clicks';
+
 /** The root of the browser's stand-in for a phone's storage. */
 export const STORAGE = '/storage';
 
@@ -48,7 +50,11 @@ export async function readStorage(page, relativePath) {
   return typeof found === 'string' ? Buffer.from(found, 'base64') : found;
 }
 
-export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export function button(page, name) {
+  keepClicksSingle(page);
+  return page.getByRole('button', { name, exact: typeof name === 'string' });
+}
+
 export const tab = (page, name) => page.getByRole('tab', { name });
 
 /** A file's row, whose label starts with its name. */

@@ -1,28 +1,26 @@
-// Folders, in the words that a person would use.
-import { folderOf, isAtOrInside, nameOf } from '@/lib/files/paths';
+// The names that screens show for folders.
+import { folderOf, isAtOrInside } from '@/lib/files/paths';
+import { describeFolder, INTERNAL_STORAGE, SD_CARD } from '@/lib/sources/sources';
 import { folders } from '@/platform/folders';
 import { isRecentCopy, useLibrary } from '@/stores/library';
 
-const INTERNAL = 'Internal storage';
-const CARD = 'SD card';
-
-const volumeHolding = (folder: string) =>
+const volumeOf = (folder: string) =>
   useLibrary.getState().volumes.find((volume) => isAtOrInside(folder, volume));
-const volumeName = (volume: string) => (volume === folders.primaryVolume() ? INTERNAL : CARD);
 
-/** Short, for a row: "Download", or "SD card: Books". */
-export function locationLabel(path: string): string {
-  if (isRecentCopy(path)) return 'Recent';
-  const folder = folderOf(path);
-  const volume = volumeHolding(folder);
-  if (folder === volume) return volumeName(volume);
-  return volume && volumeName(volume) === CARD ? `${CARD}: ${nameOf(folder)}` : nameOf(folder);
-}
+/** Short: "Downloads", "WhatsApp, sent" or "SD card: Books". */
+export const shortFolderLabel = (folder: string) =>
+  describeFolder(folder, { primary: folders.primaryVolume(), mounted: useLibrary.getState().volumes })
+    .location;
+
+/** Where a file is, for its row. */
+export const locationLabel = (path: string) =>
+  isRecentCopy(path) ? 'Recent' : shortFolderLabel(folderOf(path));
 
 /** In full: "Internal storage/Documents/Work". */
 export function folderLabel(folder: string): string {
-  const volume = volumeHolding(folder);
-  return volume ? volumeName(volume) + folder.slice(volume.length) : folder;
+  const volume = volumeOf(folder);
+  if (!volume) return folder;
+  return (volume === folders.primaryVolume() ? INTERNAL_STORAGE : SD_CARD) + folder.slice(volume.length);
 }
 
-export const isVolumeRoot = (folder: string) => volumeHolding(folder) === folder;
+export const isVolumeRoot = (folder: string) => volumeOf(folder) === folder;

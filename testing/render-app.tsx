@@ -6,6 +6,7 @@ import requireContext from 'expo-router/build/testing-library/require-context-po
 import { AppState, StyleSheet } from 'react-native';
 
 import { tidyRecentFiles } from '@/services/recent';
+import { backgroundWorkSettled, stopBackgroundWork } from '@/stores/background';
 import { setHomeSearch } from '@/stores/home-search';
 import { library } from '@/stores/library';
 import { dismissNotice } from '@/stores/notices';
@@ -24,6 +25,7 @@ export async function settle() {
   await waitFor(() => expect(useScan.getState().status).toMatch(/done|error/));
   await act(async () => {
     await tidyRecentFiles();
+    await backgroundWorkSettled();
     await (await library()).index.save();
   });
 }
@@ -33,6 +35,7 @@ async function closeApp() {
   isRunning = false;
   cleanup();
   await stopScan();
+  await stopBackgroundWork();
   await tidyRecentFiles();
   setHomeSearch('');
   dismissNotice();

@@ -9,9 +9,13 @@ test('an ad gets its area', () => {
   expect(screen.getByLabelText('Advertisement')).toBeVisible();
 });
 
+function failToLoad() {
+  throw new Error('No fill');
+}
+
 test.each([
   ['gives nothing', shippedAdSlot],
-  ['throws', { render: () => JSON.parse('no fill') }],
+  ['throws', { render: failToLoad }],
 ])('the area collapses when the slot %s', (_, slot) => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   render(<AdBanner slot={slot} />);

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Pressable } from '@/components/ui/pressable';
 import { Label } from '@/components/ui/text';
 import { border, palette, space } from '@/constants/theme';
 import { tick } from '@/platform/haptics';

@@ -1,15 +1,16 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { border, corner, hardShadow, palette, space, sunken, TOUCH_TARGET } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Label } from './text';
 
 const VARIANTS = {
-  filled: { fill: palette.blueDeep, edge: palette.blueDeep, ink: palette.ground },
+  filled: { fill: palette.blueDeep, edge: palette.text, ink: palette.ground },
   outlined: { fill: palette.ground, edge: palette.blue, ink: palette.blueDeep },
-  danger: { fill: palette.redDeep, edge: palette.redDeep, ink: palette.ground },
+  danger: { fill: palette.redDeep, edge: palette.text, ink: palette.ground },
   plain: { fill: 'transparent', edge: 'transparent', ink: palette.blueDeep },
 };
 const DISABLED = { fill: palette.surfaceDeep, edge: palette.hairline, ink: palette.textSoft };
@@ -56,12 +57,13 @@ export function Button({
       role="button"
       aria-label={description ?? label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         compact && styles.compact,
         isInRow && styles.inRow,
         { backgroundColor: fill, borderColor: edge },
+        edge === palette.text && styles.inked,
         isRaised ? (pressed ? sunken : hardShadow)('blue') : pressed && styles.pressed,
         style,
       ]}
@@ -88,6 +90,8 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
+  // A thin black edge parts a blue fill from its blue shadow.
+  inked: { borderWidth: border.thin },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md - space.xs },
   inRow: { flexGrow: 1, maxWidth: '100%' },
   pressed: { opacity: 0.6 },

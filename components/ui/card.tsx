@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { border, corner, hardShadow, palette, space, sunken, type Accent } from '@/constants/theme';
+
+import { Pressable } from './pressable';
 
 interface CardProps {
   children: ReactNode;
@@ -19,7 +21,8 @@ export function Card({ children, accent = 'blue', onPress, label, style }: CardP
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      takesSecondTap="never"
+      onPress={onPress}
       style={({ pressed }) => [appearance, (pressed ? sunken : hardShadow)(accent)]}
     >
       {children}

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { border, corner, palette, space, TOUCH_TARGET } from '@/constants/theme';
 
+import { Pressable } from './pressable';
 import { Label } from './text';
 
 export interface Choice<T> {
@@ -12,13 +13,13 @@ export interface Choice<T> {
 interface ChoiceGroupProps<T> {
   label: string;
   choices: readonly Choice<T>[];
-  /** For a bar that is always in sight: the label is only spoken, and large text grows less. */
+  /** For a bar that is always visible: the label is only spoken, and large text grows less. */
   compact?: boolean;
   value: T;
   onChange: (value: T) => void;
 }
 
-/** One of a few values, all in sight. */
+/** One of a few values, all visible at once. */
 export function ChoiceGroup<T extends string | number | boolean>(props: ChoiceGroupProps<T>) {
   return (
     <View style={styles.group}>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,9 @@ import { palette, space } from '@/constants/theme';
 import { AboveKeyboard } from './above-keyboard';
 import { ButtonRow } from './button';
 import { Card } from './card';
+import { Pressable } from './pressable';
 import { FileName, Heading } from './text';
+import { IsWindowShown } from './text-field';
 
 interface DialogProps {
   title: string;
@@ -27,15 +29,17 @@ interface DialogProps {
 export function Dialog({ title, titleIsName, onDismiss, children, actions, ignoresTapOutside }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
   const [isLaidOut, setIsLaidOut] = useState(false);
+  const [isShown, setIsShown] = useState(false);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={onDismiss}
     >
-      {/* A dialog is a window of its own. Its root is above the ScrollView, which would else take a pen's stroke. */}
+      {/* A dialog is a window of its own. Its root is above the ScrollView, which would otherwise take a pen's stroke. */}
       <GestureHandlerRootView>
         <AboveKeyboard style={styles.scrim}>
           <Card style={[styles.card, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
@@ -56,7 +60,7 @@ export function Dialog({ title, titleIsName, onDismiss, children, actions, ignor
               ) : (
                 <Heading size="xl">{title}</Heading>
               )}
-              {children}
+              <IsWindowShown value={isShown}>{children}</IsWindowShown>
             </ScrollView>
             {actions && <ButtonRow>{actions}</ButtonRow>}
           </Card>

@@ -1,5 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
+import { reportUnexpectedError } from '@/lib/utils/errors';
+
 interface FailureBoundaryProps {
   children: ReactNode;
   onFailure?: (error: unknown) => void;
@@ -12,6 +14,7 @@ export class FailureBoundary extends Component<FailureBoundaryProps, { hasFailed
   static getDerivedStateFromError = () => ({ hasFailed: true });
 
   componentDidCatch(error: unknown) {
+    reportUnexpectedError(error);
     this.props.onFailure?.(error);
   }
 

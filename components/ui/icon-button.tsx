@@ -1,10 +1,11 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { border, corner, palette, TOUCH_TARGET } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
+import { Pressable, type DoubleTapProps } from './pressable';
 
-interface IconButtonProps {
+interface IconButtonProps extends DoubleTapProps {
   icon: IconName;
   /** What a screen reader says. */
   label: string;
@@ -27,7 +28,9 @@ export function IconButton(props: IconButtonProps) {
       aria-label={label}
       aria-checked={checked}
       disabled={disabled}
-      onPress={() => onPress()}
+      subject={props.subject}
+      takesSecondTap={props.takesSecondTap}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         outlined && styles.outlined,

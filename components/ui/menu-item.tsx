@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
 import { palette, space, TOUCH_TARGET } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Label } from './text';
 
 interface MenuItemProps {
@@ -15,14 +15,17 @@ interface MenuItemProps {
 
 export function MenuItem({ icon, label, color, onPress }: MenuItemProps) {
   return (
-    <TouchableRipple role="button" aria-label={label} onPress={() => onPress()}>
-      <View style={styles.item}>
-        <Icon name={icon} color={color ?? palette.blueDeep} />
-        <Label size="md" color={color} maxFontSizeMultiplier={1.6} style={styles.label}>
-          {label}
-        </Label>
-      </View>
-    </TouchableRipple>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.item, pressed && styles.pressed]}
+    >
+      <Icon name={icon} color={color ?? palette.blueDeep} />
+      <Label size="md" color={color} maxFontSizeMultiplier={1.6} style={styles.label}>
+        {label}
+      </Label>
+    </Pressable>
   );
 }
 
@@ -34,5 +37,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
+  pressed: { backgroundColor: palette.hairline },
   label: { flex: 1 },
 });

@@ -7,12 +7,14 @@ import { dismissNotice, useNotices } from '@/stores/notices';
 import { Button } from './button';
 import { IconButton } from './icon-button';
 import { Body } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const NOTICE_MS = 4000;
 const ERROR_MS = 8000;
 
 export function NoticeBar() {
   const notice = useNotices((state) => state.notice);
+  useAnnouncement(notice?.message);
   if (!notice) return null;
   const { id, message, isError, action } = notice;
   const act = () => {

@@ -17,7 +17,8 @@ export function ProgressBar({ label, fraction, height = 8 }: ProgressBarProps) {
       accessible
       role="progressbar"
       aria-label={label}
-      aria-valuenow={percent}
+      // TalkBack reads a value only with its range.
+      {...(percent !== undefined && { 'aria-valuemin': 0, 'aria-valuemax': 100, 'aria-valuenow': percent })}
       style={[styles.frame, { height }]}
     >
       <View aria-hidden style={{ height }}>

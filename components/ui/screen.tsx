@@ -7,9 +7,10 @@ import { border, palette, space } from '@/constants/theme';
 
 import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './icon-button';
+import { BottomBar } from './notice-area';
 import { FileName, Heading } from './text';
 
-/** The header is always in sight, so it leaves most of large text's room to the content. */
+/** The header is always visible, so it leaves most of large text's room to the content. */
 const TITLE_GROWTH = 1.3;
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -32,7 +33,7 @@ interface ScreenProps {
   onBack?: () => void;
   /** Pads the content, spaces its parts and lets it scroll. */
   scrolls?: boolean;
-  /** Stays in sight below the content: the screen's main button. */
+  /** Stays visible below the content: the screen's main button. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -49,7 +50,7 @@ export function Screen({
   return (
     <Ground>
       <View style={styles.header}>
-        <IconButton icon="arrow-back" label="Back" onPress={onBack} />
+        <IconButton icon="arrow-back" label="Back" takesSecondTap="always" onPress={onBack} />
         {titleIsName ? (
           <FileName role="heading" maxFontSizeMultiplier={TITLE_GROWTH} style={styles.title}>
             {title}
@@ -72,7 +73,7 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <BottomBar style={styles.footer}>{footer}</BottomBar>}
     </Ground>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { border, corner, font, fontSize, palette, space, TOUCH_TARGET } from '@/constants/theme';
@@ -7,6 +7,9 @@ import { Caption, ErrorText, Label } from './text';
 
 /** Any larger, and a hint or an error would push its input under the keyboard. */
 const NOTE_GROWTH = 1.4;
+
+/** False in a dialog until Android has shown its window. A field focused before that raises no keyboard. */
+export const IsWindowShown = createContext(true);
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -21,8 +24,13 @@ export function useFocus() {
 }
 
 /** The hint or the error stands above the input, where the keyboard can't cover it. */
-export function TextField({ label, hint, error, style, ...input }: TextFieldProps) {
+export function TextField({ label, hint, error, style, autoFocus, ...input }: TextFieldProps) {
   const [isFocused, focusEvents] = useFocus();
+  const ref = useRef<TextInput>(null);
+  const isWindowShown = use(IsWindowShown);
+  useEffect(() => {
+    if (autoFocus && isWindowShown) ref.current?.focus();
+  }, [autoFocus, isWindowShown]);
   return (
     <View style={styles.field}>
       <Label aria-hidden>{label}</Label>
@@ -34,6 +42,7 @@ export function TextField({ label, hint, error, style, ...input }: TextFieldProp
         </Caption>
       ) : null}
       <TextInput
+        ref={ref}
         aria-label={label}
         placeholderTextColor={palette.textSoft}
         {...focusEvents}

@@ -1,6 +1,9 @@
-import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
+import { Children } from 'react';
+import { PixelRatio, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { font, fontSize, palette, upperCase } from '@/constants/theme';
+
+import { useAnnouncement } from './use-announcement';
 
 interface Props extends TextProps {
   size?: keyof typeof fontSize;
@@ -12,13 +15,23 @@ const LINE_SPACING = 1.4;
 const LARGEST_HEADING = 28;
 const LEAST_HEADING_GROWTH = 1.25;
 
-/** Android holds only the font size to `maxFontSizeMultiplier`. This holds line height and letter spacing too. */
-const heldTo = (limit: Props['maxFontSizeMultiplier'], length: number) =>
+/** Android caps only the font size at `maxFontSizeMultiplier`. This caps line height and letter spacing too. */
+const capScaling = (limit: Props['maxFontSizeMultiplier'], length: number) =>
   limit ? length * Math.min(1, limit / PixelRatio.getFontScale()) : length;
+
+/** React Native maps `aria-live` to Android's live region only on a View. */
+function Text(props: TextProps) {
+  return (
+    <NativeText
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
+      {...props}
+    />
+  );
+}
 
 /** Heavy upper case, for buttons, tabs and the names of fields. */
 export function Label({ size = 'sm', color = palette.text, style, ...rest }: Props) {
-  const letterSpacing = heldTo(rest.maxFontSizeMultiplier, upperCase.letterSpacing);
+  const letterSpacing = capScaling(rest.maxFontSizeMultiplier, upperCase.letterSpacing);
   return <Text {...rest} style={[upperCase, { fontSize: fontSize[size], letterSpacing, color }, style]} />;
 }
 
@@ -34,7 +47,7 @@ export function Body({
   style,
   ...rest
 }: Props & { bold?: boolean }) {
-  const lineHeight = heldTo(rest.maxFontSizeMultiplier, Math.round(fontSize[size] * LINE_SPACING));
+  const lineHeight = capScaling(rest.maxFontSizeMultiplier, Math.round(fontSize[size] * LINE_SPACING));
   const appearance = { fontSize: fontSize[size], lineHeight, color };
   return <Text {...rest} style={[bold ? styles.bold : styles.regular, appearance, style]} />;
 }
@@ -44,7 +57,12 @@ export function Caption(props: Props) {
 }
 
 export function ErrorText(props: Props) {
-  return <Body role="alert" aria-live="polite" size="md" color={palette.redDeep} bold {...props} />;
+  useAnnouncement(
+    Children.toArray(props.children)
+      .filter((child) => typeof child !== 'object')
+      .join(''),
+  );
+  return <Body role="alert" size="md" color={palette.redDeep} bold {...props} />;
 }
 
 /** A name that stands alone. On one line it loses its middle, since names tend to differ at their ends. */

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { border, corner, palette, space, TOUCH_TARGET } from '@/constants/theme';
 
+import { Pressable } from './pressable';
 import { Label } from './text';
 
 interface ToggleProps {
