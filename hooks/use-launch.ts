@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { font } from '@/constants/theme';
-import { launch, refreshLibrary } from '@/services/launch';
+import { launch, quickRefreshLibrary } from '@/services/launch';
 import { pauseBackgroundWork } from '@/stores/background';
 
 void SplashScreen.preventAutoHideAsync();
@@ -17,7 +17,7 @@ const FONT_FILES = {
   ...MaterialIcons.font,
 };
 
-/** Starts the app, and scans again each time it returns to the foreground. True once a screen can be shown. */
+/** Starts the app, and looks for changes each time it returns to the foreground. True once a screen can be shown. */
 export function useLaunch(): boolean {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const [hasLaunched, setHasLaunched] = useState(false);
@@ -33,7 +33,7 @@ export function useLaunch(): boolean {
     let resume: (() => void) | undefined;
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return void (resume ??= pauseBackgroundWork());
-      void refreshLibrary();
+      void quickRefreshLibrary();
       resume?.();
       resume = undefined;
     });

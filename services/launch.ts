@@ -3,15 +3,21 @@ import { startErrorLog } from '@/stores/error-log';
 import { tidyAfterKilledJob } from '@/stores/jobs';
 import { openLibrary } from '@/stores/library';
 import { showError } from '@/stores/notices';
-import { rescan, stopScan } from '@/stores/scan';
+import { quickScan, rescan, stopScan } from '@/stores/scan';
 import { refreshAccess, loadSettings } from '@/stores/settings';
 
 import { registerBackgroundTasks } from './background-tasks';
 import { tidyRecentFiles } from './recent';
 
-/** Looks at storage again: at launch, on return to the app, on a new grant and on pull to refresh. */
+/** Walks all storage: on a new grant and on pull to refresh. */
 export async function refreshLibrary(): Promise<void> {
   await rescan().catch(showError);
+  await tidyRecentFiles();
+}
+
+/** Looks for changes: at launch and on return to the app. It also goes on with a first scan that was stopped. */
+export async function quickRefreshLibrary(): Promise<void> {
+  await quickScan().catch(showError);
   await tidyRecentFiles();
 }
 
@@ -25,5 +31,5 @@ export async function launch(): Promise<void> {
   registerBackgroundTasks();
   void openLibrary();
   void tidyAfterKilledJob();
-  void refreshLibrary().then(() => removeEarlierTemporaryFiles().catch(() => undefined));
+  void quickRefreshLibrary().then(() => removeEarlierTemporaryFiles().catch(() => undefined));
 }

@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { DATABASE_CAP_MB } from '@/plugins/database-cap.json';
 
+import { CostMeter } from './costs';
+
 export const PACKAGE_NAME = 'app.pdfofficeviewer';
 
 export type DiskCall = 'metadata' | 'list' | 'read' | 'create' | 'write' | 'rename' | 'delete' | 'database';
@@ -49,6 +51,8 @@ export class Device {
     delete: 0,
     database: 0,
   };
+  readonly costs = new CostMeter();
+  bytesRead = 0;
 
   /** The real file behind each content:// URI, and what its provider says of it. */
   providers = new Map<string, { file: string; displayName?: string }>();
@@ -74,6 +78,8 @@ export class Device {
 // Kept on the global object, so that the phone outlives the module registry when a test restarts the app.
 const holder = globalThis as { standInDevice?: Device };
 const bootListeners: (() => void)[] = [];
+
+export const deviceIfBooted = () => holder.standInDevice;
 
 export function device(): Device {
   if (!holder.standInDevice) throw new Error('No stand-in device is running: call bootDevice first.');

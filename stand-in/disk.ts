@@ -73,6 +73,7 @@ function writeRefusal(target: string): string | null {
 
 function metadata(target: string): fs.Stats | undefined {
   countCall('metadata', target);
+  device().costs.chargeStat(target);
   return visibleStat(target);
 }
 
@@ -93,6 +94,7 @@ export function list(folder: string): string[] | null {
   if (isClosed || device().unreadable.has(folder)) return null;
   try {
     const names = fs.readdirSync(withStoredCase(folder));
+    device().costs.chargeListing(folder, names);
     return needsGrant(folder) ? names.filter((name) => visibleStat(`${folder}/${name}`)) : names;
   } catch {
     return null;
@@ -117,7 +119,9 @@ export function read(target: string, position = 0, count?: number): Buffer {
     const stats = fs.fstatSync(descriptor);
     if (stats.isDirectory()) throw new OpenFailure(target, 'EISDIR');
     const buffer = Buffer.alloc(count ?? stats.size);
-    return buffer.subarray(0, fs.readSync(descriptor, buffer, 0, buffer.length, position));
+    const bytesRead = fs.readSync(descriptor, buffer, 0, buffer.length, position);
+    device().bytesRead += bytesRead;
+    return buffer.subarray(0, bytesRead);
   } finally {
     fs.closeSync(descriptor);
   }

@@ -73,17 +73,17 @@ describe('what a scan lists', () => {
     expect(names()).toHaveLength(3);
   });
 
-  test('documents and folders among thousands of photos, without asking about each photo', async () => {
+  test('documents and folders among thousands of photos, without a call for each photo', async () => {
     const photos = series(3000, (number) => `DCIM/Camera/IMG_${number}.jpg`);
     const among = [
       'receipt.pdf',
       '2025.06 trip/tickets.pdf',
-      'album.jpg/captions.txt',
+      'IMG_3001.jpg/captions.txt',
       'folder.pdf/inside.txt',
     ];
     const { device } = await scannedPhone([...photos, ...among.map((path) => `DCIM/Camera/${path}`)]);
     expect(names()).toEqual(['captions.txt', 'inside.txt', 'receipt.pdf', 'tickets.pdf']);
-    expect(device.calls.metadata).toBeLessThan(100);
+    expect(device.costs.nativeCalls).toBeLessThan(100);
   });
 
   test('a mismatch stays, with its cause, and is checked again when it changes', async () => {

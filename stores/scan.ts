@@ -1,13 +1,14 @@
 import { create } from 'zustand';
 
 import { countOf } from '@/lib/catalog/catalog';
+import { isAtOrInside, isInside } from '@/lib/files/paths';
 import { scan, type ScanOutcome, type ScanState } from '@/lib/scan/scan';
 import type { Settings } from '@/lib/storage/settings';
 import { Pacer } from '@/lib/utils/pacer';
 import { folders } from '@/platform/folders';
 
 import { backgroundWorkSettled, pauseBackgroundWork, requestBackgroundTask } from './background';
-import { library } from './library';
+import { library, useLibrary } from './library';
 import { refreshAccess, updateSettings, useSettings } from './settings';
 
 const NOTHING_READABLE = 'No storage could be read. Check that it is mounted and that this app has access.';
@@ -15,75 +16,124 @@ const NOTHING_READABLE = 'No storage could be read. Check that it is mounted and
 const SHOW_PROGRESS_EVERY_MS = 100;
 
 interface ScanProgress extends ScanState {
-  /** Once listing is over: the share of new files whose content has been checked. */
-  checked: number | null;
+  checked: null;
+  /** The running scan only refreshes complete lists, and needs no progress bar. */
+  isQuick: boolean;
+  /** A scan was stopped before it had ever been through all storage, so documents are missing from the lists. */
+  isPartial: boolean;
 }
 
-const IDLE: ScanProgress = { status: 'idle', lastScanAt: null, foundCount: 0, error: null, checked: null };
+export const useScan = create<ScanProgress>(() => ({
+  status: 'idle',
+  lastScanAt: null,
+  foundCount: 0,
+  error: null,
+  checked: null,
+  isQuick: false,
+  isPartial: false,
+}));
 
-export const useScan = create<ScanProgress>(() => IDLE);
+interface ScanRequest {
+  quick: boolean;
+  controller: AbortController;
+  ended: Promise<void>;
+}
 
-let running: { stop: () => void; ended: Promise<unknown> } | null = null;
+/** The running scan, and at most one that waits for it. */
+let requests: ScanRequest[] = [];
 
-async function run(signal: AbortSignal): Promise<void> {
-  useScan.setState({ status: 'scanning', foundCount: 0, error: null, checked: null });
+async function run(request: ScanRequest): Promise<void> {
+  const { quick, controller } = request;
+  if (controller.signal.aborted) return;
+  useScan.setState({ status: 'scanning', foundCount: 0, error: null, isQuick: quick, isPartial: false });
   const opened = await library();
+  const { index } = opened;
   let shownAt = 0;
-  const showProgress = (progress: Partial<ScanProgress>) => {
-    if (Date.now() - shownAt < SHOW_PROGRESS_EVERY_MS) return;
-    shownAt = Date.now();
-    useScan.setState(progress);
-  };
-
-  const resumeBackgroundWork = pauseBackgroundWork();
   let outcome: ScanOutcome = 'stopped';
   try {
     outcome = await scan(opened, {
+      quick,
       hasAccess: refreshAccess,
       mountedVolumes: folders.volumes,
       primaryVolume: folders.primaryVolume(),
       privateFolders: [folders.private(), folders.cache()],
-      pacer: new Pacer(signal),
-      onFound: (foundCount) => showProgress({ foundCount }),
+      pacer: new Pacer(controller.signal),
+      onStart(isQuick) {
+        request.quick = isQuick;
+        useScan.setState({ isQuick: isQuick && index.isComplete });
+      },
+      onFound(foundCount) {
+        if (Date.now() - shownAt < SHOW_PROGRESS_EVERY_MS) return;
+        shownAt = Date.now();
+        useScan.setState({ foundCount });
+      },
     });
   } finally {
     // Even if nothing changed: a task may have work left from before a kill or a failure.
     requestBackgroundTask();
-    resumeBackgroundWork();
     useScan.setState({
       status: ({ done: 'done', stopped: 'idle', 'nothing-readable': 'error' } as const)[outcome],
-      lastScanAt: opened.index.history.lastScanAt,
-      foundCount: countOf(opened.index.catalog),
+      lastScanAt: index.history.lastScanAt,
+      foundCount: countOf(index.catalog),
       error: outcome === 'nothing-readable' ? NOTHING_READABLE : null,
-      checked: null,
+      isPartial: !index.isComplete,
     });
   }
 }
 
-/** Scans from the start. A running scan is stopped first, since it may have passed what has changed. */
-export function rescan(): Promise<void> {
-  const controller = new AbortController();
-  const earlier = stopScan();
-  const scanning = earlier.then(() => (controller.signal.aborted ? undefined : run(controller.signal)));
-  running = { stop: () => controller.abort(), ended: scanning.catch(() => undefined) };
-  return scanning.then(() => backgroundWorkSettled('user-data-hashes'));
+function enqueue(quick: boolean): ScanRequest {
+  const resumeBackgroundWork = pauseBackgroundWork();
+  const request: ScanRequest = {
+    quick,
+    controller: new AbortController(),
+    ended: Promise.allSettled(requests.map(({ ended }) => ended))
+      .then(() => run(request))
+      .finally(() => {
+        requests = requests.filter((other) => other !== request);
+        resumeBackgroundWork();
+      }),
+  };
+  requests.push(request);
+  return request;
 }
+
+/** A running scan is never restarted. One more follows it, for changes in the folders that it has passed. */
+async function requestScan(quick: boolean): Promise<void> {
+  const [running, waiting] = requests.filter(({ controller }) => !controller.signal.aborted);
+  const request = waiting ?? enqueue(true);
+  if (!quick && (!running || running.quick)) request.quick = false;
+  await request.ended;
+  await backgroundWorkSettled('user-data-hashes');
+}
+
+/** Lists every folder. */
+export const rescan = () => requestScan(false);
+
+/** Lists only new and changed folders, unless a whole walk is due. It resumes a first scan that was stopped. */
+export const quickScan = () => requestScan(true);
 
 /** Resolves when what was found so far has been saved. */
 export async function stopScan(): Promise<void> {
-  const stopping = running;
-  stopping?.stop();
-  await stopping?.ended;
+  for (const { controller } of requests) controller.abort();
+  await Promise.allSettled(requests.map(({ ended }) => ended));
 }
 
-/** For the settings that decide what is listed. */
+/** For the settings that decide what is listed. A running scan is stopped, since it has the old scope. */
 export async function changeScope(
   changes: Partial<Pick<Settings, 'showHidden' | 'excludedFolders'>>,
 ): Promise<void> {
-  await Promise.all([updateSettings(changes), rescan()]);
+  await Promise.all([stopScan(), updateSettings(changes), rescan()]);
 }
 
 export function setFolderExcluded(folder: string, isExcluded: boolean): Promise<void> {
   const others = useSettings.getState().excludedFolders.filter((each) => each !== folder);
   return changeScope({ excludedFolders: isExcluded ? [...others, folder] : others });
 }
+
+/** The outermost excluded folder that is `path` or holds it. */
+export const excludedAncestorOf = (path: string, { excludedFolders } = useSettings.getState()) =>
+  excludedFolders.filter((folder) => isAtOrInside(path, folder)).sort()[0];
+
+/** How many listed documents excluding `folder` would hide, with those in its subfolders. */
+export const countListedUnder = (folder: string) =>
+  useLibrary.getState().catalog.orders.name.filter(({ path }) => isInside(path, folder)).length;

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-import { DEFAULT_SETTINGS, storedSettings, type Settings } from '@/lib/storage/settings';
+import { STORED } from '@/lib/storage/schema';
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/storage/settings';
 import { keyValueStore } from '@/platform/key-value';
 import { hasStorageGrant } from '@/platform/storage-grant';
 
@@ -9,13 +10,13 @@ import { showError } from './notices';
 export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 
 export async function loadSettings(): Promise<void> {
-  useSettings.setState((await storedSettings.read(keyValueStore)) ?? DEFAULT_SETTINGS);
+  useSettings.setState((await STORED.settings.read(keyValueStore)) ?? DEFAULT_SETTINGS);
 }
 
 /** Takes effect at once. Rejects if it could not be stored. */
 export function updateSettings(changes: Partial<Settings>): Promise<void> {
   useSettings.setState(changes);
-  return keyValueStore.setMany([storedSettings.encode(useSettings.getState())]);
+  return STORED.settings.write(keyValueStore, useSettings.getState());
 }
 
 /** Tests the grant and records it. Losing it brings the gate back; Limited mode stays as it is. */

@@ -53,7 +53,7 @@ test('50,000 documents, some with very long paths, are stored in slices that And
   expect(new Set(shown.filter(Boolean))).toEqual(new Set(['DOC-49999.pdf']));
 
   await rescan();
-  expect([...database().rows.keys()].sort()).toEqual(['index', 'scan', 'settings']);
+  expect([...database().rows.keys()].sort()).toEqual(['folders', 'folders/0', 'index', 'scan', 'settings']);
 });
 
 test("the index would not fit Android's default 6 MB, and says so", async () => {

@@ -11,9 +11,9 @@ import { DocumentTable } from './document-table';
 import { followMoves, locateMissing } from './follow-moves';
 import type { Move } from './moves';
 import { ScanSession, type ScanResult } from './scan-session';
-import { appFoldersOf, listingOf, type Scope } from './scope';
+import { appFoldersOf, containsScope, listingOf, type Scope } from './scope';
 import { sortedList } from './sorted-list';
-import { NO_HISTORY, StoredIndex, type IndexParts, type ScanHistory } from './stored-index';
+import { NO_HISTORY, StoredIndex, type FolderTimes, type IndexParts, type ScanHistory } from './stored-index';
 import {
   combineUserData,
   isBlank,
@@ -55,16 +55,23 @@ export interface ScanBatch {
   /** Lists what was added since the last call. Gives whether any of it was new or changed. */
   show(): Promise<boolean>;
   /** Without a result, as when the scan was stopped, nothing is removed. Rejects if the save fails. */
-  end(result?: ScanResult): Promise<void>;
+  end(
+    result?: ScanResult,
+    folders?: { snapshot: ScanHistory['snapshot']; folderTimes: FolderTimes },
+  ): Promise<void>;
 }
 
 type UserDataEdit = (userData: Map<string, UserData>) => void;
+
+const hasSameEntries = <T>(a: ReadonlyMap<string, T>, b: ReadonlyMap<string, T>) =>
+  a.size === b.size && Array.from(a.keys()).every((key) => a.get(key) === b.get(key));
 
 /** Every known document and its user data: in memory, in order, and written through to the store. */
 export class DocumentIndex {
   private readonly table = new DocumentTable();
   private readonly feed = new ChangeFeed(this.table.byPath);
-  private state: { userData: UserDataByPath; history: ScanHistory } = {
+  private state: { userData: UserDataByPath; history: ScanHistory; folderTimes: FolderTimes } = {
+    folderTimes: new Map(),
     userData: new Map(),
     history: NO_HISTORY,
   };
@@ -101,9 +108,13 @@ export class DocumentIndex {
     return this.state.history;
   }
 
-  /** A whole walk has ended since the index was made or lost. Until then, documents are missing from it. */
+  get folderTimes(): FolderTimes {
+    return this.state.folderTimes;
+  }
+
+  /** A scan has been through all of the present scope. Until then, documents are missing from the index. */
   get isComplete(): boolean {
-    return this.history.covered !== null;
+    return this.history.covered !== null && containsScope(this.history.covered, this.scope);
   }
 
   get scope(): Scope {
@@ -128,7 +139,7 @@ export class DocumentIndex {
         this.stored.readHistory(),
         this.stored.readUserData(),
       ]);
-      this.saved = this.state = { history: history ?? NO_HISTORY, userData };
+      this.state = { ...this.state, history: history ?? NO_HISTORY, userData };
       this.wasUserDataUnreadable = condition === 'unreadable';
       await this.table.setScope(this.scope);
 
@@ -146,9 +157,11 @@ export class DocumentIndex {
       });
       await this.updateTable(waiting);
 
+      const folderTimes = await this.stored.readFolderTimes();
+      this.saved = this.state = { ...this.state, folderTimes };
       const isWhole = documentsCondition === 'whole';
       this.hasUnsavedDocuments = !isWhole;
-      this.setHistory({ generation, covered: isWhole ? this.history.covered : null });
+      this.setHistory(isWhole ? { generation } : { generation, covered: null, snapshot: undefined });
     });
 
   /** Applies the batch, announces it and saves once. */
@@ -206,9 +219,14 @@ export class DocumentIndex {
         if (document) waiting.push(document);
       },
       show,
-      end: async (result) => {
+      end: async (result, folders) => {
         await show();
         await this.withTableLock(() => this.endScan(scan, result)).finally(() => (this.scan = null));
+        if (folders) {
+          const { snapshot, folderTimes } = folders;
+          this.setHistory({ snapshot });
+          if (!hasSameEntries(folderTimes, this.folderTimes)) this.state = { ...this.state, folderTimes };
+        }
         await this.save();
       },
     };
@@ -265,7 +283,7 @@ export class DocumentIndex {
   /** Writes whatever differs from the store. What fails to be written stays in memory for the next time. */
   save = () =>
     this.withWriteLock(async () => {
-      const { hasUnsavedDocuments, history } = this;
+      const { hasUnsavedDocuments, history, folderTimes } = this;
       const documents = hasUnsavedDocuments
         ? sortedList(this.catalog, this.userData, this.options.settings().sort).concat([
             ...this.table.unlisted,
@@ -273,7 +291,7 @@ export class DocumentIndex {
         : undefined;
       this.hasUnsavedDocuments = false;
       try {
-        await this.write({ documents, history });
+        await this.write({ documents, history, folderTimes });
       } catch (error) {
         this.hasUnsavedDocuments ||= hasUnsavedDocuments;
         // User data is small and can't be found again by scanning, so it gets a second try by itself.
@@ -358,15 +376,10 @@ export class DocumentIndex {
 
   /** `edit` gets a copy, which is kept if it differs. */
   private editUserData(edit: UserDataEdit): void {
-    const before = this.userData;
-    const userData = new Map(before);
+    const userData = new Map(this.userData);
     edit(userData);
-    let isChanged = false;
-    userData.forEach((record, path) => {
-      if (isBlank(record)) userData.delete(path);
-      else isChanged ||= before.get(path) !== record;
-    });
-    if (!isChanged && userData.size === before.size) return;
+    userData.forEach((record, path) => isBlank(record) && userData.delete(path));
+    if (hasSameEntries(userData, this.userData)) return;
     this.state = { ...this.state, userData };
     this.options.onChange();
   }
@@ -396,15 +409,17 @@ export class DocumentIndex {
   /** A star never rewrites the documents. */
   private saveUserData = () => this.withWriteLock(() => this.write({}));
 
-  private async write({ documents, history = this.saved.history }: IndexParts): Promise<void> {
+  private async write(parts: IndexParts): Promise<void> {
     if (this.wasUserDataUnreadable) await this.recoverUserData();
     const { userData, saved } = this;
+    const { documents, history = saved.history, folderTimes = saved.folderTimes } = parts;
     await this.stored.write({
       documents,
       history: history === saved.history ? undefined : history,
+      folderTimes: folderTimes === saved.folderTimes ? undefined : folderTimes,
       userData: userData === saved.userData ? undefined : userData,
     });
-    this.saved = { history, userData };
+    this.saved = { history, folderTimes, userData };
   }
 
   /** A read can fail once and work later. Writing first would replace stars that are still there. */

@@ -17,6 +17,11 @@ export function covers({ volumes, showHidden, skipped }: Scope, path: string): b
   return skipped.length === 0 || !skipped.some((folder) => isAtOrInside(path, folder));
 }
 
+export const containsScope = (outer: Scope, inner: Scope) =>
+  inner.volumes.every((volume) => outer.volumes.includes(volume)) &&
+  (outer.showHidden || !inner.showHidden) &&
+  !outer.skipped.some((folder) => covers(inner, folder));
+
 /** `unreachable`: its card is ejected, or the app has no access. */
 export type Listing = 'listed' | 'hidden' | 'excluded' | 'unreachable';
 

@@ -1,90 +1,53 @@
-import * as v from 'valibot';
-
-import { ALL_CONTENTS } from '@/lib/formats/content';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
+import { STORED, type StoredType } from '@/lib/storage/schema';
 import { StoredList } from '@/lib/storage/stored-list';
-import { storedValue } from '@/lib/storage/stored-value';
+import { writeUnlessNewer, type KeySchema } from '@/lib/storage/stored-value';
 import { Pacer } from '@/lib/utils/pacer';
 
-import { isDocumentName, type StoredDocument } from './document';
+import type { StoredDocument } from './document';
 import type { UserData, UserDataByPath } from './user-data';
 
-const paths = v.array(v.string());
-
-const historySchema = v.object({
-  /** Rises with each scan that finds a new file. */
-  generation: v.number(),
-  lastScanAt: v.nullable(v.number()),
-  /** The volumes that were mounted at the last look. */
-  mounted: paths,
-  /** Where the index is known to have been complete, so that a file found there later is truly new. */
-  covered: v.nullable(v.object({ volumes: paths, showHidden: v.boolean(), skipped: paths, unread: paths })),
-});
-
-export type ScanHistory = v.InferOutput<typeof historySchema>;
+export type ScanHistory = StoredType<'scanHistory'>;
 
 export const NO_HISTORY: ScanHistory = { generation: 0, lastScanAt: null, mounted: [], covered: null };
 
-const fileFields = { path: v.string(), sizeBytes: v.number(), modifiedAt: v.number() };
+/** Each folder's time from just before it was last listed, or 0 if it has to be listed again. */
+export type FolderTimes = ReadonlyMap<string, number>;
 
-const documentSchema = v.object({
-  ...fileFields,
-  path: v.pipe(v.string(), v.check(isDocumentName)),
-  content: v.nullable(v.picklist(ALL_CONTENTS)),
-  foundIn: v.number(),
-  addedAt: v.optional(v.number()),
-  openError: v.optional(v.string()),
-});
-
-const userDataSchema = v.object({
-  ...fileFields,
-  isFavorite: v.boolean(),
-  accessedAt: v.nullable(v.number()),
-  pageCount: v.nullable(v.number()),
-  isGone: v.boolean(),
-  followsAfter: v.nullable(v.number()),
-});
-
-const storedHistory = storedValue('scan', historySchema);
-
-const toStored = ({
-  path,
-  sizeBytes,
-  modifiedAt,
-  content,
-  foundIn,
-  addedAt,
-  openError,
-}: StoredDocument): StoredDocument => ({
-  path,
-  sizeBytes,
-  modifiedAt,
-  content,
-  foundIn,
-  addedAt: addedAt || undefined,
-  openError,
-});
+function toStored(document: StoredDocument): StoredDocument {
+  const { path, sizeBytes, modifiedAt, content, foundIn, addedAt, openError } = document;
+  return { path, sizeBytes, modifiedAt, content, foundIn, addedAt: addedAt || undefined, openError };
+}
 
 export interface IndexParts {
   documents?: readonly StoredDocument[];
   history?: ScanHistory;
+  folderTimes?: FolderTimes;
   userData?: UserDataByPath;
 }
 
-/** The index, the user data and the scan history in the key-value store. docs/stored-data.md has the format. */
+/** Reads and writes the parts of the index in the key-value store. */
 export class StoredIndex {
   private readonly store: KeyValueStore;
-  private readonly documents = new StoredList<StoredDocument>('index', documentSchema);
-  private readonly userData = new StoredList<UserData>('marks', userDataSchema);
+  private readonly documents = new StoredList(STORED.documents);
+  private readonly folderTimes = new StoredList(STORED.folderTimes);
+  private readonly userData = new StoredList(STORED.userData);
 
   constructor(store: KeyValueStore) {
     this.store = store;
   }
 
-  readHistory = () => storedHistory.read(this.store);
+  readHistory = () => STORED.scanHistory.read(this.store);
 
   readDocuments = (onSlice: (slice: StoredDocument[]) => Promise<void>) =>
     this.documents.read(this.store, onSlice);
+
+  /** All or none: a folder that is missing from them would be passed over. */
+  async readFolderTimes(): Promise<FolderTimes> {
+    const entries: [string, number][] = [];
+    const condition = await this.folderTimes.read(this.store, (slice) => void entries.push(...slice));
+    return new Map(condition === 'whole' ? entries : []);
+  }
 
   async readUserData() {
     const userData = new Map<string, UserData>();
@@ -95,14 +58,19 @@ export class StoredIndex {
   }
 
   /** Writes the given parts in one transaction. */
-  async write({ documents, history, userData }: IndexParts): Promise<void> {
+  async write({ documents, history, folderTimes, userData }: IndexParts): Promise<void> {
     const pacer = new Pacer();
     const lists = [];
-    if (documents) lists.push(await this.documents.encode(documents, toStored, pacer));
-    if (userData) lists.push(await this.userData.encode([...userData.values()], (record) => record, pacer));
+    if (documents) lists.push(await this.documents.encode(documents, pacer, toStored));
+    if (folderTimes) lists.push(await this.folderTimes.encode([...folderTimes], pacer));
+    if (userData) lists.push(await this.userData.encode([...userData.values()], pacer));
+    const formats: KeySchema[] = lists.map((list) => list.format);
     const pairs = lists.flatMap((list) => list.pairs);
-    if (history) pairs.push(storedHistory.encode(history));
-    if (pairs.length > 0) await this.store.setMany(pairs);
-    for (const list of lists) await list.tidy(this.store);
+    if (history) {
+      formats.push(STORED.scanHistory);
+      pairs.push(STORED.scanHistory.encode(history));
+    }
+    if (pairs.length > 0) await writeUnlessNewer(this.store, formats, pairs);
+    for (const list of lists) await list.removeSpareSlices(this.store);
   }
 }

@@ -1,31 +1,28 @@
 // A picked file's copy has a note beside it that says where the original is, so that the copy can follow its edits.
-import * as v from 'valibot';
-
 import { indexFiles, type Library } from '@/lib/catalog/file-actions';
 import type { FileSystem } from '@/lib/files/file-system';
 import { folderOf } from '@/lib/files/paths';
 import { partialPath } from '@/lib/files/save-new';
-import { storedValue } from '@/lib/storage/stored-value';
+import { STORED } from '@/lib/storage/schema';
 
 import type { OriginalStamp } from './offered-file';
 
 export type DescribeOriginal = (uri: string) => Promise<OriginalStamp | null>;
-
-const note = storedValue(
-  'original',
-  v.object({ uri: v.string(), sizeBytes: v.number(), modifiedAt: v.number() }),
-);
 
 const notePath = (copy: string) => `${folderOf(copy)}/.original`;
 
 export const readOriginalNote = (files: FileSystem, copy: string) =>
   files
     .readAll(notePath(copy))
-    .then((bytes) => note.decode(new TextDecoder().decode(bytes)))
+    .then((bytes) => STORED.recentOriginal.decode(new TextDecoder().decode(bytes)))
     .catch(() => null);
 
 export function writeOriginalNote(files: FileSystem, copy: string, uri: string, stamp: OriginalStamp | null) {
-  const [, text] = note.encode({ uri, sizeBytes: stamp?.sizeBytes ?? 0, modifiedAt: stamp?.modifiedAt ?? 0 });
+  const [, text] = STORED.recentOriginal.encode({
+    uri,
+    sizeBytes: stamp?.sizeBytes ?? 0,
+    modifiedAt: stamp?.modifiedAt ?? 0,
+  });
   return files.write(notePath(copy), new TextEncoder().encode(text));
 }
 

@@ -1,13 +1,13 @@
 import { isAtOrUnderAny, volumeOf } from '@/lib/catalog/scope';
-import type { FileSystem } from '@/lib/files/file-system';
+import type { FileInfo, FileSystem } from '@/lib/files/file-system';
 import { folderOf, isAtOrInside } from '@/lib/files/paths';
 
-/** Enough names to tell nearly all folders apart, without sorting a camera roll. */
-const NAMES_COMPARED = 16;
+/** Enough entries to tell nearly all folders apart. */
+const ENTRIES_COMPARED = 16;
 
 /**
- * Finds folders that are another folder again, reached through a symbolic link. Shared storage has no links
- * and asking about one is costly, so it asks only when two folders list the same names.
+ * Finds folders that are symbolic links to other scanned folders. Shared storage has no links
+ * and asking about one is costly, so it asks only when two folders list the same entries.
  */
 export class AliasFinder {
   /** Folders that were scanned before they turned out to be aliases. */
@@ -22,10 +22,12 @@ export class AliasFinder {
     this.volumes = volumes;
   }
 
-  async isAlias(folder: string, names: readonly string[]): Promise<boolean> {
-    const listing = `${names.length}/${names.slice(0, NAMES_COMPARED).join('/')}`;
+  async isAlias(folder: string, entries: readonly FileInfo[]): Promise<boolean> {
+    if (entries.length === 0) return false;
+    const sample = entries.slice(0, ENTRIES_COMPARED).map(({ name, modifiedAt }) => `${name}/${modifiedAt}`);
+    const listing = `${entries.length}/${sample.join('/')}`;
     const alike = this.byListing.get(listing) ?? [];
-    const earlier = alike.length > 0 ? alike.slice(0, NAMES_COMPARED) : [];
+    const earlier = alike.length > 0 ? alike.slice(0, ENTRIES_COMPARED) : [];
     alike.push(folder);
     this.byListing.set(listing, alike);
 

@@ -1,8 +1,8 @@
 import { nameOf } from '@/lib/files/paths';
 
-const LIKELY = 0;
-export const ORDINARY = 1;
-const UNLIKELY = 2;
+const HIGH = 0;
+const NORMAL = 1;
+const LOW = 2;
 
 const DOCUMENT_FOLDER = /document|download|book|pdf|scan|office|telegram|bluetooth/i;
 const MEDIA_FOLDER =
@@ -10,33 +10,28 @@ const MEDIA_FOLDER =
 
 export interface QueuedFolder {
   path: string;
-  tier: number;
+  /** Read before the folder is listed, so that a change made after the listing shows as a different time. */
+  modifiedAt: number;
+  priority: number;
 }
 
-/** Folders waiting to be listed, the likeliest to hold documents first. */
+/** Folders waiting to be visited, the likeliest to hold documents first. */
 export class FolderQueue {
-  private readonly tiers: { paths: string[]; next: number }[] = [LIKELY, ORDINARY, UNLIKELY].map(() => ({
-    paths: [],
-    next: 0,
-  }));
-  private readonly everQueued = new Set<string>();
+  private readonly levels = [HIGH, NORMAL, LOW].map(() => ({ folders: [] as QueuedFolder[], next: 0 }));
 
-  /** A folder is as likely as its parent, unless its own name says otherwise. */
-  add(path: string, parentTier: number): void {
-    if (this.everQueued.has(path)) return;
-    this.everQueued.add(path);
+  /** A folder has its parent's priority, unless its own name says otherwise. */
+  add(path: string, modifiedAt: number, parentPriority = NORMAL): void {
     const name = nameOf(path);
-    const tier = DOCUMENT_FOLDER.test(name) ? LIKELY : MEDIA_FOLDER.test(name) ? UNLIKELY : parentTier;
-    this.tiers[tier]!.paths.push(path);
+    const priority = DOCUMENT_FOLDER.test(name) ? HIGH : MEDIA_FOLDER.test(name) ? LOW : parentPriority;
+    this.levels[priority]!.folders.push({ path, modifiedAt, priority });
   }
 
-  /** Up to `count` folders of the best tier that has any. */
+  /** Up to `count` folders of the highest priority that has any. */
   take(count: number): QueuedFolder[] {
-    const tier = this.tiers.findIndex(({ paths, next }) => next < paths.length);
-    const waiting = this.tiers[tier];
-    if (!waiting) return [];
-    const taken = waiting.paths.slice(waiting.next, waiting.next + count);
-    waiting.next += taken.length;
-    return taken.map((path) => ({ path, tier }));
+    const level = this.levels.find(({ folders, next }) => next < folders.length);
+    if (!level) return [];
+    const taken = level.folders.slice(level.next, level.next + count);
+    level.next += taken.length;
+    return taken;
   }
 }

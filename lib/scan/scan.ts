@@ -4,6 +4,7 @@ import { folderOf } from '@/lib/files/paths';
 import { isKind } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
+import { FolderSnapshot } from './folder-snapshot';
 import { walk } from './walk';
 
 /** Each showing re-merges the lists, so rows appear in batches. The first batch does not wait. */
@@ -17,6 +18,8 @@ export interface ScanState {
 }
 
 export interface ScanOptions {
+  /** Skip the listing of unchanged folders, unless a whole walk is due. */
+  quick?: boolean;
   /** Tests the grant for real. Without it Android lists folders and hides the documents in them. */
   hasAccess: () => Promise<boolean>;
   /** Null if the system can't tell. */
@@ -25,6 +28,7 @@ export interface ScanOptions {
   /** The app's own, which are skipped wherever they are. */
   privateFolders: string[];
   pacer: Pacer;
+  onStart?: (isQuick: boolean) => void;
   onFound?: (count: number) => void;
 }
 
@@ -42,7 +46,7 @@ async function findVolumes({ index, files }: Library, options: ScanOptions): Pro
 }
 
 /** Looks at the grant and the volumes as they are now, lists accordingly, and gives the shared volumes. */
-async function mount(library: Library, options: ScanOptions): Promise<string[] | null> {
+async function refreshScope(library: Library, options: ScanOptions): Promise<string[] | null> {
   const { index } = library;
   const mounted = (await options.hasAccess()) ? await findVolumes(library, options) : null;
   await index.updateScope(mounted ?? undefined);
@@ -53,19 +57,27 @@ async function mount(library: Library, options: ScanOptions): Promise<string[] |
 export async function scan(library: Library, options: ScanOptions): Promise<ScanOutcome> {
   const { index, files } = library;
   const { pacer } = options;
-  const shared = await mount(library, options);
+  const mountedBefore = index.history.mounted;
+  const shared = await refreshScope(library, options);
   const { scope } = index;
+  const hasSnapshot =
+    FolderSnapshot.isUsable(index) && (shared ?? []).every((each) => mountedBefore.includes(each));
+  const isQuick = hasSnapshot && options.quick === true;
+  options.onStart?.(isQuick);
+
+  const takenAt = Date.now();
+  const walkedAt = isQuick ? index.history.snapshot!.walkedAt : takenAt;
+  const folderTimes = new Map<string, number>();
   const batch = index.beginScan();
   let result: ScanResult | undefined;
   try {
-    const knownFolders = new Set<string>();
-    await pacer.each(index.catalog.orders.name, ({ path }) => knownFolders.add(folderOf(path)));
     let foundCount = 0;
     let shownAt = 0;
     const walked = await walk({
       files,
       scope: { ...scope, skipped: [...scope.skipped, ...options.privateFolders] },
-      knownFolders,
+      snapshot: isQuick ? await FolderSnapshot.of(index, pacer) : null,
+      folderTimes,
       pacer,
       async onFound(found) {
         await pacer.each(found, batch.add);
@@ -75,7 +87,7 @@ export async function scan(library: Library, options: ScanOptions): Promise<Scan
     });
 
     // Access or a card may have gone midway, and what was not found there then means nothing.
-    await mount(library, options);
+    await refreshScope(library, options);
     pacer.resetTimer();
     result = {
       ...walked,
@@ -85,9 +97,15 @@ export async function scan(library: Library, options: ScanOptions): Promise<Scan
     };
     return shared?.every((volume) => walked.unread.has(volume)) ? 'nothing-readable' : 'done';
   } catch (error) {
-    if (isKind(error, 'cancelled')) return 'stopped';
-    throw error;
+    if (!isKind(error, 'cancelled')) throw error;
+    await refreshScope(library, options);
+    return 'stopped';
   } finally {
-    await batch.end(result);
+    // Without access, folders list as if they held no documents, so their times must not be trusted later.
+    if (scope.volumes.some((volume) => !index.scope.volumes.includes(volume))) folderTimes.clear();
+    const snapshot = { scope: JSON.stringify(scope), takenAt, walkedAt };
+    // A stopped scan's times replace only times that are useless or partial too.
+    const keepsOldTimes = !result && hasSnapshot && index.isComplete;
+    await batch.end(result, keepsOldTimes ? undefined : { snapshot, folderTimes });
   }
 }

@@ -3,22 +3,25 @@ import { isDocumentName, type FoundFile } from '@/lib/catalog/document';
 import { isAtOrUnderAny, type Scope } from '@/lib/catalog/scope';
 import type { FileInfo, FileSystem } from '@/lib/files/file-system';
 import { nameKey } from '@/lib/files/names';
-import { folderOf, nameOf } from '@/lib/files/paths';
 import { removeAbandonedPartials } from '@/lib/files/save-new';
 import { isKind } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import { AliasFinder } from './aliases';
-import { planFolder } from './folder-plan';
-import { FolderQueue, ORDINARY, type QueuedFolder } from './folder-queue';
+import { FolderQueue, type QueuedFolder } from './folder-queue';
+import type { FolderSnapshot } from './folder-snapshot';
 
+/** A stat's answer is small, so more of them can wait at once than listings. */
+const CONCURRENT_STATS = 32;
 const LARGE_FOLDER = 1000;
 
 export interface WalkOptions {
   files: FileSystem;
   scope: Scope;
-  /** Folders known to hold documents, which are entered whatever their names look like. */
-  knownFolders: ReadonlySet<string>;
+  /** For a quick scan. Without it every folder is listed. */
+  snapshot: FolderSnapshot | null;
+  /** Filled in as the walk goes, so that a walk that is stopped can be resumed. */
+  folderTimes: Map<string, number>;
   pacer: Pacer;
   onFound: (found: FoundFile[]) => Promise<void>;
 }
@@ -26,64 +29,70 @@ export interface WalkOptions {
 export interface WalkResult {
   /** Folders and files that exist, or did a moment ago, and could not be read. */
   unread: Set<string>;
-  /** Documents were reported under these folders, which are other folders again. */
+  /** Documents were reported under these folders, which are links to other folders. */
   aliases: ReadonlySet<string>;
 }
 
-/** Visits every folder in scope and reports the documents of each. */
-export async function walk({ files, scope, knownFolders, pacer, onFound }: WalkOptions): Promise<WalkResult> {
+/** Visits every folder in scope and reports the documents of each. No folder is listed more than once. */
+export async function walk(options: WalkOptions): Promise<WalkResult> {
+  const { files, scope, snapshot, folderTimes, pacer, onFound } = options;
   const queue = new FolderQueue();
   const aliasFinder = new AliasFinder(files, scope.volumes);
+  const aliases = aliasFinder.scannedAliases;
   const unread = new Set<string>();
   const skipped = new Set(scope.skipped.map(nameKey));
-  const isWanted = (name: string) => scope.showHidden || !name.startsWith('.');
-  const knownChildren = childrenByFolder(knownFolders);
 
-  async function statEach(folder: string, names: string[]): Promise<FileInfo[]> {
-    const entries: FileInfo[] = [];
-    for (let start = 0; start < names.length; start += CONCURRENT_FILE_CALLS) {
-      const paths = names.slice(start, start + CONCURRENT_FILE_CALLS).map((name) => `${folder}/${name}`);
-      const answers = await Promise.all(paths.map((path) => files.stat(path)));
+  function enqueue(path: string, modifiedAt: number, priority?: number): void {
+    if (folderTimes.has(path) || skipped.has(nameKey(path))) return;
+    folderTimes.set(path, 0);
+    queue.add(path, modifiedAt, priority);
+  }
+
+  async function statEach(paths: readonly string[]): Promise<(FileInfo | null)[]> {
+    const entries: (FileInfo | null)[] = [];
+    for (let start = 0; start < paths.length; start += CONCURRENT_STATS) {
+      const batch = paths.slice(start, start + CONCURRENT_STATS);
+      entries.push(...(await Promise.all(batch.map((path) => files.stat(path)))));
       pacer.resetTimer();
-      answers.forEach((entry, at) => (entry ? entries.push(entry) : unread.add(paths[at]!)));
     }
     return entries;
   }
 
-  async function visit({ path: folder, tier }: QueuedFolder, names: string[]): Promise<void> {
-    const enter = (name: string) => {
-      const path = `${folder}/${name}`;
-      if (!skipped.has(nameKey(path))) queue.add(path, tier);
-    };
-    await removeAbandonedPartials(files, folder, names);
-    const plan = await planFolder(names, isWanted, pacer);
-    const known = knownChildren.get(folder);
-    const knownHere = known ? names.filter((name) => known.has(name) && isWanted(name)) : [];
-    if (plan.documents.length + plan.others.length + knownHere.length === 0) return;
-    if (await aliasFinder.isAlias(folder, names)) return;
+  /** Null for a folder that is left out. */
+  async function read({ path, modifiedAt }: QueuedFolder) {
+    const known = snapshot?.childrenIfUnchanged(path, modifiedAt);
+    const entries = known && (await statEach(known));
+    // A missing child means that the folder's time was wrong.
+    if (entries?.every((entry) => entry !== null)) return { entries, isListing: false };
+    // Only a whole walk lists the folders that a link could lead to.
+    if (snapshot && !snapshot.has(path) && (await files.isLink(path))) {
+      folderTimes.delete(path);
+      return null;
+    }
+    return { entries: await files.listEntries(path), isListing: true };
+  }
 
-    const entries = plan.listsEverything
-      ? await files.listEntries(folder)
-      : await statEach(folder, plan.documents);
-    if (!plan.listsEverything) await pacer.each(new Set([...plan.others, ...knownHere]), enter);
-    // Turning a large folder's answer into objects took a stretch of its own.
-    if (entries.length > LARGE_FOLDER) await pacer.yieldIfDue();
-    else pacer.resetTimer();
-
+  async function visit(folder: QueuedFolder, entries: FileInfo[]): Promise<void> {
     const found: FoundFile[] = [];
+    const hidden: string[] = [];
     const doubtful: string[] = [];
-    const sortOut = ({ name, isFolder, sizeBytes, modifiedAt }: FileInfo) => {
-      if (isFolder) enter(name);
-      else if (isDocumentName(name)) found.push({ path: `${folder}/${name}`, sizeBytes, modifiedAt });
+    const collect = ({ name, isFolder, sizeBytes, modifiedAt }: FileInfo) => {
+      if (isFolder) enqueue(`${folder.path}/${name}`, modifiedAt, folder.priority);
+      else if (isDocumentName(name)) found.push({ path: `${folder.path}/${name}`, sizeBytes, modifiedAt });
     };
     await pacer.each(entries, (entry) => {
-      if (!isWanted(entry.name)) return;
-      // This is also how a full listing shows a broken link, or an entry that vanished meanwhile.
-      if (plan.listsEverything && entry.sizeBytes === 0 && entry.modifiedAt === 0) doubtful.push(entry.name);
-      else sortOut(entry);
+      const isHidden = entry.name[0] === '.';
+      if (isHidden) hidden.push(entry.name);
+      if (isHidden && !scope.showHidden) return;
+      // This is how a listing shows a broken link, or an entry that vanished meanwhile.
+      if (entry.sizeBytes === 0 && entry.modifiedAt === 0) doubtful.push(`${folder.path}/${entry.name}`);
+      else collect(entry);
     });
-    (await statEach(folder, doubtful)).forEach(sortOut);
+    const answers = await statEach(doubtful);
+    answers.forEach((entry, at) => (entry ? collect(entry) : unread.add(doubtful[at]!)));
+    await removeAbandonedPartials(files, folder.path, hidden);
     if (found.length > 0) await onFound(found);
+    if (!answers.includes(null)) folderTimes.set(folder.path, folder.modifiedAt);
   }
 
   const skipUnread = (folder: string) => (error: unknown) => {
@@ -92,34 +101,21 @@ export async function walk({ files, scope, knownFolders, pacer, onFound }: WalkO
     return null;
   };
 
-  for (const volume of scope.volumes) queue.add(volume, ORDINARY);
-  for (
-    let batch = queue.take(CONCURRENT_FILE_CALLS);
-    batch.length > 0;
-    batch = queue.take(CONCURRENT_FILE_CALLS)
-  ) {
-    const folders = batch.filter(({ path }) => !isAtOrUnderAny(path, aliasFinder.scannedAliases));
-    const listings = await Promise.all(
-      folders.map(({ path }) => files.listNames(path).catch(skipUnread(path))),
-    );
-    pacer.resetTimer();
+  for (const volume of scope.volumes) enqueue(volume, 0);
+  for (let batch; (batch = queue.take(CONCURRENT_FILE_CALLS)).length > 0;) {
+    const folders = batch.filter(({ path }) => !isAtOrUnderAny(path, aliases));
+    const contents = await Promise.all(folders.map((folder) => read(folder).catch(skipUnread(folder.path))));
+    // Turning a large listing into objects has already held the thread.
+    if (contents.some((content) => content && content.entries.length > LARGE_FOLDER))
+      await pacer.yieldIfDue();
+    else pacer.resetTimer();
     for (const [at, folder] of folders.entries()) {
-      const names = listings[at];
-      if (names) await visit(folder, names).catch(skipUnread(folder.path));
+      const { entries, isListing } = contents[at] ?? {};
+      if (!entries) continue;
+      if (isListing && (await aliasFinder.isAlias(folder.path, entries))) folderTimes.delete(folder.path);
+      else await visit(folder, entries);
     }
   }
-  return { unread, aliases: aliasFinder.scannedAliases };
-}
-
-/** For each folder above the given ones, the names that lead down to them. */
-function childrenByFolder(folders: ReadonlySet<string>): Map<string, Set<string>> {
-  const children = new Map<string, Set<string>>();
-  for (const start of folders) {
-    for (let folder = start; folder !== ''; folder = folderOf(folder)) {
-      const siblings = children.get(folderOf(folder)) ?? new Set();
-      if (siblings.has(nameOf(folder))) break;
-      children.set(folderOf(folder), siblings.add(nameOf(folder)));
-    }
-  }
-  return children;
+  for (const path of folderTimes.keys()) if (isAtOrUnderAny(path, aliases)) folderTimes.delete(path);
+  return { unread, aliases };
 }

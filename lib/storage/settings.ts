@@ -1,20 +1,7 @@
 import * as v from 'valibot';
 
-import { SORT_KEYS } from '@/lib/catalog/order';
+import { STORED, type StoredType } from './schema';
 
-import { storedValue } from './stored-value';
+export type Settings = StoredType<'settings'>;
 
-const sortSchema = v.object({ key: v.picklist(SORT_KEYS), direction: v.picklist(['asc', 'desc']) });
-
-const settingsSchema = v.object({
-  showHidden: v.fallback(v.boolean(), false),
-  sort: v.fallback(sortSchema, { key: 'modified', direction: 'desc' }),
-  /** `denied` shows the gate. `limited` means that the user went on without all-files access. */
-  permission: v.fallback(v.picklist(['granted', 'limited', 'denied']), 'denied'),
-  excludedFolders: v.fallback(v.array(v.string()), []),
-});
-
-export type Settings = v.InferOutput<typeof settingsSchema>;
-
-export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});
-export const storedSettings = storedValue('settings', settingsSchema);
+export const DEFAULT_SETTINGS: Settings = v.parse(STORED.settings.schema, {});

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import type { KeyValueStore, Pair } from './key-value-store';
-import { storedValue } from './stored-value';
+import { migrate, parseEnvelope, toPair, type KeySchema } from './stored-value';
 
 /** Android writes a value of over 2 MB and then can never read it. A character takes up to 3 bytes. */
 const MAX_SLICE_CHARACTERS = 600_000;
@@ -13,24 +13,24 @@ const SLICE_ITEMS = 1000;
 /** `absent`: never written. `damaged`: some of it was not valid. `unreadable`: the store failed. */
 export type ListCondition = 'whole' | 'absent' | 'damaged' | 'unreadable';
 
+const headSchema = v.object({ slices: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(1e5)) });
+
+function decodeHead(text: string) {
+  const { version, data } = parseEnvelope(text);
+  return { version, ...v.parse(headSchema, data) };
+}
+
 /** One JSON array of any length, kept as slices under "key/0", "key/1"…, with their count under "key". */
 export class StoredList<T> {
-  private readonly key: string;
-  private readonly itemSchema: v.GenericSchema<unknown, T>;
-  private readonly head;
+  private readonly format: KeySchema<T>;
   private slicesInStore = 0;
 
-  constructor(key: string, itemSchema: v.GenericSchema<unknown, T>) {
-    this.key = key;
-    this.itemSchema = itemSchema;
-    this.head = storedValue(
-      key,
-      v.object({ slices: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(1e5)) }),
-    );
+  constructor(format: KeySchema<T>) {
+    this.format = format;
   }
 
   private sliceKeys(from: number, to: number): string[] {
-    return Array.from({ length: Math.max(0, to - from) }, (_, at) => `${this.key}/${from + at}`);
+    return Array.from({ length: Math.max(0, to - from) }, (_, at) => `${this.format.key}/${from + at}`);
   }
 
   /** Hands over each slice's valid items as it is read, so that damage costs only the items that it hit. */
@@ -47,26 +47,38 @@ export class StoredList<T> {
     };
     const noteDamage = () => (condition = condition === 'whole' ? 'damaged' : condition);
 
-    const head = await readKey(this.key, this.head.decode);
+    const head = await readKey(this.format.key, decodeHead);
     if (head === undefined) return condition === 'whole' ? 'absent' : condition;
     if (head === null) noteDamage();
 
     // Without their count, the slices are read until one is missing.
     for (let slice = 0; !head || slice < head.slices; slice += 1) {
-      const items = await readKey(`${this.key}/${slice}`, (text): unknown => JSON.parse(text));
+      const items = await readKey(`${this.format.key}/${slice}`, (text): unknown => JSON.parse(text));
       if (items === undefined && !head) break;
       this.slicesInStore = slice + 1;
-      const valid = Array.isArray(items)
-        ? items.filter((item): item is T => v.is(this.itemSchema, item))
-        : [];
+      // With the version lost, the items are taken as they are.
+      const valid = Array.isArray(items) ? this.validItems(items, head?.version ?? Infinity) : [];
       if (!Array.isArray(items) || valid.length < items.length) noteDamage();
       await onItems(valid);
     }
     return condition;
   }
 
+  private validItems(items: unknown[], version: number): T[] {
+    const { schema, migrations = [] } = this.format;
+    const valid: T[] = [];
+    items.forEach((item) => {
+      const parsed = v.safeParse(
+        schema,
+        version > migrations.length ? item : migrate(this.format, version, item),
+      );
+      if (parsed.success) valid.push(parsed.output);
+    });
+    return valid;
+  }
+
   /** The pairs to set, and a step to run once they are set, which frees the slices no longer needed. */
-  async encode<S>(items: readonly S[], toStored: (item: S) => T, pacer: Pacer) {
+  async encode(items: readonly T[], pacer: Pacer, toStored = (item: T) => item) {
     const slices: string[] = [];
     for (let start = 0; start < items.length; start += SLICE_ITEMS) {
       slices.push(...toSlices(items.slice(start, start + SLICE_ITEMS).map(toStored)));
@@ -74,15 +86,15 @@ export class StoredList<T> {
     }
     const keys = this.sliceKeys(0, slices.length);
     const pairs = [
-      this.head.encode({ slices: slices.length }),
+      toPair(this.format, { slices: slices.length }),
       ...keys.map((key, at): Pair => [key, slices[at]!]),
     ];
-    const tidy = async (store: KeyValueStore) => {
+    const removeSpareSlices = async (store: KeyValueStore) => {
       const spare = this.sliceKeys(slices.length, this.slicesInStore);
       this.slicesInStore = slices.length;
       if (spare.length > 0) await store.removeMany(spare).catch(() => undefined);
     };
-    return { pairs, tidy };
+    return { format: this.format, pairs, removeSpareSlices };
   }
 }
 

@@ -1,25 +1,76 @@
 import * as v from 'valibot';
 
+import { refused } from '@/lib/utils/errors';
+
 import type { KeyValueStore, Pair } from './key-value-store';
 
-/** Written with every stored value. A change of format raises it and brings a migration. */
-export const FORMAT_VERSION = 1;
+/** Turns the data of one version into that of the next. For a list it is given one item. */
+export type Migration = (data: unknown) => unknown;
+
+/** A key's format. Its version is 1, plus 1 for each migration. */
+export interface KeySchema<T = unknown> {
+  key: string;
+  schema: v.GenericSchema<unknown, T>;
+  migrations?: readonly Migration[];
+}
+
+const envelopeSchema = v.object({
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  data: v.optional(v.unknown()),
+});
+
+const versionOf = ({ migrations = [] }: KeySchema) => migrations.length + 1;
+
+/** Throws if the text is not valid. */
+export const parseEnvelope = (text: string) => v.parse(envelopeSchema, JSON.parse(text));
+
+export const toPair = (format: KeySchema, data: unknown): Pair => [
+  format.key,
+  JSON.stringify({ version: versionOf(format), data }),
+];
+
+/** Data from a newer version is left as it is, and is used as far as it fits the schema. */
+export const migrate = ({ migrations = [] }: KeySchema, version: number, data: unknown) =>
+  migrations.slice(version - 1).reduce((migrated, migration) => migration(migrated), data);
+
+/** Sets `pairs` in one transaction. Refuses if a newer version of the app wrote any of the keys of `formats`. */
+export async function writeUnlessNewer(store: KeyValueStore, formats: readonly KeySchema[], pairs: Pair[]) {
+  const isNewer = (format: KeySchema) =>
+    store
+      .getMany([format.key])
+      .then(([text]) => !!text && parseEnvelope(text).version > versionOf(format))
+      // A damaged value has to be replaceable.
+      .catch(() => false);
+  if ((await Promise.all(formats.map(isNewer))).includes(true))
+    throw refused("Changes can't be saved, because this app's data is from a newer version. Update the app.");
+  await store.setMany(pairs);
+}
 
 /** A small value under one key. Its schema gives its type and, through fallbacks, its defaults. */
-export interface StoredValue<T> {
+export interface StoredValue<T> extends KeySchema<T> {
   /** Null if it was never written, can't be read or is not valid. */
   read(store: KeyValueStore): Promise<T | null>;
+  write(store: KeyValueStore, value: T): Promise<void>;
   /** Throws if the text is not valid. */
   decode(text: string): T;
   encode(value: T): Pair;
 }
 
-export function storedValue<T>(key: string, schema: v.GenericSchema<unknown, T>): StoredValue<T> {
-  const envelope = v.object({ version: v.literal(FORMAT_VERSION), data: v.unknown() });
-  const decode = (text: string) => v.parse(schema, v.parse(envelope, JSON.parse(text)).data);
+export function storedValue<T>(
+  key: string,
+  schema: v.GenericSchema<unknown, T>,
+  migrations?: readonly Migration[],
+): StoredValue<T> {
+  const format = { key, schema, migrations };
+  const decode = (text: string) => {
+    const { version, data } = parseEnvelope(text);
+    return v.parse(schema, migrate(format, version, data));
+  };
   return {
+    ...format,
     decode,
-    encode: (data) => [key, JSON.stringify({ version: FORMAT_VERSION, data })],
+    encode: (value) => toPair(format, value),
+    write: (store, value) => writeUnlessNewer(store, [format], [toPair(format, value)]),
     async read(store) {
       try {
         const [text] = await store.getMany([key]);

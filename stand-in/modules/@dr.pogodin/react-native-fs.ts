@@ -1,5 +1,4 @@
 // After ReactNativeFsModule.kt and index.ts of @dr.pogodin/react-native-fs 2.36.2.
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -90,15 +89,6 @@ export const read = (target: string, count = 0, position = 0, encoding: Encoding
     const bytes = readStream(plain(target), position | 0, count);
     if (bytes.length === 0 && count > 0) throw new Error('length=-1');
     return bytes.toString(encoding);
-  });
-
-export const hash = (target: string, algorithm: string) =>
-  method(() => {
-    if (!disk.exists(plain(target)))
-      throw rejection('ENOENT', `ENOENT: no such file or directory, open '${target}'`);
-    return createHash(algorithm)
-      .update(disk.read(plain(target)))
-      .digest('hex');
   });
 
 export const writeFile = (target: string, content: string, encoding: Encoding = 'utf8') =>
