@@ -5,6 +5,7 @@ import path from 'node:path';
 import { isAtOrInside, isInside } from '@/lib/files/paths';
 
 import { device, type DiskCall } from './device';
+import { systemFontFile, systemFontNames } from './system-fonts';
 
 const ERRNO_TEXT: Record<string, string> = {
   ENOENT: 'No such file or directory',
@@ -43,7 +44,8 @@ function realStat(target: string): fs.Stats | undefined {
 /** Shared storage ignores letter case. */
 function withStoredCase(target: string): string {
   const volume = volumeOf(target);
-  if (!volume || target === volume || fs.existsSync(target)) return target;
+  if (!volume) return systemFontFile(target) ?? target;
+  if (target === volume || fs.existsSync(target)) return target;
   const folder = withStoredCase(path.dirname(target));
   const name = path.basename(target);
   const names = realStat(folder)?.isDirectory() ? fs.readdirSync(folder) : [];
@@ -93,7 +95,7 @@ export function list(folder: string): string[] | null {
       : needsGrant(folder);
   if (isClosed || device().unreadable.has(folder)) return null;
   try {
-    const names = fs.readdirSync(withStoredCase(folder));
+    const names = systemFontNames(folder) ?? fs.readdirSync(withStoredCase(folder));
     device().costs.chargeListing(folder, names);
     return needsGrant(folder) ? names.filter((name) => visibleStat(`${folder}/${name}`)) : names;
   } catch {

@@ -107,9 +107,22 @@ export async function recordOpened(path: string): Promise<void> {
   await Promise.all([record(path, { accessedAt: Date.now() }), setOpenError(path, undefined)]);
 }
 
-/** A file that can't be opened gets a badge, until it changes or opens. A missing one loses its row. */
+let refreshLists = async () => {};
+
+/** The scan store, which imports this one, says how to refresh when a listed file turns out to be missing. */
+export function onMissingFile(refresh: () => Promise<void>): void {
+  refreshLists = refresh;
+}
+
+/** The user hears of the failure at once, while the scan finds out where the file went. */
+function refreshIfMissing(error: unknown): never {
+  if (isKind(error, 'missing')) void refreshLists();
+  throw error;
+}
+
+/** A file that can't be opened gets a badge, until it changes or opens. A missing one is looked for. */
 export async function recordOpenFailure(path: string, error: unknown): Promise<void> {
-  if (isKind(error, 'missing')) await forgetIfGone(path);
+  if (isKind(error, 'missing')) await refreshLists();
   else if (error instanceof CannotOpenError) await setOpenError(path, error.reason);
 }
 
@@ -150,7 +163,7 @@ export async function forgetIfGone(path: string): Promise<void> {
 
 /** Gives the new path. */
 export async function renameFile(path: string, newName: string): Promise<string> {
-  const newPath = await actions.renameDocument(await library(), path, newName);
+  const newPath = await actions.renameDocument(await library(), path, newName).catch(refreshIfMissing);
   if (newPath !== path) announceShared([path, newPath]);
   return newPath;
 }
@@ -159,6 +172,6 @@ export async function deleteFile(path: string): Promise<void> {
   if (isRecentCopy(path)) return removeCopy(await library(), path);
   // Without the grant a file looks as if it were already gone.
   await refreshAccess();
-  await actions.deleteDocument(await library(), path);
+  await actions.deleteDocument(await library(), path).catch(refreshIfMissing);
   announceShared([path]);
 }

@@ -8,7 +8,8 @@ import { Pacer } from '@/lib/utils/pacer';
 import { folders } from '@/platform/folders';
 
 import { backgroundWorkSettled, pauseBackgroundWork, requestBackgroundTask } from './background';
-import { library, useLibrary } from './library';
+import { library, onMissingFile, useLibrary } from './library';
+import { showError } from './notices';
 import { refreshAccess, updateSettings, useSettings } from './settings';
 
 const NOTHING_READABLE = 'No storage could be read. Check that it is mounted and that this app has access.';
@@ -111,6 +112,8 @@ export const rescan = () => requestScan(false);
 
 /** Lists only new and changed folders, unless a whole walk is due. It resumes a first scan that was stopped. */
 export const quickScan = () => requestScan(true);
+
+onMissingFile(() => quickScan().catch(showError));
 
 /** Resolves when what was found so far has been saved. */
 export async function stopScan(): Promise<void> {

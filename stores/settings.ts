@@ -1,11 +1,14 @@
 import { create } from 'zustand';
 
+import type { SortPref } from '@/lib/catalog/order';
 import { STORED } from '@/lib/storage/schema';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/storage/settings';
 import { keyValueStore } from '@/platform/key-value';
 import { hasStorageGrant } from '@/platform/storage-grant';
 
 import { showError } from './notices';
+
+const LAST_OPENED_FIRST: SortPref = { key: 'accessed', direction: 'desc' };
 
 export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 
@@ -18,6 +21,13 @@ export function updateSettings(changes: Partial<Settings>): Promise<void> {
   useSettings.setState(changes);
   return STORED.settings.write(keyValueStore, useSettings.getState());
 }
+
+/** The order of the lists. Limited mode lists only Recent, which is in order of use until a sort is chosen there. */
+export const currentSort = ({ permission, sort, recentSort }: Settings): SortPref =>
+  permission === 'granted' ? sort : (recentSort ?? LAST_OPENED_FIRST);
+
+export const chooseSort = (sort: SortPref) =>
+  updateSettings(useSettings.getState().permission === 'granted' ? { sort } : { recentSort: sort });
 
 /** Tests the grant and records it. Losing it brings the gate back; Limited mode stays as it is. */
 export async function refreshAccess(): Promise<boolean> {

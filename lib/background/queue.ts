@@ -15,6 +15,8 @@ export interface TaskContext extends Library, Work {
   changes: readonly IndexChange[];
   /** The task will be called again, so it may return early to work from the newer state. */
   isOutdated(): boolean;
+  /** The next `pacer.yieldIfDue()` will wait, perhaps for long. */
+  mustGiveWay(): boolean;
 }
 
 /**
@@ -173,6 +175,7 @@ export class BackgroundQueue {
       pacer: new QueuePacer(controller.signal, mayRun, () => this.until(mayRun)),
       changes: slot.changes.splice(0),
       isOutdated: () => slot.isRequested,
+      mustGiveWay: () => !mayRun(),
     };
     const running: Promise<void> = Promise.resolve(context)
       .then(slot.task)

@@ -3,7 +3,7 @@ import { mismatch, type Content } from '@/lib/formats/content';
 import { FORMATS, isFormat, type Category, type Format } from '@/lib/formats/format';
 
 import { fold } from './fold';
-import { firstBit, initialBits, letterBits } from './letters';
+import { firstBit, initialBits, letterBits, withoutSeparators } from './letters';
 
 export interface FoundFile {
   readonly path: string;
@@ -29,6 +29,8 @@ export interface IndexedDocument extends StoredDocument {
   readonly ext: Format;
   readonly category: Category;
   readonly folded: string;
+  /** The folded name without separators. */
+  readonly joined: string;
   readonly sortKey: string;
   readonly letters: number;
   readonly initials: number;
@@ -65,6 +67,7 @@ export function toDocument({
     ext,
     category: FORMATS[ext].category,
     folded,
+    joined: withoutSeparators(folded),
     sortKey: folded.slice(0, -ext.length - 1).replace(/0*(\d+)/g, numberKey),
     letters: letterBits(folded),
     initials: initialBits(folded),

@@ -17,6 +17,11 @@ function kindOf(code: number): number {
   return isLatinLetter(code) || (code > 0xbf && !isSymbol) ? 2 : 0;
 }
 
+export const SEPARATORS = ' _.-';
+const ANY_SEPARATOR = new RegExp(`[${SEPARATORS}]`, 'g');
+
+export const withoutSeparators = (folded: string) => folded.replace(ANY_SEPARATOR, '');
+
 /** A word starts after a separator, and where letters and digits meet. */
 export const startsWord = (folded: string, at: number) =>
   at === 0 || kindOf(folded.charCodeAt(at - 1)) !== kindOf(folded.charCodeAt(at));

@@ -1,4 +1,4 @@
-import { ALL_FORMATS } from '@/lib/formats/format';
+import { CATEGORIES, CATEGORY_NAMES } from '@/lib/formats/format';
 
 import type { Catalog } from './catalog';
 import type { IndexedDocument } from './document';
@@ -7,27 +7,27 @@ import { KEPT_ORDERS, type KeptOrder, type SortPref } from './order';
 
 type Documents = readonly IndexedDocument[];
 
-const EXTENSIONS_IN_ORDER = [...ALL_FORMATS].sort();
+const CATEGORIES_BY_NAME = [...CATEGORIES].sort((a, b) => (CATEGORY_NAMES[a] < CATEGORY_NAMES[b] ? -1 : 1));
 
 /** Reverses the order, while documents that tie stay in order of name. */
-function falling(rising: Documents, key: KeptOrder): Documents {
+function descending(ascending: Documents, key: KeptOrder): Documents {
   const { field } = KEPT_ORDERS[key];
-  const result: IndexedDocument[] = new Array(rising.length);
+  const result: IndexedDocument[] = new Array(ascending.length);
   let filled = 0;
-  for (let end = rising.length; end > 0;) {
+  for (let end = ascending.length; end > 0;) {
     let start = end - 1;
-    const value = rising[start]![field];
-    while (start > 0 && rising[start - 1]![field] === value) start -= 1;
-    for (let at = start; at < end; at += 1) result[filled++] = rising[at]!;
+    const value = ascending[start]![field];
+    while (start > 0 && ascending[start - 1]![field] === value) start -= 1;
+    for (let at = start; at < end; at += 1) result[filled++] = ascending[at]!;
     end = start;
   }
   return result;
 }
 
 function byType(byName: Documents, sign: number): Documents {
-  const groups = Object.fromEntries(ALL_FORMATS.map((ext) => [ext, [] as IndexedDocument[]]));
-  for (let at = 0; at < byName.length; at += 1) groups[byName[at]!.ext]!.push(byName[at]!);
-  const inOrder = EXTENSIONS_IN_ORDER.map((ext) => groups[ext]!);
+  const groups = Object.fromEntries(CATEGORIES.map((category) => [category, [] as IndexedDocument[]]));
+  for (let at = 0; at < byName.length; at += 1) groups[byName[at]!.category]!.push(byName[at]!);
+  const inOrder = CATEGORIES_BY_NAME.map((category) => groups[category]!);
   return ([] as IndexedDocument[]).concat(...(sign > 0 ? inOrder : inOrder.reverse()));
 }
 
@@ -43,7 +43,7 @@ function byAccess(byName: Documents, userData: UserDataByPath, sign: number): Do
   return opened.concat(neverOpened);
 }
 
-/** Every listed document in the chosen order. `marks` matters only to the order by access. */
+/** Every listed document in the chosen order. `userData` matters only to the order by access. */
 export function sortedList(
   { orders }: Catalog,
   userData: UserDataByPath,
@@ -52,5 +52,5 @@ export function sortedList(
   const sign = direction === 'asc' ? 1 : -1;
   if (key === 'type') return byType(orders.name, sign);
   if (key === 'accessed') return byAccess(orders.name, userData, sign);
-  return sign > 0 ? orders[key] : falling(orders[key], key);
+  return sign > 0 ? orders[key] : descending(orders[key], key);
 }

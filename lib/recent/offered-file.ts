@@ -1,12 +1,14 @@
 import { isInside, nameOf } from '@/lib/files/paths';
 import { refused } from '@/lib/utils/errors';
 
-/** A file that the system picker or another app holds out. */
+/** A file that the system picker or another app offers. */
 export interface OfferedFile {
   uri: string;
   name: string | null;
   /** The URI can be read again after a restart. */
   isLasting: boolean;
+  /** For a picker that gives the time itself, because its URI can't be asked. */
+  modifiedAt?: number;
 }
 
 /** Changes when the original does. */
@@ -26,7 +28,7 @@ const STORAGE_PROVIDER =
   /^content:\/\/com\.android\.externalstorage\.documents\/(?:tree\/[^/]+\/)?document\/([^/]+)$/;
 
 /** Senders do not always escape a "%". */
-export const unescaped = (text: string) =>
+export const decodeUriLeniently = (text: string) =>
   text.replace(/(%[\da-f]{2})+/gi, (escapes) => {
     try {
       return decodeURIComponent(escapes);
@@ -51,7 +53,7 @@ function checkedSharedPath(path: string, { volumes }: SharedStorage): string | n
  */
 export function sharedPathOf(uri: string, storage: SharedStorage): string | null {
   if (/^file:/i.test(uri)) {
-    const path = unescaped(uri.replace(/^file:(\/\/(localhost)?)?/i, '')).replace(
+    const path = decodeUriLeniently(uri.replace(/^file:(\/\/(localhost)?)?/i, '')).replace(
       PRIMARY_ALIASES,
       storage.primaryVolume,
     );
@@ -63,10 +65,11 @@ export function sharedPathOf(uri: string, storage: SharedStorage): string | null
 
   const authority = /^content:\/\/([^/?#]+)/.exec(uri)?.[1];
   // A user's number may stand before the authority.
-  if (!authority || storage.isOwnProvider(unescaped(authority).replace(/^.*@/, ''))) throw notShared();
+  if (!authority || storage.isOwnProvider(decodeUriLeniently(authority).replace(/^.*@/, '')))
+    throw notShared();
 
   const [, volumeId, relative] =
-    /^([^:]+):(.+)$/.exec(unescaped(STORAGE_PROVIDER.exec(uri)?.[1] ?? '')) ?? [];
+    /^([^:]+):(.+)$/.exec(decodeUriLeniently(STORAGE_PROVIDER.exec(uri)?.[1] ?? '')) ?? [];
   const volume =
     volumeId === 'primary'
       ? storage.primaryVolume

@@ -1,5 +1,5 @@
 import { isDocumentName, type IndexedDocument } from '@/lib/catalog/document';
-import { indexFiles, type Library } from '@/lib/catalog/file-actions';
+import { indexFiles, indexMoves, type Library } from '@/lib/catalog/file-actions';
 import { covers } from '@/lib/catalog/scope';
 import { fileSource } from '@/lib/files/file-system';
 import { nameKey, safeName, safeOfferedName, uniqueToken } from '@/lib/files/names';
@@ -8,45 +8,51 @@ import { detectContent } from '@/lib/formats/detect';
 import { isFormat } from '@/lib/formats/format';
 import { refused, isKind } from '@/lib/utils/errors';
 
-import { sharedPathOf, unescaped, type OfferedFile, type SharedStorage } from './offered-file';
+import { findIdentical } from './identical';
+import { sharedPathOf, decodeUriLeniently, type OfferedFile, type SharedStorage } from './offered-file';
 import { readOriginalNote, writeOriginalNote, type DescribeOriginal } from './originals';
-import { firstTwin } from './twins';
 
 export interface Receiver extends Library {
   storage: SharedStorage;
   recentFolder: string;
   temporaryFolder: () => Promise<string>;
   describe: DescribeOriginal;
+  hasAccess: boolean;
+  /** The user chose the file in the picker. Otherwise another app sent it. */
+  isPicked: boolean;
 }
 
 /** Without a name from the sender, the URI's last part serves if it reads like a file's name. */
 function givenName({ uri, name }: OfferedFile): string {
-  const lastPart = nameOf(unescaped(uri.replace(/[?#].*/, '')));
+  const lastPart = nameOf(decodeUriLeniently(uri.replace(/[?#].*/, '')));
   return safeOfferedName(name ?? (isDocumentName(lastPart) ? lastPart : ''));
 }
 
 /** A listed file with the same bytes, and the same name if the sender gave one. */
-async function listedTwin({ index, files }: Receiver, { uri }: OfferedFile, copy: string, sizeBytes: number) {
+async function findListedCopy(
+  { index, files }: Receiver,
+  { uri }: OfferedFile,
+  copy: string,
+  sizeBytes: number,
+) {
   const name = nameKey(nameOf(copy));
   const isNamed = isDocumentName(name);
   const inUri = ({ path }: IndexedDocument) =>
-    Number(unescaped(uri).endsWith(`${nameOf(folderOf(path))}/${nameOf(path)}`));
+    Number(decodeUriLeniently(uri).endsWith(`${nameOf(folderOf(path))}/${nameOf(path)}`));
   const candidates = index.catalog.orders.size
     .filter((document) => document.sizeBytes === sizeBytes && (!isNamed || nameKey(document.name) === name))
     .sort((a, b) => inUri(b) - inUri(a));
-  return (await firstTwin(files, copy, candidates))?.path;
+  return (await findIdentical(files, copy, candidates))?.path;
 }
 
-async function earlierCopyOf({ index, files, recentFolder }: Receiver, uri: string, name: string) {
-  const copies = index.catalog.orders.name.filter(
-    (each) => each.name === name && isInside(each.path, recentFolder),
-  );
+async function earlierCopyOf({ index, files, recentFolder }: Receiver, uri: string) {
+  const copies = index.catalog.orders.name.filter(({ path }) => isInside(path, recentFolder));
   for (const { path } of copies) if ((await readOriginalNote(files, path))?.uri === uri) return path;
   return undefined;
 }
 
 /** Moves the temporary `copy` into Recent. What is no document stays where it is, for the viewer to explain. */
-async function keep(
+async function keepInRecent(
   receiver: Receiver,
   offered: OfferedFile,
   copy: string,
@@ -59,10 +65,16 @@ async function keep(
     if (!isFormat(content)) return copy;
     name = safeName(name, `.${content}`);
   }
-  const earlier = offered.isLasting ? await earlierCopyOf(receiver, offered.uri, name) : undefined;
-  const path = earlier ?? `${recentFolder}/${uniqueToken()}/${name}`;
-  await files.makeFolder(folderOf(path));
+  const earlier = offered.isLasting ? await earlierCopyOf(receiver, offered.uri) : undefined;
+  const folder = earlier ? folderOf(earlier) : `${recentFolder}/${uniqueToken()}`;
+  const path = `${folder}/${name}`;
+  await files.makeFolder(folder);
+  if (earlier && earlier !== path) {
+    await files.move(earlier, path);
+    await indexMoves(receiver, [{ from: earlier, to: path }]);
+  }
   await files.replace(copy, path);
+  if (offered.modifiedAt) await files.setModifiedTime(path, offered.modifiedAt);
   await indexFiles(receiver, [path]);
   return path;
 }
@@ -85,13 +97,23 @@ export async function receive(receiver: Receiver, offered: OfferedFile): Promise
       : refused("This file can't be opened. The app that holds it did not hand it over.", error);
   });
   const sizeBytes = (await files.stat(copy))?.sizeBytes ?? 0;
+  const modifiedAt = offered.modifiedAt ?? (await receiver.describe(offered.uri))?.modifiedAt ?? 0;
   const path =
-    (await listedTwin(receiver, offered, copy, sizeBytes)) ??
-    (await keep(receiver, offered, copy, sizeBytes));
+    (await findListedCopy(receiver, offered, copy, sizeBytes)) ??
+    (await keepInRecent(receiver, { ...offered, modifiedAt }, copy, sizeBytes));
 
   if (path !== copy) await files.removeFolder(folder);
-  if (offered.isLasting && isInside(path, receiver.recentFolder)) {
-    await writeOriginalNote(files, path, offered.uri, await receiver.describe(offered.uri));
+  if (
+    isInside(path, receiver.recentFolder) &&
+    (offered.isLasting || !(await readOriginalNote(files, path)))
+  ) {
+    const pickedAt = receiver.isPicked ? Date.now() : null;
+    await writeOriginalNote(files, path, {
+      uri: offered.isLasting ? offered.uri : undefined,
+      sizeBytes,
+      modifiedAt,
+      withoutAccess: receiver.hasAccess ? undefined : { sharedPath, pickedAt },
+    });
   }
   return path;
 }

@@ -2,8 +2,11 @@ import { MAX_RECENT_BYTES, MAX_RECENT_FILES } from '@/constants/library-limits';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import type { Library } from '@/lib/catalog/file-actions';
 import { folderOf, isInside } from '@/lib/files/paths';
+import { reportIfBug } from '@/lib/utils/errors';
 
-import { firstTwin } from './twins';
+import { findIdentical } from './identical';
+import type { OriginalStamp } from './offered-file';
+import { readOriginalNote, refreshCopy, type DescribeOriginal } from './originals';
 
 /** Each copy has a folder of its own, which goes with it. */
 export async function removeCopy({ index, files }: Library, path: string): Promise<void> {
@@ -11,27 +14,72 @@ export async function removeCopy({ index, files }: Library, path: string): Promi
   await index.apply({ deleted: [path] });
 }
 
-/** Once a scan lists the original, the copy's star and access time go to it and the copy is not needed. */
-async function yieldToOriginal(
-  library: Library,
-  copy: IndexedDocument,
-  recentFolder: string,
-): Promise<boolean> {
-  const { index, files } = library;
-  const candidates = index.catalog.orders.size.filter(
-    ({ sizeBytes, name, path }) =>
-      sizeBytes === copy.sizeBytes && name === copy.name && !isInside(path, recentFolder),
+interface Recent extends Library {
+  recentFolder: string;
+  describe: DescribeOriginal;
+}
+
+/** The system's providers give times in whole seconds. */
+const hasStamp = ({ sizeBytes, modifiedAt }: IndexedDocument, stamp: OriginalStamp) =>
+  sizeBytes === stamp.sizeBytes && Math.abs(modifiedAt - stamp.modifiedAt) < 1000;
+
+/** The listed file that `copy` was made from, even if that was renamed or edited before access was granted. */
+async function findOriginal({ index, files, recentFolder, describe }: Recent, copy: IndexedDocument) {
+  const shared = (isCandidate: (document: IndexedDocument) => boolean) =>
+    index.catalog.orders.name.filter((each) => isCandidate(each) && !isInside(each.path, recentFolder));
+  const sameSize = shared(({ sizeBytes }) => sizeBytes === copy.sizeBytes);
+  const unchanged = await findIdentical(
+    files,
+    copy.path,
+    sameSize.filter(({ name }) => name === copy.name),
   );
-  const original = await firstTwin(files, copy.path, candidates);
+  if (unchanged) return unchanged;
+
+  const note = await readOriginalNote(files, copy.path);
+  const current = note?.uri ? await describe(note.uri) : null;
+  // The picker's link outlives a rename or an edit, and tells the original's present size and time.
+  const linked = current ? shared((document) => hasStamp(document, current)) : [];
+  if (linked.length > 0) {
+    await refreshCopy({ index, files }, copy.path, describe).catch(reportIfBug);
+    const original = await findIdentical(files, copy.path, linked);
+    if (original) return original;
+  }
+
+  if (!note?.withoutAccess) return undefined;
+  const { sharedPath, pickedAt } = note.withoutAccess;
+  const timeGap = ({ modifiedAt }: IndexedDocument) => Math.abs(modifiedAt - note.modifiedAt);
+  const [atSamePath] = shared(({ path }) => path === sharedPath);
+  const found =
+    atSamePath ??
+    (await findIdentical(
+      files,
+      copy.path,
+      sameSize.sort((a, b) => timeGap(a) - timeGap(b)),
+    ));
+  if (found || pickedAt === null || !index.isComplete || current) return found;
+
+  // An editor that saves by replacing the file breaks the picker's link, and then only the name is left.
+  const edited = shared(
+    ({ name, modifiedAt, addedAt }) => name === copy.name && modifiedAt >= pickedAt && !addedAt,
+  );
+  return edited.length === 1 ? edited[0] : undefined;
+}
+
+/** Once a scan lists the original, the copy's user data goes to it and the copy is not needed. */
+async function replaceWithOriginal(recent: Recent, path: string): Promise<boolean> {
+  const { index } = recent;
+  if (index.scope.volumes.every((volume) => volume === recent.recentFolder)) return false;
+  const copy = index.byPath.get(path);
+  const original = copy && (await findOriginal(recent, copy));
   if (!original) return false;
-  await index.mergeUserData([{ from: copy.path, to: original.path }]);
-  await removeCopy(library, copy.path);
+  await index.mergeUserData([{ from: path, to: original.path }]);
+  await removeCopy(recent, path);
   return true;
 }
 
 /** Keeps Recent free of duplicates and within its limits. Copies that are `inUse` are left alone. */
-export async function tidyRecent(library: Library, recentFolder: string, inUse: (path: string) => boolean) {
-  const { index } = library;
+export async function tidyRecent(recent: Recent, inUse: (path: string) => boolean) {
+  const { index, recentFolder } = recent;
   const usedAt = ({ path, modifiedAt }: IndexedDocument) =>
     index.userData.get(path)?.accessedAt ?? modifiedAt;
   const copies = index.catalog.orders.name.filter(({ path }) => isInside(path, recentFolder));
@@ -40,12 +88,12 @@ export async function tidyRecent(library: Library, recentFolder: string, inUse: 
   let keptBytes = 0;
   for (const copy of copies.sort((a, b) => usedAt(b) - usedAt(a))) {
     const isFree = !inUse(copy.path);
-    if (isFree && (await yieldToOriginal(library, copy, recentFolder))) continue;
+    if (isFree && (await replaceWithOriginal(recent, copy.path))) continue;
     if (index.userData.get(copy.path)?.isFavorite) continue;
     const isOverLimit =
       keptFiles >= MAX_RECENT_FILES || (keptFiles > 0 && keptBytes + copy.sizeBytes > MAX_RECENT_BYTES);
     if (isFree && isOverLimit) {
-      await removeCopy(library, copy.path);
+      await removeCopy(recent, copy.path);
     } else {
       keptFiles += 1;
       keptBytes += copy.sizeBytes;

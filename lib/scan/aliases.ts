@@ -13,7 +13,7 @@ export class AliasFinder {
   /** Folders that were scanned before they turned out to be aliases. */
   readonly scannedAliases = new Set<string>();
   private readonly byListing = new Map<string, string[]>();
-  private readonly linkAnswers = new Map<string, Promise<boolean>>();
+  private readonly linkCounts = new Map<string, number>();
   private readonly files: FileSystem;
   private readonly volumes: readonly string[];
 
@@ -45,18 +45,21 @@ export class AliasFinder {
     return false;
   }
 
-  private isBehindLink(folder: string): Promise<boolean> {
-    let answer = this.linkAnswers.get(folder);
-    if (!answer) {
-      answer = this.ask(folder);
-      this.linkAnswers.set(folder, answer);
-    }
-    return answer;
+  /** Whether the folder's own name is a link. */
+  async isLink(folder: string): Promise<boolean> {
+    return (await this.countLinks(folder)) > (await this.countLinks(folderOf(folder)));
   }
 
-  private async ask(folder: string): Promise<boolean> {
-    if (!volumeOf(this.volumes, folder)) return false;
-    return (await this.isBehindLink(folderOf(folder))) || this.files.isLink(folder).catch(() => false);
+  private async isBehindLink(folder: string): Promise<boolean> {
+    return (
+      (await this.countLinks(folder)) > (await this.countLinks(volumeOf(this.volumes, folder) ?? folder))
+    );
+  }
+
+  private async countLinks(path: string): Promise<number> {
+    if (!this.linkCounts.has(path))
+      this.linkCounts.set(path, await this.files.countLinks(path).catch(() => 0));
+    return this.linkCounts.get(path)!;
   }
 
   private async haveSameTime(a: string, b: string): Promise<boolean> {

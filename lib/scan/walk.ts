@@ -65,7 +65,7 @@ export async function walk(options: WalkOptions): Promise<WalkResult> {
     // A missing child means that the folder's time was wrong.
     if (entries?.every((entry) => entry !== null)) return { entries, isListing: false };
     // Only a whole walk lists the folders that a link could lead to.
-    if (snapshot && !snapshot.has(path) && (await files.isLink(path))) {
+    if (snapshot && !snapshot.has(path) && (await aliasFinder.isLink(path))) {
       folderTimes.delete(path);
       return null;
     }

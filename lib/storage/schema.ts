@@ -15,15 +15,18 @@ export type StoredType<K extends keyof typeof STORED> = v.InferOutput<(typeof ST
 const paths = v.array(v.string());
 const fileFields = { path: v.string(), sizeBytes: v.number(), modifiedAt: v.number() };
 
+const sort = v.object({ key: v.picklist(SORT_KEYS), direction: v.picklist(['asc', 'desc']) });
+
 const settings = v.object({
   showHidden: v.fallback(v.boolean(), false),
-  sort: v.fallback(v.object({ key: v.picklist(SORT_KEYS), direction: v.picklist(['asc', 'desc']) }), {
-    key: 'modified',
-    direction: 'desc',
-  }),
+  sort: v.fallback(sort, { key: 'modified', direction: 'desc' }),
+  /** A sort chosen in Limited mode. */
+  recentSort: v.fallback(v.optional(sort), undefined),
   /** `denied` shows the gate. `limited` means that the user went on without all-files access. */
   permission: v.fallback(v.picklist(['granted', 'limited', 'denied']), 'denied'),
   excludedFolders: v.fallback(paths, []),
+  /** Whether the text of documents is indexed. */
+  searchInside: v.fallback(v.boolean(), true),
 });
 
 const scanHistory = v.object({
@@ -105,7 +108,16 @@ const textStyle = v.object({
   isMonospaced: v.boolean(),
 });
 
-const recentOriginal = v.object({ uri: v.string(), sizeBytes: v.number(), modifiedAt: v.number() });
+const recentOriginal = v.object({
+  /** Given only if it can be read again later. */
+  uri: v.optional(v.string()),
+  sizeBytes: v.number(),
+  modifiedAt: v.number(),
+  /** For a file received without all-files access, whose original a later scan may find. */
+  withoutAccess: v.optional(
+    v.object({ sharedPath: v.nullable(v.string()), pickedAt: v.nullable(v.number()) }),
+  ),
+});
 
 export const STORED = {
   settings: storedValue('settings', settings),

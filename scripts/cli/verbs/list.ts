@@ -2,17 +2,19 @@ import { parseArgs } from 'node:util';
 
 import { toFileEntry } from '@/lib/catalog/file-entry';
 import { SORT_KEYS, type SortPref } from '@/lib/catalog/order';
-import { search } from '@/lib/catalog/search';
+import { filterByName, search } from '@/lib/catalog/search';
 import { sortedList } from '@/lib/catalog/sorted-list';
-import { useSettings } from '@/stores/settings';
+import { groupBySource } from '@/lib/sources/sources';
+import { folders } from '@/platform/folders';
+import { currentSort, useSettings } from '@/stores/settings';
 
 import { startApp } from '../state';
 import { usageError } from '../verb';
 
-export const usage = `list --state DIR [--search TEXT] [--sort ${SORT_KEYS.join('|')}:asc|desc]`;
+export const usage = `list --state DIR [--search TEXT] [--sort ${SORT_KEYS.join('|')}:asc|desc] [--source ID]`;
 
-function parseSort(query: string): SortPref {
-  const [name, direction = 'asc'] = query.split(':');
+function parseSort(option: string): SortPref {
+  const [name, direction = 'asc'] = option.split(':');
   const key = SORT_KEYS.find((each) => each === name);
   if (!key || (direction !== 'asc' && direction !== 'desc')) throw usageError(usage);
   return { key, direction };
@@ -20,11 +22,17 @@ function parseSort(query: string): SortPref {
 
 export async function run(args: string[]): Promise<string> {
   const text = { type: 'string' } as const;
-  const { values } = parseArgs({ args, options: { state: text, search: text, sort: text } });
+  const { values } = parseArgs({ args, options: { state: text, search: text, sort: text, source: text } });
   if (!values.state) throw usageError(usage);
 
-  const { catalog, userData } = (await startApp(values.state)).index;
-  const sort = values.sort ? parseSort(values.sort) : useSettings.getState().sort;
-  const documents = search(sortedList(catalog, userData, sort), values.search ?? '');
+  const { catalog, userData, history } = (await startApp(values.state)).index;
+  const sort = values.sort ? parseSort(values.sort) : currentSort(useSettings.getState());
+  let documents = sortedList(catalog, userData, sort);
+  if (values.source !== undefined) {
+    const sources = groupBySource(documents, { primary: folders.primaryVolume(), mounted: history.mounted });
+    documents = sources.find(({ id }) => id === values.source?.toLowerCase())?.files ?? [];
+  }
+  // As on the screen, a search is by best match until a sort is chosen.
+  documents = (values.sort ? filterByName : search)(documents, values.search ?? '');
   return JSON.stringify(documents.map((document) => toFileEntry(document, userData)));
 }

@@ -5,7 +5,7 @@ import type { FileSystem } from '@/lib/files/file-system';
 const MAX_COMPARED = 5;
 
 /** The first candidate with the same bytes as the file at `path`. */
-export async function firstTwin(files: FileSystem, path: string, candidates: readonly IndexedDocument[]) {
+export async function findIdentical(files: FileSystem, path: string, candidates: readonly IndexedDocument[]) {
   if (candidates.length === 0) return undefined;
   const digest = await files.digest(path);
   for (const candidate of candidates.slice(0, MAX_COMPARED)) {

@@ -6,7 +6,7 @@ import { changedCatalog, EMPTY_CATALOG } from './catalog';
 import { toDocument } from './document';
 import { fold } from './fold';
 import { SORT_KEYS } from './order';
-import { highlight, search } from './search';
+import { filterByName, highlight, nameMatches, search } from './search';
 import { sortedList } from './sorted-list';
 
 const documentOf = (name, fields) =>
@@ -40,6 +40,16 @@ describe('search', () => {
     ["jo's", 'Jo’s notes.txt'],
     ['2026 report', 'Report_2026.pdf'],
     ['report pdf', 'Report.pdf'],
+    ['tax_2023', 'Tax Return 2023.pdf'],
+    ['tax-return', 'Tax Return 2023.pdf'],
+    ['tax-', 'Tax Return 2023.pdf'],
+    ['taxreturn', 'Tax Return 2023.pdf'],
+    ['TaxReturn2023.pdf', 'Tax Return 2023.pdf'],
+    ['tax.return', 'Tax Return 2023.pdf'],
+    ['2023 taxret', 'my.tax.return - 2023.pdf'],
+    ['tax return', 'TaxReturn2023.pdf'],
+    ['20260312', 'Scan 2026-03-12.pdf'],
+    ['_', 'a_b.pdf'],
     ['(1) 100%', 'Sale 100% (1).pdf'],
   ])('"%s" finds %s', (query, name) => {
     expect(found([name, 'zzz.ppt'], query)).toEqual([name]);
@@ -67,6 +77,21 @@ describe('search', () => {
     ]);
   });
 
+  test('names that hold the text as typed come before those with other separators', () => {
+    const names = ['2026-12-03.pdf', 'Minutes 2026-03-12.pdf'];
+    expect(found(names, '2026-03-12')).toEqual([...names].reverse());
+  });
+
+  test('words run together match only from the start of a word', () => {
+    expect(found(['Tax Return.pdf'], 'xret')).toEqual([]);
+  });
+
+  test('filtering keeps the given order, whatever the rank', () => {
+    const names = ['Syntax.pdf', 'other.pdf', 'My t-ax.pdf', 'Tax.pdf', 'Taxes.pdf'];
+    const documents = names.map((name) => documentOf(name));
+    expect(namesOf(filterByName(documents, 'tax', 3))).toEqual(['Syntax.pdf', 'My t-ax.pdf', 'Tax.pdf']);
+  });
+
   test('highlights the original characters', () => {
     const marked = (name, query) =>
       highlight(name, query)
@@ -75,10 +100,12 @@ describe('search', () => {
     expect(marked('Re\u0301sume\u0301 Straße.pdf', 'strass resume')).toBe(
       '[Re\u0301sume\u0301] [Straß]e.pdf',
     );
+    expect(marked('Tax Return 2023.pdf', 'tax_2023')).toBe('[Tax] Return [2023].pdf');
+    expect(marked('Old Tax Return.pdf', 'taxret')).toBe('Old [Tax Ret]urn.pdf');
     expect(marked('📎 Airplane plan.pdf', 'plan')).toBe('📎 Airplane [plan].pdf');
   });
 
-  test('its shortcuts find exactly the names that hold every word', () => {
+  test('its shortcuts miss no name that holds every word, and add only names with other separators', () => {
     const text = fc.string({ unit: fc.constantFrom(...'abAé ß1-я报📎'), maxLength: 6 });
     fc.assert(
       fc.property(fc.array(text), text, (stems, query) => {
@@ -88,7 +115,12 @@ describe('search', () => {
             .split(' ')
             .every((word) => fold(name).includes(word)),
         );
-        expect(found(names, query).sort()).toEqual(plainly.sort());
+        const results = found(names, query);
+        expect(results.slice(0, plainly.length).sort()).toEqual(plainly.sort());
+        expect([...results].sort()).toEqual(names.filter((name) => nameMatches(name, query)).sort());
+        for (const name of results)
+          for (const word of fold(query).split(/[ -]/))
+            expect(fold(name).replace(/[ -]/g, '')).toContain(word);
       }),
       { seed: 1, numRuns: 500 },
     );
@@ -96,7 +128,7 @@ describe('search', () => {
 });
 
 test('a limited search gives the start of the full result', () => {
-  const text = fc.string({ unit: fc.constantFrom(...'ab 1я'), maxLength: 4 });
+  const text = fc.string({ unit: fc.constantFrom(...'ab 1я-'), maxLength: 4 });
   fc.assert(
     fc.property(
       fc.array(text, { size: 'large' }),
@@ -127,8 +159,14 @@ describe('sorting', () => {
     const documents = [documentOf('c.pdf'), documentOf('big.doc', { sizeBytes: 9 }), documentOf('a.pdf')];
     expect(await sorted(documents, 'size', 'asc')).toEqual(['a.pdf', 'c.pdf', 'big.doc']);
     expect(await sorted(documents, 'size', 'desc')).toEqual(['big.doc', 'a.pdf', 'c.pdf']);
-    expect(await sorted(documents, 'type', 'asc')).toEqual(['big.doc', 'a.pdf', 'c.pdf']);
-    expect(await sorted(documents, 'type', 'desc')).toEqual(['a.pdf', 'c.pdf', 'big.doc']);
+    expect(await sorted(documents, 'type', 'asc')).toEqual(['a.pdf', 'c.pdf', 'big.doc']);
+    expect(await sorted(documents, 'type', 'desc')).toEqual(['big.doc', 'a.pdf', 'c.pdf']);
+  });
+
+  test("types follow the five folders' names, with old and new formats together", async () => {
+    const names = 'a.xlsx b.xls c.xlsx a.pdf a.pptx b.ppt a.txt a.docx b.doc c.docx'.split(' ');
+    const documents = [...names].reverse().map((name) => documentOf(name));
+    expect(await sorted(documents, 'type', 'asc')).toEqual(names);
   });
 
   test('files never opened come last in both directions', async () => {
