@@ -8,7 +8,9 @@ import { findRow, listedNames, renderApp, routes } from './render-app';
 
 const DOCUMENT_LIBRARIES = [
   'pdf-lib',
-  '@cantoo/pdf-lib',
+  'fontkit',
+  'htmlparser2',
+  'papaparse',
   'react-native-pdf',
   'fflate',
   'encoding-detector',

@@ -13,7 +13,7 @@ export class Pacer {
     this.signal = signal;
   }
 
-  /** For tight loops, where awaiting on every turn costs too much: `if (pacer.due) await pacer.breathe()`. */
+  /** For tight loops, where awaiting on every turn costs too much: `if (pacer.due) await pacer.yieldIfDue()`. */
   get due(): boolean {
     return this.signal?.aborted || Date.now() - this.stretchStart >= STRETCH_MS;
   }
