@@ -127,7 +127,7 @@ export class OfficePackage {
     }
   }
 
-  /** Null if the part is absent or damaged, or of a kind that a phone can't draw (EMF, WMF, TIFF). */
+  /** Null if the part is absent or damaged, or of a kind that can't be drawn, such as TIFF. */
   picture(part: string): Picture | null {
     try {
       return pictureFrom(this.bytes(part));

@@ -10,18 +10,34 @@ const SIGNATURES = {
   'image/webp': [0x52, 0x49, 0x46, 0x46],
 } as const;
 
-/** A picture inside a document, of a kind that a phone can draw. */
+/** WMF with and without its placeable header, then gzip, as in EMZ and WMZ. */
+const METAFILE_SIGNATURES = [
+  [0xd7, 0xcd, 0xc6, 0x9a],
+  [0x01, 0x00, 0x09, 0x00],
+  [0x02, 0x00, 0x09, 0x00],
+  [0x1f, 0x8b, 0x08],
+];
+const METAFILE = 'image/x-metafile';
+
+/** A picture inside a document. A metafile is EMF or WMF, plain or compressed, for `readMetafile`. */
 export interface Picture {
-  mimeType: keyof typeof SIGNATURES;
+  mimeType: keyof typeof SIGNATURES | typeof METAFILE;
   bytes: Uint8Array;
 }
 
+export const isMetafile = ({ mimeType }: Picture) => mimeType === METAFILE;
+
+export const isEmf = (bytes: Uint8Array) =>
+  startsWith(bytes, [1, 0, 0, 0]) && startsWith(bytes.subarray(40), [0x20, 0x45, 0x4d, 0x46]);
+
 /** Goes by content, because documents often give their pictures the wrong extension. */
 export function pictureFrom(bytes: Uint8Array): Picture | null {
-  const types = Object.keys(SIGNATURES) as Picture['mimeType'][];
+  const types = Object.keys(SIGNATURES) as (keyof typeof SIGNATURES)[];
   const mimeType = types.find((type) => startsWith(bytes, SIGNATURES[type]));
-  return mimeType ? { mimeType, bytes } : null;
+  if (mimeType) return { mimeType, bytes };
+  const hasRecords = isEmf(bytes) || METAFILE_SIGNATURES.some((signature) => startsWith(bytes, signature));
+  return hasRecords ? { mimeType: METAFILE, bytes } : null;
 }
 
-/** The `uri` for an Image. */
+/** The `uri` for an Image, which can't show a metafile. */
 export const pictureUri = ({ mimeType, bytes }: Picture) => `data:${mimeType};base64,${toBase64(bytes)}`;

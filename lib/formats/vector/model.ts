@@ -13,6 +13,9 @@ export interface Box {
   height: number;
 }
 
+/** As in SVG and PDF: x becomes ax + cy + e, and y becomes bx + dy + f. */
+export type Matrix = readonly [number, number, number, number, number, number];
+
 export interface Stroke {
   color: Color;
   width: number;
@@ -38,6 +41,8 @@ export interface VectorText {
   /** The part of the line that is at x: its left end, middle or right end. */
   anchor: 'start' | 'middle' | 'end';
   rotation: number;
+  /** The length that the line must have, whichever font draws it. */
+  width?: number;
   size: number;
   family: FontFamily;
   bold: boolean;
@@ -49,9 +54,11 @@ export interface VectorText {
 export interface VectorImage extends Box {
   kind: 'image';
   picture: Picture;
+  /** Applied to the box, for a picture that is turned or mirrored. */
+  matrix?: Matrix;
 }
 
-/** Items that show only inside a path. Groups are not nested. */
+/** Items that show only inside a path, by the even-odd rule. Groups nest two deep at most. */
 export interface ClipGroup {
   kind: 'clip';
   data: string;
