@@ -25,8 +25,9 @@ const OTHER_CONTENT = {
   unknown: 'Its content does not match its name. It may be damaged.',
 };
 
-/** For a reader that finds out only past the first bytes. */
+/** For readers that find out only past the first bytes. */
 export const obsoleteFile = () => new CannotOpenError(OTHER_CONTENT.obsolete);
+export const webPage = () => new CannotOpenError(OTHER_CONTENT.html);
 
 /** What a file's first bytes say that it is. */
 export type Content = Format | keyof typeof OTHER_CONTENT;

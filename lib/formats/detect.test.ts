@@ -50,7 +50,7 @@ test.each([
   ['really excel.docx', contentFor('a.xlsx'), /an Excel file/],
   ['photo.pdf', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0]), /picture/],
   ['archive.pptx', zipBytes(['holiday.jpg']), /ZIP archive/],
-  ['letter.doc', '{\\rtf1\\ansi Hello}', /Rich Text/],
+  ['letter.docx', '{\\rtf1\\ansi Hello}', /Rich Text/],
   ['locked.xlsx', compoundBytes(['EncryptionInfo', 'EncryptedPackage']), /^It is password-protected/],
   ['42', Buffer.alloc(64), /not a PDF, Word/],
 ])('%s is refused with its cause', async (name, content, cause) => {

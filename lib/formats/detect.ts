@@ -69,6 +69,11 @@ export async function detectContent(source: ByteSource, extension: string): Prom
   const signed = SIGNATURES.find(([signature]) => signature.test(head))?.[1];
   // Mail and print systems put a header before a PDF's own. In a text file the same letters are just text.
   if (signed !== 'image' && extension !== 'txt' && /%PDF-\d/.test(head)) return 'pdf';
+  if ((extension === 'doc' || extension === 'xls') && (!signed || signed === 'html' || signed === 'rtf')) {
+    const { detectExport } = await import('./exports/detect-export');
+    const exported = await detectExport(source, extension);
+    if (exported) return exported;
+  }
   if (signed) return signed;
   if (/^(\xef\xbb\xbf)?\s*<\?xml/.test(head)) return 'xml';
   return /^(\xff\xfe|\xfe\xff)/.test(head) || !head.includes('\0') ? 'txt' : 'unknown';
