@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { FileName } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { PASSWORD_TRIES } from '@/constants/pdf-view-limits';
+import { PasswordError } from '@/lib/pdf/password-error';
 import { CannotOpenError } from '@/lib/utils/errors';
 
 interface PasswordPromptProps {
@@ -30,7 +31,9 @@ export function PasswordPrompt({ name, onTry, onFailure, onCancel }: PasswordPro
     onTry(password).then((isRight) => {
       if (isRight) return;
       if (triesLeft === 1)
-        return onFailure(new CannotOpenError(`The password was wrong ${PASSWORD_TRIES} times.`));
+        return onFailure(
+          new CannotOpenError(`The password was wrong ${PASSWORD_TRIES} times.`, new PasswordError('wrong')),
+        );
       setTriesLeft(triesLeft - 1);
       setPassword('');
       setIsChecking(false);

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { isKind } from '@/lib/utils/errors';
 import { Pacer, type Work } from '@/lib/utils/pacer';
 import { fileSystem } from '@/platform/file-system';
+import { recordOpened } from '@/stores/library';
 
 /**
  * Reads a file whole and turns it into a model. Leaving the screen cancels the work.
@@ -26,7 +27,11 @@ export function useDocumentModel<Model>(
       .readAll(path)
       .then((bytes) => readBytes(bytes, { pacer: new Pacer(signal), onProgress }))
       .then(
-        (model) => signal.aborted || setState({ path, model }),
+        (model) => {
+          if (signal.aborted) return;
+          setState({ path, model });
+          void recordOpened(path);
+        },
         (error: unknown) => signal.aborted || isKind(error, 'cancelled') || fail(error),
       );
     return () => controller.abort();

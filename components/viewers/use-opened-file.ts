@@ -4,10 +4,11 @@ import { fileSource } from '@/lib/files/file-system';
 import { nameOf } from '@/lib/files/paths';
 import { formatToOpen } from '@/lib/formats/detect';
 import type { Format } from '@/lib/formats/format';
+import { PasswordError } from '@/lib/pdf/password-error';
 import { isKind, missingFile } from '@/lib/utils/errors';
 import { fileSystem } from '@/platform/file-system';
 import { holdFile, releaseFile } from '@/services/recent';
-import { forgetIfGone, recordOpened, useLibrary } from '@/stores/library';
+import { forgetIfGone, library, recordOpenFailure, useLibrary } from '@/stores/library';
 
 interface OpenedFile {
   format: Format;
@@ -20,11 +21,12 @@ async function inspect(path: string): Promise<OpenedFile> {
   const found = await fileSystem.stat(path);
   if (!found || found.isFolder) throw missingFile();
   const format = await formatToOpen(fileSource(fileSystem, path, found.sizeBytes), nameOf(path));
-  void recordOpened(path);
+  // A viewer starts from the stored reading position.
+  await library();
   return { format, sizeBytes: found.sizeBytes, modifiedAt: found.modifiedAt };
 }
 
-/** Finds out what a file really is and records the access. It looks again if the file is replaced meanwhile. */
+/** Finds out what a file really is, and records a failure to open it. It looks again if the file is replaced meanwhile. */
 export function useOpenedFile(path: string) {
   const [state, setState] = useState<{ file?: OpenedFile; failure?: unknown }>({});
   const indexedAt = useLibrary((library) => library.userData.get(path)?.modifiedAt);
@@ -41,8 +43,12 @@ export function useOpenedFile(path: string) {
   useEffect(() => () => releaseFile(path), [path]);
 
   useEffect(() => {
-    if (isKind(state.failure, 'missing')) void forgetIfGone(path);
-  }, [path, state.failure]);
+    const { failure } = state;
+    if (isKind(failure, 'missing')) void forgetIfGone(path);
+    // A mistyped password is no fault of the file's.
+    else if (failure && !((failure as Error).cause instanceof PasswordError))
+      void recordOpenFailure(path, failure);
+  }, [path, state]);
 
   return { ...state, fail: (failure: unknown) => setState((now) => ({ file: now.file, failure })) };
 }

@@ -14,7 +14,7 @@ import { PasswordError } from '@/lib/pdf/password-error';
 import { PdfReader } from '@/platform/pdf-reader/reader';
 import type { PdfReaderHandle } from '@/platform/pdf-reader/types';
 import { share } from '@/services/open-file';
-import { recordPageCount } from '@/stores/library';
+import { recordOpened, recordPageCount } from '@/stores/library';
 
 import { Opening } from '../opening';
 import type { ViewerProps } from '../viewer-props';
@@ -51,6 +51,7 @@ function PdfFromPage({ path, name, firstPage, onFailure }: ViewerProps & { first
     attempt.settle?.(true);
     setIsLocked(false);
     setPageCount(count);
+    void recordOpened(path);
     void recordPageCount(path, count);
   }
 

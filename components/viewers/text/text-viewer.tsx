@@ -11,6 +11,7 @@ import type { Encoding } from '@/lib/formats/text/encodings';
 import { TextFile } from '@/lib/formats/text/text-file';
 import { clamp } from '@/lib/utils/clamp';
 import { fileSystem } from '@/platform/file-system';
+import { recordOpened } from '@/stores/library';
 import { loadTextStyle, useTextStyle } from '@/stores/text-style';
 
 import { Opening } from '../opening';
@@ -33,6 +34,8 @@ export default function TextViewer({ path, sizeBytes, onFailure }: ViewerProps) 
     [path, sizeBytes, chosenEncoding],
   );
   const { loaded, readMore } = usePassages(file, start, onFailure);
+  const isShown = loaded !== null;
+  useEffect(() => void (isShown && recordOpened(path)), [isShown, path]);
   if (!loaded) return <Opening />;
   if (loaded.passages.length === 0 && start === 0) {
     return <EmptyState icon="notes" title="No text" message="This file is empty." />;

@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import * as v from 'valibot';
+
+import { useRouteParam } from '@/hooks/use-route-param';
+import type { Place } from '@/lib/extract/passage';
+import type { SearchRequest } from '@/lib/find/search-document';
+
+const placeParam = v.fallback(
+  v.optional(v.pipe(v.string(), v.parseJson(), v.looseObject({ kind: v.string() }))),
+  undefined,
+);
+
+/** The place and the words that `openFile` was given. */
+export function useSearchResult() {
+  const [place, query] = [useRouteParam('place'), useRouteParam('query')];
+  const [result] = useState(() => {
+    const from = v.parse(placeParam, place) as Place | undefined;
+    const request: SearchRequest | undefined = query ? { query, from, isIndexResult: true } : undefined;
+    return { place: from, request };
+  });
+  return result;
+}
