@@ -4,6 +4,8 @@ export const palette = {
   /** Borders and shadows. White text on it has too little contrast, so fills and text use `blueDeep`. */
   blue: '#007AFF',
   blueDeep: '#0056CC',
+  /** Behind a chosen row. */
+  bluePale: '#E8F1FF',
   purple: '#5856D6',
   cyan: '#00C7FF',
   orange: '#FF9500',

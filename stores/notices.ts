@@ -17,6 +17,11 @@ const show = (notice: Omit<Notice, 'id'>) => useNotices.setState({ notice: { ...
 export const showNotice = (message: string, action?: Notice['action']) =>
   show({ message, isError: false, action });
 
+/** Tells what was just done, and offers to take it back. */
+export function showUndo(message: string, undo: () => unknown): void {
+  showNotice(message, { label: 'Undo', onPress: () => void Promise.resolve().then(undo).catch(showError) });
+}
+
 export function showError(error: unknown): void {
   if (!isKind(error, 'cancelled')) show({ message: messageOf(error), isError: true });
 }

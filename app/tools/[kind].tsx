@@ -19,7 +19,9 @@ const ToolFlow = lazyComponent(
 export default function ToolRoute() {
   const kind = useRouteParam('kind');
   const path = useRouteParam('path');
+  const paths = useRouteParam('paths');
   const jobId = useRouteParam('job');
   if (!isJobKind(kind)) return <Redirect href="/tools" />;
-  return <ToolFlow key={kind} kind={kind} firstPath={path} firstJobId={jobId} />;
+  const firstPaths = paths ? (JSON.parse(paths) as string[]) : path ? [path] : [];
+  return <ToolFlow key={kind} kind={kind} firstPaths={firstPaths} firstJobId={jobId} />;
 }

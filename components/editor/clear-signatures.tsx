@@ -25,7 +25,7 @@ export function ClearSignatures() {
       <Label>Signatures</Label>
       <Caption size="md" maxFontSizeMultiplier={1.6}>
         {count === 0
-          ? 'None is saved.'
+          ? 'You have no saved signatures.'
           : `${count} of ${MAX_SAVED_SIGNATURES} saved, where only this app can read them.`}
       </Caption>
       <Button

@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Pressable } from '@/components/ui/pressable';
 import { Label } from '@/components/ui/text';
 import { border, corner, palette, space, TOUCH_TARGET } from '@/constants/theme';
 

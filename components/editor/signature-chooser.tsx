@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { Image, Pressable, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
+import { Pressable } from '@/components/ui/pressable';
 import { Body } from '@/components/ui/text';
 import { border, corner, palette, space } from '@/constants/theme';
 import { strokesOfPath } from '@/lib/editor-state/strokes';
@@ -36,7 +37,9 @@ export function SignatureChooser({ onChoose, onDrawNew, onClose }: SignatureChoo
         </>
       }
     >
-      <Body size="md">{signatures.length > 0 ? 'Tap one to place it on the page.' : 'None is saved.'}</Body>
+      <Body size="md">
+        {signatures.length > 0 ? 'Tap one to place it on the page.' : 'You have no saved signatures yet.'}
+      </Body>
       {signatures.map((signature, index) => (
         <View key={signature.id} style={styles.row}>
           <Pressable

@@ -12,7 +12,7 @@ import { ALL_FORMATS, CATEGORY_NAMES, FORMATS, type Category } from '@/lib/forma
 import { pickDocuments } from '@/platform/pickers';
 import { showError } from '@/stores/notices';
 
-import { Row } from './row';
+import { CANNOT_OPEN, Row } from './row';
 import { Rows } from './rows';
 import { SearchBar } from './search-bar';
 import { useDocuments } from './use-documents';
@@ -81,7 +81,7 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
                 file={item}
                 type={category}
                 query={query}
-                cannotOpen={problemOf(item) !== null}
+                badge={problemOf(item) ? CANNOT_OPEN : undefined}
                 onPress={() => tap(item.path)}
               >
                 {multiple && (

@@ -7,42 +7,38 @@ import { MenuItem } from '@/components/ui/menu-item';
 import { palette } from '@/constants/theme';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { folderOf, nameOf } from '@/lib/files/paths';
-import { shareFile } from '@/platform/share';
-import { isVolumeRoot } from '@/services/locations';
-import { deleteFile, isRecentCopy, setFavorite } from '@/stores/library';
-import { showError, showNotice } from '@/stores/notices';
-import { setFolderExcluded } from '@/stores/scan';
+import { folderLabel, isVolumeRoot } from '@/services/locations';
+import { share } from '@/services/open-file';
+import { deleteFile, isRecentCopy } from '@/stores/library';
+import { showError } from '@/stores/notices';
 
 import { DetailsDialog } from './details-dialog';
-import { useIsFavorite } from './file-row';
+import { excludeFolder } from './exclusion';
+import { toggleFavorite, useIsFavorite } from './favorites';
 import { RenameDialog } from './rename-dialog';
 
-interface FileMenuProps {
+export interface FileMenuProps {
   document: IndexedDocument;
+  /** Given in a list, where the menu also offers to choose several files and to exclude the folder. */
+  list?: { isFavorites: boolean; onChoose: () => void };
+  onRenamed?: (newPath: string) => void;
+  onDeleted?: () => void;
   onClose: () => void;
 }
 
-function exclude(folder: string): Promise<void> {
-  const undo = () => setFolderExcluded(folder, false).catch(showError);
-  showNotice(`“${nameOf(folder)}” is left out of the lists. Settings can bring it back.`, {
-    label: 'Undo',
-    onPress: undo,
-  });
-  return setFolderExcluded(folder, true);
-}
-
-/** What a long press on a row offers, and the dialogs that follow from it. */
-export function FileMenu({ document, onClose }: FileMenuProps) {
+/** What can be done with one file, and the dialogs that follow from it. */
+export function FileMenu({ document, list, onRenamed, onDeleted, onClose }: FileMenuProps) {
   const [step, setStep] = useState<'menu' | 'rename' | 'delete' | 'details'>('menu');
   const { path, name } = document;
+  const folder = folderOf(path);
   const isFavorite = useIsFavorite(path);
   const isCopy = isRecentCopy(path);
-  const closeAnd = (action: () => Promise<void>) => () => {
+  const closeAnd = (action: () => unknown) => () => {
     onClose();
-    action().catch(showError);
+    action();
   };
 
-  if (step === 'rename') return <RenameDialog document={document} onClose={onClose} />;
+  if (step === 'rename') return <RenameDialog document={document} onRenamed={onRenamed} onClose={onClose} />;
   if (step === 'details') return <DetailsDialog document={document} onClose={onClose} />;
   if (step === 'delete') {
     return (
@@ -53,30 +49,32 @@ export function FileMenu({ document, onClose }: FileMenuProps) {
         message={
           isCopy
             ? "Only this app's copy goes. The original is not touched."
-            : "It is deleted from storage. This can't be undone."
+            : `It will be deleted from ${folderLabel(folder)}. This can't be undone.`
         }
         confirmLabel={isCopy ? 'Remove' : 'Delete'}
         onCancel={onClose}
-        onConfirm={closeAnd(() => deleteFile(path))}
+        onConfirm={closeAnd(() => deleteFile(path).then(onDeleted, showError))}
       />
     );
   }
   return (
     <Dialog title={name} titleIsName onDismiss={onClose}>
       <View>
-        <MenuItem icon="share" label="Share" onPress={closeAnd(() => shareFile(path))} />
+        <MenuItem icon="share" label="Share" onPress={closeAnd(() => share(path))} />
         <MenuItem
           icon={isFavorite ? 'star' : 'star-border'}
           label={isFavorite ? 'Remove favorite' : 'Favorite'}
-          onPress={closeAnd(() => setFavorite(path, !isFavorite))}
+          onPress={closeAnd(() => toggleFavorite(path, { offersUndo: list?.isFavorites }))}
         />
         {!isCopy && <MenuItem icon="edit" label="Rename" onPress={() => setStep('rename')} />}
+        {list && <MenuItem icon="checklist" label="Choose several" onPress={closeAnd(list.onChoose)} />}
         <MenuItem icon="info-outline" label="Details" onPress={() => setStep('details')} />
-        {!isCopy && !isVolumeRoot(folderOf(path)) && (
+        {list && !isCopy && !isVolumeRoot(folder) && (
           <MenuItem
             icon="folder-off"
             label="Exclude this folder"
-            onPress={closeAnd(() => exclude(folderOf(path)))}
+            note={nameOf(folder)}
+            onPress={closeAnd(() => excludeFolder(folder))}
           />
         )}
         <MenuItem

@@ -5,19 +5,17 @@ import { palette } from '@/constants/theme';
 import { problemOf, type IndexedDocument } from '@/lib/catalog/document';
 import { tick } from '@/platform/haptics';
 import { openFile } from '@/services/open-file';
-import { setFavorite, useLibrary } from '@/stores/library';
+import { setFavorite } from '@/stores/library';
 import { showError } from '@/stores/notices';
 
-import { Row } from './row';
+import { useIsFavorite } from './favorites';
+import { CANNOT_OPEN, Row } from './row';
 
 interface FileRowProps {
   document: IndexedDocument;
   query: string;
   onMenu: (document: IndexedDocument) => void;
 }
-
-export const useIsFavorite = (path: string) =>
-  useLibrary(({ userData }) => userData.get(path)?.isFavorite ?? false);
 
 export const FileRow = memo(function FileRow({ document, query, onMenu }: FileRowProps) {
   const { path, name, category } = document;
@@ -27,7 +25,7 @@ export const FileRow = memo(function FileRow({ document, query, onMenu }: FileRo
       file={document}
       type={category}
       query={query}
-      cannotOpen={problemOf(document) !== null}
+      badge={problemOf(document) ? CANNOT_OPEN : undefined}
       onPress={() => openFile(path)}
       onLongPress={() => {
         tick();

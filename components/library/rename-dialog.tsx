@@ -8,7 +8,13 @@ import { stemOf } from '@/lib/files/paths';
 import { messageOf } from '@/lib/utils/errors';
 import { renameFile } from '@/stores/library';
 
-export function RenameDialog({ document, onClose }: { document: IndexedDocument; onClose: () => void }) {
+interface RenameDialogProps {
+  document: IndexedDocument;
+  onRenamed?: (newPath: string) => void;
+  onClose: () => void;
+}
+
+export function RenameDialog({ document, onRenamed, onClose }: RenameDialogProps) {
   const { path, name } = document;
   const [typed, setTyped] = useState(stemOf(name));
   const [error, setError] = useState<string | null>(null);
@@ -22,10 +28,16 @@ export function RenameDialog({ document, onClose }: { document: IndexedDocument;
   const rename = () => {
     if (isRenaming) return;
     setIsRenaming(true);
-    renameFile(path, typed).then(onClose, (failure: unknown) => {
-      setError(messageOf(failure));
-      setIsRenaming(false);
-    });
+    renameFile(path, typed).then(
+      (newPath) => {
+        onClose();
+        if (newPath !== path) onRenamed?.(newPath);
+      },
+      (failure: unknown) => {
+        setError(messageOf(failure));
+        setIsRenaming(false);
+      },
+    );
   };
 
   return (
@@ -39,7 +51,7 @@ export function RenameDialog({ document, onClose }: { document: IndexedDocument;
     >
       <TextField
         label="New name"
-        hint={`The ending ${name.slice(stemOf(name).length)} is kept.`}
+        hint={`No need to type “${name.slice(stemOf(name).length)}”.`}
         error={error}
         value={typed}
         onChangeText={type}

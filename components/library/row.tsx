@@ -1,68 +1,124 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { PixelRatio, Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
-import { Caption, FileName } from '@/components/ui/text';
-import { border, palette, space } from '@/constants/theme';
+import { Pressable } from '@/components/ui/pressable';
+import { Icon } from '@/components/ui/icon';
+import { Body, Caption, FileName, nameCapacity } from '@/components/ui/text';
+import { border, palette, space, TOUCH_TARGET } from '@/constants/theme';
 import type { FoundFile } from '@/lib/catalog/document';
-import { highlight } from '@/lib/catalog/search';
+import { highlight, type NamePart } from '@/lib/catalog/search';
 import { nameOf } from '@/lib/files/paths';
+import { cutMiddle } from '@/lib/utils/cut-middle';
 import { formatDay, formatSize } from '@/lib/utils/format';
 import { locationLabel } from '@/services/locations';
 
+import { Highlighted } from './highlighted';
 import { TypeTile } from './type-tile';
 
+const TILE_SIZE = 40;
+const TILE_COLUMN = space.md + TILE_SIZE + space.md - space.xs;
+/** From this width, a chat's "DOC-20260312-WA0007.pdf" fits on one line at the larger size. */
+const WIDTH_FOR_LARGE_NAMES = 410;
 /** Past this text size a name needs a third line to be told from others. */
 const LARGE_TEXT = 1.25;
+const TEXT_GROWTH = 1.6;
+
+const matchedLength = (parts: NamePart[]) =>
+  parts.reduce((length, { text, isMatch }) => length + (isMatch ? text.length : 0), 0);
+
+function RowName({ name, query }: { name: string; query: string }) {
+  const { width, fontScale } = useWindowDimensions();
+  const size = width < WIDTH_FOR_LARGE_NAMES ? 'md' : 'lg';
+  const room = width - TILE_COLUMN - 2 * TOUCH_TARGET;
+  const cutName = cutMiddle(name, nameCapacity(room, fontScale > LARGE_TEXT ? 3 : 2, size));
+  const whole = highlight(name, query);
+  const cut = cutName === name ? whole : highlight(cutName, query);
+  return (
+    <FileName testID="file-name" size={size} numberOfLines={0}>
+      {/* A name is not cut where that would hide why it was found. */}
+      <Highlighted parts={matchedLength(cut) < matchedLength(whole) ? whole : cut} />
+    </FileName>
+  );
+}
 
 interface RowProps {
   file: FoundFile;
   type: ComponentProps<typeof TypeTile>['type'];
-  /** The search text, whose matches are highlighted. */
-  query: string;
-  cannotOpen?: boolean;
+  /** The search text, whose matches in the name are highlighted. */
+  query?: string;
+  /** A line under the name: the document's title, or the words around a match. */
+  excerpt?: NamePart[];
+  /** Size, day and location by default. */
+  facts?: string[];
+  badge?: ComponentProps<typeof Badge>;
+  /** Given for a row that is a checkbox. */
+  isChosen?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
-  /** A control at the end of the row. */
+  /** A shortcut for fingers. Screen readers and keyboards need another way to do the same. */
+  onPressTile?: () => void;
+  /** Controls at the end of the row. */
   children?: ReactNode;
 }
 
+export const CANNOT_OPEN = { label: "Can't open" };
+
 /** How a file looks in any list. */
-export function Row({ file, type, query, cannotOpen, onPress, onLongPress, children }: RowProps) {
-  const name = nameOf(file.path);
-  const facts = [formatSize(file.sizeBytes), formatDay(file.modifiedAt), locationLabel(file.path)];
+export function Row(props: RowProps) {
+  const { file, type, query = '', excerpt, badge, isChosen, onPress, onLongPress, onPressTile } = props;
+  const { path } = file;
+  const name = nameOf(path);
+  const facts = props.facts ?? [formatSize(file.sizeBytes), formatDay(file.modifiedAt), locationLabel(path)];
+  const spoken = [name, excerpt?.map(({ text }) => text).join(''), badge?.label.toLowerCase(), ...facts];
+  const isCheckbox = isChosen !== undefined;
   return (
-    <View testID="file-row" style={styles.row}>
+    <View testID="file-row" style={[styles.row, isChosen && styles.chosen]}>
       <Pressable
-        role="button"
-        aria-label={[name, ...(cannotOpen ? ["can't open"] : []), ...facts].join(', ')}
-        accessibilityHint={onLongPress && 'Long press for more actions'}
+        role={isCheckbox ? 'checkbox' : 'button'}
+        aria-checked={isChosen}
+        aria-label={spoken.filter(Boolean).join(', ')}
+        subject={path}
+        takesSecondTap="never"
         onPress={onPress}
         onLongPress={onLongPress}
         style={({ pressed }) => [styles.file, pressed && styles.pressed]}
       >
-        <TypeTile type={type} />
+        <View style={styles.tile}>
+          <TypeTile type={type} size={TILE_SIZE} />
+        </View>
         <View style={styles.words}>
-          <FileName testID="file-name" numberOfLines={PixelRatio.getFontScale() > LARGE_TEXT ? 3 : 2}>
-            {highlight(name, query).map(({ text, isMatch }, at) =>
-              isMatch ? (
-                <Text key={at} testID="match" style={styles.match}>
-                  {text}
-                </Text>
-              ) : (
-                text
-              ),
-            )}
-          </FileName>
+          <RowName name={name} query={query} />
+          {excerpt && (
+            <Body testID="excerpt" size="md" numberOfLines={3} maxFontSizeMultiplier={TEXT_GROWTH}>
+              <Highlighted parts={excerpt} />
+            </Body>
+          )}
           <View style={styles.facts}>
-            {cannotOpen && <Badge label="Can't open" />}
-            <Caption numberOfLines={2} maxFontSizeMultiplier={1.6} style={styles.caption}>
+            {badge && <Badge {...badge} />}
+            <Caption numberOfLines={3} maxFontSizeMultiplier={TEXT_GROWTH} style={styles.caption}>
               {facts.join(' · ')}
             </Caption>
           </View>
         </View>
+        {isCheckbox && (
+          <View style={styles.checkbox}>
+            <Icon name={isChosen ? 'check-box' : 'check-box-outline-blank'} color={palette.blueDeep} />
+          </View>
+        )}
       </Pressable>
-      {children}
+      {onPressTile && (
+        <Pressable
+          testID="type-tile"
+          aria-hidden
+          tabIndex={-1}
+          subject={path}
+          onPress={onPressTile}
+          onLongPress={onLongPress}
+          style={({ pressed }) => [styles.overTile, pressed && styles.tilePressed]}
+        />
+      )}
+      {props.children}
     </View>
   );
 }
@@ -71,21 +127,17 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: space.xs,
     borderBottomWidth: border.thin,
     borderBottomColor: palette.hairline,
   },
-  file: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md - space.xs,
-    paddingLeft: space.md,
-    paddingVertical: space.md - space.xs,
-  },
+  chosen: { backgroundColor: palette.bluePale },
+  file: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: space.md - space.xs },
   pressed: { backgroundColor: palette.surfaceDeep },
+  tile: { width: TILE_COLUMN, paddingLeft: space.md },
+  overTile: { position: 'absolute', top: 0, bottom: 0, left: 0, width: TILE_COLUMN - space.xs },
+  tilePressed: { backgroundColor: palette.ground, opacity: 0.4 },
   words: { flex: 1 },
-  match: { backgroundColor: palette.highlight },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   caption: { flexShrink: 1 },
+  checkbox: { paddingHorizontal: space.md },
 });

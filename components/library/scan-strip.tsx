@@ -9,14 +9,14 @@ import { stopScan, useScan } from '@/stores/scan';
 
 /** Shown while a scan runs. It sits below the list, so rows never move under a finger when it comes or goes. */
 export function ScanStrip() {
-  const { status, foundCount, checked } = useScan();
+  const { status, foundCount } = useScan();
   if (status !== 'scanning') return null;
   return (
     <View style={styles.strip}>
-      <ProgressBar label="Scanning" fraction={checked ?? undefined} height={border.thick} />
+      <ProgressBar label="Scanning" height={border.thick} />
       <View style={styles.line}>
         <Label maxFontSizeMultiplier={1.5} style={styles.count}>
-          {checked === null ? 'Scanning' : 'Checking'} · {formatCount(foundCount)} found
+          Scanning · {formatCount(foundCount)} found
         </Label>
         <Button compact variant="plain" label="Stop" description="Stop scanning" onPress={stopScan} />
       </View>

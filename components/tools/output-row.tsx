@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { Pressable } from '@/components/ui/pressable';
 import { FileName } from '@/components/ui/text';
 import { border, palette, space, TOUCH_TARGET } from '@/constants/theme';
 import { nameOf } from '@/lib/files/paths';
@@ -22,6 +23,7 @@ export function OutputRow({ path, onOpen, children }: OutputRowProps) {
       <Pressable
         role="button"
         aria-label={`Open ${name}`}
+        takesSecondTap="never"
         onPress={onOpen}
         style={({ pressed }) => [styles.name, pressed && styles.pressed]}
       >

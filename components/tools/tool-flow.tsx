@@ -17,8 +17,8 @@ import { useToolInputs, type ToolInput } from './use-tool-inputs';
 
 interface ToolFlowProps {
   kind: JobKind;
-  /** A file to start with. */
-  firstPath?: string;
+  /** The files to start with. */
+  firstPaths: string[];
   /** A job to come back to. */
   firstJobId?: string;
 }
@@ -27,10 +27,10 @@ interface ToolFlowProps {
 const setups = new Map<string | undefined, { inputs: ToolInput[]; options: JobOptions<JobKind> }>();
 
 /** Every tool: choose inputs, set options, run, see the result. A failed job returns to what was chosen. */
-export default function ToolFlow({ kind, firstPath, firstJobId }: ToolFlowProps) {
+export default function ToolFlow({ kind, firstPaths, firstJobId }: ToolFlowProps) {
   const navigation = useNavigation();
   const [setup] = useState(() => setups.get(firstJobId));
-  const chosen = useToolInputs(kind, firstPath, setup?.inputs);
+  const chosen = useToolInputs(kind, firstPaths, setup?.inputs);
   const [options, setOptions] = useState<JobOptions<JobKind>>(setup?.options ?? FIRST_OPTIONS[kind]);
   const [jobId, setJobId] = useState(firstJobId);
   const job = useJobs((jobs) => (jobId ? jobs[jobId] : undefined));

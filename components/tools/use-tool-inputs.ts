@@ -69,13 +69,14 @@ function admit(kind: JobKind, path: string, ask: (locked: Locked) => void): Prom
 }
 
 /** The files chosen for a tool. Documents are checked one by one, which may take a password. */
-export function useToolInputs(kind: JobKind, firstPath: string | undefined, firstInputs: ToolInput[] = []) {
+export function useToolInputs(kind: JobKind, givenPaths: string[], firstInputs: ToolInput[] = []) {
+  const [firstPaths] = useState(givenPaths);
   const [inputs, setInputs] = useState(firstInputs);
   /** The name of what is being read. */
   const [checking, setChecking] = useState<string>();
   const [locked, setLocked] = useState<Locked | null>(null);
   const [failures, setFailures] = useState<unknown[]>([]);
-  // Without the first file, which a viewer underneath may still be showing.
+  // Without the first files, which a viewer underneath may still be showing.
   const [brought] = useState(() => new Set(firstInputs.flatMap(({ photo }) => photo?.path ?? [])));
   useEffect(() => () => discardInputs(brought), [brought]);
 
@@ -83,7 +84,7 @@ export function useToolInputs(kind: JobKind, firstPath: string | undefined, firs
     async (paths: string[]) => {
       setFailures([]);
       for (const path of paths) {
-        if (path !== firstPath) brought.add(path);
+        if (!firstPaths.includes(path)) brought.add(path);
         setChecking(nameOf(path));
         await admit(kind, path, setLocked).then(
           (input) => input && setInputs((earlier) => (kind === 'merge' ? [...earlier, input] : [input])),
@@ -93,11 +94,11 @@ export function useToolInputs(kind: JobKind, firstPath: string | undefined, firs
       }
       setChecking(undefined);
     },
-    [kind, firstPath, brought],
+    [kind, firstPaths, brought],
   );
   useEffect(() => {
-    if (firstPath) void addDocuments([firstPath]);
-  }, [addDocuments, firstPath]);
+    if (firstPaths.length > 0) void addDocuments(firstPaths);
+  }, [addDocuments, firstPaths]);
 
   function addPhotos(photos: Photo[]) {
     for (const { path } of photos) brought.add(path);

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { border, corner, hardShadow, palette, space, sunken, TOUCH_TARGET } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
-import { Pressable } from './pressable';
+import { Pressable, type DoubleTapProps } from './pressable';
 import { Label } from './text';
 
 const VARIANTS = {
@@ -26,12 +26,14 @@ export function ButtonRow({ children }: { children: ReactNode }) {
   );
 }
 
-interface ButtonProps {
+interface ButtonProps extends DoubleTapProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   compact?: boolean;
+  /** Casts a shadow. A filled button does by default. */
+  raised?: boolean;
   disabled?: boolean;
   /** For a screen reader, where the label alone is not enough. */
   description?: string;
@@ -44,19 +46,22 @@ export function Button({
   variant = 'filled',
   icon,
   compact,
+  raised = variant === 'filled',
   disabled,
   description,
   style,
+  ...doubleTap
 }: ButtonProps) {
   const { fill, edge, ink } = disabled && variant !== 'plain' ? DISABLED : VARIANTS[variant];
   const color = disabled ? DISABLED.ink : ink;
   const isInRow = use(InRow);
-  const isRaised = variant === 'filled' && !disabled;
+  const isRaised = raised && !disabled;
   return (
     <Pressable
       role="button"
       aria-label={description ?? label}
       disabled={disabled}
+      {...doubleTap}
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,

@@ -1,30 +1,40 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { palette, space, TOUCH_TARGET } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
-import { Label } from './text';
+import { Caption, Label } from './text';
 
 interface MenuItemProps {
   icon: IconName;
   label: string;
+  /** What the item acts on. */
+  note?: string;
   color?: string;
   onPress: () => void;
 }
 
-export function MenuItem({ icon, label, color, onPress }: MenuItemProps) {
+export function MenuItem({ icon, label, note, color, onPress }: MenuItemProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={note}
       onPress={onPress}
       style={({ pressed }) => [styles.item, pressed && styles.pressed]}
     >
       <Icon name={icon} color={color ?? palette.blueDeep} />
-      <Label size="md" color={color} maxFontSizeMultiplier={1.6} style={styles.label}>
-        {label}
-      </Label>
+      <View style={styles.label}>
+        <Label size="md" color={color} maxFontSizeMultiplier={1.6}>
+          {label}
+        </Label>
+        {note && (
+          <Caption numberOfLines={1} maxFontSizeMultiplier={1.6}>
+            {note}
+          </Caption>
+        )}
+      </View>
     </Pressable>
   );
 }

@@ -24,13 +24,46 @@ export function Ground({ children }: { children: ReactNode }) {
   );
 }
 
-interface ScreenProps {
+interface ScreenHeaderProps {
   title: string;
   /** The title is a file's or folder's name, which keeps its case. */
   titleIsName?: boolean;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
   onBack?: () => void;
+  /** The header is that of a mode, which a cross with this label ends. */
+  closeLabel?: string;
+}
+
+export function ScreenHeader({
+  title,
+  titleIsName,
+  actions,
+  onBack = goBack,
+  closeLabel,
+}: ScreenHeaderProps) {
+  return (
+    <View style={styles.header}>
+      {closeLabel ? (
+        <IconButton icon="close" label={closeLabel} onPress={onBack} />
+      ) : (
+        <IconButton icon="arrow-back" label="Back" takesSecondTap="always" onPress={onBack} />
+      )}
+      {titleIsName ? (
+        <FileName role="heading" maxFontSizeMultiplier={TITLE_GROWTH} style={styles.title}>
+          {title}
+        </FileName>
+      ) : (
+        <Heading size="xl" numberOfLines={2} maxFontSizeMultiplier={TITLE_GROWTH} style={styles.title}>
+          {title}
+        </Heading>
+      )}
+      {actions}
+    </View>
+  );
+}
+
+interface ScreenProps extends ScreenHeaderProps {
   /** Pads the content, spaces its parts and lets it scroll. */
   scrolls?: boolean;
   /** Stays visible below the content: the screen's main button. */
@@ -38,30 +71,10 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({
-  title,
-  titleIsName,
-  actions,
-  onBack = goBack,
-  scrolls,
-  footer,
-  children,
-}: ScreenProps) {
+export function Screen({ scrolls, footer, children, ...header }: ScreenProps) {
   return (
     <Ground>
-      <View style={styles.header}>
-        <IconButton icon="arrow-back" label="Back" takesSecondTap="always" onPress={onBack} />
-        {titleIsName ? (
-          <FileName role="heading" maxFontSizeMultiplier={TITLE_GROWTH} style={styles.title}>
-            {title}
-          </FileName>
-        ) : (
-          <Heading size="xl" numberOfLines={2} maxFontSizeMultiplier={TITLE_GROWTH} style={styles.title}>
-            {title}
-          </Heading>
-        )}
-        {actions}
-      </View>
+      <ScreenHeader {...header} />
       {scrolls ? (
         <ScrollView
           persistentScrollbar

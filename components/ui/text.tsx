@@ -1,8 +1,16 @@
 import { Children } from 'react';
-import { PixelRatio, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  Text as NativeText,
+  useWindowDimensions,
+  type TextProps,
+} from 'react-native';
 
 import { font, fontSize, palette, upperCase } from '@/constants/theme';
+import { cutMiddle } from '@/lib/utils/cut-middle';
 
+import { middleEllipsis } from './middle-ellipsis';
 import { useAnnouncement } from './use-announcement';
 
 interface Props extends TextProps {
@@ -65,18 +73,36 @@ export function ErrorText(props: Props) {
   return <Body role="alert" size="md" color={palette.redDeep} bold {...props} />;
 }
 
-/** A name that stands alone. On one line it loses its middle, since names tend to differ at their ends. */
-export function FileName({ numberOfLines = 1, ...rest }: Props) {
-  const ellipsizeMode = numberOfLines === 1 ? 'middle' : 'tail';
+const NAME_GROWTH = 1.6;
+/** The width of Inter Bold's mean character in a file name, in units of the font size. */
+const NAME_CHARACTER_WIDTH = 0.6;
+/** A line breaks between words, which leaves part of it empty. */
+const LINE_FILL = 0.85;
+const DIALOG_TEXT = { widest: 400, margins: 72 };
+
+/** About how many characters of a name fit. Android itself can cut the middle out of one line only. */
+export function nameCapacity(width: number, lines: number, size: keyof typeof fontSize = 'lg'): number {
+  const characterWidth =
+    fontSize[size] * Math.min(PixelRatio.getFontScale(), NAME_GROWTH) * NAME_CHARACTER_WIDTH;
+  return Math.floor((width / characterWidth) * lines * LINE_FILL);
+}
+
+function NameOnLines({ name, lines, ...rest }: Props & { name: string; lines: number }) {
+  const width = Math.min(useWindowDimensions().width - DIALOG_TEXT.margins, DIALOG_TEXT.widest);
   return (
-    <Body
-      bold
-      maxFontSizeMultiplier={1.6}
-      numberOfLines={numberOfLines}
-      ellipsizeMode={ellipsizeMode}
-      {...rest}
-    />
+    <Body bold {...rest}>
+      {cutMiddle(name, nameCapacity(width, lines, rest.size))}
+    </Body>
   );
+}
+
+/** A name that is too long loses its middle, since names tend to differ at their ends. */
+export function FileName({ numberOfLines = 1, children, ...given }: Props) {
+  const props = { maxFontSizeMultiplier: NAME_GROWTH, ...given };
+  if (typeof children === 'string' && numberOfLines > 1)
+    return <NameOnLines name={children} lines={numberOfLines} {...props} />;
+  const line = typeof children === 'string' ? middleEllipsis(children, props.style) : { children };
+  return <Body bold numberOfLines={numberOfLines} {...props} {...line} />;
 }
 
 const styles = StyleSheet.create({

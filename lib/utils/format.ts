@@ -21,6 +21,9 @@ const dayWithYear = dateFormat({ ...DAY, year: 'numeric' });
 
 export const formatMoment = dateFormat({ ...DAY, year: 'numeric', hour: 'numeric', minute: '2-digit' });
 
+export const formatTime = dateFormat({ hour: 'numeric', minute: '2-digit' });
+export const formatMonth = dateFormat({ month: 'long', year: 'numeric' });
+
 export function formatDay(time: number, now = new Date()): string {
   const startOf = (daysAgo: number) =>
     new Date(now.getFullYear(), now.getMonth(), now.getDate() - daysAgo).getTime();
