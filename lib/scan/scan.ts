@@ -81,8 +81,11 @@ export async function scan(library: Library, options: ScanOptions): Promise<Scan
       pacer,
       async onFound(found) {
         await pacer.each(found, batch.add);
-        if (Date.now() - shownAt >= SHOW_EVERY_MS && (await batch.show())) shownAt = Date.now();
         options.onFound?.((foundCount += found.length));
+      },
+      async beforeBatch(isLessLikely) {
+        const isDue = isLessLikely || Date.now() - shownAt >= SHOW_EVERY_MS;
+        if (isDue && (await batch.show())) shownAt = Date.now();
       },
     });
 

@@ -2,6 +2,7 @@ import { CONCURRENT_FILE_CALLS } from '@/constants/scan-limits';
 import { isDocumentName, type FoundFile } from '@/lib/catalog/document';
 import { isAtOrUnderAny, type Scope } from '@/lib/catalog/scope';
 import type { FileInfo, FileSystem } from '@/lib/files/file-system';
+import { isLink } from '@/lib/files/links';
 import { nameKey } from '@/lib/files/names';
 import { removeAbandonedPartials } from '@/lib/files/save-new';
 import { isKind } from '@/lib/utils/errors';
@@ -24,6 +25,8 @@ export interface WalkOptions {
   folderTimes: Map<string, number>;
   pacer: Pacer;
   onFound: (found: FoundFile[]) => Promise<void>;
+  /** `isLessLikely`: the likelier places are done, and the next folders may take long and yield nothing. */
+  beforeBatch: (isLessLikely: boolean) => Promise<void>;
 }
 
 export interface WalkResult {
@@ -35,7 +38,7 @@ export interface WalkResult {
 
 /** Visits every folder in scope and reports the documents of each. No folder is listed more than once. */
 export async function walk(options: WalkOptions): Promise<WalkResult> {
-  const { files, scope, snapshot, folderTimes, pacer, onFound } = options;
+  const { files, scope, snapshot, folderTimes, pacer, onFound, beforeBatch } = options;
   const queue = new FolderQueue();
   const aliasFinder = new AliasFinder(files, scope.volumes);
   const aliases = aliasFinder.scannedAliases;
@@ -65,7 +68,7 @@ export async function walk(options: WalkOptions): Promise<WalkResult> {
     // A missing child means that the folder's time was wrong.
     if (entries?.every((entry) => entry !== null)) return { entries, isListing: false };
     // Only a whole walk lists the folders that a link could lead to.
-    if (snapshot && !snapshot.has(path) && (await aliasFinder.isLink(path))) {
+    if (snapshot && !snapshot.has(path) && (await isLink(files, path))) {
       folderTimes.delete(path);
       return null;
     }
@@ -102,7 +105,10 @@ export async function walk(options: WalkOptions): Promise<WalkResult> {
   };
 
   for (const volume of scope.volumes) enqueue(volume, 0);
+  let priority = 0;
   for (let batch; (batch = queue.take(CONCURRENT_FILE_CALLS)).length > 0;) {
+    await beforeBatch(batch[0]!.priority > priority);
+    priority = batch[0]!.priority;
     const folders = batch.filter(({ path }) => !isAtOrUnderAny(path, aliases));
     const contents = await Promise.all(folders.map((folder) => read(folder).catch(skipUnread(folder.path))));
     // Turning a large listing into objects has already held the thread.
