@@ -4,7 +4,7 @@ import BlobUtil from 'react-native-blob-util';
 import { FileSystem as FileAccess } from 'react-native-file-access';
 
 import { isUnchanged, type FileSystem } from '@/lib/files/file-system';
-import { folderOf, nameOf, toFileUri } from '@/lib/files/paths';
+import { nameOf, toFileUri } from '@/lib/files/paths';
 import { missingFile, noSpace, refused } from '@/lib/utils/errors';
 
 import { stat, streamPath } from './file-info';
@@ -16,7 +16,6 @@ const WRITE_CHUNK_BYTES = 2 * 1024 * 1024;
 
 /** Linux gives up on a path after following this many links. */
 const MAX_LINKS_FOLLOWED = 40;
-const MAX_PATH_BYTES = 4095;
 
 async function listNames(folder: string): Promise<string[] | null> {
   try {
@@ -27,20 +26,11 @@ async function listNames(folder: string): Promise<string[] | null> {
   }
 }
 
-/** No library reports links, but going through a link changes what ".." is, and counts towards a limit. */
-async function isLink(folder: string): Promise<boolean> {
-  const roundTrips = folder + `/../${nameOf(folder)}`.repeat(MAX_LINKS_FOLLOWED);
-  const fits = new TextEncoder().encode(roundTrips).length <= MAX_PATH_BYTES;
-  if (fits && !(await RNFS.exists(roundTrips))) return true;
-  const [above, parent] = await Promise.all([listNames(`${folder}/..`), listNames(folderOf(folder))]);
-  return above?.sort().join('/') !== parent?.sort().join('/');
-}
-
 /** Leads back to the root through exactly one link. */
 const ONE_LINK_DETOUR = '/proc/self/../..';
 const MAX_LINKS_COUNTED = 4;
 
-/** Spends the system's allowance of links before the path begins, and sees how much of it the path needs. */
+/** No library reports links. This uses up the limit before the path begins, and sees how many more it needs. */
 async function countLinks(path: string): Promise<number> {
   for (let links = 0; links <= MAX_LINKS_COUNTED; links += 1) {
     if (await RNFS.exists(ONE_LINK_DETOUR.repeat(MAX_LINKS_FOLLOWED - links) + path)) return links;
@@ -113,7 +103,6 @@ export const fileSystem: FileSystem = {
       })),
     ),
   stat,
-  isLink: (folder) => onStorage(() => isLink(folder)),
   countLinks: (path) => onStorage(() => countLinks(path)),
   readRange: (path, offset, length) => onStorage(() => readRange(path, offset, length)),
   readRangeBase64: (path, offset, length) => onStorage(() => readRangeBase64(path, offset, length)),

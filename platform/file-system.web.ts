@@ -84,7 +84,6 @@ export const fileSystem: FileSystem = {
       );
     }),
   stat,
-  isLink: async () => false,
   countLinks: async () => 0,
   setModifiedTime: async () => undefined,
   readRange,

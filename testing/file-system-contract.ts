@@ -1,4 +1,5 @@
 // What every FileSystem adapter must do. It uses no test framework, so that it also runs inside a browser.
+import { isLink } from '@/lib/files/links';
 import { isKind } from '@/lib/utils/errors';
 
 const bytes = (text) => new TextEncoder().encode(text);
@@ -86,7 +87,7 @@ export const FILE_SYSTEM_CONTRACT = {
         sameTime:
           entries[0].modifiedAt === stat.modifiedAt && Math.abs(stat.modifiedAt - Date.now()) < 60_000,
         namesOfFile: await files.listNames(at('x/a.txt')),
-        isLink: await files.isLink(at('x/y')),
+        isLink: await isLink(files, at('x/y')),
       };
     },
     expected: {

@@ -16,6 +16,7 @@ const VISITS = [
   ['(tabs)/types', '/types', 'PDF (1)'],
   ['(tabs)/favorites', '/favorites', /No favorites/],
   ['folder', '/folder?category=pdf', 'a.pdf'],
+  ['duplicates', '/duplicates', 'No duplicates'],
   ['settings', '/settings', 'Documents/Converted'],
   ['viewer', '/viewer?path=PDF', '1 / 3'],
   ['editor', '/editor?mode=annotate&path=PDF', 'Save'],

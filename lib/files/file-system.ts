@@ -16,13 +16,10 @@ export const isUnchanged = (before: FileInfo, now: FileInfo | null) =>
  * A failure is a UserError of kind `missing`, `no-space` or `refused`.
  */
 export interface FileSystem {
-  /** Makes no metadata call for an entry. Null if the path is a file. */
+  /** Null if the path is a file. Android charges for each entry, as it does for `listEntries`. */
   listNames(folder: string): Promise<string[] | null>;
-  /** Costs three metadata calls for each entry. */
   listEntries(folder: string): Promise<FileInfo[]>;
   stat(path: string): Promise<FileInfo | null>;
-  /** Whether the folder's own name is a symbolic link. */
-  isLink(folder: string): Promise<boolean>;
   /** How many symbolic links the path goes through. 0 where the system can't tell. */
   countLinks(path: string): Promise<number>;
   /** Shorter than `length` only at the end of the file. */

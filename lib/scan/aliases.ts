@@ -1,6 +1,6 @@
 import { isAtOrUnderAny, volumeOf } from '@/lib/catalog/scope';
 import type { FileInfo, FileSystem } from '@/lib/files/file-system';
-import { folderOf, isAtOrInside } from '@/lib/files/paths';
+import { isAtOrInside } from '@/lib/files/paths';
 
 /** Enough entries to tell nearly all folders apart. */
 const ENTRIES_COMPARED = 16;
@@ -43,11 +43,6 @@ export class AliasFinder {
       this.scannedAliases.add(other);
     }
     return false;
-  }
-
-  /** Whether the folder's own name is a link. */
-  async isLink(folder: string): Promise<boolean> {
-    return (await this.countLinks(folder)) > (await this.countLinks(folderOf(folder)));
   }
 
   private async isBehindLink(folder: string): Promise<boolean> {

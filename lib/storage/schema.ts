@@ -70,9 +70,9 @@ const folderTimes: KeySchema<[path: string, modifiedAt: number]> = {
 const place = <K extends string, F extends v.ObjectEntries>(kind: K, fields: F) =>
   v.object({ kind: v.literal(kind), fraction: v.optional(v.number()), ...fields });
 
-const readingPosition = v.variant('kind', [
+export const readingPosition = v.variant('kind', [
   place('page', { page: v.number() }),
-  place('block', { block: v.number() }),
+  place('block', { block: v.number(), row: v.optional(v.number()) }),
   place('cell', { sheet: v.number(), sheetName: v.string(), row: v.number(), column: v.number() }),
   place('slide', { slide: v.number() }),
   place('offset', { offset: v.number() }),
