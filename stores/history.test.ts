@@ -10,11 +10,12 @@ import { entries, restart, scannedPhone } from '@/testing/library';
 import { scratchFolder } from '@/testing/scratch';
 
 import { deleteFile, renameFile, setFavorite } from './library';
-import { changeScope, rescan, setFolderExcluded, stopScan } from './scan';
+import { changeScope, quickScan, rescan, setFolderExcluded, stopScan } from './scan';
 
 const FOLDERS = ['Download', 'Work', 'Work/Old', 'DCIM', 'card/Books'];
+const LEAST_SIZE = 10;
 
-/** What is really on the phone. Each file has a size of its own, so it can be told wherever it goes. */
+/** What is really on the phone. Each file has content of its own, so it can be told wherever it goes. */
 class World {
   files = [];
   made = 0;
@@ -30,6 +31,34 @@ class World {
     const target = this.phone.at(`${folder}/file ${(this.made += 1)}.txt`);
     fs.mkdirSync(path.dirname(target), { recursive: true });
     return target;
+  }
+
+  freshContent = () => 'y'.repeat(LEAST_SIZE + (this.made += 1));
+  freshTime = (target) => fs.utimesSync(target, 1.6e9 + (this.made += 1), 1.6e9 + this.made);
+
+  /** A free path with the file's own name, in another folder. */
+  elsewhere(file, folder) {
+    const target = this.phone.at(`${folder}/${(this.made += 1)}/${path.basename(file.path)}`);
+    fs.mkdirSync(path.dirname(target), { recursive: true });
+    return target;
+  }
+
+  /** Runs a step that starts from an index that is up to date. */
+  async withScanned(number, step) {
+    const file = this.pick(number);
+    if (!file) return;
+    await this.cleanScan();
+    await step(file, FOLDERS[(number >> 3) % FOLDERS.length]);
+  }
+
+  async copyThenDelete(file, folder, between) {
+    const copy = this.elsewhere(file, folder);
+    fs.copyFileSync(file.path, copy);
+    this.freshTime(copy);
+    await between?.();
+    fs.rmSync(file.path);
+    file.path = copy;
+    this.hasUnscannedMove = true;
   }
 
   pick = (number) => this.files[number % this.files.length];
@@ -63,13 +92,13 @@ const afterCalls = (count, act) => (device) => (device.beforeCall = () => (count
 const STEPS = {
   create(world, n) {
     const file = { path: world.freshPath(FOLDERS[n % FOLDERS.length]), isStarred: false };
-    fs.writeFileSync(file.path, 'x'.repeat(world.made));
+    fs.writeFileSync(file.path, 'x'.repeat(LEAST_SIZE + world.made));
     world.files.push(file);
   },
   edit(world, n) {
     // An edit and a move between two scans leave nothing to know a file by.
     if (!world.pick(n) || world.hasUnscannedMove) return;
-    fs.writeFileSync(world.pick(n).path, 'y'.repeat((world.made += 1)));
+    fs.writeFileSync(world.pick(n).path, world.freshContent());
     world.mayMove = false;
   },
   removeOutside(world, n) {
@@ -83,6 +112,52 @@ const STEPS = {
     file.path = target;
     world.hasUnscannedMove = true;
   },
+  copyAndDelete: (world, n) => world.withScanned(n, (file, folder) => world.copyThenDelete(file, folder)),
+  copyScanAndDelete: (world, n) =>
+    world.withScanned(n, (file, folder) => world.copyThenDelete(file, folder, rescan)),
+  moveDuringScan: (world, n) =>
+    world.withScanned(n, async (file, folder) => {
+      const target = world.elsewhere(file, folder);
+      const { device } = world.phone;
+      let listingsLeft = n % 12;
+      const move = () => {
+        device.beforeCall = null;
+        fs.renameSync(file.path, target);
+        file.path = target;
+      };
+      device.beforeCall = (call) => call === 'list' && (listingsLeft -= 1) < 0 && move();
+      await rescan();
+      if (device.beforeCall) move();
+      world.hasUnscannedMove = true;
+    }),
+  vanishAndReturnEdited: (world, n) =>
+    world.withScanned(n, async (file) => {
+      fs.rmSync(file.path);
+      await rescan();
+      fs.writeFileSync(file.path, world.freshContent());
+      world.mayMove = false;
+    }),
+  moveOverNamesake: (world, n) =>
+    world.withScanned(n, async (file, folder) => {
+      const older = world.elsewhere(file, folder);
+      fs.writeFileSync(older, world.freshContent());
+      world.freshTime(older);
+      await rescan();
+      fs.renameSync(file.path, older);
+      file.path = older;
+      world.hasUnscannedMove = true;
+    }),
+  /** Another file of the same name and size, and at times the same date, appears as this one is deleted. */
+  lookAlikeOnCard: (world, n) =>
+    world.withScanned(n, async (file) => {
+      const { size, mtimeMs } = fs.statSync(file.path);
+      const other = world.elsewhere(file, 'card/Books');
+      fs.writeFileSync(other, String(world.made).padEnd(size, 'z'));
+      if (n % 2) fs.utimesSync(other, mtimeMs / 1000, mtimeMs / 1000);
+      fs.rmSync(file.path);
+      Object.assign(file, { path: other, isStarred: false });
+      world.hasUnscannedMove = true;
+    }),
   async star(world, n) {
     const file = world.pickListed(n);
     if (!file || world.hasUnscannedMove) return;
@@ -104,6 +179,7 @@ const STEPS = {
     world.files = world.files.filter((each) => each !== file);
   },
   scan: (world) => world.cleanScan(),
+  quickScan: () => quickScan(),
   restart,
   stoppedScan: (world, n) => world.scanWith(afterCalls(1 + (n % 90), stopScan)),
   revokedScan: (world, n) =>

@@ -94,7 +94,11 @@ async function record(path: string, fields: Partial<UserFields>): Promise<void> 
 
 export const recordPageCount = (path: string, pageCount: number) => record(path, { pageCount });
 export const recordPosition = (path: string, position: ReadingPosition) => record(path, { position });
-export const recordEncoding = (path: string, encoding: string | undefined) => record(path, { encoding });
+
+export async function recordEncoding(path: string, encoding: string | undefined): Promise<void> {
+  await record(path, { encoding });
+  requestBackgroundTask('text');
+}
 
 async function setOpenError(path: string, openError: string | undefined): Promise<void> {
   const { index } = await library();

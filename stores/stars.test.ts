@@ -39,12 +39,13 @@ describe('a star outlives', () => {
     expect(entries()).toEqual(before);
   });
 
-  test('a read of the marks that fails once', async () => {
+  test('reads of the marks that fail for a while', async () => {
     const { at, device } = await phoneWithStar();
     device.beforeCall = (_, target) => {
       if (target === 'database:marks/0') throw new Error('database is locked');
     };
     await restart();
+    await expect(setFavorite(at('other.txt'), true)).rejects.toThrow("can't be saved");
     device.beforeCall = null;
     await setFavorite(at('other.txt'), true);
     await restart();
@@ -83,6 +84,15 @@ describe('a star outlives', () => {
     expect(entries()[0]).toMatchObject({ isFavorite: true, pageCount: null });
   });
 
+  test('a scan that missed the file, which then came back edited', async () => {
+    const { put, remove } = await phoneWithStar();
+    remove('Docs/a.pdf');
+    await rescan();
+    put('Docs/a.pdf', '%PDF-1.4 edited meanwhile');
+    await rescan();
+    expect(starred()).toEqual(['a.pdf']);
+  });
+
   test('a stay in the bin', async () => {
     const { move } = await phoneWithStar('twin.pdf');
     move('Docs/a.pdf', '.trash/a.pdf');
@@ -109,6 +119,39 @@ describe('a star follows', () => {
     fs.utimesSync(at('card/a.pdf'), 1.8e9, 1.8e9);
     await rescan();
     expect(entries()[0]).toMatchObject({ path: at('card/a.pdf'), isFavorite: true });
+  });
+
+  test.each([
+    ['at once', () => undefined],
+    ['after a scan', rescan],
+  ])('a copy with a new name and time, when the original is deleted %s', async (_, between) => {
+    const { put, remove } = await phoneWithStar();
+    put('New/b.pdf', '%PDF-1.4 same');
+    await between();
+    remove('Docs/a.pdf');
+    await rescan();
+    expect(starred()).toEqual(['b.pdf']);
+  });
+
+  test('a move during a scan, to a folder not yet listed', async () => {
+    const { at, put, move, device } = await phoneWithStar();
+    put('Pictures/photo.jpg', '');
+    device.beforeCall = (call, target) => {
+      if (call !== 'list' || target !== at('Pictures')) return;
+      device.beforeCall = null;
+      move('Docs/a.pdf', 'Pictures/b.pdf');
+    };
+    await rescan();
+    expect([names(), starred()]).toEqual([['b.pdf', 'other.txt'], ['b.pdf']]);
+  });
+
+  test('a move over an older file of its name', async () => {
+    const { at, put, move } = await phoneWithStar();
+    put('Old/a.pdf', '%PDF-1.4 an older draft');
+    await rescan();
+    move('Docs/a.pdf', 'Old/a.pdf');
+    await rescan();
+    expect(entries()[0]).toMatchObject({ path: at('Old/a.pdf'), isFavorite: true });
   });
 
   test('a folder of look-alikes that moved together', async () => {
@@ -156,6 +199,13 @@ describe('a star never goes to', () => {
     await rescan();
     expect(starred()).toEqual([]);
   };
+
+  test('a different file of the same name, size and time on the card', async () => {
+    const { remove, put } = await phoneWithStar();
+    remove('Docs/a.pdf');
+    fs.utimesSync(put('card/a.pdf', '%PDF-1.4 diff'), 1.7e9, 1.7e9);
+    await expectNoStarAfterScan();
+  });
 
   test('an old look-alike, even when that moves later', async () => {
     const { remove, move } = await phoneWithStar('twin.pdf');

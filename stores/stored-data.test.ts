@@ -5,6 +5,7 @@ import FORMAT_1 from '@/testing/fixtures/stored-format-1.json';
 import { entries, names, restart, scannedPhone, starred } from '@/testing/library';
 import { bootPhone } from '@/testing/phone';
 
+import { stopBackgroundWork } from './background';
 import { library, recordOpened, setFavorite, useLibrary } from './library';
 import { rescan } from './scan';
 import { updateSettings, useSettings } from './settings';
@@ -98,7 +99,7 @@ test('settings are remembered, and a bad one falls back alone', async () => {
   });
 });
 
-test('a store that cannot be read gives defaults, and a scan fills the lists again', async () => {
+test('a store that cannot be read gives defaults and is not overwritten, and a scan fills the lists again', async () => {
   const { device } = await scannedPhone(['a.pdf']);
   await updateSettings({ showHidden: true });
   device.beforeCall = (_, target) => {
@@ -106,6 +107,10 @@ test('a store that cannot be read gives defaults, and a scan fills the lists aga
   };
   await restart();
   expect([useSettings.getState(), names()]).toEqual([{ ...DEFAULT_SETTINGS, permission: 'granted' }, []]);
-  await rescan();
+  await expect(rescan()).rejects.toThrow("can't be saved");
   expect(names()).toEqual(['a.pdf']);
+  await stopBackgroundWork();
+  device.beforeCall = null;
+  await restart();
+  expect(useSettings.getState().showHidden).toBe(true);
 });

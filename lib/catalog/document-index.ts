@@ -1,6 +1,7 @@
 import type { Content } from '@/lib/formats/content';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 import type { Settings } from '@/lib/storage/settings';
+import { refused } from '@/lib/utils/errors';
 import { createMutex } from '@/lib/utils/mutex';
 import { Pacer } from '@/lib/utils/pacer';
 
@@ -425,7 +426,8 @@ export class DocumentIndex {
   /** A read can fail once and work later. Writing first would replace stars that are still there. */
   private async recoverUserData(): Promise<void> {
     const { userData: stored, condition } = await this.stored.readUserData();
-    this.wasUserDataUnreadable = condition === 'unreadable';
+    if (condition === 'unreadable') throw refused("Changes can't be saved right now. Try again.");
+    this.wasUserDataUnreadable = false;
     this.editUserData((userData) =>
       stored.forEach((record, path) => {
         const newer = userData.get(path);

@@ -33,15 +33,19 @@ export const toPair = (format: KeySchema, data: unknown): Pair => [
 export const migrate = ({ migrations = [] }: KeySchema, version: number, data: unknown) =>
   migrations.slice(version - 1).reduce((migrated, migration) => migration(migrated), data);
 
-/** Sets `pairs` in one transaction. Refuses if a newer version of the app wrote any of the keys of `formats`. */
+function isNewer(format: KeySchema, text: string | null | undefined): boolean {
+  try {
+    return !!text && parseEnvelope(text).version > versionOf(format);
+  } catch {
+    // A damaged value has to be replaceable.
+    return false;
+  }
+}
+
+/** Sets `pairs` in one transaction, unless a key of `formats` can't be read or is from a newer version of the app. */
 export async function writeUnlessNewer(store: KeyValueStore, formats: readonly KeySchema[], pairs: Pair[]) {
-  const isNewer = (format: KeySchema) =>
-    store
-      .getMany([format.key])
-      .then(([text]) => !!text && parseEnvelope(text).version > versionOf(format))
-      // A damaged value has to be replaceable.
-      .catch(() => false);
-  if ((await Promise.all(formats.map(isNewer))).includes(true))
+  const stored = await store.getMany(formats.map(({ key }) => key));
+  if (formats.some((format, at) => isNewer(format, stored[at])))
     throw refused("Changes can't be saved, because this app's data is from a newer version. Update the app.");
   await store.setMany(pairs);
 }
