@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { Pacer } from '@/lib/utils/pacer';
 import { keyValueStore } from '@/platform/key-value';
 import { recordPosition, setFavorite, userDataOf } from '@/stores/library';
-import { names, paths, restart, scannedPhone, starred } from '@/testing/library';
+import { backgroundScanEnded, names, paths, restart, scannedPhone, starred } from '@/testing/library';
 import { storedFiles } from '@/testing/stored-files';
 
 import { deleteFiles, moveFiles } from './bulk-actions';
@@ -37,6 +37,8 @@ describe('deleting', () => {
       wasCancelled: false,
     });
     expect(names()).toEqual(['a.txt']);
+    await backgroundScanEnded();
+    expect(names()).toEqual(['a.txt', 'elsewhere.txt']);
   });
 
   test("leaves an ejected card's files and stars in the index", async () => {

@@ -13,6 +13,8 @@ import type { Work } from '@/lib/utils/pacer';
 import { raceCancellation } from '@/lib/utils/progress';
 import { pauseBackgroundWork } from '@/stores/background';
 import { isRecentCopy, library, prepareToMove, recordDeleted, recordMoved } from '@/stores/library';
+import { showError } from '@/stores/notices';
+import { quickScan } from '@/stores/scan';
 import { refreshAccess } from '@/stores/settings';
 
 export { setFavorites } from '@/stores/library';
@@ -32,6 +34,8 @@ export function runExclusively(
       await refreshAccess();
       const result = await action(opened, missing);
       await missing.removeFromIndex();
+      // They may have been moved, and the lists should show where.
+      if (missing.count > 0) quickScan().catch(showError);
       return result;
     } finally {
       resumeBackgroundWork();

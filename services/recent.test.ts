@@ -65,6 +65,25 @@ describe('Limited mode', () => {
     ]);
   });
 
+  test("a picked file has its original's date", async () => {
+    const { at } = await limitedPhone();
+    fs.utimesSync(at('Download/a.pdf'), 1.7e9, 1.7e9);
+    await pick(provide('content://docs/1', at('Download/a.pdf'), 'a.pdf'));
+    expect(entries()).toMatchObject([{ modifiedAt: 1.7e12 }]);
+  });
+
+  test.each([
+    ['edited', 'a.pdf', ({ put }) => put('Download/a.pdf', pdfBytes('edited since'))],
+    ['renamed', 'c.pdf', ({ at }) => fs.renameSync(at('Download/a.pdf'), at('Download/c.pdf'))],
+  ])('an original that was %s before access is granted leaves no second row', async (_, name, change) => {
+    const phone = await limitedPhone();
+    await setFavorite(await pick(provide('content://docs/1', phone.at('Download/a.pdf'), 'a.pdf')), true);
+    change(phone);
+    phone.device.storageGranted = true;
+    await refreshLibrary();
+    expect([names().length, starred(), copies()]).toEqual([2, [name], []]);
+  });
+
   test('removing a Recent file leaves its original', async () => {
     const { at } = await limitedPhone();
     await deleteFile(await pick(provide('content://docs/1', at('Download/a.pdf'), 'a.pdf')));

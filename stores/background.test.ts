@@ -7,11 +7,14 @@ import { quickScan, rescan } from './scan';
 afterEach(() => jest.restoreAllMocks());
 
 test('a content check that was killed goes on with the files that it had not saved', async () => {
-  const { device } = bootPhone(Object.fromEntries(Array.from({ length: 40 }, (_, at) => [`${at}.pdf`, '%PDF-1.4'])));
+  const { device } = bootPhone(
+    Object.fromEntries(Array.from({ length: 40 }, (_, at) => [`${at}.pdf`, '%PDF-1.4'])),
+  );
   const read = new Set();
   const onRead = (act) => {
     read.clear();
-    device.beforeCall = (call, target) => call === 'read' && target.endsWith('.pdf') && act(read.add(target).size);
+    device.beforeCall = (call, target) =>
+      call === 'read' && target.endsWith('.pdf') && act(read.add(target).size);
   };
   // Each file takes ten seconds, so that the check saves as it goes.
   const { now } = Date;
@@ -22,7 +25,8 @@ test('a content check that was killed goes on with the files that it had not sav
   await rescan();
 
   const index = await restart();
-  const unchecked = () => index.catalog.orders.name.filter(({ content }) => content === null).map(({ path }) => path);
+  const unchecked = () =>
+    index.catalog.orders.name.filter(({ content }) => content === null).map(({ path }) => path);
   const left = new Set(unchecked());
   expect(left.size).toBe(16);
   onRead(() => undefined);

@@ -1,10 +1,18 @@
 import fs from 'node:fs';
 
+import { damagedFile } from '@/lib/utils/errors';
 import { shareFile } from '@/platform/share';
 import { systemScreens } from '@/stand-in/system-screens';
-import { entries, names, restart, scannedPhone, starred } from '@/testing/library';
+import { backgroundScanEnded, entries, names, restart, scannedPhone, starred } from '@/testing/library';
 
-import { deleteFile, forgetIfGone, renameFile, setFavorite } from './library';
+import {
+  deleteFile,
+  forgetIfGone,
+  recordOpened,
+  recordOpenFailure,
+  renameFile,
+  setFavorite,
+} from './library';
 import { rescan } from './scan';
 
 const contents = (folder) =>
@@ -47,6 +55,11 @@ describe('rename', () => {
     await expect(renameFile(at('b.txt'), typed)).rejects.toThrow(message);
     expect(contents(internal)).toEqual(FILES);
     expect(names()).toContain('b.txt');
+  });
+
+  test('leaves an untouched "scan.pdf.pdf" as it is', async () => {
+    const { at } = await scannedPhone(['scan.pdf.pdf']);
+    expect(await renameFile(at('scan.pdf.pdf'), 'scan.pdf')).toBe(at('scan.pdf.pdf'));
   });
 
   test('tells the system of both names', async () => {
@@ -113,6 +126,15 @@ describe('delete', () => {
     expect((await restart()).byPath.size).toBe(1);
   });
 
+  test('of a file that was just moved says so, and the lists then show it with its star', async () => {
+    const { at } = await scannedPhone(['a.txt']);
+    await setFavorite(at('a.txt'), true);
+    fs.renameSync(at('a.txt'), at('card/b.txt'));
+    await expect(deleteFile(at('a.txt'))).rejects.toThrow('no longer there');
+    await backgroundScanEnded();
+    expect([names(), starred()]).toEqual([['b.txt'], ['b.txt']]);
+  });
+
   test("spares a folder that has taken the file's name", async () => {
     const { at, put } = await scannedPhone(['a.txt']);
     fs.rmSync(at('a.txt'));
@@ -132,3 +154,15 @@ test.each(['Invoice #3 100%.pdf', 'a%20b.pdf', 'at 10:30.pdf', 'card/Docs/what? 
     expect(fs.readFileSync(shared.path)).toEqual(fs.readFileSync(at(path)));
   },
 );
+
+test('a file that failed to open has a badge and no last-opened time, until it opens or changes', async () => {
+  const { at, put } = await scannedPhone(['a.txt', 'b.txt']);
+  for (const name of names()) await recordOpenFailure(at(name), damagedFile());
+  await restart();
+  const failed = { problem: 'It is damaged or incomplete.', accessedAt: null };
+  expect(entries()).toMatchObject([failed, failed]);
+  await recordOpened(at('a.txt'));
+  put('b.txt', 'Downloaded again');
+  await rescan();
+  expect(entries()).toMatchObject([{ problem: null }, { problem: null }]);
+});

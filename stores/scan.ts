@@ -17,7 +17,6 @@ const NOTHING_READABLE = 'No storage could be read. Check that it is mounted and
 const SHOW_PROGRESS_EVERY_MS = 100;
 
 interface ScanProgress extends ScanState {
-  checked: null;
   /** The running scan only refreshes complete lists, and needs no progress bar. */
   isQuick: boolean;
   /** A scan was stopped before it had ever been through all storage, so documents are missing from the lists. */
@@ -29,7 +28,6 @@ export const useScan = create<ScanProgress>(() => ({
   lastScanAt: null,
   foundCount: 0,
   error: null,
-  checked: null,
   isQuick: false,
   isPartial: false,
 }));

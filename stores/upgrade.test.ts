@@ -57,7 +57,8 @@ describe('what 279e7a4 stored', () => {
 
   test('has its exports named as Office files checked again, once', async () => {
     bootReleasedPhone();
-    const unchecked = (index) => index.catalog.orders.name.filter(({ content }) => !content).map(({ name }) => name);
+    const unchecked = (index) =>
+      index.catalog.orders.name.filter(({ content }) => !content).map(({ name }) => name);
     expect(unchecked(await restart())).toEqual(['Letter.doc', 'Statement.xls']);
     expect(problems()).toEqual(['Ticket.pdf']);
     await quickScan();

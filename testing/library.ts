@@ -5,7 +5,7 @@ import { sortedList } from '@/lib/catalog/sorted-list';
 import { stopBackgroundWork } from '@/stores/background';
 import { openLibrary, useLibrary } from '@/stores/library';
 import { dismissNotice } from '@/stores/notices';
-import { rescan, stopScan } from '@/stores/scan';
+import { rescan, stopScan, useScan } from '@/stores/scan';
 import { refreshAccess, loadSettings } from '@/stores/settings';
 
 import { filesAt } from './fixtures/small-documents';
@@ -19,6 +19,12 @@ export async function restart() {
   await loadSettings();
   await refreshAccess();
   return (await openLibrary()).index;
+}
+
+/** Waits for the scan that the app has started by itself. */
+export async function backgroundScanEnded() {
+  do await new Promise((resolve) => setTimeout(resolve, 5));
+  while (useScan.getState().status === 'scanning');
 }
 
 /** Boots a phone, with `files` as a list of paths or a map to their content, and scans it once. */

@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
 
+import { SectionHeading } from '@/components/ui/section-heading';
 import { Label } from '@/components/ui/text';
-import { palette, space } from '@/constants/theme';
+import { palette } from '@/constants/theme';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import type { UserDataByPath } from '@/lib/catalog/user-data';
 import { isStarred, type DuplicateGroup } from '@/lib/duplicates/group';
 import { formatCount, formatSize } from '@/lib/utils/format';
-import { locationLabel } from '@/services/locations';
 
 import { DuplicateRow } from './duplicate-row';
 
@@ -29,21 +28,11 @@ const STAY_PUT = { disabled: true };
 const toItems = (groups: readonly DuplicateGroup[]) =>
   groups.flatMap((group): Item[] => [{ group }, ...group.files.map((file) => ({ group, file }))]);
 
-const hasLookAlike = ({ files }: DuplicateGroup, file: IndexedDocument) =>
-  files.some(
-    (other) =>
-      other !== file && other.name === file.name && locationLabel(other.path) === locationLabel(file.path),
-  );
-
 function GroupHeading({ group: { files, sizeBytes } }: Item) {
   return (
-    <View style={styles.heading}>
-      <Label
-        role="heading"
-        maxFontSizeMultiplier={1.5}
-      >{`${formatCount(files.length)} identical files`}</Label>
-      <Label color={palette.blueDeep} maxFontSizeMultiplier={1.5}>{`${formatSize(sizeBytes)} each`}</Label>
-    </View>
+    <SectionHeading label={`${formatCount(files.length)} identical files`}>
+      <Label color={palette.blueDeep} maxFontSizeMultiplier={1.3}>{`${formatSize(sizeBytes)} each`}</Label>
+    </SectionHeading>
   );
 }
 
@@ -60,8 +49,8 @@ export function DuplicateList({ groups, userData, ticked, onToggle }: DuplicateL
             file={file}
             isTicked={ticked.has(file.path)}
             isFavorite={isStarred(file, userData)}
-            showsFullFolder={hasLookAlike(group, file)}
-            onToggle={() => onToggle(group, file.path)}
+            group={group}
+            onToggle={onToggle}
           />
         ) : (
           <GroupHeading group={group} />
@@ -70,15 +59,3 @@ export function DuplicateList({ groups, userData, ticked, onToggle }: DuplicateL
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    backgroundColor: palette.surfaceDeep,
-  },
-});

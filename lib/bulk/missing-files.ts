@@ -23,6 +23,10 @@ export class MissingFiles {
     throw missingFile();
   }
 
+  get count(): number {
+    return this.paths.size;
+  }
+
   /** Their user data stays, for the next scan to follow. */
   removeFromIndex = () => this.library.index.apply({ missing: [...this.paths] });
 }

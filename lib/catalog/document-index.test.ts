@@ -48,7 +48,13 @@ const ONE_OF_EACH = { added: ['e.txt'], changed: ['a.txt'], moved: ['b.txt > z.t
 
 function endOf(index) {
   const nothing = new Set();
-  return { scope: index.scope, unread: nothing, aliases: nothing, hashFile: async () => null, isConfirmedGone: async () => false };
+  return {
+    scope: index.scope,
+    unread: nothing,
+    aliases: nothing,
+    hashFile: async () => null,
+    isConfirmedGone: async () => false,
+  };
 }
 
 test('a batch is announced once and saved once', async () => {

@@ -6,6 +6,7 @@ import { filesAt } from '@/testing/fixtures/small-documents';
 import { bootPhone } from '@/testing/phone';
 import { describeWithPublicDocuments, SHARED_FOLDER } from '@/testing/public-documents';
 import { scratchFolder } from '@/testing/scratch';
+import { storedFiles } from '@/testing/stored-files';
 
 const PROJECT = path.resolve(__dirname, '../..');
 
@@ -49,6 +50,16 @@ test('scan, star, rename and list, with relative paths, an alias and an ejected 
     },
     { name: 'Plan 2.docx', category: 'word', isFavorite: false },
   ]);
+}, 120_000);
+
+test('duplicates lists the groups, and deletes the copies only with the flag', () => {
+  const phone = bootPhone({ 'Tax/a.txt': 'Same', 'Download/a (1).txt': 'Same', 'b.txt': 'Diff' });
+  const { run, json } = cliWithState();
+  run('scan', phone.internal);
+  const groups = [{ keep: phone.at('Tax/a.txt'), copies: [phone.at('Download/a (1).txt')], sizeBytes: 4 }];
+  expect(json('duplicates')).toEqual(groups);
+  expect(json('duplicates', '--delete-copies')).toEqual(groups);
+  expect(storedFiles(phone)).toEqual({ 'Tax/a.txt': 'Same', 'b.txt': 'Diff' });
 }, 120_000);
 
 describeWithPublicDocuments('a well-used phone', () => {
