@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import { font } from '@/constants/theme';
 import { launch, quickRefreshLibrary } from '@/services/launch';
 import { pauseBackgroundWork } from '@/stores/background';
+import { setAppInBackground } from '@/stores/text-index';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -32,6 +33,7 @@ export function useLaunch(): boolean {
     SplashScreen.hide();
     let resume: (() => void) | undefined;
     const subscription = AppState.addEventListener('change', (state) => {
+      setAppInBackground(state !== 'active');
       if (state !== 'active') return void (resume ??= pauseBackgroundWork());
       void quickRefreshLibrary();
       resume?.();

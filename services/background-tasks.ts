@@ -1,2 +1,8 @@
+import { registerBackgroundTask } from '@/stores/background';
+
 /** Adds the tasks that only the app runs after a scan. Each loads its code when it is first called. */
-export function registerBackgroundTasks(): void {}
+export function registerBackgroundTasks(): void {
+  registerBackgroundTask('text', async (context) => {
+    await (await import('./text-indexing')).updateTextIndex(context);
+  });
+}

@@ -1,7 +1,7 @@
 import { noSpace, rawMessage } from '@/lib/utils/errors';
 import { createMutex } from '@/lib/utils/mutex';
 
-import type { Database, Databases } from './database';
+import type { Database, Databases, SqlValue } from './database';
 
 export interface Schema {
   /** The database's file name. */
@@ -70,6 +70,20 @@ export class CacheDatabase {
       }
     });
   }
+
+  query = <Row>(sql: string, values?: SqlValue[]) =>
+    this.withConnection((database) => database.query<Row>(sql, values));
+
+  async sizeBytes(): Promise<number> {
+    const sql = 'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size';
+    return (await this.query<{ bytes: number }>(sql))[0]!.bytes;
+  }
+
+  /** Gives free pages back to the phone and empties the log, which holds copies of what was deleted. */
+  compact = () =>
+    this.withConnection((database) =>
+      database.exec('PRAGMA incremental_vacuum; PRAGMA wal_checkpoint(TRUNCATE)'),
+    );
 
   close = () => this.exclusively(() => this.disconnect());
 

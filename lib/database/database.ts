@@ -20,13 +20,15 @@ export interface Databases {
 /** The log goes first: left behind, it would be replayed into the next database of that name. */
 export const filesOfDatabase = (name: string) => [`${name}-wal`, `${name}-journal`, name];
 
+/** `(?,?,?)` for three values. */
+export const placeholders = (values: readonly SqlValue[]) => `(${values.map(() => '?').join()})`;
+
 const ROWS_PER_STATEMENT = 64;
 
 /** Runs `insert`, which ends before VALUES, for many rows at once: on Android each statement is four native calls. */
 export async function insertRows(database: Database, insert: string, rows: SqlValue[][]): Promise<void> {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
-    const placeholders = batch.map((row) => `(${row.map(() => '?').join()})`).join();
-    await database.query(`${insert} VALUES ${placeholders}`, batch.flat());
+    await database.query(`${insert} VALUES ${batch.map(placeholders).join()}`, batch.flat());
   }
 }

@@ -5,8 +5,8 @@ export type Place =
   | { kind: 'block'; block: number; row?: number }
   | { kind: 'cell'; sheet: number; sheetName: string; row: number; column: number }
   | { kind: 'slide'; slide: number }
-  /** In bytes from the start of a text file. */
-  | { kind: 'offset'; offset: number };
+  /** In bytes from the start of a text file. A search result is at or after `offset`, on `line`, from 1. */
+  | { kind: 'offset'; offset: number; line?: number };
 
 /**
  * Text as the viewer shows it, with the place where it starts. A sheet's passage is one row, with a tab

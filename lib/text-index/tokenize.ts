@@ -167,3 +167,38 @@ export function tokenize(text: string, offsets?: number[]): string {
   }
   return writer.toString();
 }
+
+/** The tokens of several texts, such that no phrase matches across two of them. */
+export const tokenizeEach = (texts: readonly string[]) =>
+  texts.map((text) => tokenize(text)).join(String.fromCharCode(BARRIER));
+
+/** So many words start with the same few letters that FTS5 takes too long to gather them. */
+const LONGEST_SHORT_PREFIX = 2;
+
+/** For each pair of ASCII characters, the number of the last call that saw it. */
+const lastSeen = new Uint32Array(128 * 128);
+let calls = 0;
+
+/** The distinct first letters, and first two letters, of `tokens`. */
+export function shortPrefixes(tokens: string): string {
+  const call = ++calls;
+  const prefixes = new Set<string>();
+  for (let at = 1; at < tokens.length; at = tokens.indexOf(' ', at) + 1) {
+    const first = tokens.charCodeAt(at);
+    const second = tokens.charCodeAt(at + 1);
+    if ((first | second) < 128) {
+      if (lastSeen[(first << 7) | second] === call) continue;
+      lastSeen[(first << 7) | second] = call;
+    } else if (!hasShortPrefixes(first)) continue;
+    prefixes.add(tokens[at]!);
+    if (second !== SPACE && hasShortPrefixes(second)) prefixes.add(tokens.slice(at, at + LONGEST_SHORT_PREFIX));
+  }
+  return Array.from(prefixes).join(' ');
+}
+
+/** Later scripts have so many characters that few words share one. */
+const hasShortPrefixes = (unit: number) => unit < 0xe00;
+
+/** Whether `shortPrefixes` lists this start of a word. */
+export const isShortPrefix = (token: string) =>
+  token.length <= LONGEST_SHORT_PREFIX && hasShortPrefixes(token.charCodeAt(0)) && hasShortPrefixes(token.charCodeAt(token.length - 1));

@@ -11,6 +11,8 @@ import { usageError, type Verb } from './verb';
 const VERBS = new Map<string, () => Promise<Verb>>([
   ['scan', () => import('./verbs/scan')],
   ['list', () => import('./verbs/list')],
+  ['index', () => import('./verbs/index')],
+  ['find', () => import('./verbs/find')],
   ['star', () => import('./verbs/star')],
   ['rename', () => import('./verbs/rename')],
   ['read', () => import('./verbs/read')],

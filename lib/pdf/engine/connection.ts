@@ -18,6 +18,13 @@ export class EngineUnavailableError extends UserError {
   }
 }
 
+/** The system ended the engine's process, with all the documents that were open in it. */
+export class EngineLostError extends UserError {
+  constructor() {
+    super('refused', 'The phone ran out of memory while reading this PDF. Close other apps, then try again.');
+  }
+}
+
 export interface PageEvents {
   onMessage(text: string): void;
   /** The page failed to load, or the system ended its process. */
@@ -126,7 +133,7 @@ export class Connection {
     this.end(
       this.state === 'starting'
         ? new EngineUnavailableError()
-        : refused('The phone ran out of memory while reading this PDF. Close other apps, then try again.'),
+        : new EngineLostError(),
     );
   }
 

@@ -6,7 +6,9 @@ import { filterByName, search } from '@/lib/catalog/search';
 import { sortedList } from '@/lib/catalog/sorted-list';
 import { groupBySource } from '@/lib/sources/sources';
 import { folders } from '@/platform/folders';
+import { textFactsOf } from '@/services/text-search';
 import { currentSort, useSettings } from '@/stores/settings';
+import { textDatabase } from '@/stores/text-index';
 
 import { startApp } from '../state';
 import { usageError } from '../verb';
@@ -34,5 +36,12 @@ export async function run(args: string[]): Promise<string> {
   }
   // As on the screen, a search is by best match until a sort is chosen.
   documents = (values.sort ? filterByName : search)(documents, values.search ?? '');
-  return JSON.stringify(documents.map((document) => toFileEntry(document, userData)));
+  const facts = await textFactsOf(documents).finally(textDatabase.close);
+  return JSON.stringify(
+    documents.map((document, at) => {
+      const entry = toFileEntry(document, userData);
+      const { title = null, pageCount = null } = facts[at] ?? {};
+      return { ...entry, pageCount: entry.pageCount ?? pageCount, title };
+    }),
+  );
 }

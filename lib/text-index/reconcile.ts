@@ -1,0 +1,101 @@
+// Compares the text index with the file index. It trusts no record of changes, which a kill would lose.
+import type { TaskContext } from '@/lib/background/queue';
+import { isSameVersion, type FoundFile, type IndexedDocument } from '@/lib/catalog/document';
+import type { DocumentIndex } from '@/lib/catalog/document-index';
+import { listingOf } from '@/lib/catalog/scope';
+import type { FileSystem } from '@/lib/files/file-system';
+import { extensionOf } from '@/lib/files/paths';
+
+import { searchablePath } from './searchable-path';
+import type { Entry, NewEntry, StoredEntry, TextStore } from './store';
+import { tokenize } from './tokenize';
+
+export const encodingOf = (index: DocumentIndex, { path }: FoundFile) =>
+  index.userData.get(path)?.encoding ?? null;
+
+/** Equal for files that read as the same text. */
+export const contentKey = async (files: FileSystem, { path, ext }: IndexedDocument, encoding: string | null) =>
+  `${await files.digest(path)} ${ext} ${encoding ?? ''}`;
+
+export const toEntry = (
+  index: DocumentIndex,
+  { path, sizeBytes, modifiedAt }: FoundFile,
+  { textId, encoding }: Pick<Entry, 'textId' | 'encoding'>,
+): NewEntry => ({
+  path,
+  sizeBytes,
+  modifiedAt,
+  encoding,
+  textId,
+  pathTokens: tokenize(searchablePath(index.scope.volumes, path)),
+});
+
+/** The entry of each file that the feed says was moved, by its new path and with its new size and time. */
+function followMoves(stale: readonly Entry[], changes: TaskContext['changes']): Map<string, Entry> {
+  const byPath = new Map(stale.map((entry) => [entry.path, entry]));
+  for (const { from, to } of changes.flatMap(({ moved }) => moved)) {
+    const entry = byPath.get(from.path);
+    if (entry && isSameVersion(entry, from) && extensionOf(from.path) === to.ext)
+      byPath.set(to.path, { ...entry, sizeBytes: to.sizeBytes, modifiedAt: to.modifiedAt });
+  }
+  return byPath;
+}
+
+const ENTRIES_PER_WRITE = 200;
+
+/**
+ * Removes the entries of files that are gone, changed or excluded, and gives moved files their texts.
+ * Gives the listed documents that are left to read, newest first.
+ */
+export async function reconcile(
+  store: TextStore,
+  { index, files, pacer, changes }: TaskContext,
+  onChange: () => void,
+): Promise<IndexedDocument[]> {
+  const isCurrent = (entry: Entry, document: IndexedDocument) =>
+    isSameVersion(entry, document) && entry.encoding === encodingOf(index, document);
+
+  const { scope } = index;
+  const read = new Set<string>();
+  const stale: StoredEntry[] = [];
+  for await (const entries of store.entries()) {
+    await pacer.each(entries, (entry) => {
+      const document = index.byPath.get(entry.path);
+      if (document && isCurrent(entry, document) && listingOf(scope, entry.path) !== 'excluded') read.add(document.path);
+      else stale.push(entry);
+    });
+  }
+  const unread = index.catalog.orders.modified.filter(({ path }) => !read.has(path)).reverse();
+  if (stale.length === 0) return unread;
+
+  await store.removeEntries(stale);
+  const movedByPath = followMoves(stale, changes);
+  const vacated = stale.filter(({ path }) => !index.byPath.has(path));
+  const vacatedSizes = new Set(vacated.map(({ sizeBytes }) => sizeBytes));
+  const vacatedTexts = new Set(vacated.map(({ textId }) => textId));
+
+  async function earlierText(document: IndexedDocument): Promise<number | undefined> {
+    const moved = movedByPath.get(document.path);
+    if (moved && isCurrent(moved, document)) return moved.textId;
+    // The feed misses a move that was a copy and a deletion, and one that was followed by a kill.
+    if (!vacatedSizes.has(document.sizeBytes)) return undefined;
+    const key = await contentKey(files, document, encodingOf(index, document)).catch(() => null);
+    const text = key === null ? undefined : await store.textWithKey(key);
+    return text && vacatedTexts.has(text.id) ? text.id : undefined;
+  }
+
+  const left: IndexedDocument[] = [];
+  for (let start = 0; start < unread.length; start += ENTRIES_PER_WRITE) {
+    const entries: NewEntry[] = [];
+    for (const document of unread.slice(start, start + ENTRIES_PER_WRITE)) {
+      if (pacer.due) await pacer.yieldIfDue();
+      const encoding = encodingOf(index, document);
+      const textId = await earlierText(document);
+      if (textId === undefined) left.push(document);
+      else entries.push(toEntry(index, document, { textId, encoding }));
+    }
+    if (entries.length > 0) await store.write({ texts: [], chunks: [], entries });
+  }
+  onChange();
+  return left;
+}

@@ -1,0 +1,136 @@
+import type { FoundFile } from '@/lib/catalog/document';
+import { DatabaseResetError, type CacheDatabase } from '@/lib/database/cache-database';
+import { insertRows, placeholders, type Database } from '@/lib/database/database';
+import type { Pacer } from '@/lib/utils/pacer';
+
+import { decodeChunk, tokensOf, type ChunkTokens } from './chunk-codec';
+import { CHUNKS_PER_TEXT, type ReadStatus } from './schema';
+
+/** A version of a file, and the text that was read from it. */
+export interface Entry extends FoundFile {
+  /** The one that the user chose. */
+  encoding: string | null;
+  textId: number;
+}
+
+export interface StoredEntry extends Entry {
+  id: number;
+}
+
+export interface NewEntry extends Entry {
+  pathTokens: string;
+}
+
+export interface TextRecord {
+  id: number;
+  /** Names the content that it was read from. Null until all its chunks are written. */
+  key: string | null;
+  status: ReadStatus | null;
+  title: string | null;
+  pageCount: number | null;
+}
+
+export interface ChunkRecord extends ChunkTokens {
+  id: number;
+  data: Uint8Array;
+}
+
+export interface Batch {
+  texts: TextRecord[];
+  chunks: ChunkRecord[];
+  entries: NewEntry[];
+}
+
+const ENTRIES_PER_CALL = 500;
+/** Erasing rewrites a page of the index for each word, and a search waits for the transaction. */
+const CHUNKS_PER_ERASE = 4;
+const TOKEN_TABLES = ['words', 'prefixes'] as const;
+const UNUSED_TEXT = 'NOT EXISTS (SELECT 1 FROM documents WHERE textId = texts.id)';
+
+const valueOf = async (database: Database, sql: string) =>
+  (await database.query<{ value: number | null }>(`SELECT (${sql}) AS value`))[0]!.value ?? 0;
+
+/** Changes the text index. Each call leaves it whole, whenever the app is killed. */
+export class TextStore {
+  private readonly database: CacheDatabase;
+  private readonly generation: number;
+
+  constructor(database: CacheDatabase) {
+    this.database = database;
+    this.generation = database.generation;
+  }
+
+  /** In pages, so that they are never all in memory. */
+  async *entries(): AsyncGenerator<StoredEntry[]> {
+    for (let after = 0; ;) {
+      const sql = `SELECT * FROM documents WHERE id > ? ORDER BY id LIMIT ${ENTRIES_PER_CALL}`;
+      const page = await this.database.query<StoredEntry>(sql, [after]);
+      yield page;
+      if (page.length < ENTRIES_PER_CALL) return;
+      after = page.at(-1)!.id;
+    }
+  }
+
+  lastTextId = () => this.database.withConnection((database) => valueOf(database, 'SELECT max(id) FROM texts'));
+
+  async textWithKey(key: string): Promise<TextRecord | undefined> {
+    return (await this.database.query<TextRecord>('SELECT * FROM texts WHERE key = ? LIMIT 1', [key]))[0];
+  }
+
+  write = ({ texts, chunks, entries }: Batch) =>
+    this.database.transaction(async (database) => {
+      // A batch builds on earlier ones.
+      if (this.database.generation !== this.generation) throw new DatabaseResetError('The index was deleted.');
+      const textRows = texts.map(({ id, key, status, title, pageCount }) => [id, key, status, title, pageCount]);
+      await insertRows(database, 'INSERT OR REPLACE INTO texts', textRows);
+      // FTS5 starts a new segment whenever ids fall.
+      const sorted = [...chunks].sort((a, b) => a.id - b.id);
+      await insertRows(database, 'INSERT INTO chunks', sorted.map(({ id, data }) => [id, data]));
+      for (const table of TOKEN_TABLES)
+        await insertRows(database, `INSERT INTO ${table} (rowid, tokens)`, sorted.map((chunk) => [chunk.id, chunk[table]]));
+
+      if (entries.length === 0) return;
+      const firstId = (await valueOf(database, 'SELECT max(id) FROM documents')) + 1;
+      await insertRows(database, 'INSERT INTO documents', entries.map(({ path, sizeBytes, modifiedAt, encoding, textId }, at) => [firstId + at, path, sizeBytes, modifiedAt, encoding, textId]));
+      await insertRows(database, 'INSERT INTO paths (rowid, tokens)', entries.map(({ pathTokens }, at) => [firstId + at, pathTokens]));
+    });
+
+  /** Their texts stay until `eraseUnusedTexts`, for a moved file to take over. */
+  async removeEntries(entries: readonly StoredEntry[]): Promise<void> {
+    for (let start = 0; start < entries.length; start += ENTRIES_PER_CALL) {
+      const ids = entries.slice(start, start + ENTRIES_PER_CALL).map(({ id }) => id);
+      await this.database.transaction(async (database) => {
+        await database.query(`DELETE FROM documents WHERE id IN ${placeholders(ids)}`, ids);
+        await database.query(`DELETE FROM paths WHERE rowid IN ${placeholders(ids)}`, ids);
+      });
+    }
+  }
+
+  /** Erases the texts that no document uses, those that a kill left unfinished among them. */
+  async eraseUnusedTexts(pacer: Pacer): Promise<void> {
+    const unused = await this.database.query<{ id: number }>(`SELECT id FROM texts WHERE ${UNUSED_TEXT}`);
+    if (unused.length === 0) return;
+    // A half-erased text must not be taken over.
+    await this.database.query(`UPDATE texts SET key = NULL WHERE ${UNUSED_TEXT}`);
+    for (const { id } of unused) {
+      while (await this.eraseSomeOf(id)) await pacer.yieldIfDue();
+      await pacer.yieldIfDue();
+    }
+  }
+
+  /** Gives whether any of the text is left. */
+  private eraseSomeOf = (textId: number) =>
+    this.database.transaction(async (database) => {
+      const chunks = await database.query<{ id: number; data: Uint8Array }>(
+        `SELECT id, data FROM chunks WHERE id >= ? AND id < ? ORDER BY id LIMIT ${CHUNKS_PER_ERASE}`,
+        [textId * CHUNKS_PER_TEXT, (textId + 1) * CHUNKS_PER_TEXT],
+      );
+      const erased = chunks.map(({ id, data }) => ({ id, ...tokensOf(decodeChunk(data)) }));
+      for (const table of TOKEN_TABLES)
+        await insertRows(database, `INSERT INTO ${table} (${table}, rowid, tokens)`, erased.map((chunk) => ['delete', chunk.id, chunk[table]]));
+      const ids = chunks.map(({ id }) => id);
+      await database.query(`DELETE FROM chunks WHERE id IN ${placeholders(ids)}`, ids);
+      if (chunks.length < CHUNKS_PER_ERASE) await database.query('DELETE FROM texts WHERE id = ?', [textId]);
+      return chunks.length === CHUNKS_PER_ERASE;
+    });
+}
