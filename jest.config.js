@@ -27,6 +27,7 @@ const ES_MODULE_PACKAGES = [
   'dfa',
   'unicode-trie',
   'unicode-properties',
+  'budoux',
   'htmlparser2',
   'entities',
   'domhandler',

@@ -25,7 +25,8 @@ async function runPass(context: TaskContext): Promise<PassResult> {
     useSettings.subscribe(({ searchInside }) => searchInside || pass.stop()),
     useTextIndex.subscribe(({ isInBackground }, before) => {
       // If this write fails, so does the pass's next one.
-      if (isInBackground !== before.isInBackground) pass.setInBackground(isInBackground).catch(() => undefined);
+      if (isInBackground !== before.isInBackground)
+        pass.setInBackground(isInBackground).catch(() => undefined);
     }),
   ];
   try {

@@ -31,17 +31,25 @@ export const findInside = (query: string, signal?: AbortSignal) =>
   fromIndex<Hit[]>([], () => prepare(query, signal).then(({ findHits, search }) => findHits(search)));
 
 export const describeMatches = (query: string, hits: readonly Hit[], signal?: AbortSignal) =>
-  fromIndex<TextMatch[]>([], () => prepare(query, signal).then(({ describeHits, search }) => describeHits(search, hits)));
+  fromIndex<TextMatch[]>([], () =>
+    prepare(query, signal).then(({ describeHits, search }) => describeHits(search, hits)),
+  );
 
 export const textFactsOf = (files: readonly FoundFile[]) =>
-  fromIndex<(TextFacts | null)[]>(files.map(() => null), () => readFacts(textDatabase, files));
+  fromIndex<(TextFacts | null)[]>(
+    files.map(() => null),
+    () => readFacts(textDatabase, files),
+  );
 
 export const textIndexSize = () => fromIndex(0, () => textDatabase.sizeBytes());
 
 /** Turning it off deletes the index. */
 export async function setSearchInside(searchInside: boolean): Promise<void> {
   // On a full disk the setting can be stored only once the index is gone.
-  const storing = updateSettings({ searchInside }).then(() => true, () => false);
+  const storing = updateSettings({ searchInside }).then(
+    () => true,
+    () => false,
+  );
   if (!searchInside) await textDatabase.delete();
   useTextIndex.setState({ unread: null, obstacle: null });
   announceTextChange();

@@ -9,6 +9,7 @@ import { folders } from '@/platform/folders';
 import { saveAs } from '@/platform/save-as';
 import { removeIfTemporary, temporaryFolder } from '@/platform/temporary-files';
 
+import { pauseBackgroundWork } from './background';
 import { recordWritten } from './library';
 import { showError } from './notices';
 import { refreshAccess } from './settings';
@@ -50,6 +51,7 @@ export function startJob(request: JobRequest): { id: string; finished: Promise<J
     if (hasAccess) await recordWritten(outputs).catch(showError);
     return outputs;
   });
+  void started.finished.finally(pauseBackgroundWork());
   return started;
 }
 

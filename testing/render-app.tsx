@@ -12,6 +12,8 @@ import { library } from '@/stores/library';
 import { dismissNotice } from '@/stores/notices';
 import { stopScan, useScan } from '@/stores/scan';
 
+import { forgetTextIndex } from './text-index';
+
 // A screen's first render also compiles its libraries.
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -37,6 +39,7 @@ async function closeApp() {
   await stopScan();
   await stopBackgroundWork();
   await tidyRecentFiles();
+  await forgetTextIndex();
   setHomeSearch('');
   dismissNotice();
 }

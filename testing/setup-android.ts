@@ -19,6 +19,9 @@ afterEach(() => {
 Object.assign(PermissionsAndroid, standInPermissions);
 Object.defineProperty(Platform, 'Version', { get: () => globalThis.standInDevice && device().apiLevel });
 
+// Reading every document would start a WebView in each test. A test of searching calls jest.unmock for this.
+jest.mock('@/services/text-indexing', () => ({ updateTextIndex: async () => undefined }));
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 

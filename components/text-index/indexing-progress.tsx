@@ -27,7 +27,13 @@ export function useIndexingStatus(): string | null {
 
 export function IndexingProgress() {
   const status = useIndexingStatus();
-  return status && <Caption maxFontSizeMultiplier={1.5} style={styles.line}>{status}</Caption>;
+  return (
+    status && (
+      <Caption maxFontSizeMultiplier={1.5} style={styles.line}>
+        {status}
+      </Caption>
+    )
+  );
 }
 
 const styles = StyleSheet.create({

@@ -20,9 +20,17 @@ export function TextIndexSetting() {
   const size = sizeBytes ? `The index takes ${formatSize(sizeBytes)} and never leaves this phone.` : '';
   return (
     <>
-      <Toggle label="Search inside documents" value={isOn} onChange={(value) => setSearchInside(value).catch(showError)} />
+      <Toggle
+        label="Search inside documents"
+        value={isOn}
+        onChange={(value) => setSearchInside(value).catch(showError)}
+      />
       <SettingRow
-        value={isOn ? [size, 'Turning this off deletes it.', status].filter(Boolean).join(' ') : 'Only names are searched. The index has been deleted.'}
+        value={
+          isOn
+            ? [size, 'Turning this off deletes it.', status].filter(Boolean).join(' ')
+            : 'Only names are searched. The index has been deleted.'
+        }
       />
     </>
   );

@@ -28,7 +28,9 @@ async function fetchWanted(): Promise<void> {
   wanted.clear();
   const answers = await textFactsOf(files);
   const earlier = [...useRemembered.getState().facts].slice(-MAX_REMEMBERED);
-  useRemembered.setState({ facts: new Map([...earlier, ...files.map((file, at) => [keyOf(file), answers[at] ?? null] as const)]) });
+  useRemembered.setState({
+    facts: new Map([...earlier, ...files.map((file, at) => [keyOf(file), answers[at] ?? null] as const)]),
+  });
 }
 
 function request(file: FoundFile): void {

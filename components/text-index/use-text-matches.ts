@@ -76,7 +76,8 @@ export function useTextMatches(query: string, documents: readonly IndexedDocumen
     hasMore: matches.length < count,
     isSearching: isActive && shown.query !== query,
     loadMore() {
-      if (matches.length === limit && limit < count) setExtended({ query: found.query, limit: limit + 2 * SNIPPETS_PER_PAGE });
+      if (matches.length === limit && limit < count)
+        setExtended({ query: found.query, limit: limit + 2 * SNIPPETS_PER_PAGE });
     },
   };
 }

@@ -23,7 +23,8 @@ function cutPoint(text: string, from: number, least: number, most: number): numb
 
 export function countOf(character: string, text: string, end = text.length): number {
   let count = 0;
-  for (let at = text.indexOf(character); at >= 0 && at < end; at = text.indexOf(character, at + 1)) count += 1;
+  for (let at = text.indexOf(character); at >= 0 && at < end; at = text.indexOf(character, at + 1))
+    count += 1;
   return count;
 }
 

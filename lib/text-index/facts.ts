@@ -11,7 +11,10 @@ export interface TextFacts {
 }
 
 /** Null for one whose present version has not been read. */
-export async function readFacts(database: CacheDatabase, files: readonly FoundFile[]): Promise<(TextFacts | null)[]> {
+export async function readFacts(
+  database: CacheDatabase,
+  files: readonly FoundFile[],
+): Promise<(TextFacts | null)[]> {
   const rows = await database.query<TextFacts & FoundFile>(
     `SELECT path, sizeBytes, modifiedAt, status, title, pageCount FROM documents JOIN texts ON texts.id = textId
     WHERE path IN (SELECT value FROM json_each(?))`,
@@ -20,6 +23,8 @@ export async function readFacts(database: CacheDatabase, files: readonly FoundFi
   const byPath = new Map(rows.map((row) => [row.path, row]));
   return files.map((file) => {
     const row = byPath.get(file.path);
-    return row && isSameVersion(row, file) ? { status: row.status, title: row.title, pageCount: row.pageCount } : null;
+    return row && isSameVersion(row, file)
+      ? { status: row.status, title: row.title, pageCount: row.pageCount }
+      : null;
   });
 }

@@ -35,11 +35,13 @@ export interface PassResult {
 const CONCURRENT_PDFS = 2;
 
 const withoutText = (status: ReadStatus): TextSummary => ({ status, title: null, pageCount: null });
-const wasRead = ({ status }: TextRecord) => status === 'searchable' || status === 'too-long' || status === 'no-text';
+const wasRead = ({ status }: TextRecord) =>
+  status === 'searchable' || status === 'too-long' || status === 'no-text';
 
 /** Null if the failure says nothing about the file, which is then tried again in the next pass. */
 function statusAfter(error: unknown): ReadStatus | null {
-  if (error instanceof CannotOpenError) return error.reason === protectedFile().reason ? 'protected' : 'cannot-open';
+  if (error instanceof CannotOpenError)
+    return error.reason === protectedFile().reason ? 'protected' : 'cannot-open';
   if (error instanceof StalledError || isKind(error, 'internal')) return 'gave-up';
   if (error instanceof UserError) return null;
   reportUnexpectedError(error);
@@ -93,7 +95,9 @@ export class IndexingPass {
     const untried = ordered.filter((document) => crashes.of(document) === 0);
     const pdfs = untried.filter(({ category }) => category === 'pdf').values();
     const others = untried.filter(({ category }) => category !== 'pdf').values();
-    await Promise.all([others, ...Array<typeof pdfs>(CONCURRENT_PDFS).fill(pdfs)].map((lane) => this.readAll(lane)));
+    await Promise.all(
+      [others, ...Array<typeof pdfs>(CONCURRENT_PDFS).fill(pdfs)].map((lane) => this.readAll(lane)),
+    );
     // Last, so that they hold up nothing, and alone, so that another crash names its file.
     await this.readAll(ordered.filter((document) => crashes.of(document) > 0).values());
 
@@ -129,7 +133,8 @@ export class IndexingPass {
     const { index, files } = this.context;
     const encoding = encodingOf(index, document);
     const key = await contentKey(files, document, encoding).catch(() => null);
-    const text = key === null ? null : ((await this.store.textWithKey(key)) ?? (await this.read(document, encoding)));
+    const text =
+      key === null ? null : ((await this.store.textWithKey(key)) ?? (await this.read(document, encoding)));
     const now = await files.stat(document.path).catch(() => null);
     if (now && !isSameVersion({ ...document, ...now }, document)) {
       // It was edited after the scan. This asks for another pass, which reads the new version.

@@ -19,7 +19,9 @@ const ABBREVIATIONS = /^(cv|id|w2|p45|p60|nda|gst|vpn)$/;
 
 function isWord(letters: string, leastLength: number): boolean {
   if (STOCK_WORDS.has(letters)) return false;
-  return /[^a-z]/.test(letters) ? letters.length >= 2 : letters.length >= leastLength && /[aeiouy]/.test(letters);
+  return /[^a-z]/.test(letters)
+    ? letters.length >= 2
+    : letters.length >= leastLength && /[aeiouy]/.test(letters);
 }
 
 /** `run` is letters and digits with no separator. */

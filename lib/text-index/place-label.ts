@@ -12,7 +12,9 @@ export function placeLabel(place: Place | null): string {
     case 'cell':
       return `${place.sheetName}, ${cellName(place.row, place.column)}`;
     case 'block':
-      return place.row === undefined ? `Paragraph ${formatCount(place.block + 1)}` : `Table, row ${formatCount(place.row + 1)}`;
+      return place.row === undefined
+        ? `Paragraph ${formatCount(place.block + 1)}`
+        : `Table, row ${formatCount(place.row + 1)}`;
     case 'offset':
       return `Line ${formatCount(place.line ?? 1)}`;
     case undefined:

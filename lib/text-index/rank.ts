@@ -35,7 +35,10 @@ const bestChunks = (table: string, parameter: string, term: string, points: stri
     FROM ${table} WHERE ${table} MATCH ${parameter} GROUP BY 1
   ) JOIN documents USING (textId)`;
 
-export async function rankDocuments(database: CacheDatabase, allTerms: readonly Term[]): Promise<Iterable<RankedDocument[]>> {
+export async function rankDocuments(
+  database: CacheDatabase,
+  allTerms: readonly Term[],
+): Promise<Iterable<RankedDocument[]>> {
   const terms = allTerms.slice(-MAX_TERMS);
   const values: string[] = [];
   const bind = (value: string) => `?${values.push(value)}`;
@@ -44,14 +47,20 @@ export async function rankDocuments(database: CacheDatabase, allTerms: readonly 
     const parameter = bind(expressionOf(term));
     const inPath = `SELECT rowid AS document, ${at} AS term, NULL AS chunk, ${POINTS.path} AS points FROM paths WHERE paths MATCH ${parameter}`;
     if (isShort(term))
-      return [inPath, bestChunks('prefixes', bind(expressionOf({ ...term, isPrefix: false })), `${at}`, `${POINTS.text}`)];
+      return [
+        inPath,
+        bestChunks('prefixes', bind(expressionOf({ ...term, isPrefix: false })), `${at}`, `${POINTS.text}`),
+      ];
     const isCommon = `EXISTS (SELECT 1 FROM words WHERE words MATCH ${parameter} LIMIT 1 OFFSET ${MAX_SCORED_CHUNKS})`;
     return [inPath, bestChunks('words', parameter, `${at}`, `${POINTS.text} - iif(${isCommon}, 0, rank)`)];
   });
   const whole = terms.filter((term) => !isShort(term));
   if (whole.length > 1)
-    selections.push(bestChunks('words', bind(whole.map(expressionOf).join(' AND ')), 'NULL', `${POINTS.oneChunk}`));
-  if (terms.length > 1) selections.push(bestChunks('words', bind(phraseExpression(terms)), 'NULL', `${POINTS.phrase}`));
+    selections.push(
+      bestChunks('words', bind(whole.map(expressionOf).join(' AND ')), 'NULL', `${POINTS.oneChunk}`),
+    );
+  if (terms.length > 1)
+    selections.push(bestChunks('words', bind(phraseExpression(terms)), 'NULL', `${POINTS.phrase}`));
 
   // With max(), SQLite takes `chunk` from the row that has the maximum.
   const rows = await database.query<{ json: string }>(

@@ -23,7 +23,10 @@ interface Reading {
 }
 
 /** Reads a document into chunks, as far as the limit. No password is given, so a protected file fails. */
-export async function readText(path: string, { extract, encoding, watchdog, onChunk }: Reading): Promise<TextSummary> {
+export async function readText(
+  path: string,
+  { extract, encoding, watchdog, onChunk }: Reading,
+): Promise<TextSummary> {
   let stated: DocumentProperties = { title: null, pageCount: null };
   const extraction = extract(path, {
     pacer: watchdog,
@@ -66,6 +69,11 @@ export async function readText(path: string, { extract, encoding, watchdog, onCh
   }
 
   const title = chooseTitle(stated.title, opening);
-  if (title) await onChunk(TITLE_CHUNK, [{ text: title, place: opening[0]?.place ?? { kind: 'page', page: 1 } }]);
-  return { title, pageCount: stated.pageCount, status: !isWhole ? 'too-long' : hasWords ? 'searchable' : 'no-text' };
+  if (title)
+    await onChunk(TITLE_CHUNK, [{ text: title, place: opening[0]?.place ?? { kind: 'page', page: 1 } }]);
+  return {
+    title,
+    pageCount: stated.pageCount,
+    status: !isWhole ? 'too-long' : hasWords ? 'searchable' : 'no-text',
+  };
 }

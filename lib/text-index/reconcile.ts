@@ -14,8 +14,11 @@ export const encodingOf = (index: DocumentIndex, { path }: FoundFile) =>
   index.userData.get(path)?.encoding ?? null;
 
 /** Equal for files that read as the same text. */
-export const contentKey = async (files: FileSystem, { path, ext }: IndexedDocument, encoding: string | null) =>
-  `${await files.digest(path)} ${ext} ${encoding ?? ''}`;
+export const contentKey = async (
+  files: FileSystem,
+  { path, ext }: IndexedDocument,
+  encoding: string | null,
+) => `${await files.digest(path)} ${ext} ${encoding ?? ''}`;
 
 export const toEntry = (
   index: DocumentIndex,
@@ -61,7 +64,8 @@ export async function reconcile(
   for await (const entries of store.entries()) {
     await pacer.each(entries, (entry) => {
       const document = index.byPath.get(entry.path);
-      if (document && isCurrent(entry, document) && listingOf(scope, entry.path) !== 'excluded') read.add(document.path);
+      if (document && isCurrent(entry, document) && listingOf(scope, entry.path) !== 'excluded')
+        read.add(document.path);
       else stale.push(entry);
     });
   }

@@ -59,20 +59,31 @@ const chunksToTry = (id: number | null) =>
   id === null ? [] : id % CHUNKS_PER_TEXT === TITLE_CHUNK ? [id + 1, id] : [id];
 
 /** Gives each hit its snippet and place. For a screenful at a time. */
-export async function describeHits({ database, index, query, pacer }: Search, hits: readonly Hit[]): Promise<TextMatch[]> {
+export async function describeHits(
+  { database, index, query, pacer }: Search,
+  hits: readonly Hit[],
+): Promise<TextMatch[]> {
   const terms = parseQuery(query);
   const ids = hits.flatMap(({ chunkId }) => chunksToTry(chunkId));
-  const rows = await database.query<{ id: number; data: Uint8Array }>(`SELECT id, data FROM chunks WHERE id IN ${placeholders(ids)}`, ids);
+  const rows = await database.query<{ id: number; data: Uint8Array }>(
+    `SELECT id, data FROM chunks WHERE id IN ${placeholders(ids)}`,
+    ids,
+  );
   pacer.resetTimer();
   const matches: TextMatch[] = [];
   for (const { document, chunkId } of hits) {
     await pacer.yieldIfDue();
     const stored = chunksToTry(chunkId).flatMap((wanted) => rows.filter(({ id }) => id === wanted));
     // Inside the connection, so that a corrupt chunk resets the database.
-    const passages = await database.withConnection(async () => stored.flatMap(({ data }) => decodeChunk(data)));
+    const passages = await database.withConnection(async () =>
+      stored.flatMap(({ data }) => decodeChunk(data)),
+    );
     const inText = bestSnippet(passages, terms);
     const path = searchablePath(index.scope.volumes, document.path);
-    matches.push({ document, ...(inText ?? { place: null, snippet: { text: path, spans: createMatcher(query).spansIn(path) } }) });
+    matches.push({
+      document,
+      ...(inText ?? { place: null, snippet: { text: path, spans: createMatcher(query).spansIn(path) } }),
+    });
   }
   return matches;
 }

@@ -23,7 +23,10 @@ function snippetAround(text: string, anchor: Span, spans: readonly Span[]): Snip
   let start = Math.max(0, anchor.start - CHARACTERS_BEFORE);
   let end = Math.min(text.length, Math.max(anchor.end, anchor.start + CHARACTERS_AFTER));
   if (start > 0) start += text.slice(start, Math.min(anchor.start, start + LONGEST_WORD)).search(/\s/) + 1;
-  end += Math.max(0, `${text.slice(end, end + LONGEST_WORD)}${end + LONGEST_WORD >= text.length ? ' ' : ''}`.search(/\s/));
+  end += Math.max(
+    0,
+    `${text.slice(end, end + LONGEST_WORD)}${end + LONGEST_WORD >= text.length ? ' ' : ''}`.search(/\s/),
+  );
   if (isLowSurrogate(text, start)) start += 1;
   if (isLowSurrogate(text, end)) end += 1;
 
@@ -59,15 +62,22 @@ function bestIn(passage: Passage, terms: readonly Term[]): Candidate | undefined
 
   let best: Candidate | undefined;
   for (const anchor of spans.sort((a, b) => a.start - b.start)) {
-    const isNear = ({ start, end }: Span) => start >= anchor.start && end <= Math.max(anchor.end, anchor.start + CHARACTERS_AFTER);
-    const score = terms.reduce((sum, { spellings }, at) => sum + (spansByTerm[at]!.some(isNear) ? spellings[0]!.length : 0), 0);
+    const isNear = ({ start, end }: Span) =>
+      start >= anchor.start && end <= Math.max(anchor.end, anchor.start + CHARACTERS_AFTER);
+    const score = terms.reduce(
+      (sum, { spellings }, at) => sum + (spansByTerm[at]!.some(isNear) ? spellings[0]!.length : 0),
+      0,
+    );
     if (!best || score > best.score) best = { passage, anchor, spans, score };
   }
   return best;
 }
 
 /** Undefined if the chunk has none of the words. */
-export function bestSnippet(chunk: Chunk, terms: readonly Term[]): { snippet: Snippet; place: Place } | undefined {
+export function bestSnippet(
+  chunk: Chunk,
+  terms: readonly Term[],
+): { snippet: Snippet; place: Place } | undefined {
   let best: Candidate | undefined;
   for (const passage of chunk) {
     const candidate = bestIn(passage, terms);

@@ -71,7 +71,8 @@ export class TextStore {
     }
   }
 
-  lastTextId = () => this.database.withConnection((database) => valueOf(database, 'SELECT max(id) FROM texts'));
+  lastTextId = () =>
+    this.database.withConnection((database) => valueOf(database, 'SELECT max(id) FROM texts'));
 
   async textWithKey(key: string): Promise<TextRecord | undefined> {
     return (await this.database.query<TextRecord>('SELECT * FROM texts WHERE key = ? LIMIT 1', [key]))[0];
@@ -80,19 +81,49 @@ export class TextStore {
   write = ({ texts, chunks, entries }: Batch) =>
     this.database.transaction(async (database) => {
       // A batch builds on earlier ones.
-      if (this.database.generation !== this.generation) throw new DatabaseResetError('The index was deleted.');
-      const textRows = texts.map(({ id, key, status, title, pageCount }) => [id, key, status, title, pageCount]);
+      if (this.database.generation !== this.generation)
+        throw new DatabaseResetError('The index was deleted.');
+      const textRows = texts.map(({ id, key, status, title, pageCount }) => [
+        id,
+        key,
+        status,
+        title,
+        pageCount,
+      ]);
       await insertRows(database, 'INSERT OR REPLACE INTO texts', textRows);
       // FTS5 starts a new segment whenever ids fall.
       const sorted = [...chunks].sort((a, b) => a.id - b.id);
-      await insertRows(database, 'INSERT INTO chunks', sorted.map(({ id, data }) => [id, data]));
+      await insertRows(
+        database,
+        'INSERT INTO chunks',
+        sorted.map(({ id, data }) => [id, data]),
+      );
       for (const table of TOKEN_TABLES)
-        await insertRows(database, `INSERT INTO ${table} (rowid, tokens)`, sorted.map((chunk) => [chunk.id, chunk[table]]));
+        await insertRows(
+          database,
+          `INSERT INTO ${table} (rowid, tokens)`,
+          sorted.map((chunk) => [chunk.id, chunk[table]]),
+        );
 
       if (entries.length === 0) return;
       const firstId = (await valueOf(database, 'SELECT max(id) FROM documents')) + 1;
-      await insertRows(database, 'INSERT INTO documents', entries.map(({ path, sizeBytes, modifiedAt, encoding, textId }, at) => [firstId + at, path, sizeBytes, modifiedAt, encoding, textId]));
-      await insertRows(database, 'INSERT INTO paths (rowid, tokens)', entries.map(({ pathTokens }, at) => [firstId + at, pathTokens]));
+      await insertRows(
+        database,
+        'INSERT INTO documents',
+        entries.map(({ path, sizeBytes, modifiedAt, encoding, textId }, at) => [
+          firstId + at,
+          path,
+          sizeBytes,
+          modifiedAt,
+          encoding,
+          textId,
+        ]),
+      );
+      await insertRows(
+        database,
+        'INSERT INTO paths (rowid, tokens)',
+        entries.map(({ pathTokens }, at) => [firstId + at, pathTokens]),
+      );
     });
 
   /** Their texts stay until `eraseUnusedTexts`, for a moved file to take over. */
@@ -127,7 +158,11 @@ export class TextStore {
       );
       const erased = chunks.map(({ id, data }) => ({ id, ...tokensOf(decodeChunk(data)) }));
       for (const table of TOKEN_TABLES)
-        await insertRows(database, `INSERT INTO ${table} (${table}, rowid, tokens)`, erased.map((chunk) => ['delete', chunk.id, chunk[table]]));
+        await insertRows(
+          database,
+          `INSERT INTO ${table} (${table}, rowid, tokens)`,
+          erased.map((chunk) => ['delete', chunk.id, chunk[table]]),
+        );
       const ids = chunks.map(({ id }) => id);
       await database.query(`DELETE FROM chunks WHERE id IN ${placeholders(ids)}`, ids);
       if (chunks.length < CHUNKS_PER_ERASE) await database.query('DELETE FROM texts WHERE id = ?', [textId]);

@@ -8,15 +8,25 @@ const OPENING_CHARACTERS = 1000;
 const LONGEST_TITLE = 80;
 
 /** A PDF printer states the source file as the title. */
-const SOURCE_FILE = /^Microsoft \w+( \w+)? - |^.*\\|\.(docx?|xlsx?|pptx?|pdf|txt|rtf|od[tsp]|indd|qx[dp]|cdr|dvi|tex|html?)$/gi;
-const PAGE_NUMBER = /^(page|seite|p[aá]gina|стр\S*) \d+( \S+ \d+)?$/i;
+const SOURCE_FILE =
+  /^Microsoft \w+( \w+)? - |^.*\\|\.(docx?|xlsx?|pptx?|pdf|txt|rtf|od[tsp]|indd|qx[dp]|cdr|dvi|tex|html?|ai|psd|pages|graffle)$/gi;
+/** Page numbers, and what a template says where the title belongs. */
+const NO_TITLE =
+  /^(page|seite|p[aá]gina|стр\S*) \d+( \S+ \d+)?$|title (goes )?here$|^click to (add|edit)|^(table of )?contents$/i;
 
 function asTitle(line: string): string | null {
-  const title = line.replace(/[\s\0-\x1f]+/g, ' ').replace(/^[\s#*=_\-•]+|[\s#*=_\-:]+$/g, '');
-  if (!isMeaningfulName(title) || PAGE_NUMBER.test(title) || title.includes('\ufffd')) return null;
+  const title = line
+    .trim()
+    .replace(/\t+/g, ', ')
+    .replace(/[\s\0-\x1f]+/g, ' ')
+    .replace(/^[\s#*=_\-•]+|[\s#*=_\-:]+$/g, '');
+  if (!isMeaningfulName(title) || NO_TITLE.test(title) || title.includes('\ufffd')) return null;
   const characters = Array.from(title);
   if (characters.length <= LONGEST_TITLE) return title;
-  return `${characters.slice(0, LONGEST_TITLE).join('').replace(/[\s,;]+\S{0,20}$/, '')}…`;
+  return `${characters
+    .slice(0, LONGEST_TITLE)
+    .join('')
+    .replace(/[\s,;]+\S{0,20}$/, '')}…`;
 }
 
 function firstTitle(passages: readonly Passage[]): string | null {

@@ -191,7 +191,8 @@ export function shortPrefixes(tokens: string): string {
       lastSeen[(first << 7) | second] = call;
     } else if (!hasShortPrefixes(first)) continue;
     prefixes.add(tokens[at]!);
-    if (second !== SPACE && hasShortPrefixes(second)) prefixes.add(tokens.slice(at, at + LONGEST_SHORT_PREFIX));
+    if (second !== SPACE && hasShortPrefixes(second))
+      prefixes.add(tokens.slice(at, at + LONGEST_SHORT_PREFIX));
   }
   return Array.from(prefixes).join(' ');
 }
@@ -201,4 +202,6 @@ const hasShortPrefixes = (unit: number) => unit < 0xe00;
 
 /** Whether `shortPrefixes` lists this start of a word. */
 export const isShortPrefix = (token: string) =>
-  token.length <= LONGEST_SHORT_PREFIX && hasShortPrefixes(token.charCodeAt(0)) && hasShortPrefixes(token.charCodeAt(token.length - 1));
+  token.length <= LONGEST_SHORT_PREFIX &&
+  hasShortPrefixes(token.charCodeAt(0)) &&
+  hasShortPrefixes(token.charCodeAt(token.length - 1));

@@ -13,6 +13,7 @@ const VERBS = new Map<string, () => Promise<Verb>>([
   ['list', () => import('./verbs/list')],
   ['index', () => import('./verbs/index')],
   ['find', () => import('./verbs/find')],
+  ['duplicates', () => import('./verbs/duplicates')],
   ['star', () => import('./verbs/star')],
   ['rename', () => import('./verbs/rename')],
   ['read', () => import('./verbs/read')],

@@ -130,11 +130,7 @@ export class Connection {
   }
 
   private lose(): void {
-    this.end(
-      this.state === 'starting'
-        ? new EngineUnavailableError()
-        : new EngineLostError(),
-    );
+    this.end(this.state === 'starting' ? new EngineUnavailableError() : new EngineLostError());
   }
 
   private end(reason: unknown): void {

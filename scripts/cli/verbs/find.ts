@@ -12,8 +12,17 @@ export const usage = 'find TEXT --state DIR';
 
 export async function run(args: string[]): Promise<string> {
   // Not strict, and by token, since typed text may start with a dash.
-  const { values, tokens } = parseArgs({ args, options: { state: { type: 'string' } }, strict: false, tokens: true });
-  const typed = new Set(tokens.filter((token) => token.kind === 'positional' || (token.kind === 'option' && token.name !== 'state')).map(({ index }) => index));
+  const { values, tokens } = parseArgs({
+    args,
+    options: { state: { type: 'string' } },
+    strict: false,
+    tokens: true,
+  });
+  const typed = new Set(
+    tokens
+      .filter((token) => token.kind === 'positional' || (token.kind === 'option' && token.name !== 'state'))
+      .map(({ index }) => index),
+  );
   if (typeof values.state !== 'string' || typed.size === 0) throw usageError(usage);
   const query = [...typed].map((at) => args[at]).join(' ');
   await startApp(values.state);
@@ -21,7 +30,10 @@ export async function run(args: string[]): Promise<string> {
   const hits = await findInside(query);
   const found = [];
   for (let start = 0; start < hits.length; start += SNIPPETS_PER_PAGE) {
-    for (const { document, place, snippet } of await describeMatches(query, hits.slice(start, start + SNIPPETS_PER_PAGE)))
+    for (const { document, place, snippet } of await describeMatches(
+      query,
+      hits.slice(start, start + SNIPPETS_PER_PAGE),
+    ))
       found.push({ path: document.path, place: placeLabel(place), snippet: snippet.text });
   }
   await textDatabase.close();
