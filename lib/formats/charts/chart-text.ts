@@ -44,3 +44,15 @@ export function chartLines(chart: Chart): string[] {
 
 export const chartLabel = ({ title }: Pick<Chart, 'title'>) =>
   title ? `Chart: ${title.replace(/\n/g, ' ')}` : 'Chart';
+
+const SPOKEN_ROWS = 13;
+
+/** The first rows of the data, for a screen reader. */
+export function chartSummary(chart: Chart): string {
+  const rows: string[] = [];
+  for (const row of chartRows(chart)) {
+    if (rows.length === SPOKEN_ROWS) return `${rows.join('. ')}. And more.`;
+    rows.push(row.filter(Boolean).join(', '));
+  }
+  return rows.join('. ');
+}

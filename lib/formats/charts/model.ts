@@ -25,7 +25,7 @@ export interface Series {
   stroke: Stroke | null;
   hasMarkers: boolean;
   isSmooth: boolean;
-  labels?: DataLabels & { numberFormat?: string; color?: Color };
+  labels?: DataLabels & { numberFormat?: string };
   /** By index: a point's own label in place of the series', or null for none. */
   pointLabels?: (DataLabels | string | null | undefined)[];
 }
@@ -126,3 +126,7 @@ export const categoryAt = ({ categories }: Chart, index: number) =>
   categories.length > 0 ? (categories[index] ?? '') : String(index + 1);
 
 export const isRound = ({ type }: Plot) => type === 'pie' || type === 'doughnut';
+
+export const pointColor = ({ pointColors, color }: Series, index: number) =>
+  pointColors[index] === undefined ? color : pointColors[index];
+

@@ -1,8 +1,8 @@
 import { CellDisplay } from '@/lib/formats/excel/display';
-import { type CellStyle } from '@/lib/formats/excel/model';
+import { PLAIN_STYLE } from '@/lib/formats/excel/model';
 
 const display = new CellDisplay({ date1904: false });
 
 /** A value in an Excel number format, as a cell would show it. */
 export const numberText = (value: number, numberFormat: string) =>
-  display.text(value, { numberFormat } as CellStyle);
+  display.text(value, { ...PLAIN_STYLE, numberFormat });

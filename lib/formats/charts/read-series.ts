@@ -14,7 +14,7 @@ import {
 
 import type { DataLabels, PlotType, Series } from './model';
 import { numbersOf, type StoredValues } from './stored-values';
-import { automaticColor, fillIn, fillOf, strokeOf, textPropertiesOf } from './styles';
+import { automaticColor, fillOf, strokeOf } from './styles';
 
 type Maybe = XmlElement | undefined;
 
@@ -67,11 +67,10 @@ function byPoint<Value>(parent: Maybe, name: string, count: number, read: (point
   return found;
 }
 
-function readLabels(labels: Maybe, count: number, scope: ColorScope): Pick<Series, 'labels' | 'pointLabels'> {
+function readLabels(labels: Maybe, count: number): Pick<Series, 'labels' | 'pointLabels'> {
   const shown = shownIn(labels);
-  const color = fillIn(textPropertiesOf(labels), scope) ?? undefined;
   return {
-    labels: shown ? { ...shown, numberFormat: ownFormat(labels), color } : undefined,
+    labels: shown ? { ...shown, numberFormat: ownFormat(labels) } : undefined,
     pointLabels: byPoint(labels, 'dLbl', count, (label) => {
       const typed = childAt(label, 'tx', 'rich');
       // A field's stored text is only its name, such as "[VALUE]".
@@ -120,6 +119,6 @@ export function readSeries(
     stroke,
     hasMarkers: isLine && textValue(marker, 'symbol') !== 'none' && !plot.tagName.includes('3D'),
     isSmooth: flag(element, 'smooth') ?? false,
-    ...readLabels(child(element, 'dLbls') ?? child(plot, 'dLbls'), values.length, scope),
+    ...readLabels(child(element, 'dLbls') ?? child(plot, 'dLbls'), values.length),
   };
 }
