@@ -129,4 +129,3 @@ export const isRound = ({ type }: Plot) => type === 'pie' || type === 'doughnut'
 
 export const pointColor = ({ pointColors, color }: Series, index: number) =>
   pointColors[index] === undefined ? color : pointColors[index];
-

@@ -10,7 +10,8 @@ export const rounded = (value: number) =>
 
 export const pointText = (point: Point) => `${rounded(point[0])} ${rounded(point[1])}`;
 
-export const polyline = (points: readonly Point[]) => (points.length ? `M${points.map(pointText).join('L')}` : '');
+export const polyline = (points: readonly Point[]) =>
+  points.length ? `M${points.map(pointText).join('L')}` : '';
 
 export const polygon = (points: readonly Point[]) => (points.length ? `${polyline(points)}Z` : '');
 

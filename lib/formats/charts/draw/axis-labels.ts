@@ -29,7 +29,12 @@ function sampleOf({ count, text }: AxisLabels): string[] {
 }
 
 /** Visits the labels that are at least `gap` from the one before. */
-function eachSpaced(labels: AxisLabels, length: number, gap: number, visit: (text: string, offset: number) => void) {
+function eachSpaced(
+  labels: AxisLabels,
+  length: number,
+  gap: number,
+  visit: (text: string, offset: number) => void,
+) {
   let last = Infinity;
   for (let index = 0, shown = 0; index < labels.count && shown < SAMPLES; index++) {
     const offset = labels.at(index) * length;
@@ -61,7 +66,13 @@ export function reserveBeside(canvas: Canvas, labels: AxisLabels, side: Side, ar
 }
 
 /** The same, above or below. Labels that don't fit wrap, then slant if `maySlant`, and then thin out. */
-export function reserveAcross(canvas: Canvas, labels: AxisLabels, side: Side, area: Box, maySlant: boolean): () => void {
+export function reserveAcross(
+  canvas: Canvas,
+  labels: AxisLabels,
+  side: Side,
+  area: Box,
+  maySlant: boolean,
+): () => void {
   const sample = sampleOf(labels);
   const widest = canvas.widest(sample);
   const { size, lineHeight } = canvas;
@@ -73,16 +84,29 @@ export function reserveAcross(canvas: Canvas, labels: AxisLabels, side: Side, ar
   const length = Math.min(widest, (area.height * 0.4) / SLANT);
   cutOff(area, side, isSlanted ? length * SLANT + size : lineCount * lineHeight + size * 0.3);
   // The first label hangs past the start of the axis, and the last past its end.
-  if (isSlanted) cutOff(area, 'left', Math.max(0, Math.min(length, canvas.widest(sample.slice(0, 1))) * SLANT - area.x - band / 2));
+  if (isSlanted)
+    cutOff(
+      area,
+      'left',
+      Math.max(0, Math.min(length, canvas.widest(sample.slice(0, 1))) * SLANT - area.x - band / 2),
+    );
   else if (labels.at(labels.count - 1) > 0.99) cutOff(area, 'right', Math.min(widest, band) / 2);
 
   const way = side === 'top' ? -1 : 1;
   return () => {
     const edge = side === 'top' ? area.y : area.y + area.height;
-    const gap = isSlanted ? lineHeight * 1.15 : fits && maySlant ? Math.min(widest, band * 0.8) : widest + size / 3;
+    const gap = isSlanted
+      ? lineHeight * 1.15
+      : fits && maySlant
+        ? Math.min(widest, band * 0.8)
+        : widest + size / 3;
     eachSpaced(labels, area.width, gap, (text, offset) => {
       const x = area.x + offset;
-      if (isSlanted) return canvas.text(canvas.shorten(text, length), [x, edge + way * size * 0.6], { anchor: 'end', rotation: -45 * way });
+      if (isSlanted)
+        return canvas.text(canvas.shorten(text, length), [x, edge + way * size * 0.6], {
+          anchor: 'end',
+          rotation: -45 * way,
+        });
       const lines = fits ? canvas.wrap(text, band, lineCount) : [text];
       canvas.text(lines, [x, edge + way * (size * 0.3 + (lines.length * lineHeight) / 2)]);
     });

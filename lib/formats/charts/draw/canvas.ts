@@ -12,7 +12,8 @@ const LONGEST_TEXT = 400;
 
 /** Takes a strip off one side of `box`, and gives the strip. */
 export function cutOff(box: Box, side: 'left' | 'top' | 'right' | 'bottom', wanted: number): Box {
-  const [start, length] = side === 'left' || side === 'right' ? (['x', 'width'] as const) : (['y', 'height'] as const);
+  const [start, length] =
+    side === 'left' || side === 'right' ? (['x', 'width'] as const) : (['y', 'height'] as const);
   const strip = { ...box, [length]: Math.min(wanted, box[length]) };
   box[length] -= strip[length];
   if (side === 'left' || side === 'top') box[start] += strip[length];

@@ -2,7 +2,16 @@ import type { Box } from '@/lib/formats/vector/model';
 import { type Point, polyline, rectangle } from '@/lib/formats/vector/path';
 import { clamp } from '@/lib/utils/clamp';
 
-import { type Axis, categoryAt, type Chart, newAxis, type Plot, pointCount, type Series, seriesOf } from '../model';
+import {
+  type Axis,
+  categoryAt,
+  type Chart,
+  newAxis,
+  type Plot,
+  pointCount,
+  type Series,
+  seriesOf,
+} from '../model';
 import { numberText } from '../number-text';
 import { type AxisLabels, drawAxisTitle, reserveAcross, reserveBeside, type Side } from './axis-labels';
 import { type Canvas, cutOff } from './canvas';
@@ -73,8 +82,17 @@ function valueAxesOf(chart: Chart, stacks: Map<Plot, Stack[]>, room: number) {
     const ends = plots.flatMap((plot) => stacks.get(plot)!.map((stack) => stack.ends));
     const isPercent = plots.every((plot) => plot.stacking === 'percent');
     const startsAtZero = plots.some((plot) => plot.stacking !== 'none');
-    const scale = scaleOf(axis, extentOf(startsAtZero ? [...ends, [0]] : ends, isLogarithmic(axis)), room, isPercent);
-    return { axis, scale, labels: tickLabels(axis, scale, isPercent ? '0%' : plots[0]!.series[0]?.numberFormat) };
+    const scale = scaleOf(
+      axis,
+      extentOf(startsAtZero ? [...ends, [0]] : ends, isLogarithmic(axis)),
+      room,
+      isPercent,
+    );
+    return {
+      axis,
+      scale,
+      labels: tickLabels(axis, scale, isPercent ? '0%' : plots[0]!.series[0]?.numberFormat),
+    };
   });
 }
 
@@ -89,7 +107,12 @@ export function drawCartesian(canvas: Canvas, chart: Chart, box: Box): void {
   const valueSides: Side[] = isHorizontal ? ['bottom', 'top'] : ['left', 'right'];
   if (isHorizontal && chart.categoryAxis.isReversed) valueSides.reverse();
   const sides = [
-    { axis: chart.categoryAxis, labels: base.labels, side: isHorizontal ? 'left' : 'bottom', maySlant: base.band !== 0 } as const,
+    {
+      axis: chart.categoryAxis,
+      labels: base.labels,
+      side: isHorizontal ? 'left' : 'bottom',
+      maySlant: base.band !== 0,
+    } as const,
     ...values.slice(0, 2).map((value, index) => ({ ...value, side: valueSides[index]!, maySlant: false })),
   ];
   for (const { axis, side } of sides) drawAxisTitle(canvas, axis.title, side, box);
@@ -100,7 +123,9 @@ export function drawCartesian(canvas: Canvas, chart: Chart, box: Box): void {
   const isBeside = ({ side }: { side: Side }) => side === 'left' || side === 'right';
   const drawLabels = [
     ...shown.filter(isBeside).map(({ labels, side }) => reserveBeside(canvas, labels, side, box)),
-    ...shown.filter((one) => !isBeside(one)).map(({ labels, side, maySlant }) => reserveAcross(canvas, labels, side, box, maySlant)),
+    ...shown
+      .filter((one) => !isBeside(one))
+      .map(({ labels, side, maySlant }) => reserveAcross(canvas, labels, side, box, maySlant)),
   ];
 
   const point = (across: number, up: number): Point =>
@@ -114,15 +139,26 @@ export function drawCartesian(canvas: Canvas, chart: Chart, box: Box): void {
     if (axis.hasGridLines) canvas.rule(scale.ticks.map(scale.at).map(level).join(''), GRID_ALPHA);
   }
   if (chart.categoryAxis.hasGridLines && base.labels.count <= 100) {
-    const places = Array.from({ length: base.labels.count }, (_, index) => base.labels.at(index) + base.band / 2);
-    canvas.rule(places.filter((place) => place < 1.001).map(upright).join(''), GRID_ALPHA);
+    const places = Array.from(
+      { length: base.labels.count },
+      (_, index) => base.labels.at(index) + base.band / 2,
+    );
+    canvas.rule(
+      places
+        .filter((place) => place < 1.001)
+        .map(upright)
+        .join(''),
+      GRID_ALPHA,
+    );
   }
 
   const labels = new DataLabels(canvas);
   const numbers = new Map(seriesOf(chart).map((series, index) => [series, index]));
   for (const { axis, scale } of values) {
     const frame = { ...base, chart, canvas, labels, box, isHorizontal, scale, point };
-    const plots = BACK_TO_FRONT.flatMap((type) => chart.plots.filter((plot) => plot.type === type && plot.valueAxis === axis));
+    const plots = BACK_TO_FRONT.flatMap((type) =>
+      chart.plots.filter((plot) => plot.type === type && plot.valueAxis === axis),
+    );
     for (const plot of plots) {
       if (hasBars(plot)) drawBars(frame, plot, stacks.get(plot)!);
       else if (plot.type === 'area') stacks.get(plot)!.forEach((stack) => drawArea(frame, stack));

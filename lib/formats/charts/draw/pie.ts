@@ -41,7 +41,9 @@ export function drawPie(canvas: Canvas, chart: Chart, plot: Plot, box: Box): voi
       canvas.path(`${outside}${inside}Z`, color, series.stroke);
       if (!hasLabels(series)) continue;
 
-      const lines = labelLines(chart, series, index, share).flatMap((line) => canvas.wrap(line, box.width / 3, 2));
+      const lines = labelLines(chart, series, index, share).flatMap((line) =>
+        canvas.wrap(line, box.width / 3, 2),
+      );
       const [dx, dy] = [Math.cos(start + sweep / 2), Math.sin(start + sweep / 2)];
       const at = (distance: number): Point => [centre[0] + dx * distance, centre[1] + dy * distance];
       const middle = inner + thickness * (hole ? 0.5 : 0.62);
@@ -51,7 +53,13 @@ export function drawPie(canvas: Canvas, chart: Chart, plot: Plot, box: Box): voi
         width * Math.abs(dx) + height * Math.abs(dy) < thickness * (hole ? 1.1 : 0.8);
       const mustStayInside = ring < rings.length - 1;
       if (fits || mustStayInside) labels.add(lines, at(middle), [[0, 0]], color ? inkOver(color) : undefined);
-      else labels.add(lines, at(radius + 2), [[dx, dy], [Math.sign(dx), dy], [dx, dy - 2], [dx, dy + 2]]);
+      else
+        labels.add(lines, at(radius + 2), [
+          [dx, dy],
+          [Math.sign(dx), dy],
+          [dx, dy - 2],
+          [dx, dy + 2],
+        ]);
     }
   });
   labels.draw();

@@ -40,7 +40,10 @@ function roundStep(rough: number): number {
 
 /** As in Excel, an axis starts at zero unless the values differ by less than a sixth, and ends a little past them. */
 function padded({ least, most }: Extent): Extent {
-  if (least === most) return least === 0 ? { least: 0, most: 1 } : padded({ least: Math.min(0, least), most: Math.max(0, most) });
+  if (least === most)
+    return least === 0
+      ? { least: 0, most: 1 }
+      : padded({ least: Math.min(0, least), most: Math.max(0, most) });
   if (least > 0 && most - least > most / 6) least = 0;
   if (most < 0 && most - least > -least / 6) most = 0;
   const margin = (most - least) / 20;

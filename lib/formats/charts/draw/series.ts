@@ -1,5 +1,14 @@
 import type { Box, Color } from '@/lib/formats/vector/model';
-import { arc, arcPoints, curves, type Point, polygon, polyline, rectangle, squareAround } from '@/lib/formats/vector/path';
+import {
+  arc,
+  arcPoints,
+  curves,
+  type Point,
+  polygon,
+  polyline,
+  rectangle,
+  squareAround,
+} from '@/lib/formats/vector/path';
 import { clamp } from '@/lib/utils/clamp';
 
 import { type Chart, type Plot, pointColor, type Series } from '../model';
@@ -23,7 +32,11 @@ export interface Frame {
   point(across: number, up: number): Point;
 }
 
-const AROUND: Point[] = [[0, -1], [0, 1], [1, 0]];
+const AROUND: Point[] = [
+  [0, -1],
+  [0, 1],
+  [1, 0],
+];
 /** Series longer than this are thinned to what the eye can tell apart. */
 const DENSE = 1000;
 
@@ -31,11 +44,20 @@ export function markerPath([x, y]: Point, radius: number, seriesNumber: number):
   const reach = radius * 1.25;
   switch (seriesNumber % 4) {
     case 0:
-      return polygon([[x, y - reach], [x + reach, y], [x, y + reach], [x - reach, y]]);
+      return polygon([
+        [x, y - reach],
+        [x + reach, y],
+        [x, y + reach],
+        [x - reach, y],
+      ]);
     case 1:
       return rectangle(squareAround([x, y], radius * 0.9));
     case 2:
-      return polygon([[x, y - reach], [x + reach, y + radius], [x - reach, y + radius]]);
+      return polygon([
+        [x, y - reach],
+        [x + reach, y + radius],
+        [x - reach, y + radius],
+      ]);
     default:
       return `${arc(arcPoints(squareAround([x, y], radius), 0, 2 * Math.PI))}Z`;
   }
@@ -69,14 +91,26 @@ export function drawBars(frame: Frame, plot: Plot, stacks: Stack[]): void {
       const lines = labelLines(frame.chart, series, index);
       const fill = pointColor(series, index);
       const outward = to >= from ? 1 : -1;
-      const away = (steps: number): Point => (frame.isHorizontal ? [outward * steps, 0] : [0, -outward * steps]);
-      if (isStacked) labels.add(lines, frame.point(side + thickness / 2, (from + to) / 2), [[0, 0]], fill ? inkOver(fill) : undefined);
+      const away = (steps: number): Point =>
+        frame.isHorizontal ? [outward * steps, 0] : [0, -outward * steps];
+      if (isStacked)
+        labels.add(
+          lines,
+          frame.point(side + thickness / 2, (from + to) / 2),
+          [[0, 0]],
+          fill ? inkOver(fill) : undefined,
+        );
       else labels.add(lines, frame.point(side + thickness / 2, to), [away(1), away(2.6)]);
     });
     const width = Math.abs(thickness) < least ? least : thickness;
     const shapes = Array.from(bars.values(), ({ index, side, low, high }): [Color | null, string] => [
       pointColor(series, index),
-      polygon([frame.point(side, low), frame.point(side, high), frame.point(side + width, high), frame.point(side + width, low)]),
+      polygon([
+        frame.point(side, low),
+        frame.point(side, high),
+        frame.point(side + width, high),
+        frame.point(side + width, low),
+      ]),
     ]);
     drawByColor(frame.canvas, shapes, Math.abs(thickness) * length > 2 ? series.stroke : null);
   });
@@ -107,7 +141,10 @@ function smoothLine(points: Point[]): string {
     at(index)[0] + (way * (at(index + 1)[0] - at(index - 1)[0])) / 6,
     at(index)[1] + (way * (at(index + 1)[1] - at(index - 1)[1])) / 6,
   ];
-  return polyline([at(0)]) + curves(points.slice(1).flatMap((end, index) => [handle(index, 1), handle(index + 1, -1), end]));
+  return (
+    polyline([at(0)]) +
+    curves(points.slice(1).flatMap((end, index) => [handle(index, 1), handle(index + 1, -1), end]))
+  );
 }
 
 function pointsOf(frame: Frame, { series, ends }: Stack): (Point | null)[] {
@@ -123,7 +160,8 @@ const isInside = ({ x, y, width, height }: Box, point: Point) =>
 function addLabels(frame: Frame, series: Series, points: (Point | null)[]): void {
   if (!hasLabels(series)) return;
   points.forEach((point, index) => {
-    if (point && isInside(frame.box, point)) frame.labels.add(labelLines(frame.chart, series, index), point, AROUND);
+    if (point && isInside(frame.box, point))
+      frame.labels.add(labelLines(frame.chart, series, index), point, AROUND);
   });
 }
 
@@ -136,10 +174,25 @@ export function drawLine(frame: Frame, stack: Stack, seriesNumber: number): void
     if (point) runs[runs.length - 1]!.push(point);
     else if (!frame.chart.spansGaps && runs[runs.length - 1]!.length > 0) runs.push([]);
   }
-  const trace = (run: Point[]) => (series.isSmooth && run.length <= DENSE ? smoothLine(run) : polyline(thinned(run)));
+  const trace = (run: Point[]) =>
+    series.isSmooth && run.length <= DENSE ? smoothLine(run) : polyline(thinned(run));
   const margin = (series.stroke?.width ?? 0) / 2;
-  const clip = { x: box.x - margin, y: box.y - margin, width: box.width + 2 * margin, height: box.height + 2 * margin };
-  canvas.clipped(clip, () => canvas.path(runs.filter((run) => run.length > 1).map(trace).join(''), null, series.stroke));
+  const clip = {
+    x: box.x - margin,
+    y: box.y - margin,
+    width: box.width + 2 * margin,
+    height: box.height + 2 * margin,
+  };
+  canvas.clipped(clip, () =>
+    canvas.path(
+      runs
+        .filter((run) => run.length > 1)
+        .map(trace)
+        .join(''),
+      null,
+      series.stroke,
+    ),
+  );
 
   const radius = Math.min(3, canvas.size * 0.3);
   const cell = points.length > DENSE ? radius : 0.25;
@@ -147,7 +200,8 @@ export function drawLine(frame: Frame, stack: Stack, seriesNumber: number): void
   (series.hasMarkers ? points : []).forEach((point, index) => {
     if (!point || !isInside(box, point)) return;
     const key = Math.round(point[0] / cell) * 1e6 + Math.round(point[1] / cell);
-    if (!markers.has(key)) markers.set(key, [pointColor(series, index), markerPath(point, radius, seriesNumber)]);
+    if (!markers.has(key))
+      markers.set(key, [pointColor(series, index), markerPath(point, radius, seriesNumber)]);
   });
   drawByColor(canvas, [...markers.values()], null);
   addLabels(frame, series, points);
@@ -158,7 +212,11 @@ export function drawArea(frame: Frame, { series, starts, ends }: Stack): void {
     ends.map((_, index) => frame.point(frame.across(series, index)!, frame.scale.at(levels[index] ?? 0)));
   const top = edge(ends);
   frame.canvas.clipped(frame.box, () =>
-    frame.canvas.path(polygon([...thinned(top), ...thinned(edge(starts)).reverse()]), series.color, series.stroke),
+    frame.canvas.path(
+      polygon([...thinned(top), ...thinned(edge(starts)).reverse()]),
+      series.color,
+      series.stroke,
+    ),
   );
   addLabels(frame, series, top);
 }

@@ -11,7 +11,8 @@ export interface Stack {
 export const hasBars = ({ type }: Plot) => type === 'column' || type === 'bar';
 
 export function stacksOf(plot: Plot): Stack[] {
-  if (plot.stacking === 'none') return plot.series.map((series) => ({ series, starts: [], ends: series.values }));
+  if (plot.stacking === 'none')
+    return plot.series.map((series) => ({ series, starts: [], ends: series.values }));
   const totals: number[] = [];
   if (plot.stacking === 'percent') {
     for (const { values } of plot.series) {

@@ -40,11 +40,20 @@ export function drawTable(canvas: Canvas, chart: Chart, box: Box): void {
     ems.forEach((width, column) => {
       const text = canvas.shorten(row[column] ?? '', (width - PADDING_EMS) * size, size);
       const anchor = column === 0 ? 'start' : 'end';
-      canvas.text(text, [column === 0 ? x : x + width * size, yOf(line + 0.5)], { size, anchor, bold: line === 0 });
+      canvas.text(text, [column === 0 ? x : x + width * size, yOf(line + 0.5)], {
+        size,
+        anchor,
+        bold: line === 0,
+      });
       x += width * size;
     });
   });
-  const rules = rows.map((_, line) => polyline([[left, yOf(line + 1)], [left + totalEms * size, yOf(line + 1)]]));
+  const rules = rows.map((_, line) =>
+    polyline([
+      [left, yOf(line + 1)],
+      [left + totalEms * size, yOf(line + 1)],
+    ]),
+  );
   canvas.rule(rules.join(''), '33');
   canvas.text(omitted.join(', '), [left, yOf(rows.length + 0.5)], { size, anchor: 'start' });
 }
