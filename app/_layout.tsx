@@ -8,6 +8,7 @@ import { NoticeArea } from '@/components/ui/notice-area';
 import { Themed } from '@/components/ui/themed';
 import { useLaunch } from '@/hooks/use-launch';
 import { useOpenWith } from '@/hooks/use-open-with';
+import { useVisits } from '@/hooks/use-visits';
 import { PdfEngineHost } from '@/platform/pdf-engine/host';
 
 function Screens() {
@@ -16,6 +17,7 @@ function Screens() {
 }
 
 export default function App() {
+  useVisits();
   const isReady = useLaunch();
   if (!isReady) return null;
   return (

@@ -5,5 +5,5 @@ export const OUTPUT_FOLDER = 'Documents/Converted';
 export const MAX_RECENT_FILES = 30;
 export const MAX_RECENT_BYTES = 500 * 1024 * 1024;
 
-/** A keystroke finds this many matches, many screens of them. Scrolling down finds the rest. */
-export const FIRST_MATCHES = 200;
+/** A list starts with this many rows, many screens of them. Scrolling down adds the rest. */
+export const FIRST_ROWS = 200;

@@ -70,7 +70,7 @@ test('acceptance check 3: sorting', async ({ page }) => {
   await row(page, 'b.txt').click();
   await expect(page.getByText('Opened text')).toBeVisible();
   await button(page, 'Back').click();
-  await button(page, 'Sort').click();
+  await button(page, /^Sort: /).click();
   await page.getByRole('radio', { name: 'Last opened' }).click();
   await expect(page.getByRole('radio', { name: 'Newest first' })).toBeChecked();
   await button(page, 'Done').click();
@@ -116,7 +116,7 @@ test('the samples can be searched, with no accessibility faults on Home', async 
   await button(page, 'Use sample documents').click();
   await expect(row(page, 'Ticket.pdf')).toContainText("Can't open");
   await scanEnded(page);
-  await page.getByLabel('Search file names').fill('resume');
+  await page.getByLabel('Search documents').fill('resume');
   await expect(page.getByTestId('match')).toHaveText('Résumé');
   await expectAccessible(page);
 });

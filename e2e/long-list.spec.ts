@@ -29,7 +29,7 @@ test('a star re-renders one row of a long list', async ({ page }) => {
   await page.goto('/');
   await tab(page, 'By type').click();
   await page.getByText('Text (300)').click();
-  await page.getByLabel('Search file names').filter({ visible: true }).fill('29');
+  await page.getByLabel('Search documents').filter({ visible: true }).fill('29');
   await expect(row(page, 'file 299.txt')).toBeVisible();
   const takeRendered = () =>
     page.evaluate(() => [...window.renderedRows].filter((path) => window.renderedRows.delete(path)));

@@ -85,9 +85,9 @@ for (const { textScale, ...viewport } of SCREENSHOTS ? [TIGHTEST, ...OTHERS] : [
         ...filesAt(`WhatsApp Documents/${LONG}`, 'Work/Minutes.doc', 'Work/Budget.xlsx', 'Lecture 2.pptx'),
       });
       await check(page, 'home-all', 'Documents');
-      await page.getByLabel('Search file names').fill('zebra');
+      await page.getByLabel('Search documents').fill('zebra');
       await check(page, 'home-no-matches', 'No matches');
-      await page.getByLabel('Search file names').fill('harb');
+      await page.getByLabel('Search documents').fill('harb');
       await check(page, 'home-search', LONG);
       await longPress(row(page, LONG));
       await check(page, 'home-menu', 'Rename');
@@ -107,7 +107,7 @@ for (const { textScale, ...viewport } of SCREENSHOTS ? [TIGHTEST, ...OTHERS] : [
       // It may have gone by itself.
       await button(page, 'Dismiss').evaluateAll((buttons) => buttons[0]?.click());
       await button(page, 'Clear search').click();
-      await button(page, 'Sort').click();
+      await button(page, /^Sort: /).click();
       await check(page, 'home-sort', 'Sort by');
       await page.touchscreen.tap(4, 200);
       await expect(page.getByRole('dialog')).toBeHidden();

@@ -29,7 +29,7 @@ test('acceptance check 3: sorted by access time, the opened file is first', asyn
   fireEvent.press(await findRow('b.txt'));
   await screen.findByText('Opened text');
   await press('Back');
-  await press('Sort');
+  await press(/^Sort: /);
   await press('Last opened', 'radio');
   await screen.findByRole('radio', { name: 'Newest first', checked: true });
   await press('Done');

@@ -2,6 +2,9 @@ import { Redirect, Tabs } from 'expo-router';
 
 import { AdBanner } from '@/components/ads/ad-banner';
 import { shippedAdSlot } from '@/components/ads/ad-slot';
+import { SelectionActions } from '@/components/bulk/selection-actions';
+import { SelectionHeader } from '@/components/bulk/selection-header';
+import { useIsChoosing } from '@/components/bulk/use-is-choosing';
 import { HomeHeader } from '@/components/home/home-header';
 import { TabBar } from '@/components/home/tab-bar';
 import { ScanStrip } from '@/components/library/scan-strip';
@@ -16,19 +19,21 @@ const tab = (title: string, icon: IconName) => ({
 
 export default function HomeLayout() {
   const needsGate = useSettings((settings) => settings.permission === 'denied');
+  const isChoosing = useIsChoosing();
   if (needsGate) return <Redirect href="/gate" />;
   return (
     <Ground>
-      <HomeHeader />
+      {isChoosing ? <SelectionHeader /> : <HomeHeader />}
       <Tabs
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => !isChoosing && <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
       >
         <Tabs.Screen name="all" options={tab('All', 'list')} />
         <Tabs.Screen name="types" options={tab('By type', 'folder')} />
         <Tabs.Screen name="favorites" options={tab('Favorites', 'star')} />
       </Tabs>
-      <ScanStrip />
+      {!isChoosing && <ScanStrip />}
+      <SelectionActions />
       <AdBanner slot={shippedAdSlot} />
     </Ground>
   );

@@ -20,8 +20,8 @@ export function useBulkAction() {
   const cancel = () => running.current?.abort();
   useEffect(() => () => running.current?.abort(), []);
 
-  /** Gives undefined if the action could not start. The reason has then been shown. */
-  async function run(verb: Verb, count: number, action: (work: Work) => Promise<BulkResult>) {
+  /** Gives undefined if the action could not start. The reason has then been shown. `where` ends the notice. */
+  async function run(verb: Verb, count: number, action: (work: Work) => Promise<BulkResult>, where?: string) {
     if (running.current) return undefined;
     running.current = new AbortController();
     const onProgress = (fraction: number) => {
@@ -38,7 +38,7 @@ export function useBulkAction() {
     setState(result?.failures.length ? { verb, result } : undefined);
     if (result?.failures.length === 0)
       showNotice(
-        `${result.wasCancelled ? 'Cancelled. ' : ''}${fileCount(result.done.length)} ${VERBS[verb].done}.`,
+        `${result.wasCancelled ? 'Cancelled. ' : ''}${fileCount(result.done.length)} ${VERBS[verb].done}${where ? ` ${where}` : ''}.`,
       );
     return result;
   }

@@ -11,7 +11,7 @@ test("the system's Back ends a search before it closes the app", async () => {
   const exitApp = jest.spyOn(BackHandler, 'exitApp');
   bootPhone(filesAt('a.pdf'));
   await renderApp();
-  fireEvent.changeText(screen.getByLabelText('Search file names'), 'zebra');
+  fireEvent.changeText(screen.getByLabelText('Search documents'), 'zebra');
   await screen.findByText('No matches');
   pressBack();
   expect(await screen.findByText('a.pdf')).toBeVisible();

@@ -1,35 +1,24 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { router } from 'expo-router';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SearchBar } from '@/components/library/search-bar';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Heading } from '@/components/ui/text';
 import { space } from '@/constants/theme';
+import { useSystemBack } from '@/hooks/use-system-back';
 import { setHomeSearch, useHomeSearch } from '@/stores/home-search';
 
-/** The widths from which the header has room for each of these. The icon's is in units of the text size. */
-const WIDTH_FOR = { toolsIcon: 300, largeTitle: 360, searchInLine: 640 };
+/** The widths from which the header has room for each of these. */
+const WIDTH_FOR = { largeTitle: 360, searchInLine: 560 };
 
-/** On Home the system's Back would close the app. During a search it ends the search. */
-function useBackEndsSearch(isSearching: boolean) {
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSearching || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setHomeSearch('');
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSearching]),
-  );
-}
+const endSearch = () => setHomeSearch('');
 
 export function HomeHeader() {
   const query = useHomeSearch((search) => search.query);
-  const { width, fontScale } = useWindowDimensions();
-  useBackEndsSearch(query !== '');
+  const { width } = useWindowDimensions();
+  // On Home the system's Back would close the app.
+  useSystemBack(query !== '', endSearch);
   const isWide = width >= WIDTH_FOR.searchInLine;
   const searchBar = <SearchBar query={query} onType={setHomeSearch} />;
   return (
@@ -41,12 +30,14 @@ export function HomeHeader() {
         <View style={styles.middle}>{isWide && searchBar}</View>
         <Button
           compact
-          icon={width / fontScale < WIDTH_FOR.toolsIcon ? undefined : 'build'}
+          raised
+          variant="outlined"
+          takesSecondTap="never"
           label="Tools"
           onPress={() => router.push('/tools')}
           style={styles.tools}
         />
-        <IconButton icon="settings" label="Settings" onPress={() => router.push('/settings')} />
+        <IconButton icon="settings" label="Settings" takesSecondTap="never" onPress={() => router.push('/settings')} />
       </View>
       {!isWide && searchBar}
     </>
@@ -57,5 +48,5 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.xs },
   aboveSearch: { paddingTop: space.sm, paddingBottom: space.xs },
   middle: { flex: 1 },
-  tools: { marginRight: space.xs },
+  tools: { marginRight: space.sm, paddingHorizontal: space.md - space.xs },
 });

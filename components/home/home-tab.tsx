@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FileList } from '@/components/library/file-list';
 import { TypeFolders } from '@/components/library/type-folders';
-import { useHomeSearch } from '@/stores/home-search';
+import { setHomeSource, useHomeSearch } from '@/stores/home-search';
 import { useSettings } from '@/stores/settings';
 
 import { LimitedBanner } from './limited-banner';
@@ -20,14 +20,20 @@ function useTypedInSight(): string {
 
 export function HomeTab({ tab }: { tab: 'all' | 'types' | 'favorites' }) {
   const query = useTypedInSight();
+  const source = useHomeSearch((search) => search.source);
   const isLimited = useSettings((settings) => settings.permission !== 'granted');
   return (
     <View style={styles.tab}>
-      {isLimited && tab === 'all' && <LimitedBanner />}
       {tab === 'types' && query.trim() === '' ? (
         <TypeFolders />
       ) : (
-        <FileList filter={{ favoritesOnly: tab === 'favorites' }} query={query} />
+        <FileList
+          filter={{ favoritesOnly: tab === 'favorites' }}
+          query={query}
+          source={source}
+          onSource={setHomeSource}
+          banner={isLimited && tab === 'all' && <LimitedBanner />}
+        />
       )}
     </View>
   );

@@ -1,12 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Pressable } from '@/components/ui/pressable';
 import { Label } from '@/components/ui/text';
-import { border, palette, space } from '@/constants/theme';
+import { border, palette, space, TOUCH_TARGET } from '@/constants/theme';
 import { tick } from '@/platform/haptics';
 
+/** From this width a tab's icon stands beside its label, which leaves a turned phone more rows. */
+const WIDTH_FOR_ONE_LINE = 560;
+
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
+  const isWide = useWindowDimensions().width >= WIDTH_FOR_ONE_LINE;
   return (
     <View role="tablist" style={styles.bar}>
       {state.routes.map((route, index) => {
@@ -21,7 +25,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
             aria-selected={focused}
             onPressIn={tick}
             onPress={() => navigation.navigate(route.name)}
-            style={({ pressed }) => [styles.tab, focused && styles.focused, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.tab, isWide && styles.oneLine, focused && styles.focused, pressed && styles.pressed]}
           >
             {tabBarIcon?.({ focused, color, size: 24 })}
             <Label color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -44,6 +48,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: border.thick,
     borderBottomColor: 'transparent',
   },
+  oneLine: { minHeight: TOUCH_TARGET, flexDirection: 'row', justifyContent: 'center', gap: space.sm },
   focused: { borderBottomColor: palette.blue },
   pressed: { backgroundColor: palette.surfaceDeep },
 });

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Modal } from 'react-native';
 
+import { fileCount } from '@/components/bulk/wording';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { NoticeBar } from '@/components/ui/notice-bar';
-import { Screen } from '@/components/ui/screen';
+import { ModalScreen } from '@/components/ui/modal-screen';
+import { SectionHeading } from '@/components/ui/section-heading';
 import { palette } from '@/constants/theme';
 import { problemOf } from '@/lib/catalog/document';
 import { ALL_FORMATS, CATEGORY_NAMES, FORMATS, type Category } from '@/lib/formats/format';
@@ -13,9 +13,11 @@ import { pickDocuments } from '@/platform/pickers';
 import { showError } from '@/stores/notices';
 
 import { CANNOT_OPEN, Row } from './row';
-import { Rows } from './rows';
+import { pathOf, Rows } from './rows';
 import { SearchBar } from './search-bar';
-import { useDocuments } from './use-documents';
+import { SortButton } from './sort-button';
+import { SortDialog } from './sort-dialog';
+import { useDocuments, useNameMatches, useRanking } from './use-documents';
 
 interface DocumentChooserProps {
   category: Category;
@@ -29,7 +31,11 @@ interface DocumentChooserProps {
 export function DocumentChooser({ category, multiple = false, onChoose, onCancel }: DocumentChooserProps) {
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<string[]>([]);
-  const { documents, showMore } = useDocuments({ category }, query);
+  const [isSorting, setIsSorting] = useState(false);
+  const { documents, sort } = useDocuments({ category });
+  const ranking = useRanking(query);
+  const listKey = JSON.stringify([query, sort, ranking?.isBestMatch]);
+  const { page, showMore } = useNameMatches(documents, query, ranking, listKey);
 
   const tap = (path: string) => {
     if (multiple)
@@ -45,8 +51,7 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
   };
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label="Choose files" onRequestClose={onCancel}>
-      <Screen
+<ModalScreen
         title={
           multiple ? `Choose ${CATEGORY_NAMES[category]} files` : `Choose a ${CATEGORY_NAMES[category]} file`
         }
@@ -64,8 +69,8 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
           </ButtonRow>
         }
       >
-        <SearchBar query={query} onType={setQuery} />
-        {documents.length === 0 ? (
+        <SearchBar namesOnly query={query} onType={setQuery} />
+        {page.length === 0 ? (
           <EmptyState
             icon="search-off"
             title={query.trim() === '' ? `No ${CATEGORY_NAMES[category]} files` : 'No matches'}
@@ -73,10 +78,10 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
           />
         ) : (
           <Rows
-            data={documents}
+            data={page}
             onEndReached={showMore}
-            query={query}
-            renderItem={({ item }) => (
+listKey={listKey} keyExtractor={pathOf} ListHeaderComponent={<SectionHeading label={ranking ? 'In names' : fileCount(documents.length)}><SortButton isBestMatch={ranking?.isBestMatch} onPress={() => setIsSorting(true)} /></SectionHeading>}
+ renderItem={({ item }) => (
               <Row
                 file={item}
                 type={category}
@@ -97,8 +102,7 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
             )}
           />
         )}
-      </Screen>
-      <NoticeBar />
-    </Modal>
+{isSorting && <SortDialog ranking={ranking} onClose={() => setIsSorting(false)} />}
+</ModalScreen>
   );
 }

@@ -1,33 +1,113 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
+import { useIsChoosing } from '@/components/bulk/use-is-choosing';
+import { SectionHeading } from '@/components/ui/section-heading';
 import type { IndexedDocument } from '@/lib/catalog/document';
+import type { ListItem } from '@/lib/lists/list-items';
+import { tick } from '@/platform/haptics';
+import { startChoosing } from '@/stores/selection';
 
 import { EmptyList } from './empty-list';
 import { FileMenu } from './file-menu';
 import { FileRow } from './file-row';
 import { Rows } from './rows';
-import { useDocuments, type DocumentFilter } from './use-documents';
+import { SortButton } from './sort-button';
+import { SortDialog } from './sort-dialog';
+import { SourceChips } from './source-chips';
+import { useList, type ListOptions } from './use-list';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
-export function FileList({ filter, query }: { filter: DocumentFilter; query: string }) {
-  const { documents, showMore } = useDocuments(filter, query);
+interface FileListProps extends Omit<ListOptions, 'isChoosing'> {
+  onSource: (id: string | undefined) => void;
+  /** Scrolls away with the rows. */
+  banner?: ReactNode;
+}
+
+const keyOf = ({ key }: ListItem<unknown>) => key;
+const kindOf = ({ kind }: ListItem<unknown>) => kind;
+
+export function FileList({ filter, query, source, onSource, banner }: FileListProps) {
+  const isChoosing = useIsChoosing();
+  const list = useList({ filter, query, source, isChoosing });
+  const { items, ranking, sources, chosenSource } = list;
   const [menuFor, setMenuFor] = useState<IndexedDocument | null>(null);
+  const [isSorting, setIsSorting] = useState(false);
   const refreshControl = usePullToRefresh();
+  const isFavorites = filter.favoritesOnly ?? false;
+
+  const choose = (first: IndexedDocument) => {
+    tick();
+    Keyboard.dismiss();
+    startChoosing(list.findAll(), first);
+  };
+
+  const header = isChoosing ? null : (
+    <>
+      {banner}
+      {sources.length > 0 && (
+        <SourceChips
+          sources={sources}
+          count={list.count}
+          showsCounts={!ranking}
+          chosenId={chosenSource?.id}
+          onChoose={onSource}
+        />
+      )}
+    </>
+  );
+
+  const renderItem = ({ item }: { item: (typeof items)[number] }) => {
+    if (item.kind === 'heading') {
+      const isFirst = item === items[0];
+      return (
+        <SectionHeading label={item.label} plain={isFirst && items[1]?.kind === 'heading'}>
+          {isFirst && !isChoosing && (
+            <SortButton isBestMatch={ranking?.isBestMatch} onPress={() => setIsSorting(true)} />
+          )}
+        </SectionHeading>
+      );
+    }
+    return (
+      <FileRow
+        document={item.document}
+        query={query}
+        isUnderDate={!ranking && list.sort.key === 'modified'}
+        isInFavorites={isFavorites}
+        isChoosing={isChoosing}
+        onMenu={setMenuFor}
+        onChoose={choose}
+      />
+    );
+  };
 
   return (
     <>
-      {documents.length === 0 ? (
-        <EmptyList filter={filter} query={query} refreshControl={refreshControl} />
+      {items.length === 0 ? (
+        <>
+          {header}
+          <EmptyList filter={filter} query={query} source={chosenSource} refreshControl={refreshControl} />
+        </>
       ) : (
         <Rows
-          data={documents}
-          onEndReached={showMore}
-          query={query}
+          data={items}
+          listKey={list.listKey}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          renderItem={renderItem}
+          ListHeaderComponent={header}
+          onEndReached={list.showMore}
           refreshControl={refreshControl}
-          renderItem={({ item }) => <FileRow document={item} query={query} onMenu={setMenuFor} />}
         />
       )}
-      {menuFor && <FileMenu document={menuFor} onClose={() => setMenuFor(null)} />}
+      {menuFor && (
+        <FileMenu
+          document={menuFor}
+          list={{ isFavorites, onChoose: () => choose(menuFor) }}
+          onClose={() => setMenuFor(null)}
+        />
+      )}
+      {isSorting && <SortDialog ranking={ranking} onClose={() => setIsSorting(false)} />}
     </>
   );
 }

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SelectionActions } from '@/components/bulk/selection-actions';
+import { SelectionHeader } from '@/components/bulk/selection-header';
+import { useIsChoosing } from '@/components/bulk/use-is-choosing';
 import { ChoiceGroup } from '@/components/ui/choice-group';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/theme';
@@ -27,13 +30,15 @@ interface FolderScreenProps {
 /** The files of one type, or of one folder on storage. A folder that holds pictures lists them apart. */
 export function FolderScreen({ category, folder, firstView }: FolderScreenProps) {
   const [query, setQuery] = useState('');
+  const [source, setSource] = useState<string>();
+  const isChoosing = useIsChoosing();
   const [view, setView] = useState(firstView);
   const pictures = usePictures(folder);
   const showsPictures = view === 'pictures';
   return (
-    <Screen title={category ? CATEGORY_NAMES[category] : nameOf(folder ?? '')} titleIsName={!category}>
-      <SearchBar query={query} onType={setQuery} hidesSort={showsPictures} />
-      {(showsPictures || !!pictures?.length) && (
+    <Screen title={category ? CATEGORY_NAMES[category] : nameOf(folder ?? '')} titleIsName={!category} header={isChoosing && <SelectionHeader />}>
+      {!isChoosing && <SearchBar query={query} onType={setQuery} namesOnly={showsPictures} />}
+      {!isChoosing && (showsPictures || !!pictures?.length) && (
         <View style={styles.views}>
           <ChoiceGroup compact label="Show" choices={VIEWS} value={view} onChange={setView} />
         </View>
@@ -41,9 +46,10 @@ export function FolderScreen({ category, folder, firstView }: FolderScreenProps)
       {showsPictures ? (
         pictures && <PictureList pictures={pictures} query={query} />
       ) : (
-        <FileList filter={{ category, folder }} query={query} />
+        <FileList filter={{ category, folder }} query={query} source={source} onSource={setSource} />
       )}
-      <ScanStrip />
+      {!isChoosing && <ScanStrip />}
+      <SelectionActions />
     </Screen>
   );
 }

@@ -6,9 +6,9 @@ import { nameMatches } from '@/lib/catalog/search';
 import { nameOf } from '@/lib/files/paths';
 import { openPicture, share } from '@/services/open-file';
 
-import { NoMatches } from './empty-list';
+import { NoMatches } from './no-matches';
 import { Row } from './row';
-import { Rows } from './rows';
+import { pathOf, Rows } from './rows';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 export function PictureList({ pictures, query }: { pictures: FoundFile[]; query: string }) {
@@ -22,7 +22,8 @@ export function PictureList({ pictures, query }: { pictures: FoundFile[]; query:
   return (
     <Rows
       data={matches}
-      query={query}
+      listKey={query}
+      keyExtractor={pathOf}
       refreshControl={refreshControl}
       renderItem={({ item }) => (
         <Row file={item} type="picture" query={query} onPress={() => openPicture(item.path)}>

@@ -1,8 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
-import type { FoundFile } from '@/lib/catalog/document';
-import { useSettings } from '@/stores/settings';
+import { deferBackgroundWork } from '@/stores/background';
 
 /** Rows are made this far beyond the screen's edges, so that a fling finds them ready. */
 const DRAW_DISTANCE = 800;
@@ -10,17 +9,16 @@ const DRAW_DISTANCE = 800;
 /** A new row belongs at its place in the order, in sight, and must not push the view down. */
 const STAY_PUT = { disabled: true };
 
-const keyOf = ({ path }: FoundFile) => path;
+export const pathOf = ({ path }: { path: string }) => path;
 
-/** A list of files that goes back to its top when the search or the order changes. */
-export function Rows<T extends FoundFile>({ query, ...list }: FlashListProps<T> & { query: string }) {
+/** A recycling list that goes back to its top when `listKey` changes: another search, chip or order. */
+export function Rows<T>({ listKey, ...list }: FlashListProps<T> & { listKey: string }) {
   const ref = useRef<FlashListRef<T>>(null);
-  const sort = useSettings((settings) => settings.sort);
-  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [query, sort]);
+  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
   return (
     <FlashList
       ref={ref}
-      keyExtractor={keyOf}
+      onScroll={deferBackgroundWork}
       onEndReachedThreshold={4}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={STAY_PUT}

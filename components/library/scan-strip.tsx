@@ -1,31 +1,58 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { BottomBar } from '@/components/ui/notice-area';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Label } from '@/components/ui/text';
+import { Body, Label } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { border, palette, space } from '@/constants/theme';
 import { formatCount } from '@/lib/utils/format';
+import { quickRefreshLibrary } from '@/services/launch';
 import { stopScan, useScan } from '@/stores/scan';
+import { useSettings } from '@/stores/settings';
 
-/** Shown while a scan runs. It sits below the list, so rows never move under a finger when it comes or goes. */
-export function ScanStrip() {
-  const { status, foundCount } = useScan();
-  if (status !== 'scanning') return null;
+const PARTIAL = 'Scan stopped. Some documents are not listed yet.';
+
+function Scanning() {
+  const foundCount = useScan((scan) => scan.foundCount);
+  useAnnouncement('Scanning');
   return (
-    <View style={styles.strip}>
+    <BottomBar style={styles.strip}>
       <ProgressBar label="Scanning" height={border.thick} />
       <View style={styles.line}>
-        <Label maxFontSizeMultiplier={1.5} style={styles.count}>
+        <Label maxFontSizeMultiplier={1.5} style={styles.words}>
           Scanning · {formatCount(foundCount)} found
         </Label>
         <Button compact variant="plain" label="Stop" description="Stop scanning" onPress={stopScan} />
       </View>
-    </View>
+    </BottomBar>
   );
+}
+
+function Stopped() {
+  useAnnouncement(PARTIAL);
+  return (
+    <BottomBar style={[styles.strip, styles.line, styles.stopped]}>
+      <Body size="sm" maxFontSizeMultiplier={1.3} style={styles.words}>
+        {PARTIAL}
+      </Body>
+      <Button compact variant="plain" label="Go on" description="Go on scanning" onPress={quickRefreshLibrary} />
+    </BottomBar>
+  );
+}
+
+/** Shown while the lists are incomplete. It sits below them, so rows never move when it comes or goes. */
+export function ScanStrip() {
+  const isScanning = useScan(({ status, isQuick }) => status === 'scanning' && !isQuick);
+  const isPartial = useScan(({ status, isPartial }) => status === 'idle' && isPartial);
+  const isGranted = useSettings((settings) => settings.permission === 'granted');
+  if (!isGranted) return null;
+  return isScanning ? <Scanning /> : isPartial && <Stopped />;
 }
 
 const styles = StyleSheet.create({
   strip: { backgroundColor: palette.surfaceDeep },
+  stopped: { borderTopWidth: border.thick, borderTopColor: palette.orange },
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.xs },
-  count: { flex: 1 },
+  words: { flex: 1 },
 });

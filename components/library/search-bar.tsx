@@ -1,34 +1,35 @@
-import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { useFocus } from '@/components/ui/text-field';
 import { border, corner, font, fontSize, palette, space, TOUCH_TARGET } from '@/constants/theme';
-
-import { SortDialog } from './sort-dialog';
+import { deferBackgroundWork } from '@/stores/background';
+import { useSettings } from '@/stores/settings';
 
 interface SearchBarProps {
   query: string;
   onType: (query: string) => void;
-  /** For a list that has one order only. */
-  hidesSort?: boolean;
+  /** For a list that does not search inside its files. */
+  namesOnly?: boolean;
 }
 
-/** The search field, with the sort menu beside it. */
-export function SearchBar({ query, onType, hidesSort }: SearchBarProps) {
-  const [isSorting, setIsSorting] = useState(false);
+export function SearchBar({ query, onType, namesOnly }: SearchBarProps) {
+  const searchesText = useSettings((settings) => settings.searchInside && !namesOnly);
   const [isFocused, focusEvents] = useFocus();
   return (
     <View style={styles.bar}>
       <View style={[styles.field, isFocused && styles.focused]}>
         <Icon name="search" color={palette.textSoft} />
         <TextInput
-          aria-label="Search file names"
-          placeholder="Search file names"
+          aria-label="Search documents"
+          placeholder={searchesText ? 'Search names and text' : 'Search file names'}
           placeholderTextColor={palette.textSoft}
           value={query}
-          onChangeText={onType}
+          onChangeText={(text) => {
+ deferBackgroundWork();
+ onType(text);
+ }}
           {...focusEvents}
           autoCapitalize="none"
           autoCorrect={false}
@@ -38,14 +39,12 @@ export function SearchBar({ query, onType, hidesSort }: SearchBarProps) {
         />
         {query !== '' && <IconButton icon="close" label="Clear search" onPress={() => onType('')} />}
       </View>
-      {!hidesSort && <IconButton outlined icon="sort" label="Sort" onPress={() => setIsSorting(true)} />}
-      {isSorting && <SortDialog onClose={() => setIsSorting(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  bar: { flexDirection: 'row', paddingHorizontal: space.md, paddingVertical: space.sm },
   field: {
     flex: 1,
     height: TOUCH_TARGET,

@@ -1,24 +1,17 @@
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { ChoiceGroup } from '@/components/ui/choice-group';
+import { ChoiceGroup, type Choice } from '@/components/ui/choice-group';
 import { Dialog } from '@/components/ui/dialog';
 import { space } from '@/constants/theme';
 import { SORT_KEYS, type SortKey, type SortPref } from '@/lib/catalog/order';
 import { showError } from '@/stores/notices';
-import { updateSettings, useSettings } from '@/stores/settings';
+import { chooseSort, currentSort, useSettings } from '@/stores/settings';
 
-const ALPHABET = { asc: 'A to Z', desc: 'Z to A' };
-const TIME = { desc: 'Newest first', asc: 'Oldest first' };
+import { BEST_MATCH, SORTS } from './sort-wording';
+import type { Ranking } from './use-documents';
 
-/** The first direction of each key is the one that people mostly want. */
-const SORTS: Record<SortKey, { label: string; directions: Record<SortPref['direction'], string> }> = {
-  name: { label: 'Name', directions: ALPHABET },
-  size: { label: 'Size', directions: { desc: 'Largest first', asc: 'Smallest first' } },
-  modified: { label: 'Modified', directions: TIME },
-  accessed: { label: 'Last opened', directions: TIME },
-  type: { label: 'Type', directions: ALPHABET },
-};
+const KEYS: Choice<SortKey | 'match'>[] = SORT_KEYS.map((value) => ({ value, label: SORTS[value].label }));
 
 const directionsOf = (key: SortKey) =>
   Object.entries(SORTS[key].directions).map(([value, label]) => ({
@@ -26,14 +19,15 @@ const directionsOf = (key: SortKey) =>
     label,
   }));
 
-const choose = (sort: SortPref) => updateSettings({ sort }).catch(showError);
+const choose = (sort: SortPref) => chooseSort(sort).catch(showError);
 
-export const sortText = ({ key, direction }: SortPref) =>
-  `${SORTS[key].label}: ${SORTS[key].directions[direction]}`;
-
-/** Every list follows this order, and it is remembered. */
-export function SortDialog({ onClose }: { onClose: () => void }) {
-  const sort = useSettings((settings) => settings.sort);
+/** Every list follows this order, and it is remembered. `ranking` is given during a search. */
+export function SortDialog({ ranking, onClose }: { ranking?: Ranking; onClose: () => void }) {
+  const sort = useSettings(currentSort);
+  const chooseKey = (key: SortKey | 'match') => {
+    ranking?.onChange(key === 'match');
+    if (key !== 'match' && key !== sort.key) void choose({ key, direction: directionsOf(key)[0]!.value });
+  };
   return (
     <Dialog
       title="Sort"
@@ -42,16 +36,18 @@ export function SortDialog({ onClose }: { onClose: () => void }) {
     >
       <ChoiceGroup
         label="Sort by"
-        choices={SORT_KEYS.map((value) => ({ value, label: SORTS[value].label }))}
-        value={sort.key}
-        onChange={(key) => key === sort.key || choose({ key, direction: directionsOf(key)[0]!.value })}
+        choices={ranking ? [{ value: 'match', label: BEST_MATCH }, ...KEYS] : KEYS}
+        value={ranking?.isBestMatch ? 'match' : sort.key}
+        onChange={chooseKey}
       />
-      <ChoiceGroup
-        label="Order"
-        choices={directionsOf(sort.key)}
-        value={sort.direction}
-        onChange={(direction) => choose({ ...sort, direction })}
-      />
+      {!ranking?.isBestMatch && (
+        <ChoiceGroup
+          label="Order"
+          choices={directionsOf(sort.key)}
+          value={sort.direction}
+          onChange={(direction) => choose({ ...sort, direction })}
+        />
+      )}
     </Dialog>
   );
 }

@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ClearSignatures } from '@/components/editor/clear-signatures';
-import { SortDialog, sortText } from '@/components/library/sort-dialog';
+import { includeFolder } from '@/components/library/exclusion';
+import { SortDialog } from '@/components/library/sort-dialog';
+import { sortText } from '@/components/library/sort-wording';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Toggle } from '@/components/ui/toggle';
@@ -11,14 +13,14 @@ import { formatCount, formatMoment } from '@/lib/utils/format';
 import { refreshLibrary } from '@/services/launch';
 import { folderLabel } from '@/services/locations';
 import { showError } from '@/stores/notices';
-import { changeScope, setFolderExcluded, useScan } from '@/stores/scan';
-import { useSettings } from '@/stores/settings';
+import { changeScope, useScan } from '@/stores/scan';
+import { currentSort, useSettings } from '@/stores/settings';
 
 import { ErrorLogSetting } from './error-log-setting';
 import { SettingGroup, SettingRow } from './setting-row';
 
 function DefaultSort() {
-  const sort = useSettings((settings) => settings.sort);
+  const sort = useSettings(currentSort);
   const [isSorting, setIsSorting] = useState(false);
   return (
     <SettingRow label="Default sort" value={sortText(sort)}>
@@ -40,7 +42,7 @@ function ExcludedFolders() {
     return (
       <SettingRow
         label="Excluded folders"
-        value="None. Long press a file to leave its folder out of the lists."
+        value="None. To hide a folder, open the menu of a file in it."
       />
     );
   return excludedFolders.map((folder, index) => (
@@ -50,15 +52,16 @@ function ExcludedFolders() {
         variant="outlined"
         label="Include"
         description={`Include ${folderLabel(folder)}`}
-        onPress={() => setFolderExcluded(folder, false).catch(showError)}
+        onPress={() => includeFolder(folder)}
       />
     </SettingRow>
   ));
 }
 
 function LastScan() {
-  const { status, foundCount, lastScanAt, error } = useScan();
-  const summary = `${formatCount(foundCount)} found${lastScanAt ? `, ${formatMoment(lastScanAt)}` : ''}`;
+  const { status, foundCount, lastScanAt, error, isPartial } = useScan();
+  const ending = isPartial ? ' before it was stopped' : lastScanAt ? `, ${formatMoment(lastScanAt)}` : '';
+  const summary = `${formatCount(foundCount)} found${ending}`;
   return (
     <SettingRow label="Last scan" value={error ?? summary}>
       <Button

@@ -3,6 +3,11 @@ import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 
 import { palette } from '@/constants/theme';
 
+import { useAnnouncement } from './use-announcement';
+
+/** TalkBack reads a bar only while it has the focus, so each such step is announced. */
+const ANNOUNCED_STEP = 25;
+
 interface ProgressBarProps {
   label: string;
   /** From 0 to 1. Without it the bar only shows that work goes on. */
@@ -12,6 +17,8 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction, height = 8 }: ProgressBarProps) {
   const percent = fraction === undefined ? undefined : Math.round(fraction * 100);
+  const step = Math.floor((percent ?? 0) / ANNOUNCED_STEP) * ANNOUNCED_STEP;
+  useAnnouncement(step > 0 && step < 100 ? `${label}, ${step}%` : undefined);
   return (
     <View
       accessible

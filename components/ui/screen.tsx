@@ -64,6 +64,8 @@ export function ScreenHeader({
 }
 
 interface ScreenProps extends ScreenHeaderProps {
+  /** Takes the place of the usual header. */
+  header?: ReactNode;
   /** Pads the content, spaces its parts and lets it scroll. */
   scrolls?: boolean;
   /** Stays visible below the content: the screen's main button. */
@@ -71,10 +73,10 @@ interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
-export function Screen({ scrolls, footer, children, ...header }: ScreenProps) {
+export function Screen({ header, scrolls, footer, children, ...usualHeader }: ScreenProps) {
   return (
     <Ground>
-      <ScreenHeader {...header} />
+      {header || <ScreenHeader {...usualHeader} />}
       {scrolls ? (
         <ScrollView
           persistentScrollbar

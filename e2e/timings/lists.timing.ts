@@ -65,13 +65,13 @@ for (const count of sizes([200], [200, 2000, 50_000])) {
     const launch = await timeFromLaunch(page, A_ROW);
     await expect(button(page, 'Stop scanning')).toBeHidden();
 
-    const field = page.getByLabel('Search file names');
+    const field = page.getByLabel('Search documents');
     const search = await timeToShow(page, () => field.fill('zzz'), { selector: '[data-testid=match]' });
     const star = await timeToShow(page, () => button(page, 'Add 龥 zzz.txt to favorites').click(), {
       selector: '[aria-label^="Remove 龥"]',
     });
     await field.fill('');
-    await button(page, 'Sort').click();
+    await button(page, /^Sort: /).click();
     await choose(page, 'Type');
     await choose(page, 'Name');
     const reverse = () => choose(page, 'Z to A');

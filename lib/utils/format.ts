@@ -24,10 +24,13 @@ export const formatMoment = dateFormat({ ...DAY, year: 'numeric', hour: 'numeric
 export const formatTime = dateFormat({ hour: 'numeric', minute: '2-digit' });
 export const formatMonth = dateFormat({ month: 'long', year: 'numeric' });
 
+/** Local midnight, `days` after the day of `now`. */
+export const startOfDay = (now: Date, days: number) =>
+  new Date(now.getFullYear(), now.getMonth(), now.getDate() + days).getTime();
+
 export function formatDay(time: number, now = new Date()): string {
-  const startOf = (daysAgo: number) =>
-    new Date(now.getFullYear(), now.getMonth(), now.getDate() - daysAgo).getTime();
-  if (time >= startOf(1) && time < startOf(-1)) return time >= startOf(0) ? 'Today' : 'Yesterday';
+  if (time >= startOfDay(now, -1) && time < startOfDay(now, 1))
+    return time >= startOfDay(now, 0) ? 'Today' : 'Yesterday';
   return new Date(time).getFullYear() === now.getFullYear() ? dayInYear(time) : dayWithYear(time);
 }
 
