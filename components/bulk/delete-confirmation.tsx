@@ -22,7 +22,10 @@ function aboutFavorites(favorites: number, count: number): string {
 export function DeleteConfirmation({ selection, ...answers }: DeleteConfirmationProps) {
   const userData = useLibrary((library) => library.userData);
   const paths = selectedPaths(selection);
-  const favorites = aboutFavorites(paths.filter((path) => userData.get(path)?.isFavorite).length, paths.length);
+  const favorites = aboutFavorites(
+    paths.filter((path) => userData.get(path)?.isFavorite).length,
+    paths.length,
+  );
   const folders = [...new Set(paths.map(folderOf))];
   const place = folders.length === 1 ? folderLabel(folders[0]!) : `${formatCount(folders.length)} folders`;
   const size = formatSize(selection.sizeBytes);
@@ -37,5 +40,12 @@ export function DeleteConfirmation({ selection, ...answers }: DeleteConfirmation
         message: `${favorites}${size} will be deleted from ${place}. This can't be undone.`,
         confirmLabel: 'Delete',
       };
-  return <ConfirmDialog danger name={paths.length === 1 ? nameOf(paths[0]!) : undefined} {...wording} {...answers} />;
+  return (
+    <ConfirmDialog
+      danger
+      name={paths.length === 1 ? nameOf(paths[0]!) : undefined}
+      {...wording}
+      {...answers}
+    />
+  );
 }

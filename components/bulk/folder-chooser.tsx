@@ -87,7 +87,9 @@ export function FolderChooser({ title, onChoose, onCancel }: FolderChooserProps)
           {folderLabel(folder)}
         </Body>
       )}
-      {excludedAncestorOf(folder) && <Caption>This folder is excluded, so files in it are not listed.</Caption>}
+      {excludedAncestorOf(folder) && (
+        <Caption>This folder is excluded, so files in it are not listed.</Caption>
+      )}
       {listing?.error && <ErrorText>{listing.error}</ErrorText>}
       {listing?.subfolders?.length === 0 && <Caption size="md">There are no folders in here.</Caption>}
     </>
@@ -113,7 +115,9 @@ export function FolderChooser({ title, onChoose, onCancel }: FolderChooserProps)
         ListHeaderComponentStyle={styles.header}
         renderItem={({ item }) => <FolderRow path={item} onPress={() => setFolder(item)} />}
       />
-      {isNaming && <NewFolderDialog parent={folder} onCreated={setFolder} onClose={() => setIsNaming(false)} />}
+      {isNaming && (
+        <NewFolderDialog parent={folder} onCreated={setFolder} onClose={() => setIsNaming(false)} />
+      )}
     </ModalScreen>
   );
 }

@@ -58,12 +58,25 @@ function Actions({ selection, run }: { selection: Selection; run: ReturnType<typ
           onPress={() => (areFavorites ? unstarWithUndo : star)(paths()).then(stopChoosing, showError)}
         />
         {!areCopies && (
-          <ToolbarItem icon="drive-file-move" label="Move" disabled={disabled} onPress={() => setStep('move')} />
+          <ToolbarItem
+            icon="drive-file-move"
+            label="Move"
+            disabled={disabled}
+            onPress={() => setStep('move')}
+          />
         )}
         {canMerge && <ToolbarItem icon="merge-type" label="Merge" onPress={merge} />}
-        <ToolbarItem danger icon="delete" label="Delete" disabled={disabled} onPress={() => setStep('delete')} />
+        <ToolbarItem
+          danger
+          icon="delete"
+          label="Delete"
+          disabled={disabled}
+          onPress={() => setStep('delete')}
+        />
       </Toolbar>
-      {step === 'move' && <FolderChooser title={`Move ${fileCount(count)}`} onChoose={move} onCancel={close} />}
+      {step === 'move' && (
+        <FolderChooser title={`Move ${fileCount(count)}`} onChoose={move} onCancel={close} />
+      )}
       {step === 'delete' && (
         <DeleteConfirmation
           selection={selection}

@@ -37,7 +37,12 @@ export function HomeHeader() {
           onPress={() => router.push('/tools')}
           style={styles.tools}
         />
-        <IconButton icon="settings" label="Settings" takesSecondTap="never" onPress={() => router.push('/settings')} />
+        <IconButton
+          icon="settings"
+          label="Settings"
+          takesSecondTap="never"
+          onPress={() => router.push('/settings')}
+        />
       </View>
       {!isWide && searchBar}
     </>

@@ -25,7 +25,12 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
             aria-selected={focused}
             onPressIn={tick}
             onPress={() => navigation.navigate(route.name)}
-            style={({ pressed }) => [styles.tab, isWide && styles.oneLine, focused && styles.focused, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.tab,
+              isWide && styles.oneLine,
+              focused && styles.focused,
+              pressed && styles.pressed,
+            ]}
           >
             {tabBarIcon?.({ focused, color, size: 24 })}
             <Label color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>

@@ -51,58 +51,64 @@ export function DocumentChooser({ category, multiple = false, onChoose, onCancel
   };
 
   return (
-<ModalScreen
-        title={
-          multiple ? `Choose ${CATEGORY_NAMES[category]} files` : `Choose a ${CATEGORY_NAMES[category]} file`
-        }
-        onBack={onCancel}
-        footer={
-          <ButtonRow>
-            <Button
-              variant="outlined"
-              icon={chosen.length > 0 ? undefined : 'folder-open'}
-              label="Browse"
-              description="Browse other places"
-              onPress={browse}
-            />
-            {chosen.length > 0 && <Button label={`Add ${chosen.length}`} onPress={() => onChoose(chosen)} />}
-          </ButtonRow>
-        }
-      >
-        <SearchBar namesOnly query={query} onType={setQuery} />
-        {page.length === 0 ? (
-          <EmptyState
-            icon="search-off"
-            title={query.trim() === '' ? `No ${CATEGORY_NAMES[category]} files` : 'No matches'}
-            message="Browse to pick a file from another place."
+    <ModalScreen
+      title={
+        multiple ? `Choose ${CATEGORY_NAMES[category]} files` : `Choose a ${CATEGORY_NAMES[category]} file`
+      }
+      onBack={onCancel}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="outlined"
+            icon={chosen.length > 0 ? undefined : 'folder-open'}
+            label="Browse"
+            description="Browse other places"
+            onPress={browse}
           />
-        ) : (
-          <Rows
-            data={page}
-            onEndReached={showMore}
-listKey={listKey} keyExtractor={pathOf} ListHeaderComponent={<SectionHeading label={ranking ? 'In names' : fileCount(documents.length)}><SortButton isBestMatch={ranking?.isBestMatch} onPress={() => setIsSorting(true)} /></SectionHeading>}
- renderItem={({ item }) => (
-              <Row
-                file={item}
-                type={category}
-                query={query}
-                badge={problemOf(item) ? CANNOT_OPEN : undefined}
-                onPress={() => tap(item.path)}
-              >
-                {multiple && (
-                  <IconButton
-                    icon={chosen.includes(item.path) ? 'check-box' : 'check-box-outline-blank'}
-                    label={`Choose ${item.name}`}
-                    color={palette.blueDeep}
-                    checked={chosen.includes(item.path)}
-                    onPress={() => tap(item.path)}
-                  />
-                )}
-              </Row>
-            )}
-          />
-        )}
-{isSorting && <SortDialog ranking={ranking} onClose={() => setIsSorting(false)} />}
-</ModalScreen>
+          {chosen.length > 0 && <Button label={`Add ${chosen.length}`} onPress={() => onChoose(chosen)} />}
+        </ButtonRow>
+      }
+    >
+      <SearchBar namesOnly query={query} onType={setQuery} />
+      {page.length === 0 ? (
+        <EmptyState
+          icon="search-off"
+          title={query.trim() === '' ? `No ${CATEGORY_NAMES[category]} files` : 'No matches'}
+          message="Browse to pick a file from another place."
+        />
+      ) : (
+        <Rows
+          data={page}
+          onEndReached={showMore}
+          listKey={listKey}
+          keyExtractor={pathOf}
+          ListHeaderComponent={
+            <SectionHeading label={ranking ? 'In names' : fileCount(documents.length)}>
+              <SortButton isBestMatch={ranking?.isBestMatch} onPress={() => setIsSorting(true)} />
+            </SectionHeading>
+          }
+          renderItem={({ item }) => (
+            <Row
+              file={item}
+              type={category}
+              query={query}
+              badge={problemOf(item) ? CANNOT_OPEN : undefined}
+              onPress={() => tap(item.path)}
+            >
+              {multiple && (
+                <IconButton
+                  icon={chosen.includes(item.path) ? 'check-box' : 'check-box-outline-blank'}
+                  label={`Choose ${item.name}`}
+                  color={palette.blueDeep}
+                  checked={chosen.includes(item.path)}
+                  onPress={() => tap(item.path)}
+                />
+              )}
+            </Row>
+          )}
+        />
+      )}
+      {isSorting && <SortDialog ranking={ranking} onClose={() => setIsSorting(false)} />}
+    </ModalScreen>
   );
 }

@@ -35,7 +35,10 @@ function ExcludedFolder({ excluded }: { excluded: string }) {
   );
 }
 
-function searchedPart({ category, folder, favoritesOnly }: DocumentFilter, source?: Source): string | undefined {
+function searchedPart(
+  { category, folder, favoritesOnly }: DocumentFilter,
+  source?: Source,
+): string | undefined {
   if (favoritesOnly) return 'Favorites';
   if (folder) return nameOf(folder);
   if (category) return `${CATEGORY_NAMES[category]} files${source ? ` from ${source.label}` : ''}`;
@@ -55,9 +58,9 @@ export function EmptyList({ filter, query, source, refreshControl }: EmptyListPr
   if (!isLoaded) return null;
   if (excluded) return <ExcludedFolder excluded={excluded} />;
   if (query.trim() !== '') {
- const isAboveHome = !!(filter.category ?? filter.folder);
- return <NoMatches query={query} within={searchedPart(filter, source)} isAboveHome={isAboveHome} />;
-}
+    const isAboveHome = !!(filter.category ?? filter.folder);
+    return <NoMatches query={query} within={searchedPart(filter, source)} isAboveHome={isAboveHome} />;
+  }
   if (filter.favoritesOnly) {
     const message = 'Tap the star beside a file to keep it here.';
     return (
@@ -80,7 +83,13 @@ export function EmptyList({ filter, query, source, refreshControl }: EmptyListPr
       <EmptyState icon="manage-search" title="Looking" message="Documents appear here as they are found." />
     );
   if (isPartial && !scanError)
-    return <EmptyState icon="manage-search" title="None found yet" message="The scan has not been through all storage." />;
+    return (
+      <EmptyState
+        icon="manage-search"
+        title="None found yet"
+        message="The scan has not been through all storage."
+      />
+    );
   return (
     <EmptyState
       icon={scanError ? 'error-outline' : 'folder-open'}

@@ -36,7 +36,11 @@ export function FolderScreen({ category, folder, firstView }: FolderScreenProps)
   const pictures = usePictures(folder);
   const showsPictures = view === 'pictures';
   return (
-    <Screen title={category ? CATEGORY_NAMES[category] : nameOf(folder ?? '')} titleIsName={!category} header={isChoosing && <SelectionHeader />}>
+    <Screen
+      title={category ? CATEGORY_NAMES[category] : nameOf(folder ?? '')}
+      titleIsName={!category}
+      header={isChoosing && <SelectionHeader />}
+    >
       {!isChoosing && <SearchBar query={query} onType={setQuery} namesOnly={showsPictures} />}
       {!isChoosing && (showsPictures || !!pictures?.length) && (
         <View style={styles.views}>

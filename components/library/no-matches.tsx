@@ -24,7 +24,9 @@ export function NoMatches({ query, within, isAboveHome }: NoMatchesProps) {
     <EmptyState
       icon="search-off"
       title="No matches"
-      message={within ? `Nothing in ${within} matches ${typed}.` : `Nothing matches ${typed}. Try fewer words.`}
+      message={
+        within ? `Nothing in ${within} matches ${typed}.` : `Nothing matches ${typed}. Try fewer words.`
+      }
     >
       {within && <Button label="Search everything" onPress={searchEverything} />}
     </EmptyState>

@@ -36,7 +36,13 @@ function Stopped() {
       <Body size="sm" maxFontSizeMultiplier={1.3} style={styles.words}>
         {PARTIAL}
       </Body>
-      <Button compact variant="plain" label="Go on" description="Go on scanning" onPress={quickRefreshLibrary} />
+      <Button
+        compact
+        variant="plain"
+        label="Go on"
+        description="Go on scanning"
+        onPress={quickRefreshLibrary}
+      />
     </BottomBar>
   );
 }

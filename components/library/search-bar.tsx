@@ -27,9 +27,9 @@ export function SearchBar({ query, onType, namesOnly }: SearchBarProps) {
           placeholderTextColor={palette.textSoft}
           value={query}
           onChangeText={(text) => {
- deferBackgroundWork();
- onType(text);
- }}
+            deferBackgroundWork();
+            onType(text);
+          }}
           {...focusEvents}
           autoCapitalize="none"
           autoCorrect={false}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { DuplicatesEntry } from '@/components/duplicates/duplicates-entry';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Caption, Label } from '@/components/ui/text';
@@ -39,6 +40,7 @@ export function TypeFolders() {
           </Card>
         );
       })}
+      <DuplicatesEntry />
     </ScrollView>
   );
 }

@@ -42,7 +42,10 @@ export function useList({ filter, query, source, isChoosing }: ListOptions) {
   const items = useMemo((): ListItem[] => {
     if (page.length === 0) return [];
     if (isSearch)
-      return [headingItem('names', `In names · ${countLabel(page.length, hasMore)}`), ...page.map(documentItem)];
+      return [
+        headingItem('names', `In names · ${countLabel(page.length, hasMore)}`),
+        ...page.map(documentItem),
+      ];
     const rows = datedItems(page, sort.key, userData);
     // The chips give the count, so the first date can share its line with the sort.
     if (sources.length > 0 && isTimeSort(sort.key)) return rows;

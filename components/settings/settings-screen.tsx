@@ -40,10 +40,7 @@ function ExcludedFolders() {
   const excludedFolders = useSettings((settings) => settings.excludedFolders);
   if (excludedFolders.length === 0)
     return (
-      <SettingRow
-        label="Excluded folders"
-        value="None. To hide a folder, open the menu of a file in it."
-      />
+      <SettingRow label="Excluded folders" value="None. To hide a folder, open the menu of a file in it." />
     );
   return excludedFolders.map((folder, index) => (
     <SettingRow key={folder} label={index === 0 ? 'Excluded folders' : undefined} value={folderLabel(folder)}>

@@ -14,7 +14,13 @@ interface ChipProps {
 /** One of a row of filters. It is drawn lower than the area that takes the tap. */
 export function Chip({ label, isChosen, onPress }: ChipProps) {
   return (
-    <Pressable role="radio" aria-label={label} aria-checked={isChosen} onPress={onPress} style={styles.target}>
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={styles.target}
+    >
       {({ pressed }) => (
         <View style={[styles.chip, pressed && styles.pressed, isChosen && styles.chosen]}>
           <Label color={isChosen ? palette.ground : palette.blueDeep} maxFontSizeMultiplier={1.3}>

@@ -45,7 +45,9 @@ function periodOf(time: number, now: Date): Period {
   const from = new Date(date.getFullYear(), date.getMonth()).getTime();
   const to = new Date(date.getFullYear(), date.getMonth() + 1).getTime();
   const label = formatMonth(time);
-  return time < today ? { label, from, to: Math.min(to, yesterday) } : { label, from: Math.max(from, tomorrow), to };
+  return time < today
+    ? { label, from, to: Math.min(to, yesterday) }
+    : { label, from: Math.max(from, tomorrow), to };
 }
 
 const NEVER = -1;
@@ -64,7 +66,8 @@ export function datedItems(
   const items: ListItem[] = [];
   let period: Period | undefined;
   for (const document of documents) {
-    const time = key === 'modified' ? document.modifiedAt : (userData.get(document.path)?.accessedAt ?? NEVER);
+    const time =
+      key === 'modified' ? document.modifiedAt : (userData.get(document.path)?.accessedAt ?? NEVER);
     if (!period || time < period.from || time >= period.to) {
       period = time === NEVER ? NEVER_OPENED : periodOf(time, now);
       const label = key === 'accessed' && time !== NEVER ? `Opened ${period.label}` : period.label;

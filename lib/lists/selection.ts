@@ -41,7 +41,9 @@ export function toggleSelected(selection: Selection, document: IndexedDocument):
 }
 
 export const selectedPaths = ({ documents, startsFromAll, toggled }: Selection): string[] =>
-  startsFromAll ? documents.map(({ path }) => path).filter((path) => !toggled.has(path)) : [...toggled.keys()];
+  startsFromAll
+    ? documents.map(({ path }) => path).filter((path) => !toggled.has(path))
+    : [...toggled.keys()];
 
 /** Stops at the first document that fails the test. */
 export function everySelected(selection: Selection, test: (document: IndexedDocument) => boolean): boolean {
