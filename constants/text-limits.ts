@@ -4,12 +4,12 @@ export const TEXT_RANGE_BYTES = 64 * 1024;
 export const TEXT_SAMPLE_BYTES = 16 * 1024;
 
 /** Android lays out one text view at once, so a longer line is shown as several. */
-export const MAX_PASSAGE_CHARACTERS = 2000;
-export const MAX_PASSAGE_LINES = 24;
+export const MAX_ROW_CHARACTERS = 2000;
+export const MAX_ROW_LINES = 24;
 
 export const TEXT_SIZES = { min: 10, max: 32, initial: 15 };
 
 /** A file longer than this gets a control for jumping about in it. */
 export const LONG_TEXT_BYTES = 256 * 1024;
-/** How much "Earlier text" goes back, and how much of the end "Go to the last lines" shows: a few screens. */
-export const TEXT_STEP_BYTES = 4096;
+/** After a jump, at least this much text is loaded on each side: more than a screen holds. */
+export const TEXT_MARGIN_BYTES = 16 * 1024;

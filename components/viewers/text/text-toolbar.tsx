@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { BottomBar } from '@/components/ui/notice-area';
 import { TEXT_SIZES } from '@/constants/text-limits';
 import { border, palette, space } from '@/constants/theme';
 import { type Encoding, ENCODINGS } from '@/lib/formats/text/encodings';
@@ -26,7 +27,7 @@ export function TextToolbar({ encoding, chosenEncoding, onChooseEncoding, childr
   const [isChoosing, setChoosing] = useState(false);
   const { name } = ENCODINGS[encoding];
   return (
-    <View style={styles.toolbar}>
+    <BottomBar style={styles.toolbar}>
       {children}
       <View style={styles.controls}>
         <RangeSlider
@@ -62,7 +63,7 @@ export function TextToolbar({ encoding, chosenEncoding, onChooseEncoding, childr
           onDismiss={() => setChoosing(false)}
         />
       )}
-    </View>
+    </BottomBar>
   );
 }
 

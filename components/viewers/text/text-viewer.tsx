@@ -1,99 +1,95 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { LONG_TEXT_BYTES, TEXT_STEP_BYTES } from '@/constants/text-limits';
-import { palette, space } from '@/constants/theme';
+import { LONG_TEXT_BYTES } from '@/constants/text-limits';
 import { fileSource } from '@/lib/files/file-system';
-import type { Encoding } from '@/lib/formats/text/encodings';
+import { type Encoding, isEncoding } from '@/lib/formats/text/encodings';
+import { readSections } from '@/lib/formats/text/sections';
 import { TextFile } from '@/lib/formats/text/text-file';
-import { clamp } from '@/lib/utils/clamp';
 import { fileSystem } from '@/platform/file-system';
-import { recordOpened } from '@/stores/library';
-import { loadTextStyle, useTextStyle } from '@/stores/text-style';
+import { recordEncoding, recordOpened, useLibrary } from '@/stores/library';
+import { loadTextStyle } from '@/stores/text-style';
 
+import { useFind } from '../find/use-find';
 import { Opening } from '../opening';
+import { useReadingPosition } from '../reading-position';
 import type { ViewerProps } from '../viewer-props';
+import { TextList } from './text-list';
 import { PositionControls, TextToolbar } from './text-toolbar';
-import { usePassages } from './use-passages';
+import { byteOf, targetAt, type TextTarget, useRows } from './use-rows';
 
-const LINE_SPACING = 1.4;
+/** How far down the screen a match is put, and the line that was first before "Earlier text". */
+const SCREEN_DEPTH = { match: 0.35, afterEarlier: 0.8 };
+
+async function* passagesOf(file: TextFile) {
+  for await (const { offset, text } of readSections(file))
+    yield [{ text, place: { kind: 'offset', offset } as const, length: text.length }];
+}
+
+function rememberedEncoding(path: string): Encoding | null {
+  const name = useLibrary.getState().userData.get(path)?.encoding;
+  return isEncoding(name) ? name : null;
+}
 
 export default function TextViewer({ path, sizeBytes, onFailure }: ViewerProps) {
-  const { fontSize, isMonospaced } = useTextStyle();
-  const [chosenEncoding, setChosenEncoding] = useState<Encoding | null>(null);
-  const [start, setStart] = useState(0);
-  const [percent, setPercent] = useState(0);
-
-  useEffect(() => void loadTextStyle(), []);
+  const position = useReadingPosition('offset');
+  // The file may have shrunk since the position was stored.
+  const targetOf = ({ offset = 0, fraction = 0 } = {}) =>
+    offset < sizeBytes ? { offset, fraction, screenDepth: 0 } : targetAt(sizeBytes, sizeBytes);
+  const percentOf = (point: TextTarget) => Math.round((100 * byteOf(point, sizeBytes)) / sizeBytes);
+  const [target, setTarget] = useState(() => targetOf(position.start));
+  const [percent, setPercent] = useState(() => percentOf(target));
+  const [chosenEncoding, setChosenEncoding] = useState(() => rememberedEncoding(path));
+  const [hasStyle, setHasStyle] = useState(false);
+  useEffect(() => void loadTextStyle().finally(() => setHasStyle(true)), []);
 
   const file = useMemo(
     () => new TextFile(fileSource(fileSystem, path, sizeBytes), chosenEncoding),
     [path, sizeBytes, chosenEncoding],
   );
-  const { loaded, readMore } = usePassages(file, start, onFailure);
-  const isShown = loaded !== null;
+  const { loaded, readMore } = useRows(file, target, onFailure);
+  const isShown = loaded !== undefined && hasStyle;
   useEffect(() => void (isShown && recordOpened(path)), [isShown, path]);
-  if (!loaded) return <Opening />;
-  if (loaded.passages.length === 0 && start === 0) {
-    return <EmptyState icon="notes" title="No text" message="This file is empty." />;
+
+  function arriveAt(point: TextTarget) {
+    position.report({ kind: 'offset', offset: point.offset, fraction: point.fraction });
+    setPercent(percentOf(point));
   }
 
-  const jumpTo = (offset: number) => setStart(clamp(Math.round(offset), 0, sizeBytes - TEXT_STEP_BYTES));
-  const lineHeight = Math.round(fontSize * LINE_SPACING);
-  const textStyle = [
-    styles.text,
-    { fontSize, lineHeight, minHeight: lineHeight, fontFamily: isMonospaced ? 'monospace' : 'sans-serif' },
-  ];
+  function goTo(point: TextTarget) {
+    setTarget(point);
+    arriveAt(point);
+  }
 
+  function chooseEncoding(encoding: Encoding | null) {
+    setChosenEncoding(encoding);
+    setTarget(targetOf(position.latest()));
+    void recordEncoding(path, encoding ?? undefined);
+  }
+
+  useFind(file, passagesOf, ({ place, passage, start }) =>
+    goTo({ offset: place.offset, fraction: start / passage.length, screenDepth: SCREEN_DEPTH.match }),
+  );
+
+  if (!isShown) return <Opening />;
+  if (loaded.rows.length === 0) return <EmptyState icon="notes" title="No text" message="This file is empty." />;
   return (
     <View style={styles.filling}>
-      <FlashList
+      <TextList
         key={loaded.id}
-        testID="text-passages"
-        tabIndex={0}
-        data={loaded.passages}
-        // A text view does not count an empty last line, so one gets a space.
-        renderItem={({ item }) => (
-          <Text selectable textBreakStrategy="simple" style={textStyle}>
-            {item.text.replace(/\n$/, '\n ')}
-          </Text>
-        )}
-        ListHeaderComponent={
-          start > 0 ? (
-            <Button
-              compact
-              variant="plain"
-              icon="expand-less"
-              label="Earlier text"
-              onPress={() => jumpTo(start - TEXT_STEP_BYTES)}
-            />
-          ) : null
-        }
+        loaded={loaded}
         onEndReached={readMore}
-        onEndReachedThreshold={3}
-        onViewableItemsChanged={({ viewableItems: [first] }) =>
-          first && setPercent(Math.round((100 * first.item.offset) / sizeBytes))
-        }
-        contentContainerStyle={styles.page}
+        onEarlier={() => goTo({ offset: loaded.start, fraction: 0, screenDepth: SCREEN_DEPTH.afterEarlier })}
+        onScroll={arriveAt}
       />
-      <TextToolbar
-        encoding={loaded.encoding}
-        chosenEncoding={chosenEncoding}
-        onChooseEncoding={setChosenEncoding}
-      >
+      <TextToolbar encoding={loaded.encoding} chosenEncoding={chosenEncoding} onChooseEncoding={chooseEncoding}>
         {sizeBytes > LONG_TEXT_BYTES && (
-          <PositionControls percent={percent} onJump={(to) => jumpTo((to / 100) * sizeBytes)} />
+          <PositionControls percent={percent} onJump={(to) => goTo(targetAt((to / 100) * sizeBytes, sizeBytes))} />
         )}
       </TextToolbar>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  filling: { flex: 1 },
-  page: { padding: space.md },
-  text: { color: palette.text, includeFontPadding: false },
-});
+const styles = StyleSheet.create({ filling: { flex: 1 } });

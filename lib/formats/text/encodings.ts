@@ -10,7 +10,8 @@ export const ENCODINGS = {
   'utf-32-be': { name: 'UTF-32 BE', script: 'Unicode', detectedAs: ['utf-32-be'] },
   'windows-1252': { name: 'Windows-1252', script: 'Western', detectedAs: ['cp1252', 'iso8859-1'] },
   'iso-8859-15': { name: 'ISO-8859-15', script: 'Western', detectedAs: ['iso8859-15'] },
-  macintosh: { name: 'Mac Roman', script: 'Western', detectedAs: ['mac-roman'] },
+  // Not detected: it would win over Windows-1252, which is far more common, on one currency sign.
+  macintosh: { name: 'Mac Roman', script: 'Western', detectedAs: [] },
   'windows-1256': { name: 'Windows-1256', script: 'Arabic', detectedAs: ['cp1256'] },
   'iso-8859-6': { name: 'ISO-8859-6', script: 'Arabic', detectedAs: ['iso8859-6'] },
   'windows-1257': { name: 'Windows-1257', script: 'Baltic', detectedAs: ['cp1257'] },
@@ -40,3 +41,5 @@ export const ENCODINGS = {
 export type Encoding = keyof typeof ENCODINGS;
 
 export const ALL_ENCODINGS = Object.keys(ENCODINGS) as Encoding[];
+
+export const isEncoding = (name: unknown): name is Encoding => ALL_ENCODINGS.includes(name as Encoding);

@@ -42,32 +42,36 @@ export class TextFile {
     return this.settled ?? 'utf-8';
   }
 
+  get sizeBytes(): number {
+    return this.source.sizeBytes;
+  }
+
   /**
-   * Reads on from the first line that starts at or after `start`. Each call of the result gives the next
-   * piece, with "\n" for every line ending. Calls must not overlap.
+   * Reads on from `start`, which may be inside a line. Each call of the result gives the next range, with "\n"
+   * for every line ending. Calls must not overlap.
    */
   readFrom(start: number): () => Promise<{ text: string; isLast: boolean }> {
-    // If a line starts exactly there, the line ending before it shows that.
-    let offset = aligned(start - UNIT_BYTES);
-    let isInsideLine = offset > 0;
+    let offset = aligned(start);
+    let needsLeadIn = offset > 0;
     let followsReturn = false;
     let { encoding } = this;
     let decode = rangeDecoder(encoding);
 
     return async () => {
       // The start of the file decides first, because a byte-order mark is there.
-      if (isInsideLine && !this.settled) await this.readRange(0);
+      if (needsLeadIn && !this.settled) await this.readRange(0);
       const bytes = await this.readRange(offset);
+      if (encoding !== this.encoding) decode = rangeDecoder((encoding = this.encoding));
+      // The range may start inside a character, or between a CR and its LF.
+      if (needsLeadIn)
+        followsReturn = decode(await this.source.read(offset - UNIT_BYTES, UNIT_BYTES), false).endsWith('\r');
+      needsLeadIn = false;
       offset += bytes.length;
       const isLast = bytes.length < TEXT_RANGE_BYTES;
 
-      if (encoding !== this.encoding) decode = rangeDecoder((encoding = this.encoding));
       const decoded = decode(bytes, isLast);
-      let text = (followsReturn && decoded[0] === '\n' ? decoded.slice(1) : decoded).replace(/\r\n?/g, '\n');
+      const text = (followsReturn && decoded[0] === '\n' ? decoded.slice(1) : decoded).replace(/\r\n?/g, '\n');
       followsReturn = decoded.endsWith('\r');
-
-      if (isInsideLine) text = text.slice(text.indexOf('\n') + 1);
-      isInsideLine = false;
       return { text, isLast };
     };
   }

@@ -17,13 +17,19 @@ const TYPES = `export const detect: typeof import('jschardet').chardet.detect;
 export function toUtf8(bytes: Uint8Array, encoding: string): Uint8Array | null;
 `;
 
+/** Each further language's model is another chance for a rare encoding to win on a few bytes. */
+const RARE_CYRILLIC = ['mac-cyrillic', 'cp866', 'koi8-r', 'iso8859-5'];
+
 const load = (file: string) => import(pathToFileURL(path.join(SOURCES, file)).href);
 const table = async (name: string) => Buffer.from((await load(`models/${name}.bin.js`)).readBytes());
 
 async function replacedModules(): Promise<Record<string, string>> {
   const { ENCODING_WHATWG_MAP } = await load('encoding-whatwg-map.js');
   // The app decodes only what a browser does, and UTF-8 is known by its form.
-  const needsModel = (encoding: string) => encoding !== 'utf-8' && !!ENCODING_WHATWG_MAP[encoding];
+  const needsModel = (encoding: string, language: string) =>
+    encoding !== 'utf-8' &&
+    !!ENCODING_WHATWG_MAP[encoding] &&
+    (language === 'ru' || !RARE_CYRILLIC.includes(encoding));
   return {
     'models/models.bin.js': tableModule(keepModels(await table('models'), needsModel)),
     'models/idf.bin.js': tableModule(await table('idf')),

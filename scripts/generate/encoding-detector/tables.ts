@@ -34,14 +34,15 @@ export const tableModule = (bytes: Uint8Array) => `
 const MODEL_BYTES = 65_536;
 
 /** jschardet's models.bin with only some models: a count, each "language/encoding" and its norm, the tables. */
-export function keepModels(file: Buffer, isKept: (encoding: string) => boolean): Buffer {
+export function keepModels(file: Buffer, isKept: (encoding: string, language: string) => boolean): Buffer {
   const count = file.readUint32BE(4);
   const firstTable = file.length - count * MODEL_BYTES;
   const entries: Buffer[] = [];
   const tables: Buffer[] = [];
   for (let index = 0, at = 8; index < count; index++) {
     const nameEnd = at + 4 + file.readUint32BE(at);
-    if (isKept(file.toString('utf8', at + 4, nameEnd).split('/')[1]!)) {
+    const [language, encoding] = file.toString('utf8', at + 4, nameEnd).split('/');
+    if (isKept(encoding!, language!)) {
       entries.push(file.subarray(at, nameEnd + 8));
       tables.push(file.subarray(firstTable + index * MODEL_BYTES).subarray(0, MODEL_BYTES));
     }
