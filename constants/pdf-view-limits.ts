@@ -8,3 +8,6 @@ export const MIN_ZOOM = 0.5;
 export const MAX_ZOOM = 5;
 
 export const PASSWORD_TRIES = 3;
+
+/** The first page is drawn before pdf.js starts to look for attached files and XFA. */
+export const INSPECTION_DELAY_MS = 400;

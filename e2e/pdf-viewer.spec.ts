@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { numberedPdf, withPassword } from '../testing/fixtures/viewed-pdfs';
-import { button, openDocument } from './app';
+import { button, openDocument, row } from './app';
 import { pinch } from './fingers';
 
 const picture = (page, number) => page.getByRole('img', { name: `Page ${number}`, exact: true });
@@ -49,4 +49,37 @@ test('opens a protected PDF once the password is right', async ({ page }) => {
   await field.fill('sesame');
   await button(page, 'Unlock').click();
   await expect(picture(page, 1)).toBeVisible();
+});
+
+test('with mixed page sizes the indicator names the page gone to, or the one most in sight', async ({
+  page,
+}) => {
+  const mixed = await numberedPdf(60, (sheet, number) => number > 50 && sheet.setSize(842, 300));
+  await openDocument(page, 'Mixed.pdf', mixed);
+  const pages = page.getByRole('region', { name: 'Pages' });
+  await expect(indicator(page)).toHaveText('1 / 60');
+  await pages.evaluate((list) => (list.scrollTop = list.querySelector('[data-page="4"]').offsetTop - 20));
+  await expect(indicator(page)).toHaveText('4 / 60');
+
+  await page.setViewportSize({ width: 800, height: 400 });
+  await expect(picture(page, 4)).toBeInViewport();
+  await page.setViewportSize({ width: 412, height: 800 });
+  await expect(indicator(page)).toHaveText('4 / 60');
+
+  await indicator(page).click();
+  await page.getByLabel('Page number').fill('58');
+  await page.keyboard.press('Enter');
+  await expect(picture(page, 60)).toBeInViewport();
+  await expect(picture(page, 58)).toBeInViewport({ ratio: 0.99 });
+  await expect(indicator(page)).toHaveText('58 / 60');
+
+  await button(page, 'Back').click();
+  await row(page, 'Mixed.pdf').click();
+  await expect(picture(page, 58)).toBeInViewport({ ratio: 0.99 });
+  await expect(indicator(page)).toHaveText('58 / 60');
+
+  await button(page, 'Find').click();
+  await page.getByLabel('Find in this document').fill('page 23');
+  await expect(page.getByTestId('find-line')).toHaveText('Page 23');
+  await expect(picture(page, 23)).toBeInViewport();
 });

@@ -89,7 +89,11 @@ test('Find brings each match into sight, on a small phone with the largest text'
   await enlargeText(page);
   const prose = 'The tenant shall keep the garden in good order and pay for all water used. ';
   const clause = (at) => `${prose.repeat(at)}A walrus is not a pet. ${prose.repeat(24 - at)}\n\n`;
-  await openDocument(page, 'Lease.txt', [3, 22, 12].map((at) => `${prose}\n`.repeat(700) + clause(at)).join(''));
+  await openDocument(
+    page,
+    'Lease.txt',
+    [3, 22, 12].map((at) => `${prose}\n`.repeat(700) + clause(at)).join(''),
+  );
   await button(page, 'Find').click();
   await page.getByLabel('Find in this document').fill('walr');
   for (const number of [1, 2, 3, 1]) {

@@ -6,8 +6,8 @@ import type { PageEvents } from '@/lib/pdf/engine/connection';
 export type WebViewPage = ReturnType<typeof loadWebViewPage>;
 
 /** Runs a page in a process of its own, as Android does. */
-export function loadWebViewPage(uri: string, { onMessage, onLost }: PageEvents) {
-  const child = fork(path.join(__dirname, 'web-view-process.mjs'), [uri], { execArgv: [] });
+export function loadWebViewPage(uri: string, { onMessage, onLost }: PageEvents, userAgent = '') {
+  const child = fork(path.join(__dirname, 'web-view-process.mjs'), [uri, userAgent], { execArgv: [] });
   const listener = (data: unknown) => onMessage(data as string);
   child.on('message', listener).on('disconnect', onLost);
   const endProcess = () => void (child.connected && child.disconnect());

@@ -12,7 +12,7 @@ process.on('disconnect', stop);
 if (!process.connected) await stop();
 
 try {
-  const page = await (await launching).newPage({ offline: true });
+  const page = await (await launching).newPage({ offline: true, userAgent: process.argv[3] || undefined });
   await page.exposeFunction('postToApp', (text) => void (process.connected && process.send(text)));
   await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => void postToApp(text) }');
   page.on('crash', stop);

@@ -15,6 +15,7 @@ export interface PositionTracker {
 }
 
 function createTracker(path: string, start: ReadingPosition | undefined): PositionTracker {
+  // The stored position is read late, since the library may still be loading.
   let latest = start;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -31,7 +32,7 @@ function createTracker(path: string, start: ReadingPosition | undefined): Positi
     timer = setTimeout(save, POSITION_SAVE_DELAY_MS);
   }
 
-  return { latest: () => latest ?? useLibrary.getState().userData.get(path)?.position, report, save };
+  return { latest: () => (latest ??= useLibrary.getState().userData.get(path)?.position), report, save };
 }
 
 /** Stores the position when scrolling pauses, when the screen closes and when the app leaves the front. */

@@ -16,7 +16,11 @@ export function SelectableText({ plainText, ...props }: TextProps & { plainText:
   return (
     <>
       {/* Without a role, TalkBack would call a pressable Text a link. */}
-      <Text accessibilityRole="text" onLongPress={() => setSelecting(plainText.trim() && plainText)} {...props} />
+      <Text
+        accessibilityRole="text"
+        onLongPress={() => setSelecting(plainText.trim() && plainText)}
+        {...props}
+      />
       {!!selecting && (
         <Dialog
           title="Select text"

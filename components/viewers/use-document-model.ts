@@ -2,8 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { isKind } from '@/lib/utils/errors';
 import { Pacer, type Work } from '@/lib/utils/pacer';
+import { progressRange } from '@/lib/utils/progress';
 import { fileSystem } from '@/platform/file-system';
 import { recordOpened } from '@/stores/library';
+
+/** The part of the progress bar that reading the bytes fills. */
+const STORAGE_SHARE = 0.3;
 
 /**
  * Reads a file whole and turns it into a model. Leaving the screen cancels the work.
@@ -23,9 +27,10 @@ export function useDocumentModel<Model>(
     const { signal } = controller;
     const onProgress = (progress: number) =>
       signal.aborted || setState((now) => ({ ...now, path, progress }));
+    const work = { pacer: new Pacer(signal), onProgress };
     fileSystem
-      .readAll(path)
-      .then((bytes) => readBytes(bytes, { pacer: new Pacer(signal), onProgress }))
+      .readAll(path, progressRange(work, 0, STORAGE_SHARE))
+      .then((bytes) => readBytes(bytes, progressRange(work, STORAGE_SHARE, 1)))
       .then(
         (model) => {
           if (signal.aborted) return;

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { fileSource } from '@/lib/files/file-system';
 import { nameOf } from '@/lib/files/paths';
@@ -30,6 +30,9 @@ async function inspect(path: string): Promise<OpenedFile> {
 export function useOpenedFile(path: string) {
   const [state, setState] = useState<{ file?: OpenedFile; failure?: unknown }>({});
   const indexedAt = useLibrary((library) => library.userData.get(path)?.modifiedAt);
+  // A file that leaves the index is being renamed or deleted, and the screen is about to follow.
+  const [version, setVersion] = useState(indexedAt);
+  if (indexedAt !== undefined && indexedAt !== version) setVersion(indexedAt);
 
   useEffect(() => {
     let isCurrent = true;
@@ -38,17 +41,18 @@ export function useOpenedFile(path: string) {
       (failure: unknown) => isCurrent && setState({ failure }),
     );
     return () => void (isCurrent = false);
-  }, [path, indexedAt]);
+  }, [path, version]);
 
   useEffect(() => () => releaseFile(path), [path]);
 
   useEffect(() => {
     const { failure } = state;
-    if (isKind(failure, 'missing')) void forgetIfGone(path);
+    if (isKind(failure, 'missing')) void forgetIfGone(path).then(() => recordOpenFailure(path, failure));
     // A mistyped password is no fault of the file's.
     else if (failure && !((failure as Error).cause instanceof PasswordError))
       void recordOpenFailure(path, failure);
   }, [path, state]);
 
-  return { ...state, fail: (failure: unknown) => setState((now) => ({ file: now.file, failure })) };
+  const fail = useCallback((failure: unknown) => setState((now) => ({ file: now.file, failure })), []);
+  return { ...state, fail };
 }

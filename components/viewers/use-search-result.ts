@@ -2,19 +2,16 @@ import { useState } from 'react';
 import * as v from 'valibot';
 
 import { useRouteParam } from '@/hooks/use-route-param';
-import type { Place } from '@/lib/extract/passage';
 import type { SearchRequest } from '@/lib/find/search-document';
+import { readingPosition } from '@/lib/storage/schema';
 
-const placeParam = v.fallback(
-  v.optional(v.pipe(v.string(), v.parseJson(), v.looseObject({ kind: v.string() }))),
-  undefined,
-);
+const placeParam = v.fallback(v.optional(v.pipe(v.string(), v.parseJson(), readingPosition)), undefined);
 
 /** The place and the words that `openFile` was given. */
 export function useSearchResult() {
   const [place, query] = [useRouteParam('place'), useRouteParam('query')];
   const [result] = useState(() => {
-    const from = v.parse(placeParam, place) as Place | undefined;
+    const from = v.parse(placeParam, place);
     const request: SearchRequest | undefined = query ? { query, from, isIndexResult: true } : undefined;
     return { place: from, request };
   });

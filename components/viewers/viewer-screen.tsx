@@ -1,12 +1,15 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { FileMenuButton } from '@/components/library/file-menu-button';
 import { FailureBoundary } from '@/components/ui/failure-boundary';
 import { IconButton } from '@/components/ui/icon-button';
-import { Screen } from '@/components/ui/screen';
+import { goBack, Screen } from '@/components/ui/screen';
 import { usePauseBackgroundWork } from '@/hooks/use-pause-background-work';
 import { nameOf } from '@/lib/files/paths';
 import { FORMATS } from '@/lib/formats/format';
 import { share } from '@/services/open-file';
+import { recordPosition } from '@/stores/library';
 
 import { CannotOpen } from './cannot-open';
 import { FindArea } from './find/find-area';
@@ -23,6 +26,12 @@ export function ViewerScreen({ path }: { path: string }) {
   const tracker = usePositionTracker(path, result.place);
   const [isFinding, setFinding] = useState(result.request !== undefined);
 
+  function followRename(newPath: string) {
+    const position = tracker.latest();
+    if (position) void recordPosition(newPath, position);
+    router.setParams({ path: newPath, place: undefined, query: undefined, page: undefined });
+  }
+
   const name = nameOf(path);
   const Viewer = file && VIEWERS[FORMATS[file.format].category];
   const isShown = file !== undefined && !failure;
@@ -33,6 +42,7 @@ export function ViewerScreen({ path }: { path: string }) {
       {isShown && file.format !== 'pdf' && (
         <IconButton icon="share" label="Share" onPress={() => share(path)} />
       )}
+      <FileMenuButton path={path} onRenamed={followRename} onDeleted={goBack} />
     </>
   );
 

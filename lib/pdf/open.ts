@@ -1,9 +1,10 @@
 import { PDFCatalog, PDFDict, PDFRef, type PDFDocument } from 'pdf-lib';
 
-import { CannotOpenError, parsing } from '@/lib/utils/errors';
+import { parsing } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 
 import { checkPages } from './damage/check-pages';
+import { dynamicForm } from './dynamic-form-error';
 import { key } from './file/objects';
 import { readPageTree, type Page } from './file/page-tree';
 import { PdfFile } from './file/pdf-file';
@@ -39,10 +40,7 @@ async function open(bytes: Uint8Array, work: Work, password: string): Promise<Op
   const catalog = PDFCatalog.fromMapWithContext(context.lookup(Root, PDFDict).asMap(), context);
   context.assign((context.trailerInfo.Root = Root instanceof PDFRef ? Root : context.nextRef()), catalog);
   const pages = await readPageTree(context, catalog.get(key('Pages')), work.pacer);
-  if (isDynamicXfa(catalog))
-    throw new CannotOpenError(
-      'It is an XFA form, which needs another app, such as Adobe Acrobat Reader on a computer.',
-    );
+  if (isDynamicXfa(catalog)) throw dynamicForm();
 
   return {
     document: documentOver(context),

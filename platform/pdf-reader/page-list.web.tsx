@@ -2,42 +2,31 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@/constants/pdf-view-limits';
 import { palette, space } from '@/constants/theme';
-import type { RenderablePdf } from '@/lib/pdf/engine/engine';
 import { clamp } from '@/lib/utils/clamp';
 
 import { PagePicture } from './page-picture.web';
 import { watchPinch } from './pinch.web';
+import { createScrollAnchor, type ScrollAnchor } from './scroll-anchor.web';
 import type { PdfReaderProps } from './types';
-
-interface PageListProps extends Pick<PdfReaderProps, 'ref' | 'firstPage' | 'onPage'> {
-  pdf: RenderablePdf;
-  /** Width over height of the first page, which stands for the pages not yet seen. */
-  usualShape: number;
-}
+import type { EngineDocument } from './use-engine-document';
 
 const pageNumberOf = (sheet: Element) => Number((sheet as HTMLElement).dataset.page);
 
 /** Every page has its place in the column, and those near the screen have a picture. */
-export function PageList({ ref, pdf, usualShape, firstPage, onPage }: PageListProps) {
+export function PageList({ ref, pdf, usualShape, start, onPosition }: PdfReaderProps & EngineDocument) {
   const scrollerRef = useRef<HTMLDivElement>(null);
   const columnRef = useRef<HTMLDivElement>(null);
-  const jumpedTo = useRef<number>(null);
+  const anchorRef = useRef<ScrollAnchor>(null);
+  const [{ firstPosition, report }] = useState({ firstPosition: start, report: onPosition });
   const [near, setNear] = useState<readonly number[]>([]);
   const [widthPixels, setWidthPixels] = useState(0);
 
-  useImperativeHandle(ref, () => ({
-    goToPage(page) {
-      const scroller = scrollerRef.current!;
-      scroller.scrollTop = (columnRef.current!.children[page - 1] as HTMLElement).offsetTop;
-      jumpedTo.current = scroller.scrollTop;
-      onPage(page);
-    },
-  }));
+  useImperativeHandle(ref, () => ({ goToPage: (page) => anchorRef.current!.goTo({ page }) }));
 
   useEffect(() => {
     const [scroller, column] = [scrollerRef.current!, columnRef.current!];
-    scroller.scrollTop = (column.children[firstPage - 1] as HTMLElement | undefined)?.offsetTop ?? 0;
-    jumpedTo.current = scroller.scrollTop;
+    const anchor = (anchorRef.current = createScrollAnchor(scroller, column, report));
+    anchor.goTo(firstPosition);
 
     const nearPages = new Set<number>();
     const sights = new IntersectionObserver(
@@ -47,7 +36,11 @@ export function PageList({ ref, pdf, usualShape, firstPage, onPage }: PageListPr
           nearPages[isIntersecting ? 'add' : 'delete'](page);
           if (!isIntersecting) continue;
           pdf.geometry(page).then(
-            ({ width, height }) => ((target as HTMLElement).style.aspectRatio = `${width / height}`),
+            ({ width, height }) => {
+              anchor.follow();
+              (target as HTMLElement).style.aspectRatio = `${width / height}`;
+              anchor.follow();
+            },
             // The page's picture reports this failure.
             () => undefined,
           );
@@ -58,10 +51,11 @@ export function PageList({ ref, pdf, usualShape, firstPage, onPage }: PageListPr
     );
     for (const sheet of Array.from(column.children)) sights.observe(sheet);
 
-    // A screen under another has no width, and keeps its pictures' size.
-    const sizes = new ResizeObserver(
-      () => column.offsetWidth > 0 && setWidthPixels(column.offsetWidth * window.devicePixelRatio),
-    );
+    const sizes = new ResizeObserver(() => {
+      anchor.restore();
+      // A screen under another has no width, and keeps its pictures' size.
+      if (column.offsetWidth > 0) setWidthPixels(column.offsetWidth * window.devicePixelRatio);
+    });
     sizes.observe(column);
 
     const listening = new AbortController();
@@ -75,6 +69,7 @@ export function PageList({ ref, pdf, usualShape, firstPage, onPage }: PageListPr
         after.x + ((around.x - before.x) * after.width) / before.width - around.x,
         after.y + ((around.y - before.y) * after.height) / before.height - around.y,
       );
+      anchor.adopt();
     });
 
     return () => {
@@ -82,17 +77,7 @@ export function PageList({ ref, pdf, usualShape, firstPage, onPage }: PageListPr
       sizes.disconnect();
       listening.abort();
     };
-  }, [pdf, firstPage]);
-
-  function reportPage() {
-    const { scrollTop, scrollHeight, clientHeight } = scrollerRef.current!;
-    if (scrollTop === jumpedTo.current) return;
-    jumpedTo.current = null;
-    // The line that decides moves down the screen as the column does, so the first and last pages count too.
-    const line = (scrollTop * scrollHeight) / Math.max(1, scrollHeight - clientHeight);
-    const sheets = Array.from(columnRef.current!.children) as HTMLElement[];
-    onPage(pageNumberOf(sheets.findLast((sheet) => sheet.offsetTop <= line) ?? sheets[0]!));
-  }
+  }, [pdf, firstPosition, report]);
 
   return (
     <div
@@ -100,7 +85,7 @@ export function PageList({ ref, pdf, usualShape, firstPage, onPage }: PageListPr
       role="region"
       aria-label="Pages"
       tabIndex={0}
-      onScroll={reportPage}
+      onScroll={() => anchorRef.current?.follow()}
       style={SCROLLER}
     >
       <div ref={columnRef} style={COLUMN}>
@@ -121,6 +106,7 @@ const SCROLLER = {
   inset: 0,
   overflowX: 'auto',
   overflowY: 'scroll',
+  overflowAnchor: 'none',
   touchAction: 'pan-x pan-y',
   backgroundColor: palette.hairline,
 } as const;

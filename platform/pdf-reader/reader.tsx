@@ -6,17 +6,17 @@ import { MAX_ZOOM, MIN_ZOOM } from '@/constants/pdf-view-limits';
 import { palette, space } from '@/constants/theme';
 import { toFileUri } from '@/lib/files/paths';
 import { PasswordError } from '@/lib/pdf/password-error';
-import { damagedFile, rawMessage } from '@/lib/utils/errors';
+import { rawMessage } from '@/lib/utils/errors';
 
-import type { PdfReaderProps } from './types';
+import { NativeReaderError, type PdfReaderProps } from './types';
 
 const FIT_WIDTH = 0;
 
 /** The native view takes what is before a ':' for a URI scheme. Such a file is read from a copy. */
 export const canReadInPlace = (path: string) => !path.includes(':');
 
-/** Any change to a native prop reloads the document and resets the zoom, so none depends on state. */
-export function PdfReader({ ref, path, password, firstPage, onOpen, onPage, onFailure }: PdfReaderProps) {
+/** With patches/react-native-pdf, the native view loads its document once, so no prop may change. */
+export function PdfReader({ ref, path, password, start, onOpen, onPosition, onFailure }: PdfReaderProps) {
   const view = useRef<PdfRef>(null);
   useImperativeHandle(ref, () => ({ goToPage: (page) => view.current?.setPage(page) }));
 
@@ -25,7 +25,7 @@ export function PdfReader({ ref, path, password, firstPage, onOpen, onPage, onFa
       ref={view}
       source={{ uri: toFileUri(path) }}
       password={password}
-      page={firstPage}
+      page={start.page}
       minScale={MIN_ZOOM}
       maxScale={MAX_ZOOM}
       fitPolicy={FIT_WIDTH}
@@ -33,13 +33,13 @@ export function PdfReader({ ref, path, password, firstPage, onOpen, onPage, onFa
       style={styles.reader}
       renderActivityIndicator={() => <></>}
       onLoadComplete={(pageCount) => onOpen(pageCount)}
-      onPageChanged={(page) => onPage(page)}
+      onPageChanged={(page) => onPosition({ page })}
       onError={(error) =>
         // The message is all that tells this failure from the others.
         onFailure(
           rawMessage(error).startsWith('Password required')
             ? new PasswordError(password ? 'wrong' : 'needed')
-            : damagedFile(error),
+            : new NativeReaderError(rawMessage(error)),
         )
       }
     />

@@ -1,4 +1,4 @@
-// After index.js, PdfView.java and PdfManager.java of react-native-pdf 7.0.5. qpdf plays the PDF engine.
+// After index.js, PdfView.java and PdfManager.java of react-native-pdf 7.0.5, as patched. qpdf plays the PDF engine.
 import { spawnSync } from 'node:child_process';
 
 import { Component } from 'react';
@@ -12,16 +12,17 @@ import * as disk from '../disk';
 /** The mounted views, oldest first. */
 export const pdfViews = deviceState('pdf views', () => [] as Pdf[]);
 
-const nativeProps = (props: PdfProps) =>
-  JSON.stringify(props, (key, value: unknown) => (key === 'ref' ? undefined : value));
-
 function countPages(path: string, password = ''): number {
   if (path.includes(':')) throw new Error(`No content provider: ${path}`);
   if (!disk.canRead(path)) throw new Error('open failed: ENOENT (No such file or directory)');
-  const { stdout, stderr } = spawnSync('qpdf', [`--password=${password}`, '--show-npages', path]);
+  const qpdf = (option: string) => spawnSync('qpdf', [`--password=${password}`, option, path]);
+  const { stdout, stderr } = qpdf('--show-npages');
   if (stderr.includes('invalid password')) throw new Error('Password required or incorrect password.');
   const pageCount = Number(stdout);
   if (!pageCount) throw new Error('File not in PDF format or corrupted');
+  // Every page is opened at once, and one that fails rejects the file.
+  const found = String(qpdf('--show-pages').stdout).match(/^page \d+:/gm) ?? [];
+  if (found.length < pageCount) throw new Error('cannot load page');
   return pageCount;
 }
 
@@ -39,8 +40,9 @@ export default class Pdf extends Component<PdfProps> {
     this.load();
   }
 
-  componentDidUpdate(before: PdfProps) {
-    if (nativeProps(before) !== nativeProps(this.props)) this.load();
+  /** A new prop loads nothing, but a new source makes index.js mount a new native view. */
+  componentDidUpdate({ source }: PdfProps) {
+    if (JSON.stringify(source) !== JSON.stringify(this.props.source)) this.load();
   }
 
   componentWillUnmount() {

@@ -17,6 +17,9 @@ interface Props {
 /** The pages of the mounted WebViews. */
 export const webViewPages = deviceState('web views', () => new Set<WebViewPage>());
 
+/** The phone's Android System WebView. A test may give it an older version's user agent. */
+export const systemWebView = deviceState('system web view', () => ({ userAgent: '' }));
+
 export function WebView({ ref, source: { uri }, allowFileAccess, ...handlers }: Props) {
   const running = useRef<WebViewPage>(null);
   const latest = useRef(handlers);
@@ -25,10 +28,14 @@ export function WebView({ ref, source: { uri }, allowFileAccess, ...handlers }: 
 
   useEffect(() => {
     if (uri.startsWith('file:') && !allowFileAccess) return latest.current.onError?.();
-    const page = (running.current = loadWebViewPage(uri, {
-      onMessage: (data) => latest.current.onMessage?.({ nativeEvent: { data } }),
-      onLost: () => latest.current.onRenderProcessGone?.(),
-    }));
+    const page = (running.current = loadWebViewPage(
+      uri,
+      {
+        onMessage: (data) => latest.current.onMessage?.({ nativeEvent: { data } }),
+        onLost: () => latest.current.onRenderProcessGone?.(),
+      },
+      systemWebView().userAgent,
+    ));
     const pages = webViewPages().add(page);
     return () => {
       pages.delete(page);

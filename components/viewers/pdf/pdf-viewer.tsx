@@ -6,18 +6,24 @@ import { EDITOR_MODES } from '@/components/editor/modes';
 import { PageIndicator } from '@/components/pdf/page-indicator';
 import { PasswordPrompt } from '@/components/pdf/password-prompt';
 import { sharePassword } from '@/components/pdf/passwords';
-import { Toolbar, ToolbarItem } from '@/components/pdf/toolbar';
 import { goBack } from '@/components/ui/screen';
+import { Toolbar, ToolbarItem } from '@/components/ui/toolbar';
 import { palette, space } from '@/constants/theme';
 import { useRouteParam } from '@/hooks/use-route-param';
+import { dynamicForm } from '@/lib/pdf/dynamic-form-error';
 import { PasswordError } from '@/lib/pdf/password-error';
 import { PdfReader } from '@/platform/pdf-reader/reader';
-import type { PdfReaderHandle } from '@/platform/pdf-reader/types';
+import { NativeReaderError, type PagePosition, type PdfReaderHandle } from '@/platform/pdf-reader/types';
 import { share } from '@/services/open-file';
 import { recordOpened, recordPageCount } from '@/stores/library';
 
+import { useFind } from '../find/use-find';
 import { Opening } from '../opening';
+import { useReadingPosition } from '../reading-position';
 import type { ViewerProps } from '../viewer-props';
+import { Attachments } from './attachments';
+import { EngineReader } from './engine-reader';
+import { usePdfContent } from './use-pdf-content';
 import { useReadablePath } from './use-readable-path';
 
 /** One try at opening the file. The first has no password. */
@@ -29,22 +35,41 @@ interface Attempt {
 
 /** The editor comes back with the page that it was on. */
 export default function PdfViewer(props: ViewerProps) {
-  const firstPage = Number(useRouteParam('page')) || 1;
-  return <PdfFromPage key={firstPage} firstPage={firstPage} {...props} />;
+  const editedPage = Number(useRouteParam('page')) || undefined;
+  return <PdfFromPage key={editedPage} editedPage={editedPage} {...props} />;
 }
 
-function PdfFromPage({ path, name, firstPage, onFailure }: ViewerProps & { firstPage: number }) {
+function PdfFromPage({
+  path,
+  name,
+  sizeBytes,
+  editedPage,
+  onFailure,
+}: ViewerProps & { editedPage?: number }) {
+  const position = useReadingPosition('page');
+  const start: PagePosition = editedPage ? { page: editedPage } : (position.start ?? { page: 1 });
   const readablePath = useReadablePath(path, onFailure);
   const reader = useRef<PdfReaderHandle>(null);
   const [attempt, setAttempt] = useState<Attempt>({ number: 0 });
+  const [isRejected, setIsRejected] = useState(false);
   const [isLocked, setIsLocked] = useState(false);
   const [pageCount, setPageCount] = useState(0);
-  const [page, setPage] = useState(firstPage);
+  const [lastPage, setLastPage] = useState(start.page);
+  const page = Math.min(lastPage, pageCount || lastPage);
 
   const { password } = attempt;
+  const isShown = pageCount > 0;
   useEffect(
-    () => (pageCount > 0 && password ? sharePassword(path, password) : undefined),
-    [path, password, pageCount],
+    () => (isShown && password ? sharePassword(path, password) : undefined),
+    [path, password, isShown],
+  );
+
+  const { open, text, attachments, isDynamicForm } = usePdfContent({ path, sizeBytes, password, isShown });
+  useEffect(() => void (isDynamicForm && onFailure(dynamicForm())), [isDynamicForm, onFailure]);
+  useFind(
+    text,
+    (pages, work) => pages.passages(work),
+    ({ place }) => place.kind === 'page' && place.page !== page && reader.current?.goToPage(place.page),
   );
 
   function opened(count: number) {
@@ -55,7 +80,13 @@ function PdfFromPage({ path, name, firstPage, onFailure }: ViewerProps & { first
     void recordPageCount(path, count);
   }
 
+  function moved(to: PagePosition) {
+    setLastPage(to.page);
+    position.report({ kind: 'page', ...to });
+  }
+
   function failed(error: unknown) {
+    if (error instanceof NativeReaderError) return setIsRejected(true);
     if (!(error instanceof PasswordError)) return onFailure(error);
     attempt.settle?.(false);
     setIsLocked(true);
@@ -64,27 +95,29 @@ function PdfFromPage({ path, name, firstPage, onFailure }: ViewerProps & { first
   const tryPassword = (typed: string) =>
     new Promise<boolean>((settle) => setAttempt({ number: attempt.number + 1, password: typed, settle }));
 
+  const Reader = isRejected ? EngineReader : PdfReader;
   return (
     <>
+      {open && !!attachments?.length && <Attachments attachments={attachments} open={open} />}
       <View style={styles.pages}>
         {readablePath && (
-          <PdfReader
+          <Reader
             key={attempt.number}
             ref={reader}
             path={readablePath}
             password={password}
-            firstPage={firstPage}
+            start={start}
             onOpen={opened}
-            onPage={setPage}
+            onPosition={moved}
             onFailure={failed}
           />
         )}
-        {pageCount === 0 && !isLocked && (
+        {!isShown && !isLocked && (
           <View style={styles.opening}>
             <Opening />
           </View>
         )}
-        {pageCount > 0 && (
+        {isShown && (
           <View style={styles.indicator}>
             <PageIndicator page={page} pageCount={pageCount} onGoTo={(to) => reader.current?.goToPage(to)} />
           </View>

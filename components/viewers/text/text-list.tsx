@@ -28,11 +28,18 @@ function locate(rows: readonly Row[], { offset, fraction }: TextTarget) {
   const characterOf = ({ section }: Row) =>
     section.offset === offset ? Math.round(fraction * section.text.length) : section.text.length;
   const index = rows.findLastIndex((row) => row.section.offset <= offset && row.start <= characterOf(row));
-  return index < 0 ? { index: 0, character: 0 } : { index, character: characterOf(rows[index]!) - rows[index]!.start };
+  return index < 0
+    ? { index: 0, character: 0 }
+    : { index, character: characterOf(rows[index]!) - rows[index]!.start };
 }
 
 /** Shows the target, and holds the place when the text is laid out anew. Give it `loaded.id` as its key. */
-export function TextList({ loaded: { rows, start, target }, onEndReached, onEarlier, onScroll }: TextListProps) {
+export function TextList({
+  loaded: { rows, start, target },
+  onEndReached,
+  onEarlier,
+  onScroll,
+}: TextListProps) {
   const { fontSize, isMonospaced } = useTextStyle();
   const { width, fontScale } = useWindowDimensions();
   const characterWidth = fontSize * fontScale * CHARACTER_WIDTH[isMonospaced ? 'monospaced' : 'proportional'];
@@ -83,12 +90,21 @@ export function TextList({ loaded: { rows, start, target }, onEndReached, onEarl
     const depth = (scrolledTo - view.getFirstItemOffset() - layout.y) / layout.height;
     const character = row.start + rowRuler(row.text, columns).characterAt(depth);
     anchoredAt.current = scrolledTo;
-    anchor.current = { offset: row.section.offset, fraction: character / row.section.text.length, screenDepth: 0 };
+    anchor.current = {
+      offset: row.section.offset,
+      fraction: character / row.section.text.length,
+      screenDepth: 0,
+    };
     onScroll(anchor.current);
   }
 
   const lineHeight = Math.round(fontSize * LINE_SPACING);
-  const style = { fontSize, lineHeight, minHeight: lineHeight, fontFamily: isMonospaced ? 'monospace' : 'sans-serif' };
+  const style = {
+    fontSize,
+    lineHeight,
+    minHeight: lineHeight,
+    fontFamily: isMonospaced ? 'monospace' : 'sans-serif',
+  };
   return (
     <FlashList
       ref={list}
@@ -99,7 +115,9 @@ export function TextList({ loaded: { rows, start, target }, onEndReached, onEarl
       initialScrollIndex={firstIndex || undefined}
       renderItem={({ item }) => <RowView row={item} style={style} />}
       ListHeaderComponent={
-        start > 0 ? <Button compact variant="plain" icon="expand-less" label="Earlier text" onPress={onEarlier} /> : null
+        start > 0 ? (
+          <Button compact variant="plain" icon="expand-less" label="Earlier text" onPress={onEarlier} />
+        ) : null
       }
       onLoad={() => setReady(true)}
       onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)}

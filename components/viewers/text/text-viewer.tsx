@@ -73,7 +73,8 @@ export default function TextViewer({ path, sizeBytes, onFailure }: ViewerProps) 
   );
 
   if (!isShown) return <Opening />;
-  if (loaded.rows.length === 0) return <EmptyState icon="notes" title="No text" message="This file is empty." />;
+  if (loaded.rows.length === 0)
+    return <EmptyState icon="notes" title="No text" message="This file is empty." />;
   return (
     <View style={styles.filling}>
       <TextList
@@ -83,9 +84,16 @@ export default function TextViewer({ path, sizeBytes, onFailure }: ViewerProps) 
         onEarlier={() => goTo({ offset: loaded.start, fraction: 0, screenDepth: SCREEN_DEPTH.afterEarlier })}
         onScroll={arriveAt}
       />
-      <TextToolbar encoding={loaded.encoding} chosenEncoding={chosenEncoding} onChooseEncoding={chooseEncoding}>
+      <TextToolbar
+        encoding={loaded.encoding}
+        chosenEncoding={chosenEncoding}
+        onChooseEncoding={chooseEncoding}
+      >
         {sizeBytes > LONG_TEXT_BYTES && (
-          <PositionControls percent={percent} onJump={(to) => goTo(targetAt((to / 100) * sizeBytes, sizeBytes))} />
+          <PositionControls
+            percent={percent}
+            onJump={(to) => goTo(targetAt((to / 100) * sizeBytes, sizeBytes))}
+          />
         )}
       </TextToolbar>
     </View>

@@ -20,7 +20,7 @@ function cutOf(line: string): number {
 
 export function splitRows(section: Section): Row[] {
   const rows: Row[] = [];
-  for (let start = 0; start < section.text.length; ) {
+  for (let start = 0; start < section.text.length;) {
     const window = section.text.slice(start, start + MAX_ROW_CHARACTERS);
     const isLast = start + window.length === section.text.length;
     const lines = window.split('\n');
@@ -44,7 +44,8 @@ export function rowRuler(text: string, columns: number) {
     start += length + 1;
   }
   return {
-    depthOf: (character: number) => starts.findLastIndex((at) => at <= Math.max(0, character)) / starts.length,
+    depthOf: (character: number) =>
+      starts.findLastIndex((at) => at <= Math.max(0, character)) / starts.length,
     characterAt: (depth: number) => starts[clamp(Math.round(depth * starts.length), 0, starts.length - 1)]!,
   };
 }

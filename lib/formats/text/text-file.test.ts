@@ -46,7 +46,10 @@ describe('encodings', () => {
     'reads an English statement whose only sign is %s, of %i lines',
     async (sign, lines) => {
       const payees = ['Gas bill', 'Salary', 'Bus fare', 'Water rates', 'Groceries'];
-      const rows = Array.from({ length: lines }, (_, at) => `${at + 1} May  ${payees[at % 5]}  ${sign}${at * 13}.20`);
+      const rows = Array.from(
+        { length: lines },
+        (_, at) => `${at + 1} May  ${payees[at % 5]}  ${sign}${at * 13}.20`,
+      );
       const text = `Statement of account\n${rows.join('\n')}`;
       expect(await read(encodeText(text, 'windows-1252'))).toBe(text);
     },
@@ -125,7 +128,9 @@ describe('ranges', () => {
     const reads = jest.spyOn(source, 'read');
     const file = new TextFile(source);
     expect((await file.readFrom(0)()).text).toMatch(new RegExp(`^${logLine(1)}\n`));
-    expect((await sectionsOf(file, bytes.length - 50)).at(-1).text).toMatch(new RegExp(`^\\d{8} [^]*${logLine(lineCount)}\n$`));
+    expect((await sectionsOf(file, bytes.length - 50)).at(-1).text).toMatch(
+      new RegExp(`^\\d{8} [^]*${logLine(lineCount)}\n$`),
+    );
     expect(reads.mock.calls.reduce((sum, [, length]) => sum + length, 0)).toBeLessThanOrEqual(
       3 * TEXT_RANGE_BYTES + 4,
     );

@@ -70,7 +70,10 @@ export class TextFile {
       const isLast = bytes.length < TEXT_RANGE_BYTES;
 
       const decoded = decode(bytes, isLast);
-      const text = (followsReturn && decoded[0] === '\n' ? decoded.slice(1) : decoded).replace(/\r\n?/g, '\n');
+      const text = (followsReturn && decoded[0] === '\n' ? decoded.slice(1) : decoded).replace(
+        /\r\n?/g,
+        '\n',
+      );
       followsReturn = decoded.endsWith('\r');
       return { text, isLast };
     };
