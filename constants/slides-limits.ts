@@ -1,6 +1,6 @@
 export const MAX_SLIDES = 10_000;
-/** Shapes, pictures and text boxes on one slide. A detailed map has a few thousand. */
-export const MAX_SLIDE_ITEMS = 20_000;
+/** What one slide may hold. A detailed map has a few thousand shapes, and a hundred thousand points. */
+export const MAX_ON_SLIDE = { shapes: 20_000, cells: 20_000, runs: 50_000, points: 1_000_000 } as const;
 /** Groups inside groups. */
 export const MAX_GROUP_DEPTH = 100;
 

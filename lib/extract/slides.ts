@@ -10,7 +10,7 @@ export const extract: Extractor = async function* (source, format, work) {
   work.onProperties?.({ title: statedProperties(file).title, pageCount: deck.slideCount });
   for (let slide = 1; slide <= deck.slideCount; slide++) {
     await work.pacer.yieldIfDue();
-    const text = slideText(await deck.slide(slide - 1));
+    const text = slideText(await deck.slide(slide - 1, 'words'));
     work.onProgress?.(slide / deck.slideCount);
     yield* inBatches([{ text, place: { kind: 'slide', slide } }], work);
   }

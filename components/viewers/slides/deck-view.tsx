@@ -23,8 +23,7 @@ export function DeckView({ deck }: { deck: Deck }) {
 
   const show = (index: number) => {
     setCurrent(index);
-    // A listed slide's text grows with the zoom and still fits the page, so that zoom is kept.
-    if (deck.hasLayout) setZoom(1);
+    setZoom(1);
   };
 
   return (
@@ -35,7 +34,7 @@ export function DeckView({ deck }: { deck: Deck }) {
         onLayout={({ nativeEvent }) => setPage(nativeEvent.layout)}
       >
         <PinchArea
-          origin={deck.hasLayout ? 'center' : 'top'}
+          origin="center"
           steps={SLIDE_ZOOM_STEPS}
           zoom={zoom}
           onZoom={setZoom}
@@ -49,7 +48,6 @@ export function DeckView({ deck }: { deck: Deck }) {
               width={page.width}
               height={page.height}
               zoom={zoom}
-              swipes={zoom === 1 || !deck.hasLayout}
             />
           )}
         </PinchArea>

@@ -8,12 +8,10 @@ import {
 } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { fontSize, palette } from '@/constants/theme';
 import type { Deck } from '@/lib/formats/slides/model';
 import { CannotOpenError, messageOf } from '@/lib/utils/errors';
 
-import { DrawnSlideView } from './drawn-slide';
-import { ListedSlideView } from './listed-slide';
+import { SlideView } from './slide-view';
 import { useInTurn } from './use-in-turn';
 
 interface SlidePageProps {
@@ -34,15 +32,8 @@ export function SlidePage({ deck, index, width, height, zoom }: SlidePageProps) 
     const message = error instanceof CannotOpenError ? error.reason : messageOf(error);
     return <EmptyState icon="broken-image" title="This slide can't be shown" message={message} />;
   }
-  if (slide.kind === 'listed') {
-    return (
-      <ScrollView tabIndex={0} style={styles.paper}>
-        <ListedSlideView slide={slide} fontSize={fontSize.lg * Math.sqrt(zoom)} />
-      </ScrollView>
-    );
-  }
   const slideWidth = Math.min(width, (height * deck.width) / deck.height) * zoom;
-  const drawn = <DrawnSlideView slide={slide} deck={deck} width={slideWidth} />;
+  const drawn = <SlideView slide={slide} deck={deck} width={slideWidth} />;
   if (zoom === 1) return <View style={[styles.filling, styles.centred]}>{drawn}</View>;
   return (
     <Panned width={width} height={height}>
@@ -93,7 +84,6 @@ function Panned({ width, height, children }: { width: number; height: number; ch
 }
 
 const styles = StyleSheet.create({
-  paper: { backgroundColor: palette.ground },
   filling: { flexGrow: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -13,12 +13,10 @@ interface SlidePagerProps {
   width: number;
   height: number;
   zoom: number;
-  /** Off while a drag moves a zoomed slide about. */
-  swipes: boolean;
 }
 
 /** One slide at a time. Give it a new `key` when its width changes. */
-export function SlidePager({ deck, current, onTurn, width, height, zoom, swipes }: SlidePagerProps) {
+export function SlidePager({ deck, current, onTurn, width, height, zoom }: SlidePagerProps) {
   const list = useRef<FlatList>(null);
   const inView = useRef(current);
   const [first] = useState(current);
@@ -43,7 +41,8 @@ export function SlidePager({ deck, current, onTurn, width, height, zoom, swipes 
       tabIndex={0}
       horizontal
       pagingEnabled
-      scrollEnabled={swipes}
+      // A drag moves a zoomed slide about.
+      scrollEnabled={zoom === 1}
       showsHorizontalScrollIndicator={false}
       data={Array.from({ length: deck.slideCount })}
       initialScrollIndex={first}
@@ -59,7 +58,7 @@ export function SlidePager({ deck, current, onTurn, width, height, zoom, swipes 
             index={index}
             width={width}
             height={height}
-            zoom={index === current || swipes ? zoom : 1}
+            zoom={index === current ? zoom : 1}
           />
         </View>
       )}

@@ -5,37 +5,17 @@ import { Label } from '@/components/ui/text';
 import { border, palette, space } from '@/constants/theme';
 import type { Deck } from '@/lib/formats/slides/model';
 
-import { DrawnSlideView } from './drawn-slide';
-import { ListedSlideView } from './listed-slide';
+import { SlideView } from './slide-view';
 import { useInTurn } from './use-in-turn';
 
 const PICTURE_WIDTH = 96;
 const PICTURE_HEIGHT = 60;
-const LISTED_FONT_SIZE = 5;
-const LISTED_BLOCKS = 8;
 const SURROUND = 2 * (border.thick + space.xs);
 
 function Miniature({ deck, index }: { deck: Deck; index: number }) {
   const slide = useInTurn(deck.slide, index)?.value;
-  if (slide?.kind === 'drawn') {
-    return (
-      <DrawnSlideView
-        slide={slide}
-        deck={deck}
-        width={Math.min(PICTURE_WIDTH, (PICTURE_HEIGHT * deck.width) / deck.height)}
-      />
-    );
-  }
-  return (
-    <View style={styles.paper}>
-      {slide && (
-        <ListedSlideView
-          slide={{ ...slide, blocks: slide.blocks.slice(0, LISTED_BLOCKS) }}
-          fontSize={LISTED_FONT_SIZE}
-        />
-      )}
-    </View>
-  );
+  const width = Math.min(PICTURE_WIDTH, (PICTURE_HEIGHT * deck.width) / deck.height);
+  return slide ? <SlideView slide={slide} deck={deck} width={width} /> : null;
 }
 
 interface ThumbnailStripProps {
@@ -105,7 +85,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: palette.hairline,
   },
-  paper: { width: PICTURE_WIDTH, height: PICTURE_HEIGHT, backgroundColor: palette.ground },
   number: {
     position: 'absolute',
     right: 0,

@@ -41,21 +41,50 @@ const IS_COMPLEX = 0x8000;
 const ENTRY_BYTES = 36;
 const BITMAP_HEADER_BYTES = 40;
 
+export type ShapeProperties = Map<number, { value: number; data?: Uint8Array }>;
+
+/** An array starts with its count, its capacity and the size of an element. This size means 4 bytes. */
+const HALVED_ELEMENTS = 0xfff0;
+const ARRAY_HEADER_BYTES = 6;
+const ARRAY_PROPERTIES = [0x145, 0x146, 0x151, 0x152, 0x155, 0x156, 0x157, 0x197, 0x1cf, 0x383, 0x3a0];
+
+/** The elements of a complex property that is an array. */
+export function arrayIn(data: Uint8Array | undefined) {
+  if (!data || data.length < ARRAY_HEADER_BYTES) return undefined;
+  const header = dataViewOf(data);
+  const size = header.getUint16(4, true);
+  const elementBytes = size === HALVED_ELEMENTS ? 4 : size;
+  const view = dataViewOf(data.subarray(ARRAY_HEADER_BYTES));
+  const count = Math.min(header.getUint16(0, true), Math.floor(view.byteLength / elementBytes) || 0);
+  return { view, elementBytes, count };
+}
+
+/** Some writers leave an array's header out of its stated length. */
+function complexLength(id: number, stated: number, rest: Uint8Array): number {
+  const array = stated > 0 && ARRAY_PROPERTIES.includes(id) ? arrayIn(rest) : undefined;
+  return array && array.count * array.elementBytes === stated ? stated + ARRAY_HEADER_BYTES : stated;
+}
+
 /** By id. A complex property has `data`, which is stored after the table of all of them. */
-export function shapeProperties(shape: OfficeRecord | undefined, type: number = ART.properties) {
-  const properties = new Map<number, { value: number; data?: Uint8Array }>();
-  const table = recordIn(shape, type);
+export function propertiesIn(table: OfficeRecord | undefined): ShapeProperties {
+  const properties: ShapeProperties = new Map();
   if (!table) return properties;
   const view = dataViewOf(table.body);
   const end = Math.min(table.instance * PROPERTY_BYTES, view.byteLength);
   for (let at = 0, dataStart = end; at + PROPERTY_BYTES <= end; at += PROPERTY_BYTES) {
-    const [key, value] = [view.getUint16(at, true), view.getInt32(at + 2, true)];
-    const data = key & IS_COMPLEX ? table.body.subarray(dataStart, dataStart + value) : undefined;
+    const key = view.getUint16(at, true);
+    const value = view.getInt32(at + 2, true);
+    const id = key & 0x3fff;
+    const rest = key & IS_COMPLEX ? table.body.subarray(dataStart) : undefined;
+    const data = rest?.subarray(0, complexLength(id, value >>> 0, rest));
     dataStart += data?.length ?? 0;
-    properties.set(key & 0x3fff, { value, data });
+    properties.set(id, { value, data });
   }
   return properties;
 }
+
+export const shapeProperties = (shape: OfficeRecord | undefined, type: number = ART.properties) =>
+  propertiesIn(recordIn(shape, type));
 
 /** A group's own space, or a member's place in it. */
 export function rectangleOf(bytes: Uint8Array | undefined) {

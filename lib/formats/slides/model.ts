@@ -85,6 +85,9 @@ export interface Paragraph {
   lineHeight: number;
   spaceBefore: number;
   spaceAfter: number;
+  /** From the start of the box's text area. Past the last of them, there is one every `tabInterval`. */
+  tabStops: number[];
+  tabInterval: number;
 }
 
 export interface TextBody {
@@ -124,6 +127,8 @@ export interface TextItem {
   kind: 'text';
   frame: Frame;
   body: TextBody;
+  /** A title is read first. Footers, and what a master writes on every slide, are read last. */
+  role: 'title' | 'body' | 'footer';
 }
 
 export interface TableItem {
@@ -141,34 +146,20 @@ export interface PlaceholderItem {
 
 export type Item = ShapeItem | PictureItem | TextItem | TableItem | PlaceholderItem;
 
-/** A slide as it was laid out, back to front. */
-export interface DrawnSlide {
-  kind: 'drawn';
+export interface Slide {
   /** A gradient or picture behind the slide is its first item. */
   ground: Color;
+  /** Back to front. */
   items: Item[];
 }
 
-export type Block =
-  | { kind: 'title'; text: string }
-  | { kind: 'paragraph'; text: string; level: number; marker: string }
-  | { kind: 'table'; rows: string[][] }
-  | { kind: 'picture'; load: PictureLoader; aspectRatio: number };
-
-/** A slide's content in order, without its layout. */
-export interface ListedSlide {
-  kind: 'listed';
-  blocks: Block[];
-}
-
-export type Slide = DrawnSlide | ListedSlide;
+/** With `words`, what holds no text is left out, which is much quicker. */
+export type Detail = 'everything' | 'words';
 
 export interface Deck {
   width: number;
   height: number;
   slideCount: number;
-  /** Whether its slides are drawn, not listed. */
-  hasLayout: boolean;
   /** Reads one slide, counted from 0. Rejects with CannotOpenError if that slide is damaged. */
-  slide(index: number): Promise<Slide>;
+  slide(index: number, detail?: Detail): Promise<Slide>;
 }

@@ -1,42 +1,39 @@
-import type { Block, Deck, Item, Paragraph, Slide, TextBody } from './model';
+import type { Deck, Item, Paragraph, Slide, TextBody } from './model';
+import { readingOrder } from './reading-order';
 
-const marked = (marker: string | undefined, text: string) => (marker ? `${marker} ${text}` : text);
-const paragraphText = ({ marker, runs }: Paragraph) =>
-  marked(marker?.text, runs.map(({ text }) => text).join(''));
-const bodyLines = (body: TextBody | null) => body?.paragraphs.map(paragraphText) ?? [];
-const rowText = (cells: string[]) => cells.map((cell) => cell.replace(/[\n\t]/g, ' ')).join('\t');
+export const paragraphText = ({ runs }: Paragraph) => runs.map(({ text }) => text).join('');
 
-function linesOf(content: Item | Block): string[] {
-  switch (content.kind) {
+const markedText = (paragraph: Paragraph) =>
+  paragraph.marker ? `${paragraph.marker.text} ${paragraphText(paragraph)}` : paragraphText(paragraph);
+const bodyLines = (body: TextBody | null) => body?.paragraphs.map(markedText) ?? [];
+const cellText = (body: TextBody | null) =>
+  bodyLines(body)
+    .join(' ')
+    .replace(/[\n\t]/g, ' ');
+
+function linesOf(item: Item): string[] {
+  switch (item.kind) {
     case 'text':
-      return bodyLines(content.body);
-    case 'title':
-      return [content.text];
-    case 'paragraph':
-      return [marked(content.marker, content.text)];
+      return bodyLines(item.body);
     case 'table':
-      return content.rows.map((row) =>
-        rowText(Array.isArray(row) ? row : row.cells.map(({ text }) => bodyLines(text).join(' '))),
-      );
+      return item.rows.map(({ cells }) => cells.map(({ text }) => cellText(text)).join('\t'));
     case 'placeholder':
-      return [`[${content.label}]`];
+      return [`[${item.label}]`];
     default:
       return [];
   }
 }
 
 /** One line for each paragraph or table row, with tabs between cells. */
-export function slideText(slide: Slide): string {
-  const contents: (Item | Block)[] = slide.kind === 'drawn' ? slide.items : slide.blocks;
-  return contents
+export const slideText = (slide: Slide) =>
+  readingOrder(slide)
     .flatMap(linesOf)
     .filter((line) => line.trim() !== '')
     .join('\n');
-}
 
 /** The text of every slide, with an empty line between slides. */
 export async function deckText(deck: Deck): Promise<string> {
   const texts: string[] = [];
-  for (let index = 0; index < deck.slideCount; index++) texts.push(slideText(await deck.slide(index)));
+  for (let index = 0; index < deck.slideCount; index++) texts.push(slideText(await deck.slide(index, 'words')));
   return texts.join('\n\n');
 }

@@ -16,7 +16,8 @@ export function readSlides(file: OfficeFile, format: Format): Promise<Deck> {
     const recent = new Map<number, Promise<Slide>>();
     return {
       ...deck,
-      slide(index) {
+      slide(index, detail) {
+        if (detail === 'words') return parsing(() => deck.slide(index, detail));
         const slide = recent.get(index) ?? parsing(() => deck.slide(index));
         recent.set(index, slide);
         if (recent.size > KEPT_SLIDES) recent.delete(recent.keys().next().value!);

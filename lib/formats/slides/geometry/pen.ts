@@ -17,10 +17,12 @@ export class Pen {
   /** With control points, so that the first and last two give the direction at each end. */
   readonly points: Point[] = [];
   data = '';
-  private position: Point = [0, 0];
+  position: Point = [0, 0];
   private readonly scale: Point;
+  private readonly origin: Point;
 
-  constructor(scaleX = 1, scaleY = 1) {
+  constructor(scaleX = 1, scaleY = 1, origin: Point = [0, 0]) {
+    this.origin = origin;
     this.scale = [scaleX, scaleY];
   }
 
@@ -78,10 +80,15 @@ export class Pen {
   }
 
   private add(command: string, ...points: Point[]): this {
-    const scaled = points.map(([x, y]): Point => [x * this.scale[0], y * this.scale[1]]);
     if (this.data === '' && command !== 'M') this.move(0, 0);
-    this.data += command + scaled.map(([x, y]) => `${format(x)} ${format(y)}`).join(' ');
-    this.points.push(...scaled);
+    let separator = command;
+    for (const point of points) {
+      const x = (point[0] - this.origin[0]) * this.scale[0];
+      const y = (point[1] - this.origin[1]) * this.scale[1];
+      this.data += `${separator}${format(x)} ${format(y)}`;
+      this.points.push([x, y]);
+      separator = ' ';
+    }
     this.position = points[points.length - 1]!;
     return this;
   }

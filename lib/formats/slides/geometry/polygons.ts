@@ -83,6 +83,13 @@ export const POLYGONS: Record<string, Preset> = {
     [w, h],
     [0, h],
   ]),
+  /** PPT's trapezoid, which has no DrawingML name. */
+  invertedTrapezoid: slanted(0.25, (w, h, d) => [
+    [0, 0],
+    [w, 0],
+    [w - d, h],
+    [d, h],
+  ]),
   hexagon: slanted(0.25, (w, h, d) => [
     [0, h / 2],
     [d, 0],

@@ -1,107 +1,92 @@
 import { MAX_GROUP_DEPTH } from '@/constants/slides-limits';
-import { ART, PROPERTY, rectangleOf, shapeProperties } from '@/lib/formats/ole/office-art';
-import {
-  endedText,
-  type OfficeRecord,
-  ofType,
-  recordIn,
-  recordsIn,
-  uint32At,
-} from '@/lib/formats/ole/records';
+import { ART, rectangleOf } from '@/lib/formats/ole/office-art';
+import { endedText, type OfficeRecord, recordsIn } from '@/lib/formats/ole/records';
 import { nestedTooDeeply } from '@/lib/formats/ooxml/xml';
-import { dataViewOf } from '@/lib/utils/bytes';
 
-import type { Block, Edges, PictureLoader } from '../model';
-import { laterRecord, TYPE } from './records';
-import { readText, type TextContext } from './text';
+import { groupPlacement, type Placement } from '../frames';
+import type { Item } from '../model';
+import { shapeItems } from '../shape-items';
+import { LINE_END, readFill, readLineEnd, readPicture, readStroke } from './fills';
+import { freeformGeometry } from './freeform';
+import { isRectangle, presetGeometry, SHAPE_TYPE } from './presets';
+import type { Scope } from './scope';
+import { frameAround, Shape } from './shape';
+import { readTable } from './tables';
+import { readShapeText, readWordArt } from './text-box';
 
-export interface DrawingContext extends TextContext {
-  /** The placeholders' text, which is stored with the list of slides and not with the shapes. */
-  outline: OfficeRecord[][];
-  usedOutline: Set<number>;
-  picture(number: number): PictureLoader;
-}
+const DESCRIPTION = 0x381;
 
-function boundsOf(shape: OfficeRecord): Edges {
-  const inGroup = rectangleOf(recordIn(shape, ART.childAnchor)?.body);
-  if (inGroup) return inGroup;
-  const anchor = recordIn(shape, ART.clientAnchor);
-  if (!anchor) return { left: 0, top: 0, right: 0, bottom: 0 };
-  const view = dataViewOf(anchor.body);
-  const at = (index: number) =>
-    view.byteLength >= 16 ? view.getInt32(4 * index, true) : view.getInt16(2 * index, true);
-  return { top: at(0), left: at(1), right: at(2), bottom: at(3) };
-}
-
-function readShape(shape: OfficeRecord, context: DrawingContext): Block[] {
-  const properties = shapeProperties(shape);
-  const blocks: Block[] = [];
-
-  const picture = properties.get(PROPERTY.picture);
-  if (picture) {
-    const { left, top, right, bottom } = boundsOf(shape);
-    const aspectRatio = right > left && bottom > top ? (right - left) / (bottom - top) : 1;
-    blocks.push({ kind: 'picture', load: context.picture(picture.value), aspectRatio });
+/** A shape, connector or picture: its drawing, then its text. */
+function readShape(shape: Shape, place: Placement, scope: Scope): Item[] {
+  if (shape.type >= SHAPE_TYPE.firstWordArt && shape.type <= SHAPE_TYPE.lastWordArt) {
+    return readWordArt(shape, place(shape.frame), scope);
   }
-  const wordArt = endedText(properties.get(PROPERTY.wordArt)?.data).replace(/\r\n?/g, '\n');
-  if (wordArt.trim()) blocks.push({ kind: 'paragraph', text: wordArt, level: 0, marker: '' });
+  const textIn = readShapeText(shape, scope);
+  if (scope.detail === 'words') return textIn ? [textIn(place(shape.frame))] : [];
+  const picture = readPicture(shape, scope);
+  // An empty placeholder is only a prompt for the author.
+  if (shape.placeholder && !textIn && !picture) return [];
 
-  let text = recordsIn(recordIn(shape, ART.clientTextbox));
-  const reference = ofType(text, TYPE.outlineTextRefAtom);
-  if (reference) {
-    text = context.outline[uint32At(reference, 0)] ?? [];
-    context.usedOutline.add(uint32At(reference, 0));
-  }
-  const numbering = laterRecord(recordIn(shape, ART.clientData), TYPE.styleTextProp9Atom);
-  return blocks.concat(readText(numbering ? [...text, numbering] : text, context));
+  const frame = place(shape.frame);
+  const freeform = freeformGeometry(shape, frame.width, frame.height, scope.budget);
+  const geometry = freeform ?? presetGeometry(shape, frame.width, frame.height);
+  const look = {
+    frame,
+    geometry,
+    isRectangle: !freeform && isRectangle(shape),
+    fill: readFill(shape, scope),
+    stroke: readStroke(shape, scope),
+    start: readLineEnd(shape, LINE_END.start),
+    end: readLineEnd(shape, LINE_END.end),
+    description: endedText(shape.data(DESCRIPTION)),
+  };
+  // A picture's fill shows through its clear parts.
+  const items = picture
+    ? [...shapeItems({ ...look, stroke: null }), ...shapeItems({ ...look, fill: picture })]
+    : shapeItems(look);
+  if (textIn) items.push(textIn(frame, geometry.textInsets));
+  return items;
 }
 
-/** A table is a group of rectangles. Its rows are told by their top edges. */
-function readTable(shapes: OfficeRecord[], context: DrawingContext): Block {
-  const cells = shapes
-    .map((shape) => ({ shape, ...boundsOf(shape) }))
-    .filter(({ left, top, right, bottom }) => right > left && bottom > top)
-    .sort((a, b) => a.top - b.top || a.left - b.left);
-  const columns = [...new Set(cells.map(({ left }) => left))].sort((a, b) => a - b);
-  const rows = new Map<number, string[]>();
-  for (const { shape, left, top } of cells) {
-    if (!rows.has(top))
-      rows.set(
-        top,
-        columns.map(() => ''),
-      );
-    rows.get(top)![columns.indexOf(left)] += readShape(shape, context)
-      .flatMap((block) => ('text' in block ? [block.text] : []))
-      .join('\n');
+/**
+ * What a slide or master draws, back to front, with groups dissolved. `shapes` is its outermost group, and
+ * `includes` is asked about each of its shapes.
+ */
+export async function readDrawing(
+  shapes: OfficeRecord | undefined,
+  scope: Scope,
+  includes: (shape: Shape) => boolean,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  const shapeOf = (record: OfficeRecord | undefined) => new Shape(record, scope.masterShape);
+
+  async function readMembers(members: OfficeRecord[], place: Placement, depth: number): Promise<void> {
+    if (depth > MAX_GROUP_DEPTH) throw nestedTooDeeply();
+    scope.budget.spend('shapes', members.length);
+    for (const member of members) {
+      if (member.type === ART.group) await readGroup(member, place, depth + 1);
+      else if (member.type === ART.shape) {
+        const shape = shapeOf(member);
+        if (shape.isShown && includes(shape)) items.push(...readShape(shape, place, scope));
+      }
+      if (scope.pacer.due) await scope.pacer.yieldIfDue();
+    }
   }
-  return { kind: 'table', rows: [...rows.values()] };
-}
 
-/** The content of a group of shapes, in the order in which they were stacked. */
-function readGroup(group: OfficeRecord | undefined, context: DrawingContext, depth = 0): Block[] {
-  if (depth > MAX_GROUP_DEPTH) throw nestedTooDeeply();
-  // The first shape stands for the group itself.
-  const [own, ...members] = recordsIn(group);
-  if ((shapeProperties(own, ART.tertiaryProperties).get(PROPERTY.table)?.value ?? 0) & 1) {
-    return [readTable(members, context)];
+  async function readGroup(group: OfficeRecord, place: Placement, depth: number): Promise<void> {
+    const [first, ...members] = recordsIn(group);
+    const own = shapeOf(first);
+    if (!own.isShown) return;
+    const frame = place(own.frame);
+    if (own.isTable) {
+      scope.budget.spend('shapes', members.length);
+      items.push(...readTable(members.map(shapeOf), frame, scope));
+      return;
+    }
+    const space = rectangleOf(own.record(ART.groupSpace)?.body);
+    await readMembers(members, space ? groupPlacement(frame, frameAround(space)) : place, depth);
   }
-  return members.flatMap((member) => {
-    if (member.type === ART.group) return readGroup(member, context, depth + 1);
-    return member.type === ART.shape ? readShape(member, context) : [];
-  });
-}
 
-const shapesOf = (slide: OfficeRecord) => recordIn(slide, TYPE.drawing, ART.drawing, ART.group);
-
-export const readDrawing = (slide: OfficeRecord, context: DrawingContext) =>
-  readGroup(shapesOf(slide), context);
-
-/** What a master writes on every slide. Its placeholders are only prompts, and its pictures decoration. */
-export function readMasterText(master: OfficeRecord, context: DrawingContext): Block[] {
-  const isPlaceholder = (shape: OfficeRecord) =>
-    [TYPE.placeholderAtom, TYPE.footerPlaceholderAtom].some((type) => recordIn(shape, ART.clientData, type));
-  return recordsIn(shapesOf(master))
-    .filter((shape) => shape.type === ART.shape && !isPlaceholder(shape))
-    .flatMap((shape) => readShape(shape, { ...context, outline: [], usedOutline: new Set() }))
-    .filter(({ kind }) => kind === 'paragraph');
+  await readMembers(recordsIn(shapes).slice(1), (frame) => frame, 0);
+  return items;
 }

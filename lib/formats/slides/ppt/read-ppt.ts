@@ -1,105 +1,118 @@
 import { ART, storedPicture } from '@/lib/formats/ole/office-art';
-import {
-  endedText,
-  type OfficeRecord,
-  ofType,
-  recordAt,
-  recordIn,
-  recordsIn,
-  uint32At,
-} from '@/lib/formats/ole/records';
+import { endedText, type OfficeRecord, ofType, recordAt, recordIn, recordsIn, uint32At } from '@/lib/formats/ole/records';
 import { dataViewOf } from '@/lib/utils/bytes';
+import { Pacer } from '@/lib/utils/pacer';
 
-import type { Block, Deck } from '../model';
+import { slideFrame } from '../frames';
+import type { Deck, Item } from '../model';
 import { pictureLoaders } from '../picture-cache';
-import { readDrawing, readMasterText } from './drawing';
-import { expectRecord, TYPE } from './records';
-import { attachNumbering, listSlides } from './slide-list';
+import { slideOf } from '../shape-items';
+import { SlideBudget } from '../slide-budget';
+import { readScheme, SCHEME } from './colors';
+import { readDrawing } from './drawing';
+import { readFill } from './fills';
+import { readFooters } from './footers';
+import { FOLLOWS, Page } from './page';
+import { expectRecord, TYPE, UNITS_PER_POINT } from './records';
+import type { Scope } from './scope';
+import { Shape } from './shape';
+import { attachNumbering, type ListEntry, listSlides } from './slide-list';
 import { openStreams } from './streams';
-import { readText } from './text';
-import { readBodyBullets } from './text-styles';
+import { readMasterStyle } from './text-styles';
 
-const UNITS_PER_POINT = 8;
 const SLIDES_LIST = 0;
 const MASTERS_LIST = 1;
-const BODY_TEXT = 1;
 const SLIDE_FOOTERS = 3;
-const FOOTER_FLAGS = { date: 0x1, userDate: 0x4, footer: 0x20 };
+/** Offsets in the DocumentAtom. */
+const FIRST_SLIDE_NUMBER = 32;
+const OMITS_TITLE_FOOTERS = 37;
 
-const showsMaster = (slide: OfficeRecord) => ((recordIn(slide, TYPE.slideAtom)?.body[20] ?? 0) & 1) === 1;
-
-function readFooters(settings: OfficeRecord | undefined) {
-  const records = recordsIn(settings);
-  const atom = ofType(records, TYPE.headersFootersAtom);
-  const flags = atom ? dataViewOf(atom.body).getUint16(2, true) : 0;
-  const shown = (needed: number, instance: number) =>
-    (flags & needed) === needed ? endedText(ofType(records, TYPE.cString, instance)?.body) : '';
-  return { date: shown(FOOTER_FLAGS.date | FOOTER_FLAGS.userDate, 0), footer: shown(FOOTER_FLAGS.footer, 2) };
+function readFonts(environment: OfficeRecord | undefined): string[] {
+  const fonts: string[] = [];
+  for (const font of recordsIn(recordIn(environment, TYPE.fontCollection))) {
+    if (font.type === TYPE.fontEntityAtom) fonts[font.instance] = endedText(font.body.subarray(0, 64));
+  }
+  return fonts;
 }
 
-/** PowerPoint 97 to 2003. Gives each slide's title, then its text, tables and pictures, without the layout. */
+/** Gives each master by its id, read once. */
+function masterReader(masters: ListEntry[], recordOf: (id: number) => OfficeRecord | undefined) {
+  const pages = new Map<number, Page | undefined>();
+  return function masterWithId(id: number): Page | undefined {
+    if (!pages.has(id)) {
+      // Set first, so that a master which names itself has none.
+      pages.set(id, undefined);
+      const entry = masters.find(({ slideId }) => slideId === id);
+      const record = entry && recordOf(entry.id);
+      pages.set(id, record && new Page(record, masterWithId));
+    }
+    return pages.get(id);
+  };
+}
+
+/** The master's shapes, then the slide's. `footers` are the master's placeholders that are switched on. */
+async function readItems(slide: Page, footers: number[], scope: Scope): Promise<Item[]> {
+  // Since 2007 a slide has footers of its own, in place of the master's.
+  const ownPlaceholders = new Set<number>();
+  const own = await readDrawing(slide.shapes, scope, ({ placeholder }) => Boolean(ownPlaceholders.add(placeholder)));
+  const isShown = ({ placeholder }: Shape) =>
+    placeholder ? footers.includes(placeholder) && !ownPlaceholders.has(placeholder) : slide.follows(FOLLOWS.shapes);
+  const inherited = await readDrawing(slide.master?.shapes, { ...scope, outline: [], isTemplate: true }, isShown);
+  return inherited.concat(own);
+}
+
+/** PowerPoint 97 to 2003. Reads only the list of slides: each is read when it is asked for. */
 export function readPpt(bytes: Uint8Array): Deck {
   const { file, stream, offsets, documentId } = openStreams(bytes);
   const document = expectRecord(stream, offsets.get(documentId), TYPE.document);
   const records = recordsIn(document);
   const settings = expectRecord(document.body, 0, TYPE.documentAtom);
+  const frame = slideFrame(uint32At(settings, 0) / UNITS_PER_POINT, uint32At(settings, 4) / UNITS_PER_POINT);
   const slides = listSlides(ofType(records, TYPE.slideListWithText, SLIDES_LIST));
-  attachNumbering(slides, document);
-  const fonts: string[] = [];
-  for (const font of recordsIn(recordIn(document, TYPE.environment, TYPE.fontCollection))) {
-    if (font.type === TYPE.fontEntityAtom) fonts[font.instance] = endedText(font.body.subarray(0, 64));
-  }
-  const store = recordsIn(recordIn(document, TYPE.drawingGroup, ART.drawingGroup, ART.pictureStore));
+  attachNumbering(slides, ofType(records, TYPE.documentInfo));
+
+  const environment = ofType(records, TYPE.environment);
+  const fonts = readFonts(environment);
+  const plainStyles = readMasterStyle(recordIn(environment, TYPE.textMasterStyleAtom));
+  const store = recordsIn(recordIn(ofType(records, TYPE.drawingGroup), ART.drawingGroup, ART.pictureStore));
   let pictures: Uint8Array | undefined;
   const picture = pictureLoaders((number: number) =>
     storedPicture(store[number - 1], (pictures ??= file.stream('Pictures'))),
   );
-
-  const masters = listSlides(ofType(records, TYPE.slideListWithText, MASTERS_LIST));
-  function masterOf(slide: OfficeRecord | undefined): OfficeRecord | undefined {
-    const atom = recordIn(slide, TYPE.slideAtom);
-    const offset =
-      atom && offsets.get(masters.find(({ slideId }) => slideId === uint32At(atom, 12))?.id ?? -1);
-    return offset === undefined ? undefined : recordAt(stream, offset);
-  }
+  const masterWithId = masterReader(listSlides(ofType(records, TYPE.slideListWithText, MASTERS_LIST)), (id) =>
+    recordAt(stream, offsets.get(id) ?? stream.length),
+  );
 
   return {
-    width: uint32At(settings, 0) / UNITS_PER_POINT || 720,
-    height: uint32At(settings, 4) / UNITS_PER_POINT || 540,
+    width: frame.width,
+    height: frame.height,
     slideCount: slides.length,
-    hasLayout: false,
-    async slide(index) {
+    async slide(index, detail = 'everything') {
       const { id, outline } = slides[index]!;
-      const slide = expectRecord(stream, offsets.get(id), TYPE.slide);
-      const { date, footer } = readFooters(
-        recordIn(slide, TYPE.headersFooters) ?? ofType(records, TYPE.headersFooters, SLIDE_FOOTERS),
+      const slide = new Page(expectRecord(stream, offsets.get(id), TYPE.slide), masterWithId);
+      const scheme = readScheme(slide.ownerOf(FOLLOWS.scheme).scheme);
+      const backdrop = slide.ownerOf(FOLLOWS.background).background;
+      const background = backdrop ? readFill(new Shape(backdrop), { scheme, picture, background: null }) : null;
+      const { shown, fields } = readFooters(
+        slide.footers ?? ofType(records, TYPE.headersFooters, SLIDE_FOOTERS),
+        index + dataViewOf(settings.body).getUint16(FIRST_SLIDE_NUMBER, true),
       );
-      const fields = new Map([
-        [TYPE.slideNumberMetaCharAtom, `${index + dataViewOf(settings.body).getUint16(32, true)}`],
-        [TYPE.genericDateMetaCharAtom, date],
-        [TYPE.footerMetaCharAtom, footer],
-        [TYPE.dateTimeMetaCharAtom, ''],
-        [TYPE.headerMetaCharAtom, ''],
-      ]);
-      const master = masterOf(slide);
-      // A title master has no text styles, and a master of its own.
-      const styles = recordsIn(masterOf(master) ?? master);
-      const bodyBullets = readBodyBullets(ofType(styles, TYPE.textMasterStyleAtom, BODY_TEXT));
-      const context = { fonts, fields, bodyBullets, outline, usedOutline: new Set<number>(), picture };
-      const blocks = [
-        ...readDrawing(slide, context),
-        ...outline.flatMap((text, at) => (context.usedOutline.has(at) ? [] : readText(text, context))),
-        ...(master && showsMaster(slide) ? readMasterText(master, context) : []),
-      ];
-      for (const text of [date, footer]) {
-        const isShown = blocks.some((block) => 'text' in block && block.text === text);
-        if (text.trim() && !isShown) blocks.push({ kind: 'paragraph', text, level: 0, marker: '' });
-      }
-      const isTitle = ({ kind }: Block) => kind === 'title';
-      return {
-        kind: 'listed',
-        blocks: [...blocks.filter(isTitle), ...blocks.filter((block) => !isTitle(block))],
-      };
+      const footers = slide.isTitleSlide && settings.body[OMITS_TITLE_FOOTERS] ? [] : shown;
+      const items = await readItems(slide, footers, {
+        pacer: new Pacer(),
+        budget: new SlideBudget(),
+        detail,
+        fonts,
+        scheme,
+        background,
+        fields,
+        outline,
+        isTemplate: false,
+        picture,
+        masterShape: (shapeId) => slide.master?.shape(shapeId),
+        textStyles: (type) => slide.textStyles(type, plainStyles),
+      });
+      return slideOf(items, frame, background, scheme[SCHEME.background]!);
     },
   };
 }

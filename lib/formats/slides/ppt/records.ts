@@ -14,12 +14,14 @@ export const TYPE = {
   footerPlaceholderAtom: 1056,
   documentInfo: 2000,
   fontCollection: 2005,
+  colorSchemeAtom: 2032,
   placeholderAtom: 3011,
   outlineTextRefAtom: 3998,
   textHeaderAtom: 3999,
   textCharsAtom: 4000,
   styleTextPropAtom: 4001,
   textMasterStyleAtom: 4003,
+  textRulerAtom: 4006,
   textBytesAtom: 4008,
   styleTextProp9Atom: 4012,
   outlineTextProps9: 4014,
@@ -29,16 +31,21 @@ export const TYPE = {
   slideNumberMetaCharAtom: 4056,
   headersFooters: 4057,
   headersFootersAtom: 4058,
+  textInteractiveInfoAtom: 4063,
   slideListWithText: 4080,
   userEditAtom: 4085,
   dateTimeMetaCharAtom: 4087,
   genericDateMetaCharAtom: 4088,
   headerMetaCharAtom: 4089,
   footerMetaCharAtom: 4090,
+  rtfDateTimeMetaCharAtom: 4117,
   progTags: 5000,
   binaryTagDataBlob: 5003,
   persistDirectoryAtom: 6002,
 } as const;
+
+/** Positions are stored in 576ths of an inch. */
+export const UNITS_PER_POINT = 8;
 
 export function expectRecord(bytes: Uint8Array, offset: number | undefined, type: number): OfficeRecord {
   const record = offset === undefined ? undefined : recordAt(bytes, offset);

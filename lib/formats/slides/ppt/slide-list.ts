@@ -1,4 +1,4 @@
-import { type OfficeRecord, recordIn, recordsIn, uint32At } from '@/lib/formats/ole/records';
+import { type OfficeRecord, recordsIn, uint32At } from '@/lib/formats/ole/records';
 
 import { laterRecord, TYPE } from './records';
 
@@ -25,11 +25,11 @@ export function listSlides(list: OfficeRecord | undefined): ListEntry[] {
 }
 
 /** The numbering of placeholders' lists is kept apart from their text, each after a header that names it. */
-export function attachNumbering(slides: ListEntry[], document: OfficeRecord): void {
+export function attachNumbering(slides: ListEntry[], documentInfo: OfficeRecord | undefined): void {
   const outlines = new Map(slides.map(({ slideId, outline }) => [slideId, outline]));
   let text: OfficeRecord[] | undefined;
   for (const record of recordsIn(
-    laterRecord(recordIn(document, TYPE.documentInfo), TYPE.outlineTextProps9),
+    laterRecord(documentInfo, TYPE.outlineTextProps9),
   )) {
     if (record.type === TYPE.outlineTextPropsHeader9Atom)
       text = outlines.get(uint32At(record, 0))?.[record.instance];

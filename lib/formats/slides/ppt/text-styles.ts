@@ -1,21 +1,44 @@
+import { MAX_ON_SLIDE } from '@/constants/slides-limits';
 import type { OfficeRecord } from '@/lib/formats/ole/records';
 import { dataViewOf } from '@/lib/utils/bytes';
 
-export interface ParagraphRun {
-  /** The offset of the first character after the run. */
-  end: number;
-  level: number;
-  /** Undefined where the master decides. */
-  hasBullet: boolean | undefined;
+/** As stored, in the file's units. What is absent is inherited. */
+export type ParagraphStyle = Partial<
+  Record<
+    | 'hasBullet'
+    | 'hasBulletFont'
+    | 'hasBulletColor'
+    | 'hasBulletSize'
+    | 'bulletCharacter'
+    | 'bulletFont'
+    | 'bulletSize'
+    | 'bulletColor'
+    | 'alignment'
+    | 'lineSpacing'
+    | 'spaceBefore'
+    | 'spaceAfter'
+    | 'textIndent'
+    | 'firstIndent'
+    | 'tabInterval'
+    | 'direction',
+    number
+  >
+> & { tabStops?: number[] };
+
+export type CharacterStyle = Partial<
+  Record<'bold' | 'italic' | 'underline' | 'font' | 'symbolFont' | 'size' | 'color' | 'rise', number>
+> & {
+  /** Which of the box's numbering settings applies. */
+  numberingIndex?: number;
+};
+
+export interface LevelStyle {
+  paragraph: ParagraphStyle;
+  character: CharacterStyle;
 }
 
-export interface CharacterRun {
-  end: number;
-  font: number | undefined;
-  symbolFont: number | undefined;
-  /** Which of the box's numbering settings applies. */
-  numberingIndex: number;
-}
+export const TEXT_TYPE = { title: 0, body: 1, other: 4, centredBody: 5, centredTitle: 6 } as const;
+export const LEVEL_COUNT = 5;
 
 export interface Numbering {
   scheme: string;
@@ -50,61 +73,133 @@ class Fields {
       : this.view.getUint32(this.offset - 4, true);
   }
 
+  signed(isPresent: number): number | undefined {
+    const value = this.read(2, isPresent);
+    return value === undefined ? undefined : (value << 16) >> 16;
+  }
+
   /** Passes one field of `bytes` for each bit of `mask` that is set. */
   skip(bytes: number, mask: number): void {
     for (let bits = mask; bits !== 0; bits &= bits - 1) this.offset += bytes;
   }
+
+  tabStops(isPresent: number): number[] | undefined {
+    if (!isPresent) return undefined;
+    const stops: number[] = [];
+    for (let left = this.read(2) ?? 0; left > 0 && this.hasMore; left--) stops.push(this.read(4)! & 0xffff);
+    return stops;
+  }
 }
 
-/** A TextPFException. */
-function readParagraphStyle(fields: Fields): Pick<ParagraphRun, 'hasBullet'> {
+/** So that spreading a style over the one it inherits from keeps what it does not set. */
+function withoutAbsent<Style extends object>(style: Style): Style {
+  const present: Partial<Style> = {};
+  for (const key in style) if (style[key] !== undefined) present[key] = style[key];
+  return present as Style;
+}
+
+/** A TextPFException. The fields are listed in their stored order. */
+function readParagraphStyle(fields: Fields): ParagraphStyle {
   const mask = fields.read(4) ?? 0;
-  const bulletFlags = fields.read(2, mask & 0xf) ?? 0;
-  fields.skip(2, mask & 0xfdd0);
-  fields.skip(4, mask & 0x20);
-  for (let tabs = fields.read(2, mask & 0x100000) ?? 0; tabs > 0 && fields.hasMore; tabs--) fields.read(4);
-  fields.skip(2, mask & 0x210000);
+  if (mask === 0) return {};
+  const flags = fields.read(2, mask & 0xf) ?? 0;
+  const flag = (bit: number) => (mask & bit ? flags & bit : undefined);
+  const style: ParagraphStyle = {
+    hasBullet: flag(1),
+    hasBulletFont: flag(2),
+    hasBulletColor: flag(4),
+    hasBulletSize: flag(8),
+    bulletCharacter: fields.read(2, mask & 0x80),
+    bulletFont: fields.read(2, mask & 0x10),
+    bulletSize: fields.signed(mask & 0x40),
+    bulletColor: fields.read(4, mask & 0x20),
+    alignment: fields.read(2, mask & 0x800),
+    lineSpacing: fields.signed(mask & 0x1000),
+    spaceBefore: fields.signed(mask & 0x2000),
+    spaceAfter: fields.signed(mask & 0x4000),
+    textIndent: fields.signed(mask & 0x100),
+    firstIndent: fields.signed(mask & 0x400),
+    tabInterval: fields.signed(mask & 0x8000),
+    tabStops: fields.tabStops(mask & 0x100000),
+  };
+  fields.skip(2, mask & 0x10000);
   fields.read(2, mask & 0xe0000);
-  return { hasBullet: mask & 1 ? (bulletFlags & 1) === 1 : undefined };
+  style.direction = fields.read(2, mask & 0x200000);
+  return withoutAbsent(style);
 }
 
 /** A TextCFException. */
-function readCharacterStyle(fields: Fields): Omit<CharacterRun, 'end'> {
+function readCharacterStyle(fields: Fields): CharacterStyle {
   const mask = fields.read(4) ?? 0;
-  const style = fields.read(2, mask & 0xffff) ?? 0;
+  if (mask === 0) return {};
+  const flags = fields.read(2, mask & 0xffff) ?? 0;
+  const flag = (bit: number) => (mask & bit ? flags & bit : undefined);
   const font = fields.read(2, mask & 0x10000);
   fields.skip(2, mask & 0x600000);
-  const symbolFont = fields.read(2, mask & 0x800000);
-  fields.skip(2, mask & 0xa0000);
-  fields.skip(4, mask & 0x40000);
-  return { font, symbolFont, numberingIndex: (style >> 10) & 0xf };
+  return withoutAbsent({
+    bold: flag(1),
+    italic: flag(2),
+    underline: flag(4),
+    numberingIndex: (flags >> 10) & 0xf,
+    font,
+    symbolFont: fields.read(2, mask & 0x800000),
+    size: fields.read(2, mask & 0x20000),
+    color: fields.read(4, mask & 0x40000),
+    rise: fields.signed(mask & 0x80000),
+  });
 }
 
 /** A StyleTextPropAtom: paragraph runs to the end of the text, then character runs. */
 export function readTextRuns(record: OfficeRecord | undefined, textLength: number) {
-  const paragraphs: ParagraphRun[] = [];
-  const characters: CharacterRun[] = [];
+  const paragraphs: { end: number; level: number; style: ParagraphStyle }[] = [];
+  const characters: { end: number; style: CharacterStyle }[] = [];
   const fields = record && new Fields(record);
-  for (let end = 0; fields?.hasMore && end <= textLength;) {
+  for (let end = 0; fields?.hasMore && end <= textLength && paragraphs.length <= MAX_ON_SLIDE.runs; ) {
     end += fields.read(4) ?? 0;
-    paragraphs.push({ end, level: Math.min(8, fields.read(2) ?? 0), ...readParagraphStyle(fields) });
+    const level = Math.min(LEVEL_COUNT - 1, fields.read(2) ?? 0);
+    paragraphs.push({ end, level, style: readParagraphStyle(fields) });
   }
-  for (let end = 0; fields?.hasMore && end <= textLength;) {
+  for (let end = 0; fields?.hasMore && end <= textLength && characters.length <= MAX_ON_SLIDE.runs; ) {
     end += fields.read(4) ?? 0;
-    characters.push({ end, ...readCharacterStyle(fields) });
+    characters.push({ end, style: readCharacterStyle(fields) });
   }
   return { paragraphs, characters };
 }
 
-/** From a master's TextMasterStyleAtom for body text: whether each level has a bullet. */
-export function readBodyBullets(record: OfficeRecord | undefined): boolean[] {
-  const bullets: boolean[] = [];
+/** A TextRulerAtom, in which a text box sets its own indents and tabs: a style for each level. */
+export function readRuler(record: OfficeRecord | undefined): ParagraphStyle[] {
+  if (!record) return [];
+  const fields = new Fields(record);
+  const mask = fields.read(4) ?? 0;
+  fields.skip(2, mask & 2);
+  const tabs = { tabInterval: fields.signed(mask & 1), tabStops: fields.tabStops(mask & 4) };
+  return Array.from({ length: LEVEL_COUNT }, (_, level) =>
+    withoutAbsent({
+      ...tabs,
+      textIndent: fields.signed(mask & (0x8 << level)),
+      firstIndent: fields.signed(mask & (0x100 << level)),
+    }),
+  );
+}
+
+/**
+ * A TextMasterStyleAtom: a style for each level. A variant of title or body text inherits from its
+ * `base`, level by level. In the others, each level inherits from the one before.
+ */
+export function readMasterStyle(record: OfficeRecord | undefined, base?: LevelStyle[]): LevelStyle[] {
   const fields = record && new Fields(record);
-  for (let left = fields?.read(2) ?? 0; left > 0 && fields?.hasMore; left--) {
-    bullets.push(readParagraphStyle(fields).hasBullet ?? bullets.at(-1) ?? false);
-    readCharacterStyle(fields);
+  const count = fields?.read(2) ?? 0;
+  const levels: LevelStyle[] = [];
+  for (let level = 0; level < LEVEL_COUNT; level++) {
+    const parent = base?.[level] ?? levels[level - 1];
+    const stored = level < count ? fields : undefined;
+    stored?.read(2, record!.instance >= TEXT_TYPE.centredBody);
+    levels.push({
+      paragraph: { ...parent?.paragraph, ...(stored && readParagraphStyle(stored)) },
+      character: { ...parent?.character, ...(stored && readCharacterStyle(stored)) },
+    });
   }
-  return bullets;
+  return levels;
 }
 
 /** A StyleTextProp9Atom, where PowerPoint 2000 added numbered lists. */

@@ -1,72 +1,148 @@
-import { isomorphicDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
+import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
 
 import { type OfficeRecord, ofType, uint32At } from '@/lib/formats/ole/records';
-import { unicodeText } from '@/lib/formats/typography/symbols';
+import { bulletText } from '@/lib/formats/typography/symbols';
+import { clamp } from '@/lib/utils/clamp';
 
 import { ListCounter } from '../list-counter';
-import type { Block } from '../model';
-import { TYPE } from './records';
-import { readNumberings, readTextRuns } from './text-styles';
+import type { Paragraph, Run } from '../model';
+import { DEFAULT_TAB_INTERVAL, markerRun, shownText, singleLineHeight } from '../text-layout';
+import { SCHEME, textColor } from './colors';
+import { TYPE, UNITS_PER_POINT } from './records';
+import type { Scope } from './scope';
+import {
+  type CharacterStyle,
+  type Numbering,
+  type ParagraphStyle,
+  readNumberings,
+  readRuler,
+  readTextRuns,
+  TEXT_TYPE,
+} from './text-styles';
 
-const TITLE_TYPES = [0, 6];
-/** Body, half body and quarter body. */
-const BODY_TYPES = [1, 7, 8];
+const ALIGNMENTS = ['left', 'center', 'right', 'justify', 'justify', 'justify', 'justify'] as const;
 
-export interface TextContext {
-  fonts: string[];
-  /** By level, as the master sets them. */
-  bodyBullets: boolean[];
-  /** By the type of record that marks it, what a "*" in the text stands for. */
-  fields: Map<number, string>;
+export function textTypeOf(records: OfficeRecord[]): number {
+  const header = ofType(records, TYPE.textHeaderAtom);
+  return header ? uint32At(header, 0) : TEXT_TYPE.other;
 }
 
+function storedText(records: OfficeRecord[]): string {
+  const narrow = ofType(records, TYPE.textBytesAtom)?.body;
+  if (narrow) return isomorphicDecode(narrow);
+  const wide = ofType(records, TYPE.textCharsAtom)?.body;
+  return wide ? utf16toStringLoose(wide.subarray(0, wide.length & ~1), 'uint8-le') : '';
+}
+
+/** Gives the run that covers an offset. Offsets must not go back. */
+function runFinder<Covering extends { end: number }>(runs: Covering[]) {
+  let index = 0;
+  return (offset: number): Covering | undefined => {
+    while (index < runs.length && runs[index]!.end <= offset) index++;
+    return runs[index];
+  };
+}
+
+export function runOf(text: string, style: CharacterStyle, { fonts, scheme }: Scope): Run {
+  const font = fonts[style.font ?? 0] ?? '';
+  const rise = style.rise ?? 0;
+  return {
+    text: shownText(text.replace(/\v/g, '\n').replace(/[\0-\b\f-\x1f]/g, ''), font, fonts[style.symbolFont ?? -1]),
+    size: clamp(style.size ?? 18, 1, 4000),
+    color: textColor(style.color, scheme) ?? scheme[SCHEME.text]!,
+    highlight: null,
+    font,
+    bold: Boolean(style.bold),
+    italic: Boolean(style.italic),
+    underline: Boolean(style.underline),
+    strike: false,
+    capitals: false,
+    shift: rise > 0 ? 'super' : rise < 0 ? 'sub' : null,
+  };
+}
+
+export function paragraphOf(runs: Run[], marker: Run | null, style: ParagraphStyle): Paragraph {
+  const line = singleLineHeight(runs);
+  // A percentage of the line, or below zero a length.
+  const spacing = (value = 0) => (value < 0 ? -value / UNITS_PER_POINT : (line * value) / 100);
+  const points = (units = 0) => Math.max(0, units / UNITS_PER_POINT);
+  return {
+    runs,
+    marker,
+    align: ALIGNMENTS[style.alignment ?? 0] ?? 'left',
+    isRightToLeft: style.direction === 1,
+    indent: points(style.textIndent),
+    firstIndent: points(style.firstIndent),
+    lineHeight: spacing(style.lineSpacing) || line,
+    spaceBefore: spacing(style.spaceBefore),
+    spaceAfter: spacing(style.spaceAfter),
+    tabStops: style.tabStops?.map((stop) => points(stop)) ?? [],
+    tabInterval: points(style.tabInterval) || DEFAULT_TAB_INTERVAL,
+  };
+}
+
+function markerOf(first: Run, number: string | undefined, style: ParagraphStyle, scope: Scope): Run {
+  const font = style.hasBulletFont ? scope.fonts[style.bulletFont ?? -1] : first.font;
+  const text = number ?? bulletText(String.fromCharCode(bulletCode(style.bulletCharacter)), font);
+  const percent = style.hasBulletSize ? (style.bulletSize ?? 0) : 0;
+  const color = style.hasBulletColor ? textColor(style.bulletColor, scope.scheme) : undefined;
+  return markerRun(first, text, percent > 0 ? percent / 100 : 1, color);
+}
+
+/** No character, or a control character, stands for the usual bullet. */
+const bulletCode = (code = 0) => (code < 0x20 ? 0x2022 : code);
+
 /** Turns one text box's records, from its TextHeaderAtom on, into paragraphs. */
-export function readText(records: OfficeRecord[], { fonts, fields, bodyBullets }: TextContext): Block[] {
-  const header = ofType(records, TYPE.textHeaderAtom);
-  const narrow = ofType(records, TYPE.textBytesAtom);
-  const raw = narrow
-    ? isomorphicDecode(narrow.body)
-    : new TextDecoder('utf-16le', { ignoreBOM: true }).decode(ofType(records, TYPE.textCharsAtom)?.body);
-  const textType = header ? uint32At(header, 0) : -1;
-  const runs = readTextRuns(ofType(records, TYPE.styleTextPropAtom), raw.length);
+export function readParagraphs(records: OfficeRecord[], scope: Scope): Paragraph[] {
+  const text = storedText(records);
+  if (text.trim() === '') return [];
+  const levels = scope.textStyles(textTypeOf(records));
+  const ruler = readRuler(ofType(records, TYPE.textRulerAtom));
   const numberings = readNumberings(ofType(records, TYPE.styleTextProp9Atom));
+  const stored = readTextRuns(ofType(records, TYPE.styleTextPropAtom), text.length);
+  const paragraphAt = runFinder(stored.paragraphs);
+  const charactersAt = runFinder(stored.characters);
+  const linkAt = runFinder(
+    records
+      .filter(({ type }) => type === TYPE.textInteractiveInfoAtom)
+      .map((link) => ({ start: uint32At(link, 0), end: uint32At(link, 4) }))
+      .sort((a, b) => a.end - b.end),
+  );
+  const fields = new Map(
+    records.filter(({ type }) => scope.fields.has(type)).map((field) => [uint32At(field, 0), scope.fields.get(field.type)!]),
+  );
 
-  // Replacements are made in place, so that the offsets of runs stay true.
-  const characters = raw.split('');
-  let runStart = 0;
-  for (const { end, font, symbolFont } of runs.characters) {
-    for (let index = runStart; index < Math.min(end, raw.length); index++) {
-      const isSymbol = raw[index]! >= '\uf020' && raw[index]! <= '\uf0ff';
-      characters[index] = unicodeText(raw[index]!, fonts[(isSymbol ? (symbolFont ?? font) : font) ?? -1]);
-    }
-    runStart = end;
-  }
-  for (const record of records.filter(({ type }) => fields.has(type))) {
-    if (raw[uint32At(record, 0)] === '*') characters[uint32At(record, 0)] = fields.get(record.type)!;
+  function runsBetween(start: number, end: number, inherited: CharacterStyle): Run[] {
+    const runs: Run[] = [];
+    let at = start;
+    do {
+      const [characters, link] = [charactersAt(at), linkAt(at)];
+      const isLink = link !== undefined && link.start <= at;
+      const stop = Math.min(end, characters?.end ?? end, (isLink ? link.end : link?.start) ?? end);
+      const from = at;
+      const piece = text.slice(from, stop).replace(/\*/g, (star, offset: number) => fields.get(from + offset) ?? star);
+      const run = runOf(piece, { ...inherited, ...characters?.style }, scope);
+      runs.push(isLink ? { ...run, underline: true, color: scope.scheme[SCHEME.link]! } : run);
+      scope.budget.spend('runs', 1);
+      at = stop;
+    } while (at < end);
+    return runs;
   }
 
-  const blocks: Block[] = [];
+  const paragraphs: Paragraph[] = [];
   const counter = new ListCounter();
-  let start = 0;
-  for (const { length } of raw.split('\r')) {
-    const text = characters
-      .slice(start, start + length)
-      .join('')
-      .replace(/\v/g, '\n')
-      .replace(/[\0-\b\f-\x1f]/g, '')
-      .replace(/^\n+|\n+$/g, '');
-    const covers = ({ end }: { end: number }) => end > start;
-    const style = runs.paragraphs.find(covers);
-    const level = style?.level ?? 0;
-    const hasBullet = style?.hasBullet ?? (BODY_TYPES.includes(textType) && (bodyBullets[level] ?? true));
-    const numbering = hasBullet ? numberings[runs.characters.find(covers)?.numberingIndex ?? 0] : undefined;
-    start += length + 1;
-    if (text.trim() === '') continue;
-    if (!numbering) counter.end(level);
-    const marker = numbering ? counter.next(level, numbering.scheme, numbering.start) : hasBullet ? '•' : '';
-    blocks.push(
-      TITLE_TYPES.includes(textType) ? { kind: 'title', text } : { kind: 'paragraph', text, level, marker },
-    );
+  for (let start = 0, end = 0; start <= text.length; start = end + 1) {
+    end = text.indexOf('\r', start);
+    if (end < 0) end = text.length;
+    const { level = 0, style: own } = paragraphAt(start) ?? {};
+    const style = { ...levels[level]!.paragraph, ...ruler[level], ...own };
+    const numbering: Numbering | undefined = numberings[charactersAt(start)?.style.numberingIndex ?? 0];
+    const runs = runsBetween(start, end, levels[level]!.character);
+    const isMarked = Boolean(style.hasBullet) && runs.some((run) => run.text.trim() !== '');
+    const number = isMarked && numbering ? counter.next(level, numbering.scheme, numbering.start) : undefined;
+    if (number === undefined && end > start) counter.end(level);
+    paragraphs.push(paragraphOf(runs, isMarked ? markerOf(runs[0]!, number, style, scope) : null, style));
   }
-  return blocks;
+  return paragraphs;
 }

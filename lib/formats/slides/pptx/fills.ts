@@ -8,6 +8,7 @@ import {
 } from '@/lib/formats/ooxml/xml';
 import { clamp } from '@/lib/utils/clamp';
 
+import { flatColor, patternFill, solid } from '../fills';
 import type { Color, Edges, Fill, Stroke } from '../model';
 import { colorIn, colorOf, mix } from './colors';
 import { choice, inherited, inheritedChild, type Scope, type Sourced } from './scope';
@@ -16,8 +17,6 @@ import { degrees, fraction, points } from './units';
 const FILL_ELEMENTS = ['noFill', 'solidFill', 'gradFill', 'blipFill', 'pattFill', 'grpFill'];
 const FIRST_BACKGROUND_STYLE = 1001;
 const HAIRLINE_POINTS = 0.75;
-
-export const solid = (color: Color | undefined): Fill | null => (color ? { kind: 'solid', color } : null);
 
 export const fillElementIn = (parent: XmlElement | undefined) => choice(parent, FILL_ELEMENTS);
 
@@ -81,17 +80,11 @@ export function readFill(source: Sourced, scope: Scope, styleColor?: Color): Fil
       return readPicture(source, scope, styleColor);
     case 'pattFill': {
       const [ink, paper] = ['fgClr', 'bgClr'].map((name) => colorIn(child(element, name), scope, styleColor));
-      return solid(mix(mix(ink ?? '#000000', paper ?? '#ffffff'), paper ?? '#ffffff'));
+      return patternFill(ink ?? '#000000', paper ?? '#ffffff');
     }
     default:
       return null;
   }
-}
-
-/** One colour for a fill, where only one can be drawn: text, lines and table cells. */
-export function flatColor(fill: Fill | null): Color | null {
-  if (fill?.kind === 'gradient') return mix(fill.stops[0]!.color, fill.stops[fill.stops.length - 1]!.color);
-  return fill?.kind === 'solid' ? fill.color : null;
 }
 
 export const flatColorOf = (element: XmlElement, scope: Scope, styleColor?: Color) =>

@@ -9,20 +9,11 @@ import {
 } from '@/lib/formats/ooxml/xml';
 import { clamp } from '@/lib/utils/clamp';
 
-import { ARROWS } from '../geometry/arrows';
 import { type Geometry, Pen, type Point, radians } from '../geometry/pen';
-import { POLYGONS, rectangle } from '../geometry/polygons';
-import { ROUNDED } from '../geometry/rounded';
+import { presetNamed, rectangleGeometry } from '../geometry/presets';
 import { STEPS_PER_DEGREE, STEPS_PER_WHOLE } from './units';
 
-const PRESETS = new Map(Object.entries({ ...POLYGONS, ...ROUNDED, ...ARROWS }));
-
-/** Unknown shapes that hold text, or are boxes with a detail, read best as a rectangle. */
-const BOX_LIKE = /^(flowChart|actionButton|bevel|plaque|snipRound|ribbon|.*(Scroll|[cC]allout\d|[wW]ave))/;
-
-function presetGeometry(element: XmlElement, width: number, height: number): Geometry | null {
-  const name = attribute(element, 'prst') ?? 'rect';
-  const preset = PRESETS.get(name) ?? (BOX_LIKE.test(name) ? rectangle : null);
+function presetGeometry(element: XmlElement, width: number, height: number): Geometry {
   const handles = children(child(element, 'avLst'));
   const adjust = (nth: number, initial: number) => {
     const handle = handles.find((guide) =>
@@ -31,7 +22,7 @@ function presetGeometry(element: XmlElement, width: number, height: number): Geo
     const value = Number(attribute(handle, 'fmla')?.replace('val', ''));
     return Number.isFinite(value) ? value / STEPS_PER_WHOLE : initial;
   };
-  return preset && preset(width, height, adjust);
+  return presetNamed(attribute(element, 'prst'))(width, height, adjust);
 }
 
 const angleOf = (steps: number) => radians(steps / STEPS_PER_DEGREE);
@@ -114,12 +105,8 @@ function customGeometry(element: XmlElement, width: number, height: number): Geo
   return { paths: paths.filter((pen) => pen.data) };
 }
 
-/** The outline of a `prstGeom` or `custGeom`, and a rectangle without one. Null for an unknown preset. */
-export function readGeometry(
-  element: XmlElement | undefined,
-  width: number,
-  height: number,
-): Geometry | null {
-  if (!element) return rectangle(width, height, () => 0);
+/** The outline of a `prstGeom` or `custGeom`, and a rectangle without one. */
+export function readGeometry(element: XmlElement | undefined, width: number, height: number): Geometry {
+  if (!element) return rectangleGeometry(width, height);
   return (element.tagName === 'custGeom' ? customGeometry : presetGeometry)(element, width, height);
 }

@@ -1,5 +1,6 @@
 import { attribute, child, childAt, children, type XmlElement } from '@/lib/formats/ooxml/xml';
 
+import type { TextItem } from '../model';
 import type { Part, Scope, Sourced } from './scope';
 
 const KEPT_BY_MASTER = ['title', 'dt', 'ftr', 'hdr', 'sldNum'];
@@ -16,6 +17,15 @@ const typeOf = (placeholder: XmlElement | undefined) => attribute(placeholder, '
 function familyOf(placeholder: XmlElement | undefined): string {
   const type = typeOf(placeholder).replace('ctrTitle', 'title');
   return KEPT_BY_MASTER.includes(type) ? type : 'body';
+}
+
+export const isTemplate = (part: string, { layout, master }: Scope) =>
+  part === layout?.name || part === master?.name;
+
+export function roleOf({ element, part }: Sourced, scope: Scope): TextItem['role'] {
+  const family = familyOf(placeholderOf(element));
+  if (family === 'title') return 'title';
+  return family === 'body' && !isTemplate(part, scope) ? 'body' : 'footer';
 }
 
 function counterpart(part: Part | undefined, ...tests: ((other: XmlElement) => boolean)[]): Sourced[] {

@@ -9,16 +9,16 @@ import {
   prefixedAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
-import { clamp } from '@/lib/utils/clamp';
 import { damagedFile } from '@/lib/utils/errors';
 import { Pacer } from '@/lib/utils/pacer';
 
-import type { Deck, DrawnSlide, Fill, Frame, Item } from '../model';
+import { slideFrame } from '../frames';
+import type { Deck, Fill, Frame, Item, Slide } from '../model';
 import { pictureLoaders } from '../picture-cache';
+import { slideOf } from '../shape-items';
+import { SlideBudget } from '../slide-budget';
 import { themeColor } from './colors';
 import { fillElementIn, readFill, referencedFill } from './fills';
-import { plainFrame } from './frames';
-import { readGeometry } from './geometry';
 import { shapeTreeOf } from './placeholders';
 import type { Part, Scope } from './scope';
 import { readShapeTree } from './shape-tree';
@@ -30,10 +30,6 @@ const SLIDE_PLAN: XmlPlan = {
   containers: ['sld', 'cSld', 'spTree', 'grpSp'],
 };
 
-/** PowerPoint's own range: 1 to 56 inches. */
-const sideOf = (size: XmlElement | undefined, name: string, initial: number) =>
-  clamp(points(size, name) || initial, 72, 4032);
-
 function readBackground(parts: Part[], scope: Scope): Fill | null {
   const owner = parts.find(({ root }) => childAt(root, 'cSld', 'bg'));
   const background = childAt(owner?.root, 'cSld', 'bg');
@@ -43,14 +39,7 @@ function readBackground(parts: Part[], scope: Scope): Fill | null {
     : referencedFill(child(background, 'bgRef'), scope);
 }
 
-function backdrop(fill: Fill | null, frame: Frame): Item[] {
-  if (fill?.kind === 'picture') return [{ kind: 'picture', frame, picture: fill, description: '' }];
-  if (fill?.kind !== 'gradient') return [];
-  const { data } = readGeometry(undefined, frame.width, frame.height)!.paths[0]!;
-  return [{ kind: 'shape', frame, outlines: [{ data, fill, stroke: null }] }];
-}
-
-async function readSlide(slide: Part, frame: Frame, scope: Scope): Promise<DrawnSlide> {
+async function readSlide(slide: Part, frame: Frame, scope: Scope): Promise<Slide> {
   const parts = [slide, scope.layout, scope.master].filter((part) => part !== undefined);
   const lastShown = parts.findIndex(({ root }) => booleanAttribute(root, 'showMasterSp') === false);
   const shown = (lastShown < 0 ? [...parts] : parts.slice(0, lastShown + 1)).reverse();
@@ -59,9 +48,7 @@ async function readSlide(slide: Part, frame: Frame, scope: Scope): Promise<Drawn
     const element = shapeTreeOf(part);
     if (element) items = items.concat(await readShapeTree({ element, part: part.name }, scope));
   }
-  const background = readBackground(parts, scope);
-  const ground = background?.kind === 'solid' ? background.color : themeColor('bg1', scope);
-  return { kind: 'drawn', ground, items: [...backdrop(background, frame), ...items] };
+  return slideOf(items, frame, readBackground(parts, scope), themeColor('bg1', scope));
 }
 
 /** Reads only the list of slides. Each slide is unpacked when it is asked for. */
@@ -73,7 +60,7 @@ export function readPptx(pack: OfficePackage): Deck {
     prefixedAttribute(entry, 'id'),
   );
   const size = child(presentation, 'sldSz');
-  const frame = plainFrame(sideOf(size, 'cx', 720), sideOf(size, 'cy', 540));
+  const frame = slideFrame(points(size, 'cx'), points(size, 'cy'));
   const picture = pictureLoaders((part: string) => pack.picture(part));
 
   const sharedParts = new Map<string, Part>();
@@ -89,8 +76,7 @@ export function readPptx(pack: OfficePackage): Deck {
     width: frame.width,
     height: frame.height,
     slideCount: slideIds.length,
-    hasLayout: true,
-    async slide(index) {
+    async slide(index, detail = 'everything') {
       const name = pack.target(main, slideIds[index]);
       if (!name) throw damagedFile();
       const pacer = new Pacer();
@@ -103,6 +89,8 @@ export function readPptx(pack: OfficePackage): Deck {
       return readSlide(slide, frame, {
         pack,
         pacer,
+        budget: new SlideBudget(),
+        detail,
         presentation,
         picture,
         tableStyles: () => (tableStyles ??= children(shared(main, 'tableStyles')?.root)),

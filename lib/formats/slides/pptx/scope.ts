@@ -2,7 +2,8 @@ import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
 import type { Pacer } from '@/lib/utils/pacer';
 
-import type { PictureLoader } from '../model';
+import type { Detail, PictureLoader } from '../model';
+import type { SlideBudget } from '../slide-budget';
 
 /** A parsed part of the package: a slide, layout, master, theme or diagram. */
 export interface Part {
@@ -20,6 +21,8 @@ export interface Sourced {
 export interface Scope {
   pack: OfficePackage;
   pacer: Pacer;
+  budget: SlideBudget;
+  detail: Detail;
   presentation: XmlElement;
   tableStyles(): XmlElement[];
   picture(part: string): PictureLoader;

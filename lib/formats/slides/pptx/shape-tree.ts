@@ -1,4 +1,4 @@
-import { MAX_GROUP_DEPTH, MAX_SLIDE_ITEMS } from '@/constants/slides-limits';
+import { MAX_GROUP_DEPTH } from '@/constants/slides-limits';
 import { diagramLines, linesIn } from '@/lib/formats/drawingml/text';
 import {
   attribute,
@@ -9,12 +9,12 @@ import {
   descendant,
   nestedTooDeeply,
 } from '@/lib/formats/ooxml/xml';
-import { CannotOpenError } from '@/lib/utils/errors';
 
+import { groupPlacement, plainFrame } from '../frames';
 import type { Frame, Item } from '../model';
 import { fillElementIn, readFill } from './fills';
-import { groupPlacement, plainFrame, readFrame } from './frames';
-import { identityOf, lineageOf, placeholderOf } from './placeholders';
+import { readFrame } from './frames';
+import { identityOf, isTemplate, lineageOf, placeholderOf } from './placeholders';
 import { inherited, type Scope, type Sourced } from './scope';
 import { type Group, readShape } from './shapes';
 import { readTable } from './tables';
@@ -98,8 +98,7 @@ function readGroup(source: Sourced, outer: Group, scope: Scope): Promise<Item[]>
 function readMember(member: Sourced, group: Group, scope: Scope): Item[] | Promise<Item[]> {
   const { element, part } = member;
   if (booleanAttribute(identityOf(element), 'hidden')) return [];
-  const isTemplate = part === scope.layout?.name || part === scope.master?.name;
-  if (isTemplate && placeholderOf(element)) return [];
+  if (isTemplate(part, scope) && placeholderOf(element)) return [];
   switch (element.tagName) {
     case 'sp':
     case 'cxnSp':
@@ -120,8 +119,7 @@ async function readMembers({ element, part }: Sourced, group: Group, scope: Scop
   for (const member of children(element)) {
     const read = readMember({ element: member, part }, group, scope);
     for (const item of Array.isArray(read) ? read : await read) items.push(item);
-    if (items.length > MAX_SLIDE_ITEMS)
-      throw new CannotOpenError(`A slide holds over ${MAX_SLIDE_ITEMS} shapes.`);
+    scope.budget.spend('shapes', 1);
     if (scope.pacer.due) await scope.pacer.yieldIfDue();
   }
   return items;

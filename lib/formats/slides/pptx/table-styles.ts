@@ -8,13 +8,12 @@ import {
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
 
+import { flatColor } from '../fills';
 import type { Color, Edges, Stroke } from '../model';
+import type { Span } from '../table-grid';
 import { colorIn } from './colors';
-import { fillElementIn, flatColor, flatColorOf, readStroke, referencedFill } from './fills';
+import { fillElementIn, flatColorOf, readStroke, referencedFill } from './fills';
 import { inherited, type Scope } from './scope';
-
-/** The rows and columns that a cell covers, both ends included. */
-export type Span = Edges;
 
 export interface CellStyle {
   fill: Color | null;

@@ -6,16 +6,15 @@ import {
   numberAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { clamp } from '@/lib/utils/clamp';
 
 import type { Edges, Frame, TableCell, TableItem } from '../model';
+import { type SpanningCell, tableItem } from '../table-grid';
 import { fillElementIn, flatColorOf, readStroke } from './fills';
 import type { Scope } from './scope';
-import { type CellStyle, cellStyler, type Span } from './table-styles';
+import { type CellStyle, cellStyler } from './table-styles';
 import { anchorOf, readTextBody } from './text';
 import { points } from './units';
-
-const total = (sizes: number[], first: number, last: number) =>
-  sizes.slice(first, last + 1).reduce((sum, size) => sum + size, 0);
 
 function readCell(
   cell: XmlElement,
@@ -56,8 +55,11 @@ function readCell(
 
 export function readTable(table: XmlElement, frame: Frame, scope: Scope): TableItem {
   const rows = children(table, 'tr');
-  const widths = children(child(table, 'tblGrid'), 'gridCol').map((column) =>
-    Math.max(0, points(column, 'w') ?? 0),
+  const grid = children(child(table, 'tblGrid'), 'gridCol');
+  const columnCount = rows.reduce((most, row) => Math.max(most, children(row, 'tc').length), grid.length);
+  const widths = Array.from(
+    { length: columnCount },
+    (_, column) => Math.max(0, points(grid[column], 'w') ?? 0) || frame.width / columnCount,
   );
   const heights = rows.map((row) => Math.max(0, points(row, 'h') ?? 0));
   const properties = child(table, 'tblPr');
@@ -66,43 +68,22 @@ export function readTable(table: XmlElement, frame: Frame, scope: Scope): TableI
     { left: 0, top: 0, right: widths.length - 1, bottom: rows.length - 1 },
     scope,
   );
-  /** By column, the latest cell that began there. */
-  const above: { span: Span; cell: TableCell }[] = [];
 
-  const readRow = (row: XmlElement, top: number) =>
-    children(row, 'tc').flatMap((element, left): TableCell[] => {
-      if (booleanAttribute(element, 'hMerge')) return [];
-      const origin = above[left];
-      const isCovered = origin !== undefined && origin.span.bottom >= top;
-      if (!isCovered) {
-        const reach = (name: string) => Math.max(1, numberAttribute(element, name) ?? 1) - 1;
-        const span = {
-          left,
-          top,
-          right: left + reach('gridSpan'),
-          bottom: Math.min(rows.length - 1, top + reach('rowSpan')),
-        };
-        const spannedHeight = span.bottom > top ? total(heights, top, span.bottom) : null;
-        const width = total(widths, left, span.right) || frame.width / children(row, 'tc').length;
-        above[left] = { span, cell: { ...readCell(element, styleOf(span), scope), width, spannedHeight } };
-      }
-      // A cell that spans rows is drawn as a slice in each, with no border between them.
-      const { span, cell } = above[left]!;
-      const borders = {
-        ...cell.borders,
-        top: isCovered ? null : cell.borders.top,
-        bottom: span.bottom > top ? null : cell.borders.bottom,
+  const cells = rows.flatMap((row, top) =>
+    children(row, 'tc').flatMap((element, left): SpanningCell[] => {
+      if (booleanAttribute(element, 'hMerge') || booleanAttribute(element, 'vMerge')) return [];
+      const last = (first: number, name: string, count: number) =>
+        clamp(first + Math.round(numberAttribute(element, name) ?? 1), first + 1, count) - 1;
+      const span = {
+        left,
+        top,
+        right: last(left, 'gridSpan', widths.length),
+        bottom: last(top, 'rowSpan', rows.length),
       };
-      return [{ ...cell, borders, text: isCovered ? null : cell.text }];
-    });
-
-  const isRightToLeft = booleanAttribute(properties, 'rtl');
-  return {
-    kind: 'table',
-    frame,
-    rows: rows.map((row, top) => ({
-      minHeight: heights[top]!,
-      cells: isRightToLeft ? readRow(row, top).reverse() : readRow(row, top),
-    })),
-  };
+      return [{ ...readCell(element, styleOf(span), scope), span }];
+    }),
+  );
+  const item = tableItem(frame, widths, heights, cells, scope.budget);
+  if (booleanAttribute(properties, 'rtl')) for (const row of item.rows) row.cells.reverse();
+  return item;
 }

@@ -8,11 +8,11 @@ import {
   textOf,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
-import { unicodeText } from '@/lib/formats/typography/symbols';
 import { clamp } from '@/lib/utils/clamp';
 
 import { ListCounter } from '../list-counter';
 import type { Color, Paragraph, Run, TextBody } from '../model';
+import { DEFAULT_TAB_INTERVAL, markerRun, shownText, singleLineHeight } from '../text-layout';
 import { colorIn, themeColor } from './colors';
 import { fillElementIn, flatColorOf } from './fills';
 import { BULLET_ELEMENTS, markerText } from './markers';
@@ -32,7 +32,6 @@ export interface TextDefaults {
   bold?: boolean;
 }
 
-const SINGLE_SPACING = 1.2;
 const ALIGNMENTS = new Map(
   Object.entries({ ctr: 'center', r: 'right', just: 'justify', dist: 'justify' } as const),
 );
@@ -82,8 +81,9 @@ class BodyReader {
     const runs = children(element).flatMap((node) => this.runsOf(node, runDefaults));
     const hasText = runs.some(({ text }) => text.trim() !== '');
     if (runs.length === 0) runs.push(this.run('', [child(element, 'endParaRPr'), ...runDefaults]));
+    this.scope.budget.spend('runs', runs.length);
 
-    const line = SINGLE_SPACING * runs.reduce((largest, { size }) => Math.max(largest, size), 0);
+    const line = singleLineHeight(runs);
     const spacing = (name: string, reduction = 0) => {
       const setting = inheritedChild(sources, name);
       const lines = fraction(child(setting, 'spcPct'), 'val');
@@ -103,6 +103,8 @@ class BodyReader {
       lineHeight: Math.max(1, spacing('lnSpc', reduction) ?? line * (1 - reduction)),
       spaceBefore: spacing('spcBef', reduction) ?? 0,
       spaceAfter: spacing('spcAft', reduction) ?? 0,
+      tabStops: children(inheritedChild(sources, 'tabLst')).map((tab) => points(tab, 'pos') ?? 0),
+      tabInterval: inherited(sources, (source) => points(source, 'defTabSz')) || DEFAULT_TAB_INTERVAL,
     };
   }
 
@@ -132,10 +134,7 @@ class BodyReader {
     const baseline = parseFloat(value('baseline') ?? '0');
     const size = inherited(sources, (source) => typePoints(source, 'sz')) ?? 18;
     return {
-      text: unicodeText(
-        text.replace(/[\uf020-\uf0ff]+/g, (signs) => unicodeText(signs, symbolFont ?? font)),
-        font,
-      ),
+      text: shownText(text, font, symbolFont),
       size: clamp(size * (fraction(this.fit, 'fontScale') ?? 1), 1, 4000),
       color: isLink
         ? themeColor('hlink', scope)
@@ -157,17 +156,8 @@ class BodyReader {
     const text = markerText(setting(...BULLET_ELEMENTS), font, level, this.counter);
     if (!text) return null;
     const size = setting('buSzPct', 'buSzPts', 'buSzTx');
-    return {
-      ...first,
-      text,
-      size: first.size * (size?.tagName === 'buSzPct' ? clamp(fraction(size, 'val') ?? 1, 0.25, 1.2) : 1),
-      color: colorIn(setting('buClr', 'buClrTx'), this.scope) ?? first.color,
-      highlight: null,
-      underline: false,
-      strike: false,
-      capitals: false,
-      shift: null,
-    };
+    const scale = size?.tagName === 'buSzPct' ? fraction(size, 'val') : undefined;
+    return markerRun(first, text, scale, colorIn(setting('buClr', 'buClrTx'), this.scope));
   }
 }
 

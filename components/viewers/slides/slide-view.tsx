@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
-import type { Deck, DrawnSlide, Item, ShapeItem } from '@/lib/formats/slides/model';
+import type { Deck, Slide, Item, ShapeItem } from '@/lib/formats/slides/model';
 
 import { Drawing } from './drawing';
 import { SlidePicture, SlidePlaceholder } from './figures';
@@ -35,7 +35,7 @@ function LayerView({ layer, deck, scale }: { layer: Layer; deck: Deck; scale: nu
 }
 
 /** Drawn afresh for its `width`, so it is sharp at any size. */
-export function DrawnSlideView({ slide, deck, width }: { slide: DrawnSlide; deck: Deck; width: number }) {
+export function SlideView({ slide, deck, width }: { slide: Slide; deck: Deck; width: number }) {
   const scale = width / deck.width;
   return (
     <View style={[styles.slide, { width, height: deck.height * scale, backgroundColor: slide.ground }]}>

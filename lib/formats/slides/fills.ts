@@ -1,0 +1,13 @@
+import type { Color, Fill } from './model';
+import { mix } from './pptx/colors';
+
+export const solid = (color: Color | undefined): Fill | null => (color ? { kind: 'solid', color } : null);
+
+/** A pattern is drawn as the colour that it has from afar. Most are a quarter ink. */
+export const patternFill = (ink: Color, paper: Color) => solid(mix(mix(ink, paper), paper));
+
+/** One colour for a fill, where only one can be drawn: text, lines and table cells. */
+export function flatColor(fill: Fill | null): Color | null {
+  if (fill?.kind === 'gradient') return mix(fill.stops[0]!.color, fill.stops[fill.stops.length >> 1]!.color);
+  return fill?.kind === 'solid' ? fill.color : null;
+}

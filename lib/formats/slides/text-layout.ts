@@ -1,0 +1,58 @@
+import { unicodeText } from '@/lib/formats/typography/symbols';
+import { clamp } from '@/lib/utils/clamp';
+
+import { withSidesSwapped } from './frames';
+import type { Color, Edges, Frame, Run, TextBody, TextItem } from './model';
+
+export const SINGLE_SPACING = 1.2;
+export const DEFAULT_TAB_INTERVAL = 72;
+
+export const singleLineHeight = (runs: Run[]) =>
+  SINGLE_SPACING * runs.reduce((largest, { size }) => Math.max(largest, size), 0);
+
+/** Signs in the private use area are those of the run's symbol font. */
+export const shownText = (text: string, font: string, symbolFont = font) =>
+  unicodeText(
+    text.replace(/[\uf020-\uf0ff]+/g, (signs) => unicodeText(signs, symbolFont)),
+    font,
+  );
+
+/** A bullet or number takes after the first run of its paragraph. */
+export const markerRun = (first: Run, text: string, scale = 1, color: Color = first.color): Run => ({
+  ...first,
+  text,
+  size: first.size * clamp(scale, 0.25, 1.2),
+  color,
+  highlight: null,
+  underline: false,
+  strike: false,
+  capitals: false,
+  shift: null,
+});
+
+/** Text turns with its shape and by `turn` inside it, but is never mirrored. The shape adds `margins`. */
+export function placeText(
+  body: TextBody,
+  role: TextItem['role'],
+  frame: Frame,
+  margins: Partial<Edges>,
+  turn: number,
+): TextItem {
+  const quarters = Math.round(turn / 90) & 3;
+  const { left = 0, top = 0, right = 0, bottom = 0 } = margins;
+  const [before, after] = frame.flipH === frame.flipV ? [left, right] : [right, left];
+  const { insets } = body;
+  const sides = [insets.left + before, insets.top + top, insets.right + after, insets.bottom + bottom];
+  const side = (index: number) => sides[(index + quarters) % 4]!;
+  return {
+    kind: 'text',
+    role,
+    frame: {
+      ...(quarters % 2 ? withSidesSwapped(frame) : frame),
+      rotation: frame.rotation + turn + (frame.flipV ? 180 : 0),
+      flipH: false,
+      flipV: false,
+    },
+    body: { ...body, insets: { left: side(0), top: side(1), right: side(2), bottom: side(3) } },
+  };
+}
