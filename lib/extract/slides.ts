@@ -1,4 +1,4 @@
-import { slideText } from '@/lib/formats/slides/plain-text';
+import { slideText, wordsOf } from '@/lib/formats/slides/plain-text';
 import { readSlides } from '@/lib/formats/slides/read-slides';
 
 import { type Extractor, inBatches } from './extraction';
@@ -10,7 +10,8 @@ export const extract: Extractor = async function* (source, format, work) {
   work.onProperties?.({ title: statedProperties(file).title, pageCount: deck.slideCount });
   for (let slide = 1; slide <= deck.slideCount; slide++) {
     await work.pacer.yieldIfDue();
-    const text = slideText(await deck.slide(slide - 1, 'words'));
+    const words = await (work.forPrinting ? deck.slide(slide - 1, 'words') : wordsOf(deck, slide - 1));
+    const text = slideText(words, work.forPrinting ?? false);
     work.onProgress?.(slide / deck.slideCount);
     yield* inBatches([{ text, place: { kind: 'slide', slide } }], work);
   }

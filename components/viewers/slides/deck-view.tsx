@@ -1,30 +1,45 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { BottomBar } from '@/components/ui/notice-area';
 import { Label } from '@/components/ui/text';
 import { SLIDE_ZOOM_STEPS } from '@/constants/slides-limits';
 import { border, palette, space } from '@/constants/theme';
 import type { Deck } from '@/lib/formats/slides/model';
+import { clamp } from '@/lib/utils/clamp';
 
+import { useFind } from '../find/use-find';
 import { PinchArea } from '../pinch-area';
+import { useReadingPosition } from '../reading-position';
 import { ZoomButtons } from '../zoom-buttons';
+import { deckPassages } from './slide-find';
 import { SlidePager } from './slide-pager';
 import { ThumbnailStrip } from './thumbnail-strip';
 
 const SIDE_PANEL_WIDTH = 200;
+const SLIDE_MIDDLE = { x: 0.5, y: 0.5 };
 
 export function DeckView({ deck }: { deck: Deck }) {
-  const [current, setCurrent] = useState(0);
+  const { start, report } = useReadingPosition('slide');
+  const [current, setCurrent] = useState(clamp((start?.slide ?? 1) - 1, 0, deck.slideCount - 1));
+  const middleRef = useRef({ ...SLIDE_MIDDLE });
   const [zoom, setZoom] = useState(1);
   const [page, setPage] = useState<LayoutRectangle | null>(null);
   const screen = useWindowDimensions();
   const isWide = screen.width > screen.height;
+  const Panel = isWide ? View : BottomBar;
 
+  const zoomTo = (next: number) => {
+    setZoom(next);
+    if (next === 1) middleRef.current = { ...SLIDE_MIDDLE };
+  };
   const show = (index: number) => {
     setCurrent(index);
-    setZoom(1);
+    report({ kind: 'slide', slide: index + 1 });
+    zoomTo(1);
   };
+  useFind(deck, deckPassages, ({ place }) => show(place.slide - 1));
 
   return (
     <View style={[styles.filling, isWide && styles.beside]}>
@@ -37,7 +52,7 @@ export function DeckView({ deck }: { deck: Deck }) {
           origin="center"
           steps={SLIDE_ZOOM_STEPS}
           zoom={zoom}
-          onZoom={setZoom}
+          onZoom={zoomTo}
         >
           {page && page.width > 0 && (
             <SlidePager
@@ -48,11 +63,12 @@ export function DeckView({ deck }: { deck: Deck }) {
               width={page.width}
               height={page.height}
               zoom={zoom}
+              middleRef={middleRef}
             />
           )}
         </PinchArea>
       </View>
-      <View style={isWide ? styles.sidePanel : styles.bottomPanel}>
+      <Panel style={isWide ? styles.sidePanel : styles.bottomPanel}>
         <View style={styles.controls}>
           <View style={styles.group}>
             <IconButton
@@ -74,17 +90,16 @@ export function DeckView({ deck }: { deck: Deck }) {
             />
           </View>
           <View style={styles.group}>
-            <ZoomButtons steps={SLIDE_ZOOM_STEPS} zoom={zoom} onZoom={setZoom} />
+            <ZoomButtons steps={SLIDE_ZOOM_STEPS} zoom={zoom} onZoom={zoomTo} />
           </View>
         </View>
         <ThumbnailStrip
-          key={String(isWide)}
           deck={deck}
           current={current}
           onChoose={show}
           horizontal={!isWide}
         />
-      </View>
+      </Panel>
     </View>
   );
 }

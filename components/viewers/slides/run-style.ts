@@ -15,13 +15,15 @@ const WIDTHS: [RegExp, number][] = [
   [/cambria|georgia|palatino|antiqua|constantia/i, 0.92],
 ];
 
+export const drawnSize = (run: Run, shrink: number) =>
+  run.size * shrink * (WIDTHS.find(([names]) => names.test(run.font))?.[1] ?? 1);
+
 export function drawnRun(run: Run, shrink: number): { text: string; style: TextStyle } {
-  const width = WIDTHS.find(([names]) => names.test(run.font))?.[1] ?? 1;
-  // Text views have no tab stops, so a tab is one wide space.
+  // Outside a row of columns, a tab is one wide space.
   const { text, style } = runAppearance(run.text.replace(/\t/g, '\u2003'), {
     ...run,
     family: familyOf(run.font),
-    size: run.size * shrink * width,
+    size: drawnSize(run, shrink),
     script: run.shift,
   });
   return {

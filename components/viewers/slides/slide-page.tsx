@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -11,8 +11,12 @@ import { EmptyState } from '@/components/ui/empty-state';
 import type { Deck } from '@/lib/formats/slides/model';
 import { CannotOpenError, messageOf } from '@/lib/utils/errors';
 
+import { SlideMatches } from './slide-find';
 import { SlideView } from './slide-view';
 import { useInTurn } from './use-in-turn';
+
+/** The point of a zoomed slide that is in the middle of the view, in fractions. It outlasts a rotation. */
+export type MiddleRef = RefObject<{ x: number; y: number }>;
 
 interface SlidePageProps {
   deck: Deck;
@@ -20,10 +24,11 @@ interface SlidePageProps {
   width: number;
   height: number;
   zoom: number;
+  middleRef: MiddleRef;
 }
 
 /** One slide, fitted to the page and then zoomed. */
-export function SlidePage({ deck, index, width, height, zoom }: SlidePageProps) {
+export function SlidePage({ deck, index, width, height, zoom, middleRef }: SlidePageProps) {
   const outcome = useInTurn(deck.slide, index);
 
   if (!outcome) return null;
@@ -34,40 +39,47 @@ export function SlidePage({ deck, index, width, height, zoom }: SlidePageProps) 
   }
   const slideWidth = Math.min(width, (height * deck.width) / deck.height) * zoom;
   const drawn = <SlideView slide={slide} deck={deck} width={slideWidth} />;
-  if (zoom === 1) return <View style={[styles.filling, styles.centred]}>{drawn}</View>;
   return (
-    <Panned width={width} height={height}>
-      {drawn}
-    </Panned>
+    <SlideMatches deck={deck} slide={slide} index={index}>
+      {zoom === 1 ? (
+        <View style={[styles.filling, styles.centred]}>{drawn}</View>
+      ) : (
+        <Panned width={width} height={height} middleRef={middleRef}>
+          {drawn}
+        </Panned>
+      )}
+    </SlideMatches>
   );
 }
 
 /** Keeps what is in the middle of the view there when the content changes size. */
-function useKeptMiddle(axis: 'x' | 'y', room: number) {
+function useKeptMiddle(axis: 'x' | 'y', room: number, middleRef: MiddleRef) {
   const ref = useRef<ScrollView>(null);
-  const place = useRef({ length: 0, middle: 0.5 });
+  const knownLength = useRef(0);
   return {
     ref,
     scrollEventThrottle: 16,
     onScroll({ nativeEvent: { contentOffset, contentSize } }: NativeSyntheticEvent<NativeScrollEvent>) {
       const length = axis === 'x' ? contentSize.width : contentSize.height;
       // Content that shrinks moves the view before its new size is reported.
-      if (Math.abs(length - place.current.length) < 1)
-        place.current.middle = (contentOffset[axis] + room / 2) / length;
+      if (Math.abs(length - knownLength.current) < 1)
+        middleRef.current[axis] = (contentOffset[axis] + room / 2) / length;
     },
     onContentSizeChange(width: number, height: number) {
-      const length = (place.current.length = axis === 'x' ? width : height);
+      const length = (knownLength.current = axis === 'x' ? width : height);
       ref.current?.scrollTo({
-        [axis]: Math.max(0, place.current.middle * length - room / 2),
+        [axis]: Math.max(0, middleRef.current[axis] * length - room / 2),
         animated: false,
       });
     },
   };
 }
 
-function Panned({ width, height, children }: { width: number; height: number; children: ReactNode }) {
-  const across = useKeptMiddle('x', width);
-  const down = useKeptMiddle('y', height);
+type PannedProps = Pick<SlidePageProps, 'width' | 'height' | 'middleRef'> & { children: ReactNode };
+
+function Panned({ width, height, middleRef, children }: PannedProps) {
+  const across = useKeptMiddle('x', width, middleRef);
+  const down = useKeptMiddle('y', height, middleRef);
   return (
     <ScrollView {...down} contentContainerStyle={styles.filling}>
       <ScrollView

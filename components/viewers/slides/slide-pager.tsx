@@ -4,7 +4,7 @@ import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, View } fro
 import type { Deck } from '@/lib/formats/slides/model';
 import { clamp } from '@/lib/utils/clamp';
 
-import { SlidePage } from './slide-page';
+import { type MiddleRef, SlidePage } from './slide-page';
 
 interface SlidePagerProps {
   deck: Deck;
@@ -13,10 +13,11 @@ interface SlidePagerProps {
   width: number;
   height: number;
   zoom: number;
+  middleRef: MiddleRef;
 }
 
 /** One slide at a time. Give it a new `key` when its width changes. */
-export function SlidePager({ deck, current, onTurn, width, height, zoom }: SlidePagerProps) {
+export function SlidePager({ deck, current, onTurn, width, height, zoom, middleRef }: SlidePagerProps) {
   const list = useRef<FlatList>(null);
   const inView = useRef(current);
   const [first] = useState(current);
@@ -59,6 +60,7 @@ export function SlidePager({ deck, current, onTurn, width, height, zoom }: Slide
             width={width}
             height={height}
             zoom={index === current ? zoom : 1}
+            middleRef={middleRef}
           />
         </View>
       )}

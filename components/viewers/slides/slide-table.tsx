@@ -46,7 +46,7 @@ function Cell({ cell: { text, width, fill, borders, spannedHeight } }: { cell: T
             },
           ]}
         >
-          <Paragraphs paragraphs={text.paragraphs} />
+          <Paragraphs paragraphs={text.paragraphs} room={width - text.insets.left - text.insets.right} />
         </View>
       )}
     </View>

@@ -51,6 +51,7 @@ export function TextBox({ item: { frame, body }, scale }: { item: TextItem; scal
             <View key={column} style={styles.column}>
               <Paragraphs
                 paragraphs={paragraphs.slice(column * perColumn, (column + 1) * perColumn)}
+                room={sideRoom + (frame.width - insets.left - insets.right) / columnCount}
                 shrink={shrink}
               />
             </View>

@@ -1,6 +1,7 @@
-import { useEffect, useRef } from 'react';
-import { FlatList, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
+import { Pressable } from '@/components/ui/pressable';
 import { Label } from '@/components/ui/text';
 import { border, palette, space } from '@/constants/theme';
 import type { Deck } from '@/lib/formats/slides/model';
@@ -28,6 +29,7 @@ interface ThumbnailStripProps {
 export function ThumbnailStrip({ deck, current, onChoose, horizontal }: ThumbnailStripProps) {
   const list = useRef<FlatList>(null);
   const length = (horizontal ? PICTURE_WIDTH : PICTURE_HEIGHT) + SURROUND;
+  const [first] = useState(Math.max(0, current - 1));
 
   useEffect(() => {
     // The slide before stays in sight.
@@ -40,6 +42,7 @@ export function ThumbnailStrip({ deck, current, onChoose, horizontal }: Thumbnai
       horizontal={horizontal}
       style={horizontal && styles.row}
       data={Array.from({ length: deck.slideCount })}
+      initialScrollIndex={first}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
       windowSize={2}

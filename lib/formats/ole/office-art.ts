@@ -19,6 +19,8 @@ export const ART = {
   childAnchor: 0xf00f,
   clientAnchor: 0xf010,
   clientData: 0xf011,
+  enhancedMetafile: 0xf01a,
+  windowsMetafile: 0xf01b,
   deviceBitmap: 0xf01f,
   tertiaryProperties: 0xf122,
 } as const;
@@ -40,6 +42,7 @@ const PROPERTY_BYTES = 6;
 const IS_COMPLEX = 0x8000;
 const ENTRY_BYTES = 36;
 const BITMAP_HEADER_BYTES = 40;
+const METAFILE_HEADER_BYTES = 34;
 
 export type ShapeProperties = Map<number, { value: number; data?: Uint8Array }>;
 
@@ -112,8 +115,12 @@ export function storedPicture(entry: OfficeRecord | undefined, stream?: Uint8Arr
   const stored =
     recordAt(entry.body, ENTRY_BYTES + entry.body[33]!) ?? (stream && recordAt(stream, uint32At(entry, 28)));
   if (!stored) return null;
-  // One or two ids and a tag come first.
-  const content = stored.body.subarray(stored.instance & 1 ? 33 : 17);
+  // One or two ids come first, then a metafile's header or a bitmap's tag.
+  const afterIds = stored.body.subarray(stored.instance & 1 ? 32 : 16);
+  if (stored.type === ART.enhancedMetafile || stored.type === ART.windowsMetafile) {
+    return { mimeType: 'image/x-metafile', bytes: afterIds.subarray(METAFILE_HEADER_BYTES) };
+  }
+  const content = afterIds.subarray(1);
   const isBitmap = stored.type === ART.deviceBitmap && content.length >= BITMAP_HEADER_BYTES;
   return pictureFrom(isBitmap ? bitmapFile(content) : content);
 }

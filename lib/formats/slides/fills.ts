@@ -1,5 +1,6 @@
+import { mix } from '@/lib/formats/drawingml/colors';
+
 import type { Color, Fill } from './model';
-import { mix } from './pptx/colors';
 
 export const solid = (color: Color | undefined): Fill | null => (color ? { kind: 'solid', color } : null);
 

@@ -1,3 +1,4 @@
+import type { Chart } from '@/lib/formats/charts/model';
 import type { Crop } from '@/lib/formats/pictures/crop';
 import type { Script } from '@/lib/formats/typography/superscript';
 
@@ -137,6 +138,12 @@ export interface TableItem {
   rows: { minHeight: number; cells: TableCell[] }[];
 }
 
+export interface ChartItem {
+  kind: 'chart';
+  frame: Frame;
+  chart: Chart;
+}
+
 /** Stands for what can't be drawn. */
 export interface PlaceholderItem {
   kind: 'placeholder';
@@ -144,13 +151,15 @@ export interface PlaceholderItem {
   label: string;
 }
 
-export type Item = ShapeItem | PictureItem | TextItem | TableItem | PlaceholderItem;
+export type Item = ShapeItem | PictureItem | TextItem | TableItem | ChartItem | PlaceholderItem;
 
 export interface Slide {
   /** A gradient or picture behind the slide is its first item. */
   ground: Color;
   /** Back to front. */
   items: Item[];
+  /** The paragraphs of the speaker's notes. They are searched, and not drawn. */
+  notes: string[];
 }
 
 /** With `words`, what holds no text is left out, which is much quicker. */

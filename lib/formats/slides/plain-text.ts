@@ -1,3 +1,6 @@
+import { chartLines } from '@/lib/formats/charts/chart-text';
+import { isKind } from '@/lib/utils/errors';
+
 import type { Deck, Item, Paragraph, Slide, TextBody } from './model';
 import { readingOrder } from './reading-order';
 
@@ -11,25 +14,37 @@ const cellText = (body: TextBody | null) =>
     .join(' ')
     .replace(/[\n\t]/g, ' ');
 
-function linesOf(item: Item): string[] {
+function linesOf(item: Item, withLabels: boolean): string[] {
   switch (item.kind) {
     case 'text':
       return bodyLines(item.body);
     case 'table':
       return item.rows.map(({ cells }) => cells.map(({ text }) => cellText(text)).join('\t'));
+    case 'chart':
+      return chartLines(item.chart);
     case 'placeholder':
-      return [`[${item.label}]`];
+      return withLabels ? [`[${item.label}]`] : [];
     default:
       return [];
   }
 }
 
-/** One line for each paragraph or table row, with tabs between cells. */
-export const slideText = (slide: Slide) =>
+/** One line for each paragraph or table row, with tabs between cells. Labels stand for what is not drawn. */
+export const slideText = (slide: Slide, withLabels = true) =>
   readingOrder(slide)
-    .flatMap(linesOf)
+    .flatMap((item) => linesOf(item, withLabels))
+    .concat(slide.notes)
     .filter((line) => line.trim() !== '')
     .join('\n');
+
+const BLANK_SLIDE: Slide = { ground: '#ffffff', items: [], notes: [] };
+
+/** For searching: a damaged slide has no words, so that the others are still found. */
+export const wordsOf = (deck: Deck, index: number): Promise<Slide> =>
+  deck.slide(index, 'words').catch((error: unknown) => {
+    if (isKind(error, 'cannot-open')) return BLANK_SLIDE;
+    throw error;
+  });
 
 /** The text of every slide, with an empty line between slides. */
 export async function deckText(deck: Deck): Promise<string> {

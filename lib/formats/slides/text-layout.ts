@@ -4,7 +4,7 @@ import { clamp } from '@/lib/utils/clamp';
 import { withSidesSwapped } from './frames';
 import type { Color, Edges, Frame, Run, TextBody, TextItem } from './model';
 
-export const SINGLE_SPACING = 1.2;
+const SINGLE_SPACING = 1.2;
 export const DEFAULT_TAB_INTERVAL = 72;
 
 export const singleLineHeight = (runs: Run[]) =>
@@ -29,6 +29,32 @@ export const markerRun = (first: Run, text: string, scale = 1, color: Color = fi
   capitals: false,
   shift: null,
 });
+
+/** Lines in one type, centred in their box. */
+export function labelBody(lines: string[], type: Pick<Run, 'font' | 'color' | 'size'> & Partial<Run>): TextBody {
+  const plain = { highlight: null, bold: false, italic: false, underline: false, strike: false, capitals: false };
+  const size = clamp(type.size, 1, 4000);
+  return {
+    paragraphs: lines.map((text) => ({
+      runs: [{ ...plain, shift: null, ...type, size, text }],
+      marker: null,
+      align: 'center',
+      isRightToLeft: false,
+      indent: 0,
+      firstIndent: 0,
+      lineHeight: size * SINGLE_SPACING,
+      spaceBefore: 0,
+      spaceAfter: 0,
+      tabStops: [],
+      tabInterval: DEFAULT_TAB_INTERVAL,
+    })),
+    insets: { left: 0, top: 0, right: 0, bottom: 0 },
+    anchor: 'middle',
+    wraps: true,
+    shrinksToFit: false,
+    columnCount: 1,
+  };
+}
 
 /** Text turns with its shape and by `turn` inside it, but is never mirrored. The shape adds `margins`. */
 export function placeText(

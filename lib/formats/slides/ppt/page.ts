@@ -15,6 +15,7 @@ const OWN_SCHEME = 1;
 export class Page {
   readonly master: Page | undefined;
   readonly isTitleSlide: boolean;
+  readonly notesId: number;
   /** Its outermost group. */
   readonly shapes: OfficeRecord | undefined;
   readonly background: OfficeRecord | undefined;
@@ -31,6 +32,7 @@ export class Page {
     const drawing = recordsIn(recordIn(ofType(this.records, TYPE.drawing), ART.drawing));
     this.master = atom && record.type === TYPE.slide ? masterWithId(uint32At(atom, 12)) : undefined;
     this.isTitleSlide = atom !== undefined && uint32At(atom, 0) === TITLE_LAYOUT;
+    this.notesId = atom ? uint32At(atom, 16) : 0;
     this.flags = atom?.body[20] ?? 0;
     this.shapes = ofType(drawing, ART.group);
     this.background = ofType(drawing, ART.shape);

@@ -12,16 +12,18 @@ import { readScheme, SCHEME } from './colors';
 import { readDrawing } from './drawing';
 import { readFill } from './fills';
 import { readFooters } from './footers';
+import { readNotes } from './notes';
 import { FOLLOWS, Page } from './page';
 import { expectRecord, TYPE, UNITS_PER_POINT } from './records';
 import type { Scope } from './scope';
 import { Shape } from './shape';
-import { attachNumbering, type ListEntry, listSlides } from './slide-list';
+import { attachNumbering, listSlides } from './slide-list';
 import { openStreams } from './streams';
 import { readMasterStyle } from './text-styles';
 
 const SLIDES_LIST = 0;
 const MASTERS_LIST = 1;
+const NOTES_LIST = 2;
 const SLIDE_FOOTERS = 3;
 /** Offsets in the DocumentAtom. */
 const FIRST_SLIDE_NUMBER = 32;
@@ -36,14 +38,13 @@ function readFonts(environment: OfficeRecord | undefined): string[] {
 }
 
 /** Gives each master by its id, read once. */
-function masterReader(masters: ListEntry[], recordOf: (id: number) => OfficeRecord | undefined) {
+function masterReader(recordWithId: (id: number) => OfficeRecord | undefined) {
   const pages = new Map<number, Page | undefined>();
   return function masterWithId(id: number): Page | undefined {
     if (!pages.has(id)) {
       // Set first, so that a master which names itself has none.
       pages.set(id, undefined);
-      const entry = masters.find(({ slideId }) => slideId === id);
-      const record = entry && recordOf(entry.id);
+      const record = recordWithId(id);
       pages.set(id, record && new Page(record, masterWithId));
     }
     return pages.get(id);
@@ -79,9 +80,13 @@ export function readPpt(bytes: Uint8Array): Deck {
   const picture = pictureLoaders((number: number) =>
     storedPicture(store[number - 1], (pictures ??= file.stream('Pictures'))),
   );
-  const masterWithId = masterReader(listSlides(ofType(records, TYPE.slideListWithText, MASTERS_LIST)), (id) =>
-    recordAt(stream, offsets.get(id) ?? stream.length),
-  );
+  function pagesIn(list: number) {
+    const entries = listSlides(ofType(records, TYPE.slideListWithText, list));
+    const places = new Map(entries.map(({ slideId, id }) => [slideId, offsets.get(id)]));
+    return (slideId: number) => recordAt(stream, places.get(slideId) ?? stream.length);
+  }
+  const masterWithId = masterReader(pagesIn(MASTERS_LIST));
+  const notesWithId = pagesIn(NOTES_LIST);
 
   return {
     width: frame.width,
@@ -112,7 +117,8 @@ export function readPpt(bytes: Uint8Array): Deck {
         masterShape: (shapeId) => slide.master?.shape(shapeId),
         textStyles: (type) => slide.textStyles(type, plainStyles),
       });
-      return slideOf(items, frame, background, scheme[SCHEME.background]!);
+      const drawn = slideOf(items, frame, background, scheme[SCHEME.background]!);
+      return { ...drawn, notes: readNotes(notesWithId(slide.notesId)) };
     },
   };
 }

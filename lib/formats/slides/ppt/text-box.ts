@@ -1,18 +1,19 @@
 import { EMUS_PER_POINT } from '@/lib/formats/drawingml/text';
+import { textWidth } from '@/lib/formats/drawingml/text-width';
 import { ART, PROPERTY } from '@/lib/formats/ole/office-art';
 import { endedText, type OfficeRecord, ofType, recordsIn, uint32At } from '@/lib/formats/ole/records';
 
 import { flatColor } from '../fills';
 import type { Edges, Frame, TextBody, TextItem } from '../model';
 import { paragraphText } from '../plain-text';
-import { placeText, SINGLE_SPACING } from '../text-layout';
+import { labelBody, placeText } from '../text-layout';
 import { SCHEME } from './colors';
 import { readFill, readStroke } from './fills';
 import { isFooter } from './footers';
 import { laterRecord, TYPE } from './records';
 import type { Scope } from './scope';
 import type { Shape } from './shape';
-import { paragraphOf, readParagraphs, runOf, textTypeOf } from './text';
+import { readParagraphs, textTypeOf } from './text';
 import { TEXT_TYPE } from './text-styles';
 
 const TEXT = { left: 0x81, top: 0x82, right: 0x83, bottom: 0x84, wrap: 0x85, anchor: 0x87, flow: 0x88 };
@@ -23,8 +24,6 @@ const ANCHORS = ['top', 'middle', 'bottom', 'top', 'middle', 'bottom', 'top', 'b
 const CENTRED_ANCHORS = [3, 4, 5, 8, 9];
 const FLOW_TURNS = [0, 90, 270, 90, 0, 90];
 const TITLE_TYPES: number[] = [TEXT_TYPE.title, TEXT_TYPE.centredTitle];
-/** In type sizes, for lettering that is bold more often than not. */
-const LETTER_WIDTH = 0.58;
 
 /** The records of a shape's text, wherever they are stored. */
 function textRecords(shape: Shape, { outline }: Scope): OfficeRecord[] {
@@ -74,26 +73,15 @@ export function readShapeText(shape: Shape, scope: Scope) {
 /** WordArt is drawn straight, in one colour, as large as its box allows. */
 export function readWordArt(shape: Shape, frame: Frame, scope: Scope): TextItem[] {
   const lines = endedText(shape.data(PROPERTY.wordArt)).trim().split(/\r\n?|\n/);
-  const longest = lines.reduce((most, { length }) => Math.max(most, length), 0);
-  if (longest === 0) return [];
+  const widest = lines.reduce((most, line) => Math.max(most, textWidth(line, 1)), 0);
+  if (widest === 0) return [];
   scope.budget.spend('runs', lines.length);
-  const style = {
-    size: Math.min(frame.height / lines.length, frame.width / (longest * LETTER_WIDTH)),
-    bold: Number(shape.flag(WORD_ART.flags, WORD_ART.isBold) ?? false),
-    italic: Number(shape.flag(WORD_ART.flags, WORD_ART.isItalic) ?? false),
-  };
-  const look = {
+  const body = labelBody(lines, {
+    size: Math.min(frame.height / lines.length, frame.width / widest),
     font: endedText(shape.data(WORD_ART.font)),
     color: flatColor(readFill(shape, scope)) ?? readStroke(shape, scope)?.color ?? scope.scheme[SCHEME.text]!,
-  };
-  const spacing = { alignment: 1, lineSpacing: 110 / SINGLE_SPACING };
-  const body: TextBody = {
-    paragraphs: lines.map((line) => paragraphOf([{ ...runOf(line, style, scope), ...look }], null, spacing)),
-    insets: { left: 0, top: 0, right: 0, bottom: 0 },
-    anchor: 'middle',
-    wraps: false,
-    shrinksToFit: false,
-    columnCount: 1,
-  };
-  return [placeText(body, roleOf(shape, scope), frame, {}, 0)];
+    bold: shape.flag(WORD_ART.flags, WORD_ART.isBold) ?? false,
+    italic: shape.flag(WORD_ART.flags, WORD_ART.isItalic) ?? false,
+  });
+  return [placeText({ ...body, wraps: false }, roleOf(shape, scope), frame, {}, 0)];
 }

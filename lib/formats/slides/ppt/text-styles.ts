@@ -37,7 +37,7 @@ export interface LevelStyle {
   character: CharacterStyle;
 }
 
-export const TEXT_TYPE = { title: 0, body: 1, other: 4, centredBody: 5, centredTitle: 6 } as const;
+export const TEXT_TYPE = { title: 0, body: 1, notes: 2, other: 4, centredBody: 5, centredTitle: 6 } as const;
 export const LEVEL_COUNT = 5;
 
 export interface Numbering {

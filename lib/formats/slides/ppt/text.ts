@@ -28,7 +28,7 @@ export function textTypeOf(records: OfficeRecord[]): number {
   return header ? uint32At(header, 0) : TEXT_TYPE.other;
 }
 
-function storedText(records: OfficeRecord[]): string {
+export function storedText(records: OfficeRecord[]): string {
   const narrow = ofType(records, TYPE.textBytesAtom)?.body;
   if (narrow) return isomorphicDecode(narrow);
   const wide = ofType(records, TYPE.textCharsAtom)?.body;
@@ -44,7 +44,7 @@ function runFinder<Covering extends { end: number }>(runs: Covering[]) {
   };
 }
 
-export function runOf(text: string, style: CharacterStyle, { fonts, scheme }: Scope): Run {
+function runOf(text: string, style: CharacterStyle, { fonts, scheme }: Scope): Run {
   const font = fonts[style.font ?? 0] ?? '';
   const rise = style.rise ?? 0;
   return {
@@ -62,7 +62,7 @@ export function runOf(text: string, style: CharacterStyle, { fonts, scheme }: Sc
   };
 }
 
-export function paragraphOf(runs: Run[], marker: Run | null, style: ParagraphStyle): Paragraph {
+function paragraphOf(runs: Run[], marker: Run | null, style: ParagraphStyle): Paragraph {
   const line = singleLineHeight(runs);
   // A percentage of the line, or below zero a length.
   const spacing = (value = 0) => (value < 0 ? -value / UNITS_PER_POINT : (line * value) / 100);

@@ -6,13 +6,14 @@ import {
   numberAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { dashesOf } from '@/lib/formats/drawingml/dashes';
 import { clamp } from '@/lib/utils/clamp';
 
 import { flatColor, patternFill, solid } from '../fills';
 import type { Color, Edges, Fill, Stroke } from '../model';
-import { colorIn, colorOf, mix } from './colors';
+import { colorIn, colorOf, mix } from '@/lib/formats/drawingml/colors';
 import { choice, inherited, inheritedChild, type Scope, type Sourced } from './scope';
-import { degrees, fraction, points } from './units';
+import { degrees, fraction, points } from '@/lib/formats/drawingml/units';
 
 const FILL_ELEMENTS = ['noFill', 'solidFill', 'gradFill', 'blipFill', 'pattFill', 'grpFill'];
 const FIRST_BACKGROUND_STYLE = 1001;
@@ -91,7 +92,7 @@ export const flatColorOf = (element: XmlElement, scope: Scope, styleColor?: Colo
   flatColor(readFill({ element, part: '' }, scope, styleColor));
 
 const themeStyles = ({ theme }: Scope, list: string) =>
-  children(childAt(theme?.root, 'themeElements', 'fmtScheme', list));
+  children(childAt(theme.root, 'themeElements', 'fmtScheme', list));
 
 /** The theme's fill that a `fillRef` or `bgRef` points to. */
 export function referencedFill(reference: XmlElement | undefined, scope: Scope): Fill | null {
@@ -102,13 +103,7 @@ export function referencedFill(reference: XmlElement | undefined, scope: Scope):
     index >= FIRST_BACKGROUND_STYLE
       ? themeStyles(scope, 'bgFillStyleLst')[index - FIRST_BACKGROUND_STYLE]
       : themeStyles(scope, 'fillStyleLst')[index - 1];
-  return element ? readFill({ element, part: scope.theme!.name }, scope, color) : solid(color);
-}
-
-function dashesOf(name = 'solid'): number[] {
-  const dash = name.startsWith('lg') ? 8 : 4;
-  const gap = name.startsWith('sys') ? 1 : 3;
-  return (name.match(/dash|dot/gi) ?? []).flatMap((mark) => [mark.length === 3 ? 1 : dash, gap]);
+  return element ? readFill({ element, part: scope.theme.part }, scope, color) : solid(color);
 }
 
 /** From `ln` elements in order of precedence, then the theme's line that `reference` points to. */

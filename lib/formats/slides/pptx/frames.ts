@@ -1,7 +1,7 @@
 import { booleanAttribute, child, type XmlElement } from '@/lib/formats/ooxml/xml';
 
 import type { Frame } from '../model';
-import { degrees, points } from './units';
+import { degrees, points } from '@/lib/formats/drawingml/units';
 
 export function readFrame(transform: XmlElement | undefined, offsetName = 'off', extentName = 'ext'): Frame {
   const [offset, extent] = [child(transform, offsetName), child(transform, extentName)];

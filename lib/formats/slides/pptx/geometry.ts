@@ -11,7 +11,7 @@ import { clamp } from '@/lib/utils/clamp';
 
 import { type Geometry, Pen, type Point, radians } from '../geometry/pen';
 import { presetNamed, rectangleGeometry } from '../geometry/presets';
-import { STEPS_PER_DEGREE, STEPS_PER_WHOLE } from './units';
+import { STEPS_PER_DEGREE, STEPS_PER_WHOLE } from '@/lib/formats/drawingml/units';
 
 function presetGeometry(element: XmlElement, width: number, height: number): Geometry {
   const handles = children(child(element, 'avLst'));

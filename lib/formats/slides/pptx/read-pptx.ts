@@ -1,6 +1,9 @@
+import { linesIn } from '@/lib/formats/drawingml/text';
+import { readTheme } from '@/lib/formats/drawingml/theme';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { readXml, type XmlPlan } from '@/lib/formats/ooxml/stream-xml';
 import {
+  attribute,
   booleanAttribute,
   child,
   childAt,
@@ -9,7 +12,7 @@ import {
   prefixedAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
-import { damagedFile } from '@/lib/utils/errors';
+import { damagedFile, isKind } from '@/lib/utils/errors';
 import { Pacer } from '@/lib/utils/pacer';
 
 import { slideFrame } from '../frames';
@@ -17,12 +20,12 @@ import type { Deck, Fill, Frame, Item, Slide } from '../model';
 import { pictureLoaders } from '../picture-cache';
 import { slideOf } from '../shape-items';
 import { SlideBudget } from '../slide-budget';
-import { themeColor } from './colors';
+import { themeColor } from '@/lib/formats/drawingml/colors';
 import { fillElementIn, readFill, referencedFill } from './fills';
-import { shapeTreeOf } from './placeholders';
+import { placeholderOf, shapeTreeOf } from './placeholders';
 import type { Part, Scope } from './scope';
 import { readShapeTree } from './shape-tree';
-import { points } from './units';
+import { points } from '@/lib/formats/drawingml/units';
 
 /** A slide with hundreds of shapes runs to megabytes, so it is parsed a few shapes at a time. */
 const SLIDE_PLAN: XmlPlan = {
@@ -39,6 +42,19 @@ function readBackground(parts: Part[], scope: Scope): Fill | null {
     : referencedFill(child(background, 'bgRef'), scope);
 }
 
+/** Damaged notes do not keep their slide from being shown. */
+function readNotes(slide: string, pack: OfficePackage): string[] {
+  const name = pack.related(slide, 'notesSlide');
+  try {
+    return children(name ? shapeTreeOf({ name, root: pack.xml(name) }) : undefined)
+      .filter((shape) => attribute(placeholderOf(shape), 'type') === 'body')
+      .flatMap((shape) => linesIn(child(shape, 'txBody')));
+  } catch (error) {
+    if (isKind(error, 'cannot-open')) return [];
+    throw error;
+  }
+}
+
 async function readSlide(slide: Part, frame: Frame, scope: Scope): Promise<Slide> {
   const parts = [slide, scope.layout, scope.master].filter((part) => part !== undefined);
   const lastShown = parts.findIndex(({ root }) => booleanAttribute(root, 'showMasterSp') === false);
@@ -48,7 +64,8 @@ async function readSlide(slide: Part, frame: Frame, scope: Scope): Promise<Slide
     const element = shapeTreeOf(part);
     if (element) items = items.concat(await readShapeTree({ element, part: part.name }, scope));
   }
-  return slideOf(items, frame, readBackground(parts, scope), themeColor('bg1', scope));
+  const drawn = slideOf(items, frame, readBackground(parts, scope), themeColor('bg1', scope));
+  return { ...drawn, notes: readNotes(slide.name, scope.pack) };
 }
 
 /** Reads only the list of slides. Each slide is unpacked when it is asked for. */
@@ -97,7 +114,7 @@ export function readPptx(pack: OfficePackage): Deck {
         slideNumber: index + (numberAttribute(presentation, 'firstSlideNum') ?? 1),
         layout,
         master,
-        theme: shared(master?.name, 'theme'),
+        theme: readTheme(pack, master?.name),
         colorMap: overrideIn(slide) ?? overrideIn(layout) ?? child(master?.root, 'clrMap'),
       });
     },

@@ -1,3 +1,4 @@
+import type { Theme } from '@/lib/formats/drawingml/theme';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
 import type { Pacer } from '@/lib/utils/pacer';
@@ -5,7 +6,7 @@ import type { Pacer } from '@/lib/utils/pacer';
 import type { Detail, PictureLoader } from '../model';
 import type { SlideBudget } from '../slide-budget';
 
-/** A parsed part of the package: a slide, layout, master, theme or diagram. */
+/** A parsed part of the package: a slide, layout, master or diagram. */
 export interface Part {
   name: string;
   root: XmlElement;
@@ -29,7 +30,7 @@ export interface Scope {
   slideNumber: number;
   layout: Part | undefined;
   master: Part | undefined;
-  theme: Part | undefined;
+  theme: Theme;
   /** From names such as `bg1` to the theme's, such as `lt1`. */
   colorMap: XmlElement | undefined;
 }

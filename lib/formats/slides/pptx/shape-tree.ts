@@ -1,5 +1,7 @@
 import { MAX_GROUP_DEPTH } from '@/constants/slides-limits';
-import { diagramLines, linesIn } from '@/lib/formats/drawingml/text';
+import { readChart } from '@/lib/formats/charts/read-chart';
+import { chartPartIn } from '@/lib/formats/drawingml/chart-part';
+import { diagramLines } from '@/lib/formats/drawingml/text';
 import {
   attribute,
   booleanAttribute,
@@ -12,6 +14,7 @@ import {
 
 import { groupPlacement, plainFrame } from '../frames';
 import type { Frame, Item } from '../model';
+import { listedDiagram } from './listed-diagram';
 import { fillElementIn, readFill } from './fills';
 import { readFrame } from './frames';
 import { identityOf, isTemplate, lineageOf, placeholderOf } from './placeholders';
@@ -25,10 +28,10 @@ const labelled = (frame: Frame, kind: string, detail = ''): Item[] => [
   { kind: 'placeholder', frame, label: detail ? `${kind}: ${detail}` : kind },
 ];
 
-function readChart({ element, part }: Sourced, frame: Frame, { pack }: Scope): Item[] {
-  const target = pack.target(part, attribute(child(element, 'chart'), 'id'));
-  const title = target ? childAt(pack.xml(target), 'chart', 'title', 'tx', 'rich') : undefined;
-  return labelled(frame, 'Chart', linesIn(title).join(' '));
+function readChartItem({ element, part }: Sourced, frame: Frame, scope: Scope): Item[] {
+  const target = chartPartIn(scope.pack, part, element);
+  const chart = target ? readChart(scope.pack, target, scope) : null;
+  return chart ? [{ kind: 'chart', frame, chart }] : labelled(frame, 'Chart');
 }
 
 /** PowerPoint 2010 and later store the shapes that SmartArt came out as. Before that, only its words. */
@@ -56,7 +59,7 @@ async function readDiagram(
     );
     if (items.length > 0) return items;
   }
-  return labelled(frame, 'Diagram', diagramLines(data).join(' · '));
+  return listedDiagram(diagramLines(data), frame, scope);
 }
 
 async function readGraphic(graphic: Sourced, group: Group, scope: Scope): Promise<Item[]> {
@@ -71,7 +74,7 @@ async function readGraphic(graphic: Sourced, group: Group, scope: Scope): Promis
 
   const table = child(element, 'tbl');
   if (table) return [readTable(table, frame, scope)];
-  if (child(element, 'chart')) return readChart(content, frame, scope);
+  if (child(element, 'chart')) return readChartItem(content, frame, scope);
   if (child(element, 'relIds')) return readDiagram(content, frame, group, scope);
   const preview = childAt(element, 'oleObj', 'pic', 'blipFill');
   const picture = preview && readFill({ element: preview, part: graphic.part }, scope);

@@ -4,14 +4,14 @@ import type { Placement } from '../frames';
 import type { Edges, Fill, Frame, Item, TextItem } from '../model';
 import { type LineEnd, shapeItems } from '../shape-items';
 import { placeText } from '../text-layout';
-import { colorIn } from './colors';
+import { colorIn } from '@/lib/formats/drawingml/colors';
 import { fillElementIn, readFill, readStroke, referencedFill } from './fills';
 import { readFrame } from './frames';
 import { readGeometry } from './geometry';
 import { identityOf, lineageOf, masterTextStyle, placeholderOf, roleOf } from './placeholders';
 import { choice, inherited, inheritedChild, type Scope, type Sourced } from './scope';
 import { hasText, readTextBody } from './text';
-import { degrees } from './units';
+import { degrees } from '@/lib/formats/drawingml/units';
 
 /** What a group hands down to its members. */
 export interface Group {

@@ -11,7 +11,7 @@ import {
 import { flatColor } from '../fills';
 import type { Color, Edges, Stroke } from '../model';
 import type { Span } from '../table-grid';
-import { colorIn } from './colors';
+import { colorIn } from '@/lib/formats/drawingml/colors';
 import { fillElementIn, flatColorOf, readStroke, referencedFill } from './fills';
 import { inherited, type Scope } from './scope';
 

@@ -14,7 +14,7 @@ import { fillElementIn, flatColorOf, readStroke } from './fills';
 import type { Scope } from './scope';
 import { type CellStyle, cellStyler } from './table-styles';
 import { anchorOf, readTextBody } from './text';
-import { points } from './units';
+import { points } from '@/lib/formats/drawingml/units';
 
 function readCell(
   cell: XmlElement,

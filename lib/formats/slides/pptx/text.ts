@@ -8,16 +8,17 @@ import {
   textOf,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { themeFont } from '@/lib/formats/drawingml/theme';
 import { clamp } from '@/lib/utils/clamp';
 
 import { ListCounter } from '../list-counter';
 import type { Color, Paragraph, Run, TextBody } from '../model';
 import { DEFAULT_TAB_INTERVAL, markerRun, shownText, singleLineHeight } from '../text-layout';
-import { colorIn, themeColor } from './colors';
+import { colorIn, themeColor } from '@/lib/formats/drawingml/colors';
 import { fillElementIn, flatColorOf } from './fills';
 import { BULLET_ELEMENTS, markerText } from './markers';
 import { choice, inherited, inheritedChild, type Scope } from './scope';
-import { fraction, points, typePoints } from './units';
+import { fraction, points, typePoints } from '@/lib/formats/drawingml/units';
 
 type Maybe = XmlElement | undefined;
 
@@ -39,20 +40,6 @@ const ANCHORS = new Map(Object.entries({ ctr: 'middle', b: 'bottom' } as const))
 const FITS = ['noAutofit', 'normAutofit', 'spAutoFit'];
 
 export const anchorOf = (name: string | undefined): TextBody['anchor'] => ANCHORS.get(name ?? '') ?? 'top';
-
-/** "+mj-lt" and "+mn-lt" stand for the theme's fonts for headings and for the rest. */
-function fontName(element: Maybe, { theme }: Scope): string {
-  const name = attribute(element, 'typeface') ?? '+mn-lt';
-  if (!name.startsWith('+')) return name;
-  const font = childAt(
-    theme?.root,
-    'themeElements',
-    'fontScheme',
-    name.startsWith('+mj') ? 'majorFont' : 'minorFont',
-    'latin',
-  );
-  return attribute(font, 'typeface') ?? '';
-}
 
 class BodyReader {
   private readonly scope: Scope;
@@ -129,7 +116,7 @@ class BodyReader {
       return (fill && flatColorOf(fill, scope)) ?? (outline && flatColorOf(outline, scope)) ?? undefined;
     };
     const isLink = child(sources[0], 'hlinkClick') !== undefined;
-    const font = fontName(inheritedChild(sources, 'latin'), scope);
+    const font = themeFont(scope.theme, attribute(inheritedChild(sources, 'latin'), 'typeface') ?? '+mn-lt');
     const symbolFont = attribute(inheritedChild(sources, 'sym'), 'typeface');
     const baseline = parseFloat(value('baseline') ?? '0');
     const size = inherited(sources, (source) => typePoints(source, 'sz')) ?? 18;
