@@ -1,5 +1,6 @@
 import type { Chart } from '@/lib/formats/charts/model';
 import type { Crop } from '@/lib/formats/pictures/crop';
+import type { Picture } from '@/lib/formats/pictures/picture';
 import type { Script } from '@/lib/formats/typography/superscript';
 
 // What a presentation looks like once it is read. Lengths are in points and angles in degrees, clockwise.
@@ -25,8 +26,8 @@ export interface Frame {
   flipV: boolean;
 }
 
-/** Unpacks a picture when it is needed. Null for one that a phone can't draw. */
-export type PictureLoader = () => string | null;
+/** Unpacks a picture when it is needed: a bitmap's URI, a metafile, or null for what can't be drawn. */
+export type PictureLoader = () => string | Picture | null;
 
 export interface GradientFill {
   kind: 'gradient';
