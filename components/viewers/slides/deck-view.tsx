@@ -48,12 +48,7 @@ export function DeckView({ deck }: { deck: Deck }) {
         style={styles.stage}
         onLayout={({ nativeEvent }) => setPage(nativeEvent.layout)}
       >
-        <PinchArea
-          origin="center"
-          steps={SLIDE_ZOOM_STEPS}
-          zoom={zoom}
-          onZoom={zoomTo}
-        >
+        <PinchArea origin="center" steps={SLIDE_ZOOM_STEPS} zoom={zoom} onZoom={zoomTo}>
           {page && page.width > 0 && (
             <SlidePager
               key={page.width}
@@ -93,12 +88,7 @@ export function DeckView({ deck }: { deck: Deck }) {
             <ZoomButtons steps={SLIDE_ZOOM_STEPS} zoom={zoom} onZoom={zoomTo} />
           </View>
         </View>
-        <ThumbnailStrip
-          deck={deck}
-          current={current}
-          onChoose={show}
-          horizontal={!isWide}
-        />
+        <ThumbnailStrip deck={deck} current={current} onChoose={show} horizontal={!isWide} />
       </Panel>
     </View>
   );

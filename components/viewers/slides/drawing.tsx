@@ -4,10 +4,13 @@ import Svg, { ClipPath, Defs, G, Image, LinearGradient, Path, RadialGradient, St
 
 import { MAX_DRAWING_PIXELS } from '@/constants/slides-limits';
 import { uncropped } from '@/lib/formats/pictures/crop';
+import type { Picture } from '@/lib/formats/pictures/picture';
 import { radians } from '@/lib/formats/slides/geometry/pen';
 import type { Deck, Frame, GradientFill, Outline, PictureFill, ShapeItem } from '@/lib/formats/slides/model';
 
+import { VectorShapes } from '../graphics/vector-shapes';
 import { usePicture } from './figures';
+import { useInTurn } from './use-in-turn';
 
 function Gradient({ id, fill: { stops, angle, centre } }: { id: string; fill: GradientFill }) {
   // A stop takes its opacity separately: on Android, that of its colour is dropped.
@@ -49,6 +52,14 @@ function Gradient({ id, fill: { stops, angle, centre } }: { id: string; fill: Gr
   );
 }
 
+const drawingOf = async ({ bytes }: Picture) =>
+  (await import('@/lib/formats/metafiles/read-metafile')).readMetafile(bytes);
+
+function MetafileShapes({ picture, ...size }: { picture: Picture; width: number; height: number }) {
+  const drawing = useInTurn(drawingOf, picture)?.value;
+  return drawing ? <VectorShapes drawing={drawing} {...size} /> : null;
+}
+
 function ClippedPicture({
   id,
   data,
@@ -60,8 +71,8 @@ function ClippedPicture({
   fill: PictureFill;
   frame: Frame;
 }) {
-  const uri = usePicture(fill.load);
-  if (!uri) return null;
+  const source = usePicture(fill.load);
+  if (!source) return null;
   const { left, top, width, height } = uncropped(fill.crop, frame.width, frame.height);
   return (
     <>
@@ -71,7 +82,13 @@ function ClippedPicture({
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${id})`} opacity={fill.opacity}>
-        <Image href={{ uri }} x={left} y={top} width={width} height={height} preserveAspectRatio="none" />
+        <G transform={`translate(${left.toFixed(2)} ${top.toFixed(2)})`}>
+          {typeof source === 'string' ? (
+            <Image href={{ uri: source }} width={width} height={height} preserveAspectRatio="none" />
+          ) : (
+            <MetafileShapes picture={source} width={width} height={height} />
+          )}
+        </G>
       </G>
     </>
   );

@@ -4,21 +4,28 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { font, palette } from '@/constants/theme';
 import { uncropped } from '@/lib/formats/pictures/crop';
-import type { Frame, PictureItem, PictureLoader, PlaceholderItem } from '@/lib/formats/slides/model';
+import type {
+  ChartItem,
+  Frame,
+  PictureItem,
+  PictureLoader,
+  PlaceholderItem,
+} from '@/lib/formats/slides/model';
 
+import { ChartView, PictureView } from '../graphics';
 import { useInTurn } from './use-in-turn';
 
 const LABEL_POINTS = 20;
 const UNDRAWN_PICTURE = 'Picture or object';
 
-/** Undefined while it is being unpacked, and null if a phone can't draw it. */
-export function usePicture(load: PictureLoader): string | null | undefined {
+/** Undefined while it is being unpacked. */
+export function usePicture(load: PictureLoader): ReturnType<PictureLoader> | undefined {
   const outcome = useInTurn(load, undefined);
   return outcome ? (outcome.value ?? null) : undefined;
 }
 
 /** Marks the place of something that is not drawn. What lies under it shows through. */
-export function Placeholder({ label = UNDRAWN_PICTURE, fontSize }: { label?: string; fontSize: number }) {
+function Placeholder({ label = UNDRAWN_PICTURE, fontSize }: { label?: string; fontSize: number }) {
   return (
     <View accessible aria-label={`${label}, not shown`} style={styles.placeholder}>
       <Text allowFontScaling={false} style={[styles.label, { fontSize }]}>
@@ -65,20 +72,41 @@ export function SlidePicture({
   item: PictureItem;
   scale: number;
 }) {
-  const uri = usePicture(picture.load);
-  if (uri === undefined) return null;
-  if (uri === null) return <SlidePlaceholder item={{ frame }} scale={scale} />;
+  const source = usePicture(picture.load);
+  if (source === undefined) return null;
+  if (source === null) return <SlidePlaceholder item={{ frame }} scale={scale} />;
   const bounds = uncropped(picture.crop, frame.width * scale, frame.height * scale);
+  const style = { position: 'absolute', opacity: picture.opacity, ...bounds } as const;
   return (
     <Framed frame={frame} scale={scale}>
-      <Image
-        source={{ uri }}
-        accessible={description !== ''}
-        accessibilityLabel={description}
-        contentFit="fill"
-        cachePolicy="none"
-        style={{ position: 'absolute', opacity: picture.opacity, ...bounds }}
-      />
+      {typeof source === 'string' ? (
+        <Image
+          source={{ uri: source }}
+          accessible={description !== ''}
+          accessibilityLabel={description}
+          contentFit="fill"
+          cachePolicy="none"
+          style={style}
+        />
+      ) : (
+        <View style={style}>
+          <PictureView
+            picture={source}
+            width={bounds.width}
+            height={bounds.height}
+            label={description || UNDRAWN_PICTURE}
+            fallback={<Placeholder fontSize={Math.max(1, LABEL_POINTS * scale)} />}
+          />
+        </View>
+      )}
+    </Framed>
+  );
+}
+
+export function SlideChart({ item: { frame, chart }, scale }: { item: ChartItem; scale: number }) {
+  return (
+    <Framed frame={{ ...frame, flipH: false, flipV: false }} scale={scale}>
+      <ChartView chart={chart} width={frame.width * scale} height={frame.height * scale} scale={scale} />
     </Framed>
   );
 }

@@ -69,13 +69,16 @@ function ParagraphView({ paragraph, room, shrink, isFirst }: ParagraphProps) {
     <View
       style={{
         flexDirection: isRightToLeft ? 'row-reverse' : 'row',
-        [isRightToLeft ? 'paddingRight' : 'paddingLeft']: columns && !bullet ? firstIndent : Math.min(indent, firstIndent),
+        [isRightToLeft ? 'paddingRight' : 'paddingLeft']:
+          columns && !bullet ? firstIndent : Math.min(indent, firstIndent),
         marginTop: isFirst ? 0 : paragraph.spaceBefore * shrink,
         marginBottom: paragraph.spaceAfter * shrink,
       }}
     >
       {isHanging && (
-        <Lines style={{ ...bullet.style, lineHeight, minWidth: Math.abs(indent - firstIndent), textAlign: side }}>
+        <Lines
+          style={{ ...bullet.style, lineHeight, minWidth: Math.abs(indent - firstIndent), textAlign: side }}
+        >
           {`${bullet.text}\u2009`}
         </Lines>
       )}
@@ -93,7 +96,9 @@ function ParagraphView({ paragraph, room, shrink, isFirst }: ParagraphProps) {
         </View>
       ) : (
         <Lines style={{ ...type, ...styles.filling, textAlign: align }}>
-          {bullet ? !isHanging && <Text style={bullet.style}>{`${bullet.text} `}</Text> : firstLineIndent(paragraph)}
+          {bullet
+            ? !isHanging && <Text style={bullet.style}>{`${bullet.text} `}</Text>
+            : firstLineIndent(paragraph)}
           {styledRuns(paragraph, marks, shrink)}
         </Lines>
       )}

@@ -41,7 +41,10 @@ function MatchCaption({ passage, line }: { passage: SlidePassage; line: Match['l
     <View style={styles.caption}>
       <Label size="xs">{sourceOf(passage)}</Label>
       <Body size="sm" numberOfLines={3}>
-        <Highlighted text={`${line.before}${line.text}${line.after}`.replace(/\t/g, '\u2003')} marks={[mark]} />
+        <Highlighted
+          text={`${line.before}${line.text}${line.after}`.replace(/\t/g, '\u2003')}
+          marks={[mark]}
+        />
       </Body>
     </View>
   );

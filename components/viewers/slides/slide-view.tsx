@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import type { Deck, Slide, Item, ShapeItem } from '@/lib/formats/slides/model';
 
 import { Drawing } from './drawing';
-import { SlidePicture, SlidePlaceholder } from './figures';
+import { SlideChart, SlidePicture, SlidePlaceholder } from './figures';
 import { SlideTable } from './slide-table';
 import { TextBox } from './text-box';
 
@@ -29,6 +29,8 @@ function LayerView({ layer, deck, scale }: { layer: Layer; deck: Deck; scale: nu
       return <SlidePicture item={layer} scale={scale} />;
     case 'table':
       return <SlideTable item={layer} scale={scale} />;
+    case 'chart':
+      return <SlideChart item={layer} scale={scale} />;
     case 'placeholder':
       return <SlidePlaceholder item={layer} scale={scale} />;
   }

@@ -34,11 +34,11 @@ test('a PPTX shows its first slide, and follows swipes, buttons and thumbnails',
   expect(screen.getByRole('button', { name: 'Next slide' })).toBeDisabled();
 });
 
-test('shapes, pictures and a chart label are drawn, and zooming stops swiping', async () => {
+test('shapes, pictures and a chart are drawn, and zooming stops swiping', async () => {
   await openDeck('Shapes.pptx', buildPptx(talkSlides(3).slice(2)));
   expect(await screen.findByLabelText('A red square')).toBeOnTheScreen();
   expect(screen.getByText('Plan')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Chart, not shown')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Chart: Orders by season')).toBeOnTheScreen();
   await press('Zoom in');
   expect(screen.getByTestId('slide-pager').props.scrollEnabled).toBe(false);
 });
@@ -52,10 +52,11 @@ test('a pinch zooms a slide, and turning to another fits that one', async () => 
   expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
 });
 
-test("a PPT lists each slide's text", async () => {
+test('a PPT is drawn with its text, table and picture', async () => {
   await openDeck('Lecture.ppt', buildPpt(lectureSlides(2)));
-  expect(await screen.findByRole('heading', { name: 'Lesson 1' })).toBeOnTheScreen();
+  expect(await screen.findByText('Lesson 1')).toBeOnTheScreen();
   expect(screen.getByText('Autumn')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('A red square')).toBeOnTheScreen();
 });
 
 test('a deck that was cut short is refused, with the cause', async () => {

@@ -31,7 +31,12 @@ function widthBetween({ runs }: Paragraph, start: number, end: number, shrink: n
  * Text views have no tab stops, so each line of a paragraph with tabs becomes a row of columns. The text
  * starts at `left`. Null if it has no tabs, or a line would not fit in `room` and has to wrap.
  */
-export function tabColumns(paragraph: Paragraph, left: number, room: number, shrink: number): TabColumn[][] | null {
+export function tabColumns(
+  paragraph: Paragraph,
+  left: number,
+  room: number,
+  shrink: number,
+): TabColumn[][] | null {
   const text = paragraphText(paragraph);
   const { align, isRightToLeft, indent, tabStops, tabInterval } = paragraph;
   const startsAtLeft = !isRightToLeft && (align === 'left' || align === 'justify');

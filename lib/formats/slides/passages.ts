@@ -19,7 +19,9 @@ function passagesIn(item: Item): SlidePassage[] {
     case 'text':
       return item.body.paragraphs.map(written);
     case 'table':
-      return item.rows.flatMap(({ cells }) => cells.flatMap(({ text }) => text?.paragraphs.map(written) ?? []));
+      return item.rows.flatMap(({ cells }) =>
+        cells.flatMap(({ text }) => text?.paragraphs.map(written) ?? []),
+      );
     case 'chart':
       return chartLines(item.chart).map((text) => ({ text, item }));
     default:

@@ -55,7 +55,12 @@ export function shapeItems(look: ShapeLook): Item[] {
 }
 
 /** Puts `items` on their background. `paper` shows where that is not one colour. */
-export function slideOf(items: Item[], frame: Frame, background: Fill | null, paper: Color): Omit<Slide, 'notes'> {
+export function slideOf(
+  items: Item[],
+  frame: Frame,
+  background: Fill | null,
+  paper: Color,
+): Omit<Slide, 'notes'> {
   if (background?.kind === 'solid') return { ground: background.color, items };
   const geometry = rectangleGeometry(frame.width, frame.height);
   const look = { frame, geometry, isRectangle: true, fill: background, stroke: null, description: '' };

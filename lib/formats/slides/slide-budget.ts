@@ -16,6 +16,7 @@ export class SlideBudget {
 
   spend(kind: Kind, count: number): void {
     this.left[kind] -= count;
-    if (this.left[kind] < 0) throw new CannotOpenError(`A slide holds over ${MAX_ON_SLIDE[kind]} ${NAMES[kind]}.`);
+    if (this.left[kind] < 0)
+      throw new CannotOpenError(`A slide holds over ${MAX_ON_SLIDE[kind]} ${NAMES[kind]}.`);
   }
 }

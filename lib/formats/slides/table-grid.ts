@@ -26,7 +26,7 @@ export function tableItem(
 
   const rows = heights.map((minHeight, row) => {
     const slices: TableCell[] = [];
-    for (let column = 0; column < widths.length; ) {
+    for (let column = 0; column < widths.length;) {
       const reaching = above[column];
       const isCovered = reaching !== undefined && reaching.span.bottom >= row;
       const cell = isCovered

@@ -1,4 +1,4 @@
-import { unicodeText } from '@/lib/formats/typography/symbols';
+import { bulletText, unicodeText } from '@/lib/formats/typography/symbols';
 import { clamp } from '@/lib/utils/clamp';
 
 import { withSidesSwapped } from './frames';
@@ -17,6 +17,30 @@ export const shownText = (text: string, font: string, symbolFont = font) =>
     font,
   );
 
+/** The usual bullets of Zapf Dingbats, which old decks name Monotype Sorts. */
+const DINGBAT_BULLETS = new Map(
+  Object.entries({
+    l: '●',
+    m: '○',
+    n: '■',
+    o: '□',
+    q: '□',
+    r: '□',
+    s: '▲',
+    u: '◆',
+    v: '❖',
+    3: '✓',
+    4: '✓',
+    ä: '➤',
+  }),
+);
+
+/** What a bullet's character looks like in its font. */
+export function bulletSign(character: string, font = ''): string {
+  if (!/sorts|dingbats/i.test(font) || /[\u0100-\uefff]/.test(character)) return bulletText(character, font);
+  return DINGBAT_BULLETS.get(String.fromCharCode(character.charCodeAt(0) & 0xff)) ?? '•';
+}
+
 /** A bullet or number takes after the first run of its paragraph. */
 export const markerRun = (first: Run, text: string, scale = 1, color: Color = first.color): Run => ({
   ...first,
@@ -31,8 +55,18 @@ export const markerRun = (first: Run, text: string, scale = 1, color: Color = fi
 });
 
 /** Lines in one type, centred in their box. */
-export function labelBody(lines: string[], type: Pick<Run, 'font' | 'color' | 'size'> & Partial<Run>): TextBody {
-  const plain = { highlight: null, bold: false, italic: false, underline: false, strike: false, capitals: false };
+export function labelBody(
+  lines: string[],
+  type: Pick<Run, 'font' | 'color' | 'size'> & Partial<Run>,
+): TextBody {
+  const plain = {
+    highlight: null,
+    bold: false,
+    italic: false,
+    underline: false,
+    strike: false,
+    capitals: false,
+  };
   const size = clamp(type.size, 1, 4000);
   return {
     paragraphs: lines.map((text) => ({

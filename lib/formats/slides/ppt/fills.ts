@@ -25,17 +25,42 @@ const FILL = {
   stops: 0x197,
   flags: 0x1bf,
 };
-const FILL_TYPE = { pattern: 1, texture: 2, picture: 3, fromCentre: 5, fromShape: 6, fromTitle: 8, background: 9 };
+const FILL_TYPE = {
+  pattern: 1,
+  texture: 2,
+  picture: 3,
+  fromCentre: 5,
+  fromShape: 6,
+  fromTitle: 8,
+  background: 9,
+};
 const LINE = { width: 0x1cb, dashes: 0x1ce, flags: 0x1ff };
 export const LINE_END = { start: 0x1d0, end: 0x1d1 };
 const IS_FILLED = 0x10;
 const IS_STROKED = 0x8;
 
-const CROPS = { top: PROPERTY.cropTop, bottom: PROPERTY.cropBottom, left: PROPERTY.cropLeft, right: PROPERTY.cropRight };
+const CROPS = {
+  top: PROPERTY.cropTop,
+  bottom: PROPERTY.cropBottom,
+  left: PROPERTY.cropLeft,
+  right: PROPERTY.cropRight,
+};
 const UNCROPPED = { left: 0, top: 0, right: 0, bottom: 0 };
 const HAIRLINE_POINTS = 0.75;
 /** By their stored numbers. */
-const DASHES = [[], [3, 1], [1, 1], [3, 1, 1, 1], [3, 1, 1, 1, 1, 1], [1, 3], [4, 3], [8, 3], [4, 3, 1, 3], [8, 3, 1, 3], [8, 3, 1, 3, 1, 3]];
+const DASHES = [
+  [],
+  [3, 1],
+  [1, 1],
+  [3, 1, 1, 1],
+  [3, 1, 1, 1, 1, 1],
+  [1, 3],
+  [4, 3],
+  [8, 3],
+  [4, 3, 1, 3],
+  [8, 3, 1, 3],
+  [8, 3, 1, 3, 1, 3],
+];
 const HEAD_TYPES = [undefined, 'triangle', 'stealth', 'diamond', 'oval', 'arrow'];
 const HEAD_SIZES = [2, 3, 5];
 
@@ -48,7 +73,10 @@ const reversed = (stops: Stops): Stops =>
 function gradientStops(shape: Shape, scheme: Color[]): Stops {
   const array = arrayIn(shape.data(FILL.stops));
   if (!array || array.count < 2 || array.elementBytes !== 8) {
-    return [COLOR.fill, COLOR.fillBack].map((id, offset) => ({ offset, color: shapeColor(shape, id, scheme) }));
+    return [COLOR.fill, COLOR.fillBack].map((id, offset) => ({
+      offset,
+      color: shapeColor(shape, id, scheme),
+    }));
   }
   const [first, last] = [shape.fraction(FILL.opacity, 1), shape.fraction(FILL.backOpacity, 1)];
   return Array.from({ length: Math.min(array.count, 64) }, (_, index) => {
@@ -102,7 +130,9 @@ export function readFill(shape: Shape, scope: Pick<Scope, 'scheme' | 'picture' |
     return { kind: 'picture', load: scope.picture(picture), crop: UNCROPPED, opacity };
   }
   const color = shapeColor(shape, COLOR.fill, scheme);
-  return type === FILL_TYPE.pattern ? patternFill(color, shapeColor(shape, COLOR.fillBack, scheme)) : solid(color);
+  return type === FILL_TYPE.pattern
+    ? patternFill(color, shapeColor(shape, COLOR.fillBack, scheme))
+    : solid(color);
 }
 
 export function readStroke(shape: Shape, { scheme }: Scope): Stroke | null {

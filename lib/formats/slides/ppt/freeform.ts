@@ -7,7 +7,16 @@ import { readGuides } from './guides';
 import { PRESET_SIDE } from './presets';
 import { FIXED_ONE, type Shape } from './shape';
 
-const GEOMETRY = { left: 0x140, top: 0x141, right: 0x142, bottom: 0x143, path: 0x144, vertices: 0x145, segments: 0x146, textArea: 0x157 };
+const GEOMETRY = {
+  left: 0x140,
+  top: 0x141,
+  right: 0x142,
+  bottom: 0x143,
+  path: 0x144,
+  vertices: 0x145,
+  segments: 0x146,
+  textArea: 0x157,
+};
 const SEGMENT = { line: 0, curve: 1, move: 2, close: 3, end: 4, escape: 5 };
 const ESCAPE = {
   ellipseTo: 1,
@@ -45,7 +54,9 @@ function readPoints(data: Uint8Array | undefined, guides: number[]): Point[] {
 function readSegments(shape: Shape, pointCount: number): number[] {
   const array = arrayIn(shape.data(GEOMETRY.segments));
   if (array && array.count > 0 && array.elementBytes >= 2) {
-    return Array.from({ length: array.count }, (_, index) => array.view.getUint16(index * array.elementBytes, true));
+    return Array.from({ length: array.count }, (_, index) =>
+      array.view.getUint16(index * array.elementBytes, true),
+    );
   }
   const style = shape.value(GEOMETRY.path) ?? 1;
   const isCurved = style === 2 || style === 3;
@@ -123,7 +134,10 @@ class Tracer {
   private quadrant(end: Point, startsAcross: boolean): void {
     const start = this.pen.position;
     const corner: Point = startsAcross ? [end[0], start[1]] : [start[0], end[1]];
-    const toward = ([x, y]: Point): Point => [x + (corner[0] - x) * QUARTER_HANDLE, y + (corner[1] - y) * QUARTER_HANDLE];
+    const toward = ([x, y]: Point): Point => [
+      x + (corner[0] - x) * QUARTER_HANDLE,
+      y + (corner[1] - y) * QUARTER_HANDLE,
+    ];
     this.pen.curve(toward(start), toward(end), end);
   }
 
@@ -137,7 +151,9 @@ class Tracer {
       });
     } else if (code >= ESCAPE.arcTo && code <= ESCAPE.clockwiseArc) {
       const isJoined = code === ESCAPE.arcTo || code === ESCAPE.clockwiseArcTo;
-      this.repeat(pointCount / 4, 4, (points, turn) => this.boxedArc(points, code > ESCAPE.arc, turn > 0 || isJoined));
+      this.repeat(pointCount / 4, 4, (points, turn) =>
+        this.boxedArc(points, code > ESCAPE.arc, turn > 0 || isJoined),
+      );
     } else if (code === ESCAPE.quadrantAcross || code === ESCAPE.quadrantDown) {
       this.repeat(pointCount, 1, ([end], turn) => this.quadrant(end!, (code + turn) % 2 === 1));
     } else if (code === ESCAPE.quadratic) {
@@ -147,7 +163,12 @@ class Tracer {
 }
 
 /** The outline of a shape that stores its own points. Undefined for one that does not. */
-export function freeformGeometry(shape: Shape, width: number, height: number, budget: SlideBudget): Geometry | undefined {
+export function freeformGeometry(
+  shape: Shape,
+  width: number,
+  height: number,
+  budget: SlideBudget,
+): Geometry | undefined {
   const vertices = shape.data(GEOMETRY.vertices);
   if (!vertices) return undefined;
   const space: Edges = {
@@ -162,7 +183,10 @@ export function freeformGeometry(shape: Shape, width: number, height: number, bu
   const segments = readSegments(shape, points.length);
   budget.spend('points', Math.max(points.length, segments.length));
 
-  const [scaleX, scaleY] = [width / (space.right - space.left || 1), height / (space.bottom - space.top || 1)];
+  const [scaleX, scaleY] = [
+    width / (space.right - space.left || 1),
+    height / (space.bottom - space.top || 1),
+  ];
   const tracer = new Tracer(points, () => new Pen(scaleX, scaleY, [space.left, space.top]));
   for (const segment of segments) tracer.follow(segment);
   tracer.endPath();

@@ -41,7 +41,11 @@ export function readGuides(shape: Shape, { left, top, right, bottom }: Edges): n
   if (array?.elementBytes !== 8) return values;
   const measures = [(left + right) / 2, (top + bottom) / 2, right - left, bottom - top];
   const calculated = (id: number) =>
-    (id >= FIRST_GUIDE ? values[id - FIRST_GUIDE] : id >= FIRST_HANDLE ? shape.value(id) : measures[id - FIRST_MEASURE]) ?? 0;
+    (id >= FIRST_GUIDE
+      ? values[id - FIRST_GUIDE]
+      : id >= FIRST_HANDLE
+        ? shape.value(id)
+        : measures[id - FIRST_MEASURE]) ?? 0;
 
   for (let index = 0; index < Math.min(array.count, MOST_GUIDES); index++) {
     const flags = array.view.getUint16(8 * index, true);

@@ -46,7 +46,8 @@ const arrowCallout =
   (isUpright: boolean, pointsBack: boolean): Conversion =>
   (at, across, down) => {
     const [length, breadth] = isUpright ? [down, across] : [across, down];
-    const along = (nth: number, initial: number) => (pointsBack ? 1 - at(nth, 1 - initial) : at(nth, initial));
+    const along = (nth: number, initial: number) =>
+      pointsBack ? 1 - at(nth, 1 - initial) : at(nth, initial);
     return [
       (1 - 2 * at(4, 0.375)) * breadth,
       (0.5 - at(2, 0.25)) * breadth,

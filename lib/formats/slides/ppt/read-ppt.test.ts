@@ -1,5 +1,12 @@
 import { compoundFile, record, u16, u32, wide } from '@/testing/fixtures/office-binary';
-import { buildPpt, crowdedOldSlide, lectureSlides, pptStreams, SCHEME, TITLE_BOX } from '@/testing/fixtures/old-decks';
+import {
+  buildPpt,
+  crowdedOldSlide,
+  lectureSlides,
+  pptStreams,
+  SCHEME,
+  TITLE_BOX,
+} from '@/testing/fixtures/old-decks';
 import {
   array,
   fromScheme,
@@ -39,20 +46,35 @@ test("a slide has its layout, and its master's colours and type", async () => {
     { align: 'center', runs: [{ text: 'Lesson 2', size: 40, font: 'Georgia', color: '#203040' }] },
   ]);
   expect(body.body.paragraphs).toMatchObject([
-    { indent: 27, firstIndent: 0, marker: { text: '•' }, runs: [{ size: 28, color: '#111111', font: 'Arial' }] },
+    {
+      indent: 27,
+      firstIndent: 0,
+      marker: { text: '•' },
+      runs: [{ size: 28, color: '#111111', font: 'Arial' }],
+    },
     { indent: 54, firstIndent: 27, runs: [{ text: 'A detail', size: 24 }] },
     { indent: 27 },
   ]);
-  expect(table.rows.map(({ cells }) => cells.map(({ width }) => width))).toEqual([[200, 200], [200, 200]]);
+  expect(table.rows.map(({ cells }) => cells.map(({ width }) => width))).toEqual([
+    [200, 200],
+    [200, 200],
+  ]);
   expect(boxOf(picture)).toEqual([480, 320, 200, 100]);
   expect(picture.picture.load()).toMatch(/^data:image\/png;base64,iVBOR/);
-  expect(await deckText(deck)).toContain('Lesson 2\n• First point\n• A detail\n• Last point\nTerm\tWeek\nAutumn\t2');
+  expect(await deckText(deck)).toContain(
+    'Lesson 2\n• First point\n• A detail\n• Last point\nTerm\tWeek\nAutumn\t2',
+  );
 });
 
 describe('masters', () => {
   const prompt = (text, placeholder, x, field) =>
     textBox(textRecords(TEXT_TYPE.other, text, {}, field), { placeholder, box: [x, 500, 100, 20] });
-  const master = [prompt('Click to edit', 2, 0), textBox('Draft'), prompt('*', 9, 300, 4090), prompt('Page *', 8, 600)];
+  const master = [
+    prompt('Click to edit', 2, 0),
+    textBox('Draft'),
+    prompt('*', 9, 300, 4090),
+    prompt('Page *', 8, 600),
+  ];
 
   test('their text and the footers that are switched on show, and their prompts do not', async () => {
     const slides = [{ shapes: [textBox('Own')] }, { hidesMaster: true }];
@@ -69,7 +91,10 @@ describe('masters', () => {
 
   test("a slide's own scheme colours the master's shapes too", async () => {
     const band = shape({ box: BOX, properties: { 0x181: fromScheme(4) } });
-    const { ground, items } = await slideOf({ scheme: SCHEME.with(0, '000080').with(4, 'ff0000') }, { master: [band] });
+    const { ground, items } = await slideOf(
+      { scheme: SCHEME.with(0, '000080').with(4, 'ff0000') },
+      { master: [band] },
+    );
     expect([ground, items[0].outlines[0].fill.color]).toEqual(['#000080', '#ff0000']);
   });
 
@@ -77,7 +102,10 @@ describe('masters', () => {
     const parent = shape({ id: 7, placeholder: 1, properties: { 0x87: 2, 0x181: rgb('00ff00') } });
     const own = textBox('Title', { placeholder: 13, properties: { 0x301: 7 } });
     const { items } = await slideOf({ shapes: [own] }, { master: [parent] });
-    expect(items).toMatchObject([{ outlines: [{ fill: { color: '#00ff00' } }] }, { body: { anchor: 'bottom' } }]);
+    expect(items).toMatchObject([
+      { outlines: [{ fill: { color: '#00ff00' } }] },
+      { body: { anchor: 'bottom' } },
+    ]);
   });
 
   test('a subtitle is body text, centred and without bullets', async () => {
@@ -101,7 +129,11 @@ describe('fills', () => {
 
   test("a gradient's focus reverses or mirrors it", async () => {
     expect(colorsOf(await outlineOf({ properties: gradient }))).toEqual(['#ffffff', '#0000ff']);
-    expect(colorsOf(await outlineOf({ properties: { ...gradient, 0x18c: 50 } }))).toEqual(['#ffffff', '#0000ff', '#ffffff']);
+    expect(colorsOf(await outlineOf({ properties: { ...gradient, 0x18c: 50 } }))).toEqual([
+      '#ffffff',
+      '#0000ff',
+      '#ffffff',
+    ]);
   });
 
   test('a line has its width, dashes and arrow head, and a fill its opacity', async () => {
@@ -131,7 +163,9 @@ describe('outlines', () => {
 
   test('an unknown outline keeps its fill and its text', async () => {
     const text = textRecords(TEXT_TYPE.other, 'Still here');
-    expect(await itemsOf(shape({ type: 999, box: BOX, text, properties: { 0x181: rgb('000080') } }))).toMatchObject([
+    expect(
+      await itemsOf(shape({ type: 999, box: BOX, text, properties: { 0x181: rgb('000080') } })),
+    ).toMatchObject([
       { outlines: [{ fill: { color: '#000080' } }] },
       { body: { paragraphs: [{ runs: [{ text: 'Still here' }] }] } },
     ]);
@@ -196,13 +230,24 @@ test('a table has its merged cells, fills and borders', async () => {
 
 describe('text', () => {
   test('of one and two bytes a character, with breaks, numbers and fields', async () => {
-    const shapes = [textBox('Über\vall'), textBox('日本語 😀'), numberedBox('three\rfour'), textBox('Page *')];
+    const shapes = [
+      textBox('Über\vall'),
+      textBox('日本語 😀'),
+      numberedBox('three\rfour'),
+      textBox('Page *'),
+    ];
     expect(await textOf(buildPpt([{ shapes }]))).toBe('Über\nall\n日本語 😀\nIII. three\nIV. four\nPage 1');
   });
 
   test('runs have their own type, and links the colour of links', async () => {
     const boldRed = Buffer.concat([u32(0x60001), u16(1, 32), u32(0xfe0000ff)]);
-    const options = { runs: [[4, boldRed], [11, u32(0)]], more: [record(4063, [u32(10, 14)])] };
+    const options = {
+      runs: [
+        [4, boldRed],
+        [11, u32(0)],
+      ],
+      more: [record(4063, [u32(10, 14)])],
+    };
     expect((await paragraphsOf(TEXT_TYPE.other, 'Read this page', options))[0].runs).toMatchObject([
       { text: 'Read', bold: true, size: 32, color: '#ff0000' },
       { text: ' this ', bold: false, size: 20, underline: false },
@@ -227,8 +272,12 @@ describe('text', () => {
   });
 
   test('WordArt is text in the colour of its fill, within its box', async () => {
-    const [{ body }] = await itemsOf(shape({ type: 136, box: BOX, properties: { 0xc0: wide('Welcome\0'), 0x181: rgb('ff0000') } }));
-    expect(body.paragraphs[0].runs).toMatchObject([{ text: 'Welcome', color: '#ff0000', size: expect.closeTo(45, -1) }]);
+    const [{ body }] = await itemsOf(
+      shape({ type: 136, box: BOX, properties: { 0xc0: wide('Welcome\0'), 0x181: rgb('ff0000') } }),
+    );
+    expect(body.paragraphs[0].runs).toMatchObject([
+      { text: 'Welcome', color: '#ff0000', size: expect.closeTo(45, -1) },
+    ]);
   });
 
   test("a placeholder's list has its numbers, which are stored away from the slide", async () => {
@@ -244,7 +293,10 @@ describe('text', () => {
   });
 
   test("the speaker's notes follow the slide's text", async () => {
-    const slides = [{ shapes: [textBox('Shown')], notes: 'Say this\rThen this' }, { shapes: [textBox('Bare')] }];
+    const slides = [
+      { shapes: [textBox('Shown')], notes: 'Say this\rThen this' },
+      { shapes: [textBox('Bare')] },
+    ];
     expect(await textOf(buildPpt(slides))).toBe('Shown\nSay this\nThen this\n\nBare');
   });
 

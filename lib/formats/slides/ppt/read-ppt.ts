@@ -1,5 +1,13 @@
 import { ART, storedPicture } from '@/lib/formats/ole/office-art';
-import { endedText, type OfficeRecord, ofType, recordAt, recordIn, recordsIn, uint32At } from '@/lib/formats/ole/records';
+import {
+  endedText,
+  type OfficeRecord,
+  ofType,
+  recordAt,
+  recordIn,
+  recordsIn,
+  uint32At,
+} from '@/lib/formats/ole/records';
 import { dataViewOf } from '@/lib/utils/bytes';
 import { Pacer } from '@/lib/utils/pacer';
 
@@ -55,10 +63,18 @@ function masterReader(recordWithId: (id: number) => OfficeRecord | undefined) {
 async function readItems(slide: Page, footers: number[], scope: Scope): Promise<Item[]> {
   // Since 2007 a slide has footers of its own, in place of the master's.
   const ownPlaceholders = new Set<number>();
-  const own = await readDrawing(slide.shapes, scope, ({ placeholder }) => Boolean(ownPlaceholders.add(placeholder)));
+  const own = await readDrawing(slide.shapes, scope, ({ placeholder }) =>
+    Boolean(ownPlaceholders.add(placeholder)),
+  );
   const isShown = ({ placeholder }: Shape) =>
-    placeholder ? footers.includes(placeholder) && !ownPlaceholders.has(placeholder) : slide.follows(FOLLOWS.shapes);
-  const inherited = await readDrawing(slide.master?.shapes, { ...scope, outline: [], isTemplate: true }, isShown);
+    placeholder
+      ? footers.includes(placeholder) && !ownPlaceholders.has(placeholder)
+      : slide.follows(FOLLOWS.shapes);
+  const inherited = await readDrawing(
+    slide.master?.shapes,
+    { ...scope, outline: [], isTemplate: true },
+    isShown,
+  );
   return inherited.concat(own);
 }
 
@@ -97,7 +113,9 @@ export function readPpt(bytes: Uint8Array): Deck {
       const slide = new Page(expectRecord(stream, offsets.get(id), TYPE.slide), masterWithId);
       const scheme = readScheme(slide.ownerOf(FOLLOWS.scheme).scheme);
       const backdrop = slide.ownerOf(FOLLOWS.background).background;
-      const background = backdrop ? readFill(new Shape(backdrop), { scheme, picture, background: null }) : null;
+      const background = backdrop
+        ? readFill(new Shape(backdrop), { scheme, picture, background: null })
+        : null;
       const { shown, fields } = readFooters(
         slide.footers ?? ofType(records, TYPE.headersFooters, SLIDE_FOOTERS),
         index + dataViewOf(settings.body).getUint16(FIRST_SLIDE_NUMBER, true),

@@ -81,7 +81,9 @@ export class Shape {
   /** Which kind of placeholder it is, as [MS-PPT] numbers them, or 0. */
   get placeholder(): number {
     const data = recordsIn(this.record(ART.clientData));
-    return ofType(data, TYPE.placeholderAtom)?.body[4] || (ofType(data, TYPE.footerPlaceholderAtom)?.body[0] ?? 0);
+    return (
+      ofType(data, TYPE.placeholderAtom)?.body[4] || (ofType(data, TYPE.footerPlaceholderAtom)?.body[0] ?? 0)
+    );
   }
 
   /** On the slide, or in its group's coordinates. */
@@ -100,7 +102,12 @@ export class Shape {
     const flipH = (this.flags & IS_FLIPPED.across) !== 0;
     const flipV = (this.flags & IS_FLIPPED.down) !== 0;
     // The file flips a shape after turning it, and stores the bounds of one on its side as they are seen.
-    const frame = { ...frameAround(this.bounds), rotation: flipH === flipV ? rotation : 0 - rotation, flipH, flipV };
+    const frame = {
+      ...frameAround(this.bounds),
+      rotation: flipH === flipV ? rotation : 0 - rotation,
+      flipH,
+      flipV,
+    };
     return isSideways(rotation) ? withSidesSwapped(frame) : frame;
   }
 }

@@ -28,9 +28,7 @@ export function listSlides(list: OfficeRecord | undefined): ListEntry[] {
 export function attachNumbering(slides: ListEntry[], documentInfo: OfficeRecord | undefined): void {
   const outlines = new Map(slides.map(({ slideId, outline }) => [slideId, outline]));
   let text: OfficeRecord[] | undefined;
-  for (const record of recordsIn(
-    laterRecord(documentInfo, TYPE.outlineTextProps9),
-  )) {
+  for (const record of recordsIn(laterRecord(documentInfo, TYPE.outlineTextProps9))) {
     if (record.type === TYPE.outlineTextPropsHeader9Atom)
       text = outlines.get(uint32At(record, 0))?.[record.instance];
     else text?.push(record);

@@ -23,8 +23,14 @@ export function readTable(members: Shape[], frame: Frame, scope: Scope): TableIt
   const placed = members.map((shape) => ({ shape, bounds: shape.bounds }));
   const boxes = placed.filter(({ bounds }) => isCell(bounds));
   if (boxes.length === 0) return [];
-  const columns = gridLines(boxes.flatMap(({ bounds }) => [bounds.left, bounds.right]), frame.width);
-  const rows = gridLines(boxes.flatMap(({ bounds }) => [bounds.top, bounds.bottom]), frame.height);
+  const columns = gridLines(
+    boxes.flatMap(({ bounds }) => [bounds.left, bounds.right]),
+    frame.width,
+  );
+  const rows = gridLines(
+    boxes.flatMap(({ bounds }) => [bounds.top, bounds.bottom]),
+    frame.height,
+  );
   const onGrid = ({ left, top, right, bottom }: Edges): Edges => ({
     left: columns.indexes.get(left) ?? NaN,
     top: rows.indexes.get(top) ?? NaN,

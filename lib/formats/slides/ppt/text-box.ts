@@ -20,7 +20,18 @@ const TEXT = { left: 0x81, top: 0x82, right: 0x83, bottom: 0x84, wrap: 0x85, anc
 const WORD_ART = { font: 0xc5, flags: 0xff, isBold: 0x20, isItalic: 0x10 };
 const NO_WRAP = 2;
 /** By their stored numbers. */
-const ANCHORS = ['top', 'middle', 'bottom', 'top', 'middle', 'bottom', 'top', 'bottom', 'top', 'bottom'] as const;
+const ANCHORS = [
+  'top',
+  'middle',
+  'bottom',
+  'top',
+  'middle',
+  'bottom',
+  'top',
+  'bottom',
+  'top',
+  'bottom',
+] as const;
 const CENTRED_ANCHORS = [3, 4, 5, 8, 9];
 const FLOW_TURNS = [0, 90, 270, 90, 0, 90];
 const TITLE_TYPES: number[] = [TEXT_TYPE.title, TEXT_TYPE.centredTitle];
@@ -35,10 +46,15 @@ function textRecords(shape: Shape, { outline }: Scope): OfficeRecord[] {
 }
 
 /** Null for a shape without words. */
-export function readTextBody(shape: Shape, scope: Scope, records = textRecords(shape, scope)): TextBody | null {
+export function readTextBody(
+  shape: Shape,
+  scope: Scope,
+  records = textRecords(shape, scope),
+): TextBody | null {
   const paragraphs = readParagraphs(records, scope);
   if (!paragraphs.some((paragraph) => paragraphText(paragraph).trim() !== '')) return null;
-  const inset = (id: number, initial: number) => (shape.value(id) ?? initial * EMUS_PER_POINT) / EMUS_PER_POINT;
+  const inset = (id: number, initial: number) =>
+    (shape.value(id) ?? initial * EMUS_PER_POINT) / EMUS_PER_POINT;
   const anchor = shape.value(TEXT.anchor) ?? 0;
   const wraps = shape.value(TEXT.wrap) !== NO_WRAP;
   // A centred anchor centres the text as a block, which for one line is to centre the line.
@@ -65,14 +81,17 @@ export function readShapeText(shape: Shape, scope: Scope) {
   const records = textRecords(shape, scope);
   const body = readTextBody(shape, scope, records);
   if (!body) return null;
-  const role = TITLE_TYPES.includes(textTypeOf(records)) && !scope.isTemplate ? 'title' : roleOf(shape, scope);
+  const role =
+    TITLE_TYPES.includes(textTypeOf(records)) && !scope.isTemplate ? 'title' : roleOf(shape, scope);
   const turn = FLOW_TURNS[shape.value(TEXT.flow) ?? 0] ?? 0;
   return (frame: Frame, margins: Partial<Edges> = {}) => placeText(body, role, frame, margins, turn);
 }
 
 /** WordArt is drawn straight, in one colour, as large as its box allows. */
 export function readWordArt(shape: Shape, frame: Frame, scope: Scope): TextItem[] {
-  const lines = endedText(shape.data(PROPERTY.wordArt)).trim().split(/\r\n?|\n/);
+  const lines = endedText(shape.data(PROPERTY.wordArt))
+    .trim()
+    .split(/\r\n?|\n/);
   const widest = lines.reduce((most, line) => Math.max(most, textWidth(line, 1)), 0);
   if (widest === 0) return [];
   scope.budget.spend('runs', lines.length);

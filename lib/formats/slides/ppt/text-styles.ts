@@ -154,12 +154,12 @@ export function readTextRuns(record: OfficeRecord | undefined, textLength: numbe
   const paragraphs: { end: number; level: number; style: ParagraphStyle }[] = [];
   const characters: { end: number; style: CharacterStyle }[] = [];
   const fields = record && new Fields(record);
-  for (let end = 0; fields?.hasMore && end <= textLength && paragraphs.length <= MAX_ON_SLIDE.runs; ) {
+  for (let end = 0; fields?.hasMore && end <= textLength && paragraphs.length <= MAX_ON_SLIDE.runs;) {
     end += fields.read(4) ?? 0;
     const level = Math.min(LEVEL_COUNT - 1, fields.read(2) ?? 0);
     paragraphs.push({ end, level, style: readParagraphStyle(fields) });
   }
-  for (let end = 0; fields?.hasMore && end <= textLength && characters.length <= MAX_ON_SLIDE.runs; ) {
+  for (let end = 0; fields?.hasMore && end <= textLength && characters.length <= MAX_ON_SLIDE.runs;) {
     end += fields.read(4) ?? 0;
     characters.push({ end, style: readCharacterStyle(fields) });
   }

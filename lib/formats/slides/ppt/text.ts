@@ -2,12 +2,11 @@ import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
 import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
 
 import { type OfficeRecord, ofType, uint32At } from '@/lib/formats/ole/records';
-import { bulletText } from '@/lib/formats/typography/symbols';
 import { clamp } from '@/lib/utils/clamp';
 
 import { ListCounter } from '../list-counter';
 import type { Paragraph, Run } from '../model';
-import { DEFAULT_TAB_INTERVAL, markerRun, shownText, singleLineHeight } from '../text-layout';
+import { bulletSign, DEFAULT_TAB_INTERVAL, markerRun, shownText, singleLineHeight } from '../text-layout';
 import { SCHEME, textColor } from './colors';
 import { TYPE, UNITS_PER_POINT } from './records';
 import type { Scope } from './scope';
@@ -48,7 +47,11 @@ function runOf(text: string, style: CharacterStyle, { fonts, scheme }: Scope): R
   const font = fonts[style.font ?? 0] ?? '';
   const rise = style.rise ?? 0;
   return {
-    text: shownText(text.replace(/\v/g, '\n').replace(/[\0-\b\f-\x1f]/g, ''), font, fonts[style.symbolFont ?? -1]),
+    text: shownText(
+      text.replace(/\v/g, '\n').replace(/[\0-\b\f-\x1f]/g, ''),
+      font,
+      fonts[style.symbolFont ?? -1],
+    ),
     size: clamp(style.size ?? 18, 1, 4000),
     color: textColor(style.color, scheme) ?? scheme[SCHEME.text]!,
     highlight: null,
@@ -84,7 +87,7 @@ function paragraphOf(runs: Run[], marker: Run | null, style: ParagraphStyle): Pa
 
 function markerOf(first: Run, number: string | undefined, style: ParagraphStyle, scope: Scope): Run {
   const font = style.hasBulletFont ? scope.fonts[style.bulletFont ?? -1] : first.font;
-  const text = number ?? bulletText(String.fromCharCode(bulletCode(style.bulletCharacter)), font);
+  const text = number ?? bulletSign(String.fromCharCode(bulletCode(style.bulletCharacter)), font);
   const percent = style.hasBulletSize ? (style.bulletSize ?? 0) : 0;
   const color = style.hasBulletColor ? textColor(style.bulletColor, scope.scheme) : undefined;
   return markerRun(first, text, percent > 0 ? percent / 100 : 1, color);
@@ -110,7 +113,9 @@ export function readParagraphs(records: OfficeRecord[], scope: Scope): Paragraph
       .sort((a, b) => a.end - b.end),
   );
   const fields = new Map(
-    records.filter(({ type }) => scope.fields.has(type)).map((field) => [uint32At(field, 0), scope.fields.get(field.type)!]),
+    records
+      .filter(({ type }) => scope.fields.has(type))
+      .map((field) => [uint32At(field, 0), scope.fields.get(field.type)!]),
   );
 
   function runsBetween(start: number, end: number, inherited: CharacterStyle): Run[] {
@@ -121,7 +126,9 @@ export function readParagraphs(records: OfficeRecord[], scope: Scope): Paragraph
       const isLink = link !== undefined && link.start <= at;
       const stop = Math.min(end, characters?.end ?? end, (isLink ? link.end : link?.start) ?? end);
       const from = at;
-      const piece = text.slice(from, stop).replace(/\*/g, (star, offset: number) => fields.get(from + offset) ?? star);
+      const piece = text
+        .slice(from, stop)
+        .replace(/\*/g, (star, offset: number) => fields.get(from + offset) ?? star);
       const run = runOf(piece, { ...inherited, ...characters?.style }, scope);
       runs.push(isLink ? { ...run, underline: true, color: scope.scheme[SCHEME.link]! } : run);
       scope.budget.spend('runs', 1);

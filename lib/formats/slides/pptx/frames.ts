@@ -15,4 +15,3 @@ export function readFrame(transform: XmlElement | undefined, offsetName = 'off',
     flipV: booleanAttribute(transform, 'flipV') ?? false,
   };
 }
-

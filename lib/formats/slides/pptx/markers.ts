@@ -1,7 +1,7 @@
 import { attribute, numberAttribute, type XmlElement } from '@/lib/formats/ooxml/xml';
-import { bulletText } from '@/lib/formats/typography/symbols';
 
 import type { ListCounter } from '../list-counter';
+import { bulletSign } from '../text-layout';
 
 export const BULLET_ELEMENTS = ['buNone', 'buChar', 'buAutoNum', 'buBlip'];
 
@@ -20,6 +20,6 @@ export function markerText(
     );
   }
   counter.end(level);
-  if (bullet?.tagName === 'buChar') return bulletText(attribute(bullet, 'char') ?? '•', font);
+  if (bullet?.tagName === 'buChar') return bulletSign(attribute(bullet, 'char') ?? '•', font);
   return bullet?.tagName === 'buBlip' ? '•' : '';
 }

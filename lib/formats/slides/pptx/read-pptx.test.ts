@@ -194,22 +194,46 @@ describe('shapes', () => {
   });
 });
 
-test('what is not drawn gets a label: a chart, a diagram without shapes, an unknown outline', async () => {
-  const shapes =
-    graphic(BOX, '<c:chart r:id="chart"/>') +
-    graphic(BOX, '<d:relIds r:dm="data"/>') +
-    shape({ box: BOX, look: preset('funnel') + rgb('000000') });
+test("a chart's words and values are part of the text, and a damaged one gets a label", async () => {
+  expect(await textOf(graphic(BOX, '<c:chart r:id="sales"/>'))).toBe(
+    'Orders by season\n\tOrders\nSpring\t420\nSummer\t615',
+  );
+  expect(await textOf(graphic(BOX, '<c:chart r:id="image"/>'))).toBe('[Chart]');
+});
+
+test('SmartArt without its shapes is a box for each of its texts', async () => {
   const options = {
-    links: [
-      ['chart', 'chart', '../chart.xml'],
-      ['data', 'diagramData', '../data.xml'],
-    ],
+    links: [['data', 'diagramData', '../data.xml']],
     parts: {
-      'ppt/chart.xml': `<chartSpace><chart><title><tx><rich>${paragraph('Sales')}</rich></tx></title></chart></chartSpace>`,
       'ppt/data.xml': `<dataModel><ptLst><pt><t>${paragraph('Plan')}</t></pt><pt><t>${paragraph('Do')}</t></pt></ptLst></dataModel>`,
     },
   };
-  expect(await textOf(shapes, options)).toBe('[Chart: Sales]\n[Diagram: Plan · Do]\n[Shape]');
+  const diagram = graphic(BOX, '<d:relIds r:dm="data"/>');
+  expect((await itemsOf(diagram, options)).map(({ kind }) => kind)).toEqual([
+    'shape',
+    'text',
+    'shape',
+    'text',
+  ]);
+  expect(await textOf(diagram, options)).toBe('Plan\nDo');
+});
+
+test('an unknown outline keeps its fill and its text', async () => {
+  const [drawn, text] = await itemsOf(
+    shape({ box: BOX, look: preset('unheardOf') + rgb('000080'), text: 'Here' }),
+  );
+  expect([drawn.outlines[0].fill.color, firstRun(text).text]).toEqual(['#000080', 'Here']);
+});
+
+test("the speaker's notes follow the slide's text, and damaged ones are left out", async () => {
+  const notes =
+    shape({ role: 'type="sldNum"', text: '1' }) + shape({ role: 'type="body"', text: 'Say this' });
+  const withNotes = (xml) => ({
+    links: [['notes', 'notesSlide', '../notes.xml']],
+    parts: { 'ppt/notes.xml': xml },
+  });
+  expect(await textOf(title('Shown'), withNotes(slideXml(notes, { tag: 'notes' })))).toBe('Shown\nSay this');
+  expect(await textOf(title('Shown'), withNotes('<p:notes><a></b>'))).toBe('Shown');
 });
 
 test('SmartArt is drawn from its stored shapes, which a group moves but does not scale again', async () => {

@@ -1,3 +1,4 @@
+import { CHART_EX_PREFIXES } from '@/lib/formats/drawingml/chart-part';
 import { linesIn } from '@/lib/formats/drawingml/text';
 import { readTheme } from '@/lib/formats/drawingml/theme';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
@@ -31,6 +32,7 @@ import { points } from '@/lib/formats/drawingml/units';
 const SLIDE_PLAN: XmlPlan = {
   names: ['bg', 'nvGrpSpPr', 'grpSpPr', 'sp', 'cxnSp', 'pic', 'graphicFrame', 'clrMapOvr'],
   containers: ['sld', 'cSld', 'spTree', 'grpSp'],
+  understood: CHART_EX_PREFIXES,
 };
 
 function readBackground(parts: Part[], scope: Scope): Fill | null {
