@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useIsChoosing } from '@/components/bulk/use-is-choosing';
+import { IndexingProgress } from '@/components/text-index/indexing-progress';
 import { SectionHeading } from '@/components/ui/section-heading';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import type { ListItem } from '@/lib/lists/list-items';
@@ -72,6 +73,7 @@ export function FileList({ filter, query, source, onSource, banner }: FileListPr
       <FileRow
         document={item.document}
         query={query}
+        match={item.match}
         isUnderDate={!ranking && list.sort.key === 'modified'}
         isInFavorites={isFavorites}
         isChoosing={isChoosing}
@@ -86,7 +88,9 @@ export function FileList({ filter, query, source, onSource, banner }: FileListPr
       {items.length === 0 ? (
         <>
           {header}
-          <EmptyList filter={filter} query={query} source={chosenSource} refreshControl={refreshControl} />
+          {!list.isSearchingInside && (
+            <EmptyList filter={filter} query={query} source={chosenSource} refreshControl={refreshControl} />
+          )}
         </>
       ) : (
         <Rows
@@ -96,6 +100,7 @@ export function FileList({ filter, query, source, onSource, banner }: FileListPr
           getItemType={kindOf}
           renderItem={renderItem}
           ListHeaderComponent={header}
+          ListFooterComponent={ranking && <IndexingProgress />}
           onEndReached={list.showMore}
           refreshControl={refreshControl}
         />

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Dialog } from '@/components/ui/dialog';
-import { MenuItem } from '@/components/ui/menu-item';
+import { Menu, MenuItem } from '@/components/ui/menu-item';
 import { palette } from '@/constants/theme';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { folderOf, nameOf } from '@/lib/files/paths';
@@ -59,7 +58,7 @@ export function FileMenu({ document, list, onRenamed, onDeleted, onClose }: File
   }
   return (
     <Dialog title={name} titleIsName onDismiss={onClose}>
-      <View>
+      <Menu>
         <MenuItem icon="share" label="Share" onPress={closeAnd(() => share(path))} />
         <MenuItem
           icon={isFavorite ? 'star' : 'star-border'}
@@ -83,7 +82,7 @@ export function FileMenu({ document, list, onRenamed, onDeleted, onClose }: File
           color={palette.redDeep}
           onPress={() => setStep('delete')}
         />
-      </View>
+      </Menu>
     </Dialog>
   );
 }

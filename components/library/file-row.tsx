@@ -1,9 +1,12 @@
 import { memo } from 'react';
 
+import { useTitle } from '@/components/text-index/use-text-facts';
+import type { TextMatch } from '@/components/text-index/use-text-matches';
 import { IconButton } from '@/components/ui/icon-button';
 import { palette } from '@/constants/theme';
 import { problemOf, type IndexedDocument } from '@/lib/catalog/document';
 import { isSelected } from '@/lib/lists/selection';
+import { placeLabel } from '@/lib/text-index/place-label';
 import { formatDay, formatSize, formatTime } from '@/lib/utils/format';
 import { tick } from '@/platform/haptics';
 import { locationLabel } from '@/services/locations';
@@ -13,6 +16,7 @@ import { toggleChosen, useSelection } from '@/stores/selection';
 import { useVisit } from '@/stores/visit';
 
 import { toggleFavorite, useIsFavorite } from './favorites';
+import { partsOf } from './highlighted';
 import { CANNOT_OPEN, Row } from './row';
 
 const NEW = { label: 'New', color: palette.cyan };
@@ -26,6 +30,8 @@ function useIsNew({ path, addedAt }: IndexedDocument): boolean {
 interface FileRowProps {
   document: IndexedDocument;
   query: string;
+  /** Given for a document that was found by its text. */
+  match?: TextMatch;
   /** A heading gives the day of modification, so a file of today shows its time. */
   isUnderDate: boolean;
   isInFavorites: boolean;
@@ -35,10 +41,11 @@ interface FileRowProps {
 }
 
 export const FileRow = memo(function FileRow(props: FileRowProps) {
-  const { document, query, isUnderDate, isInFavorites, isChoosing, onMenu, onChoose } = props;
+  const { document, query, match, isUnderDate, isInFavorites, isChoosing, onMenu, onChoose } = props;
   const { path, name, category, sizeBytes, modifiedAt } = document;
   const isFavorite = useIsFavorite(path);
   const isNew = useIsNew(document);
+  const title = useTitle(document);
   const isChosen = useSelection(({ selection }) =>
     isChoosing && selection ? isSelected(selection, path) : undefined,
   );
@@ -48,7 +55,9 @@ export const FileRow = memo(function FileRow(props: FileRowProps) {
     file: document,
     type: category,
     query,
-    facts: [formatSize(sizeBytes), when, locationLabel(path)],
+    title,
+    snippet: match && partsOf(match.snippet),
+    facts: [match ? placeLabel(match.place) : formatSize(sizeBytes), when, locationLabel(path)],
     badge: problemOf(document) ? CANNOT_OPEN : isNew ? NEW : undefined,
   };
 
@@ -57,7 +66,7 @@ export const FileRow = memo(function FileRow(props: FileRowProps) {
   return (
     <Row
       {...appearance}
-      onPress={() => openFile(path)}
+      onPress={() => openFile(path, match && { place: match.place ?? undefined, query })}
       onLongPress={() => {
         tick();
         onMenu(document);

@@ -10,24 +10,20 @@ interface NoMatchesProps {
   within?: string;
   /** The list is a screen above Home, and not one of its tabs. */
   isAboveHome?: boolean;
+  /** Why a match may have been missed. */
+  note?: string | null;
 }
 
-export function NoMatches({ query, within, isAboveHome }: NoMatchesProps) {
+export function NoMatches({ query, within, isAboveHome, note }: NoMatchesProps) {
   const searchEverything = () => {
     setHomeSearch(query);
     setHomeSource(undefined);
     if (isAboveHome) router.dismissTo('/all');
     else router.navigate('/all');
   };
-  const typed = `“${query.trim()}”`;
+  const nothing = `Nothing${within ? ` in ${within}` : ''} matches “${query.trim()}”.`;
   return (
-    <EmptyState
-      icon="search-off"
-      title="No matches"
-      message={
-        within ? `Nothing in ${within} matches ${typed}.` : `Nothing matches ${typed}. Try fewer words.`
-      }
-    >
+    <EmptyState icon="search-off" title="No matches" message={note ? `${nothing} ${note}` : nothing}>
       {within && <Button label="Search everything" onPress={searchEverything} />}
     </EmptyState>
   );

@@ -1,12 +1,27 @@
 import { useState } from 'react';
 
+import { useTitle } from '@/components/text-index/use-text-facts';
 import { FormDialog } from '@/components/ui/form-dialog';
+import { MenuItem } from '@/components/ui/menu-item';
 import { TextField } from '@/components/ui/text-field';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { renameProblem } from '@/lib/catalog/file-actions';
+import { safeName } from '@/lib/files/names';
 import { stemOf } from '@/lib/files/paths';
 import { messageOf } from '@/lib/utils/errors';
 import { renameFile } from '@/stores/library';
+
+/** "Boarding pass: Lisbon" becomes "Boarding pass - Lisbon". */
+const nameFromTitle = (title: string, ending: string) =>
+  stemOf(
+    safeName(
+      title
+        .replace(/:\s|\s[|/]\s/g, ' - ')
+        .replace(/["?*]|\.+$/g, '')
+        .trim(),
+      ending,
+    ),
+  );
 
 interface RenameDialogProps {
   document: IndexedDocument;
@@ -19,6 +34,9 @@ export function RenameDialog({ document, onRenamed, onClose }: RenameDialogProps
   const [typed, setTyped] = useState(stemOf(name));
   const [error, setError] = useState<string | null>(null);
   const [isRenaming, setIsRenaming] = useState(false);
+  const ending = name.slice(stemOf(name).length);
+  const title = useTitle(document);
+  const suggestion = title && nameFromTitle(title, ending);
 
   const type = (text: string) => {
     setTyped(text);
@@ -51,7 +69,7 @@ export function RenameDialog({ document, onRenamed, onClose }: RenameDialogProps
     >
       <TextField
         label="New name"
-        hint={`No need to type “${name.slice(stemOf(name).length)}”.`}
+        hint={`No need to type “${ending}”.`}
         error={error}
         value={typed}
         onChangeText={type}
@@ -60,6 +78,9 @@ export function RenameDialog({ document, onRenamed, onClose }: RenameDialogProps
         autoCorrect={false}
         selectTextOnFocus
       />
+      {suggestion && suggestion !== typed && (
+        <MenuItem icon="title" label="Use its title" note={suggestion} onPress={() => type(suggestion)} />
+      )}
     </FormDialog>
   );
 }

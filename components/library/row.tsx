@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScaledSize } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Pressable } from '@/components/ui/pressable';
@@ -24,13 +24,17 @@ const WIDTH_FOR_LARGE_NAMES = 410;
 const LARGE_TEXT = 1.25;
 const TEXT_GROWTH = 1.6;
 
+/** The controls at a row's end then stand one above the other, which leaves its words more room. */
+const isNarrowWindow = ({ width, fontScale }: ScaledSize) => width / fontScale < 260;
+
 const matchedLength = (parts: NamePart[]) =>
   parts.reduce((length, { text, isMatch }) => length + (isMatch ? text.length : 0), 0);
 
 function RowName({ name, query }: { name: string; query: string }) {
-  const { width, fontScale } = useWindowDimensions();
+  const window = useWindowDimensions();
+  const { width, fontScale } = window;
   const size = width < WIDTH_FOR_LARGE_NAMES ? 'md' : 'lg';
-  const room = width - TILE_COLUMN - 2 * TOUCH_TARGET;
+  const room = width - TILE_COLUMN - (isNarrowWindow(window) ? 1 : 2) * TOUCH_TARGET;
   const cutName = cutMiddle(name, nameCapacity(room, fontScale > LARGE_TEXT ? 3 : 2, size));
   const whole = highlight(name, query);
   const cut = cutName === name ? whole : highlight(cutName, query);
@@ -47,8 +51,10 @@ interface RowProps {
   type: ComponentProps<typeof TypeTile>['type'];
   /** The search text, whose matches in the name are highlighted. */
   query?: string;
-  /** A line under the name: the document's title, or the words around a match. */
-  excerpt?: NamePart[];
+  /** For a file whose name says nothing. */
+  title?: string | null;
+  /** The words around a match inside the file. */
+  snippet?: NamePart[];
   /** Size, day and location by default. */
   facts?: string[];
   badge?: ComponentProps<typeof Badge>;
@@ -66,11 +72,14 @@ export const CANNOT_OPEN = { label: "Can't open" };
 
 /** How a file looks in any list. */
 export function Row(props: RowProps) {
-  const { file, type, query = '', excerpt, badge, isChosen, onPress, onLongPress, onPressTile } = props;
+  const { file, type, query = '', snippet, badge, isChosen, onPress, onLongPress, onPressTile } = props;
   const { path } = file;
   const name = nameOf(path);
   const facts = props.facts ?? [formatSize(file.sizeBytes), formatDay(file.modifiedAt), locationLabel(path)];
-  const spoken = [name, excerpt?.map(({ text }) => text).join(''), badge?.label.toLowerCase(), ...facts];
+  const snippetText = snippet?.map(({ text }) => text).join('');
+  const title = props.title && !snippetText?.startsWith(props.title) ? props.title : undefined;
+  const spoken = [name, title, snippetText, badge?.label.toLowerCase(), ...facts];
+  const isNarrow = isNarrowWindow(useWindowDimensions());
   const isCheckbox = isChosen !== undefined;
   return (
     <View testID="file-row" style={[styles.row, isChosen && styles.chosen]}>
@@ -89,9 +98,19 @@ export function Row(props: RowProps) {
         </View>
         <View style={styles.words}>
           <RowName name={name} query={query} />
-          {excerpt && (
-            <Body testID="excerpt" size="md" numberOfLines={3} maxFontSizeMultiplier={TEXT_GROWTH}>
-              <Highlighted parts={excerpt} />
+          {title && (
+            <Body size="md" numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH}>
+              {title}
+            </Body>
+          )}
+          {snippet && !!snippetText && (
+            <Body
+              testID="snippet"
+              size="md"
+              numberOfLines={isNarrow ? 5 : 3}
+              maxFontSizeMultiplier={TEXT_GROWTH}
+            >
+              <Highlighted parts={snippet} />
             </Body>
           )}
           <View style={styles.facts}>
@@ -118,7 +137,7 @@ export function Row(props: RowProps) {
           style={({ pressed }) => [styles.overTile, pressed && styles.tilePressed]}
         />
       )}
-      {props.children}
+      <View style={!isNarrow && styles.sideBySide}>{props.children}</View>
     </View>
   );
 }
@@ -139,5 +158,6 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   caption: { flexShrink: 1 },
+  sideBySide: { flexDirection: 'row' },
   checkbox: { paddingHorizontal: space.md },
 });

@@ -5,7 +5,7 @@ import { DuplicatesEntry } from '@/components/duplicates/duplicates-entry';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Caption, Label } from '@/components/ui/text';
-import { space } from '@/constants/theme';
+import { space, TOUCH_TARGET } from '@/constants/theme';
 import { CATEGORIES, CATEGORY_NAMES } from '@/lib/formats/format';
 import { formatCount, formatSize } from '@/lib/utils/format';
 import { useLibrary } from '@/stores/library';
@@ -29,7 +29,7 @@ export function TypeFolders() {
             onPress={() => router.push({ pathname: '/folder', params: { category } })}
             style={styles.folder}
           >
-            <TypeTile type={category} size={52} />
+            <TypeTile type={category} size={TOUCH_TARGET} />
             <View style={styles.words}>
               <Label size="xl" maxFontSizeMultiplier={1.1}>
                 {title}
@@ -47,6 +47,6 @@ export function TypeFolders() {
 
 const styles = StyleSheet.create({
   folders: { gap: space.md, padding: space.md, paddingBottom: space.lg },
-  folder: { flexDirection: 'row', alignItems: 'center', gap: space.md - space.xs, paddingRight: space.sm },
+  folder: { flexDirection: 'row', alignItems: 'center', gap: space.md - space.xs, padding: space.sm },
   words: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { ClearSignatures } from '@/components/editor/clear-signatures';
 import { includeFolder } from '@/components/library/exclusion';
 import { SortDialog } from '@/components/library/sort-dialog';
 import { sortText } from '@/components/library/sort-wording';
+import { TextIndexSetting } from '@/components/text-index/text-index-setting';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Toggle } from '@/components/ui/toggle';
@@ -85,6 +86,9 @@ export function SettingsScreen() {
           onChange={(value) => changeScope({ showHidden: value }).catch(showError)}
         />
         <ExcludedFolders />
+      </SettingGroup>
+      <SettingGroup title="Search">
+        <TextIndexSetting />
       </SettingGroup>
       <SettingGroup title="Storage">
         {isGranted ? (

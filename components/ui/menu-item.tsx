@@ -1,10 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { palette, space, TOUCH_TARGET } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Caption, Label } from './text';
+
+/** A turned phone gets two columns, so that the last items are not out of sight. */
+export function Menu({ children }: { children: ReactNode }) {
+  const { width, height } = useWindowDimensions();
+  return (
+    <View style={styles.menu}>
+      {Children.map(
+        children,
+        (item) => item && <View style={{ width: width > height ? '50%' : '100%' }}>{item}</View>,
+      )}
+    </View>
+  );
+}
 
 interface MenuItemProps {
   icon: IconName;
@@ -40,6 +54,7 @@ export function MenuItem({ icon, label, note, color, onPress }: MenuItemProps) {
 }
 
 const styles = StyleSheet.create({
+  menu: { flexDirection: 'row', flexWrap: 'wrap' },
   item: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { border, corner, hardShadow, palette, space, TOUCH_TARGET } from '@/constants/theme';
+import { border, corner, hardShadow, palette, space } from '@/constants/theme';
 import { dismissNotice, useNotices } from '@/stores/notices';
 
 import { Button } from './button';
@@ -33,21 +33,26 @@ export function NoticeBar() {
       contentStyle={styles.content}
     >
       <View style={styles.line}>
-        <Body role="alert" size="md" maxFontSizeMultiplier={1.6} style={styles.message}>
-          {message}
-        </Body>
+        <View style={styles.words}>
+          <Body role="alert" size="md" maxFontSizeMultiplier={1.6} style={styles.message}>
+            {message}
+          </Body>
+          {action && (
+            <Button compact variant="plain" label={action.label} onPress={act} style={styles.action} />
+          )}
+        </View>
         <IconButton icon="close" label="Dismiss" onPress={dismissNotice} />
       </View>
-      {action && (
-        <Button compact variant="outlined" label={action.label} onPress={act} style={styles.action} />
-      )}
     </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
-    margin: space.md,
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 520,
+    marginVertical: space.md,
     borderWidth: border.thick,
     borderRadius: corner.card,
     backgroundColor: palette.surfaceDeep,
@@ -56,11 +61,8 @@ const styles = StyleSheet.create({
   error: { borderColor: palette.redDeep },
   content: { marginHorizontal: 0, marginVertical: 0 },
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
-  message: { flex: 1, paddingVertical: space.sm },
-  action: {
-    alignSelf: 'flex-end',
-    minWidth: 2 * TOUCH_TARGET,
-    marginHorizontal: space.md,
-    marginBottom: space.sm,
-  },
+  // The action moves below a message that needs the whole width.
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  message: { flexGrow: 1, flexBasis: 160, maxWidth: '100%', paddingVertical: space.sm },
+  action: { marginLeft: 'auto' },
 });
