@@ -14,7 +14,7 @@ import {
 
 import type { DataLabels, PlotType, Series } from './model';
 import { numbersOf, type StoredValues } from './stored-values';
-import { automaticColor, fillOf, strokeOf } from './styles';
+import { automaticColor, fillOf, markerColor, strokeOf } from './styles';
 
 type Maybe = XmlElement | undefined;
 
@@ -96,9 +96,9 @@ export function readSeries(
   const isLine = type === 'line' || type === 'scatter';
   const marker = child(element, 'marker');
   const stroke = isLine ? strokeOf(element, scope, automatic, 2.25) : strokeOf(element, scope, null, 0.75);
-  const fill = isLine ? (fillOf(marker, scope) ?? stroke?.color) : fillOf(element, scope);
+  const fill = isLine ? (markerColor(marker, scope) ?? stroke?.color) : fillOf(element, scope);
   const ownColors = byPoint(element, 'dPt', values.length, (point) =>
-    fillOf(isLine ? child(point, 'marker') : point, scope),
+    isLine ? markerColor(child(point, 'marker'), scope) : fillOf(point, scope),
   );
   const isRound = type === 'pie' || type === 'doughnut';
   const isLoneBar = seriesCount === 1 && (type === 'column' || type === 'bar');

@@ -58,4 +58,10 @@ export function strokeOf(
   return { color, width: clamp(points(line, 'w') ?? width, 0.5, 12), dashes };
 }
 
+/** Markers are drawn solid, so a hollow one takes the colour of its outline. */
+export function markerColor(marker: Maybe, scope: ColorScope): Color | undefined {
+  const fill = fillOf(marker, scope);
+  return fill && fill !== '#ffffff' ? fill : strokeOf(marker, scope, null, 1)?.color;
+}
+
 export const textPropertiesOf = (owner: Maybe) => descendant(child(owner, 'txPr'), 'defRPr');

@@ -44,12 +44,12 @@ export interface Transfer extends DecodeOptions {
 /** Whether a raster operation's result depends on the bitmap. */
 export const usesSource = (operation: number) => ((operation >> 2) & 0x330000) !== (operation & 0x330000);
 
-function fillWithoutSource({ state }: Device, shapes: Shapes, code: number, box: Box): void {
+function fillWithoutSource({ brushColor }: Device, shapes: Shapes, code: number, box: Box): void {
   if (code === OPERATION.black) shapes.fillBox(box, '#000000');
   else if (code === OPERATION.white) shapes.fillBox(box, '#ffffff');
-  else if (code === OPERATION.brush) shapes.fillBox(box, state.brush.color);
-  else if (code === OPERATION.brushAnd) shapes.fillBox(box, state.brush.color, MIX.mask);
-  else if (code === OPERATION.brushXor) shapes.fillBox(box, state.brush.color, MIX.xor);
+  else if (code === OPERATION.brush) shapes.fillBox(box, brushColor);
+  else if (code === OPERATION.brushAnd) shapes.fillBox(box, brushColor, MIX.mask);
+  else if (code === OPERATION.brushXor) shapes.fillBox(box, brushColor, MIX.xor);
 }
 
 /** AND leaves what is under white, and OR and XOR what is under black. An icon and its mask rely on that. */
@@ -76,7 +76,7 @@ export function drawBitmap(device: Device, shapes: Shapes, transfer: Transfer): 
   output.spend('pixels', dib.width * dib.height);
   const colorKey = transfer.colorKey ?? colorKeyOf(code);
   if (code === OPERATION.brushThroughBlack || code === OPERATION.brushThroughWhite) {
-    dib = stencilOf(dib, [...colorKey!], channelsOf(state.brush.color ?? '#000000'));
+    dib = stencilOf(dib, [...colorKey!], channelsOf(device.brushColor ?? '#000000'));
   }
   const limits = { mostPixels: MOST_SHOWN_PIXELS, mostDeflatedBytes: MOST_DEFLATED_BYTES };
   const picture = dibPicture(dib, { ...limits, colorKey, isPremultiplied: transfer.isPremultiplied });

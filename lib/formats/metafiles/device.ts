@@ -8,6 +8,7 @@ import {
 } from '@/lib/formats/vector/matrix';
 import type { Box, Color, Matrix } from '@/lib/formats/vector/model';
 import { cornersOf, type Point, rectangle } from '@/lib/formats/vector/path';
+import { channelsOf, colorFrom } from '@/lib/utils/color';
 
 import { type Brush, brushOf, type Font, type GdiObject, type Pen, penOf, SYSTEM_FONT } from './objects';
 import type { Clip, Output } from './output';
@@ -140,6 +141,14 @@ export class Device {
 
   placeBox(box: Box): Box {
     return boundsOf(this.place(cornersOf(box)));
+  }
+
+  get brushColor(): Color | null {
+    const { brush, textColor, background } = this.state;
+    const share = brush.backgroundShare;
+    if (share === undefined) return brush.color;
+    const ground = channelsOf(background);
+    return colorFrom(channelsOf(textColor).map((ink, channel) => ink + (ground[channel]! - ink) * share));
   }
 
   /** Points in a logical unit, along x and y. */

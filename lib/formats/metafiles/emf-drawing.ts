@@ -23,7 +23,7 @@ function extent(fields: Fields): Box {
   return { x, y, width, height };
 }
 
-/** Reads the offsets and sizes of a bitmap's header and pixels, and moves to the pixels' end. */
+/** Reads the offsets and sizes of a bitmap's header and pixels, then the bitmap. */
 export function dibIn(fields: Fields) {
   const [infoAt, infoBytes, bitsAt, bitsBytes] = [
     fields.uint32(),
@@ -187,7 +187,7 @@ export const DRAWING_HANDLERS: Handlers = {
     for (const box of regionIn(fields)) shapes.fillBox(box, brush?.kind === 'brush' ? brush.color : null);
   },
   74: function paintRegion({ device, shapes, fields }) {
-    for (const box of regionIn(fields.skip(BOUNDS_BYTES + 4))) shapes.fillBox(box, device.state.brush.color);
+    for (const box of regionIn(fields.skip(BOUNDS_BYTES + 4))) shapes.fillBox(box, device.brushColor);
   },
   118: gradient,
 

@@ -5,13 +5,13 @@ import { cornersOf, rectangle } from '@/lib/formats/vector/path';
 import { REGION_MODE } from './device';
 import { dibIn, DRAWING_HANDLERS, regionIn } from './emf-drawing';
 import { Fields } from './fields';
-import { brushOf, type GdiObject, objectAt, patternBrush, penOf, readFont } from './objects';
+import { brushOf, type GdiObject, monochromeBrush, objectAt, patternBrush, penOf, readFont } from './objects';
 import { type Handlers, newPlayer, type Player } from './player';
 
 // Enhanced metafiles, as laid out in Microsoft's [MS-EMF]. EMF+ records lie inside comments, which are skipped.
 
 const RECORD_HEADER_BYTES = 8;
-const END_OF_FILE = 14;
+const [END_OF_FILE, COMMENT] = [14, 70];
 const POINTS_PER_MILLIMETRE = 72 / 25.4;
 const USUAL_POINTS_PER_PIXEL = 0.75;
 const GEOMETRIC_PEN = 0x10000;
@@ -83,7 +83,7 @@ const HANDLERS: Handlers = {
   38: create((fields) => penOf(fields.uint32(), fields.point32()[0], fields.color())),
   39: create((fields) => brushOf(fields.uint32(), fields.color())),
   82: create((fields) => readFont(fields, true)),
-  93: create((fields) => patternBrush(dibIn(fields.skip(4)))),
+  93: create((fields) => monochromeBrush(dibIn(fields.skip(4)))),
   94: create((fields) => patternBrush(dibIn(fields.skip(4)))),
   95: create(extendedPen),
   37: ({ device, fields, objects }) => device.select(objectAt(objects, fields.uint32())),
@@ -109,14 +109,19 @@ export function readEmf(file: Uint8Array): VectorDrawing | null {
   const fields = new Fields(file).open(0, file.length);
   const player = playerFor(fields);
   if (!player) return null;
+  let hasContent = false;
   for (let at = 0; at + RECORD_HEADER_BYTES <= file.length;) {
     const type = fields.open(at, RECORD_HEADER_BYTES).uint32();
     const length = fields.uint32();
-    if (type === END_OF_FILE || length < RECORD_HEADER_BYTES || at + length > file.length) break;
+    if (type === END_OF_FILE) break;
+    if (length < RECORD_HEADER_BYTES || at + length > file.length) return null;
+    hasContent ||= type === COMMENT || type in DRAWING_HANDLERS;
     player.device.output.spend('records', 1);
     fields.open(at, length).skip(RECORD_HEADER_BYTES);
     HANDLERS[type]?.(player);
     at += length;
   }
-  return player.device.output.drawing;
+  const { drawing } = player.device.output;
+  // Add-ins hide their data behind pictures that are meant to be blank.
+  return hasContent && drawing.items.length === 0 ? null : drawing;
 }

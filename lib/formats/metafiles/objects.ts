@@ -2,7 +2,7 @@ import { decodeDib } from '@/lib/formats/pictures/bitmap';
 import type { Dib } from '@/lib/formats/pictures/dib';
 import { COLOR_TYPE } from '@/lib/formats/pictures/write-png';
 import type { Color } from '@/lib/formats/vector/model';
-import { colorFrom } from '@/lib/utils/color';
+import { channelsOf, colorFrom } from '@/lib/utils/color';
 
 import type { Fields } from './fields';
 
@@ -18,6 +18,8 @@ export interface Pen {
 export interface Brush {
   kind: 'brush';
   color: Color | null;
+  /** Of a pattern without colours of its own: the part that takes the background's, and not the text's. */
+  backgroundShare?: number;
 }
 
 export interface Font {
@@ -75,6 +77,12 @@ export function patternBrush(dib: Dib | null): Brush {
     }
   }
   return { kind: 'brush', color: colorFrom(sum.map((total) => total / (across * down))) };
+}
+
+export function monochromeBrush(dib: Dib | null): Brush {
+  if (dib?.depth !== 1) return patternBrush(dib);
+  const { color } = patternBrush({ ...dib, palette: Uint8Array.of(0, 0, 0, 255, 255, 255) });
+  return { kind: 'brush', color, backgroundShare: channelsOf(color!)[0] / 255 };
 }
 
 /** A LOGFONT. Its numbers take two bytes in WMF and four in EMF, and its letters one and two. */

@@ -35,15 +35,14 @@ function read(bytes: Uint8Array): VectorDrawing | null {
   try {
     const file = isCompressed(bytes) ? inflate(bytes) : bytes;
     if (file.length > MAX_METAFILE_BYTES) return null;
-    const drawing = isEmf(file) ? readEmf(file) : readWmf(file);
-    return drawing?.items.length ? drawing : null;
+    return isEmf(file) ? readEmf(file) : readWmf(file);
   } catch (error) {
     reportIfBug(error);
     return null;
   }
 }
 
-/** An EMF or WMF, plain or compressed. Null if it is damaged, too detailed, or has no record that is drawn. */
+/** An EMF or WMF, plain or compressed. Null if it is damaged, too detailed, or all in records that are not drawn. */
 export function readMetafile(bytes: Uint8Array): VectorDrawing | null {
   if (!drawings.has(bytes)) drawings.set(bytes, read(bytes));
   return drawings.get(bytes) ?? null;

@@ -56,7 +56,7 @@ export class Shapes {
   }
 
   paintPath(isFilled: boolean, isStroked: boolean): void {
-    this.paint(this.takePath(), undefined, isFilled ? this.device.state.brush.color : null, isStroked);
+    this.paint(this.takePath(), undefined, isFilled ? this.device.brushColor : null, isStroked);
   }
 
   moveTo(point: Point): void {
@@ -155,7 +155,7 @@ export class Shapes {
   private draw(data: string, points: Point[] | undefined, isClosed: boolean): void {
     this.isFigureOpen = false;
     if (this.isRecording) this.path += data;
-    else this.paint(data, points && boundsOf(points), isClosed ? this.device.state.brush.color : null, true);
+    else this.paint(data, points && boundsOf(points), isClosed ? this.device.brushColor : null, true);
   }
 
   private paint(data: string, bounds: Box | undefined, brushColor: Color | null, isStroked: boolean): void {

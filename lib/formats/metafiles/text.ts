@@ -40,6 +40,15 @@ const SYMBOL_CHARACTER_SET = 2;
 const STANDARD_ORDER_FONTS =
   /^(arial|times new roman|courier new|verdana|tahoma|segoe ui|georgia|microsoft sans serif)$/i;
 
+/** Text in the "default" character set is in the code page of its Windows, which the system font gives away. */
+const SYSTEM_FONTS: [name: RegExp, encoding: string][] = [
+  [/yahei|simsun|simhei/i, 'gbk'],
+  [/jhenghei|mingliu/i, 'big5'],
+  [/meiryo|yu gothic|^ms (ui |p)?(gothic|mincho)/i, 'shift_jis'],
+  [/malgun|gulim/i, 'euc-kr'],
+];
+const encodingOfSystemFont = (font: string) => SYSTEM_FONTS.find(([name]) => name.test(font))?.[1];
+
 const decoderOf = memoize((encoding: string) => new TextDecoder(encoding));
 
 export const wideText = (bytes: Uint8Array) => decoderOf('utf-16le').decode(bytes);
@@ -48,7 +57,7 @@ export const wideText = (bytes: Uint8Array) => decoderOf('utf-16le').decode(byte
 export const narrowText = (bytes: Uint8Array, { characterSet, name }: Font) =>
   characterSet === SYMBOL_CHARACTER_SET || /^symbol$/i.test(name)
     ? Array.from(bytes, (byte) => String.fromCharCode(byte)).join('')
-    : decoderOf(encodingOfFont(characterSet) ?? WESTERN).decode(bytes);
+    : decoderOf(encodingOfFont(characterSet) ?? encodingOfSystemFont(name) ?? WESTERN).decode(bytes);
 
 function glyphText(glyphs: string, { name }: Font): string {
   const isKnown = STANDARD_ORDER_FONTS.test(name);

@@ -1,12 +1,14 @@
+import { MAX_METAFILE_RECORDS } from '@/constants/graphics-limits';
 import { readDib } from '@/lib/formats/pictures/dib';
 import { IDENTITY } from '@/lib/formats/vector/matrix';
 import type { Box, VectorDrawing } from '@/lib/formats/vector/model';
 import type { Point } from '@/lib/formats/vector/path';
+import { damagedFile } from '@/lib/utils/errors';
 
 import { drawBitmap, SOURCE_COPY, usesSource } from './bitmaps';
 import { MAP_MODE, REGION_MODE } from './device';
 import { boxBetween, Fields } from './fields';
-import { brushOf, type GdiObject, patternBrush, penOf, readFont } from './objects';
+import { brushOf, type GdiObject, monochromeBrush, patternBrush, penOf, readFont } from './objects';
 import { type Handlers, newPlayer, type Player } from './player';
 import type { ArcKind } from './shapes';
 import { drawText, narrowText, TEXT_OPTION } from './text';
@@ -20,6 +22,7 @@ const RECORD_HEADER_BYTES = 6;
 const [SET_WINDOW_ORIGIN, SET_WINDOW_EXTENT] = [0x20b, 0x20c];
 /** The longer side of a picture that does not give its size. */
 const USUAL_POINTS = 400;
+const BITMAP_PATTERN = 3;
 const MOST_OBJECTS = 4096;
 
 function point(fields: Fields): Point {
@@ -95,7 +98,9 @@ const HANDLERS: Handlers = {
   0x2fa: create((fields) => penOf(fields.uint16(), fields.point16()[0], fields.color())),
   0x2fb: create((fields) => readFont(fields, false)),
   0x2fc: create((fields) => brushOf(fields.uint16(), fields.color())),
-  0x142: create((fields) => patternBrush(readDib(fields.skip(4).bytes()))),
+  0x142: create((fields) =>
+    (fields.uint16() === BITMAP_PATTERN ? monochromeBrush : patternBrush)(readDib(fields.skip(2).bytes())),
+  ),
   0x1f9: create(() => patternBrush(null)),
   0x0f7: create(() => ({ kind: 'other' })),
   0x6ff: create(() => ({ kind: 'other' })),
@@ -168,7 +173,8 @@ function eachRecord(fields: Fields, start: number, end: number, visit: (type: nu
   for (let at = start; at + RECORD_HEADER_BYTES <= end;) {
     const length = fields.open(at, RECORD_HEADER_BYTES).uint32() * 2;
     const type = fields.uint16();
-    if (type === 0 || length < RECORD_HEADER_BYTES || at + length > end) return;
+    if (type === 0) return;
+    if (length < RECORD_HEADER_BYTES || at + length > end) throw damagedFile();
     fields.open(at, length).skip(RECORD_HEADER_BYTES);
     if (visit(type) === true) return;
     at += length;
@@ -184,9 +190,10 @@ export function readWmf(file: Uint8Array): VectorDrawing | null {
   if (fields.seek(header + 2).uint16() !== HEADER_BYTES / 2) return null;
 
   if (!window?.width || !window.height) {
-    eachRecord(fields, header + HEADER_BYTES, Math.min(file.length, 2 ** 18), (type) => {
+    let passed = 0;
+    eachRecord(fields, header + HEADER_BYTES, file.length, (type) => {
       if (type === SET_WINDOW_EXTENT) window = boxBetween([0, 0], point(fields));
-      return type === SET_WINDOW_EXTENT;
+      return type === SET_WINDOW_EXTENT || ++passed > MAX_METAFILE_RECORDS;
     });
   }
   if (!window?.width || !window.height) return null;
@@ -200,5 +207,5 @@ export function readWmf(file: Uint8Array): VectorDrawing | null {
     output.spend('records', 1);
     HANDLERS[type]?.(player);
   });
-  return output.drawing;
+  return output.drawing.items.length > 0 ? output.drawing : null;
 }

@@ -98,9 +98,10 @@ function valueAxesOf(chart: Chart, stacks: Map<Plot, Stack[]>, room: number) {
 
 /** Draws the plots that have axes, in what is left of `box` beside the axes' titles and labels. */
 export function drawCartesian(canvas: Canvas, chart: Chart, box: Box): void {
+  const labels = new DataLabels(canvas, { ...box });
   const isHorizontal = chart.plots.some((plot) => plot.type === 'bar');
   const stacks = new Map(chart.plots.map((plot) => [plot, stacksOf(plot)]));
-  const labelsAcross = box.width / (canvas.size * 4.5);
+  const labelsAcross = box.width / (canvas.size * 4);
   const base = baseAxisOf(chart, labelsAcross);
   const values = valueAxesOf(chart, stacks, isHorizontal ? labelsAcross : box.height / (canvas.size * 2));
 
@@ -152,7 +153,6 @@ export function drawCartesian(canvas: Canvas, chart: Chart, box: Box): void {
     );
   }
 
-  const labels = new DataLabels(canvas);
   const numbers = new Map(seriesOf(chart).map((series, index) => [series, index]));
   for (const { axis, scale } of values) {
     const frame = { ...base, chart, canvas, labels, box, isHorizontal, scale, point };

@@ -1,5 +1,6 @@
 import type { Box, Color } from '@/lib/formats/vector/model';
 import type { Point } from '@/lib/formats/vector/path';
+import { clamp } from '@/lib/utils/clamp';
 import { channelsOf } from '@/lib/utils/color';
 
 import { categoryAt, type Chart, type Series } from '../model';
@@ -7,7 +8,7 @@ import { numberText } from '../number-text';
 import type { Canvas } from './canvas';
 
 /** Labels of more points than this would only cover each other. */
-export const MOST_LABELLED_POINTS = 200;
+const MOST_LABELLED_POINTS = 200;
 const MOST_LABELS = 500;
 
 export const hasLabels = ({ labels, pointLabels, values }: Series) =>
@@ -43,9 +44,12 @@ const overlap = (a: Box, b: Box) =>
 export class DataLabels {
   private readonly placed: (Box & { lines: string[]; color?: Color })[] = [];
   private readonly canvas: Canvas;
-  private readonly size: number;
+  private readonly bounds: Box;
+  readonly size: number;
 
-  constructor(canvas: Canvas) {
+  /** Labels stay inside `bounds`. */
+  constructor(canvas: Canvas, bounds: Box) {
+    this.bounds = bounds;
     this.canvas = canvas;
     this.size = canvas.size * 0.9;
   }
@@ -54,20 +58,20 @@ export class DataLabels {
     return { width: this.canvas.widest(lines, this.size), height: lines.length * this.size * 1.2 };
   }
 
-  /** Puts the label beside `point`, in the first direction with room. (0, 0) is on the point. False if none has. */
-  add(lines: string[], [x, y]: Point, directions: Point[], color?: Color): boolean {
-    if (lines.length === 0 || this.placed.length >= MOST_LABELS) return false;
+  /** Puts the label beside `point`, in the first direction with room. (0, 0) is on the point.  */
+  add(lines: string[], [x, y]: Point, directions: Point[], color?: Color): void {
+    if (lines.length === 0 || this.placed.length >= MOST_LABELS) return;
     const { width, height } = this.measure(lines);
+    const { x: left, y: top, width: across, height: down } = this.bounds;
     const box = directions
       .map(([dx, dy]) => ({
-        x: x + dx * (width / 2 + 3) - width * 0.45,
-        y: y + dy * (height / 2 + 2) - height * 0.4,
+        x: clamp(x + dx * (width / 2 + 3), left + width / 2, left + across - width / 2) - width * 0.45,
+        y: clamp(y + dy * (height / 2 + 2), top + height / 2, top + down - height / 2) - height * 0.4,
         width: width * 0.9,
         height: height * 0.8,
       }))
       .find((candidate) => !this.placed.some((other) => overlap(candidate, other)));
     if (box) this.placed.push({ ...box, lines, color });
-    return !!box;
   }
 
   draw(): void {

@@ -7,7 +7,6 @@ import { DataLabels, hasLabels, inkOver, labelLines } from './data-labels';
 
 const TURN = 2 * Math.PI;
 const HOLE = 0.5;
-const THINNEST_SHARE = 0.0005;
 
 /** Clockwise from the top. As in Excel, a negative value counts by its size. */
 function slicesOf({ values }: Series) {
@@ -18,48 +17,60 @@ function slicesOf({ values }: Series) {
       const share = Math.abs(value ?? 0) / total || 0;
       return { index, share, start: ((done += share) - share - 0.25) * TURN };
     })
-    .filter(({ share }) => share >= THINNEST_SHARE);
+    .filter(({ share }) => share > 0);
+}
+
+function directionOf(start: number, share: number): Point {
+  const angle = start + (share * TURN) / 2;
+  return [Math.cos(angle), Math.sin(angle)];
 }
 
 /** A pie shows its first series. A doughnut has a ring for each, the first innermost. */
 export function drawPie(canvas: Canvas, chart: Chart, plot: Plot, box: Box): void {
-  const rings = plot.type === 'pie' ? plot.series.slice(0, 1) : plot.series;
-  const labels = new DataLabels(canvas);
+  const labels = new DataLabels(canvas, box);
+  const rings = plot.series.slice(0, plot.type === 'pie' ? 1 : undefined).map((series) => ({
+    series,
+    slices: slicesOf(series).map((slice) => {
+      const words = hasLabels(series) ? labelLines(chart, series, slice.index, slice.share) : [];
+      const lines = words.flatMap((line) => canvas.wrap(line, box.width * 0.3, 3, labels.size));
+      return { ...slice, lines, ...labels.measure(lines) };
+    }),
+  }));
+  // The pie shrinks, though to no less than half, until the labels have room around it.
+  const fullRadius = Math.min(box.width, box.height) * 0.48;
+  const radius = rings[rings.length - 1]!.slices.reduce((least, { start, share, width, height }) => {
+    const [dx, dy] = directionOf(start, share).map(Math.abs) as [number, number];
+    const room = Math.min(
+      (box.width / 2 - (width * (1 + dx)) / 2 - 4) / dx,
+      (box.height / 2 - (height * (1 + dy)) / 2 - 4) / dy,
+    );
+    return width > 0 && room < least ? Math.max(room, fullRadius / 2) : least;
+  }, fullRadius);
   const centre = centreOf(box);
-  const isLabelled = rings.some(hasLabels);
-  const radius = Math.min(box.width * (isLabelled ? 0.36 : 0.48), box.height * (isLabelled ? 0.41 : 0.48));
   const hole = plot.type === 'pie' ? 0 : radius * HOLE;
   const thickness = (radius - hole) / rings.length;
 
-  rings.forEach((series, ring) => {
+  rings.forEach(({ series, slices }, ring) => {
     const inner = hole + ring * thickness;
-    for (const { index, share, start } of slicesOf(series)) {
+    for (const { index, share, start, lines, width, height } of slices) {
       const sweep = share * TURN;
       const color = pointColor(series, index);
       const outside = arc(arcPoints(squareAround(centre, inner + thickness), start, sweep));
       const inside = arc(arcPoints(squareAround(centre, inner), start + sweep, -sweep), 'L');
       canvas.path(`${outside}${inside}Z`, color, series.stroke);
-      if (!hasLabels(series)) continue;
 
-      const lines = labelLines(chart, series, index, share).flatMap((line) =>
-        canvas.wrap(line, box.width / 3, 2),
-      );
-      const [dx, dy] = [Math.cos(start + sweep / 2), Math.sin(start + sweep / 2)];
+      const [dx, dy] = directionOf(start, share);
       const at = (distance: number): Point => [centre[0] + dx * distance, centre[1] + dy * distance];
       const middle = inner + thickness * (hole ? 0.5 : 0.62);
-      const { width, height } = labels.measure(lines);
       const fits =
         width * Math.abs(dy) + height * Math.abs(dx) < sweep * middle &&
         width * Math.abs(dx) + height * Math.abs(dy) < thickness * (hole ? 1.1 : 0.8);
-      const mustStayInside = ring < rings.length - 1;
-      if (fits || mustStayInside) labels.add(lines, at(middle), [[0, 0]], color ? inkOver(color) : undefined);
-      else
-        labels.add(lines, at(radius + 2), [
-          [dx, dy],
-          [Math.sign(dx), dy],
-          [dx, dy - 2],
-          [dx, dy + 2],
-        ]);
+      if (fits || ring < rings.length - 1) {
+        labels.add(lines, at(middle), [[0, 0]], color ? inkOver(color) : undefined);
+      } else {
+        const nearby = [0, -1, 1, -2, 2, -3, 3].map((shift): Point => [Math.sign(dx), dy + shift]);
+        labels.add(lines, at(radius + 2), [[dx, dy], ...nearby]);
+      }
     }
   });
   labels.draw();
