@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 /** A view that was moved reports that too, a little later. That must not move the one being dragged. */
 const ECHO_MS = 200;
@@ -16,7 +16,15 @@ class Link {
     [this.leader, this.ledAt, this.x] = [view, Date.now(), x];
     for (const other of this.views) if (other !== view) other.scrollTo({ x, animated: false });
   }
+
+  moveTo(x: number): void {
+    [this.leader, this.ledAt, this.x] = [undefined, Date.now(), x];
+    for (const view of this.views) view.scrollTo({ x, animated: false });
+  }
 }
+
+/** Scrolls the table around a view sideways until the view is in sight. */
+export const RevealSideways = createContext<((view: View) => void) | undefined>(undefined);
 
 const links = new WeakMap<object, Link>();
 const linkOf = (group: object) => links.get(group) ?? links.set(group, new Link()).get(group)!;
@@ -25,13 +33,26 @@ interface LinkedScrollProps {
   group: object;
   /** A bar that stays in sight says that there are more columns. */
   hasBar: boolean;
+  /** Of the part that is in sight. */
+  width: number;
   children: ReactNode;
 }
 
 /** Scrolls sideways together with the others of its group: the pieces of one wide table. */
-export function LinkedScroll({ group, hasBar, children }: LinkedScrollProps) {
+export function LinkedScroll({ group, hasBar, width, children }: LinkedScrollProps) {
   const scroller = useRef<ScrollView>(null);
   const catchUp = () => scroller.current?.scrollTo({ x: linkOf(group).x, animated: false });
+
+  const content = useRef<View>(null);
+
+  function reveal(view: View) {
+    if (!content.current) return;
+    view.measureLayout(content.current, (left, _top, ownWidth) => {
+      const link = linkOf(group);
+      if (left < link.x || left + ownWidth > link.x + width)
+        link.moveTo(Math.max(0, left - Math.max(width - ownWidth, 0) / 2));
+    });
+  }
 
   useEffect(() => {
     const view = scroller.current;
@@ -56,7 +77,9 @@ export function LinkedScroll({ group, hasBar, children }: LinkedScrollProps) {
       }
       style={styles.scroller}
     >
-      {children}
+      <View ref={content} collapsable={false}>
+        <RevealSideways value={reveal}>{children}</RevealSideways>
+      </View>
     </ScrollView>
   );
 }

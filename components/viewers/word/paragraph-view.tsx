@@ -1,11 +1,18 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import { Highlighted } from '@/components/viewers/find/highlighted';
+import { SelectableText } from '@/components/viewers/selectable-text';
+import type { Mark } from '@/lib/find/highlights';
+import { textWidth } from '@/lib/formats/drawingml/text-width';
 import type { Paragraph } from '@/lib/formats/word/model';
+import { textOfBlock } from '@/lib/formats/word/reading-order';
+import type { Excerpt } from '@/lib/formats/word/tab-columns';
 import { clamp } from '@/lib/utils/clamp';
 
-import { PictureView } from './figure-view';
+import { FigureContent } from './figure-view';
 import { type Frame, LINE_COLOR } from './frame';
 import { shownRun, shownSize } from './run-text';
+import { useMarks } from './use-marks';
 
 const LINE_HEIGHT = 1.3;
 /** A phone's line is about half as long as a page's, and its indents shrink to match. */
@@ -15,7 +22,38 @@ const DEEPEST_INDENT_SHARE = 0.3;
 const SHORTEST_LINE_EMS = 9;
 const WIDEST_GAP_PT = 24;
 
-export function ParagraphView({ paragraph, frame }: { paragraph: Paragraph; frame: Frame }) {
+/** How far down a paragraph a character is, as a fraction. Text can't be measured inside a Text on Android. */
+function depthOf(text: string, character: number, emsPerLine: number): number {
+  const linesIn = (part: string) => textWidth(part, 1) / emsPerLine;
+  const count = (lines: string[]) =>
+    lines.reduce((total, line) => total + Math.max(1, Math.ceil(linesIn(line))), 0);
+  const before = text.slice(0, character).split('\n');
+  return (linesIn(before.pop()!) + count(before)) / count(text.split('\n'));
+}
+
+const marked = (pieces: ReturnType<typeof shownRun>['pieces'], marks: readonly Mark[], start: number) =>
+  pieces.map(({ text, from }, index) =>
+    from === undefined || marks.length === 0 ? (
+      text
+    ) : (
+      <Highlighted key={index} text={text} marks={marks} from={start + from} />
+    ),
+  );
+
+function startsOf({ marker, inlines }: Paragraph): number[] {
+  const starts = [marker ? marker.text.length + 1 : 0];
+  for (const inline of inlines)
+    starts.push(starts[starts.length - 1]! + (inline.kind === 'run' ? inline.text.length : 0));
+  return starts;
+}
+
+export function ParagraphView({
+  paragraph,
+  frame,
+}: {
+  paragraph: Paragraph & Partial<Excerpt>;
+  frame: Frame;
+}) {
   const { layout, inlines, marker } = paragraph;
   const { scale } = frame;
   const { isRightToLeft } = layout;
@@ -34,9 +72,17 @@ export function ParagraphView({ paragraph, frame }: { paragraph: Paragraph; fram
   const isAtEnd = (layout.align === 'right') !== isRightToLeft;
   const label = marker && shownRun(marker, layout, scale, shading);
   const hasFirstLineIndent = !marker && layout.firstLinePt > 0 && layout.align !== 'center';
+  const text = textOfBlock(paragraph, false);
+  const starts = startsOf(paragraph);
+  const { marks, view } = useMarks(paragraph.source ?? paragraph, text, paragraph.offset ?? 0, (character) =>
+    depthOf(text, character, (frame.width - indent) / fontSize),
+  );
 
   return (
     <View
+      ref={view}
+      // Android drops a View that only lays out, and then it can't be measured.
+      collapsable={marks.length === 0}
       style={[
         layout.hasRuleBelow && styles.ruled,
         {
@@ -60,11 +106,11 @@ export function ParagraphView({ paragraph, frame }: { paragraph: Paragraph; fram
             { [isRightToLeft ? 'paddingLeft' : 'paddingRight']: fontSize * 0.35 },
           ]}
         >
-          {label.text}
+          {marked(label.pieces, marks, 0)}
         </Text>
       )}
-      <Text
-        selectable={!hasFigure}
+      <SelectableText
+        plainText={paragraph.source ? textOfBlock(paragraph.source, false) : text}
         allowFontScaling={false}
         role={layout.heading && sizePt ? 'heading' : undefined}
         style={{
@@ -82,16 +128,16 @@ export function ParagraphView({ paragraph, frame }: { paragraph: Paragraph; fram
         {inlines.map((inline, index) => {
           if (inline.kind === 'figure') {
             const width = Math.min(inline.widthPt * scale, frame.width - indent);
-            return <PictureView key={index} figure={inline} width={width} />;
+            return <FigureContent key={index} figure={inline} width={width} />;
           }
-          const { text, style } = shownRun(inline, layout, scale, shading);
+          const { pieces, style } = shownRun(inline, layout, scale, shading);
           return (
             <Text key={index} allowFontScaling={false} style={style}>
-              {text}
+              {marked(pieces, marks, starts[index]!)}
             </Text>
           );
         })}
-      </Text>
+      </SelectableText>
     </View>
   );
 }

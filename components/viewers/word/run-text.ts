@@ -13,11 +13,20 @@ function tabText({ tabs }: ParagraphLayout): string {
   return leader ? ` ${leader.repeat(leader === '_' ? 10 : 3)} ` : '\u2003';
 }
 
+/** `pieces` are the run's words and its tabs. Words keep their length, and `from` is where they start in the run. */
 export function shownRun({ text, style }: Run, layout: ParagraphLayout, scale: number, shading?: string) {
-  const spaced = text.replace(/\t+/g, style.underline ? '\u2003'.repeat(4) : tabText(layout));
-  const appearance = runAppearance(spaced, { ...style, size: shownSize(style.sizePt) * scale });
+  const appearance = runAppearance(text.replace(/\t/g, ' '), {
+    ...style,
+    size: shownSize(style.sizePt) * scale,
+  });
+  const gap = style.underline ? '\u2003'.repeat(4) : tabText(layout);
+  const pieces = Array.from(text.matchAll(/\t+|[^\t]+/g), ({ 0: piece, index }) =>
+    piece[0] === '\t'
+      ? { text: gap, from: undefined }
+      : { text: appearance.text.slice(index, index + piece.length), from: index },
+  );
   return {
-    ...appearance,
+    pieces,
     style: { ...appearance.style, color: inkOn(style, shading), backgroundColor: style.highlight },
   };
 }

@@ -6,6 +6,7 @@ import { columnEdges, fitColumns } from '@/lib/formats/word/column-widths';
 import { isLinedUp } from '@/lib/formats/word/lined-up-rows';
 import type { Block, Table } from '@/lib/formats/word/model';
 import { withoutBlankRuns } from '@/lib/formats/word/screen-items';
+import { fitTabColumns, TAB_GAP_PT, type TabTable } from '@/lib/formats/word/tab-columns';
 
 import { type Frame, LINE_COLOR } from './frame';
 import { LinkedScroll } from './linked-scroll';
@@ -16,10 +17,16 @@ const LINE = 1;
 /** Every piece of a table needs the same edges, which take some finding. */
 const fitted = new WeakMap<Table, { availablePt: number; edges: number[] }>();
 
+const isTabTable = (table: Table): table is TabTable => 'unwrappedPt' in table;
+
 function edgesOf(table: Table, availablePt: number): number[] {
   const known = fitted.get(table);
   if (known?.availablePt === availablePt) return known.edges;
-  const edges = columnEdges(fitColumns(table, availablePt, CELL_PADDING_PT + LINE));
+  const edges = columnEdges(
+    isTabTable(table)
+      ? fitTabColumns(table, availablePt)
+      : fitColumns(table, availablePt, CELL_PADDING_PT + LINE),
+  );
   fitted.set(table, { availablePt, edges });
   return edges;
 }
@@ -38,7 +45,9 @@ export function TableView({ table, frame, from = 0, to = Infinity, Content }: Ta
     Math.round(edge * frame.scale),
   );
   const width = edges[edges.length - 1]! + LINE;
-  const padding = CELL_PADDING_PT * frame.scale;
+  // Columns made with tabs stand flush with the text around them.
+  const isFlush = isTabTable(table);
+  const [paddingStart, paddingEnd] = isFlush ? [0, TAB_GAP_PT] : [CELL_PADDING_PT, CELL_PADDING_PT];
   const line = table.hasBorders ? LINE : 0;
   const [start, end] = table.isRightToLeft ? ['Right', 'Left'] : ['Left', 'Right'];
 
@@ -55,7 +64,9 @@ export function TableView({ table, frame, from = 0, to = Infinity, Content }: Ta
           const style = {
             width: cellWidth + (isLast ? line : 0),
             [`margin${start}`]: edges[column]! - (previous ? edges[previous.column + previous.span]! : 0),
-            paddingHorizontal: padding,
+            [`padding${start}`]: paddingStart * frame.scale,
+            [`padding${end}`]: paddingEnd * frame.scale,
+            paddingVertical: isFlush ? 0 : 2,
             backgroundColor: shading,
             [`border${start}Width`]: line,
             [`border${end}Width`]: isLast ? line : 0,
@@ -66,7 +77,11 @@ export function TableView({ table, frame, from = 0, to = Infinity, Content }: Ta
             <View key={index} style={[styles.cell, style]}>
               <Content
                 blocks={keepsLines ? blocks : withoutBlankRuns(blocks)}
-                frame={{ ...frame, shading, width: Math.max(cellWidth - 2 * padding - line, 1) }}
+                frame={{
+                  ...frame,
+                  shading,
+                  width: Math.max(cellWidth - (paddingStart + paddingEnd) * frame.scale - line, 1),
+                }}
               />
             </View>
           );
@@ -76,10 +91,10 @@ export function TableView({ table, frame, from = 0, to = Infinity, Content }: Ta
   });
 
   return (
-    <View style={[from === 0 && styles.first, to >= table.rows.length && styles.last]}>
+    <View style={!isFlush && [from === 0 && styles.first, to >= table.rows.length && styles.last]}>
       {width > frame.width + LINE ? (
-        <LinkedScroll group={table} hasBar={to >= table.rows.length}>
-          <View>{rows}</View>
+        <LinkedScroll group={table} width={frame.width} hasBar={to >= table.rows.length}>
+          {rows}
         </LinkedScroll>
       ) : (
         rows
@@ -91,5 +106,5 @@ export function TableView({ table, frame, from = 0, to = Infinity, Content }: Ta
 const styles = StyleSheet.create({
   first: { paddingTop: space.xs },
   last: { paddingBottom: space.xs },
-  cell: { paddingVertical: 2, borderColor: LINE_COLOR },
+  cell: { borderColor: LINE_COLOR },
 });

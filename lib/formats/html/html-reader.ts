@@ -9,7 +9,7 @@ import { textOf } from './charset';
 import { StyleSheet } from './css';
 import type { Attributes } from './default-styles';
 import { ElementStyle } from './element-style';
-import type { HtmlPage, HtmlTable } from './model';
+import type { HtmlPage, HtmlRow, HtmlTable } from './model';
 import { PageBuilder, tooManyItems } from './page-builder';
 import { embeddedPicture, type WebFile, type WebPart } from './web-file';
 import { sheetsNamedIn } from './workbook-sheets';
@@ -77,6 +77,11 @@ export class HtmlReader {
   /** Outermost first. An inner table is not in `page` until the row around it is whole. */
   get openTables(): HtmlTable[] {
     return this.builder.openTables;
+  }
+
+  /** The unfinished row of each of `openTables`. */
+  get openRows(): (HtmlRow | undefined)[] {
+    return this.builder.openRows;
   }
 
   step(): void {

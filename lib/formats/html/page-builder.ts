@@ -2,7 +2,7 @@ import { MAX_HTML_TABLE_DEPTH } from '@/constants/html-limits';
 import { CannotOpenError } from '@/lib/utils/errors';
 
 import type { ElementStyle } from './element-style';
-import type { HtmlBlock, HtmlImage, HtmlParagraph, HtmlTable, HtmlText } from './model';
+import type { HtmlBlock, HtmlImage, HtmlParagraph, HtmlRow, HtmlTable, HtmlText } from './model';
 import { TableBuilder } from './table-builder';
 
 const UNCOLLAPSED = /[\t\n\f\r]| {2}/;
@@ -32,6 +32,10 @@ export class PageBuilder {
 
   get openTables(): HtmlTable[] {
     return [...this.outerTables, this.table].flatMap((builder) => builder?.table ?? []);
+  }
+
+  get openRows(): (HtmlRow | undefined)[] {
+    return [...this.outerTables, this.table].flatMap((builder) => (builder ? [builder.row] : []));
   }
 
   countItem(): void {

@@ -24,7 +24,7 @@ export class TableBuilder {
   cell: HtmlCell | undefined;
   /** Its element was closed by an end tag of something else. More rows may follow. */
   isAbandoned = false;
-  private row: HtmlRow | undefined;
+  row: HtmlRow | undefined;
   private nextColumn = 0;
   /** For each column, the first row that no cell above reaches into. */
   private freeFromRow: number[] = [];

@@ -1,6 +1,7 @@
+import { textWidth, WIDEST_LETTER } from '@/lib/formats/drawingml/text-width';
+
 import { isLinedUp } from './lined-up-rows';
-import type { Block, Paragraph, Table } from './model';
-import { textWidth, WIDEST_LETTER } from './text-width';
+import type { Block, Paragraph, Table, TextStyle } from './model';
 
 /** A longer word, such as an address, is broken rather than given a column of its length. */
 const LONGEST_WHOLE_WORD_EMS = 9;
@@ -16,7 +17,10 @@ export function columnEdges(widths: number[]): number[] {
   return edges;
 }
 
-const markerWidth = ({ marker }: Paragraph) => (marker ? textWidth(`${marker.text}\t`, marker.style) : 0);
+/** A phone's font is its owner's choice, and may be wider than Android's own. */
+const widthOf = (text: string, style: TextStyle) => textWidth(text, style.sizePt, style) * 1.08;
+
+const markerWidth = ({ marker }: Paragraph) => (marker ? widthOf(`${marker.text}\t`, marker.style) : 0);
 
 function widenedForWords(width: number, paragraph: Paragraph): number {
   const marker = markerWidth(paragraph);
@@ -26,7 +30,7 @@ function widenedForWords(width: number, paragraph: Paragraph): number {
     const longest = LONGEST_WHOLE_WORD_EMS * style.sizePt;
     for (const word of text.split(/\s/)) {
       const couldWiden = marker + Math.min(word.length * WIDEST_LETTER * style.sizePt, longest) > width;
-      if (couldWiden) width = Math.max(width, marker + Math.min(textWidth(word, style), longest));
+      if (couldWiden) width = Math.max(width, marker + Math.min(widthOf(word, style), longest));
     }
   }
   return width;
@@ -44,14 +48,14 @@ function leastWidth(blocks: Block[], paddingPt: number): number {
   return least;
 }
 
-const lineWidth = (paragraph: Paragraph) =>
+export const lineWidth = (paragraph: Paragraph) =>
   markerWidth(paragraph) +
-  sum(paragraph.inlines.map((inline) => (inline.kind === 'run' ? textWidth(inline.text, inline.style) : 0)));
+  sum(paragraph.inlines.map((inline) => (inline.kind === 'run' ? widthOf(inline.text, inline.style) : 0)));
 
 const longestLine = (blocks: Block[]) =>
   blocks.reduce((most, block) => (block.kind === 'paragraph' ? Math.max(most, lineWidth(block)) : most), 0);
 
-function leastColumns({ columnsPt, rows }: Table, paddingPt: number): number[] {
+export function leastColumns({ columnsPt, rows }: Table, paddingPt: number): number[] {
   const least = columnsPt.map(() => 0);
   const needs = rows.slice(0, SAMPLED_ROWS).flatMap((row) => {
     const keepsLines = isLinedUp(row);

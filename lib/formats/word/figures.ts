@@ -1,4 +1,5 @@
 import type { Crop } from '@/lib/formats/pictures/crop';
+import { isSideways, isUpright, type Orientation } from '@/lib/formats/pictures/orientation';
 import { clamp } from '@/lib/utils/clamp';
 
 import type { Figure } from './model';
@@ -27,3 +28,18 @@ export function figure(
     crop,
   };
 }
+
+/** Files give a picture's size before it is rotated. */
+export function rotated(upright: Figure, orientation: Orientation): Figure {
+  if (isUpright(orientation)) return upright;
+  const angle = (orientation.rotation * Math.PI) / 180;
+  const [cosine, sine] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
+  const widthPt = upright.widthPt * cosine + upright.heightPt * sine;
+  const heightPt = upright.widthPt * sine + upright.heightPt * cosine;
+  const ratios = { widthRatio: upright.widthPt / widthPt, heightRatio: upright.heightPt / heightPt };
+  return { ...upright, widthPt, heightPt, transform: { ...orientation, ...ratios } };
+}
+
+/** The bounds of a floating OfficeArt shape are stored turned by a quarter when the shape lies on its side. */
+export const sizeBeforeRotation = (bounds: Size, rotation: number): Size =>
+  isSideways(rotation) ? { widthPt: bounds.heightPt, heightPt: bounds.widthPt } : bounds;

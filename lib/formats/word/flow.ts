@@ -24,16 +24,21 @@ export const tooLong = () =>
 export class Composer {
   readonly styles = new TextStyles();
   readonly counter = new ListCounter();
+  /** See `WordDocument.omitted`. */
+  readonly omitted: Set<string>;
   readonly findList: (id: number) => List | undefined;
-  private itemCount = 0;
+  private readonly budget: { itemsLeft: number };
 
-  constructor(findList: Composer['findList']) {
+  /** A document inside another shares the limit of the `outer` one. */
+  constructor(findList: Composer['findList'], outer?: Composer) {
     this.findList = findList;
+    this.omitted = outer?.omitted ?? new Set();
+    this.budget = outer?.budget ?? { itemsLeft: MAX_WORD_ITEMS };
   }
 
   /** Call it for each paragraph, run, figure and cell that is kept. */
   countItem(): void {
-    if (++this.itemCount > MAX_WORD_ITEMS) throw tooLong();
+    if (--this.budget.itemsLeft < 0) throw tooLong();
   }
 
   /** For text that a drawing keeps without any formatting. */
@@ -54,9 +59,13 @@ export interface ParagraphEnd {
   direct: ParagraphFormat;
   /** Of the paragraph mark, which a list's label takes after. */
   mark: RunFormat;
+  /** The bullet or number, where the file spells it out. */
+  label?: string;
 }
 
 const isBlank = (inline: Run | Figure) => inline.kind === 'run' && inline.text.trim() === '';
+
+const standsInLine = ({ heightPt, chart }: Figure) => heightPt <= TALLEST_INLINE_FIGURE_PT && !chart;
 
 function layoutOf(format: ParagraphFormat): ParagraphLayout {
   const {
@@ -133,7 +142,17 @@ export class Flow {
     if (!blocks.every(isEmpty)) this.addFloating({ kind: 'box', blocks });
   }
 
-  endParagraph({ styleId, inherited, direct, mark }: ParagraphEnd): void {
+  get hasPendingText(): boolean {
+    return this.pieces.length + this.floats.length > 0;
+  }
+
+  /** For a reader that learns which cell a paragraph is in only at its end. */
+  takeTextFrom(other: Flow): void {
+    [this.pieces, this.floats] = [other.pieces, other.floats];
+    [other.pieces, other.floats] = [[], []];
+  }
+
+  endParagraph({ styleId, inherited, direct, mark, label: written }: ParagraphEnd): void {
     this.composer.countItem();
     const list = this.composer.findList(direct.listId ?? inherited.listId ?? 0);
     const depth = direct.listLevel ?? inherited.listLevel ?? 0;
@@ -145,8 +164,9 @@ export class Flow {
         : { ...inherited, ...level?.paragraph, ...direct };
     if (inherited.tabs && direct.tabs) format.tabs = [...inherited.tabs, ...direct.tabs];
 
-    const label = list && level && this.composer.counter.next(list, depth);
-    const style = this.composer.styles.of(label ? { ...mark, underline: false, ...level.run } : mark);
+    const counted = list && level && this.composer.counter.next(list, depth);
+    const label = written ?? counted;
+    const style = this.composer.styles.of(label ? { ...mark, underline: false, ...level?.run } : mark);
     const marker: Run | undefined = label && !mark.hidden ? { kind: 'run', text: label, style } : undefined;
     const layout = layoutOf(format);
     const contextualSpacing = format.contextualSpacing ?? false;
@@ -167,7 +187,7 @@ export class Flow {
 
   /** Hands over the blocks so far, with any text whose paragraph mark was deleted. */
   take(): Block[] {
-    if (this.pieces.length + this.floats.length > 0) {
+    if (this.hasPendingText) {
       this.endParagraph({ styleId: undefined, inherited: {}, direct: {}, mark: {} });
     }
     const { blocks } = this;
@@ -183,7 +203,7 @@ export class Flow {
     // Nothing should come between a heading and its text.
     if (first.layout.heading) for (const float of this.floats.splice(0)) this.blocks.push(float);
     for (const piece of this.pieces) {
-      if (piece.kind === 'run' || (piece.kind === 'figure' && piece.heightPt <= TALLEST_INLINE_FIGURE_PT)) {
+      if (piece.kind === 'run' || (piece.kind === 'figure' && standsInLine(piece))) {
         paragraph.inlines.push(piece);
         continue;
       }

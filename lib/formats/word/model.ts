@@ -1,9 +1,11 @@
+import type { Chart } from '@/lib/formats/charts/model';
 import type { Crop } from '@/lib/formats/pictures/crop';
+import type { PictureTransform } from '@/lib/formats/pictures/orientation';
 import type { Picture } from '@/lib/formats/pictures/picture';
 import type { FontFamily } from '@/lib/formats/typography/font-family';
 import type { Script } from '@/lib/formats/typography/superscript';
 
-// A DOC or DOCX file with its styles, numbering and fields resolved. Lengths are in points, colours `#rrggbb`.
+// A Word document with its styles, numbering and fields resolved. Lengths are in points, colours `#rrggbb`.
 
 export interface TextStyle {
   family: FontFamily;
@@ -33,12 +35,15 @@ export interface Run {
 
 export interface Figure {
   kind: 'figure';
-  /** Unpacks the picture. Null for what can't be drawn, which is shown as its label. */
+  /** Unpacks the picture, which may be a metafile. Null for a chart, and for what is shown as its label. */
   load: () => Picture | null;
+  chart?: Chart;
   label: string;
+  /** Of the box around the picture after it is rotated. */
   widthPt: number;
   heightPt: number;
   crop?: Crop;
+  transform?: PictureTransform;
   align?: Align;
 }
 
@@ -140,6 +145,8 @@ export interface WordDocument {
   sections: Section[];
   /** Footnotes, then endnotes, each starting with its number. */
   notes: Block[];
+  /** What the file has and this model lacks, as plural nouns. */
+  omitted?: string[];
 }
 
 export const A4_PAGE: PageSetup = {

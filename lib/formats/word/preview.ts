@@ -12,15 +12,23 @@ export class Preview {
     this.listener = listener;
   }
 
+  /** Whether so many paragraphs and rows would be handed over. */
+  wants(length: number): boolean {
+    return this.listener !== undefined && length >= PREVIEW_LENGTH;
+  }
+
   /** Call it after each paragraph or row of the body, with the finished sections and the blocks since. */
   advance(sections: Section[], blocks: Block[]): void {
-    if (!this.listener || ++this.length < PREVIEW_LENGTH) return;
+    if (this.wants(++this.length)) this.show(sections, blocks);
+  }
+
+  show(sections: Section[], blocks: Block[]): void {
     // A table that is still being read will gain rows.
     const settled = blocks.map((block) =>
       block.kind === 'table' ? { ...block, rows: [...block.rows] } : block,
     );
     const open: Section = { page: A4_PAGE, startsPage: true, header: {}, footer: {}, blocks: settled };
-    this.listener({ sections: [...sections, open], notes: [] });
+    this.listener?.({ sections: [...sections, open], notes: [] });
     this.listener = undefined;
   }
 }

@@ -1,3 +1,5 @@
+import { chartLines } from '@/lib/formats/charts/chart-text';
+
 import type { Block, Row, HeaderFooter, WordDocument } from './model';
 
 export const rowText = ({ cells }: Row, withLabels: boolean): string =>
@@ -22,6 +24,7 @@ export function textOfBlock(block: Block, withLabels: boolean): string {
     case 'box':
       return block.blocks.map((inner) => textOfBlock(inner, withLabels)).join('\n');
     case 'figure':
+      if (block.chart) return chartLines(block.chart).join('\n');
       return withLabels ? `[${block.label}]` : '';
     case 'page-break':
       return '';

@@ -10,7 +10,7 @@ import {
 } from '@/lib/formats/ole/records';
 import { cropOf } from '@/lib/formats/pictures/crop';
 
-import { figure, type Size } from '../figures';
+import { figure, rotated, type Size, sizeBeforeRotation } from '../figures';
 import { TWIPS_PER_POINT } from '../formatting';
 import type { Figure } from '../model';
 import { bytesOf, slice, times, type WordFile } from './word-file';
@@ -21,6 +21,8 @@ const CROPS = {
   left: PROPERTY.cropLeft,
   right: PROPERTY.cropRight,
 };
+const ROTATION = 0x04;
+const [FLIPS_ACROSS, FLIPS_DOWN] = [0x40, 0x80];
 const FIRST_SHAPE_MODE = 100;
 const NAMED_SHAPE_MODE = 102;
 
@@ -37,10 +39,19 @@ function shapeFigure(
   shape: OfficeRecord | undefined,
   entry: OfficeRecord | undefined,
   size: Size,
+  isFloating = false,
 ) {
   const properties = shapeProperties(shape);
   const crop = cropOf((side) => (properties.get(CROPS[side])?.value ?? 0) / 65_536);
-  return figure(size, undefined, () => storedPicture(entry, bytesOf(file.main)), crop);
+  const rotation = (properties.get(ROTATION)?.value ?? 0) / 65_536;
+  const id = recordIn(shape, ART.shapeId);
+  const flags = id && id.body.length >= 8 ? uint32At(id, 4) : 0;
+  const load = () => storedPicture(entry, bytesOf(file.main));
+  return rotated(figure(isFloating ? sizeBeforeRotation(size, rotation) : size, undefined, load, crop), {
+    rotation,
+    flipH: (flags & FLIPS_ACROSS) !== 0,
+    flipV: (flags & FLIPS_DOWN) !== 0,
+  });
 }
 
 /** Undefined for the blank that holds a place in the line for a shape. */
@@ -110,7 +121,7 @@ export class Drawings {
     const properties = shapeProperties(shape);
     const [picture, textBox] = [properties.get(PROPERTY.picture), properties.get(PROPERTY.textBox)];
     if (textBox?.value) return [{ kind: 'text-box', index: (textBox.value >>> 16) - 1 }];
-    if (picture?.value) return [shapeFigure(this.file, shape, this.pictures[picture.value - 1], size)];
+    if (picture?.value) return [shapeFigure(this.file, shape, this.pictures[picture.value - 1], size, true)];
     const wordArt = wordArtIn(shape);
     return wordArt ? [wordArt] : [];
   }

@@ -100,5 +100,6 @@ export async function readDoc(bytes: Uint8Array, work: Work, preview: Preview): 
     const base = file.story(kind).start;
     return span ? reader.read({ start: base + span.start, end: base + span.end, noteLabel }, work.pacer) : [];
   });
-  return { sections, notes };
+  const comments = file.story('comment');
+  return { sections, notes, omitted: comments.end > comments.start ? ['comments'] : [] };
 }

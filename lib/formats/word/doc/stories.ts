@@ -1,5 +1,6 @@
 import type { Pacer } from '@/lib/utils/pacer';
 
+import { TableStack } from '../edge-tables';
 import { Composer, type Flow } from '../flow';
 import type { RunFormat } from '../formatting';
 import type { Block } from '../model';
@@ -11,7 +12,7 @@ import { type DocRunFormat, paragraphFormat, runFormat } from './properties';
 import { propertiesOf } from './property-list';
 import type { StoredText } from './stored-text';
 import { StyleSheet } from './styles';
-import { tablePosition, TableStack } from './tables';
+import { rowDefinition, tablePosition } from './tables';
 import type { Span, WordFile } from './word-file';
 
 const CHARACTER_STYLE = 0x4a30;
@@ -94,7 +95,8 @@ export class StoryReader {
     const markFormat = this.formatOf(this.stored.runAt(mark).lists, style.run);
     const { depth, endsCell, endsRow } = tablePosition(properties, markCharacter);
     const flow = tables.goTo(depth);
-    if (endsRow && start === mark) return tables.innermost?.endRow(properties, markFormat.isDeleted);
+    if (endsRow && start === mark)
+      return tables.innermost?.endRow(rowDefinition(properties), markFormat.isDeleted);
 
     const end = '\r\x07\f'.includes(markCharacter) ? mark : mark + 1;
     for (let position = start; position < end;) {

@@ -1,3 +1,4 @@
+import { CHART_EX_PREFIXES } from '@/lib/formats/drawingml/chart-part';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
 import { visitXml, type XmlPlan, type XmlVisitor } from '@/lib/formats/ooxml/stream-xml';
 import { attribute, type XmlElement } from '@/lib/formats/ooxml/xml';
@@ -7,13 +8,12 @@ import { figure } from '../figures';
 import { Flow } from '../flow';
 import type { Block } from '../model';
 import { boundTextReader } from './content-controls';
-import { importedLines } from './imported-text';
 import { addParagraph } from './paragraph';
 import { pictureLoaderFor, type InsertionPoint, type Story } from './story';
 import { TableReader } from './table';
 
-/** Shapes and groups in their newer form, which says more than the fallback does. */
-export const understood = ['wps', 'wpg', 'wpc'];
+/** Shapes, groups and charts in their newer form, which says more than the fallback does. */
+export const understood = ['wps', 'wpg', 'wpc', ...CHART_EX_PREFIXES];
 /** What a body of text is made of. One table, or even one cell, may hold a whole document. */
 export const BLOCK_PLAN: XmlPlan = {
   names: ['p', 'tblPr', 'tblGrid', 'trPr', 'tcPr', 'altChunk', 'sectPr', 'sdtPr'],
@@ -24,6 +24,12 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 3, 4];
 
 function importedBlocks(altChunk: XmlElement, story: Story): Block[] {
   const part = story.source.target(story.part, attribute(altChunk, 'id'));
+  const imported = story.imports.get(part);
+  if (imported) {
+    // One part may be referred to many times.
+    imported.forEach(() => story.composer.countItem());
+    return imported;
+  }
   const bytes = part ? story.source.bytes(part) : new Uint8Array();
   if (startsWith(bytes, ZIP_SIGNATURE)) {
     // As when Word merges the two, the outer document's styles apply.
@@ -32,15 +38,14 @@ function importedBlocks(altChunk: XmlElement, story: Story): Block[] {
       ...story,
       source,
       part: source.mainPart(),
+      charts: new Map(),
+      imports: new Map(),
       pictureLoader: pictureLoaderFor(source),
       boundText: boundTextReader(source),
     };
     return readBlocks(source.xml(inner.part, { understood }), inner);
   }
-  const lines = part && importedLines(part, bytes);
-  return lines
-    ? story.composer.plainParagraphs(lines, story.base.run)
-    : [figure({ widthPt: 400, heightPt: 48 }, 'Embedded document')];
+  return [figure({ widthPt: 400, heightPt: 48 }, 'Embedded document')];
 }
 
 export class BlockReader implements XmlVisitor {

@@ -1,6 +1,8 @@
+import { chartLabel } from '@/lib/formats/charts/chart-text';
 import { diagramLines, EMUS_PER_POINT } from '@/lib/formats/drawingml/text';
 import {
   attribute,
+  booleanAttribute,
   child,
   childAt,
   children,
@@ -10,8 +12,9 @@ import {
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
 import { cropOf } from '@/lib/formats/pictures/crop';
+import type { Orientation } from '@/lib/formats/pictures/orientation';
 
-import { figure, type Size } from '../figures';
+import { figure, rotated, type Size } from '../figures';
 import type { Flow } from '../flow';
 import type { Block } from '../model';
 import { toPoints } from './properties';
@@ -25,7 +28,26 @@ interface Frame extends Size {
   isFloating: boolean;
   /** Points for each unit of the enclosing group's own coordinates. */
   scale: number;
+  /** With that of the groups around it. */
+  orientation: Orientation;
 }
+
+/** A shape's own orientation, within its group's. One flip of the group reverses the shape's rotation. */
+function oriented(frame: Frame, own: Orientation): Frame {
+  const { rotation, flipH, flipV } = frame.orientation;
+  const orientation = {
+    rotation: rotation + (flipH === flipV ? own.rotation : -own.rotation),
+    flipH: flipH !== own.flipH,
+    flipV: flipV !== own.flipV,
+  };
+  return { ...frame, orientation };
+}
+
+const orientationOf = (transform: XmlElement | undefined): Orientation => ({
+  rotation: (numberAttribute(transform, 'rot') ?? 0) / 60_000,
+  flipH: booleanAttribute(transform, 'flipH') ?? false,
+  flipV: booleanAttribute(transform, 'flipV') ?? false,
+});
 
 function sized(frame: Frame, extent: XmlElement | undefined): Frame {
   const [width, height] = [numberAttribute(extent, 'cx'), numberAttribute(extent, 'cy')];
@@ -37,8 +59,11 @@ function styled(frame: Frame, shape: XmlElement): Frame {
   const css = attribute(shape, 'style') ?? '';
   const length = (name: string) =>
     toPoints(new RegExp(`(?:^|;)\\s*${name}:\\s*([\\d.]+[a-z]{2})`).exec(css)?.[1]);
+  const [, angle = 0, isFraction] = /rotation:\s*(-?\d+(?:\.\d+)?)(fd)?/.exec(css) ?? [];
+  const flips = /flip:([ xy]*)/.exec(css)?.[1] ?? '';
+  const rotation = Number(angle) / (isFraction ? 65_536 : 1);
   return {
-    ...frame,
+    ...oriented(frame, { rotation, flipH: flips.includes('x'), flipV: flips.includes('y') }),
     widthPt: length('width') ?? frame.widthPt,
     heightPt: length('height') ?? frame.heightPt,
     label: attribute(shape, 'alt') ?? frame.label,
@@ -71,6 +96,7 @@ export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void 
         const isBare = !CONTENTS.some((name) => descendant(element, name));
         if (isBare && !frame.isFloating && frame.heightPt > THICKEST_RULE_PT)
           place(figure(frame, label || 'Drawing'), frame);
+        else if (isBare) story.composer.omitted.add('lines and shapes');
         break;
       }
       case 'wgp':
@@ -78,7 +104,8 @@ export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void 
       case 'wpc': {
         const transform = childAt(element, 'grpSpPr', 'xfrm');
         const [shown, own] = ['ext', 'chExt'].map((name) => numberAttribute(child(transform, name), 'cx'));
-        frame = { ...frame, label: undefined, scale: frame.scale * (shown && own ? shown / own : 1) };
+        const scale = frame.scale * (shown && own ? shown / own : 1);
+        frame = { ...oriented(frame, orientationOf(transform)), label: undefined, scale };
         break;
       }
       case 'graphicData':
@@ -88,6 +115,7 @@ export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void 
       case 'pic':
       case 'wsp':
         if (frame.scale) frame = sized(frame, childAt(element, 'spPr', 'xfrm', 'ext'));
+        frame = oriented(frame, orientationOf(childAt(element, 'spPr', 'xfrm')));
         break;
       case 'group':
       case 'shape':
@@ -98,7 +126,7 @@ export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void 
       case 'blipFill': {
         const load = loaderOf(attribute(descendant(element, 'blip'), 'embed'));
         const crop = cropOf((side) => (numberAttribute(child(element, 'srcRect'), side[0]!) ?? 0) / 100_000);
-        return place(figure(frame, frame.label, load, crop), frame);
+        return place(rotated(figure(frame, frame.label, load, crop), frame.orientation), frame);
       }
       case 'imagedata': {
         const id = prefixedAttribute(element, 'id') ?? attribute(element, 'relid');
@@ -107,10 +135,13 @@ export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void 
           return parseFloat(value) / (value.endsWith('f') ? 65_536 : 1);
         });
         const label = frame.label ?? (child(drawing, 'OLEObject') && 'Embedded object');
-        return id && place(figure(frame, label, loaderOf(id), crop), frame);
+        return id && place(rotated(figure(frame, label, loaderOf(id), crop), frame.orientation), frame);
       }
-      case 'chart':
-        return place(figure(frame, frame.label ? `Chart: ${frame.label}` : 'Chart'), frame);
+      case 'chart': {
+        const chart = story.charts.get(story.source.target(story.part, attribute(element, 'id')));
+        const label = chartLabel({ title: chart?.title || (frame.label ?? '') });
+        return place({ ...figure(frame, label), chart }, frame);
+      }
       case 'relIds':
         return addLines(diagramText(story, attribute(element, 'dm')));
       case 'textpath':
@@ -121,5 +152,12 @@ export function addDrawing(drawing: XmlElement, story: Story, flow: Flow): void 
     return children(element).forEach((inner) => visit(inner, frame));
   }
 
-  visit(drawing, { widthPt: 0, heightPt: 0, label: undefined, isFloating: false, scale: 1 / EMUS_PER_POINT });
+  visit(drawing, {
+    widthPt: 0,
+    heightPt: 0,
+    label: undefined,
+    isFloating: false,
+    scale: 1 / EMUS_PER_POINT,
+    orientation: orientationOf(undefined),
+  });
 }

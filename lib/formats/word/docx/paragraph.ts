@@ -43,7 +43,7 @@ function formValue(data: XmlElement | undefined): string {
 function formatOf(rPr: XmlElement | undefined, inherited: RunFormat, story: Story): RunFormat {
   if (!rPr) return inherited;
   const format = { ...inherited, ...story.styles.get(childValue(rPr, 'rStyle')).run, ...runFormat(rPr) };
-  format.font = story.themeFonts.get(format.font) ?? format.font;
+  format.font = story.fontNamed(format.font);
   return format;
 }
 
@@ -101,6 +101,9 @@ function addRun(run: XmlElement, inherited: RunFormat, story: Story, flow: Flow)
       case 'pict':
       case 'object':
         if (!format.hidden) addDrawing(element, story, flow);
+        break;
+      case 'commentReference':
+        story.composer.omitted.add('comments');
         break;
       case 'ruby':
         addInlines(child(element, 'rubyBase'), format, story, flow);
@@ -172,7 +175,7 @@ export function addParagraph(paragraph: XmlElement, story: Story, flow: Flow, bo
   const styleId = childValue(pPr, 'pStyle') ?? story.styles.defaultParagraphId;
   const style = story.styles.get(styleId);
   const run = { ...story.base.run, ...style.run };
-  run.font = story.themeFonts.get(run.font) ?? run.font;
+  run.font = story.fontNamed(run.font);
   addContent(paragraph, boundText, run, story, flow);
   flow.fields.endCodes();
 

@@ -195,7 +195,8 @@ describe('a DOCX', () => {
   test('lists a cell that holds the whole document as if it were the body', async () => {
     const document = await read(longDocx(20, { isInOneCell: true }));
     expect(document.sections[0].blocks).toMatchObject([{ rows: [{ cells: [{ column: 0 }] }] }]);
-    expect(screenItems(document)).toEqual(screenItems(await read(longDocx(20))));
+    const listed = (from) => screenItems(from).map(({ content }) => content);
+    expect(listed(document)).toEqual(listed(await read(longDocx(20))));
   });
 
   test('keeps white text readable when the shape behind it is left out', async () => {

@@ -1,4 +1,5 @@
 import { MAX_WORD_BODY_BYTES } from '@/constants/word-limits';
+import { readTheme, themeFont } from '@/lib/formats/drawingml/theme';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { readXml, streamXml } from '@/lib/formats/ooxml/stream-xml';
 import {
@@ -21,6 +22,7 @@ import type { Preview } from '../preview';
 import { pageSetup, variantsInUse } from '../page-setup';
 import { BLOCK_PLAN, BlockReader, readBlocks, understood } from './blocks';
 import { boundTextReader } from './content-controls';
+import { readCharts, readImports } from './linked-parts';
 import { listFinder } from './numbering';
 import { childValue, isOn, points } from './properties';
 import { pictureLoaderFor, type Story } from './story';
@@ -29,17 +31,6 @@ import { StyleSheet } from './styles';
 /** Some elements of a part that may be absent or very long. */
 const partWith = (source: OfficePackage, type: string, names: string[], work: Work) =>
   readXml(source, source.related(source.mainPart(), type), { names, understood }, work);
-
-function themeFonts(source: OfficePackage): Story['themeFonts'] {
-  const part = source.related(source.mainPart(), 'theme');
-  const fonts: Story['themeFonts'] = new Map();
-  // Two names are wanted from a part that takes as long to parse as several pages.
-  const slots = /(major|minor)Font>\s*<(?:\w+:)?latin\s[^>]*?typeface="([^"]*)"/g;
-  for (const [, slot, font = ''] of part ? source.text(part).matchAll(slots) : []) {
-    for (const script of ['HAnsi', 'Ascii']) fonts.set(slot + script, font);
-  }
-  return fonts;
-}
 
 /** Turns each `sectPr` into a section. One that names no header or footer keeps the last one named. */
 function sectionMaker(story: Story, hasEvenPages: boolean) {
@@ -93,16 +84,19 @@ export async function readDocx(source: OfficePackage, work: Work, preview: Previ
   const styles = new StyleSheet(await partWith(source, 'styles', ['docDefaults', 'style'], work));
   const numbering = await partWith(source, 'numbering', ['abstractNum', 'num'], work);
   const settings = await partWith(source, 'settings', ['footnotePr', 'endnotePr', 'evenAndOddHeaders'], work);
+  const composer = new Composer(listFinder(numbering, styles));
   const story: Story = {
     source,
     part,
     styles,
-    composer: new Composer(listFinder(numbering, styles)),
+    composer,
     notes: new Notes({
       footnote: childValue(child(settings, 'footnotePr'), 'numFmt'),
       endnote: childValue(child(settings, 'endnotePr'), 'numFmt'),
     }),
-    themeFonts: themeFonts(source),
+    fontNamed: memoize((name) => name && themeFont(readTheme(source), name)),
+    charts: await readCharts(source, work),
+    imports: await readImports(source, composer, styles.defaults.run, work),
     base: styles.defaults,
     pictureLoader: pictureLoaderFor(source),
     boundText: boundTextReader(source),
@@ -135,5 +129,6 @@ export async function readDocx(source: OfficePackage, work: Work, preview: Previ
     if (root.tagName !== 'document' && !descendant(root, 'body')) throw damagedFile();
     sections.push(makeSection(undefined, []));
   }
-  return { sections, notes: await readNotes(story, work) };
+  const notes = await readNotes(story, work);
+  return { sections, notes, omitted: [...composer.omitted] };
 }

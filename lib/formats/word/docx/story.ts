@@ -1,3 +1,4 @@
+import type { Chart } from '@/lib/formats/charts/model';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import type { XmlElement } from '@/lib/formats/ooxml/xml';
 import { memoize } from '@/lib/utils/memoize';
@@ -14,8 +15,12 @@ export interface Story {
   styles: StyleSheet;
   composer: Composer;
   notes: Notes;
-  /** The names behind a theme's font slots, such as `minorHAnsi`. */
-  themeFonts: Map<string | undefined, string>;
+  /** The font behind a theme's slot, such as `minorHAnsi`. Any other name is a font's own. */
+  fontNamed(name: string | undefined): string | undefined;
+  /** By part. */
+  charts: Map<string | undefined, Chart>;
+  /** By part: the web pages, RTF and plain text that `altChunk` elements refer to. */
+  imports: Map<string | undefined, Block[]>;
   /** What lies under a paragraph's own style: the defaults and, in a cell, the table's style. */
   base: Style;
   /** Within a note, its number. */
