@@ -3,6 +3,7 @@ import { CellDisplay } from '@/lib/formats/excel/display';
 import { drawingText } from '@/lib/formats/excel/drawings';
 import type { Sheet, Workbook } from '@/lib/formats/excel/model';
 import { readExcel } from '@/lib/formats/excel/read-excel';
+import { rowFieldsOf } from '@/lib/formats/excel/row-text';
 import { CANNOT_OPEN_SHEET } from '@/lib/formats/excel/workbook';
 import { CannotOpenError } from '@/lib/utils/errors';
 import { progressStep } from '@/lib/utils/progress';
@@ -11,43 +12,40 @@ import { type Extraction, type ExtractOptions, type Extractor, inBatches } from 
 import { loadOfficeFile, statedProperties } from './office-file';
 import type { Passage, Place } from './passage';
 
-type PlaceOf = (row: number, column: number) => Place;
+type CellPlace = Extract<Place, { kind: 'cell' }>;
+type PlaceOf = (row: number, column: number) => CellPlace;
+
+export interface SheetPassage extends Passage {
+  place: CellPlace;
+  /** Absent for a row of cells. */
+  floating?: 'drawing' | 'note';
+}
 
 /** A passage for each visible row that has values. */
 function* rowPassages(
   sheet: Sheet,
   placeOf: PlaceOf,
   { forPrinting, region }: ExtractOptions,
-): Generator<Passage> {
-  const display = new CellDisplay(sheet, region);
-  let visible = 0;
-  const fieldOfColumn = Array.from({ length: sheet.columnCount }, (_, column) =>
-    sheet.columnWidths.get(column) === 0 ? undefined : forPrinting ? visible++ : column,
-  );
+): Generator<SheetPassage> {
+  const fieldsOf = rowFieldsOf(sheet, new CellDisplay(sheet, region), forPrinting);
   for (let index = 0; index < sheet.rowCount; index++) {
     const row = sheet.rows[index];
     if (!row || row.height === 0) continue;
-    const fields: string[] = [];
-    for (let cell = 0; cell < row.columns.length; cell++) {
-      const field = fieldOfColumn[row.columns[cell]!];
-      if (field === undefined) continue;
-      const text = display.text(row.values[cell]!, row.styles[cell]!);
-      if (text) fields[field] = text.replace(/[\t\r\n]+/g, ' ');
-    }
+    const fields = fieldsOf(row);
     if (fields.length > 0) yield { text: fields.join('\t'), place: placeOf(index, 0) };
   }
 }
 
 /** A loaded sheet's rows, then its drawings and notes. */
-export function* sheetPassages(sheet: Sheet, placeOf: PlaceOf, options: ExtractOptions): Generator<Passage> {
+export function* sheetPassages(sheet: Sheet, placeOf: PlaceOf, options: ExtractOptions): Generator<SheetPassage> {
   yield* rowPassages(sheet, placeOf, options);
   for (const drawing of sheet.drawings) {
     const text = (options.forPrinting || drawing.content.kind !== 'placeholder') && drawingText(drawing);
-    if (text) yield { text, place: placeOf(Math.floor(drawing.top), Math.floor(drawing.left)) };
+    if (text) yield { text, place: placeOf(Math.floor(drawing.top), Math.floor(drawing.left)), floating: 'drawing' };
   }
   for (const { row, column, text } of sheet.notes) {
     const label = options.forPrinting ? `Note on ${cellName(row, column)}: ` : '';
-    yield { text: label + text, place: placeOf(row, column) };
+    yield { text: label + text, place: placeOf(row, column), floating: 'note' };
   }
 }
 

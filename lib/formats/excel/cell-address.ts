@@ -1,3 +1,5 @@
+import { MAX_SHEET_COLUMNS, MAX_SHEET_ROWS } from '@/constants/excel-limits';
+
 import type { CellRange } from './model';
 
 const CODE_A = 65;
@@ -19,6 +21,8 @@ export function columnIndex(letters: string): number {
   return number - 1;
 }
 
+export const WHOLE_SHEET: CellRange = { top: 0, left: 0, bottom: MAX_SHEET_ROWS - 1, right: MAX_SHEET_COLUMNS - 1 };
+
 const RANGE = /^\$?([A-Z]{1,3})\$?([1-9]\d*)(?::\$?([A-Z]{1,3})\$?([1-9]\d*))?$/i;
 
 /** Reads "B2:C5" or "B2". */
@@ -32,3 +36,11 @@ export function parseRange(reference: string): CellRange | undefined {
     right: columnIndex(right),
   };
 }
+
+/** Also reads whole columns, "B:C", and whole rows, "2:5". */
+export const parseArea = (reference: string) =>
+  parseRange(
+    reference
+      .replace(/^(\$?[A-Z]+):(\$?[A-Z]+)$/i, (_, left, right) => `${left}1:${right}${MAX_SHEET_ROWS}`)
+      .replace(/^(\$?\d+):(\$?\d+)$/, (_, top, bottom) => `A${top}:XFD${bottom}`),
+  );

@@ -72,6 +72,8 @@ export class CellDisplay {
       : this.text(value, style);
   }
 
+  isDate = (style: CellStyle) => this.pattern(style.numberFormat).isDateOrTime;
+
   /** The font's colour, unless the number format has its own, as "[Red]" gives negative amounts. */
   color(value: CellValue, style: CellStyle): string | undefined {
     const { code } = this.pattern(style.numberFormat);

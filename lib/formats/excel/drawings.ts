@@ -1,9 +1,11 @@
+import { chartLines } from '@/lib/formats/charts/chart-text';
+import type { Chart } from '@/lib/formats/charts/model';
 import type { Picture } from '@/lib/formats/pictures/picture';
 
 import type { Drawing, DrawingContent, Edges } from './model';
 
-export function chartPlaceholder(title = ''): DrawingContent {
-  return { kind: 'placeholder', label: title ? `Chart: ${title}` : 'Chart' };
+export function chartContent(chart: Chart | null | undefined): DrawingContent {
+  return chart ? { kind: 'chart', chart } : { kind: 'placeholder', label: 'Chart' };
 }
 
 export function pictureContent(picture: Picture | null | undefined): DrawingContent {
@@ -11,7 +13,7 @@ export function pictureContent(picture: Picture | null | undefined): DrawingCont
 }
 
 /** Where the chart of a chart sheet goes. */
-export const CHART_SHEET_EDGES: Edges = { top: 1, left: 0.25, bottom: 12, right: 3.5 };
+export const CHART_SHEET_EDGES: Edges = { top: 0.5, left: 0.1, bottom: 14, right: 4.7 };
 
 /** Places a group's member, whose edges are given in the group's own coordinate `space`. */
 export function placeInGroup(member: Edges, space: Edges, group: Edges): Edges {
@@ -29,5 +31,6 @@ export function placeInGroup(member: Edges, space: Edges, group: Edges): Edges {
 
 export function drawingText({ content }: Drawing): string | undefined {
   if (content.kind === 'picture') return undefined;
+  if (content.kind === 'chart') return chartLines(content.chart).join('\n');
   return content.kind === 'text' ? content.text : `[${content.label}]`;
 }

@@ -1,5 +1,8 @@
+import type { Chart } from '@/lib/formats/charts/model';
 import type { Picture } from '@/lib/formats/pictures/picture';
 import type { Work } from '@/lib/utils/pacer';
+
+import type { StyleRule } from './rules/model';
 
 export interface Workbook {
   /** In tab order, without the sheets that the author hid. */
@@ -28,6 +31,8 @@ export interface Sheet {
   merges: readonly CellRange[];
   drawings: readonly Drawing[];
   notes: readonly Note[];
+  /** Tables, and conditional formats with the one that wins first. */
+  styleRules: readonly StyleRule[];
   view: SheetView;
   /** Whether day 0 is in 1904, as in workbooks from older Macs. */
   date1904: boolean;
@@ -75,6 +80,8 @@ export interface CellStyle {
   verticalAlign: 'top' | 'center' | 'bottom';
   wrap: boolean;
   indent: number;
+  /** Degrees anticlockwise, from -90 to 90, or upright letters one under another. */
+  rotation?: number | 'stacked';
 }
 
 export interface Font {
@@ -105,6 +112,7 @@ export interface Note {
 
 export type DrawingContent =
   | { kind: 'picture'; picture: Picture }
+  | { kind: 'chart'; chart: Chart }
   | { kind: 'text'; text: string }
   | { kind: 'placeholder'; label: string };
 
@@ -133,3 +141,9 @@ export const PLAIN_STYLE: CellStyle = {
   wrap: false,
   indent: 0,
 };
+
+/** Both formats store 1 to 90 for degrees up, 91 to 180 for degrees down, and 255 for stacked letters. */
+export function rotationOf(stored = 0): CellStyle['rotation'] {
+  if (stored === 255) return 'stacked';
+  return stored > 0 && stored <= 180 ? (stored > 90 ? 90 - stored : stored) : undefined;
+}

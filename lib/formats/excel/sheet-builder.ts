@@ -1,17 +1,20 @@
-import { MAX_SHEET_CELLS, MAX_SHEET_COLUMNS, MAX_SHEET_ROWS } from '@/constants/excel-limits';
+import { MAX_RULE_RANGES, MAX_SHEET_CELLS, MAX_SHEET_COLUMNS, MAX_SHEET_ROWS } from '@/constants/excel-limits';
 import { CannotOpenError, damagedFile } from '@/lib/utils/errors';
 
+import { WHOLE_SHEET } from './cell-address';
 import {
   type CellRange,
   type CellStyle,
   type CellValue,
   type Drawing,
+  type DrawingContent,
   MAX_ROW_POINTS,
   type Note,
   type Row,
   type Sheet,
   type SheetView,
 } from './model';
+import type { StyleRule } from './rules/model';
 import { firstAtLeast } from './sorted';
 
 /** What all the sheets of a workbook refer to. */
@@ -19,6 +22,8 @@ export interface SharedTables {
   strings: string[];
   styles: CellStyle[];
   date1904: boolean;
+  /** The picture that a cell's text stands for, in a workbook from WPS. */
+  pictureNamedIn?: (text: string) => DrawingContent | undefined;
 }
 
 /** What Excel adds to a width in digits for the cell's margins. */
@@ -41,6 +46,9 @@ export class SheetBuilder {
   private readonly merges: CellRange[] = [];
   private readonly drawings: Drawing[] = [];
   private readonly notes: Note[] = [];
+  private readonly cellPictures: Drawing[] = [];
+  private readonly styleRules: StyleRule[] = [];
+  private ruleRangeCount = 0;
   private readonly date1904: boolean;
   private defaultRowHeight = 15;
   private defaultColumnWidth = 8 + COLUMN_PADDING;
@@ -126,6 +134,18 @@ export class SheetBuilder {
     if (this.reach(Math.floor(bottom), Math.floor(right))) this.drawings.push(drawing);
   }
 
+  /** A picture that is a cell's value. */
+  setCellPicture(row: number, column: number, content: DrawingContent): void {
+    if (this.reach(row, column))
+      this.cellPictures.push({ top: row, left: column, bottom: row + 1, right: column + 1, content });
+  }
+
+  addStyleRule(rule: StyleRule): void {
+    if (rule.ranges.length === 0 || this.ruleRangeCount > MAX_RULE_RANGES) return;
+    this.ruleRangeCount += rule.ranges.length;
+    this.styleRules.push(this.ruleRangeCount > MAX_RULE_RANGES ? { kind: 'undrawn', ranges: [WHOLE_SHEET] } : rule);
+  }
+
   addNote(note: Note): void {
     if (note.text && this.reach(note.row, note.column)) this.notes.push(note);
   }
@@ -142,10 +162,21 @@ export class SheetBuilder {
       columnWidths,
       view,
       merges: [...this.merges],
-      drawings: [...this.drawings],
+      drawings: [...this.placedCellPictures(), ...this.drawings],
+      styleRules: [...this.styleRules],
       notes: [...this.notes],
       date1904: this.date1904,
     };
+  }
+
+  /** A picture fills its cell's whole merge. */
+  private placedCellPictures(): Drawing[] {
+    if (this.cellPictures.length === 0) return [];
+    const merges = new Map(this.merges.map((merge) => [`${merge.top},${merge.left}`, merge]));
+    return this.cellPictures.map((picture) => {
+      const merge = merges.get(`${picture.top},${picture.left}`);
+      return merge ? { ...picture, bottom: merge.bottom + 1, right: merge.right + 1 } : picture;
+    });
   }
 
   /** Extends the sheet to a cell, unless that is outside Excel's grid. */

@@ -26,6 +26,14 @@ export class Axis {
     return new Axis(starts);
   }
 
+  /** The same, with other sizes for the first few. */
+  withFirstSizes(sizes: readonly number[]): Axis {
+    const starts = new Float64Array(this.starts.length);
+    for (let index = 0; index < this.count; index++)
+      starts[index + 1] = starts[index]! + (sizes[index] ?? this.size(index));
+    return new Axis(starts);
+  }
+
   get length(): number {
     return this.start(this.count);
   }
@@ -42,6 +50,12 @@ export class Axis {
   at(index: number): number {
     const whole = Math.floor(index);
     return this.start(whole) + (index - whole) * this.size(whole);
+  }
+
+  /** The index, with its fraction, at a position. */
+  indexAt(position: number): number {
+    const [index] = this.between(position, position);
+    return index + Math.max(0, position - this.start(index)) / (this.size(index) || Infinity);
   }
 
   /** What lies between two positions. */

@@ -1,8 +1,10 @@
-import type { Alignment, Borders, CellRange, CellStyle, CellValue, Row } from '../model';
+import { type Cell, storedCell } from '../cells';
+import { type Alignment, type Borders, type CellRange, type CellStyle, type CellValue, PLAIN_STYLE, type Row } from '../model';
 import { firstAtLeast } from '../sorted';
 import type { Span } from './axis';
-import { type Cell, cellAt, type Grid, rangeOf } from './grid';
+import { cellAt, type Grid, rangeOf } from './grid';
 import { CELL_PADDING, estimatedWidth, fontSizeOf, indentOf, LINE_SPACING } from './metrics';
+import { rotate } from './rotated';
 
 export interface Frame {
   left: number;
@@ -30,6 +32,8 @@ export interface TextBox {
   align: Alignment;
   fontSize: number;
   lines: number;
+  /** For rotated text: its frame within the cell's, before it turns anticlockwise about its centre. */
+  turned?: { frame: Frame; degrees: number };
 }
 
 /** No cell shows more; the rest is read by tapping it. */
@@ -60,7 +64,7 @@ function textBox(grid: Grid, range: CellRange, { value, style }: Cell): TextBox 
   const shown = grid.display.text(value, style);
   const text = wraps ? shown.slice(0, LONGEST_WRAPPED) : shown.slice(0, LONGEST_LINE).replace(/\s/g, ' ');
   const fontSize = fontSizeOf(style.font);
-  return {
+  const box: TextBox = {
     row: range.top,
     column: range.left,
     frame,
@@ -71,13 +75,18 @@ function textBox(grid: Grid, range: CellRange, { value, style }: Cell): TextBox 
     fontSize,
     lines: wraps ? Math.max(1, Math.floor(frame.height / (fontSize * LINE_SPACING) + 0.2)) : 1,
   };
+  if (typeof style.rotation === 'number') return rotate(box, style.rotation);
+  if (!style.rotation) return box;
+  const letters = [...text];
+  const fitting = frame.height / (letters.length * LINE_SPACING);
+  return { ...box, text: letters.join('\n'), lines: letters.length, align: style.align ?? 'center', fontSize: Math.min(fontSize, fitting) };
 }
 
 /** Excel shows "####" for a number that does not fit. Smaller digits say more, and cut ones would mislead. */
 function shrink(box: TextBox, value: CellValue): TextBox {
   const { frame, style, text } = box;
   const fit = (frame.width - 2 * CELL_PADDING - indentOf(style)) / estimatedWidth(text, style.font);
-  if (box.lines > 1 || !(fit < 1)) return box;
+  if (box.lines > 1 || style.rotation || !(fit < 1)) return box;
   if (typeof value === 'number') return { ...box, fontSize: box.fontSize * Math.max(fit, SMALLEST_NUMBER) };
   // Text that only just overflows was probably sized to fit in Excel's narrower font.
   return fit >= SMALLEST_TEXT ? { ...box, fontSize: box.fontSize * fit } : box;
@@ -123,24 +132,33 @@ export function rowBoxes(grid: Grid, rowIndex: number, span: Span): { paints: Pa
   const merges = grid.merges.inRow(rowIndex);
   const isMerged = (column: number) => merges.some(({ left, right }) => left <= column && column <= right);
   const isDrawn = (column: number) => grid.columns.size(column) > 0 && !isMerged(column);
-  const isFree = (column: number) => !isMerged(column) && cellAt(grid, rowIndex, column).value === null;
+  const isFree = (column: number) => !isMerged(column) && storedCell(grid.sheet, rowIndex, column).value === null;
   const [from, to] = [grid.columns.start(span[0]), grid.columns.start(span[1] + 1)];
   const isInSpan = ({ left, width }: Frame) => left < to && left + width > from;
 
   const paints: PaintBox[] = [];
   const texts: TextBox[] = [];
-  const row = grid.sheet.rows[rowIndex];
-  const [first, last] = row ? placesAround(row, span) : [0, -1];
-  for (let at = first; row && at <= last; at++) {
-    const [column, value, style] = [row.columns[at]!, row.values[at]!, row.styles[at]!];
-    if (!isDrawn(column)) continue;
+  const stylesByRule = grid.styles.inRow(rowIndex);
+  const add = (column: number, cell: Cell) => {
+    if (!isDrawn(column)) return;
+    const { value } = cell;
+    const style = stylesByRule?.(column, cell) ?? cell.style;
     const { fill, borders } = style;
     if (fill || borders)
       paints.push({ column, frame: frameOf(grid, rangeOf(rowIndex, column)), fill, borders });
-    if (value === null) continue;
+    if (value === null) return;
     const box = textBox(grid, rangeOf(rowIndex, column), { value, style });
-    const spills = typeof value === 'string' ? !style.wrap : typeof value === 'object';
+    const spills = !style.rotation && (typeof value === 'string' ? !style.wrap : typeof value === 'object');
     texts.push(shrink(spills ? spill(grid, box, isFree) : box, value));
+  };
+
+  const row = grid.sheet.rows[rowIndex];
+  const [first, last] = row ? placesAround(row, span) : [0, -1];
+  for (let at = first; row && at <= last; at++)
+    add(row.columns[at]!, { value: row.values[at]!, style: row.styles[at]! });
+  // A rule also paints cells that the file does not store.
+  for (const column of stylesByRule ? grid.columns.shown(span) : []) {
+    if (row?.columns[firstAtLeast(row.columns, column)] !== column) add(column, { value: null, style: PLAIN_STYLE });
   }
   return {
     paints: paints.filter(({ frame }) => isInSpan(frame)),

@@ -4,7 +4,7 @@ import type { Axis, Span } from './axis';
 export const SCROLL_STEP = 96;
 const STEPS_AHEAD = 2;
 /** The sheet's own frozen rows or columns stay in sight only if they leave most of the screen to the rest. */
-const MOST_FROZEN = 0.4;
+export const MOST_FROZEN = 0.4;
 
 /** One direction of the grid, split into the part that stays and the part that scrolls. */
 export interface AxisWindow {
@@ -24,9 +24,14 @@ interface Viewport {
   zoom: number;
 }
 
+/** How many of the first rows or columns stay in sight. */
+export function frozenCountOf(axis: Axis, frozenInFile: number, length: number, zoom: number): number {
+  const fits = frozenInFile > 0 && axis.start(frozenInFile) * zoom <= length * MOST_FROZEN + 1;
+  return fits ? Math.min(frozenInFile, axis.count) : 0;
+}
+
 export function axisWindow(axis: Axis, frozenInFile: number, { length, step, zoom }: Viewport): AxisWindow {
-  const fits = frozenInFile > 0 && axis.start(frozenInFile) * zoom <= length * MOST_FROZEN;
-  const frozenCount = fits ? Math.min(frozenInFile, axis.count) : 0;
+  const frozenCount = frozenCountOf(axis, frozenInFile, length, zoom);
   const frozenLength = axis.start(frozenCount);
   const from = Math.max(0, step - STEPS_AHEAD) * SCROLL_STEP;
   const to = (step + 1 + STEPS_AHEAD) * SCROLL_STEP + length;

@@ -8,13 +8,13 @@ import type { Records } from './records';
 const FORMULA = 0x0006;
 const MULRK = 0x00bd;
 const MULBLANK = 0x00be;
-const RSTRING = 0x00d6;
+export const RSTRING = 0x00d6;
 const LABELSST = 0x00fd;
 const BLANK = 0x0201;
-const NUMBER = 0x0203;
-const LABEL = 0x0204;
+export const NUMBER = 0x0203;
+export const LABEL = 0x0204;
 const BOOLERR = 0x0205;
-const STRING = 0x0207;
+export const STRING = 0x0207;
 const RK = 0x027e;
 /** The number that FORMULA had in Excel 4, which some writers still use. */
 const OLD_FORMULA = 0x0406;
@@ -51,7 +51,7 @@ function formulaResult(result: DataView): CellValue {
 const labelText = (record: Records) => record.text(record.uint16());
 
 /** Returns a function that takes the current record if it holds cells, and says whether it did. */
-export function cellReader(record: Records, sheet: SheetBuilder, { strings, styles }: SharedTables) {
+export function cellReader(record: Records, sheet: SheetBuilder, { strings, styles, pictureNamedIn }: SharedTables) {
   let row = 0;
   let column = 0;
   let style = PLAIN_STYLE;
@@ -78,7 +78,10 @@ export function cellReader(record: Records, sheet: SheetBuilder, { strings, styl
   return (): boolean => {
     const { type } = record;
     if (type === STRING) {
-      sheet.setCell(row, column, labelText(record), style);
+      const text = labelText(record);
+      const picture = pictureNamedIn?.(text);
+      if (picture) sheet.setCellPicture(row, column, picture);
+      else sheet.setCell(row, column, text, style);
       return true;
     }
     const readValue = readers.get(type);

@@ -1,9 +1,11 @@
+import type { Chart } from '@/lib/formats/charts/model';
 import type { Picture } from '@/lib/formats/pictures/picture';
 
-import { chartPlaceholder, pictureContent } from '../drawings';
+import { chartContent, pictureContent } from '../drawings';
 import type { DrawingContent, Note } from '../model';
 import type { SheetBuilder } from '../sheet-builder';
-import { sheetShapes } from './office-art';
+import type { ChartRecords } from './charts/tree';
+import { anchorEdges, type Shape, sheetShapes } from './office-art';
 import { CONTINUE, type Records } from './records';
 
 const NOTE = 0x001c;
@@ -20,11 +22,13 @@ interface SheetObject {
   kind: number;
   id: number;
   text?: string;
+  chart?: ChartRecords;
 }
 
 /** Gathers a sheet's charts, pictures, text boxes and notes, each of which is spread over several records. */
 export class SheetObjects {
   private readonly art: Uint8Array[] = [];
+  private readonly oldShapes: Shape[] = [];
   private readonly objects: SheetObject[] = [];
   private readonly notes: (Note & { objectId?: number })[] = [];
   private isAmongDrawings = false;
@@ -33,7 +37,7 @@ export class SheetObjects {
   read(record: Records): boolean {
     const { type } = record;
     if (type === NOTE) this.readNote(record);
-    // Excel 5 has another layout for its objects, which are left out.
+    else if (record.encoding && type === OBJ && record.left >= 8) this.readOldObject(record);
     else if (record.encoding) return false;
     // On a sheet with many shapes, the drawing carries on in CONTINUE records between the objects.
     else if (type === MSODRAWING || (type === CONTINUE && this.isAmongDrawings))
@@ -45,19 +49,33 @@ export class SheetObjects {
     return (this.isAmongDrawings = true);
   }
 
-  addTo(sheet: SheetBuilder, picture: (number: number) => Picture | null): void {
+  /** A chart's records follow those of its object. */
+  addChart(chart: ChartRecords): void {
+    const object = this.objects[this.objects.length - 1];
+    if (object) object.chart = chart;
+  }
+
+  async addTo(sheet: SheetBuilder, picture: (number: number) => Picture | null, readChart: (records: ChartRecords) => Promise<Chart | null>): Promise<void> {
     const texts = new Map(this.objects.map(({ id, text }) => [id, text]));
     for (const { row, column, text, objectId = -1 } of this.notes) {
       sheet.addNote({ row, column, text: (texts.get(objectId) ?? text).trim() });
     }
-    sheetShapes(this.art).forEach(({ edges, hidden, pictureNumber }, index) => {
-      const { kind, text } = this.objects[index] ?? {};
+    for (const [index, { edges, hidden, pictureNumber }] of [...this.oldShapes, ...sheetShapes(this.art)].entries()) {
+      if (!edges || hidden) continue;
+      const { kind, text, chart } = this.objects[index] ?? {};
       let content: DrawingContent | undefined;
-      if (kind === CHART) content = chartPlaceholder();
+      if (kind === CHART) content = chartContent(chart && (await readChart(chart)));
       else if (kind === PICTURE) content = pictureContent(picture(pictureNumber));
       else if (kind !== COMMENT && text?.trim()) content = { kind: 'text', text: text.trim() };
-      if (edges && content && !hidden) sheet.addDrawing({ ...edges, content });
-    });
+      if (content) sheet.addDrawing({ ...edges, content });
+    }
+  }
+
+  /** Excel 5 has another layout for its objects, of which only charts are read. */
+  private readOldObject(record: Records): void {
+    const [kind, id] = [record.skip(4).uint16(), record.uint16()];
+    this.objects.push({ kind, id });
+    this.oldShapes.push({ edges: anchorEdges(record.bytes()), hidden: kind !== CHART, pictureNumber: 0 });
   }
 
   private readText(record: Records): void {

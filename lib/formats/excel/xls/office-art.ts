@@ -10,8 +10,7 @@ import type { Edges } from '../model';
 
 const HIDDEN = 0x20002;
 
-/** A workbook stores each tree of drawing records cut into pieces. */
-/** The pictures in a workbook's drawing group. */
+/** The pictures in a workbook's drawing group, which is stored cut into pieces. */
 export const storedPictures = (pieces: Uint8Array[]): (Picture | null)[] =>
   recordsIn(recordIn(recordAt(concatBytes(pieces), 0), ART.pictureStore)).map((entry) =>
     storedPicture(entry),
@@ -25,14 +24,18 @@ export interface Shape {
   hidden: boolean;
 }
 
+/** Two bytes of flags, then each edge as a row or column and a part of it. */
+export function anchorEdges(anchor: Uint8Array | undefined): Edges | undefined {
+  if (!anchor || anchor.length < 18) return undefined;
+  const view = dataViewOf(anchor);
+  const edge = (at: number, parts: number) =>
+    view.getUint16(at, true) + Math.min(1, view.getUint16(at + 2, true) / parts);
+  return { left: edge(2, 1024), top: edge(6, 256), right: edge(10, 1024), bottom: edge(14, 256) };
+}
+
 function edgesOf(shape: OfficeRecord, group: Shape | undefined): Edges | undefined {
-  const anchor = recordIn(shape, ART.clientAnchor)?.body;
-  if (anchor && anchor.length >= 18) {
-    const view = dataViewOf(anchor);
-    const edge = (at: number, parts: number) =>
-      view.getUint16(at, true) + Math.min(1, view.getUint16(at + 2, true) / parts);
-    return { left: edge(2, 1024), top: edge(6, 256), right: edge(10, 1024), bottom: edge(14, 256) };
-  }
+  const anchored = anchorEdges(recordIn(shape, ART.clientAnchor)?.body);
+  if (anchored) return anchored;
   const place = rectangleOf(recordIn(shape, ART.childAnchor)?.body);
   return place && group?.space && group.edges && placeInGroup(place, group.space, group.edges);
 }

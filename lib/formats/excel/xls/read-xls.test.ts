@@ -165,6 +165,14 @@ test.each([
   expect(await shownText(bytes, 'xls')).toBe('Счёт\nСчёт');
 });
 
+test('Excel 95 text with no code page is decoded by what it looks like', async () => {
+  const lines = ['Остатки товаров на складе', 'Гвозди строительные оцинкованные'];
+  const inCp1251 = (line) => [...line].map((letter) => (letter === ' ' ? 32 : letter.charCodeAt(0) - 0x350));
+  const records = lines.map((line, row) => record(0x0204, words(row, 0, 0, line.length), inCp1251(line)));
+  const sheets = [{ name: Buffer.from('Stock'), records }];
+  expect(await shownLines(xlsStream({ version: 0x0500, sheets }), 'xls')).toEqual(lines);
+});
+
 test('reads the bare single sheet that web sites export', async () => {
   const bytes = Buffer.concat([
     bof(0x10, 0),

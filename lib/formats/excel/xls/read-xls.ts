@@ -1,5 +1,7 @@
+import { encodingOfCodePage } from '@/lib/formats/code-pages';
 import { obsoleteFile } from '@/lib/formats/content';
 import { isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
+import { OfficePackage } from '@/lib/formats/ooxml/package';
 import type { Picture } from '@/lib/formats/pictures/picture';
 import { dataViewOf } from '@/lib/utils/bytes';
 import { damagedFile, protectedFile } from '@/lib/utils/errors';
@@ -7,33 +9,33 @@ import type { Work } from '@/lib/utils/pacer';
 
 import type { Workbook } from '../model';
 import { type StoredSheet, workbookOf } from '../workbook';
-import { encodingOfCodePage, WESTERN } from '@/lib/formats/code-pages';
+import { readWpsPictures } from '../wps-pictures';
+import type { XlsBook } from './book';
 import { unlock } from './default-password';
 import { storedPictures } from './office-art';
-import { BOF, BOUNDSHEET, EOF, FILEPASS, Records } from './records';
+import { BOF, BOUNDSHEET, CODEPAGE, EOF, FILEPASS, Records } from './records';
 import { StyleTable } from './styles';
-import { readWorksheet, type XlsBook } from './worksheet';
+import { undeclaredEncoding } from './text-encoding';
+import { readWorksheet } from './worksheet';
 
+const EXTERNSHEET = 0x0017;
 const DATE1904 = 0x0022;
 const WINDOW1 = 0x003d;
-const CODEPAGE = 0x0042;
 const MSODRAWINGGROUP = 0x00eb;
 const SST = 0x00fc;
+const SUPBOOK = 0x01ae;
 
 const BOF_OF_EXCEL_2_TO_4 = [0x0009, 0x0209, 0x0409];
 const EXCEL_97 = 0x0600;
 const WORKSHEET = 0x10;
+const THIS_WORKBOOK = 0x0401;
+const WPS_PICTURES = 'xl/cellImages.xml';
 const MACRO_MODULE = 6;
 const STRINGS_PER_CLOCK_CHECK = 256;
 
-/** Exports from web sites are often the bare stream, with no compound file around it. */
-function workbookStream(bytes: Uint8Array): Uint8Array {
-  if (!isCompoundFile(bytes)) return bytes;
-  const file = openCompoundFile(bytes);
-  const stream = file.stream('Workbook') ?? file.stream('Book');
-  if (!stream) throw file.has('EncryptedPackage') ? protectedFile() : damagedFile();
-  return stream;
-}
+export const isBinaryXls = (bytes: Uint8Array) =>
+  isCompoundFile(bytes) ||
+  (bytes.length > 4 && [BOF, ...BOF_OF_EXCEL_2_TO_4].includes(dataViewOf(bytes).getUint16(0, true)) && bytes[2]! <= 0x14);
 
 async function readSharedStrings(record: Records, work: Work): Promise<string[]> {
   const strings: string[] = [];
@@ -67,7 +69,16 @@ function sheetStart(stream: Uint8Array, stored: number, index: number): number {
   return record.skip(record.left).position;
 }
 
-async function readStream(stream: Uint8Array, work: Work, isUnlocked = false): Promise<Workbook> {
+function readLinkedSheets(record: Records, isOwnBook: boolean[]): (number | undefined)[] {
+  const sheets: (number | undefined)[] = [];
+  for (record.skip(2); record.left >= 6; record.skip(2)) {
+    const [book, sheet] = [record.uint16(), record.uint16()];
+    sheets.push(isOwnBook[book] ? sheet : undefined);
+  }
+  return sheets;
+}
+
+async function readStream(stream: Uint8Array, pictureNamedIn: XlsBook['pictureNamedIn'], work: Work, isUnlocked = false): Promise<Workbook> {
   const record = new Records(stream);
   const firstType = record.next();
   if (firstType !== BOF) throw BOF_OF_EXCEL_2_TO_4.includes(firstType) ? obsoleteFile() : damagedFile();
@@ -80,17 +91,22 @@ async function readStream(stream: Uint8Array, work: Work, isUnlocked = false): P
   let date1904 = false;
   let active = 0;
   let declaredEncoding: string | undefined;
+  const isOwnBook: boolean[] = [];
+  let linkedSheets: XlsBook['linkedSheets'] = [];
+  const likelyEncoding = isExcel5 ? await undeclaredEncoding(stream, work) : undefined;
   do {
-    if (isExcel5) record.encoding = declaredEncoding ?? styles.fontEncoding ?? WESTERN;
+    if (isExcel5) record.encoding = declaredEncoding ?? styles.fontEncoding ?? likelyEncoding;
     const type = record.next();
     if (type === FILEPASS && !isUnlocked)
-      return readStream(await unlock(stream, record.bytes(), work), work, true);
+      return readStream(await unlock(stream, record.bytes(), work), pictureNamedIn, work, true);
     if (type === BOUNDSHEET) entries.push(readSheetEntry(record));
     else if (type === SST) strings = await readSharedStrings(record, work);
     else if (type === DATE1904) date1904 = record.uint16() === 1;
     else if (type === WINDOW1 && record.left >= 12) active = record.skip(10).uint16();
     else if (type === CODEPAGE) declaredEncoding = encodingOfCodePage(record.uint16());
     else if (type === MSODRAWINGGROUP) art.push(record.pieces());
+    else if (type === SUPBOOK) isOwnBook.push(record.left === 4 && record.skip(2).uint16() === THIS_WORKBOOK);
+    else if (type === EXTERNSHEET && !isExcel5 && record.left >= 2) linkedSheets = readLinkedSheets(record, isOwnBook);
     else styles.read(record);
   } while (record.type !== EOF);
 
@@ -101,17 +117,29 @@ async function readStream(stream: Uint8Array, work: Work, isUnlocked = false): P
     strings,
     styles: styles.styles(isExcel5),
     date1904,
+    palette: styles.palette,
+    numberFormat: styles.numberFormat,
+    linkedSheets,
+    pictureNamedIn,
     picture: (number) => (pictures ??= storedPictures(art.flat()))[number - 1] ?? null,
+    boundsOf: (index) =>
+      entries[index] && { start: sheetStart(stream, entries[index].start, index), end: entries[index + 1]?.start ?? stream.length },
   };
-  const sheets = entries.map(({ start, hidden, name }, index): StoredSheet => ({
+  const sheets = entries.map(({ hidden, name }, index): StoredSheet => ({
     name,
     hidden,
-    read(sheetWork, onPreview) {
-      const end = entries[index + 1]?.start ?? stream.length;
-      return readWorksheet(book, sheetStart(stream, start, index), end, sheetWork, onPreview);
-    },
+    read: (sheetWork, onPreview) => readWorksheet(book, index, sheetWork, onPreview),
   }));
   return workbookOf(sheets, active);
 }
 
-export const readXls = (bytes: Uint8Array, work: Work) => readStream(workbookStream(bytes), work);
+export async function readXls(bytes: Uint8Array, work: Work): Promise<Workbook> {
+  // Exports from web sites are often the bare stream, with no compound file around it.
+  if (!isCompoundFile(bytes)) return readStream(bytes, undefined, work);
+  const file = openCompoundFile(bytes);
+  const stream = file.stream('Workbook') ?? file.stream('Book');
+  if (!stream) throw file.has('EncryptedPackage') ? protectedFile() : damagedFile();
+  const zipped = file.stream('ETCellImageData');
+  const pictures = zipped && new OfficePackage(zipped);
+  return readStream(stream, pictures?.has(WPS_PICTURES) ? await readWpsPictures(pictures, WPS_PICTURES, work) : undefined, work);
+}

@@ -3,10 +3,13 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { dataViewOf } from '@/lib/utils/bytes';
 import { damagedFile } from '@/lib/utils/errors';
 
+import type { CellRange } from '../model';
+
 export const BOF = 0x0809;
 export const EOF = 0x000a;
 export const FILEPASS = 0x002f;
 export const CONTINUE = 0x003c;
+export const CODEPAGE = 0x0042;
 export const BOUNDSHEET = 0x0085;
 
 const HEADER_BYTES = 4;
@@ -44,6 +47,12 @@ export class Records {
   get hasMore(): boolean {
     if (this.at < this.end) return true;
     return this.end + HEADER_BYTES <= this.stream.length && this.view.getUint16(this.end, true) === CONTINUE;
+  }
+
+  /** Whether a whole record follows. */
+  get hasNext(): boolean {
+    const body = this.end + HEADER_BYTES;
+    return body <= this.stream.length && body + this.view.getUint16(this.end + 2, true) <= this.stream.length;
   }
 
   /** Moves to the next record and gives its type. Every list of records ends with EOF, so running out is damage. */
@@ -133,3 +142,10 @@ export class Records {
     this.next();
   }
 }
+
+export const readRange = (record: Records): CellRange => ({
+  top: record.uint16(),
+  bottom: record.uint16(),
+  left: record.uint16(),
+  right: record.uint16(),
+});

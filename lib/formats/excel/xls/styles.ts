@@ -1,11 +1,12 @@
 import { toHex } from '@exodus/bytes/hex.js';
 
+import { encodingOfFont } from '@/lib/formats/code-pages';
 import { dataViewOf } from '@/lib/utils/bytes';
 
-import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT } from '../model';
+import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT, rotationOf } from '../model';
 import { builtInFormat } from '../number-formats';
 import { AUTOMATIC_COLOR, DEFAULT_PALETTE } from '../palette';
-import { encodingOfFont } from '@/lib/formats/code-pages';
+import { patternColor } from '../tint';
 import type { Records } from './records';
 
 const FONT = 0x0031;
@@ -16,7 +17,8 @@ const FORMAT = 0x041e;
 /** No font has this number: the fifth FONT record is font 5. */
 const SKIPPED_FONT = 4;
 const FIRST_OWN_COLOR = 8;
-const SOLID = 1;
+/** By Excel 5's number for them. */
+const ROTATIONS = [0, 255, 90, 180];
 const JUSTIFIED = 5;
 const ALIGNMENTS: (Alignment | undefined)[] = [
   undefined,
@@ -67,7 +69,7 @@ export class StyleTable {
   fontEncoding: string | undefined;
   private readonly fonts: { font: Font; colorIndex: number }[] = [];
   private readonly formats = new Map<number, string>();
-  private readonly palette = [...DEFAULT_PALETTE];
+  readonly palette = [...DEFAULT_PALETTE];
   private readonly cellFormats: Uint8Array[] = [];
 
   /** Takes the current record if it is one of its own. */
@@ -79,6 +81,8 @@ export class StyleTable {
       this.formats.set(record.uint16(), record.text(record.encoding ? record.uint8() : record.uint16()));
     }
   }
+
+  numberFormat = (id: number) => this.formats.get(id) || builtInFormat(id);
 
   styles(isExcel5: boolean): CellStyle[] {
     const fonts = this.fonts.map(({ font, colorIndex }) => ({ ...font, color: this.palette[colorIndex] }));
@@ -93,14 +97,15 @@ export class StyleTable {
         if (line !== 0) borders = { ...borders, [side]: { color, thick: THICK_LINES.includes(line) } };
       }
       return {
-        numberFormat: this.formats.get(formatId) || builtInFormat(formatId),
+        numberFormat: this.numberFormat(formatId),
         font: fonts[fontId > SKIPPED_FONT ? fontId - 1 : fontId] ?? PLAIN_FONT,
-        fill: pattern === 0 ? undefined : this.palette[bits(colors, pattern === SOLID ? 0 : 7, 7)],
+        fill: patternColor(pattern, this.palette[bits(colors, 0, 7)], this.palette[bits(colors, 7, 7)]),
         borders,
         align: ALIGNMENTS[bits(alignment, 0, 3)],
         verticalAlign: (['top', 'center'] as const)[bits(alignment, 4, 3)] ?? 'bottom',
         wrap: bits(alignment, 3, 1) === 1 || bits(alignment, 0, 3) === JUSTIFIED,
         indent: isExcel5 ? 0 : bits(xf.getUint8(8), 0, 4),
+        rotation: rotationOf(isExcel5 ? ROTATIONS[bits(xf.getUint8(7), 0, 2)] : xf.getUint8(7)),
       };
     });
   }

@@ -1,14 +1,18 @@
-import type { Picture } from '@/lib/formats/pictures/picture';
 import { damagedFile } from '@/lib/utils/errors';
+import { memoize } from '@/lib/utils/memoize';
 import type { Work } from '@/lib/utils/pacer';
 
-import { CHART_SHEET_EDGES, chartPlaceholder } from '../drawings';
+import { CHART_SHEET_EDGES, chartContent } from '../drawings';
 import type { Sheet } from '../model';
 import { previewer } from '../preview';
-import { type SharedTables, SheetBuilder } from '../sheet-builder';
+import { SheetBuilder } from '../sheet-builder';
+import type { XlsBook } from './book';
 import { cellReader } from './cells';
+import { readXlsChart } from './charts/read-chart';
+import { type ChartRecords, readChartRecords } from './charts/tree';
+import { styleRuleReader } from './conditional-formats';
 import { SheetObjects } from './objects';
-import { BOF, EOF, Records } from './records';
+import { BOF, EOF, readRange, Records } from './records';
 
 const PANE = 0x0041;
 const DEFCOLWIDTH = 0x0055;
@@ -23,13 +27,6 @@ const CHART_SHEET = 0x20;
 const TWIPS_PER_POINT = 20;
 const WIDTH_UNITS_PER_DIGIT = 256;
 const BYTES_PER_CLOCK_CHECK = 4096;
-
-export interface XlsBook extends SharedTables {
-  stream: Uint8Array;
-  encoding: string | undefined;
-  /** By the number that shapes use, counted from 1. */
-  picture(number: number): Picture | null;
-}
 
 function readRow(record: Records, sheet: SheetBuilder): void {
   const row = record.uint16();
@@ -47,14 +44,7 @@ function readColumns(record: Records, sheet: SheetBuilder): void {
 }
 
 function readMerges(record: Records, sheet: SheetBuilder): void {
-  for (record.skip(2); record.left >= 8;) {
-    sheet.addMerge({
-      top: record.uint16(),
-      bottom: record.uint16(),
-      left: record.uint16(),
-      right: record.uint16(),
-    });
-  }
+  for (record.skip(2); record.left >= 8; ) sheet.addMerge(readRange(record));
 }
 
 function layoutReader(record: Records, sheet: SheetBuilder): () => void {
@@ -88,31 +78,23 @@ function layoutReader(record: Records, sheet: SheetBuilder): () => void {
   };
 }
 
-/** `start` and `end` bound the sheet's records in the stream. */
-export async function readWorksheet(
-  book: XlsBook,
-  start: number,
-  end: number,
-  work: Work,
-  onPreview?: (top: Sheet) => void,
-): Promise<Sheet> {
+async function readRecords(book: XlsBook, index: number, work: Work, onPreview?: (top: Sheet) => void) {
+  const { start, end } = book.boundsOf(index)!;
   const sheet = new SheetBuilder(book.date1904);
+  const objects = new SheetObjects();
   const record = new Records(book.stream, start, book.encoding);
   if (record.next() !== BOF) throw damagedFile();
-  if (record.skip(2).uint16() === CHART_SHEET) {
-    sheet.addDrawing({ ...CHART_SHEET_EDGES, content: chartPlaceholder() });
-    return sheet.build();
-  }
+  if (record.skip(2).uint16() === CHART_SHEET) return { sheet, objects, ownChart: readChartRecords(record) };
 
   const readCells = cellReader(record, sheet, book);
   const readLayout = layoutReader(record, sheet);
-  const objects = new SheetObjects();
+  const readStyleRule = styleRuleReader(record, sheet, book.palette);
   const offerPreview = previewer(sheet, end - start, onPreview);
   let checkedAt = start;
   while (record.next() !== EOF) {
     // An embedded chart has records of its own, with cells that must not land on the sheet.
-    if (record.type === BOF) record.skipToEof();
-    else if (!readCells() && !objects.read(record)) readLayout();
+    if (record.type === BOF) objects.addChart(readChartRecords(record));
+    else if (!readCells() && !objects.read(record)) { readLayout(); readStyleRule(); }
     if (record.position - checkedAt < BYTES_PER_CLOCK_CHECK) continue;
     checkedAt = record.position;
     offerPreview();
@@ -120,6 +102,19 @@ export async function readWorksheet(
     work.onProgress?.((checkedAt - start) / (Math.max(end, checkedAt) - start));
     await work.pacer.yieldIfDue();
   }
-  objects.addTo(sheet, book.picture);
+  return { sheet, objects };
+}
+
+/** `index` counts hidden sheets too. */
+export async function readWorksheet(book: XlsBook, index: number, work: Work, onPreview?: (top: Sheet) => void): Promise<Sheet> {
+  const { sheet, objects, ownChart } = await readRecords(book, index, work, onPreview);
+  const sheetAt = memoize(async (wanted: number) => {
+    if (wanted === index) return sheet.build();
+    return book.boundsOf(wanted) && (await readRecords(book, wanted, { pacer: work.pacer })).sheet.build();
+  });
+  const readChart = (records: ChartRecords) => readXlsChart(records, book, sheetAt);
+  if (ownChart) sheet.view.gridLines = false;
+  if (ownChart) sheet.addDrawing({ ...CHART_SHEET_EDGES, content: chartContent(await readChart(ownChart)) });
+  await objects.addTo(sheet, book.picture, readChart);
   return sheet.build();
 }

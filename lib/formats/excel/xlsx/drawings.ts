@@ -1,11 +1,12 @@
 import { MAX_SHEET_COLUMNS } from '@/constants/excel-limits';
+import type { Chart } from '@/lib/formats/charts/model';
+import { CHART_EX_PREFIXES, chartPartIn } from '@/lib/formats/drawingml/chart-part';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { readXml } from '@/lib/formats/ooxml/stream-xml';
 import {
   attribute,
   booleanAttribute,
   child,
-  childAt,
   children,
   descendant,
   numberAttribute,
@@ -14,13 +15,11 @@ import {
 } from '@/lib/formats/ooxml/xml';
 import type { Work } from '@/lib/utils/pacer';
 
-import { CHART_SHEET_EDGES, chartPlaceholder, pictureContent, placeInGroup } from '../drawings';
+import { CHART_SHEET_EDGES, chartContent, pictureContent, placeInGroup } from '../drawings';
 import { type Drawing, type DrawingContent, type Edges, POINTS_PER_DIGIT, type Sheet } from '../model';
 
 const EMU_PER_POINT = 12_700;
-const ANCHORS = { names: ['twoCellAnchor', 'oneCellAnchor', 'absoluteAnchor'] };
-/** The titles of axes lie in the plot area. */
-const TITLES = { names: ['title'], containers: ['plotArea'] };
+const ANCHORS = { names: ['twoCellAnchor', 'oneCellAnchor', 'absoluteAnchor'], understood: CHART_EX_PREFIXES };
 
 /** The row or column, with its fraction, that lies `emu` past the start of `index`. */
 function advance(index: number, emu: number, pointsAt: (index: number) => number): number {
@@ -64,24 +63,12 @@ function paragraphsText(body: XmlElement | undefined): string {
     .trim();
 }
 
-async function frameContent(
-  frame: XmlElement,
-  file: OfficePackage,
-  part: string,
-  work: Work,
-): Promise<DrawingContent> {
-  const reference = descendant(frame, 'chart');
-  if (!reference) return { kind: 'placeholder', label: descendant(frame, 'relIds') ? 'Diagram' : 'Object' };
-  const chartPart = file.target(part, attribute(reference, 'id'));
-  const title = childAt(await readXml(file, chartPart, TITLES, work), 'title', 'tx');
-  return chartPlaceholder(paragraphsText(child(title, 'rich')) || textOf(descendant(title, 'v')));
-}
-
 /** The pictures, text boxes and charts over a worksheet or, without `sheet`, on a chart sheet. */
 export async function readDrawings(
   file: OfficePackage,
   sheetPart: string,
   sheet: Sheet | undefined,
+  readChartAt: (part: string) => Promise<Chart | null>,
   work: Work,
 ): Promise<Drawing[]> {
   const part = file.related(sheetPart, 'drawing');
@@ -89,7 +76,11 @@ export async function readDrawings(
   const pictures = new Map<string | undefined, DrawingContent>();
 
   const contentOf = async (shape: XmlElement): Promise<DrawingContent | undefined> => {
-    if (shape.tagName === 'graphicFrame') return frameContent(shape, file, part, work);
+    if (shape.tagName === 'graphicFrame') {
+      const chartPart = chartPartIn(file, part, shape);
+      if (chartPart) return chartContent(await readChartAt(chartPart));
+      return { kind: 'placeholder', label: descendant(shape, 'relIds') ? 'Diagram' : 'Object' };
+    }
     if (shape.tagName === 'pic') {
       const target = file.target(part, attribute(descendant(shape, 'blip'), 'embed'));
       if (!pictures.has(target)) pictures.set(target, pictureContent(target ? file.picture(target) : null));

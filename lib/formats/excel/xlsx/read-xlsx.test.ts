@@ -107,7 +107,7 @@ test('reads the view, merges and styles', async () => {
   });
 });
 
-test('shows pictures, text boxes and notes, and a placeholder for each chart', async () => {
+test('shows pictures, text boxes and notes, and the words of each chart', async () => {
   const anchor = (shape) =>
     `<oneCellAnchor><from><col>1</col><row>2</row></from><ext cx="609600" cy="381000"/>${shape}</oneCellAnchor>`;
   const shapes = [
@@ -137,7 +137,7 @@ test('shows pictures, text boxes and notes, and a placeholder for each chart', a
         '<comments><commentList><comment ref="B2"><text><t>Check</t></text></comment></commentList></comments>',
     },
   });
-  expect(await shownLines(bytes)).toEqual(['Draft', '[Chart: Sales]', 'Note on B2: Check']);
+  expect(await shownLines(bytes)).toEqual(['Draft', 'Sales', 'Note on B2: Check']);
   const [picture] = (await firstSheet(bytes)).drawings;
   expect(picture).toMatchObject({
     top: 2,

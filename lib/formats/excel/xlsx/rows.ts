@@ -1,10 +1,10 @@
-import { dateToSerial } from 'numfmt';
-
 import { attribute, child, numberAttribute, textOf, type XmlElement } from '@/lib/formats/ooxml/xml';
 
 import { columnIndex, parseRange } from '../cell-address';
-import { DAYS_FROM_1900_TO_1904, type CellValue, PLAIN_STYLE } from '../model';
-import type { SharedTables, SheetBuilder } from '../sheet-builder';
+import { isoDateValue } from '../iso-date';
+import { type CellValue, PLAIN_STYLE } from '../model';
+import type { SheetBuilder } from '../sheet-builder';
+import type { XlsxBook } from './book';
 import { elementAt, itemText, unescapeText } from './strings';
 
 // Nearly every cell is written in this one form. A single match takes it apart several times faster than an
@@ -20,33 +20,21 @@ const ROW_HEIGHT = /\sht\s*=\s*["']([\d.]+)/;
 const ROW_IS_HIDDEN = /\shidden\s*=\s*["'][1t]/;
 const ROW_IS_FIXED = /\scustomHeight\s*=\s*["'][1t]/;
 
-const ISO_DATE = /^(?:(\d{4})-(\d\d)-(\d\d))?T?(?:(\d\d):(\d\d)(?::([\d.]+))?)?(?:Z|[+-]\d\d:?\d\d)?$/;
-
-function isoDateValue(text: string, date1904: boolean): CellValue {
-  const found = ISO_DATE.exec(text);
-  if (!found) return text;
-  const [year = 0, month = 0, day = 0, hours = 0, minutes = 0, seconds = 0] = found
-    .slice(1)
-    .map((part) => Number(part ?? 0));
-  const days = year ? (dateToSerial([year, month, day]) ?? 0) - (date1904 ? DAYS_FROM_1900_TO_1904 : 0) : 0;
-  return days + (hours * 3600 + minutes * 60 + seconds) / 86_400;
-}
-
 /** Reads the `row` elements of a worksheet. Rows and cells that give no address follow the one before. */
 export class RowReader {
   private row = -1;
   private column = -1;
   private readonly sheet: SheetBuilder;
-  private readonly shared: SharedTables;
+  private readonly shared: XlsxBook;
 
-  constructor(sheet: SheetBuilder, shared: SharedTables) {
+  constructor(sheet: SheetBuilder, shared: XlsxBook) {
     this.sheet = sheet;
     this.shared = shared;
   }
 
   read(xml: string): void {
     const { sheet } = this;
-    const { styles } = this.shared;
+    const { styles, pictureNamedIn } = this.shared;
     ROW_OR_CELL.lastIndex = 0;
     for (let found = ROW_OR_CELL.exec(xml); found; found = ROW_OR_CELL.exec(xml)) {
       const otherTag = found[8];
@@ -57,7 +45,8 @@ export class RowReader {
         this.column = letters ? columnIndex(letters) : this.column + 1;
         if (letters) this.row = +found[2]! - 1;
         const stored = found[6];
-        const value = stored === undefined ? unescapeText(found[7] ?? '') : this.valueOf(stored, found[4]);
+        let value = stored === undefined ? unescapeText(found[7] ?? '') : this.valueOf(stored, found[4]);
+        if (pictureNamedIn) value = this.withoutPicture(value);
         sheet.setCell(this.row, this.column, value, styles[+(found[3] ?? found[5] ?? 0)] ?? PLAIN_STYLE);
       }
     }
@@ -79,7 +68,17 @@ export class RowReader {
     this.row = address?.top ?? this.row;
     this.column = address?.left ?? this.column + 1;
     const style = this.shared.styles[numberAttribute(cell, 's') ?? 0] ?? PLAIN_STYLE;
-    this.sheet.setCell(this.row, this.column, this.unusualValue(cell), style);
+    const rich = this.shared.richValueAt(numberAttribute(cell, 'vm') ?? 0);
+    if (typeof rich === 'object') this.sheet.setCellPicture(this.row, this.column, rich);
+    const value = typeof rich === 'object' ? null : (rich ?? this.withoutPicture(this.unusualValue(cell)));
+    this.sheet.setCell(this.row, this.column, value, style);
+  }
+
+  private withoutPicture(value: CellValue): CellValue {
+    const text = typeof value === 'object' ? value?.verbatim : value;
+    const picture = typeof text === 'string' && this.shared.pictureNamedIn?.(text);
+    if (picture) this.sheet.setCellPicture(this.row, this.column, picture);
+    return picture ? null : value;
   }
 
   private unusualValue(cell: XmlElement): CellValue {

@@ -1,24 +1,27 @@
+import type { Theme } from '@/lib/formats/drawingml/theme';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { readXml } from '@/lib/formats/ooxml/stream-xml';
 import {
   attribute,
   booleanAttribute,
   child,
-  childAt,
   children,
   numberAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
 import type { Work } from '@/lib/utils/pacer';
 
-import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT } from '../model';
+import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT, rotationOf } from '../model';
 import { builtInFormat } from '../number-formats';
 import { AUTOMATIC_COLOR } from '../palette';
+import type { StyleChange, TableStyle } from '../rules/model';
+import { builtInTableStyle } from '../rules/table-styles';
+import { blend, patternColor } from '../tint';
 import { type ColorReader, colorReader } from './colors';
 
 const STYLE_SHEET = {
-  containers: ['fonts', 'fills', 'borders', 'cellXfs'],
-  names: ['font', 'fill', 'border', 'xf', 'numFmts', 'colors'],
+  containers: ['fonts', 'fills', 'borders', 'cellXfs', 'dxfs', 'tableStyles'],
+  names: ['font', 'fill', 'border', 'xf', 'numFmts', 'colors', 'dxf', 'tableStyle'],
 };
 
 const ALIGNMENTS = new Map<string | undefined, Alignment>([
@@ -46,12 +49,31 @@ function readFont(font: XmlElement, colorOf: ColorReader): Font {
   };
 }
 
-/** A gradient is shown in its first colour, and a pattern in its background's. */
-function readFill(fill: XmlElement, colorOf: ColorReader): string | undefined {
+/** In the order of their numbers in XLS. */
+const PATTERNS =
+  'none solid mediumGray darkGray lightGray darkHorizontal darkVertical darkDown darkUp darkGrid darkTrellis lightHorizontal lightVertical lightDown lightUp lightGrid lightTrellis gray125 gray0625'.split(' ');
+
+/** A gradient or a pattern is shown as the blend of its colours. */
+function readFill(fill: XmlElement | undefined, colorOf: ColorReader): string | undefined {
   const pattern = child(fill, 'patternFill');
-  if (!pattern) return colorOf(childAt(fill, 'gradientFill', 'stop', 'color'));
-  const type = attribute(pattern, 'patternType') ?? 'none';
-  return type === 'none' ? undefined : colorOf(child(pattern, type === 'solid' ? 'fgColor' : 'bgColor'));
+  if (!pattern) {
+    const [first, second] = children(child(fill, 'gradientFill')).map((stop) => colorOf(child(stop, 'color')));
+    return first && second ? blend(first, second, 0.5) : first;
+  }
+  const number = PATTERNS.indexOf(attribute(pattern, 'patternType') ?? 'none');
+  return patternColor(number, colorOf(child(pattern, 'fgColor')), colorOf(child(pattern, 'bgColor')));
+}
+
+/** A differential format holds only what it changes, and its solid fill is the background colour. */
+export function readChange(format: XmlElement | undefined, colorOf: ColorReader): StyleChange {
+  const [font, fill] = [child(format, 'font'), child(format, 'fill')];
+  const pattern = child(fill, 'patternFill');
+  const isSolid = (attribute(pattern, 'patternType') ?? 'solid') === 'solid';
+  const { color, bold, italic, underline, strike } = font ? readFont(font, colorOf) : PLAIN_FONT;
+  return {
+    fill: (isSolid ? colorOf(child(pattern, 'bgColor')) : undefined) ?? readFill(fill, colorOf),
+    font: Object.fromEntries(Object.entries({ color, bold, italic, underline, strike }).filter(([, value]) => value)),
+  };
 }
 
 function readBorders(border: XmlElement, colorOf: ColorReader): Borders | undefined {
@@ -66,11 +88,18 @@ function readBorders(border: XmlElement, colorOf: ColorReader): Borders | undefi
   return borders;
 }
 
-/** The cell styles, by the number in a cell's `s` attribute. */
-export async function readStyles(file: OfficePackage, main: string, work: Work): Promise<CellStyle[]> {
+export interface StyleSheet {
+  /** By the number in a cell's `s` attribute. */
+  styles: CellStyle[];
+  /** By the number in a rule's `dxfId` attribute. */
+  changes: StyleChange[];
+  tableStyle(name: string): TableStyle | undefined;
+  colorOf: ColorReader;
+}
+
+export async function readStyles(file: OfficePackage, main: string, theme: Theme, work: Work): Promise<StyleSheet> {
   const styleSheet = await readXml(file, file.related(main, 'styles'), STYLE_SHEET, work);
-  const theme = await readXml(file, file.related(main, 'theme'), { names: ['clrScheme'] }, work);
-  const colorOf = colorReader(styleSheet, child(theme, 'clrScheme'));
+  const colorOf = colorReader(styleSheet, theme);
   const listed = (list: string, name: string) => children(child(styleSheet, list), name);
   const formats = new Map(
     listed('numFmts', 'numFmt').map((format) => [
@@ -97,7 +126,17 @@ export async function readStyles(file: OfficePackage, main: string, work: Work):
       verticalAlign: vertical === 'top' || vertical === 'center' ? vertical : 'bottom',
       wrap: !!booleanAttribute(alignment, 'wrapText') || horizontal === 'justify' || vertical === 'justify',
       indent: numberAttribute(alignment, 'indent') ?? 0,
+      rotation: rotationOf(numberAttribute(alignment, 'textRotation')),
     });
   });
-  return styles;
+
+  const changes = listed('dxfs', 'dxf').map((format) => readChange(format, colorOf));
+  const tableStyle = (name: string): TableStyle | undefined => {
+    const own = listed('tableStyles', 'tableStyle').find((style) => attribute(style, 'name') === name);
+    if (!own) return builtInTableStyle(name, theme);
+    return Object.fromEntries(
+      children(own).map((part) => [attribute(part, 'type'), changes[numberAttribute(part, 'dxfId') ?? -1]]),
+    );
+  };
+  return { styles, changes, tableStyle, colorOf };
 }

@@ -1,4 +1,4 @@
-import type { OfficePackage } from '@/lib/formats/ooxml/package';
+import { MAX_RULE_RANGES } from '@/constants/excel-limits';
 import { streamXml, type XmlPlan } from '@/lib/formats/ooxml/stream-xml';
 import {
   attribute,
@@ -7,18 +7,23 @@ import {
   numberAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { memoize } from '@/lib/utils/memoize';
 import type { Work } from '@/lib/utils/pacer';
 
 import { parseRange } from '../cell-address';
 import type { Sheet } from '../model';
 import { previewer } from '../preview';
-import { type SharedTables, SheetBuilder } from '../sheet-builder';
+import { SheetBuilder } from '../sheet-builder';
+import type { XlsxBook } from './book';
+import { readSheetChart } from './charts';
+import { conditionalRules } from './conditional-formats';
 import { readDrawings } from './drawings';
 import { readNotes } from './notes';
 import { RowReader } from './rows';
+import { readTables } from './tables';
 
 const WORKSHEET: XmlPlan = {
-  names: ['sheetViews', 'sheetFormatPr', 'col'],
+  names: ['sheetViews', 'sheetFormatPr', 'col', 'conditionalFormatting'],
   lists: { sheetData: 'row', mergeCells: 'mergeCell' },
 };
 const MERGE = /<mergeCell\s+ref\s*=\s*["']([^"']*)/g;
@@ -53,26 +58,46 @@ function readMerges(xml: string, sheet: SheetBuilder): void {
   }
 }
 
-export async function readWorksheet(
-  file: OfficePackage,
-  part: string,
-  shared: SharedTables,
-  work: Work,
-  onPreview?: (top: Sheet) => void,
-): Promise<Sheet> {
-  const sheet = new SheetBuilder(shared.date1904);
-  const rows = new RowReader(sheet, shared);
-  const offerPreview = previewer(sheet, file.sizeOf(part), onPreview);
-  await streamXml(file, part, WORKSHEET, work, {
-    add: (element) => readLayout(element, sheet),
+async function readCells(book: XlsxBook, part: string, work: Work, onPreview?: (top: Sheet) => void) {
+  const sheet = new SheetBuilder(book.date1904);
+  const rows = new RowReader(sheet, book);
+  const formats: XmlElement[] = [];
+  const offerPreview = previewer(sheet, book.file.sizeOf(part), onPreview);
+  for (const table of await readTables(book, part, work)) sheet.addStyleRule(table);
+  await streamXml(book.file, part, WORKSHEET, work, {
+    add(element) {
+      if (element.tagName !== 'conditionalFormatting') readLayout(element, sheet);
+      else if (formats.length <= MAX_RULE_RANGES) formats.push(element);
+    },
     addItems(xml, list) {
       if (list === 'mergeCells') return readMerges(xml, sheet);
       rows.read(xml);
       offerPreview();
     },
   });
+  for (const rule of await conditionalRules(formats, book, work)) sheet.addStyleRule(rule);
+  return sheet;
+}
 
-  for (const note of await readNotes(file, part, work)) sheet.addNote(note);
-  for (const drawing of await readDrawings(file, part, sheet.build(), work)) sheet.addDrawing(drawing);
+/** `own` is the worksheet that the drawings lie over. */
+async function withDrawings(book: XlsxBook, part: string, work: Work, own?: SheetBuilder): Promise<Sheet> {
+  const cells = own?.build();
+  const sheetNamed = memoize(async (name: string) => {
+    const wanted = book.partOfSheet(name);
+    if (wanted === part || !wanted) return wanted ? cells : undefined;
+    return (await readCells(book, wanted, { pacer: work.pacer })).build();
+  });
+  const sheet = own ?? new SheetBuilder(false);
+  if (!own) sheet.view.gridLines = false;
+  const readChartAt = (chartPart: string) => readSheetChart(book, chartPart, sheetNamed);
+  for (const drawing of await readDrawings(book.file, part, cells, readChartAt, work)) sheet.addDrawing(drawing);
   return sheet.build();
+}
+
+export const readChartSheet = (book: XlsxBook, part: string, work: Work) => withDrawings(book, part, work);
+
+export async function readWorksheet(book: XlsxBook, part: string, work: Work, onPreview?: (top: Sheet) => void): Promise<Sheet> {
+  const sheet = await readCells(book, part, work, onPreview);
+  for (const note of await readNotes(book.file, part, work)) sheet.addNote(note);
+  return withDrawings(book, part, work, sheet);
 }

@@ -1,0 +1,52 @@
+import type { Chart } from '@/lib/formats/charts/model';
+import { readChart } from '@/lib/formats/charts/read-chart';
+import { isKind } from '@/lib/utils/errors';
+
+import { parseArea } from '../cell-address';
+import { cellsOfRange } from '../chart-data';
+import { CellDisplay } from '../display';
+import type { Sheet } from '../model';
+import type { XlsxBook } from './book';
+
+const SHEET_AREA = /(?:'((?:[^']|'')+)'|([^'!(),]+))!([$\w:]+)/g;
+
+const areasIn = (formula: string) =>
+  Array.from(formula.matchAll(SHEET_AREA), ([, quoted, plain, area]) => ({
+    name: quoted?.replace(/''/g, "'") ?? plain!,
+    range: parseArea(area!),
+  }));
+
+/** Libraries write charts that keep no copy of their values. Those are read again with the sheets that they name. */
+export async function readSheetChart(
+  { file, theme, date1904 }: XlsxBook,
+  part: string,
+  sheetNamed: (name: string) => Promise<Sheet | undefined>,
+): Promise<Chart | null> {
+  const sheets = new Map<string, Sheet | undefined>();
+  const chart = readChart(file, part, {
+    theme,
+    cells(formula) {
+      for (const { name } of areasIn(formula)) sheets.set(name, undefined);
+      return undefined;
+    },
+  });
+  if (sheets.size === 0) return chart;
+
+  for (const name of sheets.keys()) {
+    try {
+      sheets.set(name, await sheetNamed(name));
+    } catch (error) {
+      // A damaged sheet says so on its own tab.
+      if (!isKind(error, 'cannot-open')) throw error;
+    }
+  }
+  const display = new CellDisplay({ date1904 });
+  const cells = (formula: string) =>
+    areasIn(formula)
+      .flatMap(({ name, range }) => (range && sheets.get(name) ? cellsOfRange(sheets.get(name)!, range) : []))
+      .map(({ value, style }) => {
+        const isPlainNumber = typeof value === 'number' && !display.isDate(style);
+        return value === null || isPlainNumber ? value : display.text(value, style);
+      });
+  return readChart(file, part, { theme, cells });
+}
