@@ -115,3 +115,26 @@ test('at 320 dp with text at 200%, the Excel and text viewers keep their control
   await button(page, 'Encoding: UTF-8').click();
   await expect(page.getByRole('radio', { name: 'Automatic' })).toBeChecked();
 });
+
+test('Find brings a far cell into sight, and the place holds through rotation and reopening', async ({
+  page,
+}) => {
+  await openDocument(page, 'Budget.xlsx', budgetXlsx());
+  await button(page, 'Find').click();
+  await page.getByLabel('Find in this document').fill('r1510c27');
+  await expect(page.getByTestId('find-current-match')).toHaveText('r1510c27');
+  await expect(page.getByTestId('find-current-match')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Close Find').click();
+
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: height, height: width });
+  await expect(text(page, 'r1510c27')).toBeInViewport();
+  await page.setViewportSize({ width, height });
+  await tab(page, 'Budget').click();
+  await tab(page, 'Receipts').click();
+  await expect(text(page, 'r1510c27')).toBeInViewport();
+
+  await button(page, 'Back').click();
+  await row(page, 'Budget.xlsx').click();
+  for (const shown of ['r1510c27', 'Field 27', 'AA']) await expect(text(page, shown)).toBeInViewport();
+});

@@ -37,11 +37,16 @@ function* rowPassages(
 }
 
 /** A loaded sheet's rows, then its drawings and notes. */
-export function* sheetPassages(sheet: Sheet, placeOf: PlaceOf, options: ExtractOptions): Generator<SheetPassage> {
+export function* sheetPassages(
+  sheet: Sheet,
+  placeOf: PlaceOf,
+  options: ExtractOptions,
+): Generator<SheetPassage> {
   yield* rowPassages(sheet, placeOf, options);
   for (const drawing of sheet.drawings) {
     const text = (options.forPrinting || drawing.content.kind !== 'placeholder') && drawingText(drawing);
-    if (text) yield { text, place: placeOf(Math.floor(drawing.top), Math.floor(drawing.left)), floating: 'drawing' };
+    if (text)
+      yield { text, place: placeOf(Math.floor(drawing.top), Math.floor(drawing.left)), floating: 'drawing' };
   }
   for (const { row, column, text } of sheet.notes) {
     const label = options.forPrinting ? `Note on ${cellName(row, column)}: ` : '';

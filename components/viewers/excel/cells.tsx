@@ -1,6 +1,9 @@
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 
+import { Highlighted } from '@/components/viewers/find/highlighted';
+import { useHighlights } from '@/components/viewers/find/use-find';
+import type { Mark } from '@/lib/find/highlights';
 import { cellName } from '@/lib/formats/excel/cell-address';
 import {
   mergeBoxes,
@@ -13,6 +16,7 @@ import type { Grid } from '@/lib/formats/excel/grid/grid';
 import { CELL_PADDING, indentOf, LINE_SPACING } from '@/lib/formats/excel/grid/metrics';
 import type { Border, CellRange, Font } from '@/lib/formats/excel/model';
 
+import { SheetMatchContext } from './match-on-sheet';
 import { sheetColors } from './sheet-colors';
 
 export type OnSelect = (row: number, column: number) => void;
@@ -67,8 +71,17 @@ function tappable(row: number, column: number, onSelect: OnSelect) {
   };
 }
 
-function cellText(grid: Grid, box: TextBox, onSelect: OnSelect) {
-  const { row, column, style, align, fontSize } = box;
+function useCellMarks(): (box: TextBox) => readonly Mark[] {
+  const { marksIn } = useHighlights();
+  const found = use(SheetMatchContext);
+  return ({ row, column, text }) => {
+    const offset = found?.match.place.row === row ? found.offsets?.[column] : undefined;
+    return offset === undefined ? marksIn(text) : marksIn(text, found?.match.place, offset);
+  };
+}
+
+function cellText(grid: Grid, box: TextBox, marks: readonly Mark[], onSelect: OnSelect) {
+  const { row, column, style, align, fontSize, turned } = box;
   const { font } = style;
   const indent = { [align === 'right' ? 'paddingRight' : 'paddingLeft']: CELL_PADDING + indentOf(style) };
   return (
@@ -78,7 +91,7 @@ function cellText(grid: Grid, box: TextBox, onSelect: OnSelect) {
       style={[
         styles.cell,
         box.frame,
-        indent,
+        !turned && indent,
         { justifyContent: VERTICAL[style.verticalAlign] },
         mirrorOf(grid),
       ]}
@@ -95,9 +108,15 @@ function cellText(grid: Grid, box: TextBox, onSelect: OnSelect) {
           fontWeight: font.bold ? 'bold' : undefined,
           fontStyle: font.italic ? 'italic' : undefined,
           textDecorationLine: decorationOf(font),
+          ...(turned && {
+            position: 'absolute',
+            ...turned.frame,
+            maxWidth: turned.frame.width,
+            transform: [{ rotate: `${-turned.degrees}deg` }],
+          }),
         }}
       >
-        {box.text}
+        <Highlighted text={box.text} marks={marks} />
       </Text>
     </View>
   );
@@ -119,13 +138,14 @@ export const RowCells = memo(function RowCells({
   lastColumn,
   onSelect,
 }: RowCellsProps) {
+  const marksOf = useCellMarks();
   const { paints, texts } = rowBoxes(grid, row, [firstColumn, lastColumn]);
   return (
     <>
       {paints.map((paint) => (
         <View key={paint.column} style={paintStyle(paint)} />
       ))}
-      {texts.map((text) => cellText(grid, text, onSelect))}
+      {texts.map((text) => cellText(grid, text, marksOf(text), onSelect))}
     </>
   );
 });
@@ -137,13 +157,14 @@ interface MergedCellProps {
 }
 
 export const MergedCell = memo(function MergedCell({ grid, merge, onSelect }: MergedCellProps) {
+  const marksOf = useCellMarks();
   const { paint, text } = mergeBoxes(grid, merge);
   const { frame } = paint;
   return (
     <>
       <View style={[styles.overGridLines, { ...frame, width: frame.width - 1, height: frame.height - 1 }]} />
       <View style={paintStyle(paint)} />
-      {cellText(grid, text, onSelect)}
+      {cellText(grid, text, marksOf(text), onSelect)}
     </>
   );
 });

@@ -4,21 +4,40 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Caption } from '@/components/ui/text';
+import { Highlighted } from '@/components/viewers/find/highlighted';
+import { useHighlights } from '@/components/viewers/find/use-find';
+import { ChartView, PictureView } from '@/components/viewers/graphics';
 import { palette, space } from '@/constants/theme';
 import type { Grid } from '@/lib/formats/excel/grid/grid';
+import { TEXT_DP_PER_POINT } from '@/lib/formats/excel/grid/metrics';
 import type { Drawing } from '@/lib/formats/excel/model';
-import { pictureUri } from '@/lib/formats/pictures/picture';
+import { isMetafile, pictureUri } from '@/lib/formats/pictures/picture';
 
 import { mirrorOf } from './cells';
 import { sheetColors } from './sheet-colors';
 
 export const DrawingView = memo(function DrawingView({ grid, drawing }: { grid: Grid; drawing: Drawing }) {
   const { content } = drawing;
+  const { marksIn } = useHighlights();
   const [left, top] = [grid.columns.at(drawing.left), grid.rows.at(drawing.top)];
   const [width, height] = [grid.columns.at(drawing.right) - left, grid.rows.at(drawing.bottom) - top];
   if (width <= 0 || height <= 0) return null;
   const place = [styles.floating, { left, top, width }, mirrorOf(grid)];
 
+  if (content.kind === 'chart') {
+    return (
+      <View style={place}>
+        <ChartView chart={content.chart} width={width} height={height} scale={TEXT_DP_PER_POINT} />
+      </View>
+    );
+  }
+  if (content.kind === 'picture' && isMetafile(content.picture)) {
+    return (
+      <View style={place}>
+        <PictureView picture={content.picture} width={width} height={height} label="Picture" />
+      </View>
+    );
+  }
   if (content.kind === 'picture') {
     return (
       <View style={[place, { height }]}>
@@ -36,7 +55,7 @@ export const DrawingView = memo(function DrawingView({ grid, drawing }: { grid: 
     return (
       <View style={place}>
         <Text allowFontScaling={false} style={styles.textBox}>
-          {content.text}
+          <Highlighted text={content.text} marks={marksIn(content.text)} />
         </Text>
       </View>
     );

@@ -13,7 +13,7 @@ import { sheetColors } from './sheet-colors';
 const LABEL_SIZE = 12;
 const DIGIT_WIDTH = 8;
 const COLUMN_HEADER_HEIGHT = 26;
-const rowHeaderWidth = (grid: Grid) => 16 + DIGIT_WIDTH * String(grid.rows.count).length;
+export const rowHeaderWidth = (grid: Grid) => 16 + DIGIT_WIDTH * String(grid.rows.count).length;
 
 interface HeadersProps {
   grid: Grid;

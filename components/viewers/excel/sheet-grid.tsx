@@ -1,13 +1,17 @@
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Grid } from '@/lib/formats/excel/grid/grid';
-import { type AxisWindow, axisWindow } from '@/lib/formats/excel/grid/window';
+import { type Grid, rangeOf, withFrozenColumnsFitted } from '@/lib/formats/excel/grid/grid';
+import type { AxisWindow } from '@/lib/formats/excel/grid/window';
 import type { CellRange } from '@/lib/formats/excel/model';
 
 import { mirrorOf, type OnSelect } from './cells';
-import { ColumnHeaders, HeaderCorner, RowHeaders } from './headers';
+import { ColumnHeaders, HeaderCorner, RowHeaders, rowHeaderWidth } from './headers';
+import { MatchBar } from './match-bar';
+import { matchOnSheet, SheetMatchContext } from './match-on-sheet';
 import { Pane } from './pane';
 import { sheetColors } from './sheet-colors';
+import type { Landing, SheetPlace } from './sheet-place';
 import { useScrollAxis } from './use-scroll-axis';
 
 function parts({ frozen, drawn, frozenLength, scrollingLength }: AxisWindow) {
@@ -19,25 +23,71 @@ function parts({ frozen, drawn, frozenLength, scrollingLength }: AxisWindow) {
 
 type Part = ReturnType<typeof parts>[number];
 
+/** The keyboard covers the lower half of the screen while a query is typed. */
+const HEIGHT_IN_SIGHT = 0.3;
+
 interface SheetGridProps {
   grid: Grid;
   zoom: number;
+  start: SheetPlace;
+  landing: Landing | undefined;
   selected: CellRange | undefined;
   onSelect: OnSelect;
+  onMove: (place: Partial<SheetPlace>) => void;
 }
 
-export function SheetGrid({ grid, zoom, selected, onSelect }: SheetGridProps) {
+export function SheetGrid({
+  grid: laidOut,
+  zoom,
+  start,
+  landing,
+  selected,
+  onSelect,
+  onMove,
+}: SheetGridProps) {
   // The window, not the grid's own size: the first frame needs no layout pass, and panes do not unfreeze
   // when the bar with a cell's text opens.
   const { width, height } = useWindowDimensions();
-  const across = useScrollAxis('x', zoom);
-  const down = useScrollAxis('y', zoom);
+  const grid = useMemo(() => withFrozenColumnsFitted(laidOut, width / zoom), [laidOut, width, zoom]);
+  const across = useScrollAxis({
+    direction: 'x',
+    axis: grid.columns,
+    frozenInFile: grid.frozenColumns,
+    length: width,
+    zoom,
+    start: Math.min(start.column, grid.sheet.columnCount - 1),
+    onMove: (column) => onMove({ column }),
+  });
+  const down = useScrollAxis({
+    direction: 'y',
+    axis: grid.rows,
+    frozenInFile: grid.sheet.view.frozenRows,
+    length: height,
+    zoom,
+    start: Math.min(start.row, grid.sheet.rowCount - 1),
+    onMove: (row) => onMove({ row }),
+  });
 
-  const { frozenRows, frozenColumns } = grid.sheet.view;
-  const [topRows, rows] = parts(axisWindow(grid.rows, frozenRows, { length: height, step: down.step, zoom }));
-  const [leftColumns, columns] = parts(
-    axisWindow(grid.columns, frozenColumns, { length: width, step: across.step, zoom }),
+  const roomAcross = width / zoom - rowHeaderWidth(grid) - across.window.frozenLength;
+  const roomDown = Math.max(0, (height * HEIGHT_IN_SIGHT) / zoom - down.window.frozenLength / 2);
+  const found = useMemo(
+    () => landing && matchOnSheet(grid, landing.match, { width: roomAcross, height: roomDown }),
+    [grid, landing, roomAcross, roomDown],
   );
+  const revealed = useRef<Landing>(undefined);
+  useLayoutEffect(() => {
+    if (!found || revealed.current === landing) return;
+    revealed.current = landing;
+    across.reveal(found.frame.left, found.frame.width, roomAcross);
+    down.reveal(found.frame.top, found.frame.height, roomDown);
+  });
+
+  const [topRows, rows] = parts(down.window);
+  const [leftColumns, columns] = parts(across.window);
+  const foundRange =
+    found &&
+    !found.offsets &&
+    (grid.merges.at(found.match.place.row, found.column) ?? rangeOf(found.match.place.row, found.column));
   const shared = { grid, zoom };
   const pane = (rowPart: Part, columnPart: Part) => (
     <Pane
@@ -45,42 +95,45 @@ export function SheetGrid({ grid, zoom, selected, onSelect }: SheetGridProps) {
       rows={rowPart.span}
       columns={columnPart.span}
       frame={{ left: columnPart.start, top: rowPart.start, width: columnPart.length, height: rowPart.length }}
-      selected={selected}
+      selected={foundRange || selected}
       onSelect={onSelect}
     />
   );
 
   return (
-    <View style={[styles.sheet, mirrorOf(grid)]}>
-      <View style={styles.row}>
-        <View>
-          <HeaderCorner {...shared} />
-          <RowHeaders {...shared} {...topRows} />
+    <SheetMatchContext value={found}>
+      {found && !found.offsets && <MatchBar label={found.label} line={found.match.line} />}
+      <View style={[styles.sheet, mirrorOf(grid)]}>
+        <View style={styles.row}>
+          <View>
+            <HeaderCorner {...shared} />
+            <RowHeaders {...shared} {...topRows} />
+          </View>
+          <View>
+            <ColumnHeaders {...shared} {...leftColumns} />
+            {pane(topRows, leftColumns)}
+          </View>
+          <View style={styles.clip}>
+            <Animated.View style={[styles.strip, { transform: [{ translateX: across.shift }] }]}>
+              <ColumnHeaders {...shared} {...columns} />
+              {pane(topRows, columns)}
+            </Animated.View>
+          </View>
         </View>
-        <View>
-          <ColumnHeaders {...shared} {...leftColumns} />
-          {pane(topRows, leftColumns)}
-        </View>
-        <View style={styles.clip}>
-          <Animated.View style={[styles.strip, { transform: [{ translateX: across.shift }] }]}>
-            <ColumnHeaders {...shared} {...columns} />
-            {pane(topRows, columns)}
-          </Animated.View>
-        </View>
-      </View>
-      <Animated.ScrollView {...down.props} testID="sheet-rows" contentContainerStyle={styles.row}>
-        <RowHeaders {...shared} {...rows} />
-        {pane(rows, leftColumns)}
-        <Animated.ScrollView
-          {...across.props}
-          testID="sheet-columns"
-          horizontal
-          showsHorizontalScrollIndicator={false}
-        >
-          {pane(rows, columns)}
+        <Animated.ScrollView {...down.props} testID="sheet-rows" contentContainerStyle={styles.row}>
+          <RowHeaders {...shared} {...rows} />
+          {pane(rows, leftColumns)}
+          <Animated.ScrollView
+            {...across.props}
+            testID="sheet-columns"
+            horizontal
+            showsHorizontalScrollIndicator={false}
+          >
+            {pane(rows, columns)}
+          </Animated.ScrollView>
         </Animated.ScrollView>
-      </Animated.ScrollView>
-    </View>
+      </View>
+    </SheetMatchContext>
   );
 }
 

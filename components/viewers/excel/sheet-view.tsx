@@ -11,17 +11,24 @@ import { CannotOpenError } from '@/lib/utils/errors';
 
 import { CellBar } from './cell-bar';
 import { SheetGrid } from './sheet-grid';
+import type { Landing, SheetPlace } from './sheet-place';
 import { useSheet } from './use-sheet';
+
+/** A preview has a screenful of rows below this one. */
+const PREVIEW_PLACE_ROWS = 40;
 
 interface SheetViewProps {
   tab: SheetTab;
   zoom: number;
+  start: SheetPlace;
+  landing: Landing | undefined;
+  onMove: (place: Partial<SheetPlace>) => void;
   /** Whether it is the workbook's only sheet, so that its damage is the file's. */
   isAlone: boolean;
   onFailure: (error: unknown) => void;
 }
 
-export function SheetView({ tab, zoom, isAlone, onFailure }: SheetViewProps) {
+export function SheetView({ tab, zoom, start, landing, onMove, isAlone, onFailure }: SheetViewProps) {
   const { grid, isComplete, progress, failure } = useSheet(tab);
   const [cell, setCell] = useState<{ row: number; column: number }>();
   const damage = !isAlone && failure instanceof CannotOpenError ? failure.reason : undefined;
@@ -37,7 +44,8 @@ export function SheetView({ tab, zoom, isAlone, onFailure }: SheetViewProps) {
         message={`${damage} Choose another sheet below.`}
       />
     );
-  if (!grid) return <Opening fraction={progress} />;
+  // The top of a long sheet is no use to someone who is going further down.
+  if (!grid || (!isComplete && start.row > PREVIEW_PLACE_ROWS)) return <Opening fraction={progress} />;
   if (grid.sheet.rowCount === 0) {
     return (
       <EmptyState icon="grid-off" title="Empty sheet" message={`Nothing is written on “${tab.name}”.`} />
@@ -49,6 +57,9 @@ export function SheetView({ tab, zoom, isAlone, onFailure }: SheetViewProps) {
       <SheetGrid
         grid={grid}
         zoom={zoom}
+        start={start}
+        landing={isComplete ? landing : undefined}
+        onMove={onMove}
         selected={cell && (grid.merges.at(cell.row, cell.column) ?? rangeOf(cell.row, cell.column))}
         onSelect={(row, column) => setCell({ row, column })}
       />

@@ -21,7 +21,12 @@ export function columnIndex(letters: string): number {
   return number - 1;
 }
 
-export const WHOLE_SHEET: CellRange = { top: 0, left: 0, bottom: MAX_SHEET_ROWS - 1, right: MAX_SHEET_COLUMNS - 1 };
+export const WHOLE_SHEET: CellRange = {
+  top: 0,
+  left: 0,
+  bottom: MAX_SHEET_ROWS - 1,
+  right: MAX_SHEET_COLUMNS - 1,
+};
 
 const RANGE = /^\$?([A-Z]{1,3})\$?([1-9]\d*)(?::\$?([A-Z]{1,3})\$?([1-9]\d*))?$/i;
 

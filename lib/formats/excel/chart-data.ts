@@ -6,7 +6,10 @@ import type { CellRange, Sheet } from './model';
 /** The cells that a chart refers to, row by row. A range of whole columns or rows ends where the sheet does. */
 export function cellsOfRange(sheet: Sheet, { top, left, bottom, right }: CellRange): Cell[] {
   const cells: Cell[] = [];
-  const [lastRow, lastColumn] = [Math.min(bottom, sheet.rowCount - 1), Math.min(right, sheet.columnCount - 1)];
+  const [lastRow, lastColumn] = [
+    Math.min(bottom, sheet.rowCount - 1),
+    Math.min(right, sheet.columnCount - 1),
+  ];
   for (let row = top; row <= lastRow && cells.length <= MAX_CHART_VALUES; row++) {
     for (let column = left; column <= lastColumn; column++) cells.push(storedCell(sheet, row, column));
   }

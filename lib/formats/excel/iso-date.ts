@@ -14,4 +14,3 @@ export function isoDateValue(text: string, date1904: boolean): CellValue {
   const days = year ? (dateToSerial([year, month, day]) ?? 0) - (date1904 ? DAYS_FROM_1900_TO_1904 : 0) : 0;
   return days + (hours * 3600 + minutes * 60 + seconds) / 86_400;
 }
-

@@ -1,4 +1,9 @@
-import { MAX_RULE_RANGES, MAX_SHEET_CELLS, MAX_SHEET_COLUMNS, MAX_SHEET_ROWS } from '@/constants/excel-limits';
+import {
+  MAX_RULE_RANGES,
+  MAX_SHEET_CELLS,
+  MAX_SHEET_COLUMNS,
+  MAX_SHEET_ROWS,
+} from '@/constants/excel-limits';
 import { CannotOpenError, damagedFile } from '@/lib/utils/errors';
 
 import { WHOLE_SHEET } from './cell-address';
@@ -143,7 +148,9 @@ export class SheetBuilder {
   addStyleRule(rule: StyleRule): void {
     if (rule.ranges.length === 0 || this.ruleRangeCount > MAX_RULE_RANGES) return;
     this.ruleRangeCount += rule.ranges.length;
-    this.styleRules.push(this.ruleRangeCount > MAX_RULE_RANGES ? { kind: 'undrawn', ranges: [WHOLE_SHEET] } : rule);
+    this.styleRules.push(
+      this.ruleRangeCount > MAX_RULE_RANGES ? { kind: 'undrawn', ranges: [WHOLE_SHEET] } : rule,
+    );
   }
 
   addNote(note: Note): void {

@@ -22,7 +22,9 @@ export async function readWpsPictures(
       file.target(part, attribute(descendant(image, 'blip'), 'embed')),
     ]),
   );
-  const pictureAt = memoize((target: string | undefined) => pictureContent(target ? file.picture(target) : null));
+  const pictureAt = memoize((target: string | undefined) =>
+    pictureContent(target ? file.picture(target) : null),
+  );
   return (text) => {
     const name = PICTURE_FORMULA.exec(text)?.[1];
     return name === undefined ? undefined : pictureAt(targets.get(name));

@@ -1,4 +1,11 @@
-import type { HtmlBlock, HtmlCell, HtmlCellStyle, HtmlRow, HtmlTable, HtmlTextStyle } from '@/lib/formats/html/model';
+import type {
+  HtmlBlock,
+  HtmlCell,
+  HtmlCellStyle,
+  HtmlRow,
+  HtmlTable,
+  HtmlTextStyle,
+} from '@/lib/formats/html/model';
 import { htmlText } from '@/lib/formats/html/text';
 import { memoize } from '@/lib/utils/memoize';
 
@@ -21,7 +28,10 @@ function firstInline(blocks: HtmlBlock[], kind: 'text' | 'image') {
   return undefined;
 }
 
-function cellStyle(box: HtmlCellStyle, { sizePt, color, bold, italic, underline, strike, highlight }: HtmlTextStyle) {
+function cellStyle(
+  box: HtmlCellStyle,
+  { sizePt, color, bold, italic, underline, strike, highlight }: HtmlTextStyle,
+) {
   return {
     ...PLAIN_STYLE,
     font: { size: sizePt ?? PLAIN_FONT.size, color, bold, italic, underline, strike },
@@ -57,7 +67,8 @@ export class HtmlSheet extends TextSheet {
         this.takeRows(block);
         if (unfinishedRows?.has(block)) {
           const cells = unfinishedRows.get(block)?.cells ?? [];
-          for (const cell of cells) this.take(cell.blocks, cell === cells[cells.length - 1] ? unfinishedRows : undefined);
+          for (const cell of cells)
+            this.take(cell.blocks, cell === cells[cells.length - 1] ? unfinishedRows : undefined);
           break;
         }
         this.endMerges();
@@ -71,7 +82,9 @@ export class HtmlSheet extends TextSheet {
   private addParagraph(block: HtmlBlock): void {
     const style = this.styleOf(UNSTYLED)(this.textStyleOf([block]) ?? UNSTYLED.text);
     // With no fill behind it, a heading that was light on a banner would not show.
-    const shown = style.font.color ? { ...style, font: { ...style.font, color: undefined }, fill: undefined } : style;
+    const shown = style.font.color
+      ? { ...style, font: { ...style.font, color: undefined }, fill: undefined }
+      : style;
     for (const line of htmlText([block]).split('\n'))
       if (line.trim()) this.setText(this.row++, 0, line.trim(), shown, false);
   }
@@ -87,7 +100,10 @@ export class HtmlSheet extends TextSheet {
     return cell.blocks.some(
       (block) =>
         block.kind === 'table' &&
-        (cells.length < 3 || this.startedTables.has(block) || (block.rows.length > 1 && block.columnCount > 1) || block.rows.some((row) => row.cells.some(({ blocks }) => blocks.some(isTable)))),
+        (cells.length < 3 ||
+          this.startedTables.has(block) ||
+          (block.rows.length > 1 && block.columnCount > 1) ||
+          block.rows.some((row) => row.cells.some(({ blocks }) => blocks.some(isTable)))),
     );
   }
 
@@ -97,7 +113,9 @@ export class HtmlSheet extends TextSheet {
     for (const cell of row.cells) {
       if (cell.blocks.some(isTable) && this.needsOwnRows(cell, row)) wrappers.push(cell);
     }
-    const isLayout = wrappers.length > 0 && row.cells.every((cell) => wrappers.includes(cell) || !htmlText(cell.blocks).trim());
+    const isLayout =
+      wrappers.length > 0 &&
+      row.cells.every((cell) => wrappers.includes(cell) || !htmlText(cell.blocks).trim());
     if (!isLayout) {
       for (const cell of row.cells) if (!wrappers.includes(cell) && this.addCell(cell, row)) filled++;
       if (this.filledCells.length < COUNTED_ROWS) this.filledCells.push(filled);
@@ -108,7 +126,10 @@ export class HtmlSheet extends TextSheet {
   }
 
   /** Says whether it has text. */
-  private addCell({ blocks, column, columnSpan, rowSpan, style: box }: HtmlCell, { cells }: HtmlRow): boolean {
+  private addCell(
+    { blocks, column, columnSpan, rowSpan, style: box }: HtmlCell,
+    { cells }: HtmlRow,
+  ): boolean {
     const { row, builder } = this;
     let text = htmlText(blocks).trim();
     if (text[0] === '=') text = withoutTextFormula(text);
@@ -118,7 +139,13 @@ export class HtmlSheet extends TextSheet {
       if (rowSpan > 1) this.tallMerges.push(merge);
       else builder.addMerge(merge);
     }
-    this.setText(row, column, text, columnSpan > 1 ? wrapped(style) : style, columnSpan === 1 && (cells.length > 1 || !/\s/.test(text)));
+    this.setText(
+      row,
+      column,
+      text,
+      columnSpan > 1 ? wrapped(style) : style,
+      columnSpan === 1 && (cells.length > 1 || !/\s/.test(text)),
+    );
     if (text) return true;
 
     const image = firstInline(blocks, 'image');
@@ -136,7 +163,8 @@ export class HtmlSheet extends TextSheet {
   }
 
   private endMerges(): void {
-    for (const merge of this.tallMerges) this.builder.addMerge({ ...merge, bottom: Math.min(merge.bottom, this.row - 1) });
+    for (const merge of this.tallMerges)
+      this.builder.addMerge({ ...merge, bottom: Math.min(merge.bottom, this.row - 1) });
     this.tallMerges = [];
   }
 }

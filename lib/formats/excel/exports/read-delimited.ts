@@ -19,13 +19,14 @@ async function readRows(bytes: Uint8Array, delimiter: string, work: Work, onPrev
   const offerPreview = previewer(sheet.builder, Infinity, onPreview);
   const readNext = new TextFile(memorySource(bytes)).readFrom(0);
   let row = 0;
-  for (let characters = 0, isDone = false; !isDone; ) {
+  for (let characters = 0, isDone = false; !isDone;) {
     const { text, isLast } = await readNext();
     rows.write(characters === 0 ? text.replace(DELIMITER_LINE, '') : text, (isDone = isLast));
     characters += text.length;
     for (let batch = rows.next(); batch; batch = rows.next()) {
       for (const fields of batch) {
-        const isTitle = fields.length > 1 ? !fields.some((field, at) => at > 0 && field) : /\s/.test(fields[0]!);
+        const isTitle =
+          fields.length > 1 ? !fields.some((field, at) => at > 0 && field) : /\s/.test(fields[0]!);
         for (let column = 0; column < fields.length; column++) {
           let value = fields[column]!.trim();
           if (value[0] === '=') value = withoutTextFormula(value);
@@ -46,7 +47,13 @@ export function readDelimited(bytes: Uint8Array): Workbook {
   const delimiter = delimiterOf(structureText(bytes.subarray(0, SAMPLE_BYTES)));
   if (!delimiter) throw damagedFile();
   return workbookOf(
-    [{ name: 'Sheet1', hidden: false, read: (work, onPreview) => readRows(bytes, delimiter, work, onPreview) }],
+    [
+      {
+        name: 'Sheet1',
+        hidden: false,
+        read: (work, onPreview) => readRows(bytes, delimiter, work, onPreview),
+      },
+    ],
     0,
   );
 }

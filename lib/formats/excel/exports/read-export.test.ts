@@ -3,7 +3,17 @@ import path from 'node:path';
 import * as fc from 'fast-check';
 
 import { firstSheet, newWork, openWorkbook, shownLines, shownText } from '@/testing/excel';
-import { delimitedText, EXPORTS, htmlPage, htmlTable, statementRows, webArchive, xmlRows, xmlSheet, xmlWorkbook } from '@/testing/fixtures/excel-exports';
+import {
+  delimitedText,
+  EXPORTS,
+  htmlPage,
+  htmlTable,
+  statementRows,
+  webArchive,
+  xmlRows,
+  xmlSheet,
+  xmlWorkbook,
+} from '@/testing/fixtures/excel-exports';
 import { runOnHermes, testOnHermes } from '@/testing/hermes';
 
 import { rowBoxes } from '../grid/boxes';
@@ -28,17 +38,24 @@ describe.each(Object.entries(EXPORTS))('%s', (_, write) => {
 
   test('a damaged copy is drawn or refused', async () => {
     const bytes = Buffer.from(write(statementRows(6)));
-    const changes = fc.array(fc.tuple(fc.noBias(fc.nat(bytes.length - 1)), fc.constantFrom(...Buffer.from('<>/"&,\n=9 \0é'))), { maxLength: 8 });
-    const property = fc.asyncProperty(changes, fc.noBias(fc.nat(bytes.length * 3)), async (bytesToSet, length) => {
-      const copy = Buffer.from(bytes.subarray(0, length));
-      for (const [at, byte] of bytesToSet) copy[at] = byte;
-      const sheet = await firstSheet(copy, 'xls').catch((error) => error);
-      expect(sheet.kind ?? 'cannot-open').toBe('cannot-open');
-      if (sheet.kind) return;
-      const grid = await layOut(sheet, newWork().pacer);
-      sheet.rows.forEach((_row, index) => rowBoxes(grid, index, [0, 9]));
-      expect(grid.rows.length + grid.columns.length).toBeGreaterThan(0);
-    });
+    const changes = fc.array(
+      fc.tuple(fc.noBias(fc.nat(bytes.length - 1)), fc.constantFrom(...Buffer.from('<>/"&,\n=9 \0é'))),
+      { maxLength: 8 },
+    );
+    const property = fc.asyncProperty(
+      changes,
+      fc.noBias(fc.nat(bytes.length * 3)),
+      async (bytesToSet, length) => {
+        const copy = Buffer.from(bytes.subarray(0, length));
+        for (const [at, byte] of bytesToSet) copy[at] = byte;
+        const sheet = await firstSheet(copy, 'xls').catch((error) => error);
+        expect(sheet.kind ?? 'cannot-open').toBe('cannot-open');
+        if (sheet.kind) return;
+        const grid = await layOut(sheet, newWork().pacer);
+        sheet.rows.forEach((_row, index) => rowBoxes(grid, index, [0, 9]));
+        expect(grid.rows.length + grid.columns.length).toBeGreaterThan(0);
+      },
+    );
     await fc.assert(property, { seed: 2, numRuns: 60 });
   });
 });
@@ -69,7 +86,12 @@ describe('delimited text', () => {
     ['a named delimiter', 'sep=;\nTotal, net;4,50', 'utf8', ['Total, net\t4,50']],
     ['text formulas', 'Code,Name\n="00123",Tea', 'utf8', ['Code\tName', '00123\tTea']],
     ['old Mac line endings', 'a,b\r1,2\r', 'utf8', ['a\tb', '1\t2']],
-    ['Windows-1252', 'Bäckerei Müller;Gebühr für März\nGröße;2', 'latin1', ['Bäckerei Müller\tGebühr für März', 'Größe\t2']],
+    [
+      'Windows-1252',
+      'Bäckerei Müller;Gebühr für März\nGröße;2',
+      'latin1',
+      ['Bäckerei Müller\tGebühr für März', 'Größe\t2'],
+    ],
   ])('with %s', async (_, text, encoding, lines) => {
     expect(await linesOf(text, encoding)).toEqual(lines);
   });
@@ -79,18 +101,30 @@ describe('delimited text', () => {
   });
 
   test('columns are wide enough for their values', async () => {
-    const grid = await layOut(await firstSheet(Buffer.from(delimitedText(statementRows(4))), 'xls'), newWork().pacer);
+    const grid = await layOut(
+      await firstSheet(Buffer.from(delimitedText(statementRows(4))), 'xls'),
+      newWork().pacer,
+    );
     const { texts } = rowBoxes(grid, 1, [0, 5]);
     expect(texts.map(({ fontSize }) => fontSize)).toEqual(texts.map(() => expect.closeTo(14.67)));
   });
 });
 
 describe('a web page', () => {
-  test.each([3, 300])('keeps the heading before %i entries in a layout table, and the footer after', async (count) => {
-    const rows = statementRows(count);
-    const page = `<table><tr><td><h1>Harbour Bank</h1></td></tr><tr><td>March${htmlTable(rows)}End of list</td></tr></table><p>Page 1`;
-    expect(await linesOf(htmlPage(page))).toEqual(['Harbour Bank', 'March', ...asLines(rows), 'End of list', 'Page 1']);
-  });
+  test.each([3, 300])(
+    'keeps the heading before %i entries in a layout table, and the footer after',
+    async (count) => {
+      const rows = statementRows(count);
+      const page = `<table><tr><td><h1>Harbour Bank</h1></td></tr><tr><td>March${htmlTable(rows)}End of list</td></tr></table><p>Page 1`;
+      expect(await linesOf(htmlPage(page))).toEqual([
+        'Harbour Bank',
+        'March',
+        ...asLines(rows),
+        'End of list',
+        'Page 1',
+      ]);
+    },
+  );
 
   test('spans become merges, and a value laid out by a small table stays in its column', async () => {
     const amount = '<table><tr><td>£</td><td>4.50</td></tr></table>';
@@ -104,11 +138,15 @@ describe('a web page', () => {
 
   test("a row's fill lies behind its white text", async () => {
     const page = '<table><tr style="background:navy;color:white"><td>Date<td>Debit<tr><td>1<td>2</table>';
-    expect((await firstSheet(Buffer.from(page), 'xls')).rows[0].styles[0]).toMatchObject({ fill: '#000080', font: { color: '#ffffff' } });
+    expect((await firstSheet(Buffer.from(page), 'xls')).rows[0].styles[0]).toMatchObject({
+      fill: '#000080',
+      font: { color: '#ffffff' },
+    });
   });
 
-  test("a web archive from Excel has a tab for each of its sheets", async () => {
-    const entry = (name) => `<x:ExcelWorksheet><x:Name>${name}</x:Name><x:WorksheetSource HRef="book_files/${name}.htm"/></x:ExcelWorksheet>`;
+  test('a web archive from Excel has a tab for each of its sheets', async () => {
+    const entry = (name) =>
+      `<x:ExcelWorksheet><x:Name>${name}</x:Name><x:WorksheetSource HRef="book_files/${name}.htm"/></x:ExcelWorksheet>`;
     const archive = webArchive({
       'book.htm': `<html><head><!--[if gte mso 9]><xml>${entry('May')}${entry('June')}</xml><![endif]--></head><frameset></frameset></html>`,
       'book_files/May.htm': htmlTable([['Rent', '700']]),
@@ -121,15 +159,19 @@ describe('a web page', () => {
     ['no table', '<p>Your export is being prepared'],
     ['a password field', '<table><tr><td>Name<td>Password<tr><td><input><td><input type=password></table>'],
   ])('with %s after a long script is refused', async (_, body) => {
-    await expect(linesOf(htmlPage(`<script>${'x=1;'.repeat(30_000)}</script>${body}`))).rejects.toThrow('It is a web page');
+    await expect(linesOf(htmlPage(`<script>${'x=1;'.repeat(30_000)}</script>${body}`))).rejects.toThrow(
+      'It is a web page',
+    );
   });
 });
 
 describe('Excel 2003 XML', () => {
-  const cell = (type, text, attributes = '') => `<Cell ${attributes}><Data ss:Type="${type}">${text}</Data></Cell>`;
+  const cell = (type, text, attributes = '') =>
+    `<Cell ${attributes}><Data ss:Type="${type}">${text}</Data></Cell>`;
 
   test('values take their formats, and keep their digits without one', async () => {
-    const styles = '<Styles><Style ss:ID="m"><NumberFormat ss:Format="Standard"/></Style><Style ss:ID="d" ss:Parent="m"><NumberFormat ss:Format="dd/mm/yyyy"/></Style><Style ss:ID="t"><NumberFormat ss:Format="Short Time"/></Style></Styles>';
+    const styles =
+      '<Styles><Style ss:ID="m"><NumberFormat ss:Format="Standard"/></Style><Style ss:ID="d" ss:Parent="m"><NumberFormat ss:Format="dd/mm/yyyy"/></Style><Style ss:ID="t"><NumberFormat ss:Format="Short Time"/></Style></Styles>';
     const cells = [
       cell('Number', '1250.5', 'ss:StyleID="m"'),
       cell('DateTime', '2026-03-02T00:00:00.000', 'ss:StyleID="d"'),
@@ -138,7 +180,9 @@ describe('Excel 2003 XML', () => {
       cell('Number', '4000123456789012345'),
       cell('Boolean', '1'),
     ];
-    expect(await linesOf(xmlWorkbook(styles + xmlSheet('A', `<Row>${cells.join('')}</Row>`)))).toEqual(['1,250.50\t02/03/2026\t9:30\t\t00123\t4000123456789012345\tTRUE']);
+    expect(await linesOf(xmlWorkbook(styles + xmlSheet('A', `<Row>${cells.join('')}</Row>`)))).toEqual([
+      '1,250.50\t02/03/2026\t9:30\t\t00123\t4000123456789012345\tTRUE',
+    ]);
   });
 
   test('has its sheets, without the hidden one, with merges and frozen panes', async () => {
@@ -151,7 +195,10 @@ describe('Excel 2003 XML', () => {
     const bytes = Buffer.from(xmlWorkbook(sheets.join('')));
     expect(await shownText(bytes, 'xls')).toBe('R&D\na\n\nTotals\nWorksheet totals\t\t7');
     const book = await openWorkbook(bytes, 'xls');
-    expect(await book.sheets[book.activeSheet].read(newWork())).toMatchObject({ view: { frozenRows: 2 }, merges: [{ top: 1, left: 0, bottom: 1, right: 1 }] });
+    expect(await book.sheets[book.activeSheet].read(newWork())).toMatchObject({
+      view: { frozenRows: 2 },
+      merges: [{ top: 1, left: 0, bottom: 1, right: 1 }],
+    });
   });
 
   test.each([
@@ -163,13 +210,17 @@ describe('Excel 2003 XML', () => {
   });
 
   test('a file that is cut short is refused', async () => {
-    await expect(linesOf(EXPORTS['Excel 2003 XML'](statementRows(9)).slice(0, 900))).rejects.toThrow('incomplete');
+    await expect(linesOf(EXPORTS['Excel 2003 XML'](statementRows(9)).slice(0, 900))).rejects.toThrow(
+      'incomplete',
+    );
   });
 });
 
 testOnHermes('each kind gives the same text on Hermes', async () => {
   for (const write of Object.values(EXPORTS)) {
     const bytes = Buffer.from(write(statementRows(80)));
-    expect(await runOnHermes(path.resolve('testing/excel.hermes.ts'), { bytes, format: 'xls' })).toBe(await shownText(bytes, 'xls'));
+    expect(await runOnHermes(path.resolve('testing/excel.hermes.ts'), { bytes, format: 'xls' })).toBe(
+      await shownText(bytes, 'xls'),
+    );
   }
 });

@@ -25,7 +25,12 @@ async function readPage(reader: HtmlReader, work: Work, onPreview?: (top: Sheet)
     const innermostLong = openTables.findLastIndex(({ rows }) => rows.length >= LONG_TABLE_ROWS);
     if (innermostLong >= 0 || page.blocks.length >= 10 * LONG_TABLE_ROWS) {
       isLong = true;
-      sheet.take(page.blocks, new Map(openTables.map((table, depth) => [table, depth < innermostLong ? openRows[depth] : undefined])));
+      sheet.take(
+        page.blocks,
+        new Map(
+          openTables.map((table, depth) => [table, depth < innermostLong ? openRows[depth] : undefined]),
+        ),
+      );
       offerPreview();
     }
     if (!work.pacer.due) continue;

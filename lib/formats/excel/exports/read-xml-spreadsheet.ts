@@ -32,7 +32,7 @@ const CONTENT: XmlPlan = { names: [], containers: ['Worksheet'] };
 
 async function streamRange(book: Book, start: number, end: number, streamer: XmlStreamer, work: Work) {
   const readNext = new TextFile(memorySource(book.bytes.subarray(start, end)), book.encoding).readFrom(0);
-  for (let characters = 0, isDone = false; !isDone; ) {
+  for (let characters = 0, isDone = false; !isDone;) {
     const { text, isLast } = await readNext();
     await streamer.write(text, work);
     work.onProgress?.(Math.min(1, (characters += text.length) / (end - start)));
@@ -46,7 +46,9 @@ const optionNumber = (options: string, name: string) =>
 async function readSheet(book: Book, part: SheetPart, work: Work, onPreview?: (top: Sheet) => void) {
   const sheet = new TextSheet(book.date1904);
   const { builder } = sheet;
-  builder.view.rightToLeft = /RightToLeft\s*=\s*["']1/.test(latin1toString(book.bytes.subarray(part.start, part.tagEnd)));
+  builder.view.rightToLeft = /RightToLeft\s*=\s*["']1/.test(
+    latin1toString(book.bytes.subarray(part.start, part.tagEnd)),
+  );
   builder.view.gridLines = !part.options.includes('DoNotDisplayGridlines');
   if (part.options.includes('FreezePanes')) {
     builder.view.frozenRows = optionNumber(part.options, 'SplitHorizontal');
@@ -74,7 +76,12 @@ async function readSheet(book: Book, part: SheetPart, work: Work, onPreview?: (t
 export async function readXmlSpreadsheet(file: Uint8Array, work: Work): Promise<Workbook> {
   const utf16 = utf16Of(file);
   const bytes = utf16 ? new TextEncoder().encode(new TextDecoder(utf16).decode(file)) : file;
-  const book: Book = { bytes, encoding: utf16 ? 'utf-8' : declaredEncoding(bytes), styles: new Map(), date1904: false };
+  const book: Book = {
+    bytes,
+    encoding: utf16 ? 'utf-8' : declaredEncoding(bytes),
+    styles: new Map(),
+    date1904: false,
+  };
   const parts = await sheetParts(bytes, work);
   if (parts.length === 0) throw damagedFile();
   const add: XmlVisitor['add'] = (element) =>
@@ -92,5 +99,8 @@ export async function readXmlSpreadsheet(file: Uint8Array, work: Work): Promise<
       read: (sheetWork, onPreview) => readSheet(book, part, sheetWork, onPreview),
     });
   }
-  return workbookOf(sheets, parts.findIndex(({ options }) => /<(\w+:)?Selected\s*\/>/.test(options)));
+  return workbookOf(
+    sheets,
+    parts.findIndex(({ options }) => /<(\w+:)?Selected\s*\/>/.test(options)),
+  );
 }

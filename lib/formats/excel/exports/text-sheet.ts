@@ -13,7 +13,11 @@ const FIRST_SQUARE_LETTER = 0x2e80;
 const AMOUNT = /^[-+(]?[$£€₹¥]? ?-?\d[\d.,' \xa0]*[%)$£€-]?$/;
 
 const rightAligned = memoize((style: CellStyle): CellStyle => ({ ...style, align: 'right' }));
-export const wrapped = memoize((style: CellStyle): CellStyle => ({ ...style, wrap: true, verticalAlign: 'top' }));
+export const wrapped = memoize((style: CellStyle): CellStyle => ({
+  ...style,
+  wrap: true,
+  verticalAlign: 'top',
+}));
 
 /** Exports write ="00123" so that Excel keeps the zeros. */
 export const withoutTextFormula = (text: string) => text.replace(/^="([^"]*)"$/, '$1');

@@ -71,9 +71,11 @@ export class XmlTable {
       const column = indexOf(cell, next);
       const [across, down] = [countOf(cell, 'MergeAcross'), countOf(cell, 'MergeDown')];
       next = column + across + 1;
-      if (across + down > 0) builder.addMerge({ top: row, left: column, bottom: row + down, right: next - 1 });
+      if (across + down > 0)
+        builder.addMerge({ top: row, left: column, bottom: row + down, right: next - 1 });
       const { style: columnStyle, isSized } = this.columnAt(column) ?? {};
-      const style = this.styleOf(cell) ?? rowStyle ?? columnStyle ?? this.styles.get('Default') ?? PLAIN_STYLE;
+      const style =
+        this.styleOf(cell) ?? rowStyle ?? columnStyle ?? this.styles.get('Default') ?? PLAIN_STYLE;
       this.addCell(cell, row, column, style, !isSized && across === 0 && cells.length > 1);
     }
   }
@@ -88,7 +90,8 @@ export class XmlTable {
     const value = text ? this.valueOf(text, attribute(data, 'Type'), isGeneral) : null;
     if (typeof value === 'string') return this.sheet.setText(row, column, value, style, fitsColumn);
 
-    const isUnformattedDate = isGeneral && typeof value === 'number' && attribute(data, 'Type') === 'DateTime';
+    const isUnformattedDate =
+      isGeneral && typeof value === 'number' && attribute(data, 'Type') === 'DateTime';
     if (isUnformattedDate) style = value % 1 === 0 ? asDate(style) : asDateAndTime(style);
     const formula = !data && attribute(cell, 'Formula');
     builder.setCell(row, column, formula ? { verbatim: formula } : value, style);
@@ -96,7 +99,8 @@ export class XmlTable {
   }
 
   private valueOf(text: string, type: string | undefined, isGeneral: boolean): CellValue {
-    if (type === 'Number') return NUMBER.test(text) && !(isGeneral && KEPT_AS_WRITTEN.test(text)) ? +text : text;
+    if (type === 'Number')
+      return NUMBER.test(text) && !(isGeneral && KEPT_AS_WRITTEN.test(text)) ? +text : text;
     // A time of day is stored on the day before Excel's first.
     if (type === 'DateTime') return isoDateValue(text.replace('1899-12-31', ''), this.date1904);
     if (type === 'Boolean') return /1|true/i.test(text);

@@ -1,5 +1,13 @@
 import { type Cell, storedCell } from '../cells';
-import { type Alignment, type Borders, type CellRange, type CellStyle, type CellValue, PLAIN_STYLE, type Row } from '../model';
+import {
+  type Alignment,
+  type Borders,
+  type CellRange,
+  type CellStyle,
+  type CellValue,
+  PLAIN_STYLE,
+  type Row,
+} from '../model';
 import { firstAtLeast } from '../sorted';
 import type { Span } from './axis';
 import { cellAt, type Grid, rangeOf } from './grid';
@@ -79,7 +87,13 @@ function textBox(grid: Grid, range: CellRange, { value, style }: Cell): TextBox 
   if (!style.rotation) return box;
   const letters = [...text];
   const fitting = frame.height / (letters.length * LINE_SPACING);
-  return { ...box, text: letters.join('\n'), lines: letters.length, align: style.align ?? 'center', fontSize: Math.min(fontSize, fitting) };
+  return {
+    ...box,
+    text: letters.join('\n'),
+    lines: letters.length,
+    align: style.align ?? 'center',
+    fontSize: Math.min(fontSize, fitting),
+  };
 }
 
 /** Excel shows "####" for a number that does not fit. Smaller digits say more, and cut ones would mislead. */
@@ -132,7 +146,8 @@ export function rowBoxes(grid: Grid, rowIndex: number, span: Span): { paints: Pa
   const merges = grid.merges.inRow(rowIndex);
   const isMerged = (column: number) => merges.some(({ left, right }) => left <= column && column <= right);
   const isDrawn = (column: number) => grid.columns.size(column) > 0 && !isMerged(column);
-  const isFree = (column: number) => !isMerged(column) && storedCell(grid.sheet, rowIndex, column).value === null;
+  const isFree = (column: number) =>
+    !isMerged(column) && storedCell(grid.sheet, rowIndex, column).value === null;
   const [from, to] = [grid.columns.start(span[0]), grid.columns.start(span[1] + 1)];
   const isInSpan = ({ left, width }: Frame) => left < to && left + width > from;
 
@@ -158,7 +173,8 @@ export function rowBoxes(grid: Grid, rowIndex: number, span: Span): { paints: Pa
     add(row.columns[at]!, { value: row.values[at]!, style: row.styles[at]! });
   // A rule also paints cells that the file does not store.
   for (const column of stylesByRule ? grid.columns.shown(span) : []) {
-    if (row?.columns[firstAtLeast(row.columns, column)] !== column) add(column, { value: null, style: PLAIN_STYLE });
+    if (row?.columns[firstAtLeast(row.columns, column)] !== column)
+      add(column, { value: null, style: PLAIN_STYLE });
   }
   return {
     paints: paints.filter(({ frame }) => isInSpan(frame)),

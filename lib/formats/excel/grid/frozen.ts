@@ -23,7 +23,7 @@ export function fitFrozenColumns(columns: Axis, frozenInFile: number, screenWidt
   const room = Math.floor(screenWidth * MOST_FROZEN);
   const narrowest = Math.min(NARROWEST, room);
   const widths: number[] = [];
-  for (let least = 0; widths.length < Math.min(frozenInFile, columns.count); ) {
+  for (let least = 0; widths.length < Math.min(frozenInFile, columns.count);) {
     const width = columns.size(widths.length);
     if ((least += Math.min(width, narrowest)) > room) break;
     widths.push(width);
@@ -31,6 +31,7 @@ export function fitFrozenColumns(columns: Axis, frozenInFile: number, screenWidt
   const most = commonWidth(widths, room);
   return {
     frozenCount: widths.length,
-    columns: most === Infinity ? columns : columns.withFirstSizes(widths.map((width) => Math.min(width, most))),
+    columns:
+      most === Infinity ? columns : columns.withFirstSizes(widths.map((width) => Math.min(width, most))),
   };
 }

@@ -48,8 +48,14 @@ test("the sheet's frozen columns stay only while they leave room to scroll", asy
 
 test.each([
   [[20], [144]],
-  [[5, 40], [42, 102]],
-  [[20, 20, 20, 20], [72, 72]],
+  [
+    [5, 40],
+    [42, 102],
+  ],
+  [
+    [20, 20, 20, 20],
+    [72, 72],
+  ],
 ])('frozen columns of %j digits are narrowed to %j dp on a small phone', async (digits, widths) => {
   const wide = await gridOf([], (sheet) => {
     digits.forEach((width, column) => sheet.setColumnWidths(column, column, width));
@@ -61,13 +67,24 @@ test.each([
   expect(withFrozenColumnsFitted(wide, 1800)).toBe(wide);
 });
 
-test.each([90, -90, 45])('a heading turned by %i degrees is whole, and its row grows to hold it', async (rotation) => {
-  const grid = await gridOf([[0, 0, 'Monday morning', { rotation }]], (sheet) => sheet.setColumnWidths(0, 0, 3));
-  const [{ text, fontSize, turned }] = textsOf(grid);
-  expect({ text, fontSize, degrees: turned.degrees }).toEqual({ text: 'Monday morning', fontSize: expect.closeTo(14.67), degrees: rotation });
-  expect(turned.frame.width).toBeGreaterThan(100);
-  expect(grid.rows.size(0)).toBeGreaterThan(turned.frame.width * Math.abs(Math.sin((rotation * Math.PI) / 180)));
-});
+test.each([90, -90, 45])(
+  'a heading turned by %i degrees is whole, and its row grows to hold it',
+  async (rotation) => {
+    const grid = await gridOf([[0, 0, 'Monday morning', { rotation }]], (sheet) =>
+      sheet.setColumnWidths(0, 0, 3),
+    );
+    const [{ text, fontSize, turned }] = textsOf(grid);
+    expect({ text, fontSize, degrees: turned.degrees }).toEqual({
+      text: 'Monday morning',
+      fontSize: expect.closeTo(14.67),
+      degrees: rotation,
+    });
+    expect(turned.frame.width).toBeGreaterThan(100);
+    expect(grid.rows.size(0)).toBeGreaterThan(
+      turned.frame.width * Math.abs(Math.sin((rotation * Math.PI) / 180)),
+    );
+  },
+);
 
 test('text spills over empty cells, up to the next value', async () => {
   expect(

@@ -48,14 +48,19 @@ export const rangeOf = (row: number, column: number): CellRange => ({
 });
 
 /** Libraries store no heights, and those that Excel fitted suit its own font, so rows are fitted here. */
-function rowHeight(sheet: Sheet, index: number, { columns, merges, display }: Pick<Grid, 'columns' | 'merges' | 'display'>): number {
+function rowHeight(
+  sheet: Sheet,
+  index: number,
+  { columns, merges, display }: Pick<Grid, 'columns' | 'merges' | 'display'>,
+): number {
   const row = sheet.rows[index];
   let height = (row?.height ?? sheet.defaultRowHeight) * DP_PER_POINT;
   if (!row || row.fixedHeight || height === 0) return height;
   const { values, styles } = row;
   for (let at = 0; at < styles.length; at++) {
     const style = styles[at]!;
-    if ((!style.wrap && style.font.size <= PLAIN_FONT.size && !style.rotation) || values[at] === null) continue;
+    if ((!style.wrap && style.font.size <= PLAIN_FONT.size && !style.rotation) || values[at] === null)
+      continue;
     const [value, column] = [values[at]!, row.columns[at]!];
     const text = typeof value === 'string' ? value : style.rotation ? display.text(value, style) : '';
     const width = columns.size(column);
@@ -72,7 +77,9 @@ function rowHeight(sheet: Sheet, index: number, { columns, merges, display }: Pi
 /** For one screen width, in dp at the current zoom. */
 export function withFrozenColumnsFitted(grid: Grid, screenWidth: number): Grid {
   const { columns, frozenCount } = fitFrozenColumns(grid.columns, grid.frozenColumns, screenWidth);
-  return columns === grid.columns && frozenCount === grid.frozenColumns ? grid : { ...grid, columns, frozenColumns: frozenCount };
+  return columns === grid.columns && frozenCount === grid.frozenColumns
+    ? grid
+    : { ...grid, columns, frozenColumns: frozenCount };
 }
 
 export async function layOut(sheet: Sheet, pacer: Pacer, region?: Region): Promise<Grid> {
@@ -90,7 +97,11 @@ export async function layOut(sheet: Sheet, pacer: Pacer, region?: Region): Promi
   const columns = await Axis.measure(columnCount, widthOf, pacer);
   const display = new CellDisplay(sheet, region);
   const { frozenColumns } = sheet.view;
-  const narrowed = { columns: fitFrozenColumns(columns, frozenColumns, PHONE_WIDTH).columns, merges, display };
+  const narrowed = {
+    columns: fitFrozenColumns(columns, frozenColumns, PHONE_WIDTH).columns,
+    merges,
+    display,
+  };
   const rows = await Axis.measure(rowCount, (row) => rowHeight(sheet, row, narrowed), pacer);
   const styles = await CellStyles.of(sheet, pacer);
   return { sheet, display, styles, rows, columns, frozenColumns, merges, notes };

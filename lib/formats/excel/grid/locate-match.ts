@@ -17,7 +17,12 @@ function showsAll({ text, style, frame, fontSize, lines, turned }: TextBox): boo
 }
 
 /** Where a match in a cell's text is drawn. `room` is how much of the sheet is surely in sight. */
-export function locateMatch(grid: Grid, row: number, column: number, room: { width: number; height: number }): MatchedCell {
+export function locateMatch(
+  grid: Grid,
+  row: number,
+  column: number,
+  room: { width: number; height: number },
+): MatchedCell {
   const merge = grid.merges.at(row, column);
   const cell = frameOf(grid, merge ?? rangeOf(row, column));
   const box = merge
@@ -31,7 +36,11 @@ export function locateMatch(grid: Grid, row: number, column: number, room: { wid
   const frozenEnd = grid.columns.start(grid.frozenColumns);
   const isSplit = frame.left < frozenEnd && frame.left + frame.width > frozenEnd;
   const fits = (frame.width <= room.width || frame.left < frozenEnd) && frame.height <= room.height;
-  if (isSplit || !fits || fields[column]?.length !== box.text.length || !showsAll(box)) return { frame: cell };
+  if (isSplit || !fits || fields[column]?.length !== box.text.length || !showsAll(box))
+    return { frame: cell };
   let next = 0;
-  return { frame, offsets: Array.from(fields, (field = '') => (next += field.length + 1) - field.length - 1) };
+  return {
+    frame,
+    offsets: Array.from(fields, (field = '') => (next += field.length + 1) - field.length - 1),
+  };
 }

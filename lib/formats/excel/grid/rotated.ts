@@ -12,7 +12,8 @@ export function rotate(box: TextBox, degrees: number): TextBox {
   const lineHeight = box.fontSize * LINE_SPACING;
   const room = Math.max(1, (frame.height - CELL_PADDING - lineHeight * cosine) / sine);
   const linesAcross = Math.max(1, Math.floor(frame.width / lineHeight));
-  const lines = isUpright && style.wrap ? Math.min(linesAcross, Math.ceil(wanted / room) + (wanted > room ? 1 : 0)) : 1;
+  const lines =
+    isUpright && style.wrap ? Math.min(linesAcross, Math.ceil(wanted / room) + (wanted > room ? 1 : 0)) : 1;
   const scale = Math.min(1, Math.max(SMALLEST_TEXT, (room * lines) / wanted));
 
   const [width, height] = [Math.min(wanted * scale + 2, room), lines * lineHeight * scale];
@@ -22,7 +23,10 @@ export function rotate(box: TextBox, degrees: number): TextBox {
   // Slanted text that is wider than its cell has its foot in the cell, and leans over the neighbour.
   const foot = (frame.width - height * sine) / 2;
   const leaning = degrees > 0 ? foot : spare.x - foot;
-  const x = spare.x < 0 && !isUpright ? leaning : { left: 2, center: spare.x / 2, right: spare.x - 2 }[style.align ?? 'center'];
+  const x =
+    spare.x < 0 && !isUpright
+      ? leaning
+      : { left: 2, center: spare.x / 2, right: spare.x - 2 }[style.align ?? 'center'];
   const turned: Frame = { left: x + (across - width) / 2, top: y + (down - height) / 2, width, height };
   return { ...box, lines, fontSize: box.fontSize * scale, align: 'left', turned: { frame: turned, degrees } };
 }

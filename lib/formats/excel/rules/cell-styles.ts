@@ -30,7 +30,11 @@ function legible(style: CellStyle): CellStyle {
 
 /** A table's style gives way to the cell's own fill and text colour. */
 function withTableStyle(style: CellStyle, { fill, font }: StyleChange): CellStyle {
-  const filled = { ...style, fill: style.fill ?? fill, font: { ...style.font, bold: style.font.bold || font?.bold } };
+  const filled = {
+    ...style,
+    fill: style.fill ?? fill,
+    font: { ...style.font, bold: style.font.bold || font?.bold },
+  };
   const hasOwnColor = (style.font.color ?? AUTOMATIC_COLOR) !== AUTOMATIC_COLOR;
   return hasOwnColor ? filled : legible({ ...filled, font: { ...filled.font, color: font?.color } });
 }

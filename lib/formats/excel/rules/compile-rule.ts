@@ -13,7 +13,8 @@ import { type Condition, type ScaleStop, type StyleChange, type StyleRule, TABLE
 type Test = (row: number, column: number, value: Value) => boolean;
 export type ChangeAt = (row: number, column: number, value: Value) => StyleChange | undefined;
 
-export const formulaValue = (value: CellValue): Value => (value !== null && typeof value === 'object' ? NaN : value);
+export const formulaValue = (value: CellValue): Value =>
+  value !== null && typeof value === 'object' ? NaN : value;
 
 const keyOf = (value: Value) => (typeof value === 'string' ? value.toLowerCase() : value);
 
@@ -35,7 +36,10 @@ function tableChanges({ ranges, style, headerRows, totalRows }: StyleRule & { ki
       totalRow: isTotal,
     };
     const changes = TABLE_PARTS.flatMap((part) => (applies[part] && style[part]) || []);
-    return changes.reduce((under, over) => ({ fill: over.fill ?? under.fill, font: { ...under.font, ...over.font } }), {});
+    return changes.reduce(
+      (under, over) => ({ fill: over.fill ?? under.fill, font: { ...under.font, ...over.font } }),
+      {},
+    );
   };
 }
 
@@ -84,14 +88,16 @@ export class RuleCompiler {
   private async testOf(condition: Condition, ranges: CellRange[]): Promise<Test | null> {
     if (condition.kind === 'formula') {
       const formula = compileFormula(condition.formula, ranges[0]!);
-      const valueAt = (row: number, column: number) => formulaValue(storedCell(this.sheet, row, column).value);
+      const valueAt = (row: number, column: number) =>
+        formulaValue(storedCell(this.sheet, row, column).value);
       return formula && ((row, column) => isTrue(formula({ row, column, valueAt })));
     }
     if (condition.kind !== 'rank' && condition.kind !== 'average') {
       const counts = new Map<Value, number>();
       const count = (value: Value) => counts.set(keyOf(value), (counts.get(keyOf(value)) ?? 0) + 1);
       if (!(await this.visit(ranges, count))) return null;
-      return (_row, _column, value) => value !== null && counts.get(keyOf(value))! > 1 === (condition.kind === 'repeated');
+      return (_row, _column, value) =>
+        value !== null && counts.get(keyOf(value))! > 1 === (condition.kind === 'repeated');
     }
 
     const numbers = await this.numbersIn(ranges);
@@ -113,7 +119,10 @@ export class RuleCompiler {
   /** In ascending order. */
   private async numbersIn(ranges: CellRange[]): Promise<Float64Array | null> {
     const numbers: number[] = [];
-    const isRead = await this.visit(ranges, (value) => typeof value === 'number' && !Number.isNaN(value) && numbers.push(value));
+    const isRead = await this.visit(
+      ranges,
+      (value) => typeof value === 'number' && !Number.isNaN(value) && numbers.push(value),
+    );
     return isRead ? Float64Array.from(numbers).sort() : null;
   }
 

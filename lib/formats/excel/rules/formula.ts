@@ -74,7 +74,10 @@ class Parser {
     if (!letters) throw new UnsupportedFormula();
     const [row, column, { top, left }] = [Number(digits) - 1, columnIndex(letters), this.origin];
     return (scope) =>
-      scope.valueAt(isRowFixed ? row : row + scope.row - top, isColumnFixed ? column : column + scope.column - left);
+      scope.valueAt(
+        isRowFixed ? row : row + scope.row - top,
+        isColumnFixed ? column : column + scope.column - left,
+      );
   }
 
   private call(name: string): Formula {

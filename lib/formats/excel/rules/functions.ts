@@ -7,7 +7,8 @@ type Operation = (...values: Value[]) => Value;
 
 const isError = (value: Value) => Number.isNaN(value);
 const numberOf = (value: Value) => (value === '' ? NaN : Number(value));
-const textOf = (value: Value = null) => (typeof value === 'boolean' ? String(value).toUpperCase() : String(value ?? ''));
+const textOf = (value: Value = null) =>
+  typeof value === 'boolean' ? String(value).toUpperCase() : String(value ?? '');
 export const isTrue = (value: Value) => typeof value !== 'string' && !!value;
 
 /** An error in any argument is the result. */

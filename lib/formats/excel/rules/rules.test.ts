@@ -24,20 +24,30 @@ describe('a table', () => {
     gridOf(
       buildXlsx({
         styles: STYLES,
-        sheets: [{ rows: rowsXml([[heading, 'Price'], ['Tea'], ['Milk', 1]]), links: [['table', '../table.xml']] }],
-        parts: { 'xl/table.xml': `<table ref="A1:B3"><tableStyleInfo name="${name}" showRowStripes="1"/></table>` },
+        sheets: [
+          { rows: rowsXml([[heading, 'Price'], ['Tea'], ['Milk', 1]]), links: [['table', '../table.xml']] },
+        ],
+        parts: {
+          'xl/table.xml': `<table ref="A1:B3"><tableStyleInfo name="${name}" showRowStripes="1"/></table>`,
+        },
       }),
     );
 
   test('has the heading and stripes of its style, also in empty cells', async () => {
     const grid = await tableOf('TableStyleMedium2');
     expect(styleAt(grid, 'A1')).toMatchObject({ fill: '#4472c4', font: { bold: true, color: '#ffffff' } });
-    expect(rowBoxes(grid, 1, [0, 5]).paints.map(({ column, fill }) => [column, fill])).toEqual([[0, '#DAE3F3'], [1, '#DAE3F3']]);
+    expect(rowBoxes(grid, 1, [0, 5]).paints.map(({ column, fill }) => [column, fill])).toEqual([
+      [0, '#DAE3F3'],
+      [1, '#DAE3F3'],
+    ]);
     expect(styleAt(grid, 'A3').fill).toBeUndefined();
   });
 
   test("takes the workbook's own style", async () => {
-    expect(styleAt(await tableOf('Own', ['Item', WHITE_TEXT]), 'A1')).toMatchObject({ fill: RED, font: { color: '#FFFFFF' } });
+    expect(styleAt(await tableOf('Own', ['Item', WHITE_TEXT]), 'A1')).toMatchObject({
+      fill: RED,
+      font: { color: '#FFFFFF' },
+    });
   });
 
   test('of an unknown style keeps its white heading readable', async () => {
@@ -46,11 +56,27 @@ describe('a table', () => {
 });
 
 describe('a conditional format', () => {
-  const ROWS = [[5, 'Paid'], [20, 'Due'], [20, 'unpaid'], [[95, WHITE_TEXT], 'paid']];
+  const ROWS = [
+    [5, 'Paid'],
+    [20, 'Due'],
+    [20, 'unpaid'],
+    [[95, WHITE_TEXT], 'paid'],
+  ];
   const formatted = (rules) =>
-    gridOf(buildXlsx({ styles: STYLES, sheets: [{ rows: rowsXml(ROWS), tail: `<conditionalFormatting sqref="A1:A4">${rules}</conditionalFormatting>` }] }));
+    gridOf(
+      buildXlsx({
+        styles: STYLES,
+        sheets: [
+          {
+            rows: rowsXml(ROWS),
+            tail: `<conditionalFormatting sqref="A1:A4">${rules}</conditionalFormatting>`,
+          },
+        ],
+      }),
+    );
   const fillsOf = (grid) => ROWS.map((_, row) => cellAt(grid, row, 0).style.fill);
-  const rule = (attributes, ...formulas) => `<cfRule dxfId="0" ${attributes}>${formulas.map((text) => `<formula>${text}</formula>`).join('')}</cfRule>`;
+  const rule = (attributes, ...formulas) =>
+    `<cfRule dxfId="0" ${attributes}>${formulas.map((text) => `<formula>${text}</formula>`).join('')}</cfRule>`;
 
   test.each([
     [rule('type="cellIs" operator="greaterThan"', '$A$2'), [4]],
@@ -62,22 +88,41 @@ describe('a conditional format', () => {
     [rule('type="aboveAverage"'), [4]],
     [rule('type="duplicateValues"'), [2, 3]],
   ])('%s fills the rows %j', async (xml, rows) => {
-    expect(fillsOf(await formatted(xml))).toEqual([1, 2, 3, 4].map((row) => (rows.includes(row) ? RED : undefined)));
+    expect(fillsOf(await formatted(xml))).toEqual(
+      [1, 2, 3, 4].map((row) => (rows.includes(row) ? RED : undefined)),
+    );
   });
 
   test('of the highest priority wins', async () => {
     const first = '<cfRule type="expression" dxfId="1" priority="1"><formula>A1=20</formula></cfRule>';
-    expect(fillsOf(await formatted(rule('type="expression" priority="2"', 'TRUE') + first))).toEqual([RED, GREEN, GREEN, RED]);
+    expect(fillsOf(await formatted(rule('type="expression" priority="2"', 'TRUE') + first))).toEqual([
+      RED,
+      GREEN,
+      GREEN,
+      RED,
+    ]);
   });
 
   test('of a colour scale blends its colours', async () => {
-    const scale = '<colorScale><cfvo type="min"/><cfvo type="num" val="35"/><color rgb="FF000000"/><color rgb="FF0000FE"/></colorScale>';
-    expect(fillsOf(await formatted(`<cfRule type="colorScale">${scale}</cfRule>`))).toEqual(['#000000', '#00007F', '#00007F', '#0000FE']);
+    const scale =
+      '<colorScale><cfvo type="min"/><cfvo type="num" val="35"/><color rgb="FF000000"/><color rgb="FF0000FE"/></colorScale>';
+    expect(fillsOf(await formatted(`<cfRule type="colorScale">${scale}</cfRule>`))).toEqual([
+      '#000000',
+      '#00007F',
+      '#00007F',
+      '#0000FE',
+    ]);
   });
 
-  test.each([rule('type="expression"', 'COUNTIF(Late,A1)'), rule('type="dataBar"')])('that is not drawn leaves white text readable: %s', async (xml) => {
-    expect(styleAt(await formatted(xml), 'A4')).toMatchObject({ fill: undefined, font: { color: '#000000' } });
-  });
+  test.each([rule('type="expression"', 'COUNTIF(Late,A1)'), rule('type="dataBar"')])(
+    'that is not drawn leaves white text readable: %s',
+    async (xml) => {
+      expect(styleAt(await formatted(xml), 'A4')).toMatchObject({
+        fill: undefined,
+        font: { color: '#000000' },
+      });
+    },
+  );
 
   test('in an XLS file compares with its formula', async () => {
     const range = words(0, 1, 0, 0);
@@ -94,7 +139,8 @@ describe('a conditional format', () => {
 });
 
 describe('a formula', () => {
-  const resultOf = (text) => compileFormula(text, { top: 0, left: 0 })?.({ row: 0, column: 0, valueAt: () => null });
+  const resultOf = (text) =>
+    compileFormula(text, { top: 0, left: 0 })?.({ row: 0, column: 0, valueAt: () => null });
 
   test.each([
     ['1+2*3-4', 3],
@@ -112,7 +158,9 @@ describe('a formula', () => {
   });
 
   test('of any tokens is worked out or left alone, without an error', () => {
-    const token = fc.constantFrom(...'( ) , " "a" 1 .5 A1 $B$2 - + & <> % AND( IF( MOD( LEFT( ROW( constructor( TRUE'.split(' '));
+    const token = fc.constantFrom(
+      ...'( ) , " "a" 1 .5 A1 $B$2 - + & <> % AND( IF( MOD( LEFT( ROW( constructor( TRUE'.split(' '),
+    );
     const property = fc.property(fc.array(token, { maxLength: 8 }), (tokens) => {
       expect(typeof (resultOf(tokens.join('')) ?? 0)).toMatch(/number|string|boolean/);
     });

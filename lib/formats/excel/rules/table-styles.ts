@@ -11,7 +11,15 @@ export function builtInTableStyle(name: string, { colors }: Theme): TableStyle |
   const [, family, digits] = /^TableStyle(Light|Medium|Dark)([1-9]\d?)$/.exec(name) ?? [];
   if (!family) return undefined;
   const [row, column] = [Math.floor((Number(digits) - 1) / 7), (Number(digits) - 1) % 7];
-  const bases = [colors.dk1, colors.accent1, colors.accent2, colors.accent3, colors.accent4, colors.accent5, colors.accent6];
+  const bases = [
+    colors.dk1,
+    colors.accent1,
+    colors.accent2,
+    colors.accent3,
+    colors.accent4,
+    colors.accent5,
+    colors.accent6,
+  ];
   const isPaired = family === 'Dark' && row > 0;
   const base = bases[isPaired ? Math.max(0, column * 2 - 1) : column] ?? colors.dk1;
   const isBlack = column === 0;
@@ -23,7 +31,8 @@ export function builtInTableStyle(name: string, { colors }: Theme): TableStyle |
   const plain: TableStyle = { headerRow: BOLD, totalRow: BOLD, ...edges(BOLD) };
   const shaded = { ...plain, wholeTable: { fill: pale }, ...stripes(tinted(base, isBlack ? 0.65 : 0.6)) };
 
-  if (family === 'Light') return row === 1 ? { ...plain, headerRow: band(base) } : { ...plain, ...stripes(pale) };
+  if (family === 'Light')
+    return row === 1 ? { ...plain, headerRow: band(base) } : { ...plain, ...stripes(pale) };
   if (family === 'Medium') {
     return [
       { ...plain, ...stripes(pale), headerRow: band(base) },

@@ -51,7 +51,11 @@ function formulaResult(result: DataView): CellValue {
 const labelText = (record: Records) => record.text(record.uint16());
 
 /** Returns a function that takes the current record if it holds cells, and says whether it did. */
-export function cellReader(record: Records, sheet: SheetBuilder, { strings, styles, pictureNamedIn }: SharedTables) {
+export function cellReader(
+  record: Records,
+  sheet: SheetBuilder,
+  { strings, styles, pictureNamedIn }: SharedTables,
+) {
   let row = 0;
   let column = 0;
   let style = PLAIN_STYLE;

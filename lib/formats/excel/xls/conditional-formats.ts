@@ -18,7 +18,17 @@ const TABLE = 0x0872;
 const CONDFMT12 = 0x0879;
 
 const COMPARES = 1;
-const COMPARISONS = ['', 'between', 'notBetween', 'equal', 'notEqual', 'greaterThan', 'lessThan', 'greaterThanOrEqual', 'lessThanOrEqual'];
+const COMPARISONS = [
+  '',
+  'between',
+  'notBetween',
+  'equal',
+  'notEqual',
+  'greaterThan',
+  'lessThan',
+  'greaterThanOrEqual',
+  'lessThanOrEqual',
+];
 const FONT_BYTES = 118;
 
 function readChange(record: Records, palette: readonly string[]): StyleChange {
@@ -42,18 +52,30 @@ function readChange(record: Records, palette: readonly string[]): StyleChange {
 }
 
 function readRule(record: Records, ranges: CellRange[], palette: readonly string[]): StyleRule {
-  const [kind, comparison, firstSize, secondSize] = [record.uint8(), record.uint8(), record.uint16(), record.uint16()];
+  const [kind, comparison, firstSize, secondSize] = [
+    record.uint8(),
+    record.uint8(),
+    record.uint16(),
+    record.uint16(),
+  ];
   const change = readChange(record, palette);
   const origin = ranges[0]!;
   const first = formulaText(record, firstSize, origin);
   const second = first === null ? null : formulaText(record, secondSize, origin);
   if (first === null || second === null) return { kind: 'undrawn', ranges };
-  const formula = kind === COMPARES ? comparisonFormula(cellName(origin.top, origin.left), COMPARISONS[comparison] ?? '', [first, second]) : first;
+  const formula =
+    kind === COMPARES
+      ? comparisonFormula(cellName(origin.top, origin.left), COMPARISONS[comparison] ?? '', [first, second])
+      : first;
   return { kind: 'conditional', ranges, condition: { kind: 'formula', formula }, change, stopsOthers: true };
 }
 
 /** Returns a function that takes the current record if it formats a range. */
-export function styleRuleReader(record: Records, sheet: SheetBuilder, palette: readonly string[]): () => void {
+export function styleRuleReader(
+  record: Records,
+  sheet: SheetBuilder,
+  palette: readonly string[],
+): () => void {
   let ranges: CellRange[] = [];
   const undrawn = (range: CellRange) => sheet.addStyleRule({ kind: 'undrawn', ranges: [range] });
   return () => {
@@ -63,7 +85,7 @@ export function styleRuleReader(record: Records, sheet: SheetBuilder, palette: r
     else if ((type === TABLE || type === CONDFMT12) && record.left >= 12) undrawn(readRange(record.skip(4)));
     else if (type === CONDFMT && record.left >= 14) {
       ranges = [];
-      for (record.skip(14); record.left >= 8; ) ranges.push(readRange(record));
+      for (record.skip(14); record.left >= 8;) ranges.push(readRange(record));
     } else if (type === CF && ranges.length > 0) {
       try {
         sheet.addStyleRule(readRule(record, ranges, palette));

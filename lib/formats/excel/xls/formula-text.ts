@@ -27,7 +27,19 @@ const FUNCTIONS: Record<number, [string, number?]> = {
   221: ['TODAY', 0],
   285: ['FLOOR', 2],
 };
-const TOKEN = { minus: 0x13, brackets: 0x15, text: 0x17, hint: 0x19, boolean: 0x1d, integer: 0x1e, number: 0x1f, fixedCall: 0x21, call: 0x22, cell: 0x24, nearbyCell: 0x2c };
+const TOKEN = {
+  minus: 0x13,
+  brackets: 0x15,
+  text: 0x17,
+  hint: 0x19,
+  boolean: 0x1d,
+  integer: 0x1e,
+  number: 0x1f,
+  fixedCall: 0x21,
+  call: 0x22,
+  cell: 0x24,
+  nearbyCell: 0x2c,
+};
 const SUM_OR_CHOOSE = 0x14;
 
 /** A token that names cells comes in three classes, which mean the same here. */
@@ -45,7 +57,7 @@ function reference(record: Records, { top, left }: CellRange, isOffset: boolean)
 export function formulaText(record: Records, size: number, origin: CellRange): string | null {
   const stack: string[] = [];
   const take = (count: number) => stack.splice(stack.length - count);
-  for (const end = record.position + size; record.position < end; ) {
+  for (const end = record.position + size; record.position < end;) {
     const kind = tokenKind(record.uint8());
     if (OPERATORS[kind - 3]) stack.push(take(2).join(OPERATORS[kind - 3]));
     else if (kind === TOKEN.minus) stack.push(`-${stack.pop()}`);
@@ -54,7 +66,8 @@ export function formulaText(record: Records, size: number, origin: CellRange): s
     else if (kind === TOKEN.boolean) stack.push(record.uint8() ? 'TRUE' : 'FALSE');
     else if (kind === TOKEN.integer) stack.push(String(record.uint16()));
     else if (kind === TOKEN.number) stack.push(String(record.float64()));
-    else if (kind === TOKEN.cell || kind === TOKEN.nearbyCell) stack.push(reference(record, origin, kind === TOKEN.nearbyCell));
+    else if (kind === TOKEN.cell || kind === TOKEN.nearbyCell)
+      stack.push(reference(record, origin, kind === TOKEN.nearbyCell));
     else if (kind === TOKEN.hint && !(record.uint8() & SUM_OR_CHOOSE)) record.skip(2);
     else if (kind === TOKEN.call || kind === TOKEN.fixedCall) {
       const count = kind === TOKEN.call ? record.uint8() : undefined;

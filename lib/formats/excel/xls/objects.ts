@@ -55,12 +55,19 @@ export class SheetObjects {
     if (object) object.chart = chart;
   }
 
-  async addTo(sheet: SheetBuilder, picture: (number: number) => Picture | null, readChart: (records: ChartRecords) => Promise<Chart | null>): Promise<void> {
+  async addTo(
+    sheet: SheetBuilder,
+    picture: (number: number) => Picture | null,
+    readChart: (records: ChartRecords) => Promise<Chart | null>,
+  ): Promise<void> {
     const texts = new Map(this.objects.map(({ id, text }) => [id, text]));
     for (const { row, column, text, objectId = -1 } of this.notes) {
       sheet.addNote({ row, column, text: (texts.get(objectId) ?? text).trim() });
     }
-    for (const [index, { edges, hidden, pictureNumber }] of [...this.oldShapes, ...sheetShapes(this.art)].entries()) {
+    for (const [index, { edges, hidden, pictureNumber }] of [
+      ...this.oldShapes,
+      ...sheetShapes(this.art),
+    ].entries()) {
       if (!edges || hidden) continue;
       const { kind, text, chart } = this.objects[index] ?? {};
       let content: DrawingContent | undefined;

@@ -35,7 +35,9 @@ const STRINGS_PER_CLOCK_CHECK = 256;
 
 export const isBinaryXls = (bytes: Uint8Array) =>
   isCompoundFile(bytes) ||
-  (bytes.length > 4 && [BOF, ...BOF_OF_EXCEL_2_TO_4].includes(dataViewOf(bytes).getUint16(0, true)) && bytes[2]! <= 0x14);
+  (bytes.length > 4 &&
+    [BOF, ...BOF_OF_EXCEL_2_TO_4].includes(dataViewOf(bytes).getUint16(0, true)) &&
+    bytes[2]! <= 0x14);
 
 async function readSharedStrings(record: Records, work: Work): Promise<string[]> {
   const strings: string[] = [];
@@ -78,7 +80,12 @@ function readLinkedSheets(record: Records, isOwnBook: boolean[]): (number | unde
   return sheets;
 }
 
-async function readStream(stream: Uint8Array, pictureNamedIn: XlsBook['pictureNamedIn'], work: Work, isUnlocked = false): Promise<Workbook> {
+async function readStream(
+  stream: Uint8Array,
+  pictureNamedIn: XlsBook['pictureNamedIn'],
+  work: Work,
+  isUnlocked = false,
+): Promise<Workbook> {
   const record = new Records(stream);
   const firstType = record.next();
   if (firstType !== BOF) throw BOF_OF_EXCEL_2_TO_4.includes(firstType) ? obsoleteFile() : damagedFile();
@@ -106,7 +113,8 @@ async function readStream(stream: Uint8Array, pictureNamedIn: XlsBook['pictureNa
     else if (type === CODEPAGE) declaredEncoding = encodingOfCodePage(record.uint16());
     else if (type === MSODRAWINGGROUP) art.push(record.pieces());
     else if (type === SUPBOOK) isOwnBook.push(record.left === 4 && record.skip(2).uint16() === THIS_WORKBOOK);
-    else if (type === EXTERNSHEET && !isExcel5 && record.left >= 2) linkedSheets = readLinkedSheets(record, isOwnBook);
+    else if (type === EXTERNSHEET && !isExcel5 && record.left >= 2)
+      linkedSheets = readLinkedSheets(record, isOwnBook);
     else styles.read(record);
   } while (record.type !== EOF);
 
@@ -123,7 +131,10 @@ async function readStream(stream: Uint8Array, pictureNamedIn: XlsBook['pictureNa
     pictureNamedIn,
     picture: (number) => (pictures ??= storedPictures(art.flat()))[number - 1] ?? null,
     boundsOf: (index) =>
-      entries[index] && { start: sheetStart(stream, entries[index].start, index), end: entries[index + 1]?.start ?? stream.length },
+      entries[index] && {
+        start: sheetStart(stream, entries[index].start, index),
+        end: entries[index + 1]?.start ?? stream.length,
+      },
   };
   const sheets = entries.map(({ hidden, name }, index): StoredSheet => ({
     name,
@@ -141,5 +152,9 @@ export async function readXls(bytes: Uint8Array, work: Work): Promise<Workbook> 
   if (!stream) throw file.has('EncryptedPackage') ? protectedFile() : damagedFile();
   const zipped = file.stream('ETCellImageData');
   const pictures = zipped && new OfficePackage(zipped);
-  return readStream(stream, pictures?.has(WPS_PICTURES) ? await readWpsPictures(pictures, WPS_PICTURES, work) : undefined, work);
+  return readStream(
+    stream,
+    pictures?.has(WPS_PICTURES) ? await readWpsPictures(pictures, WPS_PICTURES, work) : undefined,
+    work,
+  );
 }

@@ -44,7 +44,7 @@ function readColumns(record: Records, sheet: SheetBuilder): void {
 }
 
 function readMerges(record: Records, sheet: SheetBuilder): void {
-  for (record.skip(2); record.left >= 8; ) sheet.addMerge(readRange(record));
+  for (record.skip(2); record.left >= 8;) sheet.addMerge(readRange(record));
 }
 
 function layoutReader(record: Records, sheet: SheetBuilder): () => void {
@@ -94,7 +94,10 @@ async function readRecords(book: XlsBook, index: number, work: Work, onPreview?:
   while (record.next() !== EOF) {
     // An embedded chart has records of its own, with cells that must not land on the sheet.
     if (record.type === BOF) objects.addChart(readChartRecords(record));
-    else if (!readCells() && !objects.read(record)) { readLayout(); readStyleRule(); }
+    else if (!readCells() && !objects.read(record)) {
+      readLayout();
+      readStyleRule();
+    }
     if (record.position - checkedAt < BYTES_PER_CLOCK_CHECK) continue;
     checkedAt = record.position;
     offerPreview();
@@ -106,7 +109,12 @@ async function readRecords(book: XlsBook, index: number, work: Work, onPreview?:
 }
 
 /** `index` counts hidden sheets too. */
-export async function readWorksheet(book: XlsBook, index: number, work: Work, onPreview?: (top: Sheet) => void): Promise<Sheet> {
+export async function readWorksheet(
+  book: XlsBook,
+  index: number,
+  work: Work,
+  onPreview?: (top: Sheet) => void,
+): Promise<Sheet> {
   const { sheet, objects, ownChart } = await readRecords(book, index, work, onPreview);
   const sheetAt = memoize(async (wanted: number) => {
     if (wanted === index) return sheet.build();

@@ -1,11 +1,5 @@
 import type { Theme, ThemeSlot } from '@/lib/formats/drawingml/theme';
-import {
-  attribute,
-  childAt,
-  children,
-  numberAttribute,
-  type XmlElement,
-} from '@/lib/formats/ooxml/xml';
+import { attribute, childAt, children, numberAttribute, type XmlElement } from '@/lib/formats/ooxml/xml';
 
 import { DEFAULT_PALETTE } from '../palette';
 import { tinted } from '../tint';
@@ -13,7 +7,20 @@ import { tinted } from '../tint';
 export type ColorReader = (color: XmlElement | undefined) => string | undefined;
 
 /** In the order of a colour's `theme` number. */
-const THEME_SLOTS: ThemeSlot[] = ['lt1','dk1','lt2','dk2','accent1','accent2','accent3','accent4','accent5','accent6','hlink','folHlink'];
+const THEME_SLOTS: ThemeSlot[] = [
+  'lt1',
+  'dk1',
+  'lt2',
+  'dk2',
+  'accent1',
+  'accent2',
+  'accent3',
+  'accent4',
+  'accent5',
+  'accent6',
+  'hlink',
+  'folHlink',
+];
 
 /** Excel ignores the alpha digits in front. */
 const fromHex = (hex: string | undefined) =>

@@ -20,9 +20,17 @@ function conditionOf(rule: XmlElement, { top, left }: CellRange): Condition | un
   const isOn = (name: string) => booleanAttribute(rule, name);
   switch (attribute(rule, 'type')) {
     case 'cellIs':
-      return { kind: 'formula', formula: comparisonFormula(cellName(top, left), attribute(rule, 'operator') ?? '', formulas) };
+      return {
+        kind: 'formula',
+        formula: comparisonFormula(cellName(top, left), attribute(rule, 'operator') ?? '', formulas),
+      };
     case 'top10':
-      return { kind: 'rank', count: numberAttribute(rule, 'rank') ?? 10, isPercent: !!isOn('percent'), isBottom: !!isOn('bottom') };
+      return {
+        kind: 'rank',
+        count: numberAttribute(rule, 'rank') ?? 10,
+        isPercent: !!isOn('percent'),
+        isBottom: !!isOn('bottom'),
+      };
     case 'aboveAverage':
       if (numberAttribute(rule, 'stdDev')) return undefined;
       return { kind: 'average', isAbove: isOn('aboveAverage') ?? true, orEqual: !!isOn('equalAverage') };
@@ -50,8 +58,15 @@ function ruleOf(rule: XmlElement, ranges: CellRange[], styles: StyleSheet): Styl
   if (scale) return { kind: 'color-scale', ranges, stops: scaleStops(scale, styles) };
   const condition = conditionOf(rule, ranges[0]!);
   if (!condition) return { kind: 'undrawn', ranges };
-  const change = styles.changes[numberAttribute(rule, 'dxfId') ?? -1] ?? readChange(child(rule, 'dxf'), styles.colorOf);
-  return { kind: 'conditional', ranges, condition, change, stopsOthers: !!booleanAttribute(rule, 'stopIfTrue') };
+  const change =
+    styles.changes[numberAttribute(rule, 'dxfId') ?? -1] ?? readChange(child(rule, 'dxf'), styles.colorOf);
+  return {
+    kind: 'conditional',
+    ranges,
+    condition,
+    change,
+    stopsOthers: !!booleanAttribute(rule, 'stopIfTrue'),
+  };
 }
 
 /** The rules of `conditionalFormatting` elements, of Excel 2007 and later, with the one that wins first. */

@@ -19,7 +19,10 @@ import { CHART_SHEET_EDGES, chartContent, pictureContent, placeInGroup } from '.
 import { type Drawing, type DrawingContent, type Edges, POINTS_PER_DIGIT, type Sheet } from '../model';
 
 const EMU_PER_POINT = 12_700;
-const ANCHORS = { names: ['twoCellAnchor', 'oneCellAnchor', 'absoluteAnchor'], understood: CHART_EX_PREFIXES };
+const ANCHORS = {
+  names: ['twoCellAnchor', 'oneCellAnchor', 'absoluteAnchor'],
+  understood: CHART_EX_PREFIXES,
+};
 
 /** The row or column, with its fraction, that lies `emu` past the start of `index`. */
 function advance(index: number, emu: number, pointsAt: (index: number) => number): number {

@@ -41,7 +41,8 @@ export async function readXlsx(file: OfficePackage, work: Work): Promise<Workboo
     date1904: booleanAttribute(child(book, 'workbookPr'), 'date1904') ?? false,
     richValueAt: await readRichValues(file, main, work),
     pictureNamedIn: await readWpsPictures(file, file.related(main, 'cellImage'), work),
-    partOfSheet: (name) => entries.find((entry) => entry.name.toLowerCase() === name.toLowerCase())?.link?.target,
+    partOfSheet: (name) =>
+      entries.find((entry) => entry.name.toLowerCase() === name.toLowerCase())?.link?.target,
   };
 
   const sheets = entries.map(({ name, hidden, link }): StoredSheet => ({

@@ -51,13 +51,17 @@ function readFont(font: XmlElement, colorOf: ColorReader): Font {
 
 /** In the order of their numbers in XLS. */
 const PATTERNS =
-  'none solid mediumGray darkGray lightGray darkHorizontal darkVertical darkDown darkUp darkGrid darkTrellis lightHorizontal lightVertical lightDown lightUp lightGrid lightTrellis gray125 gray0625'.split(' ');
+  'none solid mediumGray darkGray lightGray darkHorizontal darkVertical darkDown darkUp darkGrid darkTrellis lightHorizontal lightVertical lightDown lightUp lightGrid lightTrellis gray125 gray0625'.split(
+    ' ',
+  );
 
 /** A gradient or a pattern is shown as the blend of its colours. */
 function readFill(fill: XmlElement | undefined, colorOf: ColorReader): string | undefined {
   const pattern = child(fill, 'patternFill');
   if (!pattern) {
-    const [first, second] = children(child(fill, 'gradientFill')).map((stop) => colorOf(child(stop, 'color')));
+    const [first, second] = children(child(fill, 'gradientFill')).map((stop) =>
+      colorOf(child(stop, 'color')),
+    );
     return first && second ? blend(first, second, 0.5) : first;
   }
   const number = PATTERNS.indexOf(attribute(pattern, 'patternType') ?? 'none');
@@ -72,7 +76,9 @@ export function readChange(format: XmlElement | undefined, colorOf: ColorReader)
   const { color, bold, italic, underline, strike } = font ? readFont(font, colorOf) : PLAIN_FONT;
   return {
     fill: (isSolid ? colorOf(child(pattern, 'bgColor')) : undefined) ?? readFill(fill, colorOf),
-    font: Object.fromEntries(Object.entries({ color, bold, italic, underline, strike }).filter(([, value]) => value)),
+    font: Object.fromEntries(
+      Object.entries({ color, bold, italic, underline, strike }).filter(([, value]) => value),
+    ),
   };
 }
 
@@ -97,7 +103,12 @@ export interface StyleSheet {
   colorOf: ColorReader;
 }
 
-export async function readStyles(file: OfficePackage, main: string, theme: Theme, work: Work): Promise<StyleSheet> {
+export async function readStyles(
+  file: OfficePackage,
+  main: string,
+  theme: Theme,
+  work: Work,
+): Promise<StyleSheet> {
   const styleSheet = await readXml(file, file.related(main, 'styles'), STYLE_SHEET, work);
   const colorOf = colorReader(styleSheet, theme);
   const listed = (list: string, name: string) => children(child(styleSheet, list), name);

@@ -1,5 +1,12 @@
 import { readXml } from '@/lib/formats/ooxml/stream-xml';
-import { attribute, booleanAttribute, child, descendant, numberAttribute, type XmlElement } from '@/lib/formats/ooxml/xml';
+import {
+  attribute,
+  booleanAttribute,
+  child,
+  descendant,
+  numberAttribute,
+  type XmlElement,
+} from '@/lib/formats/ooxml/xml';
 import { isKind } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 
@@ -26,7 +33,13 @@ function tableRule(root: XmlElement, book: XlsxBook): StyleRule | undefined {
   for (const [option, parts] of Object.entries(PARTS_OF_OPTION))
     if (!booleanAttribute(options, option)) for (const part of parts) delete style[part];
   const headerRows = numberAttribute(table, 'headerRowCount') ?? 1;
-  return { kind: 'table', ranges: [range], style, headerRows, totalRows: numberAttribute(table, 'totalsRowCount') ?? 0 };
+  return {
+    kind: 'table',
+    ranges: [range],
+    style,
+    headerRows,
+    totalRows: numberAttribute(table, 'totalsRowCount') ?? 0,
+  };
 }
 
 /** A worksheet's tables, and where its pivot tables and background picture would paint. */

@@ -90,13 +90,19 @@ async function withDrawings(book: XlsxBook, part: string, work: Work, own?: Shee
   const sheet = own ?? new SheetBuilder(false);
   if (!own) sheet.view.gridLines = false;
   const readChartAt = (chartPart: string) => readSheetChart(book, chartPart, sheetNamed);
-  for (const drawing of await readDrawings(book.file, part, cells, readChartAt, work)) sheet.addDrawing(drawing);
+  for (const drawing of await readDrawings(book.file, part, cells, readChartAt, work))
+    sheet.addDrawing(drawing);
   return sheet.build();
 }
 
 export const readChartSheet = (book: XlsxBook, part: string, work: Work) => withDrawings(book, part, work);
 
-export async function readWorksheet(book: XlsxBook, part: string, work: Work, onPreview?: (top: Sheet) => void): Promise<Sheet> {
+export async function readWorksheet(
+  book: XlsxBook,
+  part: string,
+  work: Work,
+  onPreview?: (top: Sheet) => void,
+): Promise<Sheet> {
   const sheet = await readCells(book, part, work, onPreview);
   for (const note of await readNotes(book.file, part, work)) sheet.addNote(note);
   return withDrawings(book, part, work, sheet);

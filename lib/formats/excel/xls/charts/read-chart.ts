@@ -1,4 +1,12 @@
-import { type Axis, type Chart, newAxis, newChart, newPlot, type Plot, type Series } from '@/lib/formats/charts/model';
+import {
+  type Axis,
+  type Chart,
+  newAxis,
+  newChart,
+  newPlot,
+  type Plot,
+  type Series,
+} from '@/lib/formats/charts/model';
 import { isKind, reportIfBug } from '@/lib/utils/errors';
 
 import type { Cell } from '../../cells';
@@ -13,12 +21,20 @@ const TITLE_OF = { chart: 1, valueAxis: 2, categoryAxis: 3 };
 const LEGEND_SIDES = ['bottom', 'right', 'top', 'right', 'left'] as const;
 const MAJOR_GRID_LINES = 1;
 
-const numbersOf = (cells: Cell[]) => cells.map(({ value }) => (typeof value === 'number' && Number.isFinite(value) ? value : null));
+const numbersOf = (cells: Cell[]) =>
+  cells.map(({ value }) => (typeof value === 'number' && Number.isFinite(value) ? value : null));
 
 function kindOf(plot: ChartNode): Pick<Plot, 'type'> & Partial<Plot> {
   const stacking = (flags: number) => (flags & 2 ? 'percent' : flags & 1 ? 'stacked' : 'none');
-  const [bar, line, area, pie, scatter] = [CHART.bar, CHART.line, CHART.area, CHART.pie, CHART.scatter].map((type) => nodeIn(plot, type));
-  if (bar) return { type: wordAt(bar, 4) & 1 ? 'bar' : 'column', stacking: stacking(wordAt(bar, 4) >> 1), gap: Math.min(wordAt(bar, 2), 500) / 100 };
+  const [bar, line, area, pie, scatter] = [CHART.bar, CHART.line, CHART.area, CHART.pie, CHART.scatter].map(
+    (type) => nodeIn(plot, type),
+  );
+  if (bar)
+    return {
+      type: wordAt(bar, 4) & 1 ? 'bar' : 'column',
+      stacking: stacking(wordAt(bar, 4) >> 1),
+      gap: Math.min(wordAt(bar, 2), 500) / 100,
+    };
   if (line || area) return { type: line ? 'line' : 'area', stacking: stacking(wordAt(line ?? area, 0)) };
   if (pie || nodeIn(plot, CHART.pieOfPie)) return { type: wordAt(pie, 2) > 0 ? 'doughnut' : 'pie' };
   const hasBubbles = wordAt(scatter, 4) & 1;
@@ -26,7 +42,9 @@ function kindOf(plot: ChartNode): Pick<Plot, 'type'> & Partial<Plot> {
 }
 
 function readAxis(node: ChartNode | undefined, title: string, book: XlsBook): Axis {
-  const [range, tick, format] = [CHART.valueRange, CHART.tick, CHART.numberFormat].map((type) => nodeIn(node, type));
+  const [range, tick, format] = [CHART.valueRange, CHART.tick, CHART.numberFormat].map((type) =>
+    nodeIn(node, type),
+  );
   const flags = wordAt(range, 40);
   const isLogarithmic = !!(flags & 0x20);
   const limit = (index: number) => {
@@ -63,7 +81,8 @@ async function chartOf(root: ChartNode, sources: ChartSources, book: XlsBook): P
   const display = new CellDisplay(book);
   const textOf = ({ value, style }: Cell) => display.text(value, style).replace(/\s+/g, ' ');
   const wordsOf = async (node: ChartNode) =>
-    nodeIn(node, CHART.words)?.words || (await sources.cellsOf(node, SOURCE.name)).cells.map(textOf).join(' ').trim();
+    nodeIn(node, CHART.words)?.words ||
+    (await sources.cellsOf(node, SOURCE.name)).cells.map(textOf).join(' ').trim();
   const textFor = (parent: ChartNode | undefined, owner: number) =>
     nodesIn(parent, CHART.text).find((text) => wordAt(nodeIn(text, CHART.textOwner), 0) === owner);
   const titleFor = (parent: ChartNode, owner: number) => {
@@ -74,7 +93,9 @@ async function chartOf(root: ChartNode, sources: ChartSources, book: XlsBook): P
   const chart = newChart({ title: await titleFor(root, TITLE_OF.chart) });
   const allSeries = nodesIn(root, CHART.series);
   for (const [order, axes] of nodesIn(root, CHART.axes).entries()) {
-    const [across, up] = [0, 1].map((type) => nodesIn(axes, CHART.axis).find((axis) => wordAt(axis, 0) === type));
+    const [across, up] = [0, 1].map((type) =>
+      nodesIn(axes, CHART.axis).find((axis) => wordAt(axis, 0) === type),
+    );
     const valueAxis = readAxis(up, await titleFor(axes, TITLE_OF.valueAxis), book);
     if (order === 0) {
       chart.categoryAxis = readAxis(across, await titleFor(axes, TITLE_OF.categoryAxis), book);
@@ -85,7 +106,11 @@ async function chartOf(root: ChartNode, sources: ChartSources, book: XlsBook): P
       if (legend) chart.legend = LEGEND_SIDES[legend.body.getUint8(16)] ?? 'right';
       const kind = kindOf(plot);
       // Trend lines and error bars are series too, of another series.
-      const members = allSeries.filter((node) => !nodeIn(node, CHART.parentSeries) && wordAt(nodeIn(node, CHART.plotOfSeries), 0) === wordAt(plot, 18));
+      const members = allSeries.filter(
+        (node) =>
+          !nodeIn(node, CHART.parentSeries) &&
+          wordAt(nodeIn(node, CHART.plotOfSeries), 0) === wordAt(plot, 18),
+      );
       const isRound = kind.type === 'pie' || kind.type === 'doughnut';
       const variesByPoint = !!(wordAt(plot, 16) & 1) && (isRound || members.length === 1);
       const series: Series[] = [];
@@ -94,7 +119,8 @@ async function chartOf(root: ChartNode, sources: ChartSources, book: XlsBook): P
         const { cells } = await sources.cellsOf(node, SOURCE.values, index);
         const categories = await sources.cellsOf(node, SOURCE.categories, index);
         const sizes = numbersOf((await sources.cellsOf(node, SOURCE.sizes, index)).cells);
-        const hasX = !!nodeIn(plot, CHART.scatter) && categories.cells.some(({ value }) => typeof value === 'number');
+        const hasX =
+          !!nodeIn(plot, CHART.scatter) && categories.cells.some(({ value }) => typeof value === 'number');
         if (chart.categories.length === 0) chart.categories = categoriesOf(categories, cells.length, textOf);
         const data = {
           name: (await wordsOf(node)) || `Series${index + 1}`,
@@ -104,7 +130,9 @@ async function chartOf(root: ChartNode, sources: ChartSources, book: XlsBook): P
           sizes: kind.type === 'other' && sizes.some(Boolean) ? sizes : undefined,
         };
         if (hasX) chart.categoryAxis.numberFormat ??= categories.cells[0]!.style.numberFormat;
-        series.push(styledSeries(node, data, { index, type: kind.type, plot, variesByPoint, palette: book.palette }));
+        series.push(
+          styledSeries(node, data, { index, type: kind.type, plot, variesByPoint, palette: book.palette }),
+        );
       }
       if (series.length > 0) chart.plots.push(newPlot({ ...kind, series, valueAxis }));
     }
@@ -114,7 +142,11 @@ async function chartOf(root: ChartNode, sources: ChartSources, book: XlsBook): P
 }
 
 /** Null for a chart that is damaged or too large, so that its sheet still opens. */
-export async function readXlsChart(records: ChartRecords, book: XlsBook, sheetAt: (index: number) => Promise<Sheet | undefined>): Promise<Chart | null> {
+export async function readXlsChart(
+  records: ChartRecords,
+  book: XlsBook,
+  sheetAt: (index: number) => Promise<Sheet | undefined>,
+): Promise<Chart | null> {
   const root = nodeIn(records.root, CHART.chart);
   try {
     return root ? await chartOf(root, new ChartSources(book, records, sheetAt), book) : null;

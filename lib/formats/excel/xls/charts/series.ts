@@ -23,7 +23,12 @@ export function fillOf(owner: ChartNode | undefined): string | null | undefined 
 
 function labelsOf(format: ChartNode | undefined): Series['labels'] {
   const flags = wordAt(nodeIn(format, CHART.dataLabels), 0);
-  const labels = { value: !!(flags & 0x01), percent: !!(flags & 0x06), category: !!(flags & 0x14), series: !!(flags & 0x40) };
+  const labels = {
+    value: !!(flags & 0x01),
+    percent: !!(flags & 0x06),
+    category: !!(flags & 0x14),
+    series: !!(flags & 0x40),
+  };
   return Object.values(labels).includes(true) ? labels : undefined;
 }
 
@@ -36,7 +41,11 @@ interface SeriesSetting {
 }
 
 /** Gives a series the look that its records describe. What they leave out comes from its plot. */
-export function styledSeries(node: ChartNode, data: Pick<Series, 'values'> & Partial<Series>, { index, type, plot, variesByPoint, palette }: SeriesSetting): Series {
+export function styledSeries(
+  node: ChartNode,
+  data: Pick<Series, 'values'> & Partial<Series>,
+  { index, type, plot, variesByPoint, palette }: SeriesSetting,
+): Series {
   const formats = nodesIn(node, CHART.dataFormat);
   const own = formats.find((format) => wordAt(format, 0) === WHOLE_SERIES);
   const common = nodeIn(plot, CHART.dataFormat);
@@ -52,14 +61,25 @@ export function styledSeries(node: ChartNode, data: Pick<Series, 'values'> & Par
     let color = automatic(palette, FIRST_LINE, order);
     if (isOwnLine && hasLine) color = colorAt(line, 0);
     else if (isOwnMarker && !hasLine) color = colorAt(marker, 0);
-    const stroke = hasLine ? { color, width: (isOwnLine && LINE_POINTS[wordAt(line, 6)]) || 1, dashes: [] } : null;
+    const stroke = hasLine
+      ? { color, width: (isOwnLine && LINE_POINTS[wordAt(line, 6)]) || 1, dashes: [] }
+      : null;
     const hasMarkers = !isOwnMarker || wordAt(marker, 8) !== 0;
-    return newSeries({ ...data, color, stroke, hasMarkers, isSmooth: !!(wordAt(part(CHART.seriesFormat), 0) & 1), labels });
+    return newSeries({
+      ...data,
+      color,
+      stroke,
+      hasMarkers,
+      isSmooth: !!(wordAt(part(CHART.seriesFormat), 0) & 1),
+      labels,
+    });
   }
 
   const fill = fillOf(own);
   const pointColors: Series['pointColors'] =
-    variesByPoint && fill === undefined ? data.values.map((_, point) => automatic(palette, FIRST_FILL, point)) : [];
+    variesByPoint && fill === undefined
+      ? data.values.map((_, point) => automatic(palette, FIRST_FILL, point))
+      : [];
   for (const format of formats) {
     const [point, pointFill] = [wordAt(format, 0), fillOf(format)];
     if (point < data.values.length && pointFill !== undefined) pointColors[point] = pointFill;
@@ -67,5 +87,11 @@ export function styledSeries(node: ChartNode, data: Pick<Series, 'values'> & Par
   const outline = part(CHART.lineFormat);
   const hasOutline = fill !== null && (!outline || wordAt(outline, 4) !== NO_LINE);
   const color = fill === undefined ? automatic(palette, FIRST_FILL, order) : fill;
-  return newSeries({ ...data, color, pointColors, stroke: hasOutline ? { color: '#000000', width: 0.5, dashes: [] } : null, labels });
+  return newSeries({
+    ...data,
+    color,
+    pointColors,
+    stroke: hasOutline ? { color: '#000000', width: 0.5, dashes: [] } : null,
+    labels,
+  });
 }

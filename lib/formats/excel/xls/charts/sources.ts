@@ -24,7 +24,7 @@ export interface Cells {
 function areasOf({ body }: ChartNode, book: XlsBook): { sheet: number | undefined; range: CellRange }[] {
   const word = (at: number) => body.getUint16(at, true);
   const areas = [];
-  for (let at = FORMULA_START; at < FORMULA_START + word(6); ) {
+  for (let at = FORMULA_START; at < FORMULA_START + word(6);) {
     const kind = tokenKind(body.getUint8(at));
     if (JOINERS[kind]) {
       at += JOINERS[kind];
@@ -33,7 +33,11 @@ function areasOf({ body }: ChartNode, book: XlsBook): { sheet: number | undefine
     if (kind !== ONE_CELL && kind !== AREA) return [];
     // Excel 5 stores the sheet's own number, and columns in one byte.
     const isExcel5 = !!book.encoding;
-    const sheet = isExcel5 ? (word(at + 1) & 0x8000 ? word(at + 11) : undefined) : book.linkedSheets[word(at + 1)];
+    const sheet = isExcel5
+      ? word(at + 1) & 0x8000
+        ? word(at + 11)
+        : undefined
+      : book.linkedSheets[word(at + 1)];
     const [rowsAt, columnBytes, last] = [at + (isExcel5 ? 15 : 3), isExcel5 ? 1 : 2, kind === AREA ? 1 : 0];
     const row = (index: number) => word(rowsAt + 2 * index) & (isExcel5 ? 0x3fff : 0xffff);
     const columnsAt = rowsAt + 2 * (last + 1);

@@ -60,8 +60,10 @@ export interface ChartRecords {
 
 export const nodesIn = (node: ChartNode | undefined, type: number) =>
   node?.children.filter((child) => child.type === type) ?? [];
-export const nodeIn = (node: ChartNode | undefined, type: number): ChartNode | undefined => nodesIn(node, type)[0];
-export const wordAt = (node: ChartNode | undefined, offset: number) => node?.body.getUint16(offset, true) ?? 0;
+export const nodeIn = (node: ChartNode | undefined, type: number): ChartNode | undefined =>
+  nodesIn(node, type)[0];
+export const wordAt = (node: ChartNode | undefined, offset: number) =>
+  node?.body.getUint16(offset, true) ?? 0;
 
 function readNode(record: Records): ChartNode {
   const { type } = record;
