@@ -41,11 +41,16 @@ function realStat(target: string): fs.Stats | undefined {
   }
 }
 
+/** Each deletion is followed by a check that the file is gone, which need not search a large folder for it. */
+let justRemoved: string | null = null;
+
 /** Shared storage ignores letter case. */
 function withStoredCase(target: string): string {
   const volume = volumeOf(target);
   if (!volume) return systemFontFile(target) ?? target;
-  if (target === volume || fs.existsSync(target)) return target;
+  const hasNoOtherSpelling = target === volume || target === justRemoved;
+  justRemoved = null;
+  if (hasNoOtherSpelling || fs.existsSync(target)) return target;
   const folder = withStoredCase(path.dirname(target));
   const name = path.basename(target);
   const names = realStat(folder)?.isDirectory() ? fs.readdirSync(folder) : [];
@@ -179,6 +184,7 @@ export const remove = (target: string) =>
     const stored = withStoredCase(target);
     if (fs.lstatSync(stored).isDirectory()) fs.rmdirSync(stored);
     else fs.unlinkSync(stored);
+    justRemoved = target;
   });
 
 /** Documents and Download themselves can be made without the grant, like what is inside them. */
