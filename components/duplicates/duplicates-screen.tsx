@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBulkAction } from '@/components/bulk/use-bulk-action';
 import { Button } from '@/components/ui/button';
@@ -24,9 +24,16 @@ import { DuplicateList } from './duplicate-list';
 import { copyCount } from './wording';
 
 const SUGGESTED: Choices = new Map();
+/** In units of the text size. In a narrower window, only the confirmation gives the space to gain. */
+const LEAST_WIDTH_FOR_SIZE = 300;
 
 const sizeOf = (deletions: readonly Deletion[]) =>
   formatSize(deletions.reduce((sum, { copy }) => sum + copy.sizeBytes, 0));
+
+function deleteLabel(deletions: readonly Deletion[], showsSize: boolean): string {
+  if (deletions.length === 0) return 'Tick copies to delete';
+  return `Delete ${copyCount(deletions.length)}${showsSize ? ` · Free ${sizeOf(deletions)}` : ''}`;
+}
 
 function consequences(deletions: readonly Deletion[], userData: UserDataByPath): string {
   const starred = deletions.filter(({ copy }) => isStarred(copy, userData)).length;
@@ -53,6 +60,7 @@ export function DuplicatesScreen() {
   // Fixed at the press, since groups may still arrive while the question is open.
   const [toConfirm, setToConfirm] = useState<Deletion[]>();
   const bulk = useBulkAction();
+  const { width, fontScale } = useWindowDimensions();
 
   const deletions = groups.flatMap((group) => deletionsIn(group, userData, choices));
   const hasTicks = deletions.length > 0;
@@ -81,11 +89,7 @@ export function DuplicatesScreen() {
         groups.length > 0 && (
           <Button
             disabled={!hasTicks}
-            label={
-              hasTicks
-                ? `Delete ${copyCount(deletions.length)} · Free ${sizeOf(deletions)}`
-                : 'Tick copies to delete'
-            }
+            label={deleteLabel(deletions, width / fontScale >= LEAST_WIDTH_FOR_SIZE)}
             onPress={() => setToConfirm(deletions)}
           />
         )

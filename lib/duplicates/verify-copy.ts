@@ -38,11 +38,12 @@ export async function verifyCopy(files: FileSystem, missing: MissingFiles, delet
   if (copyInfo.modifiedAt === keepInfo.modifiedAt && (await isSameFile(files, deletion)))
     throw new NotACopyError(`It is "${keep.name}" itself, under a second name.`);
 
-  const copyChanged = () => new NotACopyError('It has changed, and may no longer be a copy.');
-  const keepChanged = () => new NotACopyError(`The file to keep, "${keep.name}", has changed.`);
-  if ((await contentHash(files, copy.path, work)) !== hash) throw copyChanged();
-  if ((await contentHash(files, keep.path, work)) !== hash) throw keepChanged();
+  const readAgain = (path: string) => contentHash(files, path, work);
+  const [copyHash, keepHash] = await Promise.all([readAgain(copy.path), readAgain(keep.path)]);
   // Reading a large file takes long enough for another app to save either one.
-  if (!isUnchanged(copyInfo, await files.stat(copy.path))) throw copyChanged();
-  if (!isUnchanged(keepInfo, await files.stat(keep.path))) throw keepChanged();
+  const [copyNow, keepNow] = await Promise.all([files.stat(copy.path), files.stat(keep.path)]);
+  if (copyHash !== hash || !isUnchanged(copyInfo, copyNow))
+    throw new NotACopyError('It has changed, and may no longer be a copy.');
+  if (keepHash !== hash || !isUnchanged(keepInfo, keepNow))
+    throw new NotACopyError(`The file to keep, "${keep.name}", has changed.`);
 }
