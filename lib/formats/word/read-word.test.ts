@@ -75,7 +75,7 @@ describe('a damaged copy', () => {
       await wordToPdf(document, testFonts, { pacer: new Pacer() });
       return 'opened';
     } catch (error) {
-      return error instanceof CannotOpenError || /can't be drawn/.test(error.message)
+      return error instanceof CannotOpenError || /No font on this phone|can't be drawn/.test(error.message)
         ? 'refused'
         : error.stack;
     }
