@@ -111,6 +111,7 @@ test('a store that cannot be read gives defaults and is not overwritten, and a s
   expect(names()).toEqual(['a.pdf']);
   await stopBackgroundWork();
   device.beforeCall = null;
+  await expect(updateSettings({ searchInside: false })).rejects.toThrow("can't be saved");
   await restart();
   expect(useSettings.getState().showHidden).toBe(true);
 });

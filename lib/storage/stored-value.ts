@@ -70,15 +70,21 @@ export function storedValue<T>(
     const { version, data } = parseEnvelope(text);
     return v.parse(schema, migrate(format, version, data));
   };
+  /** The caller then works from defaults, which must not replace what is stored. */
+  let hasFailedRead = false;
   return {
     ...format,
     decode,
     encode: (value) => toPair(format, value),
-    write: (store, value) => writeUnlessNewer(store, [format], [toPair(format, value)]),
+    async write(store, value) {
+      if (hasFailedRead) throw refused("Changes can't be saved right now. Close the app and open it again.");
+      await writeUnlessNewer(store, [format], [toPair(format, value)]);
+    },
     async read(store) {
+      const texts = await store.getMany([key]).catch(() => null);
+      hasFailedRead = texts === null;
       try {
-        const [text] = await store.getMany([key]);
-        return text ? decode(text) : null;
+        return texts?.[0] ? decode(texts[0]) : null;
       } catch {
         return null;
       }
