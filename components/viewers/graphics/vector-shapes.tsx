@@ -6,6 +6,7 @@ import { textWidth } from '@/lib/formats/drawingml/text-width';
 import { pictureUri } from '@/lib/formats/pictures/picture';
 import type { VectorDrawing, VectorItem, VectorText } from '@/lib/formats/vector/model';
 import { rectangle } from '@/lib/formats/vector/path';
+import { clamp } from '@/lib/utils/clamp';
 
 const FAMILIES = { sans: 'sans-serif', serif: 'serif', mono: 'monospace' };
 const THINNEST_LINE_DP = 0.4;
@@ -17,7 +18,7 @@ function Line({ text, x, y, anchor, rotation, width, size, family, bold, italic,
   const natural = textWidth(text, size, { family, bold });
   const isShaped = NEEDS_SHAPING.test(text);
   // react-native-svg does not pass `textLength` on to Android.
-  const squeeze = width && !isShaped ? Math.max(0.5, Math.min(1, width / (natural * 0.95))) : 1;
+  const squeeze = width && !isShaped ? clamp(width / (natural * 0.95), 0.02, 1).toFixed(3) : 1;
   const type = {
     transform: `translate(${x} ${y}) rotate(${rotation}) scale(${squeeze} 1)`,
     fill: color,

@@ -143,6 +143,13 @@ describe('drawing', () => {
     expect(filledWith(drawing, '#aa0000')).toHaveLength(2);
   });
 
+  test('finds room for the label of each of several thin slices', () => {
+    const names = ['Rent', 'Stamps', 'Coffee', 'Parking', 'Flowers', 'Batteries'];
+    const content = `<c:dLbls><c:showCatName/></c:dLbls>${cells('cat', names)}${cells('val', [95, 1, 1, 1, 1, 1])}`;
+    const drawing = drawChart({ ...read(chartXml(plot('pie', series(0, 'A', content)))), legend: null }, 480, 320);
+    expect(wordsOf(drawing)).toEqual(['Sales', ...names]);
+  });
+
   test('shows other kinds as a table, and counts the rows that have no room', () => {
     expect(wordsOf(draw(chartXml(plot('radar', north([7, 8, 9])))))).toEqual([
       'Sales',
@@ -156,6 +163,13 @@ describe('drawing', () => {
     ]);
     const words = wordsOf(draw(readingsChart('radar', 500)));
     expect(words.at(-1)).toBe(`${500 - words.filter((word) => word.startsWith('Day')).length} more rows`);
+  });
+
+  test('keeps white text readable when its picture background is not drawn', () => {
+    const white = '<c:txPr><a:p><a:pPr><a:defRPr><a:solidFill><a:srgbClr val="FFFFFF"/></a:solidFill></a:defRPr></a:pPr></a:p></c:txPr>';
+    const xml = chartXml(plot('bar', north([1, 2, 3]))).replace('</c:chart>', `$&<c:spPr><a:blipFill/></c:spPr>${white}`);
+    expect(read(xml).textColor).toBe('#ffffff');
+    expect(labelAt(draw(xml), 'Q1').color).toBe('#000000');
   });
 
   test('shows a waterfall as a table', () => {

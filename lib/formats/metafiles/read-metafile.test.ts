@@ -172,6 +172,12 @@ describe('WMF', () => {
     expect(drawing.items).toMatchObject([{ text: 'Акт', x: 9, bold: true, size: 12 }]);
   });
 
+  test('reads text of the default character set in the code page of its system font', () => {
+    const font = wmfRecord(0x2fb, i16(-12, 0, 0, 0, 400), i32(1 << 24, 0), Buffer.from('Microsoft YaHei UI'));
+    const text = wmfRecord(0x521, i16(4), Uint8Array.of(0xce, 0xc4, 0xb5, 0xb5), i16(5, 9));
+    expect(readMetafile(buildWmf([font, wmfSelect(0), text])).items[0].text).toBe('文档');
+  });
+
   test('paints a monochrome pattern in the colours of the text and background', () => {
     const { info, bits } = dib(8, 1, Array(8).fill([0xaa]), [0, 0xffffff]);
     const records = [

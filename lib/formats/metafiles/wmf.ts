@@ -22,6 +22,8 @@ const RECORD_HEADER_BYTES = 6;
 const [SET_WINDOW_ORIGIN, SET_WINDOW_EXTENT] = [0x20b, 0x20c];
 /** The longer side of a picture that does not give its size. */
 const USUAL_POINTS = 400;
+/** Escapes, which may hold PostScript, and the bitmap records, some of whose kinds are not decoded. */
+const PARTLY_READ = [0x626, 0x922, 0xb23, 0x940, 0xb41, 0xf43, 0xd33];
 const BITMAP_PATTERN = 3;
 const MOST_OBJECTS = 4096;
 
@@ -203,9 +205,11 @@ export function readWmf(file: Uint8Array): VectorDrawing | null {
   const { output } = player.device;
   // The program that shows a WMF sets the viewport, so the file's own viewport and mapping mode are ignored.
   player.device.remap({ mode: MAP_MODE.anisotropic, window, viewport: output.page });
+  let mayHideContent = false;
   eachRecord(fields, header + HEADER_BYTES, file.length, (type) => {
     output.spend('records', 1);
+    mayHideContent ||= PARTLY_READ.includes(type);
     HANDLERS[type]?.(player);
   });
-  return output.drawing.items.length > 0 ? output.drawing : null;
+  return mayHideContent && output.drawing.items.length === 0 ? null : output.drawing;
 }

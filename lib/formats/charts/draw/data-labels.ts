@@ -1,7 +1,8 @@
+import { intersection } from '@/lib/formats/vector/matrix';
 import type { Box, Color } from '@/lib/formats/vector/model';
 import type { Point } from '@/lib/formats/vector/path';
 import { clamp } from '@/lib/utils/clamp';
-import { channelsOf } from '@/lib/utils/color';
+
 
 import { categoryAt, type Chart, type Series } from '../model';
 import { numberText } from '../number-text';
@@ -32,13 +33,15 @@ export function labelLines(chart: Chart, series: Series, index: number, share?: 
   ].filter((line): line is string => !!line);
 }
 
-export function inkOver(fill: Color): Color {
-  const [red, green, blue] = channelsOf(fill);
-  return 0.3 * red + 0.59 * green + 0.11 * blue < 135 ? '#ffffff' : '#000000';
-}
 
-const overlap = (a: Box, b: Box) =>
-  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+/** Text does not fill its estimated box, so boxes may share a little. */
+const SLACK = 2;
+
+function overlap(a: Box, b: Box): boolean {
+  const shared = intersection(a, b);
+  return shared.width > SLACK && shared.height > SLACK;
+}
 
 /** Holds labels back until the series are drawn, and keeps them from covering each other. */
 export class DataLabels {
@@ -59,19 +62,20 @@ export class DataLabels {
   }
 
   /** Puts the label beside `point`, in the first direction with room. (0, 0) is on the point.  */
-  add(lines: string[], [x, y]: Point, directions: Point[], color?: Color): void {
-    if (lines.length === 0 || this.placed.length >= MOST_LABELS) return;
+  add(lines: string[], [x, y]: Point, directions: Point[], color?: Color): Box | undefined {
+    if (lines.length === 0 || this.placed.length >= MOST_LABELS) return undefined;
     const { width, height } = this.measure(lines);
     const { x: left, y: top, width: across, height: down } = this.bounds;
     const box = directions
       .map(([dx, dy]) => ({
-        x: clamp(x + dx * (width / 2 + 3), left + width / 2, left + across - width / 2) - width * 0.45,
-        y: clamp(y + dy * (height / 2 + 2), top + height / 2, top + down - height / 2) - height * 0.4,
-        width: width * 0.9,
-        height: height * 0.8,
+        x: clamp(x + dx * (width / 2 + 3), left + width / 2, left + across - width / 2) - width / 2,
+        y: clamp(y + dy * (height / 2 + 2), top + height / 2, top + down - height / 2) - height / 2,
+        width,
+        height,
       }))
       .find((candidate) => !this.placed.some((other) => overlap(candidate, other)));
     if (box) this.placed.push({ ...box, lines, color });
+    return box;
   }
 
   draw(): void {

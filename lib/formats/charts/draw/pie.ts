@@ -1,9 +1,11 @@
 import type { Box } from '@/lib/formats/vector/model';
-import { arc, arcPoints, type Point, squareAround } from '@/lib/formats/vector/path';
+import { arc, arcPoints, type Point, polyline, squareAround } from '@/lib/formats/vector/path';
+import { clamp } from '@/lib/utils/clamp';
 
 import { type Chart, type Plot, pointColor, type Series } from '../model';
 import { type Canvas, centreOf } from './canvas';
-import { DataLabels, hasLabels, inkOver, labelLines } from './data-labels';
+import { DataLabels, hasLabels,  labelLines } from './data-labels';
+import { inkOver } from './ink';
 
 const TURN = 2 * Math.PI;
 const HOLE = 0.5;
@@ -25,6 +27,20 @@ function directionOf(start: number, share: number): Point {
   return [Math.cos(angle), Math.sin(angle)];
 }
 
+/** The direction, lengthened so that a label's box touches the rim with a side or corner. */
+const clearOf = (dx: number, dy: number): Point => [clamp(dx * 2, -1, 1), clamp(dy * 2, -1, 1)];
+
+const SHIFTS = Array.from({ length: 33 }, (_, index) => Math.ceil(index / 2) * (index % 2 ? -0.5 : 0.5));
+
+/** A label that must move to find room gets a line to its slice. */
+function addOutside(canvas: Canvas, labels: DataLabels, lines: string[], rim: Point, [dx, dy]: Point): void {
+  const moved = SHIFTS.flatMap((shift) => [1, 2, 3].map((out): Point => [Math.sign(dx) * out, dy + shift]));
+  const box = labels.add(lines, rim, [clearOf(dx, dy), ...moved]);
+  if (!box) return;
+  const nearest: Point = [clamp(rim[0], box.x, box.x + box.width), clamp(rim[1], box.y, box.y + box.height)];
+  if (Math.hypot(nearest[0] - rim[0], nearest[1] - rim[1]) > 5) canvas.rule(polyline([rim, nearest]), '99');
+}
+
 /** A pie shows its first series. A doughnut has a ring for each, the first innermost. */
 export function drawPie(canvas: Canvas, chart: Chart, plot: Plot, box: Box): void {
   const labels = new DataLabels(canvas, box);
@@ -40,9 +56,10 @@ export function drawPie(canvas: Canvas, chart: Chart, plot: Plot, box: Box): voi
   const fullRadius = Math.min(box.width, box.height) * 0.48;
   const radius = rings[rings.length - 1]!.slices.reduce((least, { start, share, width, height }) => {
     const [dx, dy] = directionOf(start, share).map(Math.abs) as [number, number];
+    const [outX, outY] = clearOf(dx, dy);
     const room = Math.min(
-      (box.width / 2 - (width * (1 + dx)) / 2 - 4) / dx,
-      (box.height / 2 - (height * (1 + dy)) / 2 - 4) / dy,
+      (box.width / 2 - (width * (1 + outX)) / 2 - 4) / dx,
+      (box.height / 2 - (height * (1 + outY)) / 2 - 4) / dy,
     );
     return width > 0 && room < least ? Math.max(room, fullRadius / 2) : least;
   }, fullRadius);
@@ -68,8 +85,7 @@ export function drawPie(canvas: Canvas, chart: Chart, plot: Plot, box: Box): voi
       if (fits || ring < rings.length - 1) {
         labels.add(lines, at(middle), [[0, 0]], color ? inkOver(color) : undefined);
       } else {
-        const nearby = [0, -1, 1, -2, 2, -3, 3].map((shift): Point => [Math.sign(dx), dy + shift]);
-        labels.add(lines, at(radius + 2), [[dx, dy], ...nearby]);
+        addOutside(canvas, labels, lines, at(radius), [dx, dy]);
       }
     }
   });

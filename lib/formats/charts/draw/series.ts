@@ -13,7 +13,8 @@ import { clamp } from '@/lib/utils/clamp';
 
 import { type Chart, type Plot, pointColor, type Series } from '../model';
 import type { Canvas } from './canvas';
-import { type DataLabels, hasLabels, inkOver, labelLines } from './data-labels';
+import { type DataLabels, hasLabels, labelLines } from './data-labels';
+import { inkOver } from './ink';
 import type { Scale } from './scale';
 import type { Stack } from './stacks';
 
