@@ -146,7 +146,11 @@ describe('drawing', () => {
   test('finds room for the label of each of several thin slices', () => {
     const names = ['Rent', 'Stamps', 'Coffee', 'Parking', 'Flowers', 'Batteries'];
     const content = `<c:dLbls><c:showCatName/></c:dLbls>${cells('cat', names)}${cells('val', [95, 1, 1, 1, 1, 1])}`;
-    const drawing = drawChart({ ...read(chartXml(plot('pie', series(0, 'A', content)))), legend: null }, 480, 320);
+    const drawing = drawChart(
+      { ...read(chartXml(plot('pie', series(0, 'A', content)))), legend: null },
+      480,
+      320,
+    );
     expect(wordsOf(drawing)).toEqual(['Sales', ...names]);
   });
 
@@ -166,8 +170,12 @@ describe('drawing', () => {
   });
 
   test('keeps white text readable when its picture background is not drawn', () => {
-    const white = '<c:txPr><a:p><a:pPr><a:defRPr><a:solidFill><a:srgbClr val="FFFFFF"/></a:solidFill></a:defRPr></a:pPr></a:p></c:txPr>';
-    const xml = chartXml(plot('bar', north([1, 2, 3]))).replace('</c:chart>', `$&<c:spPr><a:blipFill/></c:spPr>${white}`);
+    const white =
+      '<c:txPr><a:p><a:pPr><a:defRPr><a:solidFill><a:srgbClr val="FFFFFF"/></a:solidFill></a:defRPr></a:pPr></a:p></c:txPr>';
+    const xml = chartXml(plot('bar', north([1, 2, 3]))).replace(
+      '</c:chart>',
+      `$&<c:spPr><a:blipFill/></c:spPr>${white}`,
+    );
     expect(read(xml).textColor).toBe('#ffffff');
     expect(labelAt(draw(xml), 'Q1').color).toBe('#000000');
   });

@@ -18,7 +18,10 @@ const MOST_SLICES = 2000;
 /** Lays a chart out at this size, in points. A kind that is not drawn becomes a table of its data. */
 export function drawChart(whole: Chart, width: number, height: number): VectorDrawing {
   const chart = { ...whole, plots: whole.plots.filter((plot) => plot.series.length > 0) };
-  const canvas = new Canvas(Math.max(1, Math.min(chart.textSize, width / 32, height / 20)), readableInk(chart.textColor, chart.background));
+  const canvas = new Canvas(
+    Math.max(1, Math.min(chart.textSize, width / 32, height / 20)),
+    readableInk(chart.textColor, chart.background),
+  );
   const area = { x: 0, y: 0, width, height };
   canvas.path(rectangle(area), chart.background);
   if (chart.background) canvas.rule(rectangle(area), '33');

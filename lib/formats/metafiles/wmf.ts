@@ -22,8 +22,8 @@ const RECORD_HEADER_BYTES = 6;
 const [SET_WINDOW_ORIGIN, SET_WINDOW_EXTENT] = [0x20b, 0x20c];
 /** The longer side of a picture that does not give its size. */
 const USUAL_POINTS = 400;
-/** Escapes, which may hold PostScript, and the bitmap records, some of whose kinds are not decoded. */
-const PARTLY_READ = [0x626, 0x922, 0xb23, 0x940, 0xb41, 0xf43, 0xd33];
+/** The bitmap records, some of whose kinds are not decoded. */
+const PARTLY_READ = [0x922, 0xb23, 0x940, 0xb41, 0xf43, 0xd33];
 const BITMAP_PATTERN = 3;
 const MOST_OBJECTS = 4096;
 

@@ -1,8 +1,6 @@
-import { intersection } from '@/lib/formats/vector/matrix';
 import type { Box, Color } from '@/lib/formats/vector/model';
 import type { Point } from '@/lib/formats/vector/path';
 import { clamp } from '@/lib/utils/clamp';
-
 
 import { categoryAt, type Chart, type Series } from '../model';
 import { numberText } from '../number-text';
@@ -33,15 +31,14 @@ export function labelLines(chart: Chart, series: Series, index: number, share?: 
   ].filter((line): line is string => !!line);
 }
 
-
-
 /** Text does not fill its estimated box, so boxes may share a little. */
 const SLACK = 2;
 
-function overlap(a: Box, b: Box): boolean {
-  const shared = intersection(a, b);
-  return shared.width > SLACK && shared.height > SLACK;
-}
+const overlap = (a: Box, b: Box) =>
+  a.y + SLACK < b.y + b.height &&
+  b.y + SLACK < a.y + a.height &&
+  a.x + SLACK < b.x + b.width &&
+  b.x + SLACK < a.x + a.width;
 
 /** Holds labels back until the series are drawn, and keeps them from covering each other. */
 export class DataLabels {

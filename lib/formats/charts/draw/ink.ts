@@ -12,4 +12,6 @@ export const inkOver = (fill: Color): Color => (brightness(fill) < 135 ? '#fffff
 
 /** Text may rely on a picture or gradient that is drawn as one colour. A translucent ground is not judged. */
 export const readableInk = (ink: Color, ground: Color | null): Color =>
-  ground?.length === 7 && Math.abs(brightness(ink) - brightness(ground)) < LEAST_DIFFERENCE ? inkOver(ground) : ink;
+  ground?.length === 7 && Math.abs(brightness(ink) - brightness(ground)) < LEAST_DIFFERENCE
+    ? inkOver(ground)
+    : ink;

@@ -4,7 +4,7 @@ import { clamp } from '@/lib/utils/clamp';
 
 import { type Chart, type Plot, pointColor, type Series } from '../model';
 import { type Canvas, centreOf } from './canvas';
-import { DataLabels, hasLabels,  labelLines } from './data-labels';
+import { DataLabels, hasLabels, labelLines } from './data-labels';
 import { inkOver } from './ink';
 
 const TURN = 2 * Math.PI;
