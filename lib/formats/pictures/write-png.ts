@@ -21,7 +21,7 @@ export interface Raster {
   transparency?: Uint8Array;
 }
 
-function chunk(name: string, body: Uint8Array | undefined): Uint8Array {
+export function pngChunk(name: string, body: Uint8Array | undefined): Uint8Array {
   if (!body) return new Uint8Array();
   const bytes = new Uint8Array(body.length + 12);
   dataViewOf(bytes).setUint32(0, body.length);
@@ -41,11 +41,11 @@ export function writePng(raster: Raster, level: 0 | 1): Picture {
   header.set([raster.depth, raster.colorType], 8);
   const bytes = concatBytes([
     Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a),
-    chunk('IHDR', header),
-    chunk('PLTE', raster.palette),
-    chunk('tRNS', raster.transparency),
-    chunk('IDAT', zlibSync(raster.rows, { level })),
-    chunk('IEND', new Uint8Array()),
+    pngChunk('IHDR', header),
+    pngChunk('PLTE', raster.palette),
+    pngChunk('tRNS', raster.transparency),
+    pngChunk('IDAT', zlibSync(raster.rows, { level })),
+    pngChunk('IEND', new Uint8Array()),
   ]);
   return { mimeType: 'image/png', bytes };
 }

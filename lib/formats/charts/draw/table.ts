@@ -6,6 +6,7 @@ import type { Chart } from '../model';
 import type { Canvas } from './canvas';
 
 const SMALLEST_TEXT = 4;
+const LARGEST_SCALE = 1.3;
 const ROW_EMS = 1.4;
 const PADDING_EMS = 1;
 const WIDEST_COLUMN_EMS = 16;
@@ -30,7 +31,11 @@ export function drawTable(canvas: Canvas, chart: Chart, box: Box): void {
   ].filter(Boolean);
   const totalEms = ems.reduce((sum, width) => sum + width, 0);
   const lineCount = rows.length + Math.min(1, omitted.length);
-  const size = Math.min(canvas.size, box.width / totalEms, box.height / (lineCount * ROW_EMS));
+  const size = Math.min(
+    canvas.size * LARGEST_SCALE,
+    box.width / totalEms,
+    box.height / (lineCount * ROW_EMS),
+  );
   const left = box.x + (box.width - totalEms * size) / 2;
   const top = box.y + (box.height - lineCount * ROW_EMS * size) / 2;
   const yOf = (line: number) => top + line * ROW_EMS * size;
