@@ -5,9 +5,9 @@ import type { Mark } from '@/lib/find/highlights';
 import type { Paragraph } from '@/lib/formats/slides/model';
 
 import { Highlighted } from '../find/highlighted';
+import { linesOf, type Stretch, tabColumns } from './paragraph-lines';
 import { drawnRun, drawnSize } from './run-style';
 import { ParagraphMarks } from './slide-find';
-import { tabColumns } from './tab-columns';
 
 interface ParagraphsProps {
   paragraphs: Paragraph[];
@@ -21,29 +21,35 @@ interface ParagraphsProps {
 const firstLineIndent = ({ indent, firstIndent, runs }: Paragraph) =>
   '\u2002'.repeat(Math.min(40, Math.round((2 * Math.max(0, firstIndent - indent)) / runs[0]!.size)));
 
-/** The paragraph's text from `start` to `end`. */
-function styledRuns({ runs }: Paragraph, marks: readonly Mark[], shrink: number, start = 0, end = Infinity) {
+interface StretchProps {
+  stretch: Stretch;
+  marks: readonly Mark[];
+  shrink: number;
+  style: TextStyle;
+  /** Goes before the text. */
+  children?: ReactNode;
+}
+
+function StretchView({ stretch: { start, runs }, marks, shrink, style, children }: StretchProps) {
   const pieces: ReactNode[] = [];
-  let offset = 0;
+  let from = start;
   for (const run of runs) {
-    const part = run.text.slice(Math.max(0, start - offset), Math.max(0, end - offset));
-    const from = Math.max(start, offset);
-    offset += run.text.length;
-    if (part === '') continue;
-    const { text, style } = drawnRun({ ...run, text: part }, shrink);
+    const { text, style: type } = drawnRun(run, shrink);
     pieces.push(
-      <Text key={from} style={style}>
+      <Text key={from} style={type}>
         <Highlighted text={text} marks={marks} from={from} />
       </Text>,
     );
+    from += run.text.length;
   }
-  return pieces;
-}
-
-function Lines({ style, children }: { style: TextStyle; children: ReactNode }) {
   return (
-    <Text allowFontScaling={false} textBreakStrategy="simple" style={[styles.text, style]}>
+    <Text
+      allowFontScaling={false}
+      textBreakStrategy="simple"
+      style={[styles.text, { fontSize: drawnSize(runs[0]!, shrink), minHeight: style.lineHeight }, style]}
+    >
       {children}
+      {pieces}
     </Text>
   );
 }
@@ -57,51 +63,64 @@ interface ParagraphProps {
 
 function ParagraphView({ paragraph, room, shrink, isFirst }: ParagraphProps) {
   const { marker, align, indent, firstIndent, isRightToLeft } = paragraph;
-  const marks = use(ParagraphMarks)(paragraph);
+  const shared = { marks: use(ParagraphMarks)(paragraph), shrink };
   const bullet = marker && drawnRun(marker, shrink);
-  const lineHeight = paragraph.lineHeight * shrink;
-  const type = { fontSize: drawnSize(paragraph.runs[0]!, shrink), lineHeight, minHeight: lineHeight };
+  const lines = linesOf(paragraph);
   const side = isRightToLeft ? 'right' : 'left';
   // A marker hangs in the margin only beside text that starts at that margin.
   const isHanging = bullet && (align === 'justify' || align === side);
-  const columns = tabColumns(paragraph, bullet ? Math.max(indent, firstIndent) : firstIndent, room, shrink);
+  const margin = Math.min(indent, firstIndent);
+  const hang = Math.abs(indent - firstIndent);
+
+  const drawnLines = lines.map((line, index) => {
+    const lineHeight = line.height * shrink;
+    const columns = tabColumns(line, paragraph, [margin + (isHanging ? hang : 0), room], shrink);
+    if (columns) {
+      return (
+        <View key={index} style={styles.row}>
+          {columns.map(({ width, ...column }) => (
+            <StretchView
+              {...shared}
+              key={column.start}
+              stretch={column}
+              style={width === undefined ? { lineHeight, flex: 1 } : { lineHeight, minWidth: width }}
+            />
+          ))}
+        </View>
+      );
+    }
+    const opening = bullet
+      ? !isHanging && <Text style={bullet.style}>{`${bullet.text} `}</Text>
+      : firstLineIndent(paragraph);
+    return (
+      <StretchView {...shared} key={index} stretch={line} style={{ lineHeight, textAlign: align }}>
+        {index === 0 && opening}
+      </StretchView>
+    );
+  });
+
   return (
     <View
       style={{
         flexDirection: isRightToLeft ? 'row-reverse' : 'row',
-        [isRightToLeft ? 'paddingRight' : 'paddingLeft']:
-          columns && !bullet ? firstIndent : Math.min(indent, firstIndent),
+        [isRightToLeft ? 'paddingRight' : 'paddingLeft']: margin,
         marginTop: isFirst ? 0 : paragraph.spaceBefore * shrink,
         marginBottom: paragraph.spaceAfter * shrink,
       }}
     >
       {isHanging && (
-        <Lines
-          style={{ ...bullet.style, lineHeight, minWidth: Math.abs(indent - firstIndent), textAlign: side }}
+        <Text
+          allowFontScaling={false}
+          style={[
+            bullet.style,
+            styles.text,
+            { lineHeight: lines[0]!.height * shrink, minWidth: hang, textAlign: side },
+          ]}
         >
           {`${bullet.text}\u2009`}
-        </Lines>
+        </Text>
       )}
-      {columns ? (
-        <View style={styles.filling}>
-          {columns.map((line, row) => (
-            <View key={row} style={styles.row}>
-              {line.map(({ start, end, width }) => (
-                <Lines key={start} style={{ ...type, ...(width ? { minWidth: width } : styles.filling) }}>
-                  {styledRuns(paragraph, marks, shrink, start, end)}
-                </Lines>
-              ))}
-            </View>
-          ))}
-        </View>
-      ) : (
-        <Lines style={{ ...type, ...styles.filling, textAlign: align }}>
-          {bullet
-            ? !isHanging && <Text style={bullet.style}>{`${bullet.text} `}</Text>
-            : firstLineIndent(paragraph)}
-          {styledRuns(paragraph, marks, shrink)}
-        </Lines>
-      )}
+      <View style={styles.filling}>{drawnLines}</View>
     </View>
   );
 }

@@ -24,7 +24,7 @@ function LayerView({ layer, deck, scale }: { layer: Layer; deck: Deck; scale: nu
   if (Array.isArray(layer)) return <Drawing shapes={layer} deck={deck} scale={scale} />;
   switch (layer.kind) {
     case 'text':
-      return <TextBox item={layer} scale={scale} />;
+      return <TextBox item={layer} slideHeight={deck.height} scale={scale} />;
     case 'picture':
       return <SlidePicture item={layer} scale={scale} />;
     case 'table':

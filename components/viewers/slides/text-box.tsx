@@ -13,13 +13,29 @@ const LEAST_SHRINK = 0.5;
 const SHRINK_STEP = 0.93;
 const TOLERATED_OVERFLOW = 1.05;
 
-export function TextBox({ item: { frame, body }, scale }: { item: TextItem; scale: number }) {
+/** Text is made smaller where its author asked for that, and where the phone's type would run off the slide. */
+function tallestText({ frame, body }: TextItem, slideHeight: number): number | undefined {
+  const { insets, anchor, shrinksToFit } = body;
+  if (shrinksToFit) return (frame.height - insets.top - insets.bottom) * TOLERATED_OVERFLOW;
+  const runsDownward = anchor === 'top' && frame.rotation === 0 && body.paragraphs.length > 1;
+  return runsDownward && frame.y < slideHeight / 2 ? slideHeight - frame.y - insets.top : undefined;
+}
+
+export function TextBox({
+  item,
+  slideHeight,
+  scale,
+}: {
+  item: TextItem;
+  slideHeight: number;
+  scale: number;
+}) {
+  const { frame, body } = item;
   const { paragraphs, insets, anchor, columnCount } = body;
   const [shrink, setShrink] = useState(1);
-  const room = frame.height - insets.top - insets.bottom;
+  const tallest = tallestText(item, slideHeight);
   const shrinkIfTall = ({ nativeEvent }: LayoutChangeEvent) => {
-    if (nativeEvent.layout.height > room * TOLERATED_OVERFLOW && shrink > LEAST_SHRINK)
-      setShrink(shrink * SHRINK_STEP);
+    if (nativeEvent.layout.height > tallest! && shrink > LEAST_SHRINK) setShrink(shrink * SHRINK_STEP);
   };
 
   const align = paragraphs[0]?.align;
@@ -46,7 +62,7 @@ export function TextBox({ item: { frame, body }, scale }: { item: TextItem; scal
           justifyContent: ANCHORS[anchor],
         }}
       >
-        <View style={styles.columns} onLayout={body.shrinksToFit ? shrinkIfTall : undefined}>
+        <View style={styles.columns} onLayout={tallest === undefined ? undefined : shrinkIfTall}>
           {Array.from({ length: columnCount }, (_, column) => (
             <View key={column} style={styles.column}>
               <Paragraphs

@@ -1,3 +1,4 @@
+import { isSideways } from '@/lib/formats/pictures/orientation';
 import { clamp } from '@/lib/utils/clamp';
 
 import { radians } from './geometry/pen';
@@ -19,8 +20,6 @@ export const plainFrame = (width: number, height: number): Frame => ({
 /** Within PowerPoint's own range of 1 to 56 inches a side. */
 export const slideFrame = (width: number | undefined, height: number | undefined) =>
   plainFrame(clamp(width || 720, 72, 4032), clamp(height || 540, 72, 4032));
-
-export const isSideways = (rotation: number) => Math.round(rotation / 90) % 2 !== 0;
 
 /** The same middle, with width and height exchanged. */
 export const withSidesSwapped = (frame: Frame): Frame => ({

@@ -75,6 +75,12 @@ export interface Run {
   shift: Script | null;
 }
 
+export interface TabStop {
+  position: number;
+  /** How much of the text after the tab lies before the stop: 0, a half for centred text, or 1. */
+  lead: number;
+}
+
 export interface Paragraph {
   /** Never empty: a blank line has one run without text, which gives its height. */
   runs: Run[];
@@ -88,7 +94,7 @@ export interface Paragraph {
   spaceBefore: number;
   spaceAfter: number;
   /** From the start of the box's text area. Past the last of them, there is one every `tabInterval`. */
-  tabStops: number[];
+  tabStops: TabStop[];
   tabInterval: number;
 }
 

@@ -1,4 +1,6 @@
-import { isSideways, withSidesSwapped } from './frames';
+import { isSideways } from '@/lib/formats/pictures/orientation';
+
+import { withSidesSwapped } from './frames';
 import type { Item, Slide } from './model';
 
 type Axis = 'x' | 'y';

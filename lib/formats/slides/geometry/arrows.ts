@@ -182,6 +182,15 @@ export const ARROWS: Record<string, Preset> = {
       .quadratic([x, y], [(x + w) / 2, y])
       .quadratic([w, y], [w, h]);
   }),
+  curvedConnector5: connector((w, h, adjust) => {
+    const [x, y, lastX] = [w * adjust(1, 0.5), h * adjust(2, 0.5), w * adjust(3, 0.5)];
+    return new Pen()
+      .move(0, 0)
+      .quadratic([x, 0], [x, y / 2])
+      .quadratic([x, y], [(x + lastX) / 2, y])
+      .quadratic([lastX, y], [lastX, (y + h) / 2])
+      .quadratic([lastX, h], [w, h]);
+  }),
 };
 
 /** The head at `tip` of a line that comes from `from`. */

@@ -150,6 +150,28 @@ export const POLYGONS: Record<string, Preset> = {
       textInsets: { top: d, right: d },
     };
   },
+  bevel: (w, h, adjust) => {
+    const d = Math.min(w, h) * Math.min(0.5, adjust(1, 0.125));
+    const edges = polygon([d, d], [w - d, d], [w - d, h - d], [d, h - d]).unfilled();
+    edges
+      .move(0, 0)
+      .line(d, d)
+      .move(w, 0)
+      .line(w - d, d);
+    edges
+      .move(w, h)
+      .line(w - d, h - d)
+      .move(0, h)
+      .line(d, h - d);
+    return {
+      paths: [...rectangle(w, h, adjust).paths, edges],
+      textInsets: { left: d, top: d, right: d, bottom: d },
+    };
+  },
+  nonIsoscelesTrapezoid: (w, h, adjust) => {
+    const [left, right] = [Math.min(w, h) * adjust(1, 0.25), Math.min(w, h) * adjust(2, 0.25)];
+    return { paths: [polygon([left, 0], [w - right, 0], [w, h], [0, h])] };
+  },
   pentagon: regular(5),
   heptagon: regular(7),
   decagon: regular(10),
@@ -164,7 +186,6 @@ export const POLYGONS: Record<string, Preset> = {
   star16: star(16),
   star24: star(24),
   star32: star(32),
-  sun: star(8, 0.25),
   gear6: star(6, 0.38),
   gear9: star(9, 0.4),
   irregularSeal1: star(12, 0.3),

@@ -1,4 +1,4 @@
-import { DEGREES_PER_FRACTION, ellipse, onEllipse, Pen, type Point, polygon, type Preset } from './pen';
+import { DEGREES_PER_FRACTION, ellipse, onEllipse, Pen, type Point, type Preset } from './pen';
 
 type Adjust = Parameters<Preset>[2];
 type Corners = [topLeft: number, topRight: number, bottomRight: number, bottomLeft: number];
@@ -33,10 +33,13 @@ const diagonal = (first: number, second: number): Corners => [first, second, fir
 
 const roundRect = cornered('round', (adjust) => all(adjust(1, SIXTH)));
 
-const oval: Preset = (w, h) => ({
+export const oval: Preset = (w, h) => ({
   paths: [ellipse(0, 0, w, h)],
   textInsets: { left: w * 0.146, top: h * 0.146, right: w * 0.146, bottom: h * 0.146 },
 });
+
+const angleAt = (adjust: Adjust, nth: number, initial: number) =>
+  adjust(nth, initial / DEGREES_PER_FRACTION) * DEGREES_PER_FRACTION;
 
 /** Part of the ellipse, between the angles of the first two handles. */
 const sector =
@@ -46,10 +49,8 @@ const sector =
     finish: (pen: Pen, w: number, h: number, adjust: Adjust, from: number, sweep: number) => Pen,
   ): Preset =>
   (w, h, adjust) => {
-    const angle = (nth: number, initial: number) =>
-      adjust(nth, initial / DEGREES_PER_FRACTION) * DEGREES_PER_FRACTION;
-    const from = angle(1, start);
-    const sweep = (angle(2, end) - from + 360) % 360 || 360;
+    const from = angleAt(adjust, 1, start);
+    const sweep = (angleAt(adjust, 2, end) - from + 360) % 360 || 360;
     const pen = new Pen()
       .move(...onEllipse([w / 2, h / 2], w / 2, h / 2, from))
       .arc(w / 2, h / 2, from, sweep);
@@ -95,19 +96,28 @@ function bracket(ends: number, spine: number, height: number, bend: number, poin
 
 const bendOf = (w: number, h: number, adjust: Adjust) => Math.min(h / 4, Math.min(w, h) * adjust(1, 0.083));
 
-/** Adds the tail of a speech bubble. It is drawn first, so that the bubble covers its base. */
-const callout =
-  (bubble: Preset): Preset =>
+/** A band along the ellipse that ends in a head. `turn` is 1 for clockwise, and -1 for the other way. */
+const circularArrow =
+  (turn: number): Preset =>
   (w, h, adjust) => {
-    const [dx, dy] = [adjust(1, -0.208), adjust(2, 0.625)];
-    const isSideways = Math.abs(dx) > Math.abs(dy);
-    const [x, y] = [w * (0.5 + Math.sign(dx) * 0.15), h * (0.5 + Math.sign(dy) * 0.15)];
-    const base = (side: number): Point => (isSideways ? [x, y + side * h * 0.2] : [x + side * w * 0.2, y]);
-    const { paths, textInsets } = bubble(w, h, (_nth, initial) => adjust(3, initial));
-    return { paths: [polygon(base(-1), [w * (0.5 + dx), h * (0.5 + dy)], base(1)), ...paths], textInsets };
+    const short = Math.min(w, h);
+    const [band, head] = [(short * adjust(1, 0.125)) / 2, short * adjust(5, 0.125)];
+    const [start, end] = [angleAt(adjust, 4, 180), angleAt(adjust, 3, 360 - 19 * turn)];
+    const sweep = turn * ((((turn * (end - start)) % 360) + 360) % 360);
+    const radii = (outward: number) => [w / 2 - head + outward, h / 2 - head + outward] as const;
+    const at = (outward: number, degrees: number) => onEllipse([w / 2, h / 2], ...radii(outward), degrees);
+    const pen = new Pen()
+      .move(...at(band, start))
+      .arc(...radii(band), start, sweep)
+      .line(...at(head, end))
+      .line(...at(0, end + turn * Math.abs(angleAt(adjust, 2, 19))))
+      .line(...at(-head, end))
+      .line(...at(-band, end))
+      .arc(...radii(-band), end, -sweep);
+    return { paths: [pen.close()] };
   };
 
-const cloud: Preset = (w, h, adjust) => {
+export const cloud: Preset = (w, h, adjust) => {
   const around = (step: number, reach: number): Point => [
     (w / 2) * (1 + reach * Math.cos((step * Math.PI) / 5)),
     (h / 2) * (1 + reach * Math.sin((step * Math.PI) / 5)),
@@ -140,8 +150,6 @@ export const ROUNDED: Record<string, Preset> = {
   flowChartMultidocument: page,
   ellipse: oval,
   flowChartConnector: oval,
-  flowChartOr: oval,
-  flowChartSummingJunction: oval,
   teardrop: (w, h, adjust) => ({
     ...oval(w, h, adjust),
     paths: [
@@ -200,8 +208,33 @@ export const ROUNDED: Record<string, Preset> = {
     };
   },
   cloud,
-  cloudCallout: cloud,
-  wedgeRectCallout: callout(cornered('cut', () => all(0))),
-  wedgeRoundRectCallout: callout(roundRect),
-  wedgeEllipseCallout: callout(oval),
+  circularArrow: circularArrow(1),
+  leftCircularArrow: circularArrow(-1),
+  moon: (w, h, adjust) => {
+    const inner = Math.max(0, w - Math.min(w, h) * adjust(1, 0.5));
+    const pen = new Pen()
+      .move(w, h)
+      .arc(w, h / 2, 90, 180)
+      .arc(inner, h / 2, 270, -180);
+    return { paths: [pen.close()], textInsets: { left: w * 0.06, right: inner } };
+  },
+  plaque: (w, h, adjust) => {
+    const d = Math.min(w, h) * Math.min(0.5, adjust(1, SIXTH));
+    const pen = new Pen()
+      .move(0, d)
+      .arc(d, d, 90, -90)
+      .line(w - d, 0)
+      .arc(d, d, 180, -90);
+    return {
+      paths: [
+        pen
+          .line(w, h - d)
+          .arc(d, d, 270, -90)
+          .line(d, h)
+          .arc(d, d, 0, -90)
+          .close(),
+      ],
+    };
+  },
+  snipRoundRect: cornered('round', (adjust) => [adjust(1, SIXTH), adjust(2, SIXTH), 0, 0]),
 };

@@ -4,7 +4,7 @@ import { type Geometry, onEllipse, Pen, type Point } from '../geometry/pen';
 import type { Edges } from '../model';
 import type { SlideBudget } from '../slide-budget';
 import { readGuides } from './guides';
-import { PRESET_SIDE } from './presets';
+import { PRESET_SIDE, SHAPE_TYPE } from './presets';
 import { FIXED_ONE, type Shape } from './shape';
 
 const GEOMETRY = {
@@ -36,6 +36,16 @@ const IS_GUIDE = 0x8000;
 /** How far along its tangents the control points of a quarter ellipse lie. */
 const QUARTER_HANDLE = 0.5523;
 
+/** An arc stores only its points: those of the open curve, then those of the sector that its fill covers. */
+const ARC_SEGMENTS = [0xa604, 0xaa00, 0x8000, 0xa604, 0x0001, 0x6001, 0xab00, 0x8000];
+const QUARTER: Point[] = [
+  [-PRESET_SIDE, 0],
+  [PRESET_SIDE, 2 * PRESET_SIDE],
+  [0, 0],
+  [PRESET_SIDE, PRESET_SIDE],
+];
+const QUARTER_ARC: Point[] = [...QUARTER, ...QUARTER, [0, PRESET_SIDE]];
+
 /** As stored, with guides replaced by their values. */
 function readPoints(data: Uint8Array | undefined, guides: number[]): Point[] {
   const array = arrayIn(data);
@@ -58,6 +68,7 @@ function readSegments(shape: Shape, pointCount: number): number[] {
       array.view.getUint16(index * array.elementBytes, true),
     );
   }
+  if (shape.type === SHAPE_TYPE.arc) return ARC_SEGMENTS;
   const style = shape.value(GEOMETRY.path) ?? 1;
   const isCurved = style === 2 || style === 3;
   const steps = Array<number>(Math.floor((pointCount - 1) / (isCurved ? 3 : 1)));
@@ -170,7 +181,7 @@ export function freeformGeometry(
   budget: SlideBudget,
 ): Geometry | undefined {
   const vertices = shape.data(GEOMETRY.vertices);
-  if (!vertices) return undefined;
+  if (!vertices && shape.type !== SHAPE_TYPE.arc) return undefined;
   const space: Edges = {
     left: shape.value(GEOMETRY.left) ?? 0,
     top: shape.value(GEOMETRY.top) ?? 0,
@@ -178,7 +189,7 @@ export function freeformGeometry(
     bottom: shape.value(GEOMETRY.bottom) ?? PRESET_SIDE,
   };
   const guides = readGuides(shape, space);
-  const points = readPoints(vertices, guides);
+  const points = vertices ? readPoints(vertices, guides) : QUARTER_ARC;
   if (points.length === 0) return undefined;
   const segments = readSegments(shape, points.length);
   budget.spend('points', Math.max(points.length, segments.length));

@@ -256,10 +256,10 @@ describe('text', () => {
   });
 
   test("a box's ruler gives its indents and tabs, and a paragraph its spacing", async () => {
-    const ruler = record(4006, [u32(0x10c), u16(1, 800, 0, 160, 80)]);
+    const ruler = record(4006, [u32(0x10c), u16(1, 800, 2, 160, 80)]);
     const paragraph = Buffer.concat([u32(0x3000), u16(150, -48)]);
     expect(await paragraphsOf(TEXT_TYPE.other, 'a\tb', { paragraph, more: [ruler] })).toMatchObject([
-      { tabStops: [100], indent: 20, firstIndent: 10, lineHeight: 36, spaceBefore: 6 },
+      { tabStops: [{ position: 100, lead: 1 }], indent: 20, firstIndent: 10, lineHeight: 36, spaceBefore: 6 },
     ]);
   });
 

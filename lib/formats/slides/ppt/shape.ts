@@ -1,8 +1,9 @@
 import { ART, propertiesIn, PROPERTY, rectangleOf, type ShapeProperties } from '@/lib/formats/ole/office-art';
 import { type OfficeRecord, ofType, recordsIn, uint32At } from '@/lib/formats/ole/records';
+import { isSideways } from '@/lib/formats/pictures/orientation';
 import { dataViewOf } from '@/lib/utils/bytes';
 
-import { isSideways, withSidesSwapped } from '../frames';
+import { withSidesSwapped } from '../frames';
 import type { Edges, Frame } from '../model';
 import { TYPE, UNITS_PER_POINT } from './records';
 

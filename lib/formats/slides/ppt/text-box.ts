@@ -16,7 +16,16 @@ import type { Shape } from './shape';
 import { readParagraphs, textTypeOf } from './text';
 import { TEXT_TYPE } from './text-styles';
 
-const TEXT = { left: 0x81, top: 0x82, right: 0x83, bottom: 0x84, wrap: 0x85, anchor: 0x87, flow: 0x88 };
+const TEXT = {
+  left: 0x81,
+  top: 0x82,
+  right: 0x83,
+  bottom: 0x84,
+  wrap: 0x85,
+  anchor: 0x87,
+  flow: 0x88,
+  quarterTurns: 0x89,
+};
 const WORD_ART = { font: 0xc5, flags: 0xff, isBold: 0x20, isItalic: 0x10 };
 const NO_WRAP = 2;
 /** By their stored numbers. */
@@ -83,7 +92,8 @@ export function readShapeText(shape: Shape, scope: Scope) {
   if (!body) return null;
   const role =
     TITLE_TYPES.includes(textTypeOf(records)) && !scope.isTemplate ? 'title' : roleOf(shape, scope);
-  const turn = FLOW_TURNS[shape.value(TEXT.flow) ?? 0] ?? 0;
+  const turn =
+    (FLOW_TURNS[shape.value(TEXT.flow) ?? 0] ?? 0) + 90 * ((shape.value(TEXT.quarterTurns) ?? 0) & 3);
   return (frame: Frame, margins: Partial<Edges> = {}) => placeText(body, role, frame, margins, turn);
 }
 

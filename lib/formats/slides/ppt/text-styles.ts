@@ -2,7 +2,10 @@ import { MAX_ON_SLIDE } from '@/constants/slides-limits';
 import type { OfficeRecord } from '@/lib/formats/ole/records';
 import { dataViewOf } from '@/lib/utils/bytes';
 
-/** As stored, in the file's units. What is absent is inherited. */
+import type { TabStop } from '../model';
+import { UNITS_PER_POINT } from './records';
+
+/** Numbers are as stored, in the file's units. What is absent is inherited. */
 export type ParagraphStyle = Partial<
   Record<
     | 'hasBullet'
@@ -23,7 +26,7 @@ export type ParagraphStyle = Partial<
     | 'direction',
     number
   >
-> & { tabStops?: number[] };
+> & { tabStops?: TabStop[] };
 
 export type CharacterStyle = Partial<
   Record<'bold' | 'italic' | 'underline' | 'font' | 'symbolFont' | 'size' | 'color' | 'rise', number>
@@ -38,7 +41,9 @@ export interface LevelStyle {
 }
 
 export const TEXT_TYPE = { title: 0, body: 1, notes: 2, other: 4, centredBody: 5, centredTitle: 6 } as const;
-export const LEVEL_COUNT = 5;
+const LEVEL_COUNT = 5;
+/** Left, centre, right and decimal. */
+const TAB_LEADS = [0, 0.5, 1, 1];
 
 export interface Numbering {
   scheme: string;
@@ -83,10 +88,12 @@ class Fields {
     for (let bits = mask; bits !== 0; bits &= bits - 1) this.offset += bytes;
   }
 
-  tabStops(isPresent: number): number[] | undefined {
+  tabStops(isPresent: number): TabStop[] | undefined {
     if (!isPresent) return undefined;
-    const stops: number[] = [];
-    for (let left = this.read(2) ?? 0; left > 0 && this.hasMore; left--) stops.push(this.read(4)! & 0xffff);
+    const stops: TabStop[] = [];
+    for (let left = this.read(2) ?? 0; left > 0 && this.hasMore; left--) {
+      stops.push({ position: this.read(2)! / UNITS_PER_POINT, lead: TAB_LEADS[this.read(2)!] ?? 0 });
+    }
     return stops;
   }
 }

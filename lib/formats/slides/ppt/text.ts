@@ -80,7 +80,7 @@ function paragraphOf(runs: Run[], marker: Run | null, style: ParagraphStyle): Pa
     lineHeight: spacing(style.lineSpacing) || line,
     spaceBefore: spacing(style.spaceBefore),
     spaceAfter: spacing(style.spaceAfter),
-    tabStops: style.tabStops?.map((stop) => points(stop)) ?? [],
+    tabStops: style.tabStops ?? [],
     tabInterval: points(style.tabInterval) || DEFAULT_TAB_INTERVAL,
   };
 }

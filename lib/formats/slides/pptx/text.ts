@@ -37,6 +37,7 @@ const ALIGNMENTS = new Map(
   Object.entries({ ctr: 'center', r: 'right', just: 'justify', dist: 'justify' } as const),
 );
 const ANCHORS = new Map(Object.entries({ ctr: 'middle', b: 'bottom' } as const));
+const TAB_LEADS = new Map(Object.entries({ ctr: 0.5, r: 1, dec: 1 }));
 const FITS = ['noAutofit', 'normAutofit', 'spAutoFit'];
 
 export const anchorOf = (name: string | undefined): TextBody['anchor'] => ANCHORS.get(name ?? '') ?? 'top';
@@ -90,7 +91,10 @@ class BodyReader {
       lineHeight: Math.max(1, spacing('lnSpc', reduction) ?? line * (1 - reduction)),
       spaceBefore: spacing('spcBef', reduction) ?? 0,
       spaceAfter: spacing('spcAft', reduction) ?? 0,
-      tabStops: children(inheritedChild(sources, 'tabLst')).map((tab) => points(tab, 'pos') ?? 0),
+      tabStops: children(inheritedChild(sources, 'tabLst')).map((tab) => ({
+        position: points(tab, 'pos') ?? 0,
+        lead: TAB_LEADS.get(attribute(tab, 'algn') ?? '') ?? 0,
+      })),
       tabInterval: inherited(sources, (source) => points(source, 'defTabSz')) || DEFAULT_TAB_INTERVAL,
     };
   }
