@@ -1,16 +1,12 @@
 import { useId } from 'react';
 import { PixelRatio, View } from 'react-native';
-import Svg, { ClipPath, Defs, G, Image, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { MAX_DRAWING_PIXELS } from '@/constants/slides-limits';
-import { uncropped } from '@/lib/formats/pictures/crop';
-import type { Picture } from '@/lib/formats/pictures/picture';
 import { radians } from '@/lib/formats/slides/geometry/pen';
-import type { Deck, Frame, GradientFill, Outline, PictureFill, ShapeItem } from '@/lib/formats/slides/model';
+import type { Deck, Frame, GradientFill, Outline, ShapeItem } from '@/lib/formats/slides/model';
 
-import { VectorShapes } from '../graphics/vector-shapes';
-import { usePicture } from './figures';
-import { useInTurn } from './use-in-turn';
+import { PictureFillView } from './picture-fill';
 
 function Gradient({ id, fill: { stops, angle, centre } }: { id: string; fill: GradientFill }) {
   // A stop takes its opacity separately: on Android, that of its colour is dropped.
@@ -52,48 +48,6 @@ function Gradient({ id, fill: { stops, angle, centre } }: { id: string; fill: Gr
   );
 }
 
-const drawingOf = async ({ bytes }: Picture) =>
-  (await import('@/lib/formats/metafiles/read-metafile')).readMetafile(bytes);
-
-function MetafileShapes({ picture, ...size }: { picture: Picture; width: number; height: number }) {
-  const drawing = useInTurn(drawingOf, picture)?.value;
-  return drawing ? <VectorShapes drawing={drawing} {...size} /> : null;
-}
-
-function ClippedPicture({
-  id,
-  data,
-  fill,
-  frame,
-}: {
-  id: string;
-  data: string;
-  fill: PictureFill;
-  frame: Frame;
-}) {
-  const source = usePicture(fill.load);
-  if (!source) return null;
-  const { left, top, width, height } = uncropped(fill.crop, frame.width, frame.height);
-  return (
-    <>
-      <Defs>
-        <ClipPath id={id}>
-          <Path d={data} />
-        </ClipPath>
-      </Defs>
-      <G clipPath={`url(#${id})`} opacity={fill.opacity}>
-        <G transform={`translate(${left.toFixed(2)} ${top.toFixed(2)})`}>
-          {typeof source === 'string' ? (
-            <Image href={{ uri: source }} width={width} height={height} preserveAspectRatio="none" />
-          ) : (
-            <MetafileShapes picture={source} width={width} height={height} />
-          )}
-        </G>
-      </G>
-    </>
-  );
-}
-
 function OutlineView({ outline: { data, fill, stroke }, frame }: { outline: Outline; frame: Frame }) {
   const id = useId().replace(/\W/g, '');
   return (
@@ -103,7 +57,7 @@ function OutlineView({ outline: { data, fill, stroke }, frame }: { outline: Outl
           <Gradient id={id} fill={fill} />
         </Defs>
       )}
-      {fill?.kind === 'picture' && <ClippedPicture id={id} data={data} fill={fill} frame={frame} />}
+      {fill?.kind === 'picture' && <PictureFillView id={id} data={data} fill={fill} frame={frame} />}
       <Path
         d={data}
         fillRule="evenodd"

@@ -79,9 +79,9 @@ export function SlidePicture({
   const style = { position: 'absolute', opacity: picture.opacity, ...bounds } as const;
   return (
     <Framed frame={frame} scale={scale}>
-      {typeof source === 'string' ? (
+      {'uri' in source ? (
         <Image
-          source={{ uri: source }}
+          source={{ uri: source.uri }}
           accessible={description !== ''}
           accessibilityLabel={description}
           contentFit="fill"

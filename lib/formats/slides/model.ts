@@ -26,8 +26,14 @@ export interface Frame {
   flipV: boolean;
 }
 
-/** Unpacks a picture when it is needed: a bitmap's URI, a metafile, or null for what can't be drawn. */
-export type PictureLoader = () => string | Picture | null;
+export interface Bitmap {
+  uri: string;
+  /** In pixels. */
+  size: [width: number, height: number] | undefined;
+}
+
+/** Unpacks a picture when it is needed: a bitmap, a metafile, or null for what can't be drawn. */
+export type PictureLoader = () => Bitmap | Picture | null;
 
 export interface GradientFill {
   kind: 'gradient';
@@ -42,6 +48,10 @@ export interface PictureFill {
   load: PictureLoader;
   crop: Crop;
   opacity: number;
+  /** Points to a pixel, for a picture that repeats. */
+  tileScale?: number;
+  /** Lies under the picture. */
+  ground?: Color;
 }
 
 export type Fill = { kind: 'solid'; color: Color } | GradientFill | PictureFill;

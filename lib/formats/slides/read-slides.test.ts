@@ -5,7 +5,7 @@ import { zipSync } from 'fflate';
 
 import { buildPptx, pptxParts, talkSlides } from '@/testing/fixtures/decks';
 import { compoundFile } from '@/testing/fixtures/office-binary';
-import { buildPpt, lectureSlides, pptStreams } from '@/testing/fixtures/old-decks';
+import { buildPpt, diagramSlide, lectureSlides, pptStreams } from '@/testing/fixtures/old-decks';
 import { runOnHermes, testOnHermes } from '@/testing/hermes';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 
@@ -13,7 +13,7 @@ import { deckText, slideText } from './plain-text';
 import { readSlides } from './read-slides';
 
 const TALK = pptxParts(talkSlides(3));
-const LECTURE = pptStreams(lectureSlides(3));
+const LECTURE = pptStreams([...lectureSlides(2), diagramSlide()], { footer: 'Spring term' });
 
 const edits = fc.array(fc.tuple(fc.nat(), fc.constantFrom(0, 0xff, 0x7f, 1, ...Buffer.from('<>"/-9e '))), {
   minLength: 1,
@@ -75,7 +75,7 @@ describe.each([
 testOnHermes('both readers give the same text on Hermes', async () => {
   const files = [
     { bytes: buildPptx(talkSlides(3)), format: 'pptx' },
-    { bytes: buildPpt(lectureSlides(2)), format: 'ppt' },
+    { bytes: buildPpt([...lectureSlides(2), diagramSlide()]), format: 'ppt' },
     ...publicDocuments('ppt', 'pptx')
       .filter(({ opens }) => opens)
       .map(({ path, ext }) => ({ bytes: fs.readFileSync(path), format: ext })),

@@ -3,7 +3,7 @@ import { arrayIn, PROPERTY } from '@/lib/formats/ole/office-art';
 import { cropOf } from '@/lib/formats/pictures/crop';
 import { clamp } from '@/lib/utils/clamp';
 
-import { patternFill, solid } from '../fills';
+import { fadedBy, patternFill, POINTS_PER_PIXEL, solid } from '../fills';
 import type { Color, Fill, GradientFill, PictureFill, Stroke } from '../model';
 import type { LineEnd } from '../shape-items';
 import { COLOR, colorOf, shapeColor, withOpacity } from './colors';
@@ -34,6 +34,8 @@ const FILL_TYPE = {
   fromTitle: 8,
   background: 9,
 };
+const PICTURE = { clearColor: 0x107, brightness: 0x109 };
+const NO_COLOR = -1;
 const LINE = { width: 0x1cb, dashes: 0x1ce, flags: 0x1ff };
 export const LINE_END = { start: 0x1d0, end: 0x1d1 };
 const IS_FILLED = 0x10;
@@ -114,7 +116,9 @@ export function readPicture(shape: Shape, scope: Scope): PictureFill | null {
   const number = shape.value(PROPERTY.picture);
   if (!number) return null;
   const crop = cropOf((side) => shape.fraction(CROPS[side])) ?? UNCROPPED;
-  return { kind: 'picture', load: scope.picture(number), crop, opacity: 1 };
+  const clear = shape.value(PICTURE.clearColor) ?? NO_COLOR;
+  const load = scope.picture(number, clear === NO_COLOR ? undefined : colorOf(clear, shape, scope.scheme));
+  return { kind: 'picture', load, crop, opacity: fadedBy(2 * shape.fraction(PICTURE.brightness)) };
 }
 
 export function readFill(shape: Shape, scope: Pick<Scope, 'scheme' | 'picture' | 'background'>): Fill | null {
@@ -127,7 +131,8 @@ export function readFill(shape: Shape, scope: Pick<Scope, 'scheme' | 'picture' |
   if (type > FILL_TYPE.picture) return readGradient(shape, type, scheme);
   if (type >= FILL_TYPE.texture && picture) {
     const opacity = clamp(shape.fraction(FILL.opacity, 1), 0, 1);
-    return { kind: 'picture', load: scope.picture(picture), crop: UNCROPPED, opacity };
+    const tileScale = type === FILL_TYPE.texture ? POINTS_PER_PIXEL : undefined;
+    return { kind: 'picture', load: scope.picture(picture), crop: UNCROPPED, opacity, tileScale };
   }
   const color = shapeColor(shape, COLOR.fill, scheme);
   return type === FILL_TYPE.pattern

@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { compoundFile, record, u16, u32, wide } from '@/testing/fixtures/office-binary';
 import {
   buildPpt,
@@ -60,7 +62,7 @@ test("a slide has its layout, and its master's colours and type", async () => {
     [200, 200],
   ]);
   expect(boxOf(picture)).toEqual([480, 320, 200, 100]);
-  expect(picture.picture.load()).toMatch(/^data:image\/png;base64,iVBOR/);
+  expect(picture.picture.load().uri).toMatch(/^data:image\/png;base64,iVBOR/);
   expect(await deckText(deck)).toContain(
     'Lesson 2\n• First point\n• A detail\n• Last point\nTerm\tWeek\nAutumn\t2',
   );
@@ -146,6 +148,18 @@ describe('fills', () => {
     expect((await outlineOf({ properties: { 0x182: FIXED / 2 } })).fill.color).toBe('#ffffff80');
   });
 
+  test('a texture repeats, and a washed-out picture fades', async () => {
+    expect((await outlineOf({ properties: { 0x180: 2, 0x186: 1 } })).fill).toMatchObject({ tileScale: 0.75 });
+    expect((await itemsOf(pictureShape(BOX, { 0x109: 22_938 })))[0].picture.opacity).toBeCloseTo(0.3);
+  });
+
+  test("a picture's transparent colour is cleared where it is set, and only there", async () => {
+    const items = await itemsOf(pictureShape(BOX, { 0x107: rgb('ff0000') }), pictureShape(BOX));
+    const [cleared, plain] = items.map(({ picture }) => Buffer.from(picture.load().uri.split(',')[1], 'base64'));
+    expect(cleared.toString('latin1')).toMatch(/tRNS\0\xff\0\0\0\0.{8}IDAT/s);
+    expect(plain.includes('tRNS')).toBe(false);
+  });
+
   test('a picture is cropped, and a metafile is kept for drawing', async () => {
     const shapes = [pictureShape(BOX, { 0x102: FIXED / 4 })];
     const picture = record(0xf01b, [Buffer.alloc(16 + 34), Buffer.from('packed')], 0x216);
@@ -192,6 +206,25 @@ describe('outlines', () => {
     const { data, fill } = await outlineOf({ type: 0, properties });
     expect(data).toMatch(/^M100 0C[\d. ]+ 200 50$/);
     expect(fill).toBeNull();
+  });
+
+  test('an arc, which stores no segments, is an open curve', async () => {
+    const [{ outlines }] = await itemsOf(shape({ type: 19, box: BOX }));
+    expect(outlines).toMatchObject([{ data: expect.stringMatching(/^M0 0C[\d. ]+ 200 100$/), fill: null }]);
+  });
+
+  test('every preset draws finite paths, whatever its size and handles', async () => {
+    const length = fc.constantFrom(0, 1, 40, 700);
+    const handles = fc.dictionary(fc.constantFrom(...['327', '328', '329', '330']), fc.integer({ min: -50_000, max: 50_000 }));
+    await fc.assert(
+      fc.asyncProperty(length, length, handles, async (width, height, properties) => {
+        const shapes = Array.from({ length: 203 }, (_, type) => shape({ type, box: [0, 0, width, height], properties }));
+        const paths = (await itemsOf(...shapes)).flatMap(({ outlines }) => outlines.map(({ data }) => data));
+        expect(paths.length).toBeGreaterThan(160);
+        expect(paths.filter((data) => !/^M[-\d. MLCZ]+$/.test(data))).toEqual([]);
+      }),
+      { seed: 11, numRuns: 15 },
+    );
   });
 
   test('a group scales its members, and one on its side is stored as it is seen', async () => {

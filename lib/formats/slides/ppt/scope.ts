@@ -1,7 +1,8 @@
 import type { OfficeRecord } from '@/lib/formats/ole/records';
 import type { Pacer } from '@/lib/utils/pacer';
 
-import type { Color, Detail, Fill, PictureLoader } from '../model';
+import type { Color, Detail, Fill } from '../model';
+import type { PictureSource } from '../picture-cache';
 import type { SlideBudget } from '../slide-budget';
 import type { Shape } from './shape';
 import type { LevelStyle } from './text-styles';
@@ -21,7 +22,7 @@ export interface Scope {
   outline: OfficeRecord[][];
   /** Whether the shapes being read are a master's. */
   isTemplate: boolean;
-  picture(number: number): PictureLoader;
+  picture: PictureSource<number>;
   masterShape(id: number): Shape | undefined;
   textStyles(textType: number): LevelStyle[];
 }

@@ -131,7 +131,7 @@ export function readParagraphs(records: OfficeRecord[], scope: Scope): Paragraph
         .replace(/\*/g, (star, offset: number) => fields.get(from + offset) ?? star);
       const run = runOf(piece, { ...inherited, ...characters?.style }, scope);
       runs.push(isLink ? { ...run, underline: true, color: scope.scheme[SCHEME.link]! } : run);
-      scope.budget.spend('runs', 1);
+      scope.budget.spend('runs', piece.split('\v').length);
       at = stop;
     } while (at < end);
     return runs;

@@ -9,7 +9,7 @@ import {
 import { dashesOf } from '@/lib/formats/drawingml/dashes';
 import { clamp } from '@/lib/utils/clamp';
 
-import { flatColor, patternFill, solid } from '../fills';
+import { fadedBy, flatColor, patternFill, POINTS_PER_PIXEL, solid } from '../fills';
 import type { Color, Edges, Fill, Stroke } from '../model';
 import { colorIn, colorOf, mix } from '@/lib/formats/drawingml/colors';
 import { choice, inherited, inheritedChild, type Scope, type Sourced } from './scope';
@@ -17,6 +17,7 @@ import { degrees, fraction, points } from '@/lib/formats/drawingml/units';
 
 const FILL_ELEMENTS = ['noFill', 'solidFill', 'gradFill', 'blipFill', 'pattFill', 'grpFill'];
 const FIRST_BACKGROUND_STYLE = 1001;
+const TEXTURE_OPACITY = 0.15;
 const HAIRLINE_POINTS = 0.75;
 
 export const fillElementIn = (parent: XmlElement | undefined) => choice(parent, FILL_ELEMENTS);
@@ -46,10 +47,11 @@ function readGradient(element: XmlElement, scope: Scope, styleColor?: Color): Fi
 
 function readPicture({ element, part }: Sourced, scope: Scope, styleColor?: Color): Fill | null {
   const blip = child(element, 'blip');
-  // Themes tint grey textures in two colours. Left grey, one could hide the text on it.
+  // Themes tint grey textures in two colours. Left grey, one could hide the text on it, so it only shades them.
   const [dark, light] = children(child(blip, 'duotone')).map((color) => colorOf(color, scope, styleColor));
-  if (dark && light && styleColor) return solid(mix(dark, light));
-
+  const ground = dark && light && styleColor ? mix(dark, light) : undefined;
+  const tile = child(element, 'tile');
+  const opacity = clamp(fraction(child(blip, 'alphaModFix'), 'amt') ?? 1, 0, 1);
   const target = scope.pack.target(part, attribute(blip, 'embed'));
   const cut = edgesOf(child(element, 'srcRect'));
   const placed = edgesOf(childAt(element, 'stretch', 'fillRect'));
@@ -64,9 +66,11 @@ function readPicture({ element, part }: Sourced, scope: Scope, styleColor?: Colo
   };
   return {
     kind: 'picture',
-    load: scope.picture(target ?? ''),
+    load: scope.picture(target ?? '', colorIn(childAt(blip, 'clrChange', 'clrFrom'), scope)),
     crop: crop.left + crop.right < 1 && crop.top + crop.bottom < 1 ? crop : edgesOf(undefined),
-    opacity: clamp(fraction(child(blip, 'alphaModFix'), 'amt') ?? 1, 0, 1),
+    opacity: ground ? TEXTURE_OPACITY : opacity * fadedBy(fraction(child(blip, 'lum'), 'bright') ?? 0),
+    tileScale: tile && POINTS_PER_PIXEL * (fraction(tile, 'sx') ?? 1),
+    ground,
   };
 }
 

@@ -173,7 +173,7 @@ describe('shapes', () => {
       { links },
     );
     expect(own).toMatchObject({ description: 'A red square', picture: { crop: { left: 0.25, right: 0 } } });
-    expect(own.picture.load()).toMatch(/^data:image\/png;base64,iVBOR/);
+    expect(own.picture.load().uri).toMatch(/^data:image\/png;base64,iVBOR/);
     expect(linked.picture.load()).toBeNull();
   });
 
@@ -217,6 +217,15 @@ test('SmartArt without its shapes is a box for each of its texts', async () => {
     'text',
   ]);
   expect(await textOf(diagram, options)).toBe('Plan\nDo');
+});
+
+test('a tiled picture repeats, and a washed-out one fades', async () => {
+  const fill = (effects, mode) => `<a:blipFill><a:blip r:embed="image">${effects}</a:blip>${mode}</a:blipFill>`;
+  const [tiled, faded] = await itemsOf(
+    shape({ box: BOX, look: fill('', '<a:tile sx="50000"/>') }) + shape({ box: BOX, look: fill('<a:lum bright="70000"/>', '') }),
+  );
+  expect(tiled.outlines[0].fill.tileScale).toBe(0.375);
+  expect(faded.picture.opacity).toBeCloseTo(0.3);
 });
 
 test('an unknown outline keeps its fill and its text', async () => {

@@ -3,7 +3,8 @@ import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
 import type { Pacer } from '@/lib/utils/pacer';
 
-import type { Detail, PictureLoader } from '../model';
+import type { Detail } from '../model';
+import type { PictureSource } from '../picture-cache';
 import type { SlideBudget } from '../slide-budget';
 
 /** A parsed part of the package: a slide, layout, master or diagram. */
@@ -26,7 +27,7 @@ export interface Scope {
   detail: Detail;
   presentation: XmlElement;
   tableStyles(): XmlElement[];
-  picture(part: string): PictureLoader;
+  picture: PictureSource<string>;
   slideNumber: number;
   layout: Part | undefined;
   master: Part | undefined;
