@@ -14,7 +14,17 @@ function columnsOf(text, settings, right = 600) {
 }
 
 test('each line has its offset and its own height, an empty last line too', () => {
-  expect(linesOf(paragraphOf([['Large\n', 40], ['small\n', 10]], { lineHeight: 48 }))).toMatchObject([
+  expect(
+    linesOf(
+      paragraphOf(
+        [
+          ['Large\n', 40],
+          ['small\n', 10],
+        ],
+        { lineHeight: 48 },
+      ),
+    ),
+  ).toMatchObject([
     { start: 0, height: 48, runs: [{ text: 'Large' }] },
     { start: 6, height: 12, runs: [{ text: 'small' }] },
     { start: 12, height: 12, runs: [{ text: '' }] },

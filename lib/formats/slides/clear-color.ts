@@ -13,7 +13,8 @@ const CHUNK = { palette: 0x504c5445, transparency: 0x74524e53, pixels: 0x4944415
 /** The body of a `tRNS` chunk that clears one colour. */
 function transparency(png: Uint8Array, palette: Uint8Array | undefined, channels: number[]) {
   const [depth, colorType] = png.subarray(DEPTH);
-  if (colorType === COLOR_TYPE.rgb && depth === 8) return Uint8Array.from(channels.flatMap((value) => [0, value]));
+  if (colorType === COLOR_TYPE.rgb && depth === 8)
+    return Uint8Array.from(channels.flatMap((value) => [0, value]));
   if (colorType !== COLOR_TYPE.indexed || !palette) return undefined;
   return Uint8Array.from({ length: Math.min(256, palette.length / 3) }, (_, index) =>
     channels.every((value, channel) => palette[3 * index + channel] === value) ? 0 : 255,

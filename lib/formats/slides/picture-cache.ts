@@ -14,11 +14,16 @@ const sizeOf = (loaded: Loaded) => (loaded ? ('uri' in loaded ? loaded.uri : loa
 
 function prepare(picture: Picture | null, clearColor: Color | undefined): Loaded {
   if (!picture || isMetafile(picture)) return picture;
-  return { uri: pictureUri(clearColor ? withClearColor(picture, clearColor) : picture), size: pixelSize(picture) };
+  return {
+    uri: pictureUri(clearColor ? withClearColor(picture, clearColor) : picture),
+    size: pixelSize(picture),
+  };
 }
 
 /** Gives one loader for each picture of a deck, and keeps the latest results: a logo is on every slide. */
-export function pictureLoaders<Key extends string | number>(unpack: (key: Key) => Picture | null): PictureSource<Key> {
+export function pictureLoaders<Key extends string | number>(
+  unpack: (key: Key) => Picture | null,
+): PictureSource<Key> {
   const loaders = new Map<string, PictureLoader>();
   const kept = new Map<string, Loaded>();
   let keptCharacters = 0;

@@ -41,7 +41,10 @@ function arrowHeads({ geometry, stroke, start, end }: ShapeLook): Outline[] {
 export function shapeItems(look: ShapeLook): Item[] {
   const { frame, geometry, fill, stroke, description } = look;
   const isPlainPicture = fill?.kind === 'picture' && look.isRectangle && !fill.tileScale;
-  const items = fill?.kind === 'picture' && fill.ground ? shapeItems({ ...look, fill: solid(fill.ground), stroke: null }) : [];
+  const items =
+    fill?.kind === 'picture' && fill.ground
+      ? shapeItems({ ...look, fill: solid(fill.ground), stroke: null })
+      : [];
   if (isPlainPicture) items.push({ kind: 'picture', frame, picture: fill, description });
   const outlines = geometry.paths
     .map(({ data, isFilled, isStroked, hasWidth }) => ({

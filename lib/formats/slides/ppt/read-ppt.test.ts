@@ -155,7 +155,9 @@ describe('fills', () => {
 
   test("a picture's transparent colour is cleared where it is set, and only there", async () => {
     const items = await itemsOf(pictureShape(BOX, { 0x107: rgb('ff0000') }), pictureShape(BOX));
-    const [cleared, plain] = items.map(({ picture }) => Buffer.from(picture.load().uri.split(',')[1], 'base64'));
+    const [cleared, plain] = items.map(({ picture }) =>
+      Buffer.from(picture.load().uri.split(',')[1], 'base64'),
+    );
     expect(cleared.toString('latin1')).toMatch(/tRNS\0\xff\0\0\0\0.{8}IDAT/s);
     expect(plain.includes('tRNS')).toBe(false);
   });
@@ -215,10 +217,15 @@ describe('outlines', () => {
 
   test('every preset draws finite paths, whatever its size and handles', async () => {
     const length = fc.constantFrom(0, 1, 40, 700);
-    const handles = fc.dictionary(fc.constantFrom(...['327', '328', '329', '330']), fc.integer({ min: -50_000, max: 50_000 }));
+    const handles = fc.dictionary(
+      fc.constantFrom(...['327', '328', '329', '330']),
+      fc.integer({ min: -50_000, max: 50_000 }),
+    );
     await fc.assert(
       fc.asyncProperty(length, length, handles, async (width, height, properties) => {
-        const shapes = Array.from({ length: 203 }, (_, type) => shape({ type, box: [0, 0, width, height], properties }));
+        const shapes = Array.from({ length: 203 }, (_, type) =>
+          shape({ type, box: [0, 0, width, height], properties }),
+        );
         const paths = (await itemsOf(...shapes)).flatMap(({ outlines }) => outlines.map(({ data }) => data));
         expect(paths.length).toBeGreaterThan(160);
         expect(paths.filter((data) => !/^M[-\d. MLCZ]+$/.test(data))).toEqual([]);

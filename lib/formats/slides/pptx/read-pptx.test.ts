@@ -220,9 +220,11 @@ test('SmartArt without its shapes is a box for each of its texts', async () => {
 });
 
 test('a tiled picture repeats, and a washed-out one fades', async () => {
-  const fill = (effects, mode) => `<a:blipFill><a:blip r:embed="image">${effects}</a:blip>${mode}</a:blipFill>`;
+  const fill = (effects, mode) =>
+    `<a:blipFill><a:blip r:embed="image">${effects}</a:blip>${mode}</a:blipFill>`;
   const [tiled, faded] = await itemsOf(
-    shape({ box: BOX, look: fill('', '<a:tile sx="50000"/>') }) + shape({ box: BOX, look: fill('<a:lum bright="70000"/>', '') }),
+    shape({ box: BOX, look: fill('', '<a:tile sx="50000"/>') }) +
+      shape({ box: BOX, look: fill('<a:lum bright="70000"/>', '') }),
   );
   expect(tiled.outlines[0].fill.tileScale).toBe(0.375);
   expect(faded.picture.opacity).toBeCloseTo(0.3);
