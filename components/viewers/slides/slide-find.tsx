@@ -3,23 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { Body, Label } from '@/components/ui/text';
 import { border, palette, space } from '@/constants/theme';
-import type { Passage } from '@/lib/extract/passage';
 import type { Mark } from '@/lib/find/highlights';
 import type { Match } from '@/lib/find/search-document';
 import type { Deck, Frame, Paragraph, Slide } from '@/lib/formats/slides/model';
-import { type SlidePassage, slidePassages } from '@/lib/formats/slides/passages';
 import { paragraphText, wordsOf } from '@/lib/formats/slides/plain-text';
+import { searchedText, type TextPiece } from '@/lib/formats/slides/searched-text';
 
 import { Highlighted } from '../find/highlighted';
 import { useHighlights } from '../find/use-find';
 
-/** `ordinal` is an index into its slide's passages. */
-type DeckPassage = Passage & { place: { kind: 'slide'; slide: number }; ordinal: number };
-
-export async function* deckPassages(deck: Deck): AsyncGenerator<DeckPassage[]> {
+export async function* deckPassages(deck: Deck) {
   for (let index = 0; index < deck.slideCount; index++) {
-    const place = { kind: 'slide', slide: index + 1 } as const;
-    yield slidePassages(await wordsOf(deck, index)).map(({ text }, ordinal) => ({ text, place, ordinal }));
+    const { text } = searchedText(await wordsOf(deck, index));
+    yield [{ text, place: { kind: 'slide', slide: index + 1 } as const }];
   }
 }
 
@@ -29,17 +25,17 @@ export const ParagraphMarks = createContext<(paragraph: Paragraph) => readonly M
 const isOnSlide = ({ x, y, width, height }: Frame, deck: Deck) =>
   x < deck.width && y < deck.height && x + width > 0 && y + height > 0;
 
-function sourceOf({ item }: SlidePassage): string {
+function sourceOf({ item }: TextPiece): string {
   if (!item) return 'Speaker notes';
   return item.kind === 'chart' ? 'In the chart' : 'Outside the slide';
 }
 
 /** Shows a match that the slide itself does not show as text. */
-function MatchCaption({ passage, line }: { passage: SlidePassage; line: Match['line'] }) {
+function MatchCaption({ piece, line }: { piece: TextPiece; line: Match['line'] }) {
   const mark = { start: line.before.length, end: line.before.length + line.text.length, isCurrent: true };
   return (
     <View style={styles.caption}>
-      <Label size="xs">{sourceOf(passage)}</Label>
+      <Label size="xs">{sourceOf(piece)}</Label>
       <Body size="sm" numberOfLines={3}>
         <Highlighted
           text={`${line.before}${line.text}${line.after}`.replace(/\t/g, '\u2003')}
@@ -60,15 +56,21 @@ interface SlideMatchesProps {
 /** Highlights Find's matches in the slide that it wraps. */
 export function SlideMatches({ deck, slide, index, children }: SlideMatchesProps) {
   const { marksIn, current } = useHighlights();
-  const match = current as Match<DeckPassage> | undefined;
-  const found = match?.place.slide === index + 1 ? slidePassages(slide)[match.passage.ordinal] : undefined;
-  const drawn = found?.item && isOnSlide(found.item.frame, deck) ? found.paragraph : undefined;
+  const match = current?.place.kind === 'slide' && current.place.slide === index + 1 ? current : undefined;
+  const pieces = match ? searchedText(slide).pieces : [];
+  const found = match && pieces.findLast(({ start }) => start <= match.start);
+  const drawn = pieces.filter(({ item, paragraph }) => paragraph && isOnSlide(item!.frame, deck));
+  const starts = new Map(drawn.map(({ paragraph, start }) => [paragraph, start]));
   const marksOf = (paragraph: Paragraph) =>
-    marksIn(paragraphText(paragraph), paragraph === drawn ? match?.place : undefined);
+    marksIn(
+      paragraphText(paragraph),
+      starts.has(paragraph) ? match?.place : undefined,
+      starts.get(paragraph),
+    );
   return (
     <ParagraphMarks value={marksOf}>
       {children}
-      {match && found && !drawn && <MatchCaption passage={found} line={match.line} />}
+      {found && !starts.has(found.paragraph) && <MatchCaption piece={found} line={match.line} />}
     </ParagraphMarks>
   );
 }

@@ -4,8 +4,8 @@ import type { Item, Paragraph, Slide } from './model';
 import { paragraphText } from './plain-text';
 import { readingOrder } from './reading-order';
 
-/** A stretch of a slide's words that Find can land on. */
-export interface SlidePassage {
+/** A paragraph, or a line of a chart's data. */
+export interface TextPiece {
   text: string;
   /** Absent for the speaker's notes. */
   item?: Item;
@@ -13,7 +13,7 @@ export interface SlidePassage {
   paragraph?: Paragraph;
 }
 
-function passagesIn(item: Item): SlidePassage[] {
+function piecesIn(item: Item): TextPiece[] {
   const written = (paragraph: Paragraph) => ({ text: paragraphText(paragraph), item, paragraph });
   switch (item.kind) {
     case 'text':
@@ -29,8 +29,19 @@ function passagesIn(item: Item): SlidePassage[] {
   }
 }
 
-/** In reading order, which is the same whichever detail the slide was read in. */
-export const slidePassages = (slide: Slide): SlidePassage[] =>
-  readingOrder(slide)
-    .flatMap(passagesIn)
-    .concat(slide.notes.map((text) => ({ text })));
+/**
+ * A slide's words as Find searches them, a line for each piece, and the offset at which each piece starts.
+ * They are the same whichever detail the slide was read in.
+ */
+export function searchedText(slide: Slide) {
+  let text = '';
+  const pieces = readingOrder(slide)
+    .flatMap(piecesIn)
+    .concat(slide.notes.map((note) => ({ text: note })))
+    .map((piece) => {
+      const start = text.length;
+      text += `${piece.text}\n`;
+      return { ...piece, start };
+    });
+  return { text, pieces };
+}
