@@ -60,6 +60,9 @@ export const tab = (page, name) => page.getByRole('tab', { name });
 /** A file's row, whose label starts with its name. */
 export const row = (page, name) => page.getByRole('button', { name: `${name}, ` }).filter({ visible: true });
 
+/** A file's row while files are being chosen. */
+export const checkbox = (page, name) => page.getByRole('checkbox', { name: `${name}, ` });
+
 /** The names in sight, from top to bottom. A recycling list keeps its rows in any order. */
 export const listedNames = (page) =>
   page

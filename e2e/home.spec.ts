@@ -139,3 +139,32 @@ test("the browser's file system keeps the contract", async ({ page }) => {
     expect(await page.evaluate((each) => window.runCase(each), name), name).toEqual(expected);
   }
 });
+
+test('long names keep their ends, in a row and in a header', async ({ page }) => {
+  const name = 'Account statement 4821 7730 0012 for the household from 1 November to 1 December (2).txt';
+  await openApp(page, { [name]: 'Balance' });
+  await expect(page.getByTestId('file-name')).toHaveText(/^Account statement.*….*December \(2\)\.txt$/);
+  await row(page, name).click();
+  await expect(page.getByRole('heading', { name }).getByText('r (2).txt')).toBeInViewport({ ratio: 1 });
+});
+
+test("a chip, a tile and All delete one source's files, and the notice covers no control", async ({
+  page,
+}) => {
+  await openApp(page, filesAt('Download/a.pdf', 'Download/b.pdf', 'Download/c.pdf', 'Bluetooth/d.pdf'));
+  await page.getByRole('radio', { name: 'Downloads 3' }).click();
+  await expect.poll(() => listedNames(page)).toHaveLength(3);
+  await page.getByTestId('type-tile').first().click();
+  await button(page, 'Choose all 3').click();
+  await button(page, 'Delete').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect.poll(() => listedNames(page)).toEqual(['d.pdf']);
+  expect(await readStorage(page, 'Download')).toEqual([]);
+
+  await page.getByTestId('type-tile').first().click();
+  const notice = page.getByText('3 files deleted.');
+  await expect(async () => {
+    const [above, below] = [await notice.boundingBox(), await button(page, 'Share').boundingBox()];
+    expect(above.y + above.height).toBeLessThan(below.y);
+  }).toPass({ timeout: 3000 });
+});

@@ -14,22 +14,28 @@ function layoutFaults() {
     );
   const scrollerOf = (element) =>
     element && (getComputedStyle(element).overflowY === 'auto' ? element : scrollerOf(element.parentElement));
+  const scrollsSideways = (element) =>
+    element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  const isBeside = (element) => {
+    const { left, right } = element.getBoundingClientRect();
+    return (left < 0 || right > innerWidth) && !scrollsSideways(element);
+  };
   const faults = [];
 
   for (const control of inSight(CONTROLS)) {
     const name = control.ariaLabel ?? control.textContent;
-    const { left, top, right, bottom, width, height } = control.getBoundingClientRect();
+    const { top, bottom, width, height } = control.getBoundingClientRect();
     const scroller = scrollerOf(control.parentElement);
     if (Math.round(Math.min(width, height)) < TOUCH_TARGET) faults.push(`Too small: ${name}`);
     const isReachable = scroller
       ? scroller.clientHeight >= TOUCH_TARGET * 2
       : top >= 0 && bottom <= innerHeight;
-    if (left < 0 || right > innerWidth || !isReachable) faults.push(`Off the screen: ${name}`);
+    if (isBeside(control) || !isReachable) faults.push(`Off the screen: ${name}`);
   }
 
   for (const text of inSight('[dir=auto]:not(input, textarea)')) {
     const { left, right } = text.getBoundingClientRect();
-    if (left < 0 || right > innerWidth) faults.push(`Off the screen: ${text.textContent}`);
+    if (isBeside(text)) faults.push(`Off the screen: ${text.textContent}`);
     // A name may end in an ellipsis. A label, which is upper case, may not.
     const isLabel = getComputedStyle(text).textTransform === 'uppercase';
     const content = new Range();

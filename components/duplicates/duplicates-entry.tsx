@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Caption, Label } from '@/components/ui/text';
-import { palette, space } from '@/constants/theme';
+import { palette, space, TOUCH_TARGET } from '@/constants/theme';
 import type { UserDataByPath } from '@/lib/catalog/user-data';
 import { spaceToGain, spareCount, type DuplicateGroup } from '@/lib/duplicates/group';
 import { formatSize } from '@/lib/utils/format';
@@ -48,7 +48,7 @@ export function DuplicatesEntry() {
 }
 
 const styles = StyleSheet.create({
-  entry: { flexDirection: 'row', alignItems: 'center', gap: space.md - space.xs, paddingRight: space.sm },
-  icon: { width: 52, alignItems: 'center' },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.md - space.xs, padding: space.sm },
+  icon: { width: TOUCH_TARGET, alignItems: 'center' },
   words: { flex: 1 },
 });

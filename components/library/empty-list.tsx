@@ -49,7 +49,7 @@ function searchedPart(
 /** Says why a list has no rows, and what to do about it. */
 export function EmptyList({ filter, query, source, refreshControl }: EmptyListProps) {
   const isLoaded = useLibrary((library) => library.isLoaded);
-  const isScanning = useScan((scan) => scan.status === 'scanning' && !scan.isQuick);
+  const isScanning = useScan((scan) => scan.status === 'scanning' && !(scan.isQuick && scan.lastScanAt));
   const isPartial = useScan((scan) => scan.isPartial);
   const excluded = useSettings((settings) => filter.folder && excludedAncestorOf(filter.folder, settings));
   const scanError = useScan((scan) => scan.error);

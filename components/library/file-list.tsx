@@ -62,7 +62,7 @@ export function FileList({ filter, query, source, onSource, banner }: FileListPr
     if (item.kind === 'heading') {
       const isFirst = item === items[0];
       return (
-        <SectionHeading label={item.label} plain={isFirst && items[1]?.kind === 'heading'}>
+        <SectionHeading label={item.label()} plain={isFirst && items[1]?.kind === 'heading'}>
           {isFirst && !isChoosing && (
             <SortButton isBestMatch={ranking?.isBestMatch} onPress={() => setIsSorting(true)} />
           )}

@@ -7,7 +7,8 @@ import { formatMonth, startOfDay } from '@/lib/utils/format';
 export interface HeadingItem {
   kind: 'heading';
   key: string;
-  label: string;
+  /** Called for the headings in sight only, since formatting a date is slow on Android. */
+  label: () => string;
 }
 
 export interface DocumentItem<Match = never> {
@@ -20,7 +21,11 @@ export interface DocumentItem<Match = never> {
 
 export type ListItem<Match = never> = HeadingItem | DocumentItem<Match>;
 
-export const headingItem = (key: string, label: string): HeadingItem => ({ kind: 'heading', key, label });
+export const headingItem = (key: string, label: string): HeadingItem => ({
+  kind: 'heading',
+  key,
+  label: () => label,
+});
 
 export const documentItem = (document: IndexedDocument): DocumentItem => ({
   kind: 'document',
@@ -29,7 +34,7 @@ export const documentItem = (document: IndexedDocument): DocumentItem => ({
 });
 
 interface Period {
-  label: string;
+  label: () => string;
   from: number;
   to: number;
 }
@@ -39,19 +44,25 @@ function periodOf(time: number, now: Date): Period {
   const yesterday = startOfDay(now, -1);
   const today = startOfDay(now, 0);
   const tomorrow = startOfDay(now, 1);
-  if (time >= today && time < tomorrow) return { label: 'Today', from: today, to: tomorrow };
-  if (time >= yesterday && time < today) return { label: 'Yesterday', from: yesterday, to: today };
+  if (time >= today && time < tomorrow) return { label: () => 'Today', from: today, to: tomorrow };
+  if (time >= yesterday && time < today) return { label: () => 'Yesterday', from: yesterday, to: today };
   const date = new Date(time);
   const from = new Date(date.getFullYear(), date.getMonth()).getTime();
   const to = new Date(date.getFullYear(), date.getMonth() + 1).getTime();
-  const label = formatMonth(time);
+  const label = () => formatMonth(time);
   return time < today
     ? { label, from, to: Math.min(to, yesterday) }
     : { label, from: Math.max(from, tomorrow), to };
 }
 
+const periodHeading = ({ from, label }: Period, prefix: string): HeadingItem => ({
+  kind: 'heading',
+  key: `from ${from}`,
+  label: () => prefix + label(),
+});
+
 const NEVER = -1;
-const NEVER_OPENED: Period = { label: 'Never opened', from: NEVER, to: NEVER + 1 };
+const NEVER_OPENED: Period = { label: () => 'Never opened', from: NEVER, to: NEVER + 1 };
 
 export const isTimeSort = (key: SortKey) => key === 'modified' || key === 'accessed';
 
@@ -70,8 +81,7 @@ export function datedItems(
       key === 'modified' ? document.modifiedAt : (userData.get(document.path)?.accessedAt ?? NEVER);
     if (!period || time < period.from || time >= period.to) {
       period = time === NEVER ? NEVER_OPENED : periodOf(time, now);
-      const label = key === 'accessed' && time !== NEVER ? `Opened ${period.label}` : period.label;
-      items.push(headingItem(`from ${period.from}`, label));
+      items.push(periodHeading(period, key === 'accessed' && time !== NEVER ? 'Opened ' : ''));
     }
     items.push(documentItem(document));
   }

@@ -50,7 +50,7 @@ test('date headings part today and yesterday from the rest of their month, in bo
   const itemsOf = (sorted) => datedItems(sorted, 'modified', new Map(), now);
   const outline = (sorted) =>
     itemsOf(sorted)
-      .map(({ label }) => label ?? '-')
+      .map(({ label }) => label?.() ?? '-')
       .join(' ');
 
   expect(outline(documents)).toBe('January 2027 - Today - - Yesterday - January 2027 - - December 2026 -');
