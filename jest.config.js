@@ -14,6 +14,11 @@ const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/$1',
   // The phone's builds: those for Node use methods that testing/setup.ts takes away.
   '^@exodus/bytes/(utf8|utf16|single-byte|multi-byte)\\.js$': '<rootDir>/node_modules/@exodus/bytes/$1.js',
+  // Those of fontkit and its Unicode data for Node read files through import.meta.
+  '^fontkit/(.+)$': '<rootDir>/node_modules/fontkit/dist/browser/$1.js',
+  '^#binary-trie$': '<rootDir>/node_modules/unicode-properties/binaryTrie.browser.js',
+  // Only budoux's build for Node imports this, for HTML, which the app never gives it.
+  '^linkedom$': '<rootDir>/node_modules/budoux/dist/dom-browser.js',
 };
 
 const ES_MODULE_PACKAGES = [

@@ -143,14 +143,15 @@ test('the parts of a protected PDF have its password', async ({ page }) => {
   expect(complaints(second).join()).toContain('invalid password');
 });
 
-test('typed text is kept when a character can not be drawn', async ({ page }) => {
+test('typed text in any script is kept when no font has a character, and converts anyway', async ({
+  page,
+}) => {
   await openTool(page, 'Create PDF');
-  await page.getByLabel('Text').fill('Привет 漢');
+  await page.getByLabel('Text').fill('Привет 漢 नमस्ते \ue123');
   await button(page, 'Create PDF').click();
-  await expect(page.getByRole('alert')).toContainText('漢');
-  await page.getByLabel('Text').press('End');
-  await page.getByLabel('Text').press('Backspace');
-  expect(pageTexts(await run(page, 'Create PDF'))).toEqual(['Привет']);
+  await expect(page.getByRole('alert')).toContainText('No font on this phone has "\ue123"');
+  expect(pageTexts(await run(page, 'Convert anyway'))).toEqual(['Привет漢नमस्ते\ue123']);
+  await expect(page.getByText('Boxes stand for')).toBeVisible();
 });
 
 test('a job that fails after its screen was left keeps its pages for another try', async ({ page }) => {

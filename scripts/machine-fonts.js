@@ -12,7 +12,7 @@ const FONT_FOLDERS = [
   path.join(os.homedir(), 'Library/Fonts'),
 ];
 /** The families and weights that Android ships. */
-const PHONE_FONT = /^Noto(Sans|Naskh|SerifTibetan)\w*(-(Regular|Bold|VF))?\.(ttf|otf|ttc)$/;
+const PHONE_FONT = /^Noto(Sans|Naskh|SerifTibetan|ColorEmoji)\w*(-(Regular|Bold|VF))?\.(ttf|otf|ttc)$/;
 const WEB_FOLDER = 'public/fonts';
 
 /** @returns {Map<string, string>} Paths by file name. Empty on a machine without Noto. */

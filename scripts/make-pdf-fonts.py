@@ -16,7 +16,7 @@ FACES = {
     "italic": "400Regular_Italic",
     "bold-italic": "700Bold_Italic",
 }
-# Latin, Greek, Cyrillic and signs. Hebrew is left out, because text is laid out from left to right only.
+# Latin, Greek, Cyrillic and signs. Other scripts need shaping, and come from the phone's fonts.
 LETTERS = subset.parse_unicodes("20-7E,A0-52F,1E00-206F,2070-20BF,2100-27BF,FB00-FB04")
 # Arrows, mathematics, circled digits, shapes, check boxes and bullets, for what Arimo lacks.
 SIGNS = subset.parse_unicodes(

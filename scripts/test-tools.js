@@ -22,9 +22,11 @@ const TOOLS = [
   { name: 'poppler', packages: 'poppler-utils poppler-data', find: () => findOnPath('pdftotext') },
   {
     name: 'the Noto fonts',
-    packages: 'fonts-noto-core fonts-noto-cjk',
+    packages: 'fonts-noto-core fonts-noto-cjk fonts-noto-color-emoji',
     find: () =>
-      ['NotoSansDevanagari-Regular.ttf', 'NotoSansCJK-Regular.ttc'].every((name) => machineFonts().has(name)),
+      ['NotoSansDevanagari-Regular.ttf', 'NotoSansCJK-Regular.ttc', 'NotoColorEmoji.ttf'].every((name) =>
+        machineFonts().has(name),
+      ),
   },
 ];
 

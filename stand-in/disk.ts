@@ -69,6 +69,8 @@ function visibleStat(target: string): fs.Stats | undefined {
 }
 
 function writeRefusal(target: string): string | null {
+  // The system partition is read-only, and its fonts are this machine's own files.
+  if (systemFontFile(target)) return 'EROFS';
   if ([...device().readOnly].some((folder) => isInside(target, folder))) return 'EROFS';
   if (!needsGrant(target)) return null;
   if (device().apiLevel < 30) return 'EACCES';

@@ -1,8 +1,8 @@
 import { useFonts } from 'expo-font';
-import { Text } from 'react-native-svg';
+import { G, Path, Text } from 'react-native-svg';
 
 import type { ChangeOf } from '@/lib/editor-state/changes';
-import { ADDED_TEXT, type Point } from '@/lib/pdf/edit/edit-op';
+import type { Point } from '@/lib/pdf/edit/edit-op';
 import { PDF_FONT_ASSETS } from '@/platform/pdf-font-assets';
 
 const FAMILY = 'PdfRegular';
@@ -12,18 +12,18 @@ export function AddedText({ mark, corner }: { mark: ChangeOf<'textAdd'>; corner:
   const [isLoaded, failure] = useFonts({ [FAMILY]: PDF_FONT_ASSETS.regular() });
   // Android would not draw the text again when the font arrives.
   if (!isLoaded && !failure) return null;
-  const { size } = mark.payload;
-  return mark.lines?.map((line, index) => (
-    <Text
-      key={index}
-      x={corner.x}
-      y={corner.y + size * (ADDED_TEXT.baseline + index * ADDED_TEXT.lineHeight)}
-      fill={mark.color}
-      fontSize={size}
-      fontFamily={FAMILY}
-    >
-      {/* SVG would fold a row of ordinary spaces into one. */}
-      {line.replaceAll(' ', '\u00a0')}
-    </Text>
-  ));
+  return (
+    <G transform={`translate(${corner.x} ${corner.y})`} fill={mark.color}>
+      {mark.preview?.map((item, index) =>
+        'path' in item ? (
+          <Path key={index} d={item.path} />
+        ) : (
+          <Text key={index} x={item.x} y={item.y} fontSize={mark.payload.size} fontFamily={FAMILY}>
+            {/* SVG would fold a row of ordinary spaces into one. */}
+            {item.text.replaceAll(' ', '\u00a0')}
+          </Text>
+        ),
+      )}
+    </G>
+  );
 }

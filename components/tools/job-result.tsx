@@ -42,6 +42,11 @@ function Summary({ job }: { job: TrackedJob }) {
           maxFontSizeMultiplier={1.6}
         >{`Protected by the same password as "${protectedLike}".`}</Body>
       )}
+      {job.notes.map((note) => (
+        <Body key={note} size="md" maxFontSizeMultiplier={1.6}>
+          {note}
+        </Body>
+      ))}
     </Card>
   );
 }

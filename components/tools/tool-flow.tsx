@@ -71,8 +71,8 @@ export default function ToolFlow({ kind, firstPaths, firstJobId }: ToolFlowProps
     }
   }
 
-  function run() {
-    const { id, finished } = startJob(request);
+  function run(change = {}) {
+    const { id, finished } = startJob({ ...request, options: { ...request.options, ...change } });
     setups.set(id, { inputs, options });
     setJobId(id);
     void finished.then(announce);
@@ -115,7 +115,8 @@ export default function ToolFlow({ kind, firstPaths, firstJobId }: ToolFlowProps
       onOptions={(change) => setOptions({ ...options, ...change })}
       onScan={() => setSide('camera')}
       onEdit={({ key }) => setSide({ editing: key })}
-      onRun={run}
+      onRun={() => run()}
+      onConvertAnyway={job?.canConvertAnyway ? () => run({ convertAnyway: true }) : undefined}
     />
   );
 }

@@ -20,10 +20,21 @@ interface ToolFormProps {
   onScan: () => void;
   onEdit: (input: ToolInput) => void;
   onRun: () => void;
+  /** Given if the last run failed only for a character that no font has. */
+  onConvertAnyway?: () => void;
 }
 
 /** A tool's inputs and options, above the button that runs it. */
-export function ToolForm({ request, chosen, error, onOptions, onScan, onEdit, onRun }: ToolFormProps) {
+export function ToolForm({
+  request,
+  chosen,
+  error,
+  onOptions,
+  onScan,
+  onEdit,
+  onRun,
+  onConvertAnyway,
+}: ToolFormProps) {
   const { kind, options } = request;
   const { title, purpose, runLabel } = TOOLS[kind];
   const hasInputs = chosen.inputs.length > 0;
@@ -40,6 +51,9 @@ export function ToolForm({ request, chosen, error, onOptions, onScan, onEdit, on
     <>
       {error && <ErrorText maxFontSizeMultiplier={1.3}>{error}</ErrorText>}
       {problem && hasInputs && !isProblemAtField && <Caption aria-live="polite">{problem}</Caption>}
+      {onConvertAnyway && problem === null && (
+        <Button variant="outlined" label="Convert anyway" onPress={onConvertAnyway} />
+      )}
       <Button label={runLabel} disabled={problem !== null || chosen.checking !== undefined} onPress={onRun} />
     </>
   );

@@ -1,11 +1,12 @@
 import type { Box, EditablePage, EditOp, SavedNote, SavedStroke, TextRun } from '@/lib/pdf/edit/edit-op';
+import type { PreviewItem } from '@/lib/pdf/text/preview';
 
 /** An op, with what the screen keeps beside it. */
 export type Change<Op extends EditOp = EditOp> = Op & {
   /** Stays the same when the change is moved or retyped. */
   key: string;
-  /** Of added text: how it wraps. */
-  lines?: string[];
+  /** Of added text: how it looks. */
+  preview?: PreviewItem[];
   /** Of a text edit: where the run now lies. */
   editedBox?: Box;
 };

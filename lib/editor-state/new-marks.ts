@@ -23,7 +23,7 @@ export async function textMark(
   { page, frame, at }: Spot,
   { text, size, color }: { text: string; size: number; color: string },
 ): Promise<Mark> {
-  const { lines, ...block } = await pdf.measureText(text, size, frame.width * TEXT_WIDTH);
+  const { preview, ...block } = await pdf.measureText(text, size, frame.width * TEXT_WIDTH);
   // A little slack, so that rounding can't make the saved text wrap sooner.
   const room = { width: block.width + 0.5, height: block.height };
   if (room.height > frame.height)
@@ -35,7 +35,7 @@ export async function textMark(
     page,
     ...box,
     color,
-    lines,
+    preview,
     payload: { text, size },
   };
 }

@@ -14,11 +14,16 @@ import type { Maker } from './tools';
 export const create: Maker<'create'> = async ({ options }, outputs, { fonts }, work) => {
   await outputs.add(
     { stem: 'New document', extension: 'pdf' },
-    await textToPdf(options.text, {}, fonts, work),
+    await textToPdf(options.text, { allowsMissing: options.convertAnyway, onNote: work.onNote }, fonts, work),
   );
 };
 
-export const convertWord: Maker<'word2pdf'> = async ({ inputs }, outputs, { files, fonts }, work) => {
+export const convertWord: Maker<'word2pdf'> = async (
+  { inputs, options },
+  outputs,
+  { files, fonts },
+  work,
+) => {
   const { path } = inputs[0]!;
   await checkInputSize(files, inputs);
   const bytes = await naming(path, async () => {
@@ -29,6 +34,7 @@ export const convertWord: Maker<'word2pdf'> = async ({ inputs }, outputs, { file
       await readWord(content, format, progressRange(work, 0, 0.3)),
       fonts,
       progressRange(work, 0.3, 1),
+      { allowsMissing: options.convertAnyway, onNote: work.onNote },
     );
   });
   await outputs.add({ stem: stemFor(path), extension: 'pdf' }, bytes);

@@ -3,13 +3,16 @@ import * as v from 'valibot';
 import { MAX_IMAGES, MAX_MERGED_PAGES, MIN_MERGED_FILES } from '@/constants/tool-limits';
 import { chosenPages } from '@/lib/pdf/ranges';
 import { messageOf, refused } from '@/lib/utils/errors';
+import type { Work } from '@/lib/utils/pacer';
 
 const imageOptions = { pageSize: v.picklist(['a4', 'letter', 'fit']), margin: v.number() };
+/** `convertAnyway` draws a box for a character that no font has. */
+const textOptions = { convertAnyway: v.optional(v.boolean()) };
 const crop = v.object({ left: v.number(), top: v.number(), right: v.number(), bottom: v.number() });
 
 /** The options of each kind of job. Without `ranges` or `pages`, a job takes every page by itself. */
 const OPTIONS = {
-  create: v.strictObject({ text: v.optional(v.string(), '') }),
+  create: v.strictObject({ text: v.optional(v.string(), ''), ...textOptions }),
   merge: v.strictObject({}),
   split: v.strictObject({ ranges: v.optional(v.string()) }),
   img2pdf: v.strictObject(imageOptions),
@@ -19,7 +22,7 @@ const OPTIONS = {
     dpi: v.picklist([72, 150, 300]),
     pages: v.optional(v.string()),
   }),
-  word2pdf: v.strictObject({}),
+  word2pdf: v.strictObject(textOptions),
 };
 
 export type JobKind = keyof typeof OPTIONS;
@@ -49,7 +52,15 @@ export interface Job {
   /** From 0 to 1. */
   progress: number;
   outputs: string[];
+  /** What the user should know about the outputs, such as what they lack. */
+  notes: string[];
   error: string | null;
+  /** It failed, and would not with the option `convertAnyway`. */
+  canConvertAnyway?: boolean;
+}
+
+export interface JobWork extends Work {
+  onNote?: (note: string) => void;
 }
 
 export const isActive = ({ status }: Job) => status === 'queued' || status === 'running';

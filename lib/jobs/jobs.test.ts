@@ -67,7 +67,14 @@ describe('outputs', () => {
     const [typed] = (await run('create', [], { text: 'Ωμέγα Привет' })).outputs;
     const [blank] = (await run('create', [], { text: '' })).outputs;
     expect([pageTexts(typed), pageTexts(blank)]).toEqual([['ΩμέγαПривет'], ['']]);
-    expect((await run('create', [], { text: 'a 漢' })).error).toContain('漢');
+  });
+
+  test('stop at a character that no font has, and note it when converted anyway', async () => {
+    const text = '漢 \ue123';
+    const stopped = await run('create', [], { text });
+    expect(stopped).toMatchObject({ error: expect.stringContaining('"\ue123"'), canConvertAnyway: true });
+    const { outputs, notes } = await run('create', [], { text, convertAnyway: true });
+    expect([pageTexts(outputs[0]), notes]).toEqual([['漢\ue123'], [expect.stringContaining('"\ue123"')]]);
   });
 });
 

@@ -1,10 +1,9 @@
-import type { Work } from '@/lib/utils/pacer';
 import { progressRange } from '@/lib/utils/progress';
 
 import { imagesToPdf } from './from-images';
 import { merge, pdfToImages, split } from './from-pdfs';
 import { create, convertWord } from './from-text';
-import { checkInputCount, type JobKind, type JobRequest } from './job';
+import { checkInputCount, type JobKind, type JobRequest, type JobWork } from './job';
 import { Outputs } from './outputs';
 import type { JobTools, Maker } from './tools';
 
@@ -23,12 +22,15 @@ export async function runJob<Kind extends JobKind>(
   request: JobRequest<Kind>,
   folder: string,
   tools: JobTools,
-  work: Work,
+  work: JobWork,
 ): Promise<string[]> {
   checkInputCount(request.kind, request.inputs.length);
   const outputs = new Outputs(tools.files, folder);
   try {
-    await MAKERS[request.kind](request, outputs, tools, progressRange(work, 0, 0.9));
+    await MAKERS[request.kind](request, outputs, tools, {
+      ...progressRange(work, 0, 0.9),
+      onNote: work.onNote,
+    });
     return await outputs.publish(progressRange(work, 0.9, 1));
   } catch (error) {
     await outputs.discard();

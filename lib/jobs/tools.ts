@@ -1,10 +1,9 @@
 import type { FileSystem } from '@/lib/files/file-system';
 import type { RenderablePdf } from '@/lib/pdf/engine/engine';
-import type { FontSource } from '@/lib/pdf/fonts/shipped-font';
+import type { FontSource } from '@/lib/pdf/fonts/font-source';
 import type { ImageTools } from '@/lib/pdf/images/redraw';
-import type { Work } from '@/lib/utils/pacer';
 
-import type { JobKind, JobRequest } from './job';
+import type { JobKind, JobRequest, JobWork } from './job';
 import type { Outputs } from './outputs';
 
 /** What jobs need of the platform. */
@@ -20,5 +19,5 @@ export type Maker<Kind extends JobKind> = (
   request: JobRequest<Kind>,
   outputs: Outputs,
   tools: JobTools,
-  work: Work,
+  work: JobWork,
 ) => Promise<void>;

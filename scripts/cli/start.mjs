@@ -33,6 +33,15 @@ async function bundle(folder) {
       path: path.relative(folder, path.join(asset.resolveDir, asset.path)),
       external: true,
     }));
+  // The builds of these for Node read data files beside them, which a bundle lacks.
+  const phoneBuilds = ({ onResolve }) => {
+    onResolve({ filter: /^fontkit\// }, (module) => ({
+      path: path.resolve(`node_modules/${module.path.replace('/', '/dist/browser/')}.js`),
+    }));
+    onResolve({ filter: /^#binary-trie$/ }, ({ resolveDir }) => ({
+      path: path.join(resolveDir, 'binaryTrie.browser.js'),
+    }));
+  };
   await build({
     entryPoints: ['scripts/cli/main.ts'],
     tsconfig: 'stand-in/tsconfig.json',
@@ -44,7 +53,10 @@ async function bundle(folder) {
     format: 'esm',
     platform: 'node',
     banner: { js: COMMON_JS },
-    plugins: [{ name: 'assets', setup: assetsStayFiles }],
+    plugins: [
+      { name: 'assets', setup: assetsStayFiles },
+      { name: 'phone-builds', setup: phoneBuilds },
+    ],
   });
   // Commands that start together each make a draft, and the first to finish wins.
   await fs.promises.rename(draft, folder).catch(() => fs.rmSync(draft, { recursive: true }));

@@ -1,5 +1,10 @@
 // Added text and signatures become part of the page, so that every reader shows and prints them.
-import { drawnForm, type ShippedFont } from '../fonts/shipped-font';
+import type { PDFRef } from 'pdf-lib';
+
+import type { FontSource } from '../fonts/font-source';
+import { previewOf } from '../text/preview';
+import { wrapParagraph } from '../text/simple-text';
+import { TextInventory, TextLayout } from '../text/text-layout';
 import { rgbSetting } from './content/paint';
 import type { Draft, Resources } from './draft';
 import { ADDED_TEXT, type Point, type Rotation, type SignatureOp, type TextAddOp } from './edit-op';
@@ -12,49 +17,53 @@ import { numeral, numerals } from './values';
 const WIDTH_TOLERANCE = 0.05;
 const TAB = '    ';
 
-export function wrapText(text: string, size: number, maxWidth: number, font: ShippedFont): TextBlock {
+/** Lines from right to left end at the right edge of the widest line. */
+async function wrapText(text: string, size: number, maxWidth: number, fonts: FontSource) {
   checkSize(size);
-  const fits = (line: string) => font.widthOf(line, size) <= maxWidth + WIDTH_TOLERANCE;
-  const lines: string[] = [];
-  for (const paragraph of drawnForm(text)
-    .replaceAll('\t', TAB)
-    .split(/\r\n|[\n\r\u2028\u2029]/)) {
-    let line = '';
-    for (const word of paragraph.match(/ *[^ ]+/g) ?? []) {
-      if (fits(line + word)) {
-        line += word;
-        continue;
-      }
-      if (line) lines.push(line);
-      line = '';
-      for (const character of word.trimStart()) {
-        if (line && !fits(line + character)) line = (lines.push(line), '');
-        line += character;
-      }
-    }
-    lines.push(line);
-  }
-  const width = lines.reduce((widest, line) => Math.max(widest, font.widthOf(line, size)), 0);
-  return { lines, width, height: lines.length * size * ADDED_TEXT.lineHeight };
+  const paragraphs = text.replaceAll('\t', TAB).split(/\r\n|[\n\r\u2028\u2029]/);
+  const layout = await TextLayout.load(new TextInventory().add(paragraphs.join('\n')), fonts);
+  const lines = paragraphs.flatMap((one) => wrapParagraph(layout, one, { size }, maxWidth + WIDTH_TOLERANCE));
+  const width = lines.reduce((widest, line) => Math.max(widest, line.width), 0);
+  const spans = lines.flatMap((line, index) =>
+    line.spans.map((span) => ({
+      ...span,
+      x: span.x + (line.isRightToLeft ? width - line.width : 0),
+      y: size * (ADDED_TEXT.baseline + index * ADDED_TEXT.lineHeight),
+    })),
+  );
+  return { lines, spans, width };
+}
+
+export async function measureText(
+  text: string,
+  size: number,
+  maxWidth: number,
+  fonts: FontSource,
+): Promise<TextBlock> {
+  const { lines, spans, width } = await wrapText(text, size, maxWidth, fonts);
+  return {
+    lines: lines.map((line) => line.text),
+    preview: spans.flatMap((span) => previewOf(span, span.x, span.y)),
+    width,
+    height: lines.length * size * ADDED_TEXT.lineHeight,
+  };
 }
 
 export async function textOperations(
   op: TextAddOp,
   rotation: Rotation,
-  font: ShippedFont,
+  fonts: FontSource,
   draft: Draft,
   resources: Resources,
 ): Promise<string> {
-  const { text, size } = op.payload;
   const { matrix, width, height } = uprightFrame(op, rotation);
-  const { lines } = wrapText(text, size, width, font);
-  const embedded = await draft.addFont(font);
+  const { spans } = await wrapText(op.payload.text, op.payload.size, width, fonts);
+  const nameOf = (ref: PDFRef) => resources.nameOf('Font', ref);
   return [
-    `${numerals(matrix)} cm ${rgbSetting(op.color, 'rg')} BT`,
-    `${resources.nameOf('Font', embedded.ref)} ${numeral(size)} Tf`,
-    `${numeral(size * ADDED_TEXT.lineHeight)} TL 0 ${numeral(height - size * ADDED_TEXT.baseline)} Td`,
-    ...lines.map((line) => `${embedded.encodeText(line)} Tj T*`),
-    'ET',
+    `${numerals(matrix)} cm ${rgbSetting(op.color, 'rg')}`,
+    ...spans.map(
+      (span) => `BT ${numerals([span.x, height - span.y])} Td ${draft.fonts.show(span, nameOf)} ET`,
+    ),
   ].join('\n');
 }
 

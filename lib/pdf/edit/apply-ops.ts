@@ -3,7 +3,7 @@ import type { PDFDict, PDFObject, PDFPageLeaf, PDFRef } from 'pdf-lib';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import { key } from '../file/objects';
-import type { FontSource } from '../fonts/shipped-font';
+import type { FontSource } from '../fonts/font-source';
 import { signatureOperations, textOperations } from './additions';
 import { holdsRunOf, type Analysis } from './analysis';
 import { Resources, type Draft } from './draft';
@@ -46,7 +46,7 @@ async function add(
   const operations =
     op.type === 'signature'
       ? signatureOperations(op, rotationOf(node))
-      : await textOperations(op, rotationOf(node), await fonts('regular'), draft, resources);
+      : await textOperations(op, rotationOf(node), fonts, draft, resources);
   if (isStamp) annotations.push(stampOf(draft, page.ref, op, operations, resources.dict));
   else rewrite.add(operations);
 }
@@ -75,7 +75,7 @@ export async function applyOps(page: PageInDraft, ops: readonly EditOp[]): Promi
     for (const op of edits.values()) {
       if (!texts.some((text) => holdsRunOf(op, text))) plans.push(...(await planEdit(op, runs, fonts)));
     }
-    clearTextCopies(rewrite, node, await applyEdits(rewrite, plans));
+    clearTextCopies(rewrite, node, applyEdits(rewrite, plans));
     rewrite.finish(node, revised);
   }
   if (annotations.length > 0) revised.set(key('Annots'), draft.context.obj(annotations));

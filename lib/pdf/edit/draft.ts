@@ -12,8 +12,7 @@ import {
 import { dictAt, key } from '../file/objects';
 import { bytesOf } from '../file/syntax';
 import { deflated, MIN_DEFLATED_ONCE } from '../file/write-file';
-import { embedShippedFont } from '../fonts/embed';
-import type { ShippedFont } from '../fonts/shipped-font';
+import { EmbeddedFonts } from '../fonts/embedded-fonts';
 import { createLazyContext, documentOver } from '../pdf-lib-internals';
 
 const STORAGE_KEYS = ['Filter', 'DecodeParms', 'Length', 'DL'];
@@ -27,19 +26,16 @@ export class Draft {
   readonly context: PDFContext;
   /** Forms that a page now draws an edited copy of. */
   readonly replacedForms = new Set<PDFObject>();
-  private readonly fonts = new Map<StandardFonts | ShippedFont, PDFFont>();
+  /** Must be written before the draft is saved. */
+  readonly fonts: EmbeddedFonts;
+  private readonly standardFonts = new Map<StandardFonts, PDFFont>();
 
   constructor({ context: source }: PDFDocument) {
     this.context = createLazyContext((ref) => source.lookup(ref));
     this.context.largestObjectNumber = source.largestObjectNumber;
     this.context.trailerInfo = { ...source.trailerInfo };
-    // pdf-lib would deflate each part of an added font, however small.
-    this.context.flateStream = (contents, entries) =>
-      this.streamOf(
-        typeof contents === 'string' ? bytesOf(contents) : contents,
-        this.context.obj(entries ?? {}),
-      );
     this.document = documentOver(this.context);
+    this.fonts = new EmbeddedFonts(this.document);
   }
 
   /** Puts a copy of a dictionary in its place, and gives the copy to change. */
@@ -62,19 +58,9 @@ export class Draft {
     return PDFRawStream.of(dict, contents);
   }
 
-  async addFont(face: StandardFonts | ShippedFont): Promise<PDFFont> {
-    if (!this.fonts.has(face)) {
-      const { document } = this;
-      this.fonts.set(
-        face,
-        typeof face === 'string' ? document.embedStandardFont(face) : await embedShippedFont(document, face),
-      );
-    }
-    return this.addedFont(face);
-  }
-
-  addedFont(face: StandardFonts | ShippedFont): PDFFont {
-    return this.fonts.get(face)!;
+  standardFont(name: StandardFonts): PDFFont {
+    if (!this.standardFonts.has(name)) this.standardFonts.set(name, this.document.embedStandardFont(name));
+    return this.standardFonts.get(name)!;
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Work } from '@/lib/utils/pacer';
 
+import type { PreviewItem } from '../text/preview';
 import type { Box, EditablePage, EditOp, TextEditOp } from './edit-op';
 
 export interface TextEditOutcome {
@@ -11,6 +12,8 @@ export interface TextEditOutcome {
 
 export interface TextBlock {
   lines: string[];
+  /** From the block's top left. */
+  preview: PreviewItem[];
   /** As shown, whatever the page's rotation. */
   width: number;
   height: number;
@@ -22,9 +25,9 @@ export interface EditablePdf {
   /** Whether it has a digital signature, which saving breaks. */
   isSigned: boolean;
   readPage(page: number): Promise<EditablePage>;
-  /** Throws a UserError if the edit can't be made: a character that can't be drawn, or text that doesn't fit. */
+  /** Throws a UserError if the edit can't be made: a character that no font has, or text that doesn't fit. */
   checkTextEdit(op: TextEditOp): Promise<TextEditOutcome>;
-  /** The lines and the box that added text takes. Throws a UserError for a character that can't be drawn. */
+  /** The lines and the box that added text takes. Throws a UserError for a character that no font has. */
   measureText(text: string, size: number, maxWidth: number): Promise<TextBlock>;
   /**
    * An unprotected PDF of this one page, with the same coordinates, as saving these ops would leave it.

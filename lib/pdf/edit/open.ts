@@ -5,9 +5,9 @@ import { parseError, refused } from '@/lib/utils/errors';
 import { Pacer, type Work } from '@/lib/utils/pacer';
 
 import { dictAt, itemsAt, key } from '../file/objects';
-import type { FontSource } from '../fonts/shipped-font';
+import type { FontSource } from '../fonts/font-source';
 import { checkAllPages, openPdf, savePdf, type OpenPdf } from '../open';
-import { wrapText } from './additions';
+import { measureText } from './additions';
 import { analysePage, holdsRunOf, type Analysis } from './analysis';
 import { applyOps } from './apply-ops';
 import { Draft } from './draft';
@@ -84,8 +84,8 @@ class OpenDocument implements EditablePdf {
     return { keepsFont, box: boxOfLine(run.frame, width, op.payload.size) };
   }
 
-  async measureText(text: string, size: number, maxWidth: number) {
-    return wrapText(text, size, maxWidth, await this.fonts('regular'));
+  measureText(text: string, size: number, maxWidth: number) {
+    return measureText(text, size, maxWidth, this.fonts);
   }
 
   private applyTo(draft: Draft, page: number, ops: readonly EditOp[], pacer: Pacer): Promise<PDFDict> {
@@ -111,6 +111,7 @@ class OpenDocument implements EditablePdf {
     context.trailerInfo = {
       Root: context.register(context.obj({ Type: 'Catalog', Pages: tree, OCProperties, AcroForm })),
     };
+    await draft.fonts.write(pacer);
     return savePdf({ document: draft.document, protection: null }, { pacer });
   }
 
@@ -120,6 +121,7 @@ class OpenDocument implements EditablePdf {
       await this.applyTo(draft, page, ops, work.pacer);
       await work.pacer.yieldIfDue();
     }
+    await draft.fonts.write(work.pacer);
     await emptyUndrawnForms(draft, work.pacer);
     return savePdf({ document: draft.document, protection: this.source.protection }, work);
   }

@@ -30,7 +30,7 @@ describe('the replace-text verb', () => {
     ['is not in the text', '1', 'absent', 'new'],
     ['There is no page 2', '2', 'art', 'new'],
     ['Usage', 'one', 'art', 'new'],
-    ['U+6F22', '1', 'art', '漢'],
+    ['No font on this phone has "\ue123"', '1', 'art', '\ue123'],
   ])('refuses and writes nothing: %s', async (message, page, find, replacement) => {
     const { folder, go } = replacing('--page', page, '--find', find, '--with', replacement);
     await expect(go()).rejects.toThrow(message);

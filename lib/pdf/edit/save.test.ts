@@ -239,5 +239,5 @@ test('a filled signature field makes a file signed, and an empty one does not', 
 test('added text breaks at line ends, at spaces, and inside a word that is too long', async () => {
   const pdf = await opened(pagePdf(''));
   expect((await pdf.measureText('ii ii\r\n\nmmmmm', 10, 26)).lines).toEqual(['ii ii', '', 'mmm', 'mm']);
-  await expect(pdf.measureText('😀', 10, 99)).rejects.toThrow('U+1F600');
+  await expect(pdf.measureText('\ue123', 10, 99)).rejects.toThrow('No font on this phone has "\ue123".');
 });

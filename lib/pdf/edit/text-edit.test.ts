@@ -179,7 +179,7 @@ describe('fonts', () => {
   });
 
   test('a character that no font has is named', async () => {
-    await expect(edited(pagePdf(showing('a')), 'a', { text: 'a漢' })).rejects.toThrow('"漢" (U+6F22)');
+    await expect(edited(pagePdf(showing('a')), 'a', { text: 'a\ue123' })).rejects.toThrow('has "\ue123"');
   });
 });
 

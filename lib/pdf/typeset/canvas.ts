@@ -1,11 +1,10 @@
 import type { PDFRef } from 'pdf-lib';
 
-import { uncropped } from '@/lib/formats/pictures/crop';
-import type { Figure } from '@/lib/formats/word/model';
 import { channelsOf } from '@/lib/utils/color';
+import { memoize } from '@/lib/utils/memoize';
 
-import { drawnForm, type ShippedFont } from '../fonts/shipped-font';
-import type { Faces } from './faces';
+import type { EmbeddedFonts, Span } from '../fonts/embedded-fonts';
+import { opacityName } from '../fonts/glyph-art';
 
 export interface Area {
   x: number;
@@ -14,33 +13,66 @@ export interface Area {
   height: number;
 }
 
-export interface Pen {
-  font: ShippedFont;
-  size: number;
-  color: string;
-}
-
 export const RULE_COLOR = '#666666';
 export const RULE_PT = 0.5;
-const LABEL_PT = 9;
 
 const rounded = (value: number) => Math.round(value * 100) / 100;
-const numbers = (...values: number[]) => values.map(rounded).join(' ');
+export const numbers = (...values: number[]) => values.map(rounded).join(' ');
+/** For the factors of a matrix, which magnify any rounding. */
+export const factors = (...values: number[]) => values.map((value) => value.toFixed(5)).join(' ');
+const rgb = (color: string) => numbers(...channelsOf(color).map((channel) => channel / 255));
+
+/** What the pages of one document share. */
+export class SharedResources {
+  readonly Font: Record<string, PDFRef> = {};
+  readonly ExtGState: Record<string, { ca: number; CA: number }> = {};
+
+  /** The operators that set a colour. The stroke colour is also for the outline that makes a font bold. */
+  readonly paint = memoize((color: string) => `${rgb(color)} rg ${rgb(color)} RG`);
+
+  constructor(readonly fonts: EmbeddedFonts) {}
+
+  readonly fontName = (ref: PDFRef): string => {
+    const name = `F${ref.objectNumber}`;
+    this.Font[name] = ref;
+    return `/${name}`;
+  };
+
+  /** The operator that sets an opacity from 0 to 1. */
+  opacity(value: number): string {
+    const percent = Math.round(value * 100);
+    this.ExtGState[opacityName(percent)] = { ca: percent / 100, CA: percent / 100 };
+    return `/${opacityName(percent)} gs`;
+  }
+}
 
 /** Writes one page's content stream. Positions are from the top left, and text is placed by its baseline. */
 export class Canvas {
   readonly pictures: Record<string, PDFRef> = {};
+  readonly links: { address: string; area: Area }[] = [];
   private readonly operators: string[] = [];
   private color: string | undefined;
 
   constructor(
-    private readonly pageHeight: number,
-    private readonly faces: Faces,
-    private readonly embedded: Map<Figure['load'], PDFRef | null>,
+    readonly pageHeight: number,
+    readonly resources: SharedResources,
   ) {}
 
   get content(): string {
     return this.operators.join('\n');
+  }
+
+  put(operators: string): void {
+    this.operators.push(operators);
+  }
+
+  /** Runs `draw` after `setUp`, and then puts the graphics state back. */
+  isolated(setUp: string, draw: () => void): void {
+    const { color } = this;
+    this.operators.push(`q ${setUp}`);
+    draw();
+    this.operators.push('Q');
+    this.color = color;
   }
 
   fill(area: Area, color: string): void {
@@ -55,51 +87,41 @@ export class Canvas {
     if (bottom) this.fill({ x, y: y + height, width, height: RULE_PT }, RULE_COLOR);
   }
 
-  /** `stretch` is added to each space. */
-  text(text: string, x: number, y: number, { font, size, color }: Pen, stretch = 0): void {
-    const encode = (piece: string) => this.faces.encode(font.face, piece);
-    const glyphs = stretch
-      ? text
-          .split(' ')
-          .map(encode)
-          .join(`${encode(' ')}>${Math.round((-stretch * 1000) / size)}<`)
-      : encode(text);
+  text(span: Span, x: number, y: number, color: string, wordSpacing = 0): void {
+    const { fonts, fontName } = this.resources;
     this.useColor(color);
     this.operators.push(
-      `BT /${font.face} ${rounded(size)} Tf ${numbers(x, this.pageHeight - y)} Td [<${glyphs}>] TJ ET`,
+      `BT ${rounded(x)} ${rounded(this.pageHeight - y)} Td ${fonts.show(span, fontName, wordSpacing)} ET`,
     );
   }
 
-  figure(figure: Figure, area: Area): void {
-    const picture = this.embedded.get(figure.load);
-    if (!picture) return this.placeholder(figure.label, area);
-    const name = `Picture${picture.objectNumber}`;
-    const { left, top, width, height } = uncropped(figure.crop, area.width, area.height);
-    const place = numbers(width, 0, 0, height, area.x + left, this.pageHeight - area.y - top - height);
-    this.pictures[name] = picture;
-    this.operators.push(`q ${this.rectangle(area)} W n ${place} cm /${name} Do Q`);
+  /** The operator that paints a picture over the unit square. */
+  picture(ref: PDFRef): string {
+    this.pictures[`Picture${ref.objectNumber}`] = ref;
+    return `/Picture${ref.objectNumber} Do`;
+  }
+
+  link(address: string, area: Area): void {
+    const last = this.links[this.links.length - 1];
+    const goesOn =
+      last?.address === address &&
+      last.area.y === area.y &&
+      Math.abs(last.area.x + last.area.width - area.x) < 1;
+    if (goesOn) last.area.width += area.width;
+    else this.links.push({ address, area });
   }
 
   /** Shrinks what `draw` draws towards a point. */
   scaled(scale: number, x: number, y: number, draw: () => void): void {
-    const { color } = this;
-    const factor = scale.toFixed(4);
-    this.operators.push(
-      `q ${factor} 0 0 ${factor} ${numbers(x * (1 - scale), (this.pageHeight - y) * (1 - scale))} cm`,
-    );
-    draw();
-    this.operators.push('Q');
-    this.color = color;
-  }
-
-  private placeholder(label: string, area: Area): void {
-    const font = this.faces.fontFor({});
-    const text = font.canDraw(label) ? drawnForm(label) : 'Picture';
-    const unitWidth = font.widthOf(text, 1);
-    const size = Math.min(LABEL_PT, area.height * 0.8, (area.width * 0.9) / unitWidth);
-    const x = area.x + (area.width - unitWidth * size) / 2;
-    this.frame(area);
-    this.text(text, x, area.y + area.height / 2 + size / 3, { font, size, color: RULE_COLOR });
+    const shift = numbers(x * (1 - scale), (this.pageHeight - y) * (1 - scale));
+    const firstLink = this.links.length;
+    this.isolated(`${factors(scale, 0, 0, scale)} ${shift} cm`, draw);
+    for (const { area } of this.links.slice(firstLink)) {
+      area.x = x + (area.x - x) * scale;
+      area.y = y + (area.y - y) * scale;
+      area.width *= scale;
+      area.height *= scale;
+    }
   }
 
   private rectangle({ x, y, width, height }: Area): string {
@@ -107,8 +129,7 @@ export class Canvas {
   }
 
   private useColor(color: string): void {
-    if (color !== this.color)
-      this.operators.push(`${numbers(...channelsOf(color).map((channel) => channel / 255))} rg`);
+    if (color !== this.color) this.operators.push(this.resources.paint(color));
     this.color = color;
   }
 }

@@ -3,23 +3,30 @@ import type { Block } from '@/lib/formats/word/model';
 import { pageSetup } from '@/lib/formats/word/page-setup';
 import type { Work } from '@/lib/utils/pacer';
 
-import type { FontSource } from '../fonts/shipped-font';
+import type { FontSource } from '../fonts/font-source';
 import { PAPER, type Paper } from '../paper';
-import { wordToPdf } from './word-to-pdf';
+import { startsRightToLeft } from '../text/first-letter';
+import { type ConversionOptions, wordToPdf } from './word-to-pdf';
 
-export interface TextOptions {
+export interface TextOptions extends ConversionOptions {
   paper?: Paper;
 }
 
 const SIZE_PT = 12;
 const LAYOUT = { ...PLAIN_LAYOUT, lineSpacing: 1.15 };
+const RIGHT_TO_LEFT = { ...LAYOUT, isRightToLeft: true };
 
 /** Typed text, wrapped and paged. No text gives one blank page. */
-export function textToPdf(text: string, { paper = 'a4' }: TextOptions, fonts: FontSource, work: Work) {
+export function textToPdf(
+  text: string,
+  { paper = 'a4', ...options }: TextOptions,
+  fonts: FontSource,
+  work: Work,
+) {
   const style = new TextStyles().of({ sizePt: SIZE_PT });
   const paragraph = (line: string): Block => ({
     kind: 'paragraph',
-    layout: LAYOUT,
+    layout: startsRightToLeft(line) ? RIGHT_TO_LEFT : LAYOUT,
     inlines: [{ kind: 'run', text: line, style }],
     sizePt: SIZE_PT,
   });
@@ -32,5 +39,5 @@ export function textToPdf(text: string, { paper = 'a4' }: TextOptions, fonts: Fo
     ]);
   const [width, height] = PAPER[paper];
   const section = { page: pageSetup({ width, height }), startsPage: true, header: {}, footer: {}, blocks };
-  return wordToPdf({ sections: [section], notes: [] }, fonts, work);
+  return wordToPdf({ sections: [section], notes: [] }, fonts, work, options);
 }

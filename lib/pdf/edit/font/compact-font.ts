@@ -2,8 +2,14 @@
 import { dataViewOf } from '@/lib/utils/bytes';
 
 import { textOf } from '../../file/syntax';
-import { characterNamed, COMPACT_FONT_CHARACTERS, standardEncoding } from './characters';
-import type { OutlineFont } from './font-program';
+import { characterNamed, COMPACT_FONT_CHARACTERS, standardEncoding, type Encoding } from './characters';
+
+/** What a PostScript font holds. */
+export interface OutlineFont {
+  encoding: Encoding;
+  characters: ReadonlySet<string | undefined>;
+  cids: ReadonlySet<number>;
+}
 
 const CHARSET = 15;
 const ENCODING = 16;

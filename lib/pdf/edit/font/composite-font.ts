@@ -2,10 +2,10 @@ import { PDFArray, PDFDict, PDFNumber } from 'pdf-lib';
 
 import { dictAt, itemsAt, nameAt, numberAt, streamAt, textAt } from '../../file/objects';
 import { decodedContents } from '../../file/streams';
-import { TrueTypeFont } from '../../fonts/true-type';
+import { defaultAdvance } from '../../fonts/fontkit';
 import { CharacterMap, numberOfCode } from './character-map';
-import { drawsGlyph, readProgram, type FontProgram } from './font-program';
-import type { Codes } from './page-font';
+import type { Codes } from './codes';
+import { drawsGlyph, isTrueType, readProgram, type FontProgram } from './font-program';
 
 /** Adobe's Chinese, Japanese and Korean collections begin with ASCII, whose letters and digits they agree on. */
 const ASCII_COLLECTIONS = /^(Japan1|GB1|CNS1|Korea1)$/;
@@ -109,14 +109,15 @@ export class CompositeCodes implements Codes {
   private draws(cid: number): boolean {
     const program = (this.program ??= readProgram(this.descriptor));
     if (!program) return this.widths.has(cid);
-    if (!(program instanceof TrueTypeFont)) return program.cids.has(cid);
+    if (!isTrueType(program)) return program.cids.has(cid);
     const stream = streamAt(this.descendant, 'CIDToGIDMap');
     const numbers = stream && (this.glyphNumbers ??= decodedContents(stream));
     const glyph = numbers ? (numbers[2 * cid] ?? 0) * 256 + (numbers[2 * cid + 1] ?? 0) : cid;
     // Some writers list widths only for the glyphs that they used, and embed the others too.
     const isMeasured = () =>
       Math.abs(
-        program.advanceOf(glyph) / program.unitsPerEm - (numberAt(this.descendant, 'DW') ?? 1000) / 1000,
+        defaultAdvance(program, glyph) / program.unitsPerEm -
+          (numberAt(this.descendant, 'DW') ?? 1000) / 1000,
       ) < 0.01;
     return drawsGlyph(program, glyph) && (this.widths.has(cid) || isMeasured());
   }

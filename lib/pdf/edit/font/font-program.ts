@@ -1,20 +1,16 @@
+import type { Font } from 'fontkit/core';
 import type { PDFDict } from 'pdf-lib';
 
 import { streamAt } from '../../file/objects';
 import { decodedContents } from '../../file/streams';
 import { textOf } from '../../file/syntax';
-import { TrueTypeFont } from '../../fonts/true-type';
-import { characterNamed, standardEncoding, type Encoding } from './characters';
-import { readCompactFont } from './compact-font';
+import { openFaces, tableBytes } from '../../fonts/fontkit';
+import { characterNamed, standardEncoding } from './characters';
+import { readCompactFont, type OutlineFont } from './compact-font';
 
-/** What a PostScript font holds. */
-export interface OutlineFont {
-  encoding: Encoding;
-  characters: ReadonlySet<string | undefined>;
-  cids: ReadonlySet<number>;
-}
+export type FontProgram = OutlineFont | Font;
 
-export type FontProgram = OutlineFont | TrueTypeFont;
+export const isTrueType = (program: FontProgram): program is Font => !('cids' in program);
 
 const UNREADABLE: OutlineFont = { encoding: [], characters: new Set(), cids: new Set() };
 
@@ -50,12 +46,14 @@ export function readProgram(descriptor: PDFDict | undefined): FontProgram | null
     const bytes = decodedContents(stream);
     const signature = textOf(bytes, 0, 4);
     if (signature.startsWith('%!')) return readType1Font(bytes);
-    if (signature === 'OTTO') return readCompactFont(new TrueTypeFont(bytes).tableBytes('CFF '));
-    return bytes[0] === 1 ? readCompactFont(bytes) : new TrueTypeFont(bytes);
+    if (bytes[0] === 1) return readCompactFont(bytes);
+    const [font] = openFaces(bytes);
+    const compact = tableBytes(font, 'CFF ');
+    return compact ? readCompactFont(compact) : font;
   } catch {
     return UNREADABLE;
   }
 }
 
-export const drawsGlyph = (font: TrueTypeFont, glyph: number) =>
-  glyph > 0 && font.outlineOf(glyph).length > 0;
+export const drawsGlyph = (font: Font, glyph: number) =>
+  glyph > 0 && glyph < font.numGlyphs && font.getGlyph(glyph).cbox.width > 0;

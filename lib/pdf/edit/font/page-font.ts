@@ -3,9 +3,10 @@ import { PDFDict, type PDFObject } from 'pdf-lib';
 import { dictAt, hasName, nameAt, streamAt } from '../../file/objects';
 import { CharacterMap, numberOfCode } from './character-map';
 import { readableText } from './characters';
+import type { Codes } from './codes';
 import { CompositeCodes, descendantOf } from './composite-font';
 import { programStreamOf } from './font-program';
-import { lookOf, type Look } from './look';
+import { variantOf, type FontVariant } from './variant';
 import { SimpleCodes } from './simple-font';
 
 /** What selects one glyph. */
@@ -16,24 +17,11 @@ export interface Code {
   width: number;
 }
 
-/** How one kind of font reads its strings. */
-export interface Codes {
-  hasWidths: boolean;
-  isVertical: boolean;
-  /** The height of the type at a font size of 1. */
-  em: number;
-  split(bytes: string): string[];
-  textOf(code: number): string | undefined;
-  widthOf(code: number): number;
-  /** Only if the font is sure to draw the character. */
-  bytesFor(character: string): string | undefined;
-}
-
 /** A font that a page draws with. */
 export class PageFont {
   /** As resources refer to it. */
   readonly object: PDFObject;
-  readonly look: Look;
+  readonly variant: FontVariant;
   readonly isEmbedded: boolean;
   readonly hasWidths: boolean;
   readonly isVertical: boolean;
@@ -50,11 +38,11 @@ export class PageFont {
     const stream = streamAt(dict, 'ToUnicode');
     const toUnicode = stream ? new CharacterMap(stream) : null;
     this.object = object;
-    this.look = lookOf(nameAt(described, 'BaseFont') || nameAt(descriptor, 'FontName'), descriptor);
+    this.variant = variantOf(nameAt(described, 'BaseFont') || nameAt(descriptor, 'FontName'), descriptor);
     this.isEmbedded = programStreamOf(descriptor) !== undefined || hasName(dict, 'Subtype', 'Type3');
     this.codes = isComposite
       ? new CompositeCodes(dict, toUnicode)
-      : new SimpleCodes(dict, this.look, toUnicode);
+      : new SimpleCodes(dict, this.variant, toUnicode);
     this.hasWidths = this.codes.hasWidths;
     this.isVertical = this.codes.isVertical;
     this.em = this.codes.em;

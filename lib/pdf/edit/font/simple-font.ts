@@ -1,7 +1,7 @@
 import { PDFName, PDFNumber, StandardFonts, type PDFDict } from 'pdf-lib';
 
 import { dictAt, hasName, itemsAt, key, nameAt, numberAt, numbersAt } from '../../file/objects';
-import { TrueTypeFont } from '../../fonts/true-type';
+import { hasCmap } from '../../fonts/fontkit';
 import type { CharacterMap } from './character-map';
 import {
   builtInEncoding,
@@ -13,9 +13,9 @@ import {
   winAnsiEncoding,
   type Encoding,
 } from './characters';
-import { drawsGlyph, programStreamOf, readProgram, type FontProgram } from './font-program';
-import { standardFontNamed, SYMBOLIC, type Look } from './look';
-import type { Codes } from './page-font';
+import type { Codes } from './codes';
+import { drawsGlyph, isTrueType, programStreamOf, readProgram, type FontProgram } from './font-program';
+import { standardFontNamed, SYMBOLIC, type FontVariant } from './variant';
 
 const ALL_CODES = Array.from({ length: 256 }, (_, code) => code);
 
@@ -63,12 +63,12 @@ export class SimpleCodes implements Codes {
 
   constructor(
     private readonly font: PDFDict,
-    look: Look,
+    variant: FontVariant,
     private readonly toUnicode: CharacterMap | null,
   ) {
     this.descriptor = dictAt(font, 'FontDescriptor');
     this.isType3 = hasName(font, 'Subtype', 'Type3');
-    this.standard = standardFontNamed(look);
+    this.standard = standardFontNamed(variant);
     this.differences = differencesOf(font);
     this.widths = numbersAt(font, 'Widths');
     this.widthUnit = this.isType3 ? (numbersAt(font, 'FontMatrix')[0] ?? 0.001) : 0.001;
@@ -97,7 +97,7 @@ export class SimpleCodes implements Codes {
     if (named === 'WinAnsiEncoding') return winAnsiEncoding();
     if (named === 'MacRomanEncoding') return macRomanEncoding();
     if (this.isType3) return [];
-    if (this.program && !(this.program instanceof TrueTypeFont)) return this.program.encoding;
+    if (this.program && !isTrueType(this.program)) return this.program.encoding;
     return this.program && this.isSymbolic ? [] : standardEncoding();
   }
 
@@ -150,17 +150,13 @@ export class SimpleCodes implements Codes {
     const character = this.characterOf(code);
     const { program } = this;
     if (!program) return readableText(character) !== null;
-    if (!(program instanceof TrueTypeFont))
-      return character !== undefined && program.characters.has(character);
+    if (!isTrueType(program)) return character !== undefined && program.characters.has(character);
 
-    const [unicode, symbol, mac] = [
-      program.characterMap(3, 1),
-      program.characterMap(3, 0),
-      program.characterMap(1, 0),
-    ];
-    if (character && unicode) return drawsGlyph(program, unicode(character.charCodeAt(0)));
-    if (character && mac && !this.isSymbolic)
-      return drawsGlyph(program, mac(Math.max(0, macRomanEncoding().indexOf(character))));
-    return drawsGlyph(program, symbol ? symbol(0xf000 + code) || symbol(code) : (mac?.(code) ?? 0));
+    // fontkit looks in the symbol map by code if there is one, and else in any other by character.
+    const isByCharacter = hasCmap(program, 3, 1) || !this.isSymbolic;
+    const looked = hasCmap(program, 3, 0)
+      ? undefined
+      : (isByCharacter && character) || (code > 127 && macRomanEncoding()[code]);
+    return drawsGlyph(program, program.glyphForCodePoint(looked ? looked.charCodeAt(0) : code).id);
   }
 }

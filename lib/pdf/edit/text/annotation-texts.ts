@@ -6,7 +6,7 @@ import { refused } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import { dictAt, hasName, itemsAt, key, numberAt, streamAt, textAt } from '../../file/objects';
-import type { FontSource } from '../../fonts/shipped-font';
+import type { FontSource } from '../../fonts/font-source';
 import { interpretAppearance } from '../content/interpret';
 import type { PageContent } from '../content/model';
 import type { Draft } from '../draft';
@@ -135,7 +135,7 @@ export async function editAnnotationText(
   for (const name of RICH_TEXTS) holder.delete(key(name));
 
   const rewrite = new PageRewrite(draft, text.content);
-  await applyEdits(rewrite, (await Promise.all(ops.map((op) => planEdit(op, text.runs, fonts)))).flat());
+  applyEdits(rewrite, (await Promise.all(ops.map((op) => planEdit(op, text.runs, fonts)))).flat());
   draft
     .revise(text.annotation)
     .set(key('AP'), draft.context.obj({ N: rewrite.finishAppearance(text.appearance) }));

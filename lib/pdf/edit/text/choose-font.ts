@@ -1,15 +1,20 @@
 import type { StandardFonts } from 'pdf-lib';
 
-import { faceOf, undrawable, type FontSource, type ShippedFont } from '../../fonts/shipped-font';
+import type { FontSource } from '../../fonts/font-source';
+import type { ShapedCharacter } from '../../fonts/shaping-font';
+import { ShippedFont } from '../../fonts/shipped-font';
+import { startsRightToLeft } from '../../text/first-letter';
+import { TextInventory, TextLayout } from '../../text/text-layout';
+import { inVisualOrder, spanOf } from '../../text/visual-order';
 import type { TextStyle } from '../edit-op';
 import { standardFont, winAnsiEncoding } from '../font/characters';
-import { isSameFace, standardFaceOf } from '../font/look';
 import { PageFont, type Code } from '../font/page-font';
-
+import { isSameFace, standardFaceOf, type FontVariant } from '../font/variant';
+import { needsShaping } from './drawn-glyphs';
 import { isSlanted, settingOf, type Run } from './run';
 
-/** A font of the page, one that every reader has, or one of the app's. */
-export type Face = PageFont | StandardFonts | ShippedFont;
+/** A font of the page, one that every reader has, one of the app's, or a character shaped in the phone's. */
+export type Face = PageFont | StandardFonts | ShippedFont | ShapedCharacter;
 
 /** A character in a face. A substitute's code has no bytes until the font is added to the file. */
 export interface Letter {
@@ -18,8 +23,8 @@ export interface Letter {
 }
 
 export interface Lettering {
-  /** Undefined for a space that has to be a bare gap. */
-  letterFor(character: string): Letter | undefined;
+  /** From left to right. Undefined for a space that has to be a bare gap. */
+  letters: (Letter | undefined)[];
   keepsFont: boolean;
   /** Whether bold and italic are made by outlining and leaning the glyphs. */
   isThickened: boolean;
@@ -49,6 +54,7 @@ const codesOfPages = new WeakMap<Run[], ShownCodes>();
 
 /** Draws with the page's own fonts, the run's first, if they have every character but the space. */
 function fromPage(text: string, run: Run, page: Run[], accepts: (font: PageFont) => boolean) {
+  if (needsShaping(text)) return null;
   if (!codesOfPages.has(page)) codesOfPages.set(page, shownCodes(page));
   const fonts = [...shownCodes([run]), ...codesOfPages.get(page)!].filter(([font]) => accepts(font));
   const letters = new Map<string, Letter>();
@@ -60,23 +66,31 @@ function fromPage(text: string, run: Run, page: Run[], accepts: (font: PageFont)
     if (face) letters.set(character, { face, code: codes?.get(character) ?? face.codeFor(character)! });
     else if (character !== ' ') return null;
   }
-  return (character: string) => letters.get(character);
+  return Array.from(text, (character) => letters.get(character));
 }
 
-async function substitute(text: string, look: PageFont['look'], fonts: FontSource) {
-  const name = standardFaceOf(look);
+async function substitute(text: string, variant: FontVariant, fonts: FontSource): Promise<Letter[]> {
+  const letter = (face: Face, character: string, width: number) => ({
+    face,
+    code: { bytes: '', text: character, width },
+  });
   const isStandard = [...text].every(
     (character) => winAnsiEncoding().includes(character) && !/\p{C}/u.test(character),
   );
   // The app's font is a sans serif, so other shapes use it only for letters that the standard fonts lack.
-  const shipped = look.shape === 'sans' || !isStandard ? await fonts(faceOf(look)) : null;
-  return (character: string): Letter => {
-    if (shipped && !shipped.canDraw(character)) throw undrawable(character);
-    const width = shipped
-      ? shipped.widthOf(character, 1)
-      : standardFont(name).widthOfTextAtSize(character, 1);
-    return { face: shipped ?? name, code: { bytes: '', text: character, width } };
-  };
+  if (isStandard && variant.shape !== 'sans') {
+    const name = standardFaceOf(variant);
+    return Array.from(text, (one) => letter(name, one, standardFont(name).widthOfTextAtSize(one, 1)));
+  }
+  const layout = await TextLayout.load(new TextInventory().add(text, variant), fonts);
+  const atoms = layout.atomsOf([{ text, font: layout.fontFor(variant), size: 1 }], startsRightToLeft(text));
+  return inVisualOrder(atoms)
+    .map(spanOf)
+    .flatMap(({ text: word, font, shaped }) =>
+      shaped
+        ? shaped.map((one) => letter(one, one.text, one.width / 1000))
+        : Array.from(word, (one) => letter(font, one, font.widthOf(one, 1))),
+    );
 }
 
 /** What stays of the way the run was made bold or italic. */
@@ -98,7 +112,7 @@ export async function letteringFor(
   page: Run[],
   fonts: FontSource,
 ): Promise<Lettering> {
-  const own = run.font.look;
+  const own = run.font.variant;
   const effects = effectsOf(run, style);
   const wanted = {
     ...own,
@@ -106,29 +120,32 @@ export async function letteringFor(
     italic: style.italic === run.shown.italic ? own.italic : style.italic,
   };
   const isOwnFace = (font: PageFont) =>
-    font === run.font || (isSameFace(font.look, own) && font.em === run.font.em);
+    font === run.font || (isSameFace(font.variant, own) && font.em === run.font.em);
   const keepsFace = wanted.bold === own.bold && wanted.italic === own.italic;
 
   const exact = fromPage(
     text,
     run,
     page,
-    keepsFace ? isOwnFace : (font) => isSameFace(font.look, wanted) && font.em === run.font.em,
+    keepsFace ? isOwnFace : (font) => isSameFace(font.variant, wanted) && font.em === run.font.em,
   );
-  if (exact) return { ...effects, letterFor: exact, keepsFont: true };
+  if (exact) return { ...effects, letters: exact, keepsFont: true };
 
   const onlyAdds = !keepsFace && (wanted.bold || !own.bold) && (wanted.italic || !own.italic);
   const imitated = onlyAdds && run.font.isEmbedded && fromPage(text, run, page, isOwnFace);
   if (imitated) {
     const isThickened = effects.isThickened || wanted.bold !== own.bold;
     return {
-      letterFor: imitated,
+      letters: imitated,
       keepsFont: true,
       isThickened,
       isSlanted: effects.isSlanted || wanted.italic !== own.italic,
     };
   }
-  return { ...effects, letterFor: await substitute(text, wanted, fonts), keepsFont: false };
+  return { ...effects, letters: await substitute(text, wanted, fonts), keepsFont: false };
 }
 
 export const isSubstitute = (face: Face) => !(face instanceof PageFont);
+
+export const isShaped = (face: Face) =>
+  isSubstitute(face) && typeof face !== 'string' && !(face instanceof ShippedFont);

@@ -24,6 +24,9 @@ const MAX_ECHO_SHIFT = 0.08;
 const ECHO_REACH = 2;
 const MAX_SQUARE_GLYPHS = 16;
 
+/** Emoji count too, since a font may draw several characters as one. */
+export const needsShaping = (text: string) => SHAPED_SCRIPTS.test(text) || /[\ufe0f\ud83c-\ud83e]/.test(text);
+
 function problemOf({ show, text, isUnderScan }: Glyph, font: PageFont, { size }: Setting): string | null {
   const { renderMode, opacity } = show.state;
   if (renderMode === INVISIBLE || opacity === 0 || isUnderScan)

@@ -1,10 +1,13 @@
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE, MIN_TEXT_SQUEEZE } from '@/constants/pdf-edit-limits';
 import { refused } from '@/lib/utils/errors';
 
-import { drawnForm, type FontSource } from '../../fonts/shipped-font';
+import type { FontSource } from '../../fonts/font-source';
+import { drawnForm } from '../../fonts/shipped-font';
+import { hasRightToLeft } from '../../text/first-letter';
 import type { TextEditOp } from '../edit-op';
 import { multiply, transformBox } from '../geometry';
-import { isSubstitute, letteringFor, type Letter, type Lettering } from './choose-font';
+import { isShaped, isSubstitute, letteringFor, type Letter, type Lettering } from './choose-font';
+import { needsShaping } from './drawn-glyphs';
 import { clipOf, intoFrame, median, settingOf, type Cell, type Run } from './run';
 
 /** A glyph of the edited run. Lengths are in points at the run's old size, before any squeeze. */
@@ -16,7 +19,7 @@ export interface Piece extends Letter {
   closes?: boolean;
 }
 
-export interface EditPlan extends Omit<Lettering, 'letterFor'> {
+export interface EditPlan extends Omit<Lettering, 'letters'> {
   run: Run;
   pieces: Piece[];
   /** The new size over the old. */
@@ -42,10 +45,11 @@ export function checkSize(size: number): void {
   }
 }
 
-export const oneLine = (text: string) =>
-  drawnForm(text)
-    .replace(/\r\n|[\t\n\r\xa0\u2028\u2029]/g, ' ')
-    .trimEnd();
+/** Joiners and selectors stay in text that is shaped. */
+export function oneLine(text: string): string {
+  const line = text.replace(/\r\n|[\t\n\r\xa0\u2028\u2029]/g, ' ');
+  return (needsShaping(line) ? line : drawnForm(line)).trimEnd();
+}
 
 const textOfCells = (cells: Cell[]) => cells.map((cell) => cell.text).join('');
 
@@ -59,7 +63,7 @@ function unchangedEnds(cells: Cell[], text: string): [head: number, tail: number
   return [head, tail];
 }
 
-function layOut(run: Run, before: Cell[], text: string, after: Cell[], { letterFor }: Lettering) {
+function layOut(run: Run, before: Cell[], after: Cell[], { letters }: Lettering) {
   const { tracking, shown, font, cells } = run;
   const { glyphUnit } = settingOf(run.anchor.glyph.show);
   const usualSpace = median(cells.filter((cell) => cell.text === ' ').map((cell) => cell.advance));
@@ -83,13 +87,14 @@ function layOut(run: Run, before: Cell[], text: string, after: Cell[], { letterF
   // The kerning after the last kept letter was for the letter that used to follow it.
   if (last && before.at(-1)!.glyphs.length === 1 && before.at(-1)!.text !== ' ')
     at = last.start + last.width + tracking;
-  for (const character of text) {
-    const letter = letterFor(character);
+  for (const letter of letters) {
     const width = letter
       ? letter.code.width * glyphUnit * (isSubstitute(letter.face) ? font.em : 1)
       : PLAIN_SPACE * shown.size;
     if (letter) pieces.push({ ...letter, start: at, width });
-    at += character === ' ' && usualSpace ? usualSpace : width + tracking;
+    const isSpace = !letter || letter.code.text === ' ';
+    // Letter spacing would tear joined letters apart.
+    at += isSpace && usualSpace ? usualSpace : width + (letter && isShaped(letter.face) ? 0 : tracking);
   }
   after.forEach(keep);
   return { pieces, width: Math.max(0, at - tracking) };
@@ -129,7 +134,8 @@ async function planRun(
   const text = oneLine(style.text);
 
   const keepsStyle = style.bold === shown.bold && style.italic === shown.italic;
-  let [head, tail] = keepsStyle ? unchangedEnds(cells, text) : [0, 0];
+  // Right-to-left words can change the order of the whole line.
+  let [head, tail] = keepsStyle && !hasRightToLeft(text) ? unchangedEnds(cells, text) : [0, 0];
   const ends = () => [cells.slice(0, head), cells.slice(cells.length - tail)] as const;
   const middle = () => text.slice(textOfCells(ends()[0]).length, text.length - textOfCells(ends()[1]).length);
   let lettering = await letteringFor(middle(), style, run, page, fonts);
@@ -140,7 +146,7 @@ async function planRun(
   }
 
   const [before, after] = ends();
-  const { pieces, width } = layOut(run, before, middle(), after, lettering);
+  const { pieces, width } = layOut(run, before, after, lettering);
   const scale = style.size === shown.size ? 1 : style.size / settingOf(run.anchor.glyph.show).size;
 
   // Of a line that is already cut off, it is the part in sight that must still fit.

@@ -1,5 +1,5 @@
 import type { Show } from '../content/model';
-import { isSameFace } from '../font/look';
+import { isSameFace } from '../font/variant';
 import { contains, transformBox, type Matrix } from '../geometry';
 import { cellsOf, trackingOf } from './cells';
 import type { DrawnGlyph } from './drawn-glyphs';
@@ -26,7 +26,7 @@ function haveOneStyle(first: DrawnGlyph, { glyph: { show }, font, setting }: Dra
   const { size, glyphUnit, directionX, directionY, slant } = first.setting;
   return (
     show.content === own.content &&
-    (font === first.font || (isSameFace(font.look, first.font.look) && font.em === first.font.em)) &&
+    (font === first.font || (isSameFace(font.variant, first.font.variant) && font.em === first.font.em)) &&
     theirs.fill.color === mine.fill.color &&
     theirs.renderMode === mine.renderMode &&
     theirs.opacity === mine.opacity &&
@@ -148,8 +148,8 @@ export class RunBuilder {
       ...boxOfLine(frame, width, size),
       text: cells.map((cell) => cell.text).join(''),
       size: Math.round(size * 100) / 100,
-      bold: font.look.bold || isThickened,
-      italic: font.look.italic || isSlanted(setting),
+      bold: font.variant.bold || isThickened,
+      italic: font.variant.italic || isSlanted(setting),
       color: (state.renderMode === 1 ? state.stroke : state.fill).color,
       problem,
     };

@@ -1,24 +1,22 @@
-import { PDFHexString } from 'pdf-lib';
+import { PDFHexString, type PDFObject } from 'pdf-lib';
 
+import { BOLD_OUTLINE, ITALIC_SLANT } from '../../fonts/type3-font';
 import type { Glyph, Show } from '../content/model';
 import { paintSetting, rgbSetting } from '../content/paint';
 import { multiply } from '../geometry';
 import { hexOf, numeral, numerals } from '../values';
-import { isSubstitute, type Face, type Letter } from './choose-font';
+import { isSubstitute, type Letter } from './choose-font';
 import type { EditPlan } from './plan-edit';
 import { isSlanted, settingOf, THICKENED } from './run';
 
-const ITALIC_SLANT = 0.21;
-/** The outline that makes a letter bold, as a fraction of its size. */
-const BOLD_OUTLINE = 1 / 30;
 /** In thousandths of the font size. */
 const MIN_SHIFT = 0.001;
 
 /** The fonts of the content that is being rewritten. */
 export interface FontNames {
-  nameOf(face: Face): string;
-  /** The letter's code, in hexadecimal. */
-  hexFor(letter: Letter): string;
+  nameOf(font: PDFObject): string;
+  /** The letter's font, and its code in hexadecimal. */
+  encode(letter: Letter): { ref: PDFObject; hex: string };
 }
 
 /**
@@ -118,25 +116,22 @@ export class ShowWriter {
 
     const changes = this.changesFor(plan);
     this.putState(changes.map(([set]) => set));
-    let face: Face | undefined;
+    let font: PDFObject | undefined;
     for (const piece of pieces) {
-      if (piece.face !== face) {
-        face = piece.face;
-        const size = state.fontSize * scale * (isSubstitute(face) ? run.font.em : 1);
-        this.put(`${this.fonts.nameOf(face)} ${numeral(size)} Tf`);
+      const { ref, hex } = this.fonts.encode(piece);
+      if (ref !== font) {
+        font = ref;
+        const size = state.fontSize * scale * (isSubstitute(piece.face) ? run.font.em : 1);
+        this.put(`${this.fonts.nameOf(font)} ${numeral(size)} Tf`);
         this.unit = size * state.stretch * squeeze;
       }
       if (piece.opens) this.put(`/Span <</ActualText ${PDFHexString.fromText(piece.opens)}>> BDC`);
-      this.draw(
-        this.fonts.hexFor(piece),
-        offsetAt(piece.start),
-        offsetAt(piece.start + piece.width + run.tracking),
-      );
+      this.draw(hex, offsetAt(piece.start), offsetAt(piece.start + piece.width + run.tracking));
       if (piece.closes) this.put('EMC');
     }
     this.putState([
       ...changes.map(([, undo]) => undo),
-      `${this.fonts.nameOf(state.font!)} ${numeral(state.fontSize)} Tf`,
+      `${this.fonts.nameOf(state.font!.object)} ${numeral(state.fontSize)} Tf`,
     ]);
     this.unit = state.fontSize * state.stretch;
   }

@@ -2,7 +2,7 @@ import { StandardFonts, type PDFDict } from 'pdf-lib';
 
 import { numberAt } from '../../file/objects';
 
-export interface Look {
+export interface FontVariant {
   /** The name without its style, in lower case. Faces of one typeface share it. */
   family: string;
   shape: 'sans' | 'serif' | 'mono';
@@ -25,7 +25,7 @@ const SERIF_NAME =
 const STYLE_WORDS = /bold|italic|oblique|regular|roman$|psmt|ps(?=[-,]|$)|mt(?=[-,]|$)|[^a-z\d]/g;
 
 /** Judged by the name first, because many writers set the same flags for every font. */
-export function lookOf(baseName: string, descriptor: PDFDict | undefined): Look {
+export function variantOf(baseName: string, descriptor: PDFDict | undefined): FontVariant {
   const name = baseName.replace(/^[A-Z]{6}\+/, '').toLowerCase();
   const flags = numberAt(descriptor, 'Flags') ?? 0;
   const byFlags = flags & FIXED_PITCH ? 'mono' : flags & SERIF ? 'serif' : 'sans';
@@ -46,16 +46,18 @@ const STANDARD_FACES = {
   mono: [Courier, CourierBold, CourierOblique, CourierBoldOblique],
 };
 
-export const standardFaceOf = ({ shape, bold, italic }: Omit<Look, 'family'>) =>
+export const standardFaceOf = ({ shape, bold, italic }: Omit<FontVariant, 'family'>) =>
   STANDARD_FACES[shape][Number(bold) + 2 * Number(italic)]!;
 
 /** The standard font that readers take a name for. */
-export function standardFontNamed(look: Look): StandardFonts | undefined {
-  if (look.family === 'symbol') return StandardFonts.Symbol;
-  if (look.family === 'zapfdingbats') return StandardFonts.ZapfDingbats;
-  return /^(helvetica|arial|times(new)?|courier(new)?)$/.test(look.family) ? standardFaceOf(look) : undefined;
+export function standardFontNamed(variant: FontVariant): StandardFonts | undefined {
+  if (variant.family === 'symbol') return StandardFonts.Symbol;
+  if (variant.family === 'zapfdingbats') return StandardFonts.ZapfDingbats;
+  return /^(helvetica|arial|times(new)?|courier(new)?)$/.test(variant.family)
+    ? standardFaceOf(variant)
+    : undefined;
 }
 
 /** One face of a typeface often comes as several fonts, each with some of its glyphs. */
-export const isSameFace = (one: Look, other: Look) =>
+export const isSameFace = (one: FontVariant, other: FontVariant) =>
   one.family !== '' && one.family === other.family && one.bold === other.bold && one.italic === other.italic;

@@ -1,11 +1,12 @@
 import type { PDFDocument, PDFRef } from 'pdf-lib';
 
+import { bmpToPng } from '@/lib/formats/pictures/bitmap';
 import type { Picture } from '@/lib/formats/pictures/picture';
 import { isKind } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
-import { readJpeg } from '../images/jpeg';
-import { readPng } from '../images/png';
+import { readJpeg } from './jpeg';
+import { readPng } from './png';
 import { readGif } from './gif';
 
 const READERS: Partial<Record<Picture['mimeType'], typeof readPng>> = {
@@ -20,6 +21,7 @@ export async function embedPicture(
   picture: Picture | null,
   pacer: Pacer,
 ): Promise<PDFRef | null> {
+  if (picture?.mimeType === 'image/bmp') return embedPicture(document, bmpToPng(picture.bytes), pacer);
   const read = picture && READERS[picture.mimeType];
   if (!read) return null;
   try {

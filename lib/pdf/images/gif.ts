@@ -1,7 +1,7 @@
 import { zlibSync } from 'fflate';
 import { GifReader } from 'omggif';
 
-import { deviceColors, type EmbeddableImage, imageEntries } from '../images/image';
+import { deviceColors, type EmbeddableImage, imageEntries } from './image';
 
 /** A GIF is decoded in one go, so one larger than a screenshot would freeze the screen. */
 const MOST_PIXELS = 4_000_000;

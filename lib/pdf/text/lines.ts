@@ -1,15 +1,18 @@
 import type { ParagraphLayout, TabStop } from '@/lib/formats/word/model';
 
-import { type Atom, cutWord } from './atoms';
+import { type Atom, lettersOf, type TextRun } from './atom';
 
 const DEFAULT_TAB_PT = 36;
 const ROUNDING_PT = 0.01;
 
-export interface Line {
+export type LineAtom<Run extends TextRun = TextRun> = Atom<Run> & { leader?: TabStop['leader'] };
+
+/** Positions are from the side where the paragraph's lines start. */
+export interface Line<Run extends TextRun = TextRun> {
   start: number;
   /** Without the spaces that end it. */
   end: number;
-  atoms: (Atom & { leader?: TabStop['leader'] })[];
+  atoms: LineAtom<Run>[];
   /** It ended because it was full, and so may be justified. */
   isFull: boolean;
 }
@@ -25,14 +28,18 @@ function widthFrom(atoms: Atom[], index: number, goesOn: (atom: Atom) => boolean
 }
 
 /** Breaks a paragraph into lines, filling each in turn. */
-export function breakLines(atoms: Atom[], layout: ParagraphLayout, width: number): Line[] {
+export function breakLines<Run extends TextRun>(
+  atoms: Atom<Run>[],
+  layout: Pick<ParagraphLayout, 'indentPt' | 'firstLinePt' | 'tabs'>,
+  width: number,
+): Line<Run>[] {
   // The page may be narrower here than in Word, and an indent must leave room for text.
   const indent = Math.min(layout.indentPt, width * 0.7);
   const firstIndent = Math.min(Math.max(indent + layout.firstLinePt, 0), width * 0.8);
   const stops: TabStop[] = [...layout.tabs, { atPt: indent, align: 'left' as const }].sort(
     (a, b) => a.atPt - b.atPt,
   );
-  let line: Line = { start: firstIndent, end: firstIndent, atoms: [], isFull: false };
+  let line: Line<Run> = { start: firstIndent, end: firstIndent, atoms: [], isFull: false };
   let x = firstIndent;
   const lines = [line];
 
@@ -43,13 +50,13 @@ export function breakLines(atoms: Atom[], layout: ParagraphLayout, width: number
     lines.push(line);
   }
 
-  function put(atom: Line['atoms'][number]): void {
+  function put(atom: LineAtom<Run>): void {
     line.atoms.push(atom);
     x += atom.width;
     if (atom.kind !== 'space') line.end = x;
   }
 
-  function putTab(tab: Atom, index: number): void {
+  function putTab(tab: Atom<Run>, index: number): void {
     const stop = stops.find(({ atPt }) => atPt > x + ROUNDING_PT);
     const at = Math.min(
       stop?.atPt ?? (Math.floor(x / DEFAULT_TAB_PT + ROUNDING_PT) + 1) * DEFAULT_TAB_PT,
@@ -71,10 +78,10 @@ export function breakLines(atoms: Atom[], layout: ParagraphLayout, width: number
       const word = atom.continues ? widthFrom(atoms, index, ({ continues }) => continues) : atom.width;
       if (overflows(word)) newLine(true);
     }
-    if (atom.kind === 'figure' || !overflows(atom.width)) return put(atom);
-    for (const piece of cutWord(atom, width - x, width - indent)) {
-      if (line.atoms.length > 0 && overflows(piece.width)) newLine(false);
-      put(piece);
+    if (atom.kind === 'object' || !overflows(atom.width)) return put(atom);
+    for (const letter of lettersOf(atom)) {
+      if (line.atoms.length > 0 && overflows(letter.width)) newLine(false);
+      put(letter);
     }
   });
   return lines;
