@@ -6,7 +6,7 @@ import { numberedPdf } from '../testing/fixtures/tool-pdfs';
 import { withPassword } from '../testing/fixtures/viewed-pdfs';
 import { longDocx } from '../testing/fixtures/word-docx';
 import { expectAccessible } from './accessibility';
-import { button, checkbox, longPress, openApp, row, tab } from './app';
+import { button, checkbox, longPress, openApp, putFiles, row, tab } from './app';
 import { enlargeText } from './large-text';
 import { expectToFit } from './layout';
 import {
@@ -155,6 +155,25 @@ for (const { textScale, ...viewport } of [TIGHTEST, TURNED, ...(SCREENSHOTS ? OT
       await button(page, 'Create').click();
       await button(page, 'Move here').click();
       await check(page, 'several-5-moved', '2 files moved to Tax 2026.');
+    });
+
+    test('a stopped first scan', async ({ page }) => {
+      await putFiles(page, filesAt('a.pdf', 'Work/Deep/b.pdf'));
+      await page.addInitScript(() => {
+        const { keys } = FileSystemDirectoryHandle.prototype;
+        const stopPressed = new Promise((resolve) => addEventListener('click', resolve, true));
+        FileSystemDirectoryHandle.prototype.keys = async function* () {
+          if (this.name === 'Work') await stopPressed;
+          yield* keys.call(this);
+        };
+      });
+      await page.goto('/');
+      await check(page, 'scan-running', /^Scanning · /);
+      await button(page, 'Stop scanning').click();
+      await check(page, 'scan-stopped', 'Some documents are not listed yet');
+      await button(page, 'Go on scanning').click();
+      await expect(row(page, 'b.pdf')).toBeAttached();
+      await expect(button(page, 'Go on scanning')).toBeHidden();
     });
 
     if (viewport.width === TURNED.width && !SCREENSHOTS) return;

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useIsChoosing } from '@/components/bulk/use-is-choosing';
 import { IndexingProgress } from '@/components/text-index/indexing-progress';
 import { SectionHeading } from '@/components/ui/section-heading';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import type { ListItem } from '@/lib/lists/list-items';
 import { tick } from '@/platform/haptics';
@@ -28,6 +30,17 @@ interface FileListProps extends Omit<ListOptions, 'isChoosing'> {
 const keyOf = ({ key }: ListItem<unknown>) => key;
 const kindOf = ({ kind }: ListItem<unknown>) => kind;
 
+/** The last query whose finished search left the list empty, so that "No matches" does not blink with each letter. */
+function useEmptyFor(query: string, isEmpty: boolean, isSearching: boolean): string | null {
+  const [emptyFor, setEmptyFor] = useState<string | null>(null);
+  const now = isEmpty ? query : null;
+  if (!isSearching && now !== emptyFor) setEmptyFor(now);
+  return isSearching ? emptyFor : now;
+}
+
+const summaryOf = (items: ListItem<unknown>[]) =>
+  items.flatMap((item) => (item.kind === 'heading' ? item.label() : [])).join('. ') || 'No matches';
+
 export function FileList({ filter, query, source, onSource, banner }: FileListProps) {
   const isChoosing = useIsChoosing();
   const list = useList({ filter, query, source, isChoosing });
@@ -36,6 +49,9 @@ export function FileList({ filter, query, source, onSource, banner }: FileListPr
   const [isSorting, setIsSorting] = useState(false);
   const refreshControl = usePullToRefresh();
   const isFavorites = filter.favoritesOnly ?? false;
+  const emptyFor = useEmptyFor(query, items.length === 0, list.isSearchingInside);
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused && ranking && !list.isSearchingInside ? summaryOf(items) : undefined);
 
   const choose = (first: IndexedDocument) => {
     tick();
@@ -88,8 +104,13 @@ export function FileList({ filter, query, source, onSource, banner }: FileListPr
       {items.length === 0 ? (
         <>
           {header}
-          {!list.isSearchingInside && (
-            <EmptyList filter={filter} query={query} source={chosenSource} refreshControl={refreshControl} />
+          {emptyFor !== null && (
+            <EmptyList
+              filter={filter}
+              query={emptyFor}
+              source={chosenSource}
+              refreshControl={refreshControl}
+            />
           )}
         </>
       ) : (

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { useTextIndex } from '@/stores/text-index';
 import { docx, paragraph } from '@/testing/fixtures/word-docx';
@@ -35,6 +36,9 @@ test('names come first, then the text, and both obey a sort chosen during the se
   await expectListed('Insurance quotes.txt', CHAT_NAME, 'Agreement.txt');
   expect(screen.getByText('In names · 1')).toBeVisible();
   expect(screen.getByText('Inside documents · 2')).toBeVisible();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'In names · 1. Inside documents · 2',
+  );
   const agreement = within(await findRow('Agreement.txt'));
   expect(agreement.getByTestId('match')).toHaveTextContent('insurance');
   expect(agreement.getByText(/^Line 7 · /)).toBeVisible();

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { space } from '@/constants/theme';
@@ -16,12 +17,17 @@ interface SourceChipsProps {
 }
 
 export function SourceChips({ sources, count, showsCounts, chosenId, onChoose }: SourceChipsProps) {
+  const strip = useRef<ScrollView>(null);
+  // Drawn anew, the strip starts at its first chip, and a chosen one out of sight would filter unnoticed.
+  const reveal = ({ x }: LayoutRectangle) =>
+    strip.current?.scrollTo({ x: Math.max(0, x - 2 * space.xxl), animated: false });
   const chips = [
     { id: undefined, label: 'All', count },
     ...sources.map(({ id, label, files }) => ({ id, label, count: files.length })),
   ];
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="radiogroup"
       aria-label="Source"
@@ -35,6 +41,7 @@ export function SourceChips({ sources, count, showsCounts, chosenId, onChoose }:
           key={id ?? ''}
           label={showsCounts ? `${label} ${formatCount(count)}` : label}
           isChosen={id === chosenId}
+          onLayout={({ nativeEvent }) => id === chosenId && reveal(nativeEvent.layout)}
           onPress={() => onChoose(id)}
         />
       ))}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { passwordInUse } from '@/components/pdf/passwords';
 import { MAX_IMAGES } from '@/constants/tool-limits';
@@ -79,12 +79,15 @@ export function useToolInputs(kind: JobKind, givenPaths: string[], firstInputs: 
   // Without the first files, which a viewer underneath may still be showing.
   const [brought] = useState(() => new Set(firstInputs.flatMap(({ photo }) => photo?.path ?? [])));
   useEffect(() => () => discardInputs(brought), [brought]);
+  const isLeft = useRef(false);
+  useEffect(() => () => void (isLeft.current = true), []);
 
   const addDocuments = useCallback(
     async (paths: string[]) => {
       setFailures([]);
       for (const path of paths) {
         if (!firstPaths.includes(path)) brought.add(path);
+        if (isLeft.current) continue;
         setChecking(nameOf(path));
         await admit(kind, path, setLocked).then(
           (input) => input && setInputs((earlier) => (kind === 'merge' ? [...earlier, input] : [input])),

@@ -1,24 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { border, corner, palette, space, TOUCH_TARGET } from '@/constants/theme';
 
 import { Pressable } from './pressable';
 import { Label } from './text';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   isChosen: boolean;
   onPress: () => void;
 }
 
 /** One of a row of filters. It is drawn lower than the area that takes the tap. */
-export function Chip({ label, isChosen, onPress }: ChipProps) {
+export function Chip({ label, isChosen, onPress, onLayout }: ChipProps) {
   return (
     <Pressable
       role="radio"
       aria-label={label}
       aria-checked={isChosen}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       {({ pressed }) => (

@@ -1,6 +1,6 @@
 // What the kit does for Android that a browser can't show.
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal, TextInput } from 'react-native';
+import { AccessibilityInfo, Modal, TextInput, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { Button } from './button';
@@ -13,7 +13,11 @@ const tapAt = (timestamp, pageY = 300) => ({ nativeEvent: { pageX: 100, pageY, t
 
 test('a control that appears under the finger ignores a second tap, but not a later or a distant one', () => {
   const confirm = jest.fn();
-  const step = (label, onPress) => <Button key={label} label={label} onPress={onPress} />;
+  const step = (label, onPress) => (
+    <View>
+      <Button key={label} label={label} onPress={onPress} />
+    </View>
+  );
   for (const [start, second, pageY, calls] of [
     [1000, 120, 300, 0],
     [2000, 150, 310, 0],
