@@ -11,7 +11,9 @@ const MOST_WORDS_IN_A_SPACED_FIELD = 3;
 /** Excel's own way to name the delimiter, on a first line that is not shown. */
 export const DELIMITER_LINE = /^"?sep=(.)"?\r?\n/i;
 const JSON_START = /^\s*(\{\s*"|\[\s*[{["])/;
-const CONTROL_CODE = /[\0-\x08\x0e-\x19]/;
+const CONTROL_CODES = /[\0-\x08\x0e-\x19]/g;
+/** Databases leave a few in their text. More means binary data. */
+const MOST_CONTROL_SHARE = 0.02;
 const SENTENCE_END = /[.!?…。]["')]?\s*$/;
 
 const filledCount = (row: string[]) => row.filter((field) => field.trim()).length;
@@ -47,7 +49,8 @@ export function delimiterOf(start: string): string | null {
   const declared = DELIMITER_LINE.exec(start)?.[1];
   if (declared) return declared;
   const sample = start.slice(0, SAMPLE_CHARACTERS).replace(/\r\n?/g, '\n');
-  if (JSON_START.test(sample) || CONTROL_CODE.test(sample)) return null;
+  const isBinary = (sample.match(CONTROL_CODES)?.length ?? 0) > sample.length * MOST_CONTROL_SHARE;
+  if (isBinary || JSON_START.test(sample)) return null;
 
   const tables = DELIMITERS.filter((delimiter) => sample.includes(delimiter))
     .map((delimiter) => {

@@ -1,6 +1,6 @@
 import { memorySource } from '@/lib/files/file-system';
 import { DELIMITER_LINE, delimiterOf } from '@/lib/formats/exports/delimiter';
-import { structureText } from '@/lib/formats/exports/markup';
+import { structureText, utf16Of } from '@/lib/formats/exports/markup';
 import { TextFile } from '@/lib/formats/text/text-file';
 import { damagedFile } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
@@ -17,7 +17,8 @@ async function readRows(bytes: Uint8Array, delimiter: string, work: Work, onPrev
   const sheet = new TextSheet();
   const rows = new DelimitedRows(delimiter);
   const offerPreview = previewer(sheet.builder, Infinity, onPreview);
-  const readNext = new TextFile(memorySource(bytes)).readFrom(0);
+  const hasStrayZeros = !utf16Of(bytes) && bytes.includes(0);
+  const readNext = new TextFile(memorySource(hasStrayZeros ? bytes.filter(Boolean) : bytes)).readFrom(0);
   let row = 0;
   for (let characters = 0, isDone = false; !isDone;) {
     const { text, isLast } = await readNext();

@@ -85,6 +85,7 @@ describe('delimited text', () => {
     ['UTF-16', '\ufeffДата\tСумма\r\n02.03\t4,50', 'utf16le', ['Дата\tСумма', '02.03\t4,50']],
     ['a named delimiter', 'sep=;\nTotal, net;4,50', 'utf8', ['Total, net\t4,50']],
     ['text formulas', 'Code,Name\n="00123",Tea', 'utf8', ['Code\tName', '00123\tTea']],
+    ['a stray zero byte', `Name,Note\nCafé\0,${'long '.repeat(9)}note`, 'utf8', ['Name\tNote', `Café\t${'long '.repeat(9)}note`]],
     ['old Mac line endings', 'a,b\r1,2\r', 'utf8', ['a\tb', '1\t2']],
     [
       'Windows-1252',
