@@ -97,9 +97,8 @@ export function useScrollAxis({
     ref: view,
     onScroll,
     onContentSizeChange() {
-      if (!isSettling.current) return;
       isSettling.current = false;
-      restore();
+      if (place.current > 0) restore();
     },
     onScrollBeginDrag: () => void (isSettling.current = false),
     scrollEventThrottle: 16,

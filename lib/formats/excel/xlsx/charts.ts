@@ -3,8 +3,7 @@ import { readChart } from '@/lib/formats/charts/read-chart';
 import { isKind } from '@/lib/utils/errors';
 
 import { parseArea } from '../cell-address';
-import { cellsOfRange } from '../chart-data';
-import { CellDisplay } from '../display';
+import { cellsOfRange, chartDisplay } from '../chart-data';
 import type { Sheet } from '../model';
 import type { XlsxBook } from './book';
 
@@ -40,7 +39,7 @@ export async function readSheetChart(
       if (!isKind(error, 'cannot-open')) throw error;
     }
   }
-  const display = new CellDisplay({ date1904 });
+  const display = chartDisplay({ date1904 });
   const cells = (formula: string) =>
     areasIn(formula)
       .flatMap(({ name, range }) => (range && sheets.get(name) ? cellsOfRange(sheets.get(name)!, range) : []))

@@ -10,7 +10,7 @@ import {
 import { isKind, reportIfBug } from '@/lib/utils/errors';
 
 import type { Cell } from '../../cells';
-import { CellDisplay } from '../../display';
+import { chartDisplay } from '../../chart-data';
 import type { Sheet } from '../../model';
 import type { XlsBook } from '../book';
 import { fillOf, styledSeries } from './series';
@@ -78,7 +78,7 @@ function categoriesOf({ cells, width }: Cells, count: number, textOf: (cell: Cel
 }
 
 async function chartOf(root: ChartNode, sources: ChartSources, book: XlsBook): Promise<Chart> {
-  const display = new CellDisplay(book);
+  const display = chartDisplay(book);
   const textOf = ({ value, style }: Cell) => display.text(value, style).replace(/\s+/g, ' ');
   const wordsOf = async (node: ChartNode) =>
     nodeIn(node, CHART.words)?.words ||
