@@ -15,7 +15,7 @@ import type { Landing, SheetPlace } from './sheet-place';
 import { useSheet } from './use-sheet';
 
 /** A preview has a screenful of rows below this one. */
-const PREVIEW_PLACE_ROWS = 40;
+const PREVIEW_PLACE_ROWS = 20;
 
 interface SheetViewProps {
   tab: SheetTab;

@@ -2,7 +2,7 @@ import type { Sheet } from './model';
 import type { SheetBuilder } from './sheet-builder';
 
 /** More than a tall phone shows. */
-const PREVIEW_ROWS = 100;
+const PREVIEW_ROWS = 60;
 /** A smaller sheet is read so soon that a preview, which lacks merges and drawings, would only flicker. */
 const PREVIEW_FROM_BYTES = 512 * 1024;
 

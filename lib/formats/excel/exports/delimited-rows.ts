@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 /** Parsing this much takes a few milliseconds on a phone. */
-const WINDOW_CHARACTERS = 8192;
+const WINDOW_CHARACTERS = 4096;
 const LEAST_WINDOW_CHARACTERS = 256;
 /** Twice Excel's longest cell. A quotation mark that stays open for longer is only a character. */
 const LONGEST_QUOTED = 65_536;

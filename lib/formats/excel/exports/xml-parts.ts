@@ -17,6 +17,8 @@ export interface SheetPart {
 }
 
 const [LETTER_W, LETTER_O, LETTER_K, TAG_END] = [0x57, 0x6f, 0x6b, 0x3e];
+/** Searching this much takes a few milliseconds on a phone. */
+const SEARCH_BYTES = 512 * 1024;
 const LONGEST_PREFIX = 12;
 const OPTIONS_BYTES = 4096;
 const START_TAG = /<(?:[\w.-]+:)?Worksheet(Options)?[\s>]/;
@@ -31,9 +33,11 @@ export function declaredEncoding(bytes: Uint8Array): Encoding | null {
 /** Searches the bytes, since tabs must be named before a long first sheet is parsed. */
 export async function sheetParts(bytes: Uint8Array, { pacer }: Work): Promise<SheetPart[]> {
   const parts: SheetPart[] = [];
-  for (let at = bytes.indexOf(LETTER_W); at >= 0; at = bytes.indexOf(LETTER_W, at + 1)) {
-    if (bytes[at + 1] !== LETTER_O || bytes[at + 3] !== LETTER_K) continue;
+  for (let at = 0; at < bytes.length; at++) {
+    const found = bytes.subarray(at, at + SEARCH_BYTES).indexOf(LETTER_W);
+    at += found < 0 ? SEARCH_BYTES - 1 : found;
     if (pacer.due) await pacer.yieldIfDue();
+    if (found < 0 || bytes[at + 1] !== LETTER_O || bytes[at + 3] !== LETTER_K) continue;
     const from = Math.max(0, at - LONGEST_PREFIX);
     const tag = START_TAG.exec(latin1toString(bytes.subarray(from, at + 'WorksheetOptions>'.length)));
     if (!tag || from + tag.index + tag[0].indexOf('Worksheet') !== at) continue;
