@@ -35,7 +35,7 @@ export function useSheet(tab: SheetTab): SheetState {
       update({ progress });
     };
     tab
-      .read({ pacer, onProgress }, (top) => void show(top, false).catch(fail))
+      .read({ pacer, onProgress }, (top) => show(top, false).catch(fail))
       .then((sheet) => show(sheet, true))
       .catch(fail);
     return () => controller.abort();

@@ -101,6 +101,22 @@ describe('a picture in a cell', () => {
   });
 });
 
+test('an embedded object is shown as its picture', async () => {
+  const shape =
+    '<v:shape id="a"><v:imagedata o:relid="rId1"/><br><x:Anchor>\n 1, 0, 2, 10, 3, 0, 6, 0</x:Anchor></v:shape>';
+  const bytes = buildXlsx({
+    sheets: [{ links: [['vmlDrawing', '../objects.vml']] }],
+    parts: {
+      'xl/objects.vml': `<xml>${shape}</xml>`,
+      'xl/_rels/objects.vml.rels': relationshipsXml([['image', 'media/a.png']]),
+      'xl/media/a.png': PNG,
+    },
+  });
+  expect((await firstSheet(bytes)).drawings).toMatchObject([
+    { left: 1, top: 2.5, right: 3, bottom: 6, content: { kind: 'picture' } },
+  ]);
+});
+
 test("an XLSX chart with no copy of its values takes them from another sheet's cells", async () => {
   const source = (name, kind, area) =>
     `<${name}><${kind}Ref><f>'Sam''s data'!${area}</f></${kind}Ref></${name}>`;

@@ -11,10 +11,13 @@ export interface Workbook {
   activeSheet: number;
 }
 
+/** A reader may wait for the promise that this returns. */
+export type OnPreview = (top: Sheet) => unknown;
+
 export interface SheetTab {
   name: string;
   /** A sheet is parsed only when it is asked for. A long one is first handed to `onPreview` with its top rows. */
-  read(work: Work, onPreview?: (top: Sheet) => void): Promise<Sheet>;
+  read(work: Work, onPreview?: OnPreview): Promise<Sheet>;
 }
 
 /** Rows and columns count from 0. Heights are in points, widths in digits of the default font. */

@@ -1,14 +1,9 @@
+import { withLightness } from '@/lib/formats/drawingml/colors';
 import { channelsOf, colorFrom } from '@/lib/utils/color';
 
 /** Moves the lightness towards white (1) or black (-1), and keeps hue and saturation. */
-export function tinted(color: string, tint: number): string {
-  const channels = channelsOf(color).map((channel) => channel / 255);
-  const before = (Math.max(...channels) + Math.min(...channels)) / 2;
-  const after = tint < 0 ? before * (1 + tint) : before + (1 - before) * tint;
-  const room = (lightness: number) => 1 - Math.abs(2 * lightness - 1);
-  const spread = room(before) > 0 ? room(after) / room(before) : 0;
-  return colorFrom(channels.map((channel) => (after + (channel - before) * spread) * 255)).toUpperCase();
-}
+export const tinted = (color: string, tint: number) =>
+  withLightness(color, 1 - Math.abs(tint), Math.max(tint, 0)).toUpperCase();
 
 /** `share` is how much of `other` it has, from 0 to 1. */
 export function blend(one: string, other: string, share: number): string {

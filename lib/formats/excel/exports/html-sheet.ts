@@ -9,6 +9,7 @@ import type {
 import { htmlText } from '@/lib/formats/html/text';
 import { memoize } from '@/lib/utils/memoize';
 
+import { WHOLE_SHEET } from '../cell-address';
 import { pictureContent } from '../drawings';
 import { type CellRange, type CellStyle, PLAIN_FONT, PLAIN_STYLE } from '../model';
 import { TextSheet, withoutTextFormula, wrapped } from './text-sheet';
@@ -56,6 +57,12 @@ export class HtmlSheet extends TextSheet {
     memoize((text: HtmlTextStyle) => cellStyle(box, text)),
   );
 
+  constructor() {
+    super();
+    // A page's pale text may lie on a background picture, or on a banner outside any table.
+    this.builder.addStyleRule({ kind: 'undrawn', ranges: [WHOLE_SHEET] });
+  }
+
   /**
    * Writes and removes what is finished of `blocks`, so that a long page is never in memory whole.
    * `unfinishedRows` holds each open table, with its last row if that wraps a long table.
@@ -81,12 +88,8 @@ export class HtmlSheet extends TextSheet {
 
   private addParagraph(block: HtmlBlock): void {
     const style = this.styleOf(UNSTYLED)(this.textStyleOf([block]) ?? UNSTYLED.text);
-    // With no fill behind it, a heading that was light on a banner would not show.
-    const shown = style.font.color
-      ? { ...style, font: { ...style.font, color: undefined }, fill: undefined }
-      : style;
     for (const line of htmlText([block]).split('\n'))
-      if (line.trim()) this.setText(this.row++, 0, line.trim(), shown, false);
+      if (line.trim()) this.setText(this.row++, 0, line.trim(), style, false);
   }
 
   private takeRows(table: HtmlTable): void {

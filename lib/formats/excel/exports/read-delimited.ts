@@ -1,24 +1,33 @@
-import { memorySource } from '@/lib/files/file-system';
+import { type ByteSource, memorySource } from '@/lib/files/file-system';
 import { DELIMITER_LINE, delimiterOf } from '@/lib/formats/exports/delimiter';
 import { structureText, utf16Of } from '@/lib/formats/exports/markup';
 import { TextFile } from '@/lib/formats/text/text-file';
 import { damagedFile } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 
-import { PLAIN_STYLE, type Sheet, type Workbook } from '../model';
+import { type OnPreview, PLAIN_STYLE, type Workbook } from '../model';
 import { previewer } from '../preview';
 import { workbookOf } from '../workbook';
 import { DelimitedRows } from './delimited-rows';
 import { TextSheet, withoutTextFormula } from './text-sheet';
 
+const SPACE = 0x20;
 const SAMPLE_BYTES = 32 * 1024;
 
-async function readRows(bytes: Uint8Array, delimiter: string, work: Work, onPreview?: (top: Sheet) => void) {
+/** Databases pad text with zero bytes, which would pass for a sign of binary data. */
+function textSource(bytes: Uint8Array): ByteSource {
+  const source = memorySource(bytes);
+  const withSpaces = (range: Uint8Array) => (range.includes(0) ? range.map((byte) => byte || SPACE) : range);
+  return utf16Of(bytes)
+    ? source
+    : { ...source, read: (offset, length) => source.read(offset, length).then(withSpaces) };
+}
+
+async function readRows(bytes: Uint8Array, delimiter: string, work: Work, onPreview?: OnPreview) {
   const sheet = new TextSheet();
   const rows = new DelimitedRows(delimiter);
   const offerPreview = previewer(sheet.builder, Infinity, onPreview);
-  const hasStrayZeros = !utf16Of(bytes) && bytes.includes(0);
-  const readNext = new TextFile(memorySource(hasStrayZeros ? bytes.filter(Boolean) : bytes)).readFrom(0);
+  const readNext = new TextFile(textSource(bytes)).readFrom(0);
   let row = 0;
   for (let characters = 0, isDone = false; !isDone;) {
     const { text, isLast } = await readNext();
@@ -35,7 +44,7 @@ async function readRows(bytes: Uint8Array, delimiter: string, work: Work, onPrev
         }
         row++;
       }
-      offerPreview();
+      await offerPreview();
       await work.pacer.yieldIfDue();
     }
     work.onProgress?.(Math.min(1, characters / bytes.length));

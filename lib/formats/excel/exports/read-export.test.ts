@@ -85,7 +85,12 @@ describe('delimited text', () => {
     ['UTF-16', '\ufeffДата\tСумма\r\n02.03\t4,50', 'utf16le', ['Дата\tСумма', '02.03\t4,50']],
     ['a named delimiter', 'sep=;\nTotal, net;4,50', 'utf8', ['Total, net\t4,50']],
     ['text formulas', 'Code,Name\n="00123",Tea', 'utf8', ['Code\tName', '00123\tTea']],
-    ['a stray zero byte', `Name,Note\nCafé\0,${'long '.repeat(9)}note`, 'utf8', ['Name\tNote', `Café\t${'long '.repeat(9)}note`]],
+    [
+      'a stray zero byte',
+      `Name,Note\nCafé\0,${'long '.repeat(9)}note`,
+      'utf8',
+      ['Name\tNote', `Café\t${'long '.repeat(9)}note`],
+    ],
     ['old Mac line endings', 'a,b\r1,2\r', 'utf8', ['a\tb', '1\t2']],
     [
       'Windows-1252',
@@ -135,6 +140,12 @@ describe('a web page', () => {
       { top: 0, left: 0, bottom: 0, right: 2 },
       { top: 1, left: 0, bottom: 2, right: 0 },
     ]);
+  });
+
+  test('white text on a background picture is drawn dark', async () => {
+    const page = '<table><tr style="background:url(bar.png);color:white"><td>Date<td>Debit</table>';
+    const grid = await layOut(await firstSheet(Buffer.from(page), 'xls'), newWork().pacer);
+    expect(rowBoxes(grid, 0, [0, 1]).texts.map(({ color }) => color)).toEqual(['#000000', '#000000']);
   });
 
   test("a row's fill lies behind its white text", async () => {

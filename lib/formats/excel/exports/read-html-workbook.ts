@@ -7,7 +7,7 @@ import { openWebFile, type WebPart } from '@/lib/formats/html/web-file';
 import { CannotOpenError } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 
-import type { Sheet, Workbook } from '../model';
+import type { OnPreview, Workbook } from '../model';
 import { previewer } from '../preview';
 import { type StoredSheet, workbookOf } from '../workbook';
 import { HtmlSheet } from './html-sheet';
@@ -15,7 +15,7 @@ import { HtmlSheet } from './html-sheet';
 /** A table with this many rows is data, and is written before the page ends. */
 const LONG_TABLE_ROWS = 60;
 
-async function readPage(reader: HtmlReader, work: Work, onPreview?: (top: Sheet) => void) {
+async function readPage(reader: HtmlReader, work: Work, onPreview?: OnPreview) {
   const sheet = new HtmlSheet();
   const offerPreview = previewer(sheet.builder, Infinity, onPreview);
   let isLong = false;
@@ -31,7 +31,7 @@ async function readPage(reader: HtmlReader, work: Work, onPreview?: (top: Sheet)
           openTables.map((table, depth) => [table, depth < innermostLong ? openRows[depth] : undefined]),
         ),
       );
-      offerPreview();
+      await offerPreview();
     }
     if (!work.pacer.due) continue;
     work.onProgress?.(reader.progress);

@@ -10,7 +10,8 @@ import { TextFile } from '@/lib/formats/text/text-file';
 import { damagedFile } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 
-import { type CellStyle, POINTS_PER_DIGIT, type Sheet, type Workbook } from '../model';
+import { WHOLE_SHEET } from '../cell-address';
+import { type CellStyle, type OnPreview, POINTS_PER_DIGIT, type Workbook } from '../model';
 import { previewer } from '../preview';
 import { type StoredSheet, workbookOf } from '../workbook';
 import { TextSheet } from './text-sheet';
@@ -27,7 +28,7 @@ interface Book {
 }
 
 const STYLES: XmlPlan = { names: ['Style', 'Date1904'] };
-const TABLE: XmlPlan = { names: ['Column', 'Row'], containers: ['Table'] };
+const TABLE: XmlPlan = { names: ['Column', 'Row', 'Condition'], containers: ['Table'] };
 const CONTENT: XmlPlan = { names: [], containers: ['Worksheet'] };
 
 async function streamRange(book: Book, start: number, end: number, streamer: XmlStreamer, work: Work) {
@@ -43,7 +44,7 @@ async function streamRange(book: Book, start: number, end: number, streamer: Xml
 const optionNumber = (options: string, name: string) =>
   Number(new RegExp(`${name}>\\s*(\\d+)`).exec(options)?.[1] ?? 0);
 
-async function readSheet(book: Book, part: SheetPart, work: Work, onPreview?: (top: Sheet) => void) {
+async function readSheet(book: Book, part: SheetPart, work: Work, onPreview?: OnPreview) {
   const sheet = new TextSheet(book.date1904);
   const { builder } = sheet;
   builder.view.rightToLeft = /RightToLeft\s*=\s*["']1/.test(
@@ -63,6 +64,8 @@ async function readSheet(book: Book, part: SheetPart, work: Work, onPreview?: (t
     },
     add(element) {
       if (element.tagName === 'Column') return table.addColumn(element);
+      if (element.tagName === 'Condition')
+        return builder.addStyleRule({ kind: 'undrawn', ranges: [WHOLE_SHEET] });
       table.addRow(element);
       offerPreview();
     },

@@ -41,7 +41,11 @@ function readChange(record: Records, palette: readonly string[]): StyleChange {
     const color = palette[font.getInt32(80, true)];
     const isBold = font.getUint16(72, true) === 700 && font.getInt32(100, true) === 0;
     const isItalic = (font.getUint8(68) & ~font.getUint8(88) & 2) !== 0;
-    change.font = { ...(color && { color }), ...(isBold && { bold: true }), ...(isItalic && { italic: true }) };
+    change.font = {
+      ...(color && { color }),
+      ...(isBold && { bold: true }),
+      ...(isItalic && { italic: true }),
+    };
   }
   record.skip((has(27) ? 8 : 0) + (has(28) ? 8 : 0));
   if (has(29)) {

@@ -3,7 +3,7 @@ import { memoize } from '@/lib/utils/memoize';
 import type { Work } from '@/lib/utils/pacer';
 
 import { CHART_SHEET_EDGES, chartContent } from '../drawings';
-import type { Sheet } from '../model';
+import type { OnPreview, Sheet } from '../model';
 import { previewer } from '../preview';
 import { SheetBuilder } from '../sheet-builder';
 import type { XlsBook } from './book';
@@ -78,7 +78,7 @@ function layoutReader(record: Records, sheet: SheetBuilder): () => void {
   };
 }
 
-async function readRecords(book: XlsBook, index: number, work: Work, onPreview?: (top: Sheet) => void) {
+async function readRecords(book: XlsBook, index: number, work: Work, onPreview?: OnPreview) {
   const { start, end } = book.boundsOf(index)!;
   const sheet = new SheetBuilder(book.date1904);
   const objects = new SheetObjects();
@@ -113,7 +113,7 @@ export async function readWorksheet(
   book: XlsBook,
   index: number,
   work: Work,
-  onPreview?: (top: Sheet) => void,
+  onPreview?: OnPreview,
 ): Promise<Sheet> {
   const { sheet, objects, ownChart } = await readRecords(book, index, work, onPreview);
   const sheetAt = memoize(async (wanted: number) => {

@@ -11,7 +11,7 @@ import { memoize } from '@/lib/utils/memoize';
 import type { Work } from '@/lib/utils/pacer';
 
 import { parseRange } from '../cell-address';
-import type { Sheet } from '../model';
+import type { OnPreview, Sheet } from '../model';
 import { previewer } from '../preview';
 import { SheetBuilder } from '../sheet-builder';
 import type { XlsxBook } from './book';
@@ -19,6 +19,7 @@ import { readSheetChart } from './charts';
 import { conditionalRules } from './conditional-formats';
 import { readDrawings } from './drawings';
 import { readNotes } from './notes';
+import { readObjectPreviews } from './object-previews';
 import { RowReader } from './rows';
 import { readTables } from './tables';
 
@@ -58,7 +59,7 @@ function readMerges(xml: string, sheet: SheetBuilder): void {
   }
 }
 
-async function readCells(book: XlsxBook, part: string, work: Work, onPreview?: (top: Sheet) => void) {
+async function readCells(book: XlsxBook, part: string, work: Work, onPreview?: OnPreview) {
   const sheet = new SheetBuilder(book.date1904);
   const rows = new RowReader(sheet, book);
   const formats: XmlElement[] = [];
@@ -101,9 +102,10 @@ export async function readWorksheet(
   book: XlsxBook,
   part: string,
   work: Work,
-  onPreview?: (top: Sheet) => void,
+  onPreview?: OnPreview,
 ): Promise<Sheet> {
   const sheet = await readCells(book, part, work, onPreview);
   for (const note of await readNotes(book.file, part, work)) sheet.addNote(note);
+  for (const preview of readObjectPreviews(book.file, part, sheet.build())) sheet.addDrawing(preview);
   return withDrawings(book, part, work, sheet);
 }
