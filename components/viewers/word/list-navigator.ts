@@ -10,22 +10,51 @@ import type { MatchAnchor } from './use-marks';
 /** As fractions of the list's height. A match stays high, clear of the keyboard. */
 const MATCH_DEPTH = { least: 0.03, usual: 0.25, most: 0.5 };
 
+const MOST_STEPS = 4;
+/** Long enough for a scroll to be reported, and for the list to draw what it brought into sight. */
+const SETTLE_MS = 120;
+
+const settled = () => new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+
 const boxOf = (view: View) =>
   new Promise<{ top: number; height: number }>((resolve) =>
     view.measureInWindow((_left, top, _width, height) => resolve({ top, height })),
   );
 
-/** Scrolls the list to a point or a match. An item's height is known only once it is drawn, so that takes two steps. */
+/**
+ * Holds what the reader is looking at, and scrolls the list to it. An item's height is known only once it is
+ * drawn, and drawing may move it, so that takes a few steps.
+ */
 export class ListNavigator {
+  /** At the top of the screen, or the start of the item that has the match. */
+  point: ListPoint;
+  /** The last match shown, until the reader scrolls away from it. */
+  private match: Match | undefined;
+  private restingOffset = -Infinity;
   private list: FlashListRef<ScreenItem> | null = null;
   private window: View | null = null;
   private anchor: MatchAnchor | undefined;
-  /** The move that is under way. A later one, or the user's own scrolling, replaces it. */
+  /** The move that is under way. A later one, or a drag, replaces it. */
   private move: object | undefined;
 
-  readonly attachList = (list: FlashListRef<ScreenItem> | null) => void (this.list = list);
-  readonly attachWindow = (view: View | null) => void (this.window = view);
-  readonly stop = () => void (this.move = undefined);
+  constructor(point: ListPoint) {
+    this.point = point;
+  }
+
+  /** Brings a list that has just been laid out to the match or point. Returns the function that lets go of it. */
+  drive(list: FlashListRef<ScreenItem>): () => void {
+    this.list = list;
+    void this.restore();
+    return () => void (this.list = null);
+  }
+
+  attachWindow(view: View | null): void {
+    this.window = view;
+  }
+
+  stop(): void {
+    this.move = undefined;
+  }
 
   readonly offerAnchor = (anchor: MatchAnchor) => {
     this.anchor = anchor;
@@ -34,56 +63,61 @@ export class ListNavigator {
     };
   };
 
-  get isMoving(): boolean {
-    return this.move !== undefined;
-  }
-
-  /** The point at the top of the screen. */
-  pointAt(scrollOffset: number): ListPoint | undefined {
+  /** Takes the point at the top of the screen, and returns true, if it was the reader who scrolled there. */
+  follow(offset: number): boolean {
     const index = this.list?.getFirstVisibleIndex() ?? -1;
-    const layout = index >= 0 ? this.list?.getLayout(index) : undefined;
-    if (!this.list || !layout) return undefined;
-    return {
-      index,
-      depth: (scrollOffset - this.list.getFirstItemOffset() - layout.y) / (layout.height || 1),
-    };
+    const height = index >= 0 && this.list?.getLayout(index)?.height;
+    if (!height || this.move || Math.abs(offset - this.restingOffset) <= 1) return false;
+    this.point = { index, depth: Math.max((offset - this.topOf(index)) / height, 0) };
+    this.match = undefined;
+    this.restingOffset = offset;
+    return true;
   }
 
-  async showPoint({ index, depth }: ListPoint): Promise<void> {
+  goTo(match: Match<ScreenPassage>): void {
+    this.match = match;
+    this.point = { index: match.passage.itemIndex, depth: 0 };
+    void this.restore();
+  }
+
+  private async restore(): Promise<void> {
     const move = (this.move = {});
-    const within = () => depth * (this.list?.getLayout(index)?.height ?? 0);
+    const isCurrent = () => this.move === move && this.list !== null;
+    await (this.match ? this.showMatch(this.match, isCurrent) : this.showPoint(isCurrent));
+    if (!isCurrent()) return;
+    this.restingOffset = this.list!.getAbsoluteLastScrollOffset();
+    this.stop();
+  }
+
+  private async showPoint(isCurrent: () => boolean): Promise<void> {
+    const { index, depth } = this.point;
     // The first line keeps its margin.
-    const isTop = index === 0 && depth === 0;
-    if (!isTop) await this.list?.scrollToIndex({ index, viewOffset: within(), animated: false });
-    if (this.move !== move) return;
-    this.scrollTo(isTop ? 0 : this.topOf(index) + within());
-    this.stop();
+    if (index === 0 && depth === 0) return this.scrollTo(0);
+    await this.list?.scrollToIndex({ index, viewOffset: depth * this.heightOf(index), animated: false });
+    if (isCurrent()) this.scrollTo(this.topOf(index) + depth * this.heightOf(index));
+    await settled();
   }
 
-  /** Resolves to the scroll offset that it ends at, unless it was replaced. */
-  async showMatch(match: Match<ScreenPassage>): Promise<number | undefined> {
-    const move = (this.move = {});
-    const { itemIndex: index } = match.passage;
-    let depth = await this.depthOnScreen(match);
-    if (this.move === move && (depth === undefined || Math.abs(depth) > 1)) {
-      const viewOffset =
-        (this.anchor?.match === match ? this.anchor.depth : 0) * (this.list?.getLayout(index)?.height ?? 0);
-      await this.list?.scrollToIndex({
-        index,
-        viewOffset: viewOffset - MATCH_DEPTH.usual * this.height,
-        animated: false,
-      });
-      depth = await this.depthOnScreen(match);
+  private async showMatch(match: Match, isCurrent: () => boolean): Promise<void> {
+    const { index } = this.point;
+    for (let step = 0; step < MOST_STEPS; step++) {
+      const depth = await this.depthOnScreen(match);
+      if (!isCurrent()) return;
+      if (depth === undefined) {
+        await this.list!.scrollToIndex({ index, viewOffset: -MATCH_DEPTH.usual * this.height, animated: false });
+        continue;
+      }
+      this.anchor?.revealSideways?.(this.anchor.view);
+      const isInSight = depth >= MATCH_DEPTH.least && depth <= MATCH_DEPTH.most;
+      if (isInSight && step > 0) return;
+      const offset = this.list!.getAbsoluteLastScrollOffset();
+      if (!isInSight) this.scrollTo(Math.max(0, offset + (depth - MATCH_DEPTH.usual) * this.height));
+      await settled();
     }
-    if (this.move !== move || !this.list) return undefined;
-    let offset = this.list.getAbsoluteLastScrollOffset();
-    if (depth !== undefined && (depth < MATCH_DEPTH.least || depth > MATCH_DEPTH.most)) {
-      offset = Math.max(0, offset + (depth - MATCH_DEPTH.usual) * this.height);
-      this.scrollTo(offset);
-    }
-    this.anchor?.revealSideways?.(this.anchor.view);
-    this.stop();
-    return offset;
+  }
+
+  private heightOf(index: number): number {
+    return this.list?.getLayout(index)?.height ?? 0;
   }
 
   private get height(): number {

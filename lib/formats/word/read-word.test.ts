@@ -6,8 +6,10 @@ import { strToU8 } from 'fflate';
 import { wordToPdf } from '@/lib/pdf/typeset/word-to-pdf';
 import { CannotOpenError } from '@/lib/utils/errors';
 import { Pacer } from '@/lib/utils/pacer';
+import { webArchive } from '@/testing/fixtures/web-pages';
 import { letter } from '@/testing/fixtures/word-doc';
-import { REPORT, zipped } from '@/testing/fixtures/word-docx';
+import { chartDocx, REPORT, zipped } from '@/testing/fixtures/word-docx';
+import { HTML_REPORT, RTF_REPORT } from '@/testing/fixtures/word-exports';
 import { runOnHermes, testOnHermes } from '@/testing/hermes';
 import { testFonts } from '@/testing/pdf-fonts';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
@@ -42,6 +44,8 @@ testOnHermes('Hermes reads what Node reads', async () => {
   const files = [
     { bytes: letter(), format: 'doc' },
     { bytes: zipped(REPORT), format: 'docx' },
+    { bytes: chartDocx(), format: 'docx' },
+    ...[RTF_REPORT, strToU8(HTML_REPORT), webArchive(HTML_REPORT)].map((bytes) => ({ bytes, format: 'doc' })),
     ...publicDocuments('doc', 'docx')
       .filter(({ opens }) => opens)
       .map(({ path, ext }) => ({ bytes: fs.readFileSync(path), format: ext })),
@@ -87,6 +91,9 @@ describe('a damaged copy', () => {
   test.each([
     ['a DOC', 'doc', (list) => damaged(letter(), list)],
     ['a DOCX', 'docx', (list) => damaged(zipped(REPORT), list)],
+    ['RTF', 'doc', (list) => damaged(RTF_REPORT, list)],
+    ['HTML', 'doc', (list) => damaged(strToU8(HTML_REPORT), list)],
+    ['MHTML', 'doc', (list) => damaged(webArchive(HTML_REPORT), list)],
     ['the text of a DOCX', 'docx', withPart('word/document.xml')],
     ['the lists of a DOCX', 'docx', withPart('word/numbering.xml')],
   ])('of %s opens or is refused', async (_, format, make) => {
