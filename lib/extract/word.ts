@@ -26,6 +26,7 @@ function* passagesOf(document: WordDocument, withLabels: boolean): Generator<Pas
 export const extract: Extractor = async function* (source, format, work) {
   const file = await loadOfficeFile(source, format, work);
   const document = await readWord(file, format, work);
-  work.onProperties?.(statedProperties(file));
+  const properties = statedProperties(file);
+  work.onProperties?.({ ...properties, title: document.title || properties.title });
   yield* inBatches(passagesOf(document, work.forPrinting ?? false), work);
 };

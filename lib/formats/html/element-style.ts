@@ -5,6 +5,8 @@ import type { HtmlAlign, HtmlCellStyle, HtmlLayout, HtmlTextStyle } from './mode
 
 /** Elements whose markup never repeats would otherwise fill the cache. */
 const MOST_CACHED_CHILDREN = 512;
+/** Careless pages leave thousands of elements open. Past this depth, each inherits from the same ancestor. */
+const DEEPEST_INHERITANCE = 400;
 const ALIGNS = new Set(['left', 'center', 'right', 'justify']);
 const SIDES = ['top', 'right', 'bottom', 'left'];
 const FONT_SHORTHAND = /(?:^|\s)([\d.]+(?:[a-z]+|%))(?:\/\S+)?\s+(.+)/;
@@ -72,6 +74,7 @@ export class ElementStyle implements StyledElement {
   readonly layout: HtmlLayout;
   readonly box: HtmlCellStyle;
   private readonly sheet: StyleSheet;
+  private readonly depth: number;
   private children: Map<string, ElementStyle> | undefined;
 
   constructor(sheet: StyleSheet, tag = '', attributes: Attributes = {}, parent?: ElementStyle) {
@@ -80,6 +83,7 @@ export class ElementStyle implements StyledElement {
     this.id = attributes.id?.toLowerCase();
     this.classes = attributes.class?.toLowerCase().split(/\s+/) ?? [];
     this.parent = parent;
+    this.depth = parent ? parent.depth + 1 : 0;
     const values = cascade([
       ...defaultDeclarations(tag, attributes),
       ...(tag ? sheet.declarationsFor(this) : []),
@@ -122,6 +126,7 @@ export class ElementStyle implements StyledElement {
   }
 
   child(tag: string, attributes: Attributes): ElementStyle {
+    if (this.depth > DEEPEST_INHERITANCE && !this.isHidden) return this.parent!.child(tag, attributes);
     let key = tag;
     for (const name in attributes) {
       const matters =

@@ -105,6 +105,7 @@ test.each([
   [true, '<title>Sign in - Bank</title><p>Email'],
   [true, '<h1>Your session has expired</h1>'],
   [true, '<div id=root></div><noscript>Enable JavaScript</noscript>'],
+  [false, `<input type=password><table>${'<tr><td>Rent<td>500'.repeat(9)}`],
   [false, '<h1>Sign in sheet</h1><p>Name'],
   [false, '<title>Error report for March</title><p>Two faults.'],
   [false, '<p>404 Elm Street</p><p>Dear Ann,'],

@@ -51,6 +51,9 @@ function decoderFor(start: Uint8Array) {
 const MEDIA_PART =
   /(^|[/\\])(media|embeddings|fonts)[/\\]|\.(bin|jpe?g|png|gif|bmp|tiff?|[ew]mf|mp[34]|m4[av]|mov|wav|wm[av]|avi|data)$/i;
 
+/** Text that Word imports, which generators store under any extension. */
+const IMPORTED_PART = /a(f|lt)chunk[^/\\]*$/i;
+
 function entriesOf(bytes: Uint8Array): ZipEntry[] {
   if (!isCompoundFile(bytes)) return zipEntries(bytes);
   throw openCompoundFile(bytes).has('EncryptedPackage') ? protectedFile() : damagedFile();
@@ -74,7 +77,7 @@ export class OfficePackage {
 
   /** Reads by ranges, and leaves pictures, videos, fonts and embedded files on disk: `picture` gives null. */
   static async withoutMedia(source: ByteSource, work: Work): Promise<OfficePackage> {
-    return new OfficePackage(await loadZipEntries(source, (name) => !MEDIA_PART.test(name), work));
+    return new OfficePackage(await loadZipEntries(source, (name) => !MEDIA_PART.test(name) || IMPORTED_PART.test(name), work));
   }
 
   has(part: string): boolean {

@@ -1,6 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { startsWith } from '@/lib/utils/bytes';
+import { concatBytes, startsWith } from '@/lib/utils/bytes';
 
 const SIGNATURES = {
   'image/png': [0x89, 0x50, 0x4e, 0x47],
@@ -39,5 +39,15 @@ export function pictureFrom(bytes: Uint8Array): Picture | null {
   return hasRecords ? { mimeType: METAFILE, bytes } : null;
 }
 
+/** Office ignores the rotation in a photo's EXIF data and stores its own. An Image would apply both. */
+function withoutExif(jpeg: Uint8Array): Uint8Array {
+  for (let at = 2, end = 0; jpeg[at] === 0xff && jpeg[at + 1]! >= 0xe0; at = end) {
+    end = at + 2 + jpeg[at + 2]! * 256 + jpeg[at + 3]!;
+    const isExif = jpeg[at + 1] === 0xe1 && startsWith(jpeg.subarray(at + 4), [0x45, 0x78, 0x69, 0x66]);
+    if (isExif) return concatBytes([jpeg.subarray(0, at), jpeg.subarray(end)]);
+  }
+  return jpeg;
+}
+
 /** The `uri` for an Image, which can't show a metafile. */
-export const pictureUri = ({ mimeType, bytes }: Picture) => `data:${mimeType};base64,${toBase64(bytes)}`;
+export const pictureUri = ({ mimeType, bytes }: Picture) => `data:${mimeType};base64,${toBase64(mimeType === 'image/jpeg' ? withoutExif(bytes) : bytes)}`;

@@ -145,6 +145,8 @@ export interface WordDocument {
   sections: Section[];
   /** Footnotes, then endnotes, each starting with its number. */
   notes: Block[];
+  /** Of RTF and web pages. DOC and DOCX keep theirs outside the text. */
+  title?: string;
   /** What the file has and this model lacks, as plural nouns. */
   omitted?: string[];
 }

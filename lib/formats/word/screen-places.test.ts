@@ -31,6 +31,7 @@ function textByPlace(passages) {
 test.each([
   ['a report', zipped(REPORT), 'docx'],
   ['RTF', RTF_REPORT, 'doc'],
+  ['imported RTF', docx('<w:altChunk r:id="aFChunk"/>', { aFChunk: RTF_REPORT }), 'docx'],
   ['a long table after empty lines', LONG_TABLE, 'docx'],
   ['pages inside one cell', longDocx(20, { isInOneCell: true }), 'docx'],
 ])('the viewer finds the text of %s at the places that the index gives', async (_, bytes, format) => {

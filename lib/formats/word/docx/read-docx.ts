@@ -16,6 +16,7 @@ import { memoize } from '@/lib/utils/memoize';
 import type { Work } from '@/lib/utils/pacer';
 
 import { Composer, tooLong } from '../flow';
+import { checkBodyLength } from '../length-check';
 import type { Block, HeaderFooter, Section, WordDocument } from '../model';
 import { Notes } from '../notes';
 import type { Preview } from '../preview';
@@ -81,6 +82,7 @@ function readNotes(story: Story, work: Work): Promise<Block[]> {
 export async function readDocx(source: OfficePackage, work: Work, preview: Preview): Promise<WordDocument> {
   const part = source.mainPart();
   if (source.sizeOf(part) > MAX_WORD_BODY_BYTES) throw tooLong();
+  await checkBodyLength(source, part, work.pacer);
   const styles = new StyleSheet(await partWith(source, 'styles', ['docDefaults', 'style'], work));
   const numbering = await partWith(source, 'numbering', ['abstractNum', 'num'], work);
   const settings = await partWith(source, 'settings', ['footnotePr', 'endnotePr', 'evenAndOddHeaders'], work);

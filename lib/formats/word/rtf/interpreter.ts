@@ -42,7 +42,7 @@ const READ_GROUPS =
   /^(fldinst|shppict|shpinst|nesttableprops|listtable|listoverridetable|formfield|footnote|ud|do|mmath|moMath(Para)?)$/;
 /** Groups without that mark whose text is not content, or repeats it for older readers. */
 const SKIPPED_GROUPS = new Set(
-  'info nonshppict nonesttables shprslt xe tc rxe pn pntxta pntxtb objdata filetbl revtbl template ftnsep ftnsepc aftnsep aftnsepc mmathPr mmathPict'.split(
+  'nonshppict nonesttables shprslt xe tc rxe pn pntxta pntxtb objdata filetbl revtbl template ftnsep ftnsepc aftnsep aftnsepc mmathPr mmathPict'.split(
     ' ',
   ),
 );
@@ -68,6 +68,7 @@ export class Interpreter {
   readonly notes = new Notes();
   readonly noteBlocks: Block[][] = [];
   readonly composer: Composer;
+  title: string | undefined;
   /** Called after each paragraph and table row of the body. */
   onBodyGrown: ((blocks: Block[]) => void) | undefined;
   private readonly tokens: Tokenizer;
@@ -238,6 +239,9 @@ export class Interpreter {
         definitions.addFonts(this.readRest(word));
         state.run.font = definitions.fonts.get(definitions.defaultFont)?.name;
         (this.outerStates[this.depth - 1] ?? state).run.font = state.run.font;
+        break;
+      case 'info':
+        this.title = definitions.textOf(groupsIn(this.readRest(word), 'title')[0]).trim();
         break;
       case 'colortbl':
         definitions.addColors(this.readRest(word));

@@ -1,7 +1,9 @@
 import { fromHex } from '@exodus/bytes/hex.js';
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 
+import { dibPicture } from '@/lib/formats/pictures/bitmap';
 import { cropOf } from '@/lib/formats/pictures/crop';
+import { readDib } from '@/lib/formats/pictures/dib';
 import type { Orientation } from '@/lib/formats/pictures/orientation';
 import { pictureFrom } from '@/lib/formats/pictures/picture';
 
@@ -36,7 +38,9 @@ function uprightPicture(pict: Group, shown?: Size): Figure {
   function load() {
     const binary = bytesIn(pict, 'binary');
     const hex = bytesIn(pict).replace(/[^\da-f]+/gi, '');
-    return pictureFrom(binary ? latin1fromString(binary) : fromHex(hex.slice(0, hex.length & ~1)));
+    const bytes = binary ? latin1fromString(binary) : fromHex(hex.slice(0, hex.length & ~1));
+    const dib = wordIn(pict, 'dibitmap') && readDib(bytes);
+    return dib ? dibPicture(dib) : pictureFrom(bytes);
   }
   const isMetafile = wordIn(pict, 'wmetafile') ?? wordIn(pict, 'emfblip');
   const [width, height] = ['picw', 'pich'].map((word, axis) => {

@@ -26,6 +26,7 @@ test('a report keeps its text, lists, table, note, header, link and picture', as
     '[Picture]',
     '1 Measured in June',
   ]);
+  expect(document.title).toBe('Not shown');
   const [{ blocks, footer }] = document.sections;
   expect(blocks[0].layout.heading).toBe(1);
   expect(blocks[4]).toMatchObject({ hasBorders: true, columnsPt: [100, 100] });
@@ -70,6 +71,11 @@ test.each([
 test("text with no character set of its own uses the document's code page", async () => {
   const bytes = Buffer.from(raw`{\rtf1\ansi\ansicpg1251{\fonttbl\f0\fnil Arial;}\f0\'c4\'e0}`, 'latin1');
   expect(wordPlainText(await read(bytes))).toBe('Да');
+});
+
+test('Japanese that a Mac saved is read', async () => {
+  const bytes = Buffer.from(raw`{\rtf1\mac\ansicpg10001{\fonttbl\f0\fcharset78 Hira;}\f0\'93\'fa}`, 'latin1');
+  expect(wordPlainText(await read(bytes))).toBe('日');
 });
 
 test('formats end with their group', async () => {

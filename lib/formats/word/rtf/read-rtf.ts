@@ -5,6 +5,7 @@ import { CannotOpenError, damagedFile } from '@/lib/utils/errors';
 import type { Pacer, Work } from '@/lib/utils/pacer';
 
 import type { Composer } from '../flow';
+import { checkMarkupLength } from '../length-check';
 import type { WordDocument } from '../model';
 import type { Preview } from '../preview';
 import { Interpreter } from './interpreter';
@@ -31,6 +32,7 @@ export async function readRtf(
 ): Promise<WordDocument> {
   if (bytes.length > MAX_RTF_BYTES)
     throw new CannotOpenError(`It is too large: it is Rich Text of over ${MAX_RTF_BYTES / 2 ** 20} MB.`);
+  await checkMarkupLength(bytes, 'rtf', pacer);
   const source = await sourceOf(bytes, pacer);
   const tokens = new Tokenizer(source);
   const interpreter = new Interpreter(tokens, outer);
@@ -47,5 +49,5 @@ export async function readRtf(
   // As in Word, a file whose braces do not close was cut short.
   if (interpreter.depth > 0 || sections.length === 0) throw damagedFile();
   const notes = await interpreter.notes.gather(async (_, id) => interpreter.noteBlocks[Number(id)] ?? []);
-  return { sections, notes, omitted: [...interpreter.composer.omitted] };
+  return { sections, notes, title: interpreter.title, omitted: [...interpreter.composer.omitted] };
 }

@@ -8,6 +8,7 @@ import type { Pacer, Work } from '@/lib/utils/pacer';
 
 import { Composer } from '../flow';
 import type { RunFormat } from '../formatting';
+import { checkMarkupLength } from '../length-check';
 import { A4_PAGE, type Block, type WordDocument } from '../model';
 import { Preview } from '../preview';
 import { PageConverter } from './page-blocks';
@@ -26,6 +27,7 @@ async function convert(blocks: HtmlBlock[], composer: Composer, base: RunFormat,
 }
 
 async function readPage(bytes: Uint8Array, { pacer, onProgress }: Work, preview: Preview): Promise<HtmlPage> {
+  await checkMarkupLength(bytes, 'html', pacer);
   const file = openWebFile(bytes);
   const reader = new HtmlReader(file, file.main, MAX_WORD_ITEMS);
   const { page } = reader;
@@ -44,7 +46,7 @@ export async function readWebPage(bytes: Uint8Array, work: Work, preview: Previe
   const page = await readPage(bytes, work, preview);
   if (isSignInOrErrorPage(page)) throw webPage();
   const blocks = await convert(page.blocks, newComposer(), PAGE_TEXT, work.pacer);
-  return { sections: [{ page: A4_PAGE, startsPage: true, header: {}, footer: {}, blocks }], notes: [] };
+  return { sections: [{ page: A4_PAGE, startsPage: true, header: {}, footer: {}, blocks }], notes: [], title: page.title.trim() };
 }
 
 /** HTML or MHTML inside a DOCX. */
