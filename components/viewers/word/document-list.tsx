@@ -26,7 +26,9 @@ interface DocumentListProps {
 /** Opens where the document was left or at a match, and keeps that place when the text is laid out anew. */
 export function DocumentList({ items, isWhole, frame }: DocumentListProps) {
   const { start, report } = useReadingPosition('block');
-  const [navigator] = useState(() => new ListNavigator(start && isWhole ? pointAt(items, start) : { index: 0, depth: 0 }));
+  const [navigator] = useState(
+    () => new ListNavigator(start && isWhole ? pointAt(items, start) : { index: 0, depth: 0 }),
+  );
 
   useFind(isWhole ? items : undefined, screenPassages, (match) => {
     navigator.goTo(match);
@@ -36,14 +38,21 @@ export function DocumentList({ items, isWhole, frame }: DocumentListProps) {
   function followScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent) {
     // A rotation scrolls the list before the new width arrives here.
     const isResizing = Math.abs(layoutMeasurement.width - frame.width - 2 * space.md) > SCROLL_BAR;
-    if (!isResizing && navigator.follow(contentOffset.y) && isWhole) report(positionAt(items, navigator.point));
+    if (!isResizing && navigator.follow(contentOffset.y) && isWhole)
+      report(positionAt(items, navigator.point));
   }
 
   return (
     <OfferAnchor value={navigator.offerAnchor}>
       <View ref={(view) => navigator.attachWindow(view)} collapsable={false} style={styles.window}>
         {/* The list's remembered heights are wrong for another width, so it starts afresh. */}
-        <ItemList key={frame.width} items={items} frame={frame} navigator={navigator} onScroll={followScroll} />
+        <ItemList
+          key={frame.width}
+          items={items}
+          frame={frame}
+          navigator={navigator}
+          onScroll={followScroll}
+        />
       </View>
     </OfferAnchor>
   );

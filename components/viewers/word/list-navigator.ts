@@ -104,7 +104,11 @@ export class ListNavigator {
       const depth = await this.depthOnScreen(match);
       if (!isCurrent()) return;
       if (depth === undefined) {
-        await this.list!.scrollToIndex({ index, viewOffset: -MATCH_DEPTH.usual * this.height, animated: false });
+        await this.list!.scrollToIndex({
+          index,
+          viewOffset: -MATCH_DEPTH.usual * this.height,
+          animated: false,
+        });
         continue;
       }
       this.anchor?.revealSideways?.(this.anchor.view);

@@ -29,8 +29,14 @@ const hasPicture = (block: HtmlBlock): boolean =>
 /** A statement may be saved with its bank's sign-in form beside it. */
 const holdsData = (block: HtmlBlock): boolean =>
   block.kind === 'table' &&
-  (isCertainlyData(block.rows.slice(0, SAMPLED_ROWS).map(({ cells }) => cells.filter(({ blocks }) => htmlText(blocks).trim()).length)) ||
-    block.rows.slice(0, SAMPLED_ROWS).some(({ cells }) => cells.some(({ blocks }) => blocks.some(holdsData))));
+  (isCertainlyData(
+    block.rows
+      .slice(0, SAMPLED_ROWS)
+      .map(({ cells }) => cells.filter(({ blocks }) => htmlText(blocks).trim()).length),
+  ) ||
+    block.rows
+      .slice(0, SAMPLED_ROWS)
+      .some(({ cells }) => cells.some(({ blocks }) => blocks.some(holdsData))));
 
 /** Whether a download saved what a server said in place of the document. */
 export function isSignInOrErrorPage({ blocks, title, hasPasswordField, isRedirect }: HtmlPage): boolean {

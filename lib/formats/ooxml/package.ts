@@ -77,7 +77,9 @@ export class OfficePackage {
 
   /** Reads by ranges, and leaves pictures, videos, fonts and embedded files on disk: `picture` gives null. */
   static async withoutMedia(source: ByteSource, work: Work): Promise<OfficePackage> {
-    return new OfficePackage(await loadZipEntries(source, (name) => !MEDIA_PART.test(name) || IMPORTED_PART.test(name), work));
+    return new OfficePackage(
+      await loadZipEntries(source, (name) => !MEDIA_PART.test(name) || IMPORTED_PART.test(name), work),
+    );
   }
 
   has(part: string): boolean {

@@ -50,4 +50,5 @@ function withoutExif(jpeg: Uint8Array): Uint8Array {
 }
 
 /** The `uri` for an Image, which can't show a metafile. */
-export const pictureUri = ({ mimeType, bytes }: Picture) => `data:${mimeType};base64,${toBase64(mimeType === 'image/jpeg' ? withoutExif(bytes) : bytes)}`;
+export const pictureUri = ({ mimeType, bytes }: Picture) =>
+  `data:${mimeType};base64,${toBase64(mimeType === 'image/jpeg' ? withoutExif(bytes) : bytes)}`;

@@ -20,7 +20,9 @@ test.each([
   ['HTML', 'doc', strToU8('<p>a'.repeat(TOO_MANY))],
 ])('%s with too many paragraphs is refused before any is read', async (_, format, bytes) => {
   const onPreview = jest.fn();
-  await expect(readWord(bytes, format, { pacer: new Pacer() }, onPreview)).rejects.toThrow('too long for a phone');
+  await expect(readWord(bytes, format, { pacer: new Pacer() }, onPreview)).rejects.toThrow(
+    'too long for a phone',
+  );
   expect(onPreview).not.toHaveBeenCalled();
 });
 

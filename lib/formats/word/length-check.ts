@@ -29,12 +29,21 @@ function markCounter(marks: RegExp, totalLength: number): (text: string) => bool
 
 export async function checkBodyLength(source: OfficePackage, part: string, pacer: Pacer): Promise<void> {
   const size = source.sizeOf(part);
-  if (size > MAX_WORD_ITEMS * SHORTEST_MARK) await source.streamText(part, { pacer }, markCounter(MARKS.docx, size));
+  if (size > MAX_WORD_ITEMS * SHORTEST_MARK)
+    await source.streamText(part, { pacer }, markCounter(MARKS.docx, size));
 }
 
-export async function checkMarkupLength(bytes: Uint8Array, markup: 'rtf' | 'html', pacer: Pacer): Promise<void> {
+export async function checkMarkupLength(
+  bytes: Uint8Array,
+  markup: 'rtf' | 'html',
+  pacer: Pacer,
+): Promise<void> {
   if (bytes.length <= MAX_WORD_ITEMS * SHORTEST_MARK) return;
   const goesOn = markCounter(MARKS[markup], bytes.length);
-  for (let at = 0; at < bytes.length && goesOn(latin1toString(bytes.subarray(at, at + PIECE_BYTES))); at += PIECE_BYTES)
+  for (
+    let at = 0;
+    at < bytes.length && goesOn(latin1toString(bytes.subarray(at, at + PIECE_BYTES)));
+    at += PIECE_BYTES
+  )
     await pacer.yieldIfDue();
 }

@@ -21,7 +21,16 @@ interface Font {
 
 /** A symbol font's bytes are the numbers of its signs. */
 const UNDECODED = 'symbols';
-const ENCODING_OF_CHARACTER_SET: Record<number, string> = { 0: WESTERN, 2: UNDECODED, 77: 'macintosh', 78: 'shift_jis', 79: 'euc-kr', 80: 'gbk', 81: 'big5', 89: 'x-mac-cyrillic' };
+const ENCODING_OF_CHARACTER_SET: Record<number, string> = {
+  0: WESTERN,
+  2: UNDECODED,
+  77: 'macintosh',
+  78: 'shift_jis',
+  79: 'euc-kr',
+  80: 'gbk',
+  81: 'big5',
+  89: 'x-mac-cyrillic',
+};
 
 const decoderOf = memoize((encoding: string) => new TextDecoder(encoding));
 
@@ -131,7 +140,9 @@ export class Definitions {
     return {
       start: valueIn(level, 'levelstartat') ?? 1,
       format: NUMBER_FORMATS[format] ?? 'decimal',
-      pattern: isBullet ? pattern.replace(/[\0-\b].*/, '•') : pattern.replace(/[\0-\b]/g, (depth) => `%${depth.charCodeAt(0) + 1}`),
+      pattern: isBullet
+        ? pattern.replace(/[\0-\b].*/, '•')
+        : pattern.replace(/[\0-\b]/g, (depth) => `%${depth.charCodeAt(0) + 1}`),
       isLegal: valueIn(level, 'levellegal') === 1,
       restartsAfter: valueIn(level, 'levelnorestart') === 1 ? 0 : undefined,
       run: fontId === undefined ? {} : { font: this.fonts.get(fontId)?.name },

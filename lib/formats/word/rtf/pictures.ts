@@ -6,11 +6,11 @@ import { cropOf } from '@/lib/formats/pictures/crop';
 import { readDib } from '@/lib/formats/pictures/dib';
 import type { Orientation } from '@/lib/formats/pictures/orientation';
 import { pictureFrom } from '@/lib/formats/pictures/picture';
+import { pixelSize } from '@/lib/formats/pictures/pixel-size';
 
 import { figure, rotated, type Size, sizeBeforeRotation } from '../figures';
 import { TWIPS_PER_POINT } from '../formatting';
 import type { Figure } from '../model';
-import { pixelSize } from '../pixel-size';
 import { bytesIn, type Group, groupsIn, valueIn, wordIn } from './tokenizer';
 
 const TWIPS_PER_PIXEL = 15;

@@ -9,6 +9,7 @@ import type {
   HtmlTable,
 } from '@/lib/formats/html/model';
 import { htmlText } from '@/lib/formats/html/text';
+import { pixelSize } from '@/lib/formats/pictures/pixel-size';
 import { clamp } from '@/lib/utils/clamp';
 
 import { sum } from '../column-widths';
@@ -16,7 +17,6 @@ import { figure } from '../figures';
 import { type Composer, Flow } from '../flow';
 import type { ParagraphFormat, RunFormat } from '../formatting';
 import type { Block, Cell, Figure, Table } from '../model';
-import { pixelSize } from '../pixel-size';
 
 const LINE_PT = 450;
 const POINTS_PER_PIXEL = 0.75;

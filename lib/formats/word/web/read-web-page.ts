@@ -46,7 +46,11 @@ export async function readWebPage(bytes: Uint8Array, work: Work, preview: Previe
   const page = await readPage(bytes, work, preview);
   if (isSignInOrErrorPage(page)) throw webPage();
   const blocks = await convert(page.blocks, newComposer(), PAGE_TEXT, work.pacer);
-  return { sections: [{ page: A4_PAGE, startsPage: true, header: {}, footer: {}, blocks }], notes: [], title: page.title.trim() };
+  return {
+    sections: [{ page: A4_PAGE, startsPage: true, header: {}, footer: {}, blocks }],
+    notes: [],
+    title: page.title.trim(),
+  };
 }
 
 /** HTML or MHTML inside a DOCX. */
