@@ -25,10 +25,13 @@ function commonestRows(rows: string[][]): string[][] {
 }
 
 /** Prose has commas too, but its lines split unevenly, into phrases, and end as sentences do. */
-function isTable(split: string[][], lineCount: number, delimiter: string): boolean {
+function isTable(lines: string[][], split: string[][], delimiter: string): boolean {
+  const lineCount = lines.length;
   if (delimiter === '\t' && split.length >= lineCount / 2) return true;
   const rows = commonestRows(split);
-  if (rows.length < Math.min(2, lineCount) || rows.length < lineCount * LEAST_TABLE_SHARE) return false;
+  // A spreadsheet pads each line to the same number of cells, however few are filled.
+  const isPadded = lines.every((line) => line.length === lines[0]!.length);
+  if (!isPadded && rows.length < Math.max(2, lineCount * LEAST_TABLE_SHARE)) return false;
   if (rows.every((row) => SENTENCE_END.test(row[row.length - 1]!))) return false;
   const fields = rows.flatMap((row) => row.slice(1));
   const isSpaced = fields.filter((field) => field[0] === ' ').length >= fields.length / 2;
@@ -55,10 +58,10 @@ export function delimiterOf(start: string): string | null {
   const tables = DELIMITERS.filter((delimiter) => sample.includes(delimiter))
     .map((delimiter) => {
       const rows = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE_ROWS }).data;
-      const lineCount = rows.filter((row) => filledCount(row) > 0).length;
-      return { delimiter, lineCount, split: rows.filter((row) => filledCount(row) > 1) };
+      const lines = rows.filter((row) => filledCount(row) > 0);
+      return { delimiter, lines, split: lines.filter((row) => filledCount(row) > 1) };
     })
-    .filter(({ split, lineCount, delimiter }) => split.length > 0 && isTable(split, lineCount, delimiter));
+    .filter(({ lines, split, delimiter }) => split.length > 0 && isTable(lines, split, delimiter));
   const most = Math.max(...tables.map(({ split }) => split.length));
   return tables.find(({ split }) => split.length === most)?.delimiter ?? (isOneColumn(sample) ? '\t' : null);
 }

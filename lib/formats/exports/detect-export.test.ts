@@ -63,6 +63,7 @@ test.each([
   ],
   ['Date, Text, Amount\n02/03, Bakery, 4.50\n03/03, Refund, 20.00', ','],
   ['Date\tText\tAmount\n02/03\tBakery\n03/03\tRent\t1,200.00', '\t'],
+  ['Budget,\nRent,700\n,\nPaid,\n', ','],
   ['a|b\n1|2', '|'],
   ['Date,Text,Amount', ','],
   ['sep=;\nTotal, net', ';'],
