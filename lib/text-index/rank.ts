@@ -9,10 +9,12 @@ import { isShortPrefix } from './tokenize';
 export type RankedDocument = [path: string, modifiedAt: number, chunkId: number | null];
 
 /** SQLite joins at most 500 selections. Nobody types this many words, but they may be pasted. */
-const MAX_TERMS = 32;
-/** Counting a word in more chunks than this takes too long, and tells documents apart too little. */
+const MAX_TERMS = 64;
+/** Scoring a word that is in more chunks than this takes too long, and tells documents apart too little. */
 const MAX_SCORED_CHUNKS = 1500;
-const DOCUMENTS_PER_ROW = 2000;
+/** FTS5 gathers all the words with a prefix anew for each use, so one this short is used only once. */
+const LONGEST_COSTLY_PREFIX = 3;
+const JSON_SLICE_CHARACTERS = 100_000;
 
 /** BM25 adds up to about 20 for each word. */
 const POINTS = { phrase: 1000, oneChunk: 100, title: 15, text: 2, path: 1 };
@@ -21,61 +23,80 @@ const POINTS = { phrase: 1000, oneChunk: 100, title: 15, text: 2, path: 1 };
 const expressionOf = ({ spellings, isPrefix }: Term) =>
   `(${spellings.map((tokens) => `"${tokens}"${isPrefix ? '*' : ''}`).join(' OR ')})`;
 
-const isShort = ({ spellings, isPrefix }: Term) => isPrefix && isShortPrefix(spellings[0]!);
+const isCostly = ({ spellings, isPrefix }: Term) => isPrefix && spellings[0]!.length <= LONGEST_COSTLY_PREFIX;
+const asWholeWord = (term: Term): Term => ({ ...term, isPrefix: false });
 
-/** The words side by side. A short last word counts only if it is whole, which is much quicker to look up. */
-const phraseExpression = (terms: readonly Term[]) =>
-  expressionOf({ ...phraseOf(terms), isPrefix: !isShort(terms.at(-1)!) });
+/** Selections of (document, term, chunk, points). Those with a `term` find a typed word, and the rest add points. */
+class Selections {
+  readonly sql: string[] = [];
+  readonly values: string[] = [];
 
-/** For each document with a chunk in `table` that matches: the best such chunk, and its points. */
-const bestChunks = (table: string, parameter: string, term: string, points: string) => `
-  SELECT documents.id AS document, ${term} AS term, chunk, points FROM (
-    SELECT rowid >> ${CHUNK_BITS} AS textId, rowid AS chunk,
-      max(${points} + ${POINTS.title} * (rowid % ${CHUNKS_PER_TEXT} = ${TITLE_CHUNK})) AS points
-    FROM ${table} WHERE ${table} MATCH ${parameter} GROUP BY 1
-  ) JOIN documents USING (textId)`;
+  bind = (term: Term | string) => `?${this.values.push(typeof term === 'string' ? term : expressionOf(term))}`;
 
-export async function rankDocuments(
-  database: CacheDatabase,
-  allTerms: readonly Term[],
-): Promise<Iterable<RankedDocument[]>> {
-  const terms = allTerms.slice(-MAX_TERMS);
-  const values: string[] = [];
-  const bind = (value: string) => `?${values.push(value)}`;
+  inPaths(term: number, parameter: string): void {
+    this.sql.push(`SELECT rowid AS document, ${term} AS term, NULL AS chunk, ${POINTS.path} AS points
+      FROM paths WHERE paths MATCH ${parameter}`);
+  }
 
-  const selections = terms.flatMap((term, at) => {
-    const parameter = bind(expressionOf(term));
-    const inPath = `SELECT rowid AS document, ${at} AS term, NULL AS chunk, ${POINTS.path} AS points FROM paths WHERE paths MATCH ${parameter}`;
-    if (isShort(term))
-      return [
-        inPath,
-        bestChunks('prefixes', bind(expressionOf({ ...term, isPrefix: false })), `${at}`, `${POINTS.text}`),
-      ];
-    const isCommon = `EXISTS (SELECT 1 FROM words WHERE words MATCH ${parameter} LIMIT 1 OFFSET ${MAX_SCORED_CHUNKS})`;
-    return [inPath, bestChunks('words', parameter, `${at}`, `${POINTS.text} - iif(${isCommon}, 0, rank)`)];
+  /** Each document's best chunk. With max(), SQLite takes the other columns from the row that has it. */
+  inChunks(term: number | null, parameter: string, points: number | string, table = 'words'): void {
+    this.sql.push(`SELECT documents.id, ${term}, chunk, points FROM (
+      SELECT rowid >> ${CHUNK_BITS} AS textId, rowid AS chunk,
+        max(${points} + ${POINTS.title} * (rowid % ${CHUNKS_PER_TEXT} = ${TITLE_CHUNK})) AS points
+      FROM ${table} WHERE ${table} MATCH ${parameter} GROUP BY 1
+    ) JOIN documents USING (textId)`);
+  }
+}
+
+async function areCommon(database: CacheDatabase, terms: readonly Term[]): Promise<boolean[]> {
+  const rows = await database.query<{ isCommon: number }>(
+    `SELECT EXISTS (SELECT 1 FROM words WHERE words MATCH value LIMIT 1 OFFSET ${MAX_SCORED_CHUNKS}) AS isCommon
+    FROM json_each(?)`,
+    [JSON.stringify(terms.map(expressionOf))],
+  );
+  return rows.map(({ isCommon }) => isCommon === 1);
+}
+
+async function selectionsFor(database: CacheDatabase, terms: readonly Term[]): Promise<Selections> {
+  const scored = terms.map((term) => (isCostly(term) ? asWholeWord(term) : term));
+  const common = await areCommon(database, scored);
+  const select = new Selections();
+  terms.forEach((term, at) => {
+    const parameter = select.bind(term);
+    const points = common[at] ? POINTS.text : `${POINTS.text} - rank`;
+    select.inPaths(at, parameter);
+    if (!isCostly(term)) return select.inChunks(at, parameter, points);
+    const whole = scored[at]!;
+    if (isShortPrefix(term.spellings[0]!)) select.inChunks(at, select.bind(whole), POINTS.text, 'prefixes');
+    else select.inChunks(at, parameter, POINTS.text);
+    if (!common[at]) select.inChunks(null, select.bind(whole), points);
   });
-  const whole = terms.filter((term) => !isShort(term));
-  if (whole.length > 1)
-    selections.push(
-      bestChunks('words', bind(whole.map(expressionOf).join(' AND ')), 'NULL', `${POINTS.oneChunk}`),
-    );
-  if (terms.length > 1)
-    selections.push(bestChunks('words', bind(phraseExpression(terms)), 'NULL', `${POINTS.phrase}`));
+  if (terms.length === 1) return select;
+  select.inChunks(null, select.bind(phraseOf(scored)), POINTS.phrase);
+  if (common.includes(false)) select.inChunks(null, select.bind(scored.map(expressionOf).join(' AND ')), POINTS.oneChunk);
+  return select;
+}
 
-  // With max(), SQLite takes `chunk` from the row that has the maximum.
-  const rows = await database.query<{ json: string }>(
-    `WITH matches AS (
-      SELECT document, chunk, max(points), sum(points) AS total FROM (${selections.join(' UNION ALL ')})
+/** Parsing a long list at once would hold up the screen. */
+function* parseInSlices(lines: string): Generator<RankedDocument[]> {
+  for (let from = 0; from < lines.length;) {
+    const end = lines.indexOf(',\n', from + JSON_SLICE_CHARACTERS);
+    yield JSON.parse(`[${end < 0 ? lines.slice(from) : lines.slice(from, end)}]`) as RankedDocument[];
+    from = end < 0 ? lines.length : end + 2;
+  }
+}
+
+/** As one text, since each row that crosses from native code costs more than parsing it. */
+export async function rankDocuments(database: CacheDatabase, typed: readonly Term[]): Promise<Iterable<RankedDocument[]>> {
+  const terms = typed.slice(-MAX_TERMS);
+  const { sql, values } = await selectionsFor(database, terms);
+  const [row] = await database.query<{ lines: string | null }>(
+    `SELECT group_concat(json_array(path, modifiedAt, chunk), ',' || char(10) ORDER BY total DESC, modifiedAt DESC, path) AS lines
+    FROM (
+      SELECT document, chunk, max(points), sum(points) AS total FROM (${sql.join(' UNION ALL ')})
       GROUP BY document HAVING count(DISTINCT term) = ${terms.length}
-    ), ranked AS (
-      SELECT path, modifiedAt, chunk, row_number() OVER (ORDER BY total DESC, modifiedAt DESC, path) AS position
-      FROM matches JOIN documents ON id = document
-    )
-    SELECT json_group_array(json_array(path, modifiedAt, chunk) ORDER BY position) AS json
-    FROM ranked GROUP BY position / ${DOCUMENTS_PER_ROW}`,
+    ) JOIN documents ON id = document`,
     values,
   );
-  return (function* () {
-    for (const { json } of rows) yield JSON.parse(json) as RankedDocument[];
-  })();
+  return parseInSlices(row?.lines ?? '');
 }

@@ -26,7 +26,7 @@ export const TEXT_INDEX_SCHEMA: Schema = {
     // Files with the same content share a text. It has no key while it is being written or erased.
     'CREATE TABLE texts (id INTEGER PRIMARY KEY, key TEXT, status TEXT, title TEXT, pageCount INTEGER)',
     'CREATE INDEX texts_by_key ON texts (key)',
-    `CREATE TABLE documents (id INTEGER PRIMARY KEY, path TEXT UNIQUE, sizeBytes INTEGER, modifiedAt REAL,
+    `CREATE TABLE documents (id INTEGER PRIMARY KEY, path TEXT UNIQUE, sizeBytes INTEGER, modifiedAt NUMERIC,
       encoding TEXT, textId INTEGER)`,
     'CREATE INDEX documents_by_text ON documents (textId)',
     'CREATE TABLE chunks (id INTEGER PRIMARY KEY, data BLOB)',
