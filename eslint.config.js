@@ -52,6 +52,11 @@ const IMPORT_BANS = {
     },
   ],
   outsidePlatform: [
+    {
+      regex: '^react-native$',
+      importNames: ['Pressable'],
+      message: "The kit's Pressable ignores a stray second tap.",
+    },
     { regex: packages(DEVICE_PACKAGES), message: 'Reach the device through platform/.' },
     {
       regex: '^react-native$',

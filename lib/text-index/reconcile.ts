@@ -2,9 +2,8 @@
 import type { TaskContext } from '@/lib/background/queue';
 import { isSameVersion, type FoundFile, type IndexedDocument } from '@/lib/catalog/document';
 import type { DocumentIndex } from '@/lib/catalog/document-index';
-import { listingOf } from '@/lib/catalog/scope';
+import { listingOf, volumeOf } from '@/lib/catalog/scope';
 import type { FileSystem } from '@/lib/files/file-system';
-import { extensionOf } from '@/lib/files/paths';
 
 import { searchablePath } from './searchable-path';
 import type { Entry, NewEntry, StoredEntry, TextStore } from './store';
@@ -33,13 +32,13 @@ export const toEntry = (
   pathTokens: tokenize(searchablePath(index.scope.volumes, path)),
 });
 
-/** The entry of each file that the feed says was moved, by its new path and with its new size and time. */
-function followMoves(stale: readonly Entry[], changes: TaskContext['changes']): Map<string, Entry> {
+/** The entry of each file that the feed says was moved within its volume, by its new path. */
+function followMoves(stale: readonly Entry[], { changes, index }: TaskContext): Map<string, Entry> {
   const byPath = new Map(stale.map((entry) => [entry.path, entry]));
+  const { volumes } = index.scope;
   for (const { from, to } of changes.flatMap(({ moved }) => moved)) {
     const entry = byPath.get(from.path);
-    if (entry && isSameVersion(entry, from) && extensionOf(from.path) === to.ext)
-      byPath.set(to.path, { ...entry, sizeBytes: to.sizeBytes, modifiedAt: to.modifiedAt });
+    if (entry && volumeOf(volumes, from.path) === volumeOf(volumes, to.path)) byPath.set(to.path, entry);
   }
   return byPath;
 }
@@ -52,9 +51,10 @@ const ENTRIES_PER_WRITE = 200;
  */
 export async function reconcile(
   store: TextStore,
-  { index, files, pacer, changes }: TaskContext,
+  context: TaskContext,
   onChange: () => void,
 ): Promise<IndexedDocument[]> {
+  const { index, files, pacer } = context;
   const isCurrent = (entry: Entry, document: IndexedDocument) =>
     isSameVersion(entry, document) && entry.encoding === encodingOf(index, document);
 
@@ -73,7 +73,7 @@ export async function reconcile(
   if (stale.length === 0) return unread;
 
   await store.removeEntries(stale);
-  const movedByPath = followMoves(stale, changes);
+  const movedByPath = followMoves(stale, context);
   const vacated = stale.filter(({ path }) => !index.byPath.has(path));
   const vacatedSizes = new Set(vacated.map(({ sizeBytes }) => sizeBytes));
   const vacatedTexts = new Set(vacated.map(({ textId }) => textId));
@@ -81,7 +81,7 @@ export async function reconcile(
   async function earlierText(document: IndexedDocument): Promise<number | undefined> {
     const moved = movedByPath.get(document.path);
     if (moved && isCurrent(moved, document)) return moved.textId;
-    // The feed misses a move that was a copy and a deletion, and one that was followed by a kill.
+    // A move between volumes is a copy and a deletion, and a kill loses the feed. The content then decides.
     if (!vacatedSizes.has(document.sizeBytes)) return undefined;
     const key = await contentKey(files, document, encodingOf(index, document)).catch(() => null);
     const text = key === null ? undefined : await store.textWithKey(key);

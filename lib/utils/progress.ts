@@ -14,8 +14,9 @@ const CANCEL_CHECK_MS = 200;
 
 /** Waits for work that runs elsewhere, but no longer than until it is cancelled. */
 export function raceCancellation<T>(running: Promise<T>, { pacer }: Work): Promise<T> {
+  let timer: ReturnType<typeof setInterval>;
   return new Promise<T>((resolve, reject) => {
-    const timer = setInterval(() => pacer.yieldIfDue().catch(reject), CANCEL_CHECK_MS);
-    running.then(resolve, reject).finally(() => clearInterval(timer));
-  });
+    timer = setInterval(() => pacer.yieldIfDue().catch(reject), CANCEL_CHECK_MS);
+    running.then(resolve, reject);
+  }).finally(() => clearInterval(timer));
 }
