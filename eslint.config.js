@@ -52,16 +52,18 @@ const IMPORT_BANS = {
     },
   ],
   outsidePlatform: [
-    {
-      regex: '^react-native$',
-      importNames: ['Pressable'],
-      message: "The kit's Pressable ignores a stray second tap.",
-    },
     { regex: packages(DEVICE_PACKAGES), message: 'Reach the device through platform/.' },
     {
       regex: '^react-native$',
       importNames: ['Alert', 'Linking', 'NativeModules', 'PermissionsAndroid', 'Share'],
       message: 'Reach the device through platform/.',
+    },
+  ],
+  outsideKit: [
+    {
+      regex: '^react-native$',
+      importNames: ['Pressable'],
+      message: "The kit's Pressable ignores a stray second tap.",
     },
   ],
   inLib: [{ regex: '^(@?react|@?expo|@shopify|zustand)', message: 'lib/ is plain TypeScript.' }],
@@ -115,7 +117,8 @@ module.exports = defineConfig([
       ],
     },
   },
-  banImports(LAYERS, IMPORT_BANS.everywhere, IMPORT_BANS.outsidePlatform),
+  banImports(LAYERS, IMPORT_BANS.everywhere, IMPORT_BANS.outsidePlatform, IMPORT_BANS.outsideKit),
+  banImports(['components/ui'], IMPORT_BANS.everywhere, IMPORT_BANS.outsidePlatform),
   banImports(['platform'], IMPORT_BANS.everywhere),
   banImports(['lib'], Object.values(IMPORT_BANS).flat()),
 

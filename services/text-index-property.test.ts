@@ -10,7 +10,16 @@ import { wordSource } from '@/testing/fixtures/words';
 import { restart, scannedPhone } from '@/testing/library';
 import { forgetTextIndex, indexText, indexUntilKilled } from '@/testing/text-index';
 
-const PATHS = ['a.txt', 'b.txt', 'A/a.txt', 'A/c.docx', 'B/c.docx', '.hidden/d.txt', 'card/a.txt', 'card/e.docx'];
+const PATHS = [
+  'a.txt',
+  'b.txt',
+  'A/a.txt',
+  'A/c.docx',
+  'B/c.docx',
+  '.hidden/d.txt',
+  'card/a.txt',
+  'card/e.docx',
+];
 const WORDS = ['apples', 'lemons', 'quince', '保险合同'];
 
 /** Equal sizes are common, so that files can be mistaken for each other. One word fills several chunks. */
@@ -35,8 +44,12 @@ function actionsOn(phone) {
   let clock = 1e9;
   let wasKilled = false;
   const isReachable = (file) => !file.startsWith('card/') || fs.existsSync(phone.card);
-  const write = (file, content) => isReachable(file) && fs.utimesSync(phone.put(file, content), (clock += 10), clock);
-  const ifListed = async (file, act) => fs.existsSync(at(file)) && (await library()).index.byPath.has(at(file)) && act(at(file)).catch(() => undefined);
+  const write = (file, content) =>
+    isReachable(file) && fs.utimesSync(phone.put(file, content), (clock += 10), clock);
+  const ifListed = async (file, act) =>
+    fs.existsSync(at(file)) &&
+    (await library()).index.byPath.has(at(file)) &&
+    act(at(file)).catch(() => undefined);
 
   async function indexWithFault(afterCalls, fault) {
     await rescan();
@@ -72,7 +85,8 @@ function actionsOn(phone) {
       wasKilled = await indexUntilKilled(() => !wasKilled && afterCalls-- <= 0);
     },
     fillDisk: (afterCalls) => indexWithFault(afterCalls, () => (device.freeBytes = 0)),
-    failRead: (afterCalls) => indexWithFault(afterCalls, (call, target) => call === 'read' && device.unreadable.add(target)),
+    failRead: (afterCalls) =>
+      indexWithFault(afterCalls, (call, target) => call === 'read' && device.unreadable.add(target)),
     async corrupt() {
       await forgetTextIndex();
       const file = `${device.filesDir}/databases/text-index.db`;
@@ -85,16 +99,25 @@ function actionsOn(phone) {
 async function contents() {
   const query = async (sql) => (await textDatabase.query(sql)).map((row) => JSON.stringify(row)).sort();
   const tables = {};
-  for (const table of ['words', 'prefixes', 'paths']) {
+  for (const table of ['words', 'prefixes', 'labels']) {
     await textDatabase.query(`INSERT INTO ${table} (${table}) VALUES ('integrity-check')`);
-    await textDatabase.query(`CREATE VIRTUAL TABLE temp.${table}_terms USING fts5vocab(main, ${table}, instance)`);
-    const owner = table === 'paths' ? 'documents.id = doc' : 'textId = doc >> 12';
-    tables[table] = await query(`SELECT path, term, count(*), sum(offset) FROM ${table}_terms LEFT JOIN documents ON ${owner} GROUP BY 1, 2`);
+    await textDatabase.query(
+      `CREATE VIRTUAL TABLE temp.${table}_terms USING fts5vocab(main, ${table}, instance)`,
+    );
+    const owner =
+      table === 'labels' ? 'documents.id = doc / 2' : 'textId = (SELECT textId FROM chunks WHERE id = doc)';
+    tables[table] = await query(
+      `SELECT path, term, count(*), sum(offset) FROM ${table}_terms LEFT JOIN documents ON ${owner} GROUP BY 1, 2`,
+    );
   }
   return {
     ...tables,
-    texts: await query('SELECT path, sizeBytes, modifiedAt, key, status, title FROM texts LEFT JOIN documents ON textId = texts.id'),
-    chunks: await query('SELECT path, chunks.id % 4096, hex(data) FROM chunks LEFT JOIN documents ON textId = chunks.id >> 12'),
+    texts: await query(
+      'SELECT path, sizeBytes, modifiedAt, key, status, title FROM texts LEFT JOIN documents ON textId = texts.id',
+    ),
+    chunks: await query(
+      'SELECT path, hex(data) FROM chunk_data FULL JOIN chunks USING (id) LEFT JOIN documents USING (textId)',
+    ),
     crashes: await query("SELECT counts FROM crashes WHERE counts != '[]'"),
   };
 }
@@ -119,5 +142,9 @@ test('after any changes, kills and faults, the index equals one built from nothi
     await indexText();
     expect(afterSteps).toEqual(await contents());
   });
-  await fc.assert(property, { seed: 13, numRuns: Number(process.env.PROPERTY_RUNS ?? 30), endOnFailure: true });
+  await fc.assert(property, {
+    seed: 13,
+    numRuns: Number(process.env.PROPERTY_RUNS ?? 30),
+    endOnFailure: true,
+  });
 }, 600_000);

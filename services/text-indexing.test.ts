@@ -10,7 +10,14 @@ import { documentWithText, pdfWithText } from '@/testing/fixtures/documents-with
 import { withPassword } from '@/testing/fixtures/viewed-pdfs';
 import { wordSource } from '@/testing/fixtures/words';
 import { names, restart, scannedPhone, starred } from '@/testing/library';
-import { forgetTextIndex, found, indexBytes, indexText, indexUntilKilled, namesFound } from '@/testing/text-index';
+import {
+  forgetTextIndex,
+  found,
+  indexBytes,
+  indexText,
+  indexUntilKilled,
+  namesFound,
+} from '@/testing/text-index';
 
 import { registerBackgroundTasks } from './background-tasks';
 import { setSearchInside, textFactsOf } from './text-search';
@@ -26,7 +33,10 @@ const mockReader = { opened: [], instead: null };
 jest.mock('@/platform/extract-file-text', () => ({
   extractFileText(path, options) {
     mockReader.opened.push(path.split('/').pop());
-    return mockReader.instead?.(path) ?? jest.requireActual('@/platform/extract-file-text').extractFileText(path, options);
+    return (
+      mockReader.instead?.(path) ??
+      jest.requireActual('@/platform/extract-file-text').extractFileText(path, options)
+    );
   },
 }));
 const takeOpened = () => mockReader.opened.splice(0);
@@ -46,7 +56,12 @@ const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 describe('what is read', () => {
   test('starred files first, then opened ones, then the newest', async () => {
-    const phone = await scannedPhone({ 'old.txt': 'a', 'starred.txt': 'b', 'opened.txt': 'c', 'new.txt': 'd' });
+    const phone = await scannedPhone({
+      'old.txt': 'a',
+      'starred.txt': 'b',
+      'opened.txt': 'c',
+      'new.txt': 'd',
+    });
     for (const name of ['old.txt', 'starred.txt', 'opened.txt']) fs.utimesSync(phone.at(name), 1e9, 1e9);
     await rescan();
     await recordOpened(phone.at('opened.txt'));
@@ -114,7 +129,9 @@ describe('what is read', () => {
   });
 
   test('a text is read again in the encoding that the user chose', async () => {
-    const phone = await scannedPhone({ '1.txt': Buffer.from('The word is \xe4\xee\xec, they said', 'latin1') });
+    const phone = await scannedPhone({
+      '1.txt': Buffer.from('The word is \xe4\xee\xec, they said', 'latin1'),
+    });
     await indexText();
     await recordEncoding(phone.at('1.txt'), 'windows-1253');
     await indexText();
@@ -124,7 +141,11 @@ describe('what is read', () => {
   test('the start of a document that is too long', async () => {
     await scannedPhone({ '1.txt': `apples ${wordSource()(40_000)} pears` });
     await indexText();
-    expect([await statuses(), await namesFound('apples'), await namesFound('pears')]).toEqual([['too-long'], ['1.txt'], []]);
+    expect([await statuses(), await namesFound('apples'), await namesFound('pears')]).toEqual([
+      ['too-long'],
+      ['1.txt'],
+      [],
+    ]);
   });
 
   test('nothing more once the index is full', async () => {
@@ -154,7 +175,8 @@ describe('what is read', () => {
 });
 
 describe('a file that does harm', () => {
-  const whileReading = (name) => (call, target) => call === 'read' && target.endsWith(name) && mockReader.opened.at(-1) === name;
+  const whileReading = (name) => (call, target) =>
+    call === 'read' && target.endsWith(name) && mockReader.opened.at(-1) === name;
 
   test('is read again after one kill, and skipped after two, until it changes', async () => {
     const phone = await scannedPhone({ '1.txt': 'apples', '2.txt': 'pears' });
@@ -199,10 +221,15 @@ describe('a file that does harm', () => {
   });
 
   test("is skipped if it ends the PDF engine's process twice, and the PDF beside it is not", async () => {
-    const phone = await scannedPhone({ '1.pdf': await pdfWithText([['apples']]), '2.pdf': await pdfWithText([['pears']]) });
+    const phone = await scannedPhone({
+      '1.pdf': await pdfWithText([['apples']]),
+      '2.pdf': await pdfWithText([['pears']]),
+    });
     phone.device.beforeCall = (call, target) => {
-      const isInEngine = call === 'read' && target.endsWith('1.pdf') && usePageRequest.getState().request?.view.current;
-      if (isInEngine && mockReader.opened.includes('1.pdf')) usePageRequest.getState().request?.events.onLost();
+      const isInEngine =
+        call === 'read' && target.endsWith('1.pdf') && usePageRequest.getState().request?.view.current;
+      if (isInEngine && mockReader.opened.includes('1.pdf'))
+        usePageRequest.getState().request?.events.onLost();
     };
     expect(await indexText()).toEqual({ read: 1, skipped: 1 });
     expect(await statuses()).toEqual(['gave-up', 'searchable']);
@@ -222,7 +249,10 @@ describe('privacy', () => {
   const holds = (word) => indexBytes().includes(word);
 
   test('a file that needs a password is not indexed, and a damaged one is tried once', async () => {
-    await scannedPhone({ '1.pdf': withPassword(await pdfWithText([[SECRET]], SECRET), 'secret'), '2.docx': 'PK\x03\x04' });
+    await scannedPhone({
+      '1.pdf': withPassword(await pdfWithText([[SECRET]], SECRET), 'secret'),
+      '2.docx': 'PK\x03\x04',
+    });
     expect(await indexText()).toEqual({ read: 0, skipped: 2 });
     expect([await statuses(), holds(SECRET)]).toEqual([['protected', 'cannot-open'], false]);
     expect(await indexText()).toEqual({ read: 0, skipped: 0 });
@@ -271,7 +301,11 @@ describe('privacy', () => {
     mockReader.instead = () => void (switching ??= setSearchInside(false));
     await indexText();
     await switching;
-    expect([await namesFound('apples'), await statuses(), indexBytes().length]).toEqual([[], [null, null], 0]);
+    expect([await namesFound('apples'), await statuses(), indexBytes().length]).toEqual([
+      [],
+      [null, null],
+      0,
+    ]);
     await setSearchInside(true);
     expect(await indexText()).toEqual({ read: 2, skipped: 0 });
   });

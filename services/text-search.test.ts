@@ -23,7 +23,8 @@ const filler = (words) => `${wordSource()(words)}.\n`;
 test('each format is found by what it says, with its place', async () => {
   const pages = [['Opening words'], ['More words', 'Cover:\tthe insurance policy']];
   const files = {};
-  for (const format of Object.keys(FORMATS)) files[`e20927ce.${format}`] = await documentWithText(format, pages);
+  for (const format of Object.keys(FORMATS))
+    files[`e20927ce.${format}`] = await documentWithText(format, pages);
   await indexedPhone(files);
   const places = (await found('policy insur')).map(([name, place, snippet]) => {
     expect(snippet).toContain('the [insurance] [policy]');
@@ -43,7 +44,9 @@ test('each format is found by what it says, with its place', async () => {
 
 test('words of any script, references, amounts and addresses are found as typed, and are never syntax', async () => {
   const cases = [...FOUND_AS_TYPED, ...NOT_FOUND];
-  await indexedPhone(Object.fromEntries(cases.map(([text], at) => [`q${'z'.repeat(at)}.txt`, `\ufeff${text}`])));
+  await indexedPhone(
+    Object.fromEntries(cases.map(([text], at) => [`q${'z'.repeat(at)}.txt`, `\ufeff${text}`])),
+  );
   const marked = async (query, at) => {
     const match = (await matchesOf(query)).find(({ document }) => document.name === `q${'z'.repeat(at)}.txt`);
     return match?.snippet.spans.map(({ start, end }) => match.snippet.text.slice(start, end));
@@ -61,15 +64,17 @@ test('the words may be on any pages, in the title, the name or the folders, but 
   expect((await namesFound('serviced boiler')).sort()).toEqual(['Acme.pdf', 'far.txt']);
   expect(await found('acme taxes 2023 servi')).toEqual([['Acme.pdf', 'Page 2', 'was [serviced]']]);
   expect(await namesFound('warranty taxes boiler')).toEqual(['Acme.pdf']);
-  expect(await found('warranty')).toEqual([['Acme.pdf', 'Page 1', '[Warranty]']]);
-  expect(await found('taxes 2023')).toEqual([['Acme.pdf', 'Folder name', '[Taxes]/[2023]/Acme.pdf']]);
-  for (const query of ['boiler missing', 'boil serviced', 'acme', 'emulated', '', '?']) expect(await namesFound(query)).toEqual([]);
+  expect(await found('warranty')).toEqual([['Acme.pdf', 'Title or folder', '[Warranty]']]);
+  expect(await found('taxes 2023')).toEqual([['Acme.pdf', 'Title or folder', '[Taxes]/[2023]/Acme.pdf']]);
+  for (const query of ['boiler missing', 'boil serviced', 'acme', 'emulated', '', '?'])
+    expect(await namesFound(query)).toEqual([]);
 });
 
 test('a start of any length finds its word', async () => {
   await indexedPhone({ '1.txt': 'Xylophone Щётка', '2.txt': 'Xenon' });
   expect((await namesFound('x')).sort()).toEqual(['1.txt', '2.txt']);
-  for (const query of ['xy', 'xyl', 'xylo', 'щ', 'ще', 'щет', 'xylophone щ']) expect(await namesFound(query)).toEqual(['1.txt']);
+  for (const query of ['xy', 'xyl', 'xylo', 'щ', 'ще', 'щет', 'xylophone щ'])
+    expect(await namesFound(query)).toEqual(['1.txt']);
   expect(await namesFound('xz')).toEqual([]);
 });
 
@@ -82,7 +87,11 @@ test('words side by side come first, then a title, then many mentions', async ()
     '5.txt': `Notes\n${filler(100)}insurance insurance insurance ${filler(100)}`,
   });
   const [first, ...rest] = await found('car insurance');
-  expect(first).toEqual(['3.txt', 'Line 3', expect.stringMatching(/^….* Your \[car\] \[insurance\] ends in May\. .*…$/)]);
+  expect(first).toEqual([
+    '3.txt',
+    'Line 3',
+    expect.stringMatching(/^….* Your \[car\] \[insurance\] ends in May\. .*…$/),
+  ]);
   expect(rest.map(([name]) => name)).toEqual(['2.txt', '1.txt']);
   expect((await namesFound('insurance')).slice(0, 2)).toEqual(['4.txt', '5.txt']);
 });

@@ -1,6 +1,5 @@
 import { encodeChunk, tokensOf } from './chunk-codec';
 import type { Chunk } from './chunker';
-import { chunkId } from './schema';
 import type { Batch, NewEntry, TextRecord } from './store';
 
 /** FTS5 is quickest with large transactions, but a search waits for the one that is running. */
@@ -29,9 +28,9 @@ export class BatchWriter {
     this.batch.texts.push(text);
   }
 
-  addChunk(textId: number, number: number, chunk: Chunk): Promise<void> {
+  addChunk(textId: number, chunk: Chunk): Promise<void> {
     const tokens = tokensOf(chunk);
-    this.batch.chunks.push({ id: chunkId(textId, number), data: encodeChunk(chunk), ...tokens });
+    this.batch.chunks.push({ textId, data: encodeChunk(chunk), ...tokens });
     this.characters += tokens.words.length;
     return this.flushIfDue();
   }

@@ -10,8 +10,14 @@ function chunksOf(passages) {
 
 test('chunks hold all the text in order, are small, and are stored whole', () => {
   const unit = fc.constantFrom('word ', 'line\n', 'hy-\nphen', '\t', '𠮷', '保险。', 'x');
-  const text = fc.array(fc.tuple(unit, fc.nat(3000)), { maxLength: 4 }).map((runs) => runs.map(([each, count]) => each.repeat(count)).join(''));
-  const place = fc.constantFrom({ kind: 'block', block: 1 }, { kind: 'block', block: 2, row: 3 }, { kind: 'page', page: 7 });
+  const text = fc
+    .array(fc.tuple(unit, fc.nat(3000)), { maxLength: 4 })
+    .map((runs) => runs.map(([each, count]) => each.repeat(count)).join(''));
+  const place = fc.constantFrom(
+    { kind: 'block', block: 1 },
+    { kind: 'block', block: 2, row: 3 },
+    { kind: 'page', page: 7 },
+  );
   const property = fc.property(fc.array(fc.record({ text, place }), { maxLength: 6 }), (passages) => {
     const chunks = chunksOf(passages);
     const joined = (list) => list.map((passage) => passage.text).join('');

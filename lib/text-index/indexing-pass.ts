@@ -143,7 +143,7 @@ export class IndexingPass {
       this.crashes.clear(document);
       this.result[wasRead(text) ? 'read' : 'skipped'] += 1;
       if (text.key === null) this.writer.addText({ ...text, key });
-      await this.writer.addEntry(toEntry(index, document, { textId: text.id, encoding }));
+      await this.writer.addEntry(toEntry(index, document, text, encoding));
     } else if (!this.willRetry(document)) this.result.skipped += 1;
   }
 
@@ -164,7 +164,7 @@ export class IndexingPass {
           extract: this.options.extract,
           encoding,
           watchdog: new Watchdog(context.pacer, context.mustGiveWay, this.isCancelled),
-          onChunk: (number, chunk) => writer.addChunk(unfinished.id, number, chunk),
+          onChunk: (chunk) => writer.addChunk(unfinished.id, chunk),
         });
         return { ...unfinished, ...summary };
       } catch (error) {

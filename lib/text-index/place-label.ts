@@ -18,6 +18,6 @@ export function placeLabel(place: Place | null): string {
     case 'offset':
       return `Line ${formatCount(place.line ?? 1)}`;
     case undefined:
-      return 'Folder name';
+      return 'Title or folder';
   }
 }

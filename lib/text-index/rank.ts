@@ -2,10 +2,9 @@
 import type { CacheDatabase } from '@/lib/database/cache-database';
 
 import { phraseOf, type Term } from './query';
-import { CHUNK_BITS, CHUNKS_PER_TEXT, TITLE_CHUNK } from './schema';
 import { isShortPrefix } from './tokenize';
 
-/** `chunkId` is where the words stand closest together. Null if they are only in the path. */
+/** `chunkId` is where the words stand closest together. Null if they are only in the title and the path. */
 export type RankedDocument = [path: string, modifiedAt: number, chunkId: number | null];
 
 /** SQLite joins at most 500 selections. Nobody types this many words, but they may be pasted. */
@@ -31,19 +30,19 @@ class Selections {
   readonly sql: string[] = [];
   readonly values: string[] = [];
 
-  bind = (term: Term | string) => `?${this.values.push(typeof term === 'string' ? term : expressionOf(term))}`;
+  bind = (term: Term | string) =>
+    `?${this.values.push(typeof term === 'string' ? term : expressionOf(term))}`;
 
-  inPaths(term: number, parameter: string): void {
-    this.sql.push(`SELECT rowid AS document, ${term} AS term, NULL AS chunk, ${POINTS.path} AS points
-      FROM paths WHERE paths MATCH ${parameter}`);
+  inLabels(term: number, parameter: string): void {
+    this.sql.push(`SELECT rowid / 2 AS document, ${term} AS term, NULL AS chunk,
+      iif(rowid % 2, ${POINTS.title}, ${POINTS.path}) AS points FROM labels WHERE labels MATCH ${parameter}`);
   }
 
   /** Each document's best chunk. With max(), SQLite takes the other columns from the row that has it. */
   inChunks(term: number | null, parameter: string, points: number | string, table = 'words'): void {
     this.sql.push(`SELECT documents.id, ${term}, chunk, points FROM (
-      SELECT rowid >> ${CHUNK_BITS} AS textId, rowid AS chunk,
-        max(${points} + ${POINTS.title} * (rowid % ${CHUNKS_PER_TEXT} = ${TITLE_CHUNK})) AS points
-      FROM ${table} WHERE ${table} MATCH ${parameter} GROUP BY 1
+      SELECT textId, id AS chunk, max(${points}) AS points
+      FROM ${table} CROSS JOIN chunks ON id = ${table}.rowid WHERE ${table} MATCH ${parameter} GROUP BY textId
     ) JOIN documents USING (textId)`);
   }
 }
@@ -64,7 +63,7 @@ async function selectionsFor(database: CacheDatabase, terms: readonly Term[]): P
   terms.forEach((term, at) => {
     const parameter = select.bind(term);
     const points = common[at] ? POINTS.text : `${POINTS.text} - rank`;
-    select.inPaths(at, parameter);
+    select.inLabels(at, parameter);
     if (!isCostly(term)) return select.inChunks(at, parameter, points);
     const whole = scored[at]!;
     if (isShortPrefix(term.spellings[0]!)) select.inChunks(at, select.bind(whole), POINTS.text, 'prefixes');
@@ -73,7 +72,8 @@ async function selectionsFor(database: CacheDatabase, terms: readonly Term[]): P
   });
   if (terms.length === 1) return select;
   select.inChunks(null, select.bind(phraseOf(scored)), POINTS.phrase);
-  if (common.includes(false)) select.inChunks(null, select.bind(scored.map(expressionOf).join(' AND ')), POINTS.oneChunk);
+  if (common.includes(false))
+    select.inChunks(null, select.bind(scored.map(expressionOf).join(' AND ')), POINTS.oneChunk);
   return select;
 }
 
@@ -87,13 +87,16 @@ function* parseInSlices(lines: string): Generator<RankedDocument[]> {
 }
 
 /** As one text, since each row that crosses from native code costs more than parsing it. */
-export async function rankDocuments(database: CacheDatabase, typed: readonly Term[]): Promise<Iterable<RankedDocument[]>> {
+export async function rankDocuments(
+  database: CacheDatabase,
+  typed: readonly Term[],
+): Promise<Iterable<RankedDocument[]>> {
   const terms = typed.slice(-MAX_TERMS);
   const { sql, values } = await selectionsFor(database, terms);
   const [row] = await database.query<{ lines: string | null }>(
     `SELECT group_concat(json_array(path, modifiedAt, chunk), ',' || char(10) ORDER BY total DESC, modifiedAt DESC, path) AS lines
     FROM (
-      SELECT document, chunk, max(points), sum(points) AS total FROM (${sql.join(' UNION ALL ')})
+      SELECT document, chunk, max(points * (chunk NOT NULL)), sum(points) AS total FROM (${sql.join(' UNION ALL ')})
       GROUP BY document HAVING count(DISTINCT term) = ${terms.length}
     ) JOIN documents ON id = document`,
     values,

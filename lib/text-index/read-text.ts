@@ -5,7 +5,7 @@ import type { Encoding } from '@/lib/formats/text/encodings';
 import { raceCancellation } from '@/lib/utils/progress';
 
 import { Chunker, type Chunk } from './chunker';
-import { CHUNKS_PER_TEXT, TITLE_CHUNK, type ReadStatus } from './schema';
+import type { ReadStatus } from './schema';
 import { chooseTitle, OPENING_PASSAGES } from './title';
 import type { Watchdog } from './watchdog';
 
@@ -19,7 +19,7 @@ interface Reading {
   extract: ExtractFile;
   encoding: string | null;
   watchdog: Watchdog;
-  onChunk: (number: number, chunk: Chunk) => Promise<void>;
+  onChunk: (chunk: Chunk) => Promise<void>;
 }
 
 /** Reads a document into chunks, as far as the limit. No password is given, so a protected file fails. */
@@ -37,16 +37,15 @@ export async function readText(
   const chunker = new Chunker();
   const opening: Passage[] = [];
   let characters = 0;
-  let number = TITLE_CHUNK;
   let hasWords = false;
 
   /** Gives whether they all had room. */
   async function emit(chunks: Chunk[]): Promise<boolean> {
     for (const chunk of chunks) {
-      if (characters >= MAX_DOCUMENT_CHARACTERS || number + 1 === CHUNKS_PER_TEXT) return false;
+      if (characters >= MAX_DOCUMENT_CHARACTERS) return false;
       for (const { text } of chunk) characters += text.length;
       await watchdog.yieldIfDue();
-      await onChunk(++number, chunk);
+      await onChunk(chunk);
     }
     return true;
   }
@@ -68,11 +67,8 @@ export async function readText(
     extraction.return().catch(() => undefined);
   }
 
-  const title = chooseTitle(stated.title, opening);
-  if (title)
-    await onChunk(TITLE_CHUNK, [{ text: title, place: opening[0]?.place ?? { kind: 'page', page: 1 } }]);
   return {
-    title,
+    title: chooseTitle(stated.title, opening),
     pageCount: stated.pageCount,
     status: !isWhole ? 'too-long' : hasWords ? 'searchable' : 'no-text',
   };

@@ -6,8 +6,9 @@ import { listingOf, volumeOf } from '@/lib/catalog/scope';
 import type { FileSystem } from '@/lib/files/file-system';
 
 import { searchablePath } from './searchable-path';
-import type { Entry, NewEntry, StoredEntry, TextStore } from './store';
-import { tokenize } from './tokenize';
+import type { Entry, NewEntry, StoredEntry, TextRecord, TextStore } from './store';
+
+type KnownText = Pick<TextRecord, 'id' | 'title'>;
 
 export const encodingOf = (index: DocumentIndex, { path }: FoundFile) =>
   index.userData.get(path)?.encoding ?? null;
@@ -22,14 +23,16 @@ export const contentKey = async (
 export const toEntry = (
   index: DocumentIndex,
   { path, sizeBytes, modifiedAt }: FoundFile,
-  { textId, encoding }: Pick<Entry, 'textId' | 'encoding'>,
+  { id: textId, title }: KnownText,
+  encoding: string | null,
 ): NewEntry => ({
   path,
   sizeBytes,
   modifiedAt,
   encoding,
   textId,
-  pathTokens: tokenize(searchablePath(index.scope.volumes, path)),
+  title,
+  searchablePath: searchablePath(index.scope.volumes, path),
 });
 
 /** The entry of each file that the feed says was moved within its volume, by its new path. */
@@ -78,14 +81,14 @@ export async function reconcile(
   const vacatedSizes = new Set(vacated.map(({ sizeBytes }) => sizeBytes));
   const vacatedTexts = new Set(vacated.map(({ textId }) => textId));
 
-  async function earlierText(document: IndexedDocument): Promise<number | undefined> {
+  async function earlierText(document: IndexedDocument): Promise<KnownText | undefined> {
     const moved = movedByPath.get(document.path);
-    if (moved && isCurrent(moved, document)) return moved.textId;
+    if (moved && isCurrent(moved, document)) return { id: moved.textId, title: moved.title };
     // A move between volumes is a copy and a deletion, and a kill loses the feed. The content then decides.
     if (!vacatedSizes.has(document.sizeBytes)) return undefined;
     const key = await contentKey(files, document, encodingOf(index, document)).catch(() => null);
     const text = key === null ? undefined : await store.textWithKey(key);
-    return text && vacatedTexts.has(text.id) ? text.id : undefined;
+    return text && vacatedTexts.has(text.id) ? text : undefined;
   }
 
   const left: IndexedDocument[] = [];
@@ -94,9 +97,9 @@ export async function reconcile(
     for (const document of unread.slice(start, start + ENTRIES_PER_WRITE)) {
       if (pacer.due) await pacer.yieldIfDue();
       const encoding = encodingOf(index, document);
-      const textId = await earlierText(document);
-      if (textId === undefined) left.push(document);
-      else entries.push(toEntry(index, document, { textId, encoding }));
+      const text = await earlierText(document);
+      if (!text) left.push(document);
+      else entries.push(toEntry(index, document, text, encoding));
     }
     if (entries.length > 0) await store.write({ texts: [], chunks: [], entries });
   }

@@ -1,13 +1,5 @@
 import type { Schema } from '@/lib/database/cache-database';
 
-/** A chunk's id is its text's id, shifted left by this, plus its number in that text. */
-export const CHUNK_BITS = 12;
-export const CHUNKS_PER_TEXT = 2 ** CHUNK_BITS;
-/** The chunk that holds the title. The document's own text follows it. */
-export const TITLE_CHUNK = 0;
-
-export const chunkId = (textId: number, number: number) => textId * CHUNKS_PER_TEXT + number;
-
 /** How reading a document ended. Only the first two leave words in the index. */
 export type ReadStatus = 'searchable' | 'too-long' | 'no-text' | 'protected' | 'cannot-open' | 'gave-up';
 
@@ -29,12 +21,15 @@ export const TEXT_INDEX_SCHEMA: Schema = {
     `CREATE TABLE documents (id INTEGER PRIMARY KEY, path TEXT UNIQUE, sizeBytes INTEGER, modifiedAt NUMERIC,
       encoding TEXT, textId INTEGER)`,
     'CREATE INDEX documents_by_text ON documents (textId)',
-    'CREATE TABLE chunks (id INTEGER PRIMARY KEY, data BLOB)',
+    // Ids without gaps keep FTS5 small. The data is apart, since a search looks up many chunks and reads few.
+    'CREATE TABLE chunks (id INTEGER PRIMARY KEY, textId INTEGER)',
+    'CREATE INDEX chunks_by_text ON chunks (textId)',
+    'CREATE TABLE chunk_data (id INTEGER PRIMARY KEY, data BLOB)',
     'CREATE TABLE crashes (id INTEGER PRIMARY KEY, counts TEXT)',
     // By chunk id. They keep no copy of the text, so deleting a row takes its tokens again.
     fullTextTable('words', ", content = ''"),
     fullTextTable('prefixes', ", content = '', detail = none, columnsize = 0"),
-    // By document id: the file's name and the names of its folders.
-    fullTextTable('paths', ', columnsize = 0'),
+    // Row 2n holds the path of document n, and row 2n + 1 its title.
+    fullTextTable('labels', ', columnsize = 0'),
   ].join(';'),
 };

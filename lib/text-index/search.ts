@@ -8,10 +8,10 @@ import type { Place } from '@/lib/extract/passage';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import { decodeChunk } from './chunk-codec';
+import { readFacts } from './facts';
 import { createMatcher } from './match';
 import { parseQuery } from './query';
 import { rankDocuments } from './rank';
-import { CHUNKS_PER_TEXT, TITLE_CHUNK } from './schema';
 import { searchablePath } from './searchable-path';
 import { bestSnippet, type Snippet } from './snippet';
 
@@ -23,7 +23,7 @@ export interface Hit {
 
 export interface TextMatch {
   document: IndexedDocument;
-  /** Null if the words are only in the names of the file and its folders, which the snippet then shows. */
+  /** Null if the words are only in the title and the path, one of which the snippet then shows. */
   place: Place | null;
   snippet: Snippet;
 }
@@ -54,36 +54,31 @@ export async function findHits({ database, index, query, pacer }: Search): Promi
   return hits;
 }
 
-/** The title usually opens the text too, and there it has its context and its place. */
-const chunksToTry = (id: number | null) =>
-  id === null ? [] : id % CHUNKS_PER_TEXT === TITLE_CHUNK ? [id + 1, id] : [id];
+async function labelSnippet({ database, index, query }: Search, document: IndexedDocument): Promise<Snippet> {
+  const [facts] = await readFacts(database, [document]);
+  const marked = (text: string) => ({ text, spans: createMatcher(query).spansIn(text) });
+  const title = marked(facts?.title ?? '');
+  return title.spans.length > 0 ? title : marked(searchablePath(index.scope.volumes, document.path));
+}
 
 /** Gives each hit its snippet and place. For a screenful at a time. */
-export async function describeHits(
-  { database, index, query, pacer }: Search,
-  hits: readonly Hit[],
-): Promise<TextMatch[]> {
+export async function describeHits(search: Search, hits: readonly Hit[]): Promise<TextMatch[]> {
+  const { database, query, pacer } = search;
   const terms = parseQuery(query);
-  const ids = hits.flatMap(({ chunkId }) => chunksToTry(chunkId));
+  const ids = hits.map(({ chunkId }) => chunkId);
   const rows = await database.query<{ id: number; data: Uint8Array }>(
-    `SELECT id, data FROM chunks WHERE id IN ${placeholders(ids)}`,
+    `SELECT id, data FROM chunk_data WHERE id IN ${placeholders(ids)}`,
     ids,
   );
   pacer.resetTimer();
   const matches: TextMatch[] = [];
   for (const { document, chunkId } of hits) {
     await pacer.yieldIfDue();
-    const stored = chunksToTry(chunkId).flatMap((wanted) => rows.filter(({ id }) => id === wanted));
+    const row = rows.find(({ id }) => id === chunkId);
     // Inside the connection, so that a corrupt chunk resets the database.
-    const passages = await database.withConnection(async () =>
-      stored.flatMap(({ data }) => decodeChunk(data)),
-    );
-    const inText = bestSnippet(passages, terms);
-    const path = searchablePath(index.scope.volumes, document.path);
-    matches.push({
-      document,
-      ...(inText ?? { place: null, snippet: { text: path, spans: createMatcher(query).spansIn(path) } }),
-    });
+    const inText =
+      row && bestSnippet(await database.withConnection(async () => decodeChunk(row.data)), terms);
+    matches.push({ document, ...(inText ?? { place: null, snippet: await labelSnippet(search, document) }) });
   }
   return matches;
 }

@@ -4,13 +4,15 @@ import { insertRows, placeholders, type Database } from '@/lib/database/database
 import type { Pacer } from '@/lib/utils/pacer';
 
 import { decodeChunk, tokensOf, type ChunkTokens } from './chunk-codec';
-import { CHUNKS_PER_TEXT, type ReadStatus } from './schema';
+import type { ReadStatus } from './schema';
+import { tokenize } from './tokenize';
 
 /** A version of a file, and the text that was read from it. */
 export interface Entry extends FoundFile {
   /** The one that the user chose. */
   encoding: string | null;
   textId: number;
+  title: string | null;
 }
 
 export interface StoredEntry extends Entry {
@@ -18,7 +20,7 @@ export interface StoredEntry extends Entry {
 }
 
 export interface NewEntry extends Entry {
-  pathTokens: string;
+  searchablePath: string;
 }
 
 export interface TextRecord {
@@ -31,7 +33,7 @@ export interface TextRecord {
 }
 
 export interface ChunkRecord extends ChunkTokens {
-  id: number;
+  textId: number;
   data: Uint8Array;
 }
 
@@ -47,8 +49,39 @@ const CHUNKS_PER_ERASE = 4;
 const TOKEN_TABLES = ['words', 'prefixes'] as const;
 const UNUSED_TEXT = 'NOT EXISTS (SELECT 1 FROM documents WHERE textId = texts.id)';
 
-const valueOf = async (database: Database, sql: string) =>
-  (await database.query<{ value: number | null }>(`SELECT (${sql}) AS value`))[0]!.value ?? 0;
+async function lastId(database: Database, table: string): Promise<number> {
+  const [row] = await database.query<{ id: number | null }>(`SELECT max(id) AS id FROM ${table}`);
+  return row?.id ?? 0;
+}
+
+async function insertChunks(database: Database, chunks: ChunkRecord[]): Promise<void> {
+  if (chunks.length === 0) return;
+  const firstId = (await lastId(database, 'chunks')) + 1;
+  const column = (name: keyof ChunkRecord) => chunks.map((chunk, at) => [firstId + at, chunk[name]]);
+  await insertRows(database, 'INSERT INTO chunks', column('textId'));
+  await insertRows(database, 'INSERT INTO chunk_data', column('data'));
+  for (const table of TOKEN_TABLES)
+    await insertRows(database, `INSERT INTO ${table} (rowid, tokens)`, column(table));
+}
+
+async function insertEntries(database: Database, entries: NewEntry[]): Promise<void> {
+  if (entries.length === 0) return;
+  const firstId = (await lastId(database, 'documents')) + 1;
+  const documents = entries.map(({ path, sizeBytes, modifiedAt, encoding, textId }, at) => [
+    firstId + at,
+    path,
+    sizeBytes,
+    modifiedAt,
+    encoding,
+    textId,
+  ]);
+  const labels = entries.flatMap(({ searchablePath, title }, at) => [
+    [2 * (firstId + at), tokenize(searchablePath)],
+    [2 * (firstId + at) + 1, tokenize(title ?? '')],
+  ]);
+  await insertRows(database, 'INSERT INTO documents', documents);
+  await insertRows(database, 'INSERT INTO labels (rowid, tokens)', labels);
+}
 
 /** Changes the text index. Each call leaves it whole, whenever the app is killed. */
 export class TextStore {
@@ -63,7 +96,8 @@ export class TextStore {
   /** In pages, so that they are never all in memory. */
   async *entries(): AsyncGenerator<StoredEntry[]> {
     for (let after = 0; ;) {
-      const sql = `SELECT * FROM documents WHERE id > ? ORDER BY id LIMIT ${ENTRIES_PER_CALL}`;
+      const sql = `SELECT documents.*, title FROM documents JOIN texts ON texts.id = textId
+        WHERE documents.id > ? ORDER BY documents.id LIMIT ${ENTRIES_PER_CALL}`;
       const page = await this.database.query<StoredEntry>(sql, [after]);
       yield page;
       if (page.length < ENTRIES_PER_CALL) return;
@@ -71,8 +105,7 @@ export class TextStore {
     }
   }
 
-  lastTextId = () =>
-    this.database.withConnection((database) => valueOf(database, 'SELECT max(id) FROM texts'));
+  lastTextId = () => this.database.withConnection((database) => lastId(database, 'texts'));
 
   async textWithKey(key: string): Promise<TextRecord | undefined> {
     return (await this.database.query<TextRecord>('SELECT * FROM texts WHERE key = ? LIMIT 1', [key]))[0];
@@ -91,39 +124,8 @@ export class TextStore {
         pageCount,
       ]);
       await insertRows(database, 'INSERT OR REPLACE INTO texts', textRows);
-      // FTS5 starts a new segment whenever ids fall.
-      const sorted = [...chunks].sort((a, b) => a.id - b.id);
-      await insertRows(
-        database,
-        'INSERT INTO chunks',
-        sorted.map(({ id, data }) => [id, data]),
-      );
-      for (const table of TOKEN_TABLES)
-        await insertRows(
-          database,
-          `INSERT INTO ${table} (rowid, tokens)`,
-          sorted.map((chunk) => [chunk.id, chunk[table]]),
-        );
-
-      if (entries.length === 0) return;
-      const firstId = (await valueOf(database, 'SELECT max(id) FROM documents')) + 1;
-      await insertRows(
-        database,
-        'INSERT INTO documents',
-        entries.map(({ path, sizeBytes, modifiedAt, encoding, textId }, at) => [
-          firstId + at,
-          path,
-          sizeBytes,
-          modifiedAt,
-          encoding,
-          textId,
-        ]),
-      );
-      await insertRows(
-        database,
-        'INSERT INTO paths (rowid, tokens)',
-        entries.map(({ pathTokens }, at) => [firstId + at, pathTokens]),
-      );
+      await insertChunks(database, chunks);
+      await insertEntries(database, entries);
     });
 
   /** Their texts stay until `eraseUnusedTexts`, for a moved file to take over. */
@@ -132,7 +134,8 @@ export class TextStore {
       const ids = entries.slice(start, start + ENTRIES_PER_CALL).map(({ id }) => id);
       await this.database.transaction(async (database) => {
         await database.query(`DELETE FROM documents WHERE id IN ${placeholders(ids)}`, ids);
-        await database.query(`DELETE FROM paths WHERE rowid IN ${placeholders(ids)}`, ids);
+        const labels = ids.flatMap((id) => [2 * id, 2 * id + 1]);
+        await database.query(`DELETE FROM labels WHERE rowid IN ${placeholders(labels)}`, labels);
       });
     }
   }
@@ -153,8 +156,8 @@ export class TextStore {
   private eraseSomeOf = (textId: number) =>
     this.database.transaction(async (database) => {
       const chunks = await database.query<{ id: number; data: Uint8Array }>(
-        `SELECT id, data FROM chunks WHERE id >= ? AND id < ? ORDER BY id LIMIT ${CHUNKS_PER_ERASE}`,
-        [textId * CHUNKS_PER_TEXT, (textId + 1) * CHUNKS_PER_TEXT],
+        `SELECT id, data FROM chunks JOIN chunk_data USING (id) WHERE textId = ? ORDER BY id LIMIT ${CHUNKS_PER_ERASE}`,
+        [textId],
       );
       const erased = chunks.map(({ id, data }) => ({ id, ...tokensOf(decodeChunk(data)) }));
       for (const table of TOKEN_TABLES)
@@ -164,7 +167,8 @@ export class TextStore {
           erased.map((chunk) => ['delete', chunk.id, chunk[table]]),
         );
       const ids = chunks.map(({ id }) => id);
-      await database.query(`DELETE FROM chunks WHERE id IN ${placeholders(ids)}`, ids);
+      for (const table of ['chunks', 'chunk_data'])
+        await database.query(`DELETE FROM ${table} WHERE id IN ${placeholders(ids)}`, ids);
       if (chunks.length < CHUNKS_PER_ERASE) await database.query('DELETE FROM texts WHERE id = ?', [textId]);
       return chunks.length === CHUNKS_PER_ERASE;
     });

@@ -18,10 +18,17 @@ test.each([
   'getFile.aspx',
 ])('"%s" says nothing', (name) => expect(isMeaningfulName(name)).toBe(false));
 
-test.each(['Tax Return 2023', 'CV', 'Invoice2023Final', 'scan of passport', 'MarchRent', '报告', 'बीमा', 'Счёт 14', 'Lease_v2'])(
-  '"%s" says something',
-  (name) => expect(isMeaningfulName(name)).toBe(true),
-);
+test.each([
+  'Tax Return 2023',
+  'CV',
+  'Invoice2023Final',
+  'scan of passport',
+  'MarchRent',
+  '报告',
+  'बीमा',
+  'Счёт 14',
+  'Lease_v2',
+])('"%s" says something', (name) => expect(isMeaningfulName(name)).toBe(true));
 
 const passage = (text, role) => ({ text, role, place: { kind: 'page', page: 1 } });
 
@@ -30,10 +37,16 @@ test.each([
   ['Microsoft Word - Boiler service.docx', [], 'Boiler service'],
   ['C:\\Users\\me\\Desktop\\doc1.doc', [passage('Dear Sir')], 'Dear Sir'],
   ['PowerPoint Presentation', [passage('Click to add title\nRivers of Europe')], 'Rivers of Europe'],
-  [null, [passage('Confidential', 'header-footer'), passage('Ref. twelve'), passage('Minutes', 'heading')], 'Minutes'],
+  [
+    null,
+    [passage('Confidential', 'header-footer'), passage('Ref. twelve'), passage('Minutes', 'heading')],
+    'Minutes',
+  ],
   [null, [passage('Sheet1', 'sheet-name'), passage('\tDate\t\tAmount')], 'Date, Amount'],
   [null, [passage('Budget', 'sheet-name'), passage('1\t2')], 'Budget'],
   [null, [passage('12/03/2026\nPage 1 of 3\n=== Shopping list ===')], 'Shopping list'],
   [null, [passage('lamp '.repeat(40))], `${'lamp '.repeat(16).trim()}…`],
   ['Untitled', [passage('42')], null],
-])('stated as %j, with %j, the title is %j', (stated, opening, title) => expect(chooseTitle(stated, opening)).toBe(title));
+])('stated as %j, with %j, the title is %j', (stated, opening, title) =>
+  expect(chooseTitle(stated, opening)).toBe(title),
+);
