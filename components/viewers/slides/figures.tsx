@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { font, palette } from '@/constants/theme';
@@ -73,8 +73,9 @@ export function SlidePicture({
   scale: number;
 }) {
   const source = usePicture(picture.load);
+  const [isDamaged, setDamaged] = useState(false);
   if (source === undefined) return null;
-  if (source === null) return <SlidePlaceholder item={{ frame }} scale={scale} />;
+  if (source === null || isDamaged) return <SlidePlaceholder item={{ frame }} scale={scale} />;
   const bounds = uncropped(picture.crop, frame.width * scale, frame.height * scale);
   const style = { position: 'absolute', opacity: picture.opacity, ...bounds } as const;
   return (
@@ -86,6 +87,7 @@ export function SlidePicture({
           accessibilityLabel={description}
           contentFit="fill"
           cachePolicy="none"
+          onError={() => setDamaged(true)}
           style={style}
         />
       ) : (

@@ -52,11 +52,12 @@ test('a pinch zooms a slide, and turning to another fits that one', async () => 
   expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
 });
 
-test('a PPT is drawn with its text, table and picture', async () => {
+test('a PPT is drawn with its text and table, and a picture that fails to load gets a frame', async () => {
   await openDeck('Lecture.ppt', buildPpt(lectureSlides(2)));
   expect(await screen.findByText('Lesson 1')).toBeOnTheScreen();
   expect(screen.getByText('Autumn')).toBeOnTheScreen();
-  expect(await screen.findByLabelText('A red square')).toBeOnTheScreen();
+  fireEvent(await screen.findByLabelText('A red square'), 'error', { nativeEvent: { error: 'damaged' } });
+  expect(screen.getByLabelText('Picture or object, not shown')).toBeOnTheScreen();
 });
 
 test('a deck that was cut short is refused, with the cause', async () => {

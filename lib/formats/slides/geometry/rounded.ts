@@ -94,6 +94,13 @@ function bracket(ends: number, spine: number, height: number, bend: number, poin
     .unfilled();
 }
 
+/** What a pair of brackets fills. */
+function between(w: number, h: number): Pen {
+  const pen = roundRect(w, h, () => SIXTH).paths[0]!;
+  pen.isStroked = false;
+  return pen;
+}
+
 const bendOf = (w: number, h: number, adjust: Adjust) => Math.min(h / 4, Math.min(w, h) * adjust(1, 0.083));
 
 /** A band along the ellipse that ends in a head. `turn` is 1 for clockwise, and -1 for the other way. */
@@ -196,12 +203,13 @@ export const ROUNDED: Record<string, Preset> = {
   }),
   bracketPair: (w, h, adjust) => {
     const bend = bendOf(w, h, adjust);
-    return { paths: [bracket(bend, 0, h, bend), bracket(w - bend, w, h, bend)] };
+    return { paths: [between(w, h), bracket(bend, 0, h, bend), bracket(w - bend, w, h, bend)] };
   },
   bracePair: (w, h, adjust) => {
     const bend = bendOf(w, h, adjust);
     return {
       paths: [
+        between(w, h),
         bracket(2 * bend, bend, h, bend, [0, h / 2]),
         bracket(w - 2 * bend, w - bend, h, bend, [w, h / 2]),
       ],

@@ -38,6 +38,12 @@ const PICTURE = { clearColor: 0x107, brightness: 0x109 };
 const NO_COLOR = -1;
 const LINE = { width: 0x1cb, dashes: 0x1ce, flags: 0x1ff };
 export const LINE_END = { start: 0x1d0, end: 0x1d1 };
+const UNFILLED_TYPES: number[] = [
+  SHAPE_TYPE.pictureFrame,
+  SHAPE_TYPE.arc,
+  SHAPE_TYPE.bracketPair,
+  SHAPE_TYPE.bracePair,
+];
 const IS_FILLED = 0x10;
 const IS_STROKED = 0x8;
 
@@ -123,7 +129,7 @@ export function readPicture(shape: Shape, scope: Scope): PictureFill | null {
 
 export function readFill(shape: Shape, scope: Pick<Scope, 'scheme' | 'picture' | 'background'>): Fill | null {
   const { scheme } = scope;
-  const isFilledByDefault = shape.type !== SHAPE_TYPE.pictureFrame && shape.type !== SHAPE_TYPE.arc;
+  const isFilledByDefault = !UNFILLED_TYPES.includes(shape.type);
   if (!(shape.flag(FILL.flags, IS_FILLED) ?? isFilledByDefault)) return null;
   const type = shape.value(FILL.type) ?? 0;
   const picture = shape.value(FILL.picture);

@@ -4,7 +4,7 @@ import { type Geometry, onEllipse, Pen, type Point } from '../geometry/pen';
 import type { Edges } from '../model';
 import type { SlideBudget } from '../slide-budget';
 import { readGuides } from './guides';
-import { PRESET_SIDE, SHAPE_TYPE } from './presets';
+import { isPreset, PRESET_SIDE, SHAPE_TYPE } from './presets';
 import { FIXED_ONE, type Shape } from './shape';
 
 const GEOMETRY = {
@@ -59,6 +59,17 @@ function readPoints(data: Uint8Array | undefined, guides: number[]): Point[] {
   const length = elementBytes < 8 ? count : Math.floor((count * elementBytes) / 8);
   return Array.from({ length }, (_, index) => [coordinate(2 * index), coordinate(2 * index + 1)]);
 }
+
+const spaceAround = (points: Point[]): Edges =>
+  points.reduce(
+    ({ left, top, right, bottom }, [x, y]) => ({
+      left: Math.min(left, x),
+      top: Math.min(top, y),
+      right: Math.max(right, x),
+      bottom: Math.max(bottom, y),
+    }),
+    { left: 0, top: 0, right: 0, bottom: 0 },
+  );
 
 /** A path without segments joins all its points, by lines or curves, and may be closed. */
 function readSegments(shape: Shape, pointCount: number): number[] {
@@ -182,15 +193,19 @@ export function freeformGeometry(
 ): Geometry | undefined {
   const vertices = shape.data(GEOMETRY.vertices);
   if (!vertices && shape.type !== SHAPE_TYPE.arc) return undefined;
-  const space: Edges = {
+  const stated: Edges = {
     left: shape.value(GEOMETRY.left) ?? 0,
     top: shape.value(GEOMETRY.top) ?? 0,
     right: shape.value(GEOMETRY.right) ?? PRESET_SIDE,
     bottom: shape.value(GEOMETRY.bottom) ?? PRESET_SIDE,
   };
-  const guides = readGuides(shape, space);
+  // LibreOffice states no space for shapes that came from a PPTX, and leaves out their arcs.
+  const hasSpace = stated.right !== stated.left || stated.bottom !== stated.top;
+  if (!hasSpace && isPreset(shape)) return undefined;
+  const guides = readGuides(shape, stated);
   const points = vertices ? readPoints(vertices, guides) : QUARTER_ARC;
   if (points.length === 0) return undefined;
+  const space = hasSpace ? stated : spaceAround(points);
   const segments = readSegments(shape, points.length);
   budget.spend('points', Math.max(points.length, segments.length));
 
@@ -210,6 +225,6 @@ export function freeformGeometry(
       right: (space.right - last[0]) * scaleX,
       bottom: (space.bottom - last[1]) * scaleY,
     };
-  const leavesRoom = textInsets && textInsets.left + textInsets.right < width;
+  const leavesRoom = hasSpace && textInsets && textInsets.left + textInsets.right < width;
   return { paths: tracer.paths, textInsets: leavesRoom ? textInsets : undefined };
 }

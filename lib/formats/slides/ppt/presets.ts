@@ -2,7 +2,14 @@ import { DEGREES_PER_FRACTION, type Geometry } from '../geometry/pen';
 import { presetNamed } from '../geometry/presets';
 import { FIXED_ONE, type Shape } from './shape';
 
-export const SHAPE_TYPE = { arc: 19, pictureFrame: 75, firstWordArt: 136, lastWordArt: 175 } as const;
+export const SHAPE_TYPE = {
+  arc: 19,
+  pictureFrame: 75,
+  bracketPair: 185,
+  bracePair: 186,
+  firstWordArt: 136,
+  lastWordArt: 175,
+} as const;
 export const FIRST_HANDLE = 0x147;
 /** A preset is defined on a square of this side, which is then stretched over the shape's box. */
 export const PRESET_SIDE = 21_600;
@@ -121,6 +128,7 @@ const CONVERSIONS: Record<string, Conversion> = {
   },
 };
 
+export const isPreset = ({ type }: Shape) => NAMES.has(type);
 export const isRectangle = ({ type }: Shape) => (NAMES.get(type) ?? 'rect') === 'rect';
 
 export function presetGeometry(shape: Shape, width: number, height: number): Geometry {

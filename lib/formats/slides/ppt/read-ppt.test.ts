@@ -210,6 +210,12 @@ describe('outlines', () => {
     expect(fill).toBeNull();
   });
 
+  test('a free form that states no space stays inside its box', async () => {
+    const properties = { 0x142: 0, 0x143: 0, 0x145: array(8, u32(0, 0, 90_000, 0, 0, 50_000)) };
+    expect((await outlineOf({ type: 4095, properties })).data).toBe('M0 0L200 0L0 100Z');
+    expect((await outlineOf({ type: 3, properties })).data).toMatch(/^M0 50C/);
+  });
+
   test('an arc, which stores no segments, is an open curve', async () => {
     const [{ outlines }] = await itemsOf(shape({ type: 19, box: BOX }));
     expect(outlines).toMatchObject([{ data: expect.stringMatching(/^M0 0C[\d. ]+ 200 100$/), fill: null }]);
