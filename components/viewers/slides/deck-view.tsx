@@ -24,6 +24,7 @@ export function DeckView({ deck }: { deck: Deck }) {
   const { start, report } = useReadingPosition('slide');
   const [current, setCurrent] = useState(clamp((start?.slide ?? 1) - 1, 0, deck.slideCount - 1));
   const middleRef = useRef({ ...SLIDE_MIDDLE });
+  const [jumps, setJumps] = useState(0);
   const [zoom, setZoom] = useState(1);
   const [page, setPage] = useState<LayoutRectangle | null>(null);
   const screen = useWindowDimensions();
@@ -39,7 +40,12 @@ export function DeckView({ deck }: { deck: Deck }) {
     report({ kind: 'slide', slide: index + 1 });
     zoomTo(1);
   };
-  useFind(deck, deckPassages, ({ place }) => show(place.slide - 1));
+  // A browser snaps a pager back to the slides that it has laid out, so a far jump starts a new one.
+  const jumpTo = (index: number) => {
+    if (Math.abs(index - current) > 1) setJumps(jumps + 1);
+    show(index);
+  };
+  useFind(deck, deckPassages, ({ place }) => jumpTo(place.slide - 1));
 
   return (
     <View style={[styles.filling, isWide && styles.beside]}>
@@ -51,7 +57,7 @@ export function DeckView({ deck }: { deck: Deck }) {
         <PinchArea origin="center" steps={SLIDE_ZOOM_STEPS} zoom={zoom} onZoom={zoomTo}>
           {page && page.width > 0 && (
             <SlidePager
-              key={page.width}
+              key={`${page.width} ${jumps}`}
               deck={deck}
               current={current}
               onTurn={show}
@@ -88,7 +94,7 @@ export function DeckView({ deck }: { deck: Deck }) {
             <ZoomButtons steps={SLIDE_ZOOM_STEPS} zoom={zoom} onZoom={zoomTo} />
           </View>
         </View>
-        <ThumbnailStrip deck={deck} current={current} onChoose={show} horizontal={!isWide} />
+        <ThumbnailStrip deck={deck} current={current} onChoose={jumpTo} horizontal={!isWide} />
       </Panel>
     </View>
   );

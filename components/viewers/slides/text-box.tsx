@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import type { TextItem } from '@/lib/formats/slides/model';
+import { paragraphText } from '@/lib/formats/slides/plain-text';
 
 import { Paragraphs } from './paragraphs';
 
@@ -31,7 +32,10 @@ export function TextBox({
   scale: number;
 }) {
   const { frame, body } = item;
-  const { paragraphs, insets, anchor, columnCount } = body;
+  const { insets, anchor, columnCount } = body;
+  // Blank lines at the end would make the text above them shrink for nothing.
+  const lastWritten = body.paragraphs.findLastIndex((paragraph) => paragraphText(paragraph).trim() !== '');
+  const paragraphs = anchor === 'top' ? body.paragraphs.slice(0, lastWritten + 1) : body.paragraphs;
   const [shrink, setShrink] = useState(1);
   const tallest = tallestText(item, slideHeight);
   const shrinkIfTall = ({ nativeEvent }: LayoutChangeEvent) => {

@@ -46,7 +46,7 @@ const QUARTER: Point[] = [
 ];
 const QUARTER_ARC: Point[] = [...QUARTER, ...QUARTER, [0, PRESET_SIDE]];
 
-/** As stored, with guides replaced by their values. */
+/** As stored, with guides replaced by their values, or by NaN if they have none. */
 function readPoints(data: Uint8Array | undefined, guides: number[]): Point[] {
   const array = arrayIn(data);
   if (!array || array.elementBytes < 4) return [];
@@ -54,7 +54,7 @@ function readPoints(data: Uint8Array | undefined, guides: number[]): Point[] {
   const coordinate = (index: number) => {
     if (elementBytes < 8) return view.getInt16(2 * index, true);
     const value = view.getInt32(4 * index, true);
-    return value >>> 16 === IS_GUIDE ? (guides[value & 0xffff] ?? 0) : value;
+    return value >>> 16 === IS_GUIDE ? (guides[value & 0xffff] ?? NaN) : value;
   };
   const length = elementBytes < 8 ? count : Math.floor((count * elementBytes) / 8);
   return Array.from({ length }, (_, index) => [coordinate(2 * index), coordinate(2 * index + 1)]);
@@ -184,7 +184,7 @@ class Tracer {
   }
 }
 
-/** The outline of a shape that stores its own points. Undefined for one that does not. */
+/** The outline of a shape that stores its own points. Undefined for one that does not, or whose points are unusable. */
 export function freeformGeometry(
   shape: Shape,
   width: number,
@@ -199,12 +199,12 @@ export function freeformGeometry(
     right: shape.value(GEOMETRY.right) ?? PRESET_SIDE,
     bottom: shape.value(GEOMETRY.bottom) ?? PRESET_SIDE,
   };
-  // LibreOffice states no space for shapes that came from a PPTX, and leaves out their arcs.
+  // LibreOffice states no space for shapes that came from a PPTX, and its formulas for them are unusable.
   const hasSpace = stated.right !== stated.left || stated.bottom !== stated.top;
   if (!hasSpace && isPreset(shape)) return undefined;
-  const guides = readGuides(shape, stated);
+  const guides = hasSpace ? readGuides(shape, stated) : [];
   const points = vertices ? readPoints(vertices, guides) : QUARTER_ARC;
-  if (points.length === 0) return undefined;
+  if (points.length === 0 || points.some(([x, y]) => Number.isNaN(x + y))) return undefined;
   const space = hasSpace ? stated : spaceAround(points);
   const segments = readSegments(shape, points.length);
   budget.spend('points', Math.max(points.length, segments.length));
@@ -225,6 +225,10 @@ export function freeformGeometry(
       right: (space.right - last[0]) * scaleX,
       bottom: (space.bottom - last[1]) * scaleY,
     };
-  const leavesRoom = hasSpace && textInsets && textInsets.left + textInsets.right < width;
+  const leavesRoom =
+    hasSpace &&
+    textInsets &&
+    textInsets.left + textInsets.right < width &&
+    Number.isFinite(textInsets.top + textInsets.bottom);
   return { paths: tracer.paths, textInsets: leavesRoom ? textInsets : undefined };
 }
