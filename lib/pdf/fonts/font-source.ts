@@ -1,11 +1,5 @@
 import { type FontFace, ShippedFont } from './shipped-font';
-import type { SystemFonts } from './system-fonts';
-
-/** The folder of the phone's own fonts. */
-export interface SystemFontFiles {
-  list(): Promise<string[]>;
-  read(name: string): Promise<Uint8Array>;
-}
+import type { SystemFontFiles, SystemFonts } from './system-fonts';
 
 /** Every font that the app can write with. Files are read on first use. */
 export interface FontSource {

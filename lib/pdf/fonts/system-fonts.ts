@@ -2,9 +2,14 @@ import type { Pacer } from '@/lib/utils/pacer';
 
 import { FontFile, type HanRegion } from './font-file';
 import { groupOf, isRegularName, likelyFor, ranked, SYMBOLS } from './font-names';
-import type { SystemFontFiles } from './font-source';
 import type { ShapingFont } from './shaping-font';
 import type { FontStyle } from './shipped-font';
+
+/** The folder of the phone's own fonts. */
+export interface SystemFontFiles {
+  list(): Promise<string[]>;
+  read(name: string): Promise<Uint8Array>;
+}
 
 /** Room for the CJK collection and the emoji font, which are most of a phone's fonts. */
 const MAX_KEPT_BYTES = 64e6;

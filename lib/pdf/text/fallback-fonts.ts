@@ -28,11 +28,23 @@ const HAN = /[\u4e00-\u9fff]/g;
 const SIMPLIFIED = /[这们个为说国来时会对学发经过还没关与请谢]/g;
 const TRADITIONAL = /[這們個為說國來時會對學發經過還沒關與請謝]/g;
 
+const SAMPLED_CHARACTERS = 20_000;
+
 export function hanRegionOf(text: string): HanRegion {
-  const count = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
+  const sample = text.slice(0, SAMPLED_CHARACTERS);
+  const count = (pattern: RegExp) => sample.match(pattern)?.length ?? 0;
   const [kana, hangul] = [count(KANA), count(HANGUL)];
   if (Math.max(kana, hangul) > count(HAN) / 10) return kana > hangul ? 'jp' : 'kr';
   return count(TRADITIONAL) > count(SIMPLIFIED) ? 'tc' : 'sc';
+}
+
+async function charactersIn(text: string, pacer: Pacer): Promise<Set<string>> {
+  const characters = new Set<string>();
+  for (const line of text.split('\n')) {
+    for (const character of line) characters.add(character);
+    if (pacer.due) await pacer.yieldIfDue();
+  }
+  return characters;
 }
 
 const shapingFonts = new WeakMap<ShippedFont, ShapingFont>();
@@ -59,7 +71,7 @@ export class FallbackFonts {
     region: HanRegion,
     pacer: Pacer,
   ) {
-    const lacking = [...new Set(text)].filter(
+    const lacking = [...(await charactersIn(text, pacer))].filter(
       (character) => !MODIFIER.test(character) && !shipped.canDraw(character),
     );
     const wanted = lacking.filter((one) => !PRIVATE_USE.test(one)).map((one) => one.codePointAt(0)!);

@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { memorySource } from '@/lib/files/file-system';
 import { Pacer } from '@/lib/utils/pacer';
 import { openInChromium } from '@/stand-in/pdf-engine';
@@ -182,4 +184,21 @@ describe('the editor', () => {
     expect(preview.map((one) => one.text)).toEqual([undefined, undefined, 'Hi ', '👍🏽']);
     expect(Number(/^M([\d.]+)/.exec(preview[1].path)[1])).toBeGreaterThan(width - 15);
   });
+});
+
+test('any mixture of scripts, marks and controls keeps its letters, inside the margins', async () => {
+  const piece = fc.constantFrom(
+    ...'aक्षिسلامשָׁ世。ก่ำ한1( \t\n\u200d\u200c\u200f\u202e\ufe0f\u0301😀🏽',
+    '🇮🇳',
+    'الله',
+  );
+  const letters = (text) => (text.normalize('NFKD').match(/\p{L}/gu) ?? []).sort().join('');
+  const property = fc.asyncProperty(fc.array(piece, { minLength: 300, maxLength: 400 }), async (pieces) => {
+    const words = wordsOf(await typeset(pieces.join('')));
+    expect(letters(words.map(({ text }) => text).join(''))).toBe(letters(pieces.join('')));
+    expect(words.filter(({ left, right }) => left < LEFT_MARGIN - 0.1 || right > RIGHT_MARGIN + 0.1)).toEqual(
+      [],
+    );
+  });
+  await fc.assert(property, { seed: 16, numRuns: 15 });
 });

@@ -28,7 +28,7 @@ function simpleLine(atoms: LineAtom[], isRightToLeft: boolean): SimpleLine {
   return { text: pieces.map(({ text }) => text).join(''), width, isRightToLeft, spans };
 }
 
-/** One paragraph without tabs, in the direction of its first letter. It has at least one line. */
+/** One paragraph, in the direction of its first letter. It has at least one line. Tabs become spaces. */
 export function wrapParagraph(
   layout: TextLayout,
   text: string,
@@ -36,7 +36,10 @@ export function wrapParagraph(
   maxWidth = Number.MAX_VALUE,
 ): [SimpleLine, ...SimpleLine[]] {
   const isRightToLeft = startsRightToLeft(text);
-  const atoms = layout.atomsOf([{ text, font: layout.fontFor(style), size: style.size }], isRightToLeft);
+  const atoms = layout.atomsOf(
+    [{ text: text.replace(/[\t\n]/g, ' '), font: layout.fontFor(style), size: style.size }],
+    isRightToLeft,
+  );
   const lines = breakLines(atoms, UNINDENTED, maxWidth);
   return lines.map((line) => simpleLine(line.atoms, isRightToLeft)) as [SimpleLine];
 }

@@ -41,7 +41,7 @@ function drawPath(canvas: Canvas, { data, fill, fillRule, stroke }: VectorPath):
 }
 
 function drawText(canvas: Canvas, item: VectorText, { text }: DocumentResources): void {
-  const [line] = wrapParagraph(text, item.text.replace(/[\t\n]/g, ' '), item);
+  const [line] = wrapParagraph(text, item.text, item);
   if (line.width === 0) return;
   const { fonts, fontName } = canvas.resources;
   const stretch = (item.width ?? line.width) / line.width;
