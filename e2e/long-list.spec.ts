@@ -71,11 +71,12 @@ test('the browser stores an index of more than the 5 MB that local storage holds
 
   // With no listing ever answered, only the stored index can fill the lists.
   await page.addInitScript(() => {
-    FileSystemDirectoryHandle.prototype.keys = () => ({
-      [Symbol.asyncIterator]: () => ({ next: () => new Promise(() => {}) }),
+    FileSystemDirectoryHandle.prototype.values = () => ({
+      [Symbol.asyncIterator]: () => ({ next: () => new Promise(() => (window.isListing = true)) }),
     });
   });
   await page.goto('/');
   await tab(page, 'By type').click();
   await expect(page.getByText('Text (3,000)')).toBeVisible();
+  await page.waitForFunction(() => window.isListing);
 });

@@ -160,11 +160,11 @@ for (const { textScale, ...viewport } of [TIGHTEST, TURNED, ...(SCREENSHOTS ? OT
     test('a stopped first scan', async ({ page }) => {
       await putFiles(page, filesAt('a.pdf', 'Work/Deep/b.pdf'));
       await page.addInitScript(() => {
-        const { keys } = FileSystemDirectoryHandle.prototype;
+        const { values } = FileSystemDirectoryHandle.prototype;
         const stopPressed = new Promise((resolve) => addEventListener('click', resolve, true));
-        FileSystemDirectoryHandle.prototype.keys = async function* () {
+        FileSystemDirectoryHandle.prototype.values = async function* () {
           if (this.name === 'Work') await stopPressed;
-          yield* keys.call(this);
+          yield* values.call(this);
         };
       });
       await page.goto('/');
