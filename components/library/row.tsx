@@ -99,7 +99,12 @@ export function Row(props: RowProps) {
         <View style={styles.words}>
           <RowName name={name} query={query} />
           {title && (
-            <Body size="md" color={snippetText ? palette.textSoft : palette.text} numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH}>
+            <Body
+              size="md"
+              color={snippetText ? palette.textSoft : palette.text}
+              numberOfLines={1}
+              maxFontSizeMultiplier={TEXT_GROWTH}
+            >
               {title}
             </Body>
           )}
