@@ -92,7 +92,7 @@ test('Find brings each match into sight, on a small phone with the largest text'
   await openDocument(
     page,
     'Lease.txt',
-    [3, 22, 12].map((at) => `${prose}\n`.repeat(700) + clause(at)).join(''),
+    [3, 22, 12].map((at) => `${prose}\n`.repeat(1400) + clause(at)).join(''),
   );
   await button(page, 'Find').click();
   await page.getByLabel('Find in this document').fill('walr');

@@ -61,7 +61,7 @@ function Pages({ ref, pdf, usualShape, start, onPosition }: PdfReaderProps & Eng
             windowSize={3}
             renderItem={({ item }) => <Page pdf={pdf} page={item} width={width} height={height} />}
             // Zoom and rotation change every page's height.
-            onContentSizeChange={() => goToPage(current.current)}
+            onContentSizeChange={() => isDragged.current || goToPage(current.current)}
             onScrollBeginDrag={() => (isDragged.current = true)}
             onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
               const line = contentOffset.y + Math.min(layoutMeasurement.height, pitch) / 2;

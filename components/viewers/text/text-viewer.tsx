@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { LONG_TEXT_BYTES } from '@/constants/text-limits';
 import { fileSource } from '@/lib/files/file-system';
 import { type Encoding, isEncoding } from '@/lib/formats/text/encodings';
-import { readSections } from '@/lib/formats/text/sections';
+import { sectionPassages } from '@/lib/formats/text/sections';
 import { TextFile } from '@/lib/formats/text/text-file';
 import { fileSystem } from '@/platform/file-system';
 import { recordEncoding, recordOpened, useLibrary } from '@/stores/library';
@@ -21,11 +21,6 @@ import { byteOf, targetAt, type TextTarget, useRows } from './use-rows';
 
 /** How far down the screen a match is put, and the line that was first before "Earlier text". */
 const SCREEN_DEPTH = { match: 0.35, afterEarlier: 0.8 };
-
-async function* passagesOf(file: TextFile) {
-  for await (const { offset, text } of readSections(file))
-    yield [{ text, place: { kind: 'offset', offset } as const, length: text.length }];
-}
 
 function rememberedEncoding(path: string): Encoding | null {
   const name = useLibrary.getState().userData.get(path)?.encoding;
@@ -68,7 +63,7 @@ export default function TextViewer({ path, sizeBytes, onFailure }: ViewerProps) 
     void recordEncoding(path, encoding ?? undefined);
   }
 
-  useFind(file, passagesOf, ({ place, passage, start }) =>
+  useFind(file, sectionPassages, ({ place, passage, start }) =>
     goTo({ offset: place.offset, fraction: start / passage.length, screenDepth: SCREEN_DEPTH.match }),
   );
 

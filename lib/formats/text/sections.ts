@@ -29,3 +29,9 @@ export async function* readSections(file: TextFile, start = 0): AsyncGenerator<S
   }
   yield { offset, text };
 }
+
+/** For Find, which keeps a match's passage without its text. */
+export async function* sectionPassages(file: TextFile) {
+  for await (const { offset, text } of readSections(file))
+    yield [{ text, place: { kind: 'offset', offset } as const, length: text.length }];
+}

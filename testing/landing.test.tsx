@@ -1,0 +1,18 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { landingCases } from './landing-cases';
+import { bootPhone } from './phone';
+import { describeWithPublicDocuments } from './public-documents';
+import { findRow, renderApp } from './render-app';
+
+describeWithPublicDocuments('a search result opens at its words', () => {
+  test.each(landingCases())('$file', async ({ name, bytes, phrase }) => {
+    bootPhone({ [`Download/${name}`]: bytes });
+    await renderApp();
+    fireEvent.changeText(screen.getByLabelText('Search documents'), phrase);
+    await screen.findByTestId('snippet');
+    fireEvent.press(await findRow(name));
+    await screen.findByText(/^\d+ of \d+/);
+    expect(await screen.findAllByTestId('find-current-match')).not.toHaveLength(0);
+  });
+});
