@@ -10,14 +10,16 @@ import { publicDocuments } from './public-documents';
  */
 export function landingCases() {
   const searchable = (format: string) =>
-    publicDocuments(format).filter(({ opens, password, phrases }) => opens && !password && (phrases as string[]).length);
-  return ALL_FORMATS.flatMap((format) => searchable(format).slice(0, process.env.ALL_PUBLIC_DOCUMENTS ? undefined : 1)).map(
-    ({ file, ext, path, phrases }) => ({
-      file,
-      // With no digit, since some phrases are numbers.
-      name: `qzvkw.${ext}`,
-      bytes: fs.readFileSync(path),
-      phrase: (phrases as string[]).at(-1)!,
-    }),
-  );
+    publicDocuments(format).filter(
+      ({ opens, password, phrases }) => opens && !password && (phrases as string[]).length,
+    );
+  return ALL_FORMATS.flatMap((format) =>
+    searchable(format).slice(0, process.env.ALL_PUBLIC_DOCUMENTS ? undefined : 1),
+  ).map(({ file, ext, path, phrases }) => ({
+    file,
+    // With no digit, since some phrases are numbers.
+    name: `qzvkw.${ext}`,
+    bytes: fs.readFileSync(path),
+    phrase: (phrases as string[]).at(-1)!,
+  }));
 }

@@ -38,6 +38,17 @@ test("lands on an index result's place, whatever stands there", async () => {
   expect((await land('whatsapp home', 2)).found).toEqual(['2:Home']);
 });
 
+test("prefers the phrase anywhere at a result's place, and else the longest word there", async () => {
+  const slide = ['This is a link', 'A footnote', 'This is a footnote'].map((text) => ({
+    text,
+    place: page(1),
+  }));
+  const land = async (query) =>
+    (await search(slide, { query, from: page(1), isIndexResult: true })).current.line.text;
+  expect(await land('is a footnote')).toBe('is a footnote');
+  expect(await land('footnote a this')).toBe('footnote');
+});
+
 test('finds an amount however it is grouped, and knows its column', async () => {
   const { current } = await search(pages('Rent\t\t1,250.50\tpaid'), { query: '1250' });
   expect(current).toMatchObject({ tabsBefore: 2, line: { before: 'Rent\t\t', text: '1,250' } });

@@ -110,16 +110,26 @@ export async function searchDocument(
   let hasText = false;
   let reportedAt = Date.now();
 
-  function earlyLanding(): typeof landing {
+  function landOnPhrase(): typeof landing {
     const first = isIndexResult ? lists.phrase.at : lists.phrase.next;
-    if (first !== undefined) return { mode: 'phrase', first };
-    // A sheet's notes follow its rows, so a later place does not mean that the wanted one has gone by.
-    return isIndexResult && lists.words.at !== undefined
-      ? { mode: 'words', first: lists.words.at }
-      : undefined;
+    return first === undefined ? undefined : { mode: 'phrase', first };
   }
 
-  function finalLanding(): typeof landing {
+  /** Once the result's place has gone by without the phrase. A long word tells more than "a" or "the". */
+  function landOnWords(): typeof landing {
+    const { at, matches } = lists.words;
+    if (!isIndexResult || at === undefined) return;
+    let first = at;
+    for (
+      let index = at;
+      matches[index] && comparePlaces(matches[index]!.place, matches[at]!.place) === 0;
+      index++
+    )
+      if (matches[index]!.line.text.length > matches[first]!.line.text.length) first = index;
+    return { mode: 'words', first };
+  }
+
+  function landAnywhere(): typeof landing {
     const mode = lists.phrase.matches.length > 0 ? 'phrase' : 'words';
     if (lists[mode].matches.length === 0 || (mode === 'words' && unseen.size > 0 && !isIndexResult)) return;
     return { mode, first: lists[mode].next ?? 0 };
@@ -138,6 +148,8 @@ export async function searchDocument(
         if (Date.now() - reportedAt >= REPORT_EVERY_MS) report(false);
         await pacer.yieldIfDue();
       }
+      if (!landing && from && comparePlaces(passage.place, from) !== 0 && (landing = landOnWords()))
+        report(false);
       hasText ||= /\S/.test(passage.text);
       const spansOf = termFinder(passage.text);
       const found = terms.map(spansOf);
@@ -146,10 +158,10 @@ export async function searchDocument(
       // A lone amount has several spellings, and a phrase only the typed one.
       lists.phrase.add(passage, terms.length === 1 ? found[0]! : spansOf(phrase));
       if (terms.length > 1 && landing?.mode !== 'phrase') lists.words.add(passage, mergeSpans(found.flat()));
-      if (!landing && (landing = earlyLanding())) report(false);
+      if (!landing && (landing = landOnPhrase())) report(false);
       if (landing && lists[landing.mode].hasMore) break search;
     }
   }
-  landing ??= finalLanding();
+  landing ??= landOnWords() ?? landAnywhere();
   report(true);
 }
