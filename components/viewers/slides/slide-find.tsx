@@ -5,7 +5,7 @@ import { Body, Label } from '@/components/ui/text';
 import { border, palette, space } from '@/constants/theme';
 import type { Mark } from '@/lib/find/highlights';
 import type { Match } from '@/lib/find/search-document';
-import type { Deck, Frame, Paragraph, Slide } from '@/lib/formats/slides/model';
+import type { Deck, Frame, Item, Paragraph, Slide } from '@/lib/formats/slides/model';
 import { paragraphText, wordsOf } from '@/lib/formats/slides/plain-text';
 import { searchedText, type TextPiece } from '@/lib/formats/slides/searched-text';
 
@@ -24,6 +24,15 @@ export const ParagraphMarks = createContext<(paragraph: Paragraph) => readonly M
 
 const isOnSlide = ({ x, y, width, height }: Frame, deck: Deck) =>
   x < deck.width && y < deck.height && x + width > 0 && y + height > 0;
+
+/** The first paragraphs of text that grows upward may lie above the slide. Wrapped lines are not counted. */
+function paragraphsAbove(item: Item): Paragraph[] {
+  if (item.kind !== 'text' || item.body.anchor === 'top' || item.frame.rotation !== 0) return [];
+  const { frame, body } = item;
+  const height = body.paragraphs.reduce((sum, { lineHeight }) => sum + lineHeight, 0);
+  let y = frame.y + (frame.height - height) * (body.anchor === 'middle' ? 0.5 : 1);
+  return body.paragraphs.filter(({ lineHeight }) => (y += lineHeight) < lineHeight / 2);
+}
 
 function sourceOf({ item }: TextPiece): string {
   if (!item) return 'Speaker notes';
@@ -59,7 +68,10 @@ export function SlideMatches({ deck, slide, index, children }: SlideMatchesProps
   const match = current?.place.kind === 'slide' && current.place.slide === index + 1 ? current : undefined;
   const pieces = match ? searchedText(slide).pieces : [];
   const found = match && pieces.findLast(({ start }) => start <= match.start);
-  const drawn = pieces.filter(({ item, paragraph }) => paragraph && isOnSlide(item!.frame, deck));
+  const above = new Set(match ? slide.items.flatMap(paragraphsAbove) : []);
+  const drawn = pieces.filter(
+    ({ item, paragraph }) => paragraph && !above.has(paragraph) && isOnSlide(item!.frame, deck),
+  );
   const starts = new Map(drawn.map(({ paragraph, start }) => [paragraph, start]));
   const marksOf = (paragraph: Paragraph) =>
     marksIn(

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { openFile } from '@/services/open-file';
-import { buildPptx, shape, talkSlides, title } from '@/testing/fixtures/decks';
+import { buildPptx, paragraph, shape, talkSlides, title } from '@/testing/fixtures/decks';
 import { buildPpt, lectureSlides } from '@/testing/fixtures/old-decks';
 import { bootPhone } from '@/testing/phone';
 import { press, renderApp } from '@/testing/render-app';
@@ -13,6 +13,12 @@ async function show(path, target = {}) {
     nativeEvent: { layout: { width: 400, height: 600 } },
   });
 }
+
+const tooTall = shape({
+  box: [0, 0, 400, 30],
+  body: '<a:bodyPr anchor="b"/>',
+  text: ['hidden', 'also above', 'shown'].map((text) => paragraph(text)).join(''),
+});
 
 const put = (name, content) => bootPhone().put(`Download/${name}`, content);
 const currentOn = async (slide) =>
@@ -62,6 +68,7 @@ test('Find steps through a slide in reading order, and passes over a damaged sli
 
 test.each([
   ['In the chart', 'Chart.pptx', buildPptx(talkSlides(3).slice(2)), '615'],
+  ['Outside the slide', 'Tall.pptx', buildPptx([tooTall]), 'hidden'],
   ['Speaker notes', 'Notes.ppt', buildPpt([{ notes: 'Thank the caterers' }]), 'caterers'],
 ])(
   'a match that the slide does not show as text gets a caption: %s',

@@ -5,6 +5,8 @@ import type { Color, Fill } from './model';
 
 export const solid = (color: Color | undefined): Fill | null => (color ? { kind: 'solid', color } : null);
 
+export const UNCROPPED = { left: 0, top: 0, right: 0, bottom: 0 };
+
 /** A tile's pixels are those of a 96 dpi screen. */
 export const POINTS_PER_PIXEL = 0.75;
 

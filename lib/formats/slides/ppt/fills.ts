@@ -3,7 +3,7 @@ import { arrayIn, PROPERTY } from '@/lib/formats/ole/office-art';
 import { cropOf } from '@/lib/formats/pictures/crop';
 import { clamp } from '@/lib/utils/clamp';
 
-import { fadedBy, patternFill, POINTS_PER_PIXEL, solid } from '../fills';
+import { fadedBy, patternFill, POINTS_PER_PIXEL, solid, UNCROPPED } from '../fills';
 import type { Color, Fill, GradientFill, PictureFill, Stroke } from '../model';
 import type { LineEnd } from '../shape-items';
 import { COLOR, colorOf, shapeColor, withOpacity } from './colors';
@@ -53,7 +53,6 @@ const CROPS = {
   left: PROPERTY.cropLeft,
   right: PROPERTY.cropRight,
 };
-const UNCROPPED = { left: 0, top: 0, right: 0, bottom: 0 };
 const HAIRLINE_POINTS = 0.75;
 /** By their stored numbers. */
 const DASHES = [

@@ -230,6 +230,28 @@ test('a tiled picture repeats, and a washed-out one fades', async () => {
   expect(faded.picture.opacity).toBeCloseTo(0.3);
 });
 
+test('an embedded object shows its preview, also where PowerPoint 2007 keeps it', async () => {
+  const options = {
+    links: [['vml', 'vmlDrawing', '../old.vml']],
+    parts: {
+      'ppt/old.vml': '<xml><v:shape id="_x0000_s1026"><v:imagedata o:relid="preview"/></v:shape></xml>',
+      'ppt/_rels/old.vml.rels':
+        '<Relationships><Relationship Id="preview" Type="image" Target="media/image.png"/></Relationships>',
+    },
+  };
+  const objects = [
+    `<p:oleObj>${picture(BOX)}</p:oleObj>`,
+    '<p:oleObj spid="_x0000_s1026"/>',
+    '<p:oleObj name="Sheet"/>',
+  ];
+  const [recent, old, bare] = await itemsOf(objects.map((object) => graphic(BOX, object)).join(''), options);
+  expect([recent.picture.load().size, old.picture.load().size]).toEqual([
+    [1, 1],
+    [1, 1],
+  ]);
+  expect(bare.label).toBe('Object: Sheet');
+});
+
 test('an unknown outline keeps its fill and its text', async () => {
   const [drawn, text] = await itemsOf(
     shape({ box: BOX, look: preset('unheardOf') + rgb('000080'), text: 'Here' }),

@@ -13,7 +13,7 @@ import {
   prefixedAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
-import { damagedFile, isKind } from '@/lib/utils/errors';
+import { damagedFile } from '@/lib/utils/errors';
 import { Pacer } from '@/lib/utils/pacer';
 
 import { slideFrame } from '../frames';
@@ -24,7 +24,7 @@ import { SlideBudget } from '../slide-budget';
 import { themeColor } from '@/lib/formats/drawingml/colors';
 import { fillElementIn, readFill, referencedFill } from './fills';
 import { placeholderOf, shapeTreeOf } from './placeholders';
-import type { Part, Scope } from './scope';
+import { optionalXml, type Part, type Scope } from './scope';
 import { readShapeTree } from './shape-tree';
 import { points } from '@/lib/formats/drawingml/units';
 
@@ -44,18 +44,10 @@ function readBackground(parts: Part[], scope: Scope): Fill | null {
     : referencedFill(child(background, 'bgRef'), scope);
 }
 
-/** Damaged notes do not keep their slide from being shown. */
-function readNotes(slide: string, pack: OfficePackage): string[] {
-  const name = pack.related(slide, 'notesSlide');
-  try {
-    return children(name ? shapeTreeOf({ name, root: pack.xml(name) }) : undefined)
-      .filter((shape) => attribute(placeholderOf(shape), 'type') === 'body')
-      .flatMap((shape) => linesIn(child(shape, 'txBody')));
-  } catch (error) {
-    if (isKind(error, 'cannot-open')) return [];
-    throw error;
-  }
-}
+const readNotes = (slide: string, pack: OfficePackage): string[] =>
+  children(childAt(optionalXml(pack, pack.related(slide, 'notesSlide')), 'cSld', 'spTree'))
+    .filter((shape) => attribute(placeholderOf(shape), 'type') === 'body')
+    .flatMap((shape) => linesIn(child(shape, 'txBody')));
 
 async function readSlide(slide: Part, frame: Frame, scope: Scope): Promise<Slide> {
   const parts = [slide, scope.layout, scope.master].filter((part) => part !== undefined);

@@ -1,6 +1,7 @@
 import type { Theme } from '@/lib/formats/drawingml/theme';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
+import { isKind } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import type { Detail } from '../model';
@@ -34,6 +35,16 @@ export interface Scope {
   theme: Theme;
   /** From names such as `bg1` to the theme's, such as `lt1`. */
   colorMap: XmlElement | undefined;
+}
+
+/** Undefined for a part that is absent or damaged: a slide can be shown without it. */
+export function optionalXml(pack: OfficePackage, part: string | undefined): XmlElement | undefined {
+  try {
+    return part ? pack.xml(part) : undefined;
+  } catch (error) {
+    if (isKind(error, 'cannot-open')) return undefined;
+    throw error;
+  }
 }
 
 type Sources = readonly (XmlElement | undefined)[];

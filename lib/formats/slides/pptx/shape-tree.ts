@@ -17,6 +17,7 @@ import type { Frame, Item } from '../model';
 import { listedDiagram } from './listed-diagram';
 import { fillElementIn, readFill } from './fills';
 import { readFrame } from './frames';
+import { objectPreview } from './object-preview';
 import { identityOf, isTemplate, lineageOf, placeholderOf } from './placeholders';
 import { inherited, type Scope, type Sourced } from './scope';
 import { type Group, readShape } from './shapes';
@@ -76,10 +77,9 @@ async function readGraphic(graphic: Sourced, group: Group, scope: Scope): Promis
   if (table) return [readTable(table, frame, scope)];
   if (child(element, 'chart')) return readChartItem(content, frame, scope);
   if (child(element, 'relIds')) return readDiagram(content, frame, group, scope);
-  const preview = childAt(element, 'oleObj', 'pic', 'blipFill');
-  const picture = preview && readFill({ element: preview, part: graphic.part }, scope);
+  const picture = objectPreview(child(element, 'oleObj'), graphic.part, scope);
   const name = attribute(child(element, 'oleObj'), 'name');
-  if (picture?.kind === 'picture') return [{ kind: 'picture', frame, picture, description: name ?? '' }];
+  if (picture) return [{ kind: 'picture', frame, picture, description: name ?? '' }];
   return labelled(frame, 'Object', name);
 }
 
