@@ -8,6 +8,13 @@ const PATCHES: [find: string, replacement: string][] = [
     'if (isType3Font) {\n        descriptor = Dict.empty;',
     'if (isType3Font || composite) { descriptor = Dict.empty;',
   ],
+  // Before WebView 122, `push` would be replaced by a slow copy, for a corner of the standard that pdf.js never meets.
+  ['var es_array_push = __webpack_require__(4114);', ''],
+  // Setting up a native stream takes longer than pdf.js needs to inflate a small one.
+  [
+    'this.stream.getBytes();\n    try {\n      const {\n        readable,',
+    'this.stream.getBytes(); if (name === "deflate" && bytes.length < 16384) return { decompressed: null, compressed: bytes }; try { const { readable,',
+  ],
 ];
 
 export const patchWorker = (source: string) =>
