@@ -2,16 +2,21 @@ import * as fc from 'fast-check';
 import { strToU8 } from 'fflate';
 
 import { CannotOpenError } from '@/lib/utils/errors';
-import { Pacer } from '@/lib/utils/pacer';
 import { PIXEL, webArchive } from '@/testing/fixtures/web-pages';
 
-import { HtmlReader, readHtml } from './html-reader';
+import { HtmlReader } from './html-reader';
 import { isSignInOrErrorPage } from './sign-in';
 import { htmlText } from './text';
 import { openWebFile } from './web-file';
 
 const bytesOf = (html) => (typeof html === 'string' ? strToU8(html) : new Uint8Array(html));
-const read = (html) => readHtml(openWebFile(bytesOf(html)), { pacer: new Pacer() });
+
+async function read(html) {
+  const reader = new HtmlReader(openWebFile(bytesOf(html)));
+  while (!reader.isDone) reader.step();
+  return reader.page;
+}
+
 const textIn = async (html) => htmlText((await read(html)).blocks);
 const gridOf = ({ rows }) =>
   rows.map(({ cells }) => cells.map(({ column, blocks }) => `${column}:${htmlText(blocks)}`).join(' '));

@@ -3,7 +3,6 @@ import { Parser } from 'htmlparser2';
 import { MAX_HTML_DEPTH, MAX_HTML_ITEMS } from '@/constants/html-limits';
 import { formatNumber } from '@/lib/formats/typography/list-numbering';
 import { memoize } from '@/lib/utils/memoize';
-import type { Work } from '@/lib/utils/pacer';
 
 import { textOf } from './charset';
 import { StyleSheet } from './css';
@@ -270,21 +269,4 @@ export class HtmlReader {
     this.sheet.add(css);
     for (const style of [this.style, ...this.outerStyles.slice(-DEEPEST_RESTYLED)]) style.forgetChildren();
   }
-}
-
-export async function readHtml(
-  file: WebFile,
-  work: Work,
-  part = file.main,
-  afterStep?: (page: HtmlPage) => void,
-): Promise<HtmlPage> {
-  const reader = new HtmlReader(file, part);
-  while (!reader.isDone) {
-    reader.step();
-    afterStep?.(reader.page);
-    if (!work.pacer.due) continue;
-    work.onProgress?.(reader.progress);
-    await work.pacer.yieldIfDue();
-  }
-  return reader.page;
 }

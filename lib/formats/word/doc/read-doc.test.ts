@@ -1,5 +1,5 @@
 import { Pacer } from '@/lib/utils/pacer';
-import { AT_DATA, doc, letter, wordArtData } from '@/testing/fixtures/word-doc';
+import { AT_DATA, doc, letter, turnedPictureData, wordArtData } from '@/testing/fixtures/word-doc';
 
 import { wordPlainText } from '../plain-text';
 import { readWord } from '../read-word';
@@ -41,6 +41,19 @@ describe('a DOC', () => {
   test('shows the word under a phonetic guide, which is stored only in a field code', async () => {
     const bytes = doc(['\x13EQ \\* jc2 \\o\\ad(\\s\\up 10(とうきょう),東京)\x15\r']);
     expect(wordPlainText(await read(bytes))).toBe('東京');
+  });
+
+  test("keeps a picture's rotation and flip", async () => {
+    const { sections } = await read(
+      doc([{ text: '\x01', run: AT_DATA }, '\r'], { data: turnedPictureData() }),
+    );
+    expect(sections[0].blocks).toMatchObject([
+      {
+        widthPt: expect.closeTo(50),
+        heightPt: expect.closeTo(100),
+        transform: { rotation: 90, flipH: true },
+      },
+    ]);
   });
 
   test('shows WordArt that stands in the line', async () => {

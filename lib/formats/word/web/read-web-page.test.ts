@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { Pacer } from '@/lib/utils/pacer';
-import { webArchive } from '@/testing/fixtures/web-pages';
+import { PIXEL, webArchive } from '@/testing/fixtures/web-pages';
 import { docx, paragraph } from '@/testing/fixtures/word-docx';
 import { HTML_REPORT, longHtml, rtf, rtfRow } from '@/testing/fixtures/word-exports';
 
@@ -29,6 +29,21 @@ test.each([
     { blocks: [{ layout: { align: 'right' }, inlines: [{ style: { color: '#cc0000' } }] }] },
   ]);
   expect(last.inlines[0]).toMatchObject({ label: 'A red square', widthPt: 6 });
+});
+
+test("Word's own markup shows its bullets, and each picture once", async () => {
+  const html = `<html xmlns:o="urn:schemas-microsoft-com:office:office"><head><!--[if gte mso 9]><xml><o:Author>A</o:Author></xml><![endif]-->
+    <style><!-- @font-face {font-family:Wingdings} @list l0:level1 {mso-level-text:\\F0B7} p.MsoNormal {font-size:11.0pt} --></style></head>
+    <p class=MsoNormal><![if !supportLists]><span style='font-family:Symbol'>·<span style='font:7.0pt "Times New Roman"'>&nbsp;</span></span><![endif]>Dig<o:p></o:p></p>
+    <br clear=all style='page-break-before:always'>
+    <p><!--[if gte vml 1]><v:shape><v:imagedata src="a.png"/></v:shape><![endif]--><![if !vml]><img width=80 height=80 src="a.png"><![endif]></p>`;
+  const document = await read(webArchive(html, { 'a.png': ['image/png', PIXEL] }));
+  expect(wordPlainText(document)).toBe('•\xa0Dig\n\n[Picture]');
+  expect(document.sections[0].blocks).toMatchObject([
+    { sizePt: 11 },
+    { kind: 'page-break' },
+    { widthPt: 60 },
+  ]);
 });
 
 test('a sign-in page is refused', async () => {
