@@ -46,7 +46,7 @@ export async function readRtf(
     if (progress - reported > 0.01) onProgress?.((reported = progress));
     if (pacer.due) await pacer.yieldIfDue();
   }
-  // As in Word, a file whose braces do not close was cut short.
+  // A file whose braces do not close was cut short.
   if (interpreter.depth > 0 || sections.length === 0) throw damagedFile();
   const notes = await interpreter.notes.gather(async (_, id) => interpreter.noteBlocks[Number(id)] ?? []);
   return { sections, notes, title: interpreter.title, omitted: [...interpreter.composer.omitted] };
