@@ -7,8 +7,9 @@ import { changeScope, rescan, setFolderExcluded } from '@/stores/scan';
 import { textDatabase } from '@/stores/text-index';
 import { docx, paragraph } from '@/testing/fixtures/word-docx';
 import { wordSource } from '@/testing/fixtures/words';
+import { indexUntilKilled } from '@/testing/killed-indexing';
 import { restart, scannedPhone } from '@/testing/library';
-import { forgetTextIndex, indexText, indexUntilKilled } from '@/testing/text-index';
+import { forgetTextIndex, indexText } from '@/testing/text-index';
 
 const PATHS = [
   'a.txt',

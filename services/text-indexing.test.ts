@@ -9,15 +9,9 @@ import { setAppInBackground, useTextIndex } from '@/stores/text-index';
 import { documentWithText, pdfWithText } from '@/testing/fixtures/documents-with-text';
 import { withPassword } from '@/testing/fixtures/viewed-pdfs';
 import { wordSource } from '@/testing/fixtures/words';
+import { indexUntilKilled } from '@/testing/killed-indexing';
 import { names, restart, scannedPhone, starred } from '@/testing/library';
-import {
-  forgetTextIndex,
-  found,
-  indexBytes,
-  indexText,
-  indexUntilKilled,
-  namesFound,
-} from '@/testing/text-index';
+import { forgetTextIndex, found, indexBytes, indexText, namesFound } from '@/testing/text-index';
 
 import { registerBackgroundTasks } from './background-tasks';
 import { setSearchInside, textFactsOf } from './text-search';

@@ -4,11 +4,8 @@ import fs from 'node:fs';
 import { placeLabel } from '@/lib/text-index/place-label';
 import { describeMatches, findInside } from '@/services/text-search';
 import { device } from '@/stand-in/device';
-import { registerBackgroundTask, runBackgroundTask, stopBackgroundWork } from '@/stores/background';
+import { registerBackgroundTask, runBackgroundTask } from '@/stores/background';
 import { textDatabase, useTextIndex } from '@/stores/text-index';
-
-import { restart } from './library';
-import { scratchFolder } from './scratch';
 
 /** The feed's batches between two calls of `indexText`. */
 const heldChanges = [];
@@ -34,26 +31,6 @@ export async function indexText() {
   });
   await runBackgroundTask('text').finally(() => (isWanted = false));
   return total;
-}
-
-/** Restarts the app with its files as they were at the first system call for which `isKilled` is true. */
-export async function indexUntilKilled(isKilled) {
-  const { appData } = device();
-  let image;
-  device().beforeCall = (call, target) => {
-    if (image || !isKilled(call, target)) return;
-    fs.cpSync(appData, (image = scratchFolder()), { recursive: true });
-  };
-  await indexText();
-  device().beforeCall = null;
-  await stopBackgroundWork();
-  await forgetTextIndex();
-  if (image) {
-    fs.rmSync(appData, { recursive: true });
-    fs.cpSync(image, appData, { recursive: true });
-  }
-  await restart();
-  return image !== undefined;
 }
 
 /** The bytes of the database and its log. */
