@@ -20,11 +20,13 @@ async function pickFolder(): Promise<void> {
 
 async function unpackSamples(): Promise<void> {
   await chooseFolder(undefined);
-  const samples: Record<string, string> = (await import('@/assets/generated/samples.json')).default;
-  for (const [relativePath, base64] of Object.entries(samples)) {
+  const samples = (await import('@/assets/generated/samples.json')).default;
+  for (const { path: relativePath, modifiedAt, base64 } of samples) {
     const path = `${SAMPLES_VOLUME}/${relativePath}`;
     await fileSystem.makeFolder(folderOf(path));
-    if (!(await fileSystem.stat(path))) await fileSystem.write(path, fromBase64(base64));
+    if (await fileSystem.stat(path)) continue;
+    await fileSystem.write(path, fromBase64(base64));
+    await fileSystem.setModifiedTime(path, modifiedAt);
   }
 }
 

@@ -13,11 +13,15 @@ import { onStorage } from './storage-errors';
 const isOtherKind = (error: unknown) => (error as DOMException).name === 'TypeMismatchError';
 
 const folderInfo = (name: string): FileInfo => ({ name, isFolder: true, sizeBytes: 0, modifiedAt: 1 });
-const fileInfo = ({ name, size, lastModified }: File): FileInfo => ({
-  name,
+
+/** A browser can't set a file's time, so it is noted under a key that survives a move and ends with a write. */
+const timeKey = ({ size, lastModified }: File) => `modified-time/${size}/${lastModified}`;
+
+const fileInfo = (file: File): FileInfo => ({
+  name: file.name,
   isFolder: false,
-  sizeBytes: size,
-  modifiedAt: lastModified,
+  sizeBytes: file.size,
+  modifiedAt: Number(localStorage.getItem(timeKey(file)) ?? file.lastModified),
 });
 
 const stat = (path: string) =>
@@ -85,7 +89,8 @@ export const fileSystem: FileSystem = {
     }),
   stat,
   countLinks: async () => 0,
-  setModifiedTime: async () => undefined,
+  setModifiedTime: (path, time) =>
+    onStorage(async () => localStorage.setItem(timeKey(await browserFile(path)), String(time))),
   readRange,
   readRangeBase64: async (path, offset, length) => toBase64(await readRange(path, offset, length)),
   readAll(path, work) {
