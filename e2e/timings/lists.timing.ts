@@ -15,7 +15,7 @@ const SCROLL_SECONDS = 5;
 
 function documentPaths(count) {
   const { documentName } = chance(11);
-  return Array.from({ length: count }, (_, number) => `Documents/${number % 100}/${documentName(number)}`);
+  return Array.from({ length: count }, (_, number) => `${number % 2 ? 'Download' : 'Documents'}/${number % 100}/${documentName(number)}`);
 }
 
 /** Runs in the page. It looks as each scroll arrives, before the list can answer it, as the screen does. */
@@ -23,7 +23,8 @@ function watchFrames(fraction) {
   const rows = () => [...document.querySelectorAll('[data-testid=file-row]')];
   let list = rows()[0];
   while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
-  list.scrollTop = fraction * list.scrollHeight;
+  // Past the chips and headings, which would count as a gap.
+  list.scrollTop = Math.max(200, fraction * list.scrollHeight);
   window.frameCounts = { all: 0, blank: 0 };
   window.countFrame ??= () => {
     const { top, bottom } = list.getBoundingClientRect();
@@ -77,6 +78,14 @@ for (const count of sizes([200], [200, 2000, 50_000])) {
     const reverse = () => choose(page, 'Z to A');
     const sort = await timeToShow(page, reverse, rowWith('龥 zzz'));
     await button(page, 'Done').click();
+    const chip = await timeToShow(page, () => page.getByRole('radio', { name: /^Downloads/ }).click(), {
+      selector: '[role=radio][aria-checked=true]',
+      text: 'Downloads',
+    });
+    await page.getByTestId('type-tile').first().click();
+    const all = await timeToShow(page, () => button(page, /^Choose all/).click(), { text: 'None' });
+    const tick = await timeToShow(page, () => page.getByRole('checkbox').first().click(), { text: 'All ' });
+    await button(page, 'Stop choosing').click();
     const types = await timeToShow(page, () => tab(page, 'By type').click(), { text: 'PDF (' });
     report('Home in Chromium', {
       Documents: count,
@@ -85,6 +94,9 @@ for (const count of sizes([200], [200, 2000, 50_000])) {
       Search: search,
       Star: star,
       Sort: sort,
+      Chip: chip,
+      'Choose all': all,
+      Tick: tick,
       'By type': types,
     });
   });
