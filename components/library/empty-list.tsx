@@ -1,6 +1,5 @@
 import type { ComponentProps } from 'react';
 
-import { useIndexingStatus } from '@/components/text-index/indexing-progress';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { nameOf } from '@/lib/files/paths';
@@ -54,21 +53,13 @@ export function EmptyList({ filter, query, source, refreshControl }: EmptyListPr
   const excluded = useSettings((settings) => filter.folder && excludedAncestorOf(filter.folder, settings));
   const scanError = useScan((scan) => scan.error);
   const isLimited = useSettings((settings) => settings.permission !== 'granted');
-  const indexingStatus = useIndexingStatus();
   const title = filter.category ? `No ${CATEGORY_NAMES[filter.category]} files` : 'No documents';
 
   if (!isLoaded) return null;
   if (excluded) return <ExcludedFolder excluded={excluded} />;
   if (query.trim() !== '') {
     const isAboveHome = !!(filter.category ?? filter.folder);
-    return (
-      <NoMatches
-        query={query}
-        within={searchedPart(filter, source)}
-        isAboveHome={isAboveHome}
-        note={indexingStatus}
-      />
-    );
+    return <NoMatches query={query} within={searchedPart(filter, source)} isAboveHome={isAboveHome} />;
   }
   if (filter.favoritesOnly) {
     const message = 'Tap the star beside a file to keep it here.';

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useIsChoosing } from '@/components/bulk/use-is-choosing';
-import { IndexingProgress } from '@/components/text-index/indexing-progress';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { IndexedDocument } from '@/lib/catalog/document';
@@ -121,7 +120,6 @@ export function FileList({ filter, query, source, onSource, banner }: FileListPr
           getItemType={kindOf}
           renderItem={renderItem}
           ListHeaderComponent={header}
-          ListFooterComponent={ranking && <IndexingProgress />}
           onEndReached={list.showMore}
           refreshControl={refreshControl}
         />

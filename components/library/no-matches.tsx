@@ -10,11 +10,9 @@ interface NoMatchesProps {
   within?: string;
   /** The list is a screen above Home, and not one of its tabs. */
   isAboveHome?: boolean;
-  /** Why a match may have been missed. */
-  note?: string | null;
 }
 
-export function NoMatches({ query, within, isAboveHome, note }: NoMatchesProps) {
+export function NoMatches({ query, within, isAboveHome }: NoMatchesProps) {
   const searchEverything = () => {
     setHomeSearch(query);
     setHomeSource(undefined);
@@ -23,7 +21,7 @@ export function NoMatches({ query, within, isAboveHome, note }: NoMatchesProps) 
   };
   const nothing = `Nothing${within ? ` in ${within}` : ''} matches “${query.trim()}”.`;
   return (
-    <EmptyState icon="search-off" title="No matches" message={note ? `${nothing} ${note}` : nothing}>
+    <EmptyState icon="search-off" title="No matches" message={nothing}>
       {within && <Button label="Search everything" onPress={searchEverything} />}
     </EmptyState>
   );

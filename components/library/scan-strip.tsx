@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { IndexingProgress } from '@/components/text-index/indexing-progress';
 import { Button } from '@/components/ui/button';
 import { BottomBar } from '@/components/ui/notice-area';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -47,13 +48,20 @@ function Stopped() {
   );
 }
 
-/** Shown while the lists are incomplete. It sits below them, so rows never move when it comes or goes. */
+/** Shown while the lists or the text index are incomplete. It sits below the list, so rows never move when it comes or goes. */
 export function ScanStrip() {
   const isScanning = useScan(({ status, isQuick }) => status === 'scanning' && !isQuick);
   const isPartial = useScan(({ status, isPartial }) => status === 'idle' && isPartial);
   const isGranted = useSettings((settings) => settings.permission === 'granted');
-  if (!isGranted) return null;
-  return isScanning ? <Scanning /> : isPartial && <Stopped />;
+  if (isGranted && isScanning) return <Scanning />;
+  return (
+    <>
+      <BottomBar style={styles.strip}>
+        <IndexingProgress />
+      </BottomBar>
+      {isGranted && isPartial && <Stopped />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

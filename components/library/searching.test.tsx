@@ -80,7 +80,8 @@ test('a search says while documents remain unread, and Settings turns the text s
   useTextIndex.setState({ unread: 1 });
   await screen.findByText('Still reading: 3 of 4 documents.');
   type('zebra');
-  await screen.findByText('Nothing matches “zebra”. Still reading: 3 of 4 documents.');
+  await screen.findByText('Nothing matches “zebra”.');
+  expect(screen.getByText('Still reading: 3 of 4 documents.')).toBeVisible();
 
   await press('Settings');
   await press('Search inside documents', 'switch');
