@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IndexingProgress } from '@/components/text-index/indexing-progress';
+import { IndexingProgress, useIndexingStatus } from '@/components/text-index/indexing-progress';
 import { Button } from '@/components/ui/button';
 import { BottomBar } from '@/components/ui/notice-area';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -48,6 +48,17 @@ function Stopped() {
   );
 }
 
+function Reading() {
+  const isReading = useIndexingStatus() !== null;
+  return (
+    isReading && (
+      <BottomBar style={styles.reading}>
+        <IndexingProgress />
+      </BottomBar>
+    )
+  );
+}
+
 /** Shown while the lists or the text index are incomplete. It sits below the list, so rows never move when it comes or goes. */
 export function ScanStrip() {
   const isScanning = useScan(({ status, isQuick }) => status === 'scanning' && !isQuick);
@@ -56,9 +67,7 @@ export function ScanStrip() {
   if (isGranted && isScanning) return <Scanning />;
   return (
     <>
-      <BottomBar style={styles.strip}>
-        <IndexingProgress />
-      </BottomBar>
+      <Reading />
       {isGranted && isPartial && <Stopped />}
     </>
   );
@@ -66,6 +75,7 @@ export function ScanStrip() {
 
 const styles = StyleSheet.create({
   strip: { backgroundColor: palette.surfaceDeep },
+  reading: { borderTopWidth: border.thin, borderTopColor: palette.purple },
   stopped: { borderTopWidth: border.thick, borderTopColor: palette.orange },
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.xs },
   words: { flex: 1 },

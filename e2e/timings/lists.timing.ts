@@ -15,7 +15,10 @@ const SCROLL_SECONDS = 5;
 
 function documentPaths(count) {
   const { documentName } = chance(11);
-  return Array.from({ length: count }, (_, number) => `${number % 2 ? 'Download' : 'Documents'}/${number % 100}/${documentName(number)}`);
+  return Array.from(
+    { length: count },
+    (_, number) => `${number % 2 ? 'Download' : 'Documents'}/${number % 100}/${documentName(number)}`,
+  );
 }
 
 /** Runs in the page. It looks as each scroll arrives, before the list can answer it, as the screen does. */
