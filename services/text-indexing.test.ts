@@ -149,7 +149,7 @@ describe('what is read', () => {
     phone.put('2.txt', 'pears');
     await rescan();
     await indexText();
-    expect(useTextIndex.getState()).toMatchObject({ obstacle: 'index-full', unread: 1 });
+    expect(useTextIndex.getState()).toMatchObject({ obstacle: 'index-full', readCount: 1 });
     expect([await statuses(), await namesFound('apples')]).toEqual([['searchable', null], ['1.txt']]);
   });
 
@@ -329,11 +329,11 @@ describe('faults', () => {
     await rescan();
     phone.device.freeBytes = 0;
     await indexText();
-    expect(useTextIndex.getState()).toMatchObject({ obstacle: 'no-space', unread: 1 });
+    expect(useTextIndex.getState()).toMatchObject({ obstacle: 'no-space', readCount: 1 });
     expect([await namesFound('apples'), names()]).toEqual([['1.txt'], ['1.txt', '2.txt']]);
     phone.device.freeBytes = Infinity;
     await indexText();
-    expect(useTextIndex.getState()).toMatchObject({ obstacle: null, unread: 0 });
+    expect(useTextIndex.getState()).toMatchObject({ obstacle: null, readCount: 2 });
     expect(await namesFound('pears')).toEqual(['2.txt']);
   });
 });

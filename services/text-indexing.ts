@@ -1,5 +1,6 @@
 // Loaded when the background queue first gets to the text, never at launch.
 import type { TaskContext } from '@/lib/background/queue';
+import { countOf } from '@/lib/catalog/catalog';
 import { DatabaseResetError } from '@/lib/database/cache-database';
 import { IndexingPass, type PassResult } from '@/lib/text-index/indexing-pass';
 import { isKind } from '@/lib/utils/errors';
@@ -11,12 +12,13 @@ import { announceTextChange, textDatabase, useTextIndex } from '@/stores/text-in
 export type IndexingCounts = Pick<PassResult, 'read' | 'skipped'>;
 
 async function runPass(context: TaskContext): Promise<PassResult> {
+  const total = countOf(context.index.catalog);
   const pass = new IndexingPass(
     {
       database: textDatabase,
       extract: extractFileText,
       onChange: announceTextChange,
-      onUnread: (unread) => useTextIndex.setState({ unread }),
+      onUnread: (unread) => useTextIndex.setState({ readCount: Math.max(0, total - unread) }),
     },
     context,
   );
@@ -43,7 +45,9 @@ export async function updateTextIndex(context: TaskContext, mayRebuild = true): 
     if (!isOn()) return { read: 0, skipped: 0 };
     const { read, skipped, obstacle } = await runPass(context);
     // What is left without an obstacle could not be reached, and no work is waiting for it.
-    useTextIndex.setState(obstacle || context.isOutdated() ? { obstacle } : { obstacle, unread: 0 });
+    if (!obstacle && !context.isOutdated())
+      useTextIndex.setState({ readCount: countOf(context.index.catalog) });
+    useTextIndex.setState({ obstacle });
     return { read, skipped };
   } catch (error) {
     if (error instanceof DatabaseResetError && mayRebuild) return await updateTextIndex(context, false);

@@ -51,7 +51,7 @@ export async function setSearchInside(searchInside: boolean): Promise<void> {
     () => false,
   );
   if (!searchInside) await textDatabase.delete();
-  useTextIndex.setState({ unread: null, obstacle: null });
+  useTextIndex.setState({ readCount: null, obstacle: null });
   announceTextChange();
   requestBackgroundTask('text');
   if (!(await storing)) await updateSettings({});

@@ -5,9 +5,9 @@ import { TEXT_INDEX_SCHEMA } from '@/lib/text-index/schema';
 import { databases } from '@/platform/database';
 
 export interface TextIndexState {
-  /** How many listed documents can't be searched yet. Null until a pass has counted them. */
-  unread: number | null;
-  /** Why they are not being read. */
+  /** How many listed documents have been read. Null until a pass has counted them. */
+  readCount: number | null;
+  /** Why the others are not being read. */
   obstacle: 'no-space' | 'index-full' | 'no-pdf-engine' | null;
   /** Rises whenever a search could give other results. */
   revision: number;
@@ -15,7 +15,7 @@ export interface TextIndexState {
 }
 
 export const useTextIndex = create<TextIndexState>(() => ({
-  unread: null,
+  readCount: null,
   obstacle: null,
   revision: 0,
   isInBackground: false,
