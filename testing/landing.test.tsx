@@ -5,6 +5,8 @@ import { bootPhone } from './phone';
 import { describeWithPublicDocuments } from './public-documents';
 import { findRow, renderApp } from './render-app';
 
+jest.unmock('@/services/text-indexing');
+
 describeWithPublicDocuments('a search result opens at its words', () => {
   test.each(landingCases())('$file', async ({ name, bytes, phrase }) => {
     bootPhone({ [`Download/${name}`]: bytes });
