@@ -15,6 +15,9 @@ describeWithPublicDocuments('a search result opens at its words', () => {
     await screen.findByTestId('snippet');
     fireEvent.press(await findRow(name));
     await screen.findByText(/^\d+ of \d+/);
+    // Nothing is laid out here, and slides are drawn only once their stage has a size.
+    for (const stage of screen.queryAllByTestId('slide-stage'))
+      fireEvent(stage, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 400, height: 600 } } });
     expect(await screen.findAllByTestId('find-current-match')).not.toHaveLength(0);
   });
 });
