@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { nameOf } from '@/lib/files/paths';
+import type { IndexChange } from '@/lib/catalog/change-feed';
 import { isActive, type Job, type JobRequest } from '@/lib/jobs/job';
 import { removeUnfinishedOutputs } from '@/lib/jobs/outputs';
 import { JobQueue } from '@/lib/jobs/queue';
@@ -10,13 +10,11 @@ import { saveAs } from '@/platform/save-as';
 import { removeIfTemporary, temporaryFolder } from '@/platform/temporary-files';
 
 import { pauseBackgroundWork } from './background';
-import { recordWritten } from './library';
+import { library, recordWritten } from './library';
 import { showError } from './notices';
 import { refreshAccess } from './settings';
 
 export interface TrackedJob extends Job {
-  /** The name of the input whose password the outputs have. */
-  protectedLike?: string;
   /** Given in Limited mode: the outputs that are only temporary, until they go through "save as". */
   unsaved?: string[];
 }
@@ -28,6 +26,18 @@ const track = (id: string, change: Partial<TrackedJob>) =>
   useJobs.setState((jobs) => ({ [id]: { ...jobs[id], ...change } as TrackedJob }));
 
 const queue = new JobQueue((job) => track(job.id, job));
+
+/** Keeps the outputs of finished jobs true after renames and moves. `newPaths` is by old path. */
+export function followOutputs(newPaths: ReadonlyMap<string, string>): void {
+  const follow = (paths: string[]) => paths.map((path) => newPaths.get(path) ?? path);
+  for (const { id, outputs, unsaved } of Object.values(useJobs.getState())) {
+    if (outputs.some((path) => newPaths.has(path)))
+      track(id, { outputs: follow(outputs), unsaved: unsaved && follow(unsaved) });
+  }
+}
+
+const followIndex = ({ moved }: IndexChange) =>
+  followOutputs(new Map(moved.map(({ from, to }) => [from.path, to.path])));
 
 export function startJob(request: JobRequest): { id: string; finished: Promise<Job> } {
   const started = queue.add(request, async (work) => {
@@ -43,12 +53,10 @@ export function startJob(request: JobRequest): { id: string; finished: Promise<J
       work,
     );
 
-    const locked = request.kind === 'pdf2img' ? undefined : request.inputs.find(({ password }) => password);
-    track(started.id, {
-      protectedLike: locked && nameOf(locked.path),
-      unsaved: hasAccess ? undefined : outputs,
-    });
-    if (hasAccess) await recordWritten(outputs).catch(showError);
+    if (hasAccess) {
+      await recordWritten(outputs).catch(showError);
+      (await library()).index.subscribe(followIndex);
+    } else track(started.id, { unsaved: outputs });
     return outputs;
   });
   void started.finished.finally(pauseBackgroundWork());
@@ -56,6 +64,9 @@ export function startJob(request: JobRequest): { id: string; finished: Promise<J
 }
 
 export const cancelJob = (id: string) => queue.cancel(id);
+
+/** For a job that has ended: the hub no longer lists it. */
+export const forgetJob = (id: string) => useJobs.setState(({ [id]: _, ...others }) => others, true);
 
 export function saveOutput(id: string, path: string): void {
   saveAs(path).then((isSaved) => {

@@ -23,7 +23,12 @@ Object.defineProperty(Platform, 'Version', { get: () => globalThis.standInDevice
 jest.mock('@/services/text-indexing', () => ({ updateTextIndex: async () => undefined }));
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// The library's mock lacks one hook, and its animated ref is an object where the real one is a function.
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useAnimatedRef: () => require('react').useState(() => () => null)[0],
+  useComposedEventHandler: () => undefined,
+}));
 
 // Nothing is laid out here, so lists are told the size of a phone and of a row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

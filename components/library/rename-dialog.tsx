@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/text-field';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { renameProblem } from '@/lib/catalog/file-actions';
 import { safeName } from '@/lib/files/names';
-import { stemOf } from '@/lib/files/paths';
+import { nameOf, stemOf } from '@/lib/files/paths';
 import { messageOf } from '@/lib/utils/errors';
 import { renameFile } from '@/stores/library';
 
@@ -23,19 +23,23 @@ const nameFromTitle = (title: string, ending: string) =>
     ),
   );
 
-interface RenameDialogProps {
-  document: IndexedDocument;
+interface RenameProps {
   onRenamed?: (newPath: string) => void;
   onClose: () => void;
 }
 
-export function RenameDialog({ document, onRenamed, onClose }: RenameDialogProps) {
-  const { path, name } = document;
+/** Offers the document's title as its name. */
+export function RenameDialog({ document, ...props }: RenameProps & { document: IndexedDocument }) {
+  return <RenameFileDialog path={document.path} title={useTitle(document)} {...props} />;
+}
+
+export function RenameFileDialog(props: RenameProps & { path: string; title?: string | null }) {
+  const { path, title, onRenamed, onClose } = props;
+  const name = nameOf(path);
   const [typed, setTyped] = useState(stemOf(name));
   const [error, setError] = useState<string | null>(null);
   const [isRenaming, setIsRenaming] = useState(false);
   const ending = name.slice(stemOf(name).length);
-  const title = useTitle(document);
   const suggestion = title && nameFromTitle(title, ending);
 
   const type = (text: string) => {

@@ -6,6 +6,7 @@ import { includeFolder } from '@/components/library/exclusion';
 import { SortDialog } from '@/components/library/sort-dialog';
 import { sortText } from '@/components/library/sort-wording';
 import { TextIndexSetting } from '@/components/text-index/text-index-setting';
+import { openOutputFolder } from '@/components/tools/tools';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Toggle } from '@/components/ui/toggle';
@@ -98,7 +99,18 @@ export function SettingsScreen() {
             <Button compact variant="outlined" label="Allow access" onPress={() => router.push('/gate')} />
           </SettingRow>
         )}
-        <SettingRow label="Output folder" value={OUTPUT_FOLDER} />
+        <SettingRow label="Output folder" value={OUTPUT_FOLDER}>
+          {isGranted && (
+            <Button
+              compact
+              variant="outlined"
+              label="Open"
+              description="Open the output folder"
+              takesSecondTap="never"
+              onPress={() => openOutputFolder('documents')}
+            />
+          )}
+        </SettingRow>
         <ClearSignatures />
       </SettingGroup>
       <SettingGroup title="Problems">

@@ -12,9 +12,9 @@ import { askForCamera, Viewfinder, type Shutter } from '@/platform/camera';
 import type { Photo } from '@/platform/images';
 import { showError } from '@/stores/notices';
 
+import type { ToolInput } from './admit-input';
 import { Thumbnail } from './photo-views';
 import { TOOLS } from './tools';
-import type { ToolInput } from './use-tool-inputs';
 
 const WITHOUT_CAMERA = {
   refused:

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -9,9 +10,10 @@ import { palette, space } from '@/constants/theme';
 import { isActive, JOB_KINDS } from '@/lib/jobs/job';
 import { clamp } from '@/lib/utils/clamp';
 import { useJobs, type TrackedJob } from '@/stores/jobs';
+import { useSettings } from '@/stores/settings';
 
 import { isUnsaved, statusText } from './job-status';
-import { openTool, TOOLS } from './tools';
+import { openOutputFolder, openTool, TOOLS } from './tools';
 
 /** At the usual text size, the longest word of a title fits a card this wide. */
 const CARD_WIDTH = 136;
@@ -34,13 +36,18 @@ function JobCard({ job }: { job: TrackedJob }) {
   );
 }
 
+/** Jobs that still need the user come before the tools, where they are in sight. */
 export function Hub() {
   const { width, fontScale } = useWindowDimensions();
-  const jobs = Object.values(useJobs()).filter(({ status }) => status !== 'cancelled');
+  const jobs = Object.values(useJobs()).reverse();
+  const isSaved = (job: TrackedJob) => job.status === 'done' && !isUnsaved(job);
+  const cardsOf = (listed: TrackedJob[]) => listed.map((job) => <JobCard key={job.id} job={job} />);
+  const hasOutputFolder = useSettings((settings) => settings.permission === 'granted');
   const fitting = Math.floor((width - space.md) / (CARD_WIDTH * Math.max(1, fontScale) + space.md));
   const columns = clamp(fitting, 1, MOST_COLUMNS);
   return (
     <Screen title="Tools" scrolls>
+      {cardsOf(jobs.filter((job) => !isSaved(job)))}
       <View style={styles.grid}>
         {JOB_KINDS.map((kind) => (
           <View key={kind} style={[styles.cell, { width: `${100 / columns}%` }]}>
@@ -58,10 +65,28 @@ export function Hub() {
           </View>
         ))}
       </View>
-      {jobs.length > 0 && <Heading size="lg">Recent jobs</Heading>}
-      {jobs.reverse().map((job) => (
-        <JobCard key={job.id} job={job} />
-      ))}
+      {hasOutputFolder && (
+        <ButtonRow>
+          <Button
+            compact
+            variant="outlined"
+            icon="folder"
+            label="Saved PDFs"
+            takesSecondTap="never"
+            onPress={() => openOutputFolder('documents')}
+          />
+          <Button
+            compact
+            variant="outlined"
+            icon="photo-library"
+            label="Saved images"
+            takesSecondTap="never"
+            onPress={() => openOutputFolder('pictures')}
+          />
+        </ButtonRow>
+      )}
+      {jobs.some(isSaved) && <Heading size="lg">Recent jobs</Heading>}
+      {cardsOf(jobs.filter(isSaved))}
     </Screen>
   );
 }

@@ -1,178 +1,132 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { Caption, FileName } from '@/components/ui/text';
-import { border, corner, hardShadow, palette, space, TOUCH_TARGET } from '@/constants/theme';
+import { Pressable } from '@/components/ui/pressable';
+import { palette, space, TOUCH_TARGET } from '@/constants/theme';
 import { nameOf } from '@/lib/files/paths';
-import { pageCountText } from '@/lib/pdf/ranges';
-import { clamp } from '@/lib/utils/clamp';
+import { dismissNotice, showUndo, useNotices } from '@/stores/notices';
 
-import { Thumbnail } from './photo-views';
-import type { ToolInput } from './use-tool-inputs';
+import type { ToolInput } from './admit-input';
+import { InputRow } from './input-row';
 
-const GAP = space.sm;
+/** A browser reports no new layout for a row that has only moved, so there such a row is mounted again. */
+const keyOf = ({ key }: ToolInput, index: number) => (Platform.OS === 'web' ? `${key} ${index}` : key);
 
-interface InputRowProps {
-  input: ToolInput;
-  index: number;
-  count: number;
-  /** How many places the row steps aside for the one being dragged. */
-  shift: number;
-  onDrag: (to: number | null) => void;
-  onMove: (to: number) => void;
-  onRemove: () => void;
-  onEdit?: () => void;
+/** A screen reader has the arrows instead. */
+function DragHandle({ name }: { name: string }) {
+  const drag = useReorderableDrag();
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      testID={`drag ${name}`}
+      onPressIn={drag}
+      onPress={() => undefined}
+      style={styles.handle}
+    >
+      <Icon name="drag-indicator" color={palette.textSoft} />
+    </Pressable>
+  );
 }
 
-function InputRow({ input, index, count, shift, onDrag, onMove, onRemove, onEdit }: InputRowProps) {
-  const [pitch, setPitch] = useState(1);
-  const [dragged, setDragged] = useState<number | null>(null);
-  const placeAt = (offset: number) => clamp(index + Math.round(offset / pitch), 0, count - 1);
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    // Sooner than the page starts to scroll.
-    .minDistance(1)
-    .onUpdate(({ translationY }) => {
-      setDragged(translationY);
-      onDrag(placeAt(translationY));
-    })
-    .onEnd(({ translationY }, isDropped) => isDropped && onMove(placeAt(translationY)))
-    .onFinalize(() => {
-      setDragged(null);
-      onDrag(null);
-    });
-
-  const { photo, pageCount, password } = input;
-  const name = onEdit ? `Page ${index + 1}` : nameOf(input.path);
-  const facts = [
-    count > 1 && !onEdit && `${index + 1} of ${count}`,
-    pageCount && pageCountText(pageCount),
-    password && 'Protected',
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  return (
-    <View
-      role="listitem"
-      onLayout={({ nativeEvent }) => setPitch(nativeEvent.layout.height + GAP)}
-      style={[
-        styles.row,
-        dragged !== null && styles.lifted,
-        { transform: [{ translateY: dragged ?? shift * pitch }] },
-      ]}
-    >
-      {count > 1 && (
-        <GestureDetector gesture={drag}>
-          <View testID={`drag ${name}`} collapsable={false} style={styles.handle}>
-            <Icon name="drag-indicator" color={palette.textSoft} />
-          </View>
-        </GestureDetector>
-      )}
-      <View style={[styles.body, count === 1 && styles.inset]}>
-        {photo && <Thumbnail photo={photo} edit={input.edit} />}
-        <View style={styles.fill}>
-          <View style={styles.line}>
-            <FileName size="md" style={styles.fill}>
-              {name}
-            </FileName>
-            <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />
-          </View>
-          <View style={styles.line}>
-            <Caption
-              maxFontSizeMultiplier={1.3}
-              style={[styles.fill, count === 1 && facts !== '' && styles.lastLine]}
-            >
-              {facts}
-            </Caption>
-            {onEdit && (
-              <IconButton
-                icon="crop-rotate"
-                label={`Crop and rotate ${name}`}
-                color={palette.blueDeep}
-                onPress={onEdit}
-              />
-            )}
-            {count > 1 && (
-              <>
-                <IconButton
-                  icon="arrow-upward"
-                  label={`Move ${name} up`}
-                  disabled={index === 0}
-                  onPress={() => onMove(index - 1)}
-                />
-                <IconButton
-                  icon="arrow-downward"
-                  label={`Move ${name} down`}
-                  disabled={index === count - 1}
-                  onPress={() => onMove(index + 1)}
-                />
-              </>
-            )}
-          </View>
-        </View>
-      </View>
-    </View>
+/** Like `showUndo`, but the offer ends with the screen that it would change. */
+function useScreenUndo() {
+  const shownId = useRef<number>(undefined);
+  useEffect(
+    () => () => {
+      if (shownId.current !== undefined && useNotices.getState().notice?.id === shownId.current)
+        dismissNotice();
+    },
+    [],
   );
+  return (message: string, undo: () => void) => {
+    showUndo(message, undo);
+    shownId.current = useNotices.getState().notice?.id;
+  };
 }
 
 interface InputListProps {
   inputs: ToolInput[];
-  onChange: (inputs: ToolInput[]) => void;
+  onChange: (update: (all: ToolInput[]) => ToolInput[]) => void;
   /** Given for scanned pages. */
   onEdit?: (input: ToolInput) => void;
+  /** The rest of the form, which scrolls with the rows. */
+  children: ReactElement;
 }
 
 /** The chosen files, which are put in order by dragging or with the arrows. */
-export function InputList({ inputs, onChange, onEdit }: InputListProps) {
-  const [from, setFrom] = useState<number | null>(null);
-  const [to, setTo] = useState<number | null>(null);
-  const shiftOf = (index: number) =>
-    from === null || to === null
-      ? 0
-      : Number(index >= to && index < from) - Number(index <= to && index > from);
+export function InputList({ inputs, onChange, onEdit, children }: InputListProps) {
+  const offerUndo = useScreenUndo();
+  const count = inputs.length;
+  const move = (from: number, to: number) => onChange((all) => reorderItems(all, from, to));
+
+  function renderRow({ item: input, index }: { item: ToolInput; index: number }) {
+    const name = onEdit ? `Page ${index + 1}` : nameOf(input.path);
+    const remove = () => {
+      onChange((all) => all.filter(({ key }) => key !== input.key));
+      offerUndo(`${onEdit ? name : `"${name}"`} was removed.`, () =>
+        onChange((all) => [...all.slice(0, index), input, ...all.slice(index)]),
+      );
+    };
+    return (
+      <View style={styles.cell}>
+        <InputRow
+          input={input}
+          name={name}
+          position={count > 1 && !onEdit ? `${index + 1} of ${count}` : undefined}
+          handle={count > 1 && <DragHandle name={name} />}
+          onRemove={remove}
+        >
+          {onEdit && (
+            <IconButton
+              icon="crop-rotate"
+              label={`Crop and rotate ${name}`}
+              color={palette.blueDeep}
+              onPress={() => onEdit(input)}
+            />
+          )}
+          {count > 1 && (
+            <>
+              <IconButton
+                icon="arrow-upward"
+                label={`Move ${name} up`}
+                disabled={index === 0}
+                onPress={() => move(index, index - 1)}
+              />
+              <IconButton
+                icon="arrow-downward"
+                label={`Move ${name} down`}
+                disabled={index === count - 1}
+                onPress={() => move(index, index + 1)}
+              />
+            </>
+          )}
+        </InputRow>
+      </View>
+    );
+  }
 
   return (
-    <View role="list" style={styles.list}>
-      {inputs.map((input, index) => {
-        const others = () => inputs.filter((other) => other !== input);
-        return (
-          <InputRow
-            key={input.key}
-            input={input}
-            index={index}
-            count={inputs.length}
-            shift={shiftOf(index)}
-            onDrag={(place) => {
-              setFrom(index);
-              setTo(place);
-            }}
-            onMove={(place) => onChange([...others().slice(0, place), input, ...others().slice(place)])}
-            onRemove={() => onChange(others())}
-            onEdit={onEdit && (() => onEdit(input))}
-          />
-        );
-      })}
-    </View>
+    <ReorderableList
+      persistentScrollbar
+      data={inputs}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      onReorder={({ from, to }) => move(from, to)}
+      ListFooterComponent={children}
+      ListFooterComponentStyle={[styles.rest, count > 0 && styles.belowRows]}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: GAP },
-  row: {
-    flexDirection: 'row',
-    borderWidth: border.thin,
-    borderColor: palette.blue,
-    borderRadius: corner.control,
-    backgroundColor: palette.ground,
-  },
-  lifted: { zIndex: 1, borderColor: palette.purple, ...hardShadow('purple') },
+  content: { padding: space.md, paddingBottom: space.xl },
+  cell: { paddingBottom: space.sm },
   handle: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  inset: { paddingLeft: space.md },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  lastLine: { paddingBottom: space.sm },
-  fill: { flex: 1 },
+  rest: { gap: space.lg },
+  belowRows: { paddingTop: space.sm },
 });

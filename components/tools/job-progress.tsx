@@ -12,7 +12,6 @@ import { statusText } from './job-status';
 import { TOOLS } from './tools';
 
 export function JobProgress({ job }: { job: Job }) {
-  // A job stops at its next pause, which can be a whole page or picture away.
   const [isCancelling, setIsCancelling] = useState(false);
   const { title, icon } = TOOLS[job.kind];
   const cancel = () => {

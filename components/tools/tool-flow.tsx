@@ -2,9 +2,10 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { isActive, type Job, type JobKind, type JobOptions } from '@/lib/jobs/job';
-import { saveOutput, startJob, useJobs } from '@/stores/jobs';
+import { forgetJob, saveOutput, startJob, useJobs, type TrackedJob } from '@/stores/jobs';
 import { showNotice } from '@/stores/notices';
 
+import type { ToolInput } from './admit-input';
 import { CameraScreen } from './camera-screen';
 import { CropScreen } from './crop-screen';
 import { JobProgress } from './job-progress';
@@ -13,7 +14,7 @@ import { statusText } from './job-status';
 import { FIRST_OPTIONS } from './options';
 import { ToolForm } from './tool-form';
 import { openTool, TOOLS } from './tools';
-import { useToolInputs, type ToolInput } from './use-tool-inputs';
+import { useToolInputs } from './use-tool-inputs';
 
 interface ToolFlowProps {
   kind: JobKind;
@@ -23,26 +24,49 @@ interface ToolFlowProps {
   firstJobId?: string;
 }
 
-/** What each unfinished job was started with, so that one that fails after its screen was left loses nothing. */
-const setups = new Map<string | undefined, { inputs: ToolInput[]; options: JobOptions<JobKind> }>();
+interface Setup {
+  inputs: ToolInput[];
+  options: JobOptions<JobKind>;
+}
 
-/** Every tool: choose inputs, set options, run, see the result. A failed job returns to what was chosen. */
+const signatureOf = ({ inputs, options }: Setup) =>
+  JSON.stringify([inputs.map(({ key, edit }) => [key, edit]), options]);
+
+/** What each unfinished job was started with, so that one that stops after its screen was left loses nothing. */
+const setups = new Map<string | undefined, Setup>();
+
+/** Every tool: choose inputs, set options, run, see the result. */
 export default function ToolFlow({ kind, firstPaths, firstJobId }: ToolFlowProps) {
-  const navigation = useNavigation();
-  const [setup] = useState(() => setups.get(firstJobId));
-  const chosen = useToolInputs(kind, firstPaths, setup?.inputs);
-  const [options, setOptions] = useState<JobOptions<JobKind>>(setup?.options ?? FIRST_OPTIONS[kind]);
   const [jobId, setJobId] = useState(firstJobId);
   const job = useJobs((jobs) => (jobId ? jobs[jobId] : undefined));
+  // In place of the steps before it, which frees the PDFs that they hold.
+  if (job?.status === 'done') return <JobResult job={job} />;
+  return <ToolSteps kind={kind} firstPaths={firstPaths} job={job} onStart={setJobId} />;
+}
+
+interface ToolStepsProps extends Omit<ToolFlowProps, 'firstJobId'> {
+  job?: TrackedJob;
+  onStart: (jobId: string) => void;
+}
+
+/** A job that fails or is cancelled returns to what was chosen. */
+function ToolSteps({ kind, firstPaths, job, onStart }: ToolStepsProps) {
+  const navigation = useNavigation();
+  const jobId = job?.id;
+  const [setup, setSetup] = useState(() => setups.get(jobId));
+  const chosen = useToolInputs(kind, firstPaths, setup?.inputs);
+  const [options, setOptions] = useState<JobOptions<JobKind>>(setup?.options ?? FIRST_OPTIONS[kind]);
   const [side, setSide] = useState<'camera' | { editing: string } | null>(
     kind === 'scan' && !job ? 'camera' : null,
   );
 
-  // Leaving a job that has ended gives up its inputs.
+  // A job that stopped is given up when it is left or tried again.
   useEffect(
     () => () => {
       const left = jobId && useJobs.getState()[jobId];
-      if (left && !isActive(left)) setups.delete(jobId);
+      if (!left || isActive(left) || left.status === 'done') return;
+      setups.delete(jobId);
+      forgetJob(jobId);
     },
     [jobId],
   );
@@ -54,7 +78,7 @@ export default function ToolFlow({ kind, firstPaths, firstJobId }: ToolFlowProps
 
   const request = {
     kind,
-    inputs: inputs.map(({ path, password }) => ({ path, password })),
+    inputs: inputs.map(({ path, password, opened }) => ({ path, password, opened })),
     options: kind === 'scan' ? { ...options, edits: inputs.map(({ edit }) => edit) } : options,
   };
 
@@ -73,12 +97,14 @@ export default function ToolFlow({ kind, firstPaths, firstJobId }: ToolFlowProps
 
   function run(change = {}) {
     const { id, finished } = startJob({ ...request, options: { ...request.options, ...change } });
-    setups.set(id, { inputs, options });
-    setJobId(id);
+    const started = { inputs: inputs.map((input) => ({ ...input, opened: undefined })), options };
+    setups.set(id, started);
+    setSetup(started);
+    chosen.clearFailures();
+    onStart(id);
     void finished.then(announce);
   }
 
-  if (job?.status === 'done') return <JobResult job={job} />;
   if (job && isActive(job)) return <JobProgress job={job} />;
 
   if (side === 'camera') {
@@ -89,7 +115,7 @@ export default function ToolFlow({ kind, firstPaths, firstJobId }: ToolFlowProps
     return (
       <CameraScreen
         pages={inputs}
-        onPhoto={(photo) => chosen.addPhotos([photo])}
+        onPhoto={chosen.addPhoto}
         onPickInstead={pickInstead}
         onClose={closeSide}
       />
@@ -107,16 +133,17 @@ export default function ToolFlow({ kind, firstPaths, firstJobId }: ToolFlowProps
     );
   }
 
+  const failed = setup && signatureOf(setup) === signatureOf({ inputs, options }) ? job : undefined;
   return (
     <ToolForm
       request={request}
       chosen={chosen}
-      error={job?.error}
+      error={failed?.error}
       onOptions={(change) => setOptions({ ...options, ...change })}
       onScan={() => setSide('camera')}
       onEdit={({ key }) => setSide({ editing: key })}
       onRun={() => run()}
-      onConvertAnyway={job?.canConvertAnyway ? () => run({ convertAnyway: true }) : undefined}
+      onConvertAnyway={failed?.canConvertAnyway ? () => run({ convertAnyway: true }) : undefined}
     />
   );
 }

@@ -1,15 +1,24 @@
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Screen } from '@/components/ui/screen';
-import { Body, Caption, ErrorText } from '@/components/ui/text';
+import { Body, Caption } from '@/components/ui/text';
 import { palette } from '@/constants/theme';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { nameOf } from '@/lib/files/paths';
 import { checkRequest, problemOf, type JobKind, type JobOptions, type JobRequest } from '@/lib/jobs/job';
+import { protectionNotes } from '@/lib/jobs/protection-notes';
 
-import { InputSection } from './input-section';
+import { AddInputs } from './add-inputs';
+import type { ToolInput } from './admit-input';
+import { FormMessages, ReadingProgress } from './form-messages';
+import { InputList } from './input-list';
+import { InputRow } from './input-row';
 import { Options } from './options';
 import { TOOLS } from './tools';
-import type { ToolInput, ToolInputs } from './use-tool-inputs';
+import type { ToolInputs } from './use-tool-inputs';
+
+/** The tools that take several files, in an order. */
+const ORDERED_KINDS: JobKind[] = ['merge', 'img2pdf', 'scan'];
 
 interface ToolFormProps {
   request: JobRequest;
@@ -37,32 +46,58 @@ export function ToolForm({
 }: ToolFormProps) {
   const { kind, options } = request;
   const { title, purpose, runLabel } = TOOLS[kind];
-  const hasInputs = chosen.inputs.length > 0;
+  const { inputs, failures, isBusy } = chosen;
+  const hasInputs = inputs.length > 0;
   // Files can be picked again in a moment. Typed text and scanned pages exist nowhere else.
   const question = useLeaveGuard(
     'text' in options ? options.text.trim() !== '' : kind === 'scan' && hasInputs,
   );
 
-  const pageCount = chosen.inputs.reduce((sum, input) => sum + (input.pageCount ?? 0), 0);
+  const pageCount = inputs.reduce((sum, input) => sum + (input.pageCount ?? 0), 0);
   const problem = problemOf(() => checkRequest(request, pageCount));
   const isProblemAtField = kind !== 'merge' && pageCount > 0;
+  const notes = kind === 'merge' && inputs.length > 1 ? protectionNotes(inputs, 'before') : [];
+  const isOrdered = ORDERED_KINDS.includes(kind);
 
   const footer = (
     <>
-      {error && <ErrorText maxFontSizeMultiplier={1.3}>{error}</ErrorText>}
-      {problem && hasInputs && !isProblemAtField && <Caption aria-live="polite">{problem}</Caption>}
+      <FormMessages errors={error ? [...failures, error] : failures} notes={notes} />
+      {isBusy && !chosen.locked && <ReadingProgress reading={chosen.reading} />}
+      {problem && hasInputs && !isProblemAtField && !isBusy && (
+        <Caption aria-live="polite">{problem}</Caption>
+      )}
       {onConvertAnyway && problem === null && (
         <Button variant="outlined" label="Convert anyway" onPress={onConvertAnyway} />
       )}
-      <Button label={runLabel} disabled={problem !== null || chosen.checking !== undefined} onPress={onRun} />
+      <Button label={runLabel} takesSecondTap="never" disabled={problem !== null || isBusy} onPress={onRun} />
+    </>
+  );
+  const belowInputs = (
+    <>
+      {!hasInputs && <Body color={palette.textSoft}>{purpose}</Body>}
+      {kind !== 'create' && <AddInputs kind={kind} chosen={chosen} onScan={onScan} />}
+      {(kind === 'create' || hasInputs) && (
+        <Options kind={kind} options={options} pageCount={pageCount} onChange={onOptions} />
+      )}
     </>
   );
   return (
-    <Screen title={title} scrolls footer={footer}>
-      {!hasInputs && <Body color={palette.textSoft}>{purpose}</Body>}
-      {kind !== 'create' && <InputSection kind={kind} chosen={chosen} onScan={onScan} onEdit={onEdit} />}
-      {(kind === 'create' || hasInputs) && (
-        <Options kind={kind} options={options} pageCount={pageCount} onChange={onOptions} />
+    <Screen title={title} scrolls={!isOrdered} footer={footer}>
+      {isOrdered ? (
+        <InputList inputs={inputs} onChange={chosen.change} onEdit={kind === 'scan' ? onEdit : undefined}>
+          {belowInputs}
+        </InputList>
+      ) : (
+        <>
+          {inputs[0] && (
+            <InputRow
+              input={inputs[0]}
+              name={nameOf(inputs[0].path)}
+              onRemove={() => chosen.change(() => [])}
+            />
+          )}
+          {belowInputs}
+        </>
       )}
       {question && (
         <ConfirmDialog

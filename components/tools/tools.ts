@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { IconName } from '@/components/ui/icon';
 import type { JobKind } from '@/lib/jobs/job';
+import { folders } from '@/platform/folders';
 
 /** In the order of the hub. */
 export const TOOLS: Record<JobKind, { title: string; icon: IconName; purpose: string; runLabel: string }> = {
@@ -51,3 +52,6 @@ export const TOOLS: Record<JobKind, { title: string; icon: IconName; purpose: st
 
 export const openTool = (kind: JobKind, job?: string) =>
   router.push({ pathname: '/tools/[kind]', params: job ? { kind, job } : { kind } });
+
+export const openOutputFolder = (view: 'documents' | 'pictures', path = folders.output()) =>
+  router.push({ pathname: '/folder', params: { path, view } });

@@ -3,6 +3,7 @@ import { fileSource, type FileSystem } from '@/lib/files/file-system';
 import { freeName, nameKey, nameProblem } from '@/lib/files/names';
 import { extensionOf, folderOf, isAtOrInside, nameOf, stemOf } from '@/lib/files/paths';
 import { detectContent } from '@/lib/formats/detect';
+import { inBatches } from '@/lib/utils/batches';
 import { missingFile, refused, reportIfBug } from '@/lib/utils/errors';
 import { createMutex } from '@/lib/utils/mutex';
 
@@ -35,11 +36,12 @@ const readDocument = async (files: FileSystem, file: FoundFile) =>
 export async function indexFiles({ index, files }: Library, paths: readonly string[]): Promise<void> {
   const { volumes } = index.scope;
   const put: IndexedDocument[] = [];
-  for (const path of paths.filter((each) => isDocumentName(each) && volumeOf(volumes, each))) {
+  const documents = paths.filter((path) => isDocumentName(path) && volumeOf(volumes, path));
+  await inBatches(documents, async (path) => {
     const file = await statFile(files, path);
     const known = index.byPath.get(path);
     if (file && !(known && isSameVersion(known, file))) put.push(await readDocument(files, file));
-  }
+  });
   await index.apply({ put });
 }
 
@@ -85,12 +87,14 @@ export function renameDocument(library: Library, path: string, input: string): P
   const stem = newStem(input, oldName);
   const newName = stem + suffixOf(oldName);
   const newPath = `${folder}/${newName}`;
+  // An exported picture is not in the index.
+  const isDocument = isDocumentName(path);
 
   return withRenameLock(async () => {
     const problem = newName === oldName ? null : renameProblem(oldName, input);
     if (problem) throw refused(problem);
     const names = (await files.listNames(folder)) ?? [];
-    if (!index.byPath.has(path) || !names.includes(oldName)) throw missingFile();
+    if ((isDocument && !index.byPath.has(path)) || !names.includes(oldName)) throw missingFile();
     if (newName === oldName) return path;
 
     const taken = new Set(names.filter((name) => name !== oldName).map(nameKey));
@@ -113,7 +117,7 @@ export function renameDocument(library: Library, path: string, input: string): P
       if (current !== path) await moveTo(path);
       throw error;
     } finally {
-      if (current !== path) await indexMoves(library, [{ from: path, to: current }]);
+      if (isDocument && current !== path) await indexMoves(library, [{ from: path, to: current }]);
     }
   });
 }

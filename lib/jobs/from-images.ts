@@ -1,5 +1,6 @@
 import { ImagePages } from '@/lib/pdf/images/image-pages';
 import { NO_EDIT } from '@/lib/pdf/images/redraw';
+import { raceCancellation } from '@/lib/utils/progress';
 
 import { naming } from './inputs';
 import type { Maker } from './tools';
@@ -18,7 +19,8 @@ export const imagesToPdf: Maker<'img2pdf' | 'scan'> = async (request, outputs, t
   await outputs.add({ stem, extension: 'pdf' }, new Uint8Array());
   for (const [index, { path }] of inputs.entries()) {
     await work.pacer.yieldIfDue();
-    await outputs.append(await naming(path, () => pages.add(path, edits[index] ?? NO_EDIT)));
+    const adding = naming(path, () => pages.add(path, edits[index] ?? NO_EDIT));
+    await outputs.append(await raceCancellation(adding, work));
     work.onProgress?.((index + 1) / inputs.length);
   }
   await outputs.append(await pages.finish());

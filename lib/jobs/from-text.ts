@@ -27,11 +27,11 @@ export const convertWord: Maker<'word2pdf'> = async (
   const { path } = inputs[0]!;
   await checkInputSize(files, inputs);
   const bytes = await naming(path, async () => {
-    const content = await files.readAll(path);
+    const content = await files.readAll(path, progressRange(work, 0, 0.1));
     const format = await formatToOpen(memorySource(content), nameOf(path));
     if (FORMATS[format].category !== 'word') throw new CannotOpenError('It is not a Word document.');
     return wordToPdf(
-      await readWord(content, format, progressRange(work, 0, 0.3)),
+      await readWord(content, format, progressRange(work, 0.1, 0.3)),
       fonts,
       progressRange(work, 0.3, 1),
       { allowsMissing: options.convertAnyway, onNote: work.onNote },

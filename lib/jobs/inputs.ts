@@ -20,10 +20,16 @@ export const naming = <T>(path: string, read: () => Promise<T>): Promise<T> =>
     throw aboutInput(path, error);
   });
 
-export async function checkInputSize(files: FileSystem, inputs: Pick<JobInput, 'path'>[]): Promise<void> {
+export async function exceedsInputLimit(files: FileSystem, inputs: Pick<JobInput, 'path'>[]) {
   const found = await Promise.all(inputs.map(({ path }) => files.stat(path)));
-  if (found.reduce((bytes, file) => bytes + (file?.sizeBytes ?? 0), 0) > MAX_INPUT_MEGABYTES * 1e6)
-    throw refused(`This is more than the ${MAX_INPUT_MEGABYTES} MB that one job can take.`);
+  return found.reduce((bytes, file) => bytes + (file?.sizeBytes ?? 0), 0) > MAX_INPUT_MEGABYTES * 1e6;
+}
+
+export async function checkInputSize(files: FileSystem, inputs: Pick<JobInput, 'path'>[]): Promise<void> {
+  if (!(await exceedsInputLimit(files, inputs))) return;
+  const last = `"${nameOf(inputs.at(-1)!.path)}"`;
+  const subject = inputs.length === 1 ? `${last} is` : `With ${last}, the files are`;
+  throw refused(`${subject} over the ${MAX_INPUT_MEGABYTES} MB that one job can take.`);
 }
 
 /** What the outputs of this input are named after. */

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
 import { MAX_IMAGES, MAX_MERGED_PAGES, MIN_MERGED_FILES } from '@/constants/tool-limits';
+import type { FileInfo } from '@/lib/files/file-system';
+import type { OpenPdf } from '@/lib/pdf/open';
 import { chosenPages } from '@/lib/pdf/ranges';
 import { messageOf, refused } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
@@ -34,6 +36,8 @@ export const isJobKind = (name: unknown): name is JobKind => JOB_KINDS.includes(
 export interface JobInput {
   path: string;
   password?: string;
+  /** The PDF as it was read when chosen. A job reads it again only if the file has changed. */
+  opened?: { pdf: OpenPdf; file: FileInfo };
 }
 
 export interface JobRequest<Kind extends JobKind = JobKind> {

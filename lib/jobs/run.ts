@@ -1,10 +1,11 @@
 import { progressRange } from '@/lib/utils/progress';
 
 import { imagesToPdf } from './from-images';
-import { merge, pdfToImages, split } from './from-pdfs';
+import { merge, split } from './from-pdfs';
 import { create, convertWord } from './from-text';
 import { checkInputCount, type JobKind, type JobRequest, type JobWork } from './job';
 import { Outputs } from './outputs';
+import { pdfToImages } from './to-images';
 import type { JobTools, Maker } from './tools';
 
 const MAKERS: { [Kind in JobKind]: Maker<Kind> } = {

@@ -7,7 +7,7 @@ import { dictAt, key, valueAt } from '../file/objects';
 import { contentsOf, isDocumentStructure, resourcesOf, type Page } from '../file/page-tree';
 import type { PdfFile } from '../file/pdf-file';
 import { decodedContents } from '../file/streams';
-import { usedResources } from '../file/used-resources';
+import { ResourcePruner } from '../file/used-resources';
 import { entriesOf, itemsOf } from '../pdf-lib-internals';
 import { startsAsText, StreamChecker } from './stream-check';
 
@@ -86,9 +86,10 @@ export async function checkPages(file: PdfFile, pages: readonly Page[], isWhole:
 
   async function firstDamaged(usedOnly: boolean): Promise<Page | undefined> {
     walk = new IntegrityWalk(file, streams, pacer);
+    const pruner = new ResourcePruner();
     for (const page of pages) {
       const listed = resourcesOf(page.node);
-      const resources = listed && usedOnly ? usedResources(page.node, listed) : listed;
+      const resources = listed && usedOnly ? pruner.prune(page.node, listed) : listed;
       walk.addEntries(page.node, listed && key('Resources'));
       walk.addOnce(resources);
       if (!hasWhatItDraws(file, page, resources) || !(await walk.isIntact())) return page;

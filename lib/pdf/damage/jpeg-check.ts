@@ -134,6 +134,15 @@ async function isScanIntact(scan: Uint8Array, segments: Uint8Array[], headers: H
   return true;
 }
 
+/** For a scan that the file's end interrupts. Some cameras leave out only the end mark. */
+async function isScanComplete(scan: Uint8Array, segments: Uint8Array[], headers: Headers, pacer: Pacer) {
+  const { frame, isProgressive, restartInterval } = headers;
+  if (!frame || isProgressive) return false;
+  const { blocks, units } = scanLayout(scan, frame, headers);
+  const left = units - (segments.length - 1) * restartInterval;
+  return left <= (restartInterval || units) && holdsUnits(segments.at(-1)!, left, blocks, pacer);
+}
+
 function readHuffmanTables(segment: Uint8Array, { tables }: Headers): void {
   for (let at = 0; at < segment.length;) {
     const end = at + 17 + segment.subarray(at + 1, at + 17).reduce((sum, count) => sum + count, 0);
@@ -142,12 +151,12 @@ function readHuffmanTables(segment: Uint8Array, { tables }: Headers): void {
   }
 }
 
-/** Whether every run of zeros in a JPEG belongs there. */
+/** Whether a JPEG holds its whole picture, and every run of zeros in it belongs there. */
 export async function isJpegIntact(bytes: Uint8Array, pacer: Pacer): Promise<boolean> {
   const headers: Headers = { isProgressive: false, tables: new Map(), restartInterval: 0 };
   for (let at = 0; at < bytes.length;) {
-    const marker = bytes[at] === 0xff ? (bytes[at + 1] ?? END_OF_IMAGE) : 0;
-    if (marker === END_OF_IMAGE) break;
+    const marker = bytes[at] === 0xff ? (bytes[at + 1] ?? 0) : 0;
+    if (marker === END_OF_IMAGE) return true;
     if (marker === 0 && isZeroedAt(bytes, at)) return false;
     if (marker < BASELINE || marker === 0xff || (marker >= FIRST_RESTART && marker < END_OF_IMAGE)) {
       at += marker >= FIRST_RESTART && marker !== 0xff ? 2 : 1;
@@ -163,7 +172,8 @@ export async function isJpegIntact(bytes: Uint8Array, pacer: Pacer): Promise<boo
     if (marker !== START_OF_SCAN) continue;
     const { segments, end } = restartSegments(bytes, at);
     if (!(await isScanIntact(segment, segments, headers, pacer))) return false;
+    if (end >= bytes.length - 1) return isScanComplete(segment, segments, headers, pacer);
     at = end;
   }
-  return true;
+  return false;
 }

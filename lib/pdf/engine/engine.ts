@@ -59,7 +59,7 @@ export interface Engine extends OpenForRendering {
 
 export const imageBytes = ({ dataUri }: PageImage) => fromBase64(dataUri.slice(dataUri.indexOf(',') + 1));
 
-const largestScale = ({ width, height }: Region) =>
+export const largestScale = ({ width, height }: Pick<Region, 'width' | 'height'>) =>
   Math.min(Math.sqrt(MAX_RENDER_PIXELS / (width * height)), MAX_RENDER_SIDE / Math.max(width, height));
 
 function renderable(connection: Connection, document: number, pageCount: number): RenderablePdf {

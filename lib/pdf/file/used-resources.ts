@@ -38,9 +38,12 @@ function streamsWithoutResources(resource: PDFObject | undefined): PDFRawStream[
   return dict.has(PDFName.Resources) ? [] : contentStreamsOf(resource);
 }
 
-/** Finding what a page names means inflating it, which is not worth it for a few fonts. */
-function mayHoldContent(resources: PDFDict): boolean {
-  const entries = (kind: string) => dictAt(resources, kind)?.values() ?? [];
+/** Finding what a page names means inflating it, which is not worth it for a few fonts or a logo seen before. */
+function mayHoldOtherContent(resources: PDFDict, drawn: Set<PDFObject>): boolean {
+  const entries = (kind: string) =>
+    dictAt(resources, kind)
+      ?.values()
+      .filter((item) => !drawn.has(item)) ?? [];
   const isMask = (state: PDFObject) => {
     const dict = resources.context.lookup(state);
     return dict instanceof PDFDict && dictAt(dict, 'SMask') !== undefined;
@@ -52,8 +55,7 @@ function mayHoldContent(resources: PDFDict): boolean {
   );
 }
 
-function prune(owner: PDFDict | PDFRawStream, resources: PDFDict): PDFDict {
-  if (!mayHoldContent(resources)) return resources;
+function namedResources(owner: PDFDict | PDFRawStream, resources: PDFDict): PDFDict {
   const { context } = resources;
   const kinds = PRUNED_KINDS.flatMap((name) => {
     const all = dictAt(resources, name);
@@ -87,11 +89,22 @@ function prune(owner: PDFDict | PDFRawStream, resources: PDFDict): PDFDict {
 const cache = new WeakMap<PDFDict | PDFRawStream, PDFDict>();
 
 /**
- * The part of `resources` that `owner` names. Many programs list every picture of a document in one
- * dictionary that all pages share, so copying it whole would carry the other pages along.
+ * Leaves out the resources that a set of pages does not draw. Many programs list every picture of a document
+ * in one dictionary that all pages share, so copying it whole would carry the other pages along.
  */
-export function usedResources(owner: PDFDict | PDFRawStream, resources: PDFDict): PDFDict {
-  let used = cache.get(owner);
-  if (!used) cache.set(owner, (used = prune(owner, resources)));
-  return used;
+export class ResourcePruner {
+  /** What the pages so far were found to draw. */
+  private readonly drawn = new Set<PDFObject>();
+
+  /** `resources` itself, or a copy with only what `owner` names. */
+  prune(owner: PDFDict | PDFRawStream, resources: PDFDict): PDFDict {
+    if (!mayHoldOtherContent(resources, this.drawn)) return resources;
+    const used = cache.get(owner) ?? namedResources(owner, resources);
+    cache.set(owner, used);
+    for (const kind of PRUNED_KINDS)
+      dictAt(used, kind)
+        ?.values()
+        .forEach((item) => this.drawn.add(item));
+    return used;
+  }
 }

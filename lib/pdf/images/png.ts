@@ -5,6 +5,8 @@ import { PDFHexString, type PDFContext, type PDFObject } from 'pdf-lib';
 import { concatBytes, dataViewOf } from '@/lib/utils/bytes';
 import type { Pacer } from '@/lib/utils/pacer';
 
+import { hasZeroRun } from '../damage/zero-runs';
+import { verifyZlib } from '../damage/zlib-check';
 import { textOf } from '../file/syntax';
 import { deviceColors, imageEntries, type EmbeddableImage } from './image';
 import { RunDeflater } from './run-deflater';
@@ -28,6 +30,14 @@ function chunksOf(bytes: Uint8Array): Map<string, Uint8Array[]> {
     at = end + 4;
   }
   return chunks;
+}
+
+/** Whether a PNG holds its whole picture. Only one that lacks its end or holds a run of zeros is inflated. */
+export async function isPngIntact(bytes: Uint8Array, pacer: Pacer): Promise<boolean> {
+  const chunks = chunksOf(bytes);
+  const deflated = concatBytes(chunks.get('IDAT') ?? []);
+  if (deflated.length === 0) return false;
+  return (chunks.has('IEND') && !hasZeroRun(deflated)) || (await verifyZlib(deflated, pacer)).isIntact;
 }
 
 interface Pixels {

@@ -15,7 +15,7 @@ import type { Pacer } from '@/lib/utils/pacer';
 import { dictAt, itemsAt, key } from '../file/objects';
 import { isDocumentStructure, type Page } from '../file/page-tree';
 import { withDictionary } from '../file/streams';
-import { usedResources } from '../file/used-resources';
+import { ResourcePruner } from '../file/used-resources';
 import { entriesOf, itemsOf } from '../pdf-lib-internals';
 import type { Source } from './source';
 
@@ -38,6 +38,7 @@ const isAnnotationOrField = (dict: PDFDict) =>
 export class Copier {
   readonly isWhole: boolean;
   private readonly copies = new Map<PDFRef, PDFRef | typeof PDFNull>();
+  private readonly pruner = new ResourcePruner();
   private readonly waiting: [original: PDFObject, copy: PDFRef][] = [];
   /** The annotations of the pages, and the form fields above them. */
   private readonly annotationsAndFields = new Set<PDFDict>();
@@ -117,7 +118,8 @@ export class Copier {
       let copy;
       if (name === PDFName.Resources && !this.isWhole) {
         const resources = dictAt(dict, 'Resources');
-        copy = this.copy(resources ? usedResources(owner, resources) : value);
+        const used = resources && this.pruner.prune(owner, resources);
+        copy = this.copy(used && used !== resources ? used : value);
       } else if (name === LINK_TARGET || (name === ACTION_TARGET && dict.get(ACTION_KIND) === GO_TO)) {
         copy = this.destination(value);
       } else if (name === KIDS) {

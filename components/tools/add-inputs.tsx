@@ -4,30 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { DocumentChooser } from '@/components/library/document-chooser';
 import { PasswordPrompt } from '@/components/pdf/password-prompt';
 import { Button } from '@/components/ui/button';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { Caption, ErrorText } from '@/components/ui/text';
+import { Caption } from '@/components/ui/text';
 import { space } from '@/constants/theme';
 import { MAX_IMAGES } from '@/constants/tool-limits';
 import { nameOf } from '@/lib/files/paths';
 import type { JobKind } from '@/lib/jobs/job';
-import { messageOf } from '@/lib/utils/errors';
 
-import { InputList } from './input-list';
-import type { ToolInput, ToolInputs } from './use-tool-inputs';
+import type { ToolInputs } from './use-tool-inputs';
 
-interface InputSectionProps {
+interface AddInputsProps {
   kind: Exclude<JobKind, 'create'>;
   chosen: ToolInputs;
   onScan: () => void;
-  onEdit: (input: ToolInput) => void;
 }
 
-/** The first step of a tool: its files, and the button that adds to them. */
-export function InputSection({ kind, chosen, onScan, onEdit }: InputSectionProps) {
+/** The button that adds to a tool's files, and the screens that it opens. */
+export function AddInputs({ kind, chosen, onScan }: AddInputsProps) {
   const [isChoosing, setIsChoosing] = useState(false);
-  const { inputs, checking, locked, failures } = chosen;
+  const { inputs, isBusy, locked } = chosen;
   const variant = inputs.length === 0 ? 'filled' : 'outlined';
-  const takesNoMore = inputs.length >= MAX_IMAGES || checking !== undefined;
+  const takesNoMore = inputs.length >= MAX_IMAGES || isBusy;
 
   function addButton() {
     if (kind === 'scan') {
@@ -59,7 +55,7 @@ export function InputSection({ kind, chosen, onScan, onEdit }: InputSectionProps
         variant={variant}
         icon={kind === 'merge' ? 'add' : 'folder-open'}
         label={label}
-        disabled={checking !== undefined}
+        disabled={isBusy}
         onPress={() => setIsChoosing(true)}
       />
     );
@@ -67,22 +63,6 @@ export function InputSection({ kind, chosen, onScan, onEdit }: InputSectionProps
 
   return (
     <View style={styles.section}>
-      {failures.map((failure, index) => (
-        <ErrorText key={index}>{messageOf(failure)}</ErrorText>
-      ))}
-      {inputs.length > 0 && (
-        <InputList
-          inputs={inputs}
-          onChange={chosen.setInputs}
-          onEdit={kind === 'scan' ? onEdit : undefined}
-        />
-      )}
-      {checking && !locked && (
-        <>
-          <Caption numberOfLines={1}>{`Reading ${checking}`}</Caption>
-          <ProgressBar label="Reading the file" />
-        </>
-      )}
       {addButton()}
       {inputs[0]?.photo && inputs.length >= MAX_IMAGES && (
         <Caption>{`A PDF takes at most ${MAX_IMAGES} images.`}</Caption>
@@ -94,7 +74,7 @@ export function InputSection({ kind, chosen, onScan, onEdit }: InputSectionProps
           onCancel={() => setIsChoosing(false)}
           onChoose={(paths) => {
             setIsChoosing(false);
-            void chosen.addDocuments(paths);
+            chosen.addDocuments(paths);
           }}
         />
       )}
