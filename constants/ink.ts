@@ -20,4 +20,4 @@ export const STROKE_WIDTHS = {
   pen: { Thin: 1, Medium: 2.5, Thick: 5 },
   highlighter: { Thin: 8, Medium: 14, Thick: 24 },
 };
-export const ADDED_TEXT_SIZE = 16;
+export const ADDED_TEXT_SIZE = 12;

@@ -6,5 +6,7 @@ export const MAX_PAGE_CONTENT_BYTES = 96 * 1024 * 1024;
 export const MIN_TEXT_SQUEEZE = 0.5;
 export const MIN_TEXT_SIZE = 0.5;
 export const MAX_TEXT_SIZE = 1000;
+/** Text that is too long for its form field is made smaller, down to this size. */
+export const MIN_FIELD_TEXT_SIZE = 5;
 /** How many pages stay analysed in memory. */
-export const REMEMBERED_PAGES = 6;
+export const MAX_CACHED_PAGES = 6;

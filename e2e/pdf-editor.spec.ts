@@ -3,8 +3,10 @@ import { execFileSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
 import { degrees, PDFDocument } from 'pdf-lib';
 
+import { applicationForm } from '../testing/fixtures/form-pdfs';
 import { numberedPdf } from '../testing/fixtures/viewed-pdfs';
 import { boxDistance, inkBox, pngInkBox } from '../testing/ink';
+import { fieldValues } from '../testing/pdf-checks';
 import { wordsOf } from '../testing/pdf-words';
 import { expectAccessible } from './accessibility';
 import { button, openDocument, readStorage, tab } from './app';
@@ -113,7 +115,7 @@ test('changes and adds text, with one undo for all modes, and overwrites the ori
   await button(page, 'Done').click();
   await expect(backdrop(page, 1).locator('img')).not.toHaveAttribute('src', firstPicture);
 
-  await button(page, 'Add text').click();
+  await touch(page, [at(280, 421)]);
   await field.fill('Paid in full');
   await button(page, 'Done').click();
   await expect(field).toBeHidden();
@@ -181,6 +183,7 @@ test('every mode and dialog is usable and accessible at 320 dp with 200% text', 
   await check('Cancel', 'Done');
   await button(page, 'Cancel').click();
   await button(page, 'Add text').click();
+  await touch(page, [at(280, 421)]);
   await page.getByRole('textbox', { name: 'Text' }).fill('Paid in full');
   await button(page, 'Done').click();
   await expect(button(page, 'Done')).toBeHidden();
@@ -191,6 +194,10 @@ test('every mode and dialog is usable and accessible at 320 dp with 200% text', 
 
   await tab(page, 'Annotate').click();
   await check('Color and width');
+  for (const caption of ['Pen', 'Highlight', 'Erase', 'Note', 'Move', 'Color']) {
+    const isCut = (label) => label.scrollWidth > label.clientWidth;
+    expect(await page.getByText(caption, { exact: true }).evaluate(isCut)).toBe(false);
+  }
   await button(page, 'Color and width').click();
   await check('Done');
   await button(page, 'Done').click();
@@ -217,4 +224,23 @@ test('every mode and dialog is usable and accessible at 320 dp with 200% text', 
   await check('Save a copy', 'Overwrite the original', 'Cancel');
   await button(page, 'Overwrite the original').click();
   await check('Overwrite');
+});
+
+test('a form is filled in on a turned phone, where the page gets most of the screen', async ({ page }) => {
+  await openDocument(page, 'Form.pdf', applicationForm());
+  await button(page, 'Edit').click();
+  await page.setViewportSize({ width: 640, height: 320 });
+  await expect.poll(async () => (await backdrop(page, 1).boundingBox()).width).toBeGreaterThan(400);
+  expect((await page.getByTestId('page-canvas').boundingBox()).height).toBeGreaterThan(250);
+  const at = await screenOf(page, 1, 595);
+  await touch(page, [at(200, 100)]);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Ann');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Done')).toBeHidden();
+  await touch(page, [at(158, 260)]);
+  await tab(page, 'Annotate').click();
+  for (const control of [button(page, 'Color and width'), button(page, 'Next page'), tab(page, 'Sign')])
+    await expect(control).toBeInViewport({ ratio: 0.99 });
+  await expectAccessible(page);
+  expect(fieldValues(await saveCopy(page, 'Form_edited.pdf'))).toMatchObject({ Name: 'Ann', Agree: '/Yes' });
 });

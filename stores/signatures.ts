@@ -71,5 +71,5 @@ export const clearSignatures = () =>
   });
 
 /** As a data URI. */
-export const pictureOf = async ({ pngPath }: Signature) =>
+export const pictureOf = async ({ pngPath }: Pick<Signature, 'pngPath'>) =>
   `data:image/png;base64,${toBase64(await fileSystem.readAll(pngPath))}`;

@@ -70,3 +70,14 @@ export const pageSizes = (pdf: Pdf) =>
       .toString()
       .matchAll(/size: +([\d.]+) x ([\d.]+)/g),
   ].map(([, width, height]) => `${Math.round(Number(width))}x${Math.round(Number(height))}`);
+
+/** Each form field's value by its full name, as in `{ Name: 'Ann', Agree: '/Yes' }`. */
+export const fieldValues = (pdf: Pdf) =>
+  Object.fromEntries(
+    JSON.parse(qpdf(pdf, '--json', '--json-key=acroform').toString()).acroform.fields.map(
+      ({ fullname, value }: { fullname: string; value: string | null }) => [
+        fullname,
+        value?.replace(/^u:/, ''),
+      ],
+    ),
+  );

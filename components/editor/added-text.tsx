@@ -8,17 +8,17 @@ import { PDF_FONT_ASSETS } from '@/platform/pdf-font-assets';
 const FAMILY = 'PdfRegular';
 
 /** In the font that it is saved in, from `corner` in shown coordinates. */
-export function AddedText({ mark, corner }: { mark: ChangeOf<'textAdd'>; corner: Point }) {
+export function AddedText({ annotation, corner }: { annotation: ChangeOf<'textAdd'>; corner: Point }) {
   const [isLoaded, failure] = useFonts({ [FAMILY]: PDF_FONT_ASSETS.regular() });
   // Android would not draw the text again when the font arrives.
   if (!isLoaded && !failure) return null;
   return (
-    <G transform={`translate(${corner.x} ${corner.y})`} fill={mark.color}>
-      {mark.preview?.map((item, index) =>
+    <G transform={`translate(${corner.x} ${corner.y})`} fill={annotation.color}>
+      {annotation.preview?.map((item, index) =>
         'path' in item ? (
           <Path key={index} d={item.path} />
         ) : (
-          <Text key={index} x={item.x} y={item.y} fontSize={mark.payload.size} fontFamily={FAMILY}>
+          <Text key={index} x={item.x} y={item.y} fontSize={annotation.payload.size} fontFamily={FAMILY}>
             {/* SVG would fold a row of ordinary spaces into one. */}
             {item.text.replaceAll(' ', '\u00a0')}
           </Text>

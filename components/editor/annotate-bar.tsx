@@ -1,10 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ChoiceGroup } from '@/components/ui/choice-group';
 import { Dialog } from '@/components/ui/dialog';
-import { IconButton } from '@/components/ui/icon-button';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Label } from '@/components/ui/text';
 import { INK_COLORS, MARKER_COLORS, STROKE_WIDTHS } from '@/constants/ink';
+import { corner, palette, space, TOUCH_TARGET } from '@/constants/theme';
 import type { Pen, Scene, Tool } from '@/lib/editor-state/touches';
 
 import { ColorPicker } from './color-picker';
@@ -15,12 +19,48 @@ export const FIRST_PENS: Scene['pens'] = {
 };
 
 const TOOLS = [
-  { tool: 'pen', icon: 'edit', label: 'Pen' },
-  { tool: 'highlighter', icon: 'border-color', label: 'Highlighter' },
-  { tool: 'eraser', icon: 'cleaning-services', label: 'Eraser' },
-  { tool: 'note', icon: 'sticky-note-2', label: 'Sticky note' },
-  { tool: 'hand', icon: 'pan-tool', label: 'Move the page' },
+  { tool: 'pen', icon: 'edit', label: 'Pen', caption: 'Pen' },
+  { tool: 'highlighter', icon: 'border-color', label: 'Highlighter', caption: 'Highlight' },
+  { tool: 'eraser', icon: 'cleaning-services', label: 'Eraser', caption: 'Erase' },
+  { tool: 'note', icon: 'sticky-note-2', label: 'Sticky note', caption: 'Note' },
+  { tool: 'hand', icon: 'pan-tool', label: 'Move the page', caption: 'Move' },
 ] as const;
+
+interface ToolButtonProps {
+  icon: IconName;
+  /** What a screen reader says. */
+  label: string;
+  caption: string;
+  iconColor?: string;
+  /** Given for a tool, which stays chosen. */
+  selected?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function ToolButton({ icon, label, caption, iconColor, selected, disabled, onPress }: ToolButtonProps) {
+  const color = selected ? palette.ground : palette.text;
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.tool,
+        pressed && styles.pressed,
+        selected && styles.selected,
+        disabled && styles.disabled,
+      ]}
+    >
+      <Icon name={icon} color={iconColor ?? color} />
+      <Label size="xs" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.caption}>
+        {caption}
+      </Label>
+    </Pressable>
+  );
+}
 
 interface AnnotateBarProps {
   tool: Tool;
@@ -37,20 +77,14 @@ export function AnnotateBar({ tool, pens, onTool, onPens }: AnnotateBarProps) {
 
   return (
     <>
-      {TOOLS.map(({ tool: choice, icon, label }) => (
-        <IconButton
-          key={choice}
-          icon={icon}
-          label={label}
-          selected={choice === tool}
-          onPress={() => onTool(choice)}
-        />
+      {TOOLS.map(({ tool: choice, ...face }) => (
+        <ToolButton key={choice} {...face} selected={choice === tool} onPress={() => onTool(choice)} />
       ))}
-      <IconButton
-        outlined
+      <ToolButton
         icon="palette"
         label="Color and width"
-        color={pens[kind].color}
+        caption="Color"
+        iconColor={pens[kind].color}
         disabled={tool !== kind}
         onPress={() => setIsChoosing(true)}
       />
@@ -72,3 +106,20 @@ export function AnnotateBar({ tool, pens, onTool, onPens }: AnnotateBarProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tool: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs / 2,
+    borderRadius: corner.control,
+  },
+  // All six captions have to fit in 320 dp.
+  caption: { letterSpacing: 0 },
+  pressed: { backgroundColor: palette.hairline },
+  selected: { backgroundColor: palette.blueDeep },
+  disabled: { opacity: 0.35 },
+});

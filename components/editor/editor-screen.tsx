@@ -3,6 +3,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { goBack, Screen } from '@/components/ui/screen';
 import { CannotOpen } from '@/components/viewers/cannot-open';
 import { Opening } from '@/components/viewers/opening';
+import { usePauseBackgroundWork } from '@/hooks/use-pause-background-work';
 import { nameOf } from '@/lib/files/paths';
 import { formatSize } from '@/lib/utils/format';
 
@@ -17,6 +18,7 @@ interface EditorScreenProps {
 }
 
 export default function EditorScreen({ path, mode, page }: EditorScreenProps) {
+  usePauseBackgroundWork();
   const opening = useEditSession(path);
   const name = nameOf(path);
 

@@ -8,16 +8,24 @@ import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { passwordInUse } from '@/components/pdf/passwords';
 import { MAX_EDITED_BYTES, WARN_BEFORE_EDITING_BYTES } from '@/constants/pdf-editor-limits';
 import { PageFrame } from '@/lib/editor-state/page-frame';
+import { fileSystem } from '@/platform/file-system';
 import { pickFileToOpen } from '@/services/recent';
 import { pdfViews } from '@/stand-in/modules/react-native-pdf';
 import { webViewPages } from '@/stand-in/modules/react-native-webview';
 import { provide, systemScreens } from '@/stand-in/system-screens';
+import * as background from '@/stores/background';
 import { setFavorite, useLibrary } from '@/stores/library';
-import { useSignatures } from '@/stores/signatures';
+import { useNotices } from '@/stores/notices';
+import { keepSignature, useSignatures } from '@/stores/signatures';
+import { pagePdf } from '@/testing/fixtures/edited-pdfs';
+import { applicationForm } from '@/testing/fixtures/form-pdfs';
 import { numberedPdf, withPassword } from '@/testing/fixtures/viewed-pdfs';
 import { inkBox } from '@/testing/ink';
+import { fieldValues, qpdf } from '@/testing/pdf-checks';
+import { wordsOf } from '@/testing/pdf-words';
 import { bootPhone } from '@/testing/phone';
 import { findRow, press, renderApp } from '@/testing/render-app';
 
@@ -107,7 +115,7 @@ test('a 500-page PDF draws one page, and a stroke redraws only itself', async ()
   const shapesDrawn = jest.spyOn(PageFrame.prototype, 'regionOf');
   const touching = finger('page', [50, 50]);
   for (const x of [60, 70, 80]) touching.move([x, 50]);
-  expect(new Set(shapesDrawn.mock.calls.map(([mark]) => mark.key)).size).toBe(1);
+  expect(new Set(shapesDrawn.mock.calls.map(([annotation]) => annotation.key)).size).toBe(1);
   touching.lift();
   shapesDrawn.mockRestore();
 
@@ -152,6 +160,8 @@ test('overwriting survives a full disk, and keeps the star and the password', as
   expect(execFileSync('pdftotext', ['-upw', 'sesame', path, '-']).toString().trim()).toBe('Sheet 9');
   expect(() => execFileSync('pdftotext', [path, '-'], { stdio: 'pipe' })).toThrow('password');
   expect(useLibrary.getState().userData.get(path).isFavorite).toBe(true);
+  await screen.findByText('1 / 1');
+  expect(screen.queryByLabelText('Password')).toBeNull();
 });
 
 test('in Limited mode it saves through "save as", and warns of a digital signature', async () => {
@@ -190,4 +200,153 @@ test.each([
   await press('Edit');
   expect(await screen.findByText(words)).toBeOnTheScreen();
   expect(webViewPages().size).toBe(0);
+});
+
+/** In points from the page's top left. */
+const tap = (x, y) => drag('page', [x + 8, y + 8]);
+const dialogClosed = () => waitFor(() => expect(screen.queryByRole('button', { name: 'Done' })).toBeNull());
+const timed = (timestamp) => ({ nativeEvent: { pageX: 100, pageY: 300, timestamp, changedTouches: [] } });
+
+async function openForm() {
+  await openViewer(applicationForm());
+  await press('Edit');
+  await showPage();
+  await screen.findByText('Tap a field to fill it in.');
+}
+
+async function saveCopy(name = 'Lease_edited.pdf') {
+  await press('Save');
+  await screen.findByText(`A copy is saved beside the original, as "${name}".`);
+  await press('Save a copy');
+  await waitFor(() => expect(pdfViews()).toMatchObject([{ path: phone.at(`Download/${name}`) }]));
+  return fs.readFileSync(phone.at(`Download/${name}`));
+}
+
+test('a form is filled in with one tap a field, and saved under the name that the dialog gives', async () => {
+  await openForm();
+  fs.writeFileSync(phone.at('Download/Lease_edited.pdf'), 'an earlier copy');
+  for (const [row, label] of ['Name', 'Street'].entries()) {
+    await tap(200, 100 + 40 * row);
+    fireEvent.changeText(await screen.findByLabelText(label), `My ${label}`);
+    fireEvent(screen.getByLabelText(label), 'submitEditing');
+    await dialogClosed();
+  }
+  await tap(158, 260);
+  await tap(258, 300);
+  await tap(158, 300);
+  await tap(200, 100);
+  await screen.findByDisplayValue('My Name');
+
+  // A double tap on Done, whose second half lands on the check box.
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }), timed(5000));
+  fireEvent(screen.getByTestId('page-canvas'), 'touchStart', timed(5130));
+  await tap(158, 260);
+
+  expect(fieldValues(await saveCopy('Lease_edited (1).pdf'))).toEqual({
+    Name: 'My Name',
+    Street: 'My Street',
+    Agree: '/Yes',
+    Plan: '/Monthly',
+  });
+});
+
+test('added text starts at the tap, in the size used last', async () => {
+  await openForm();
+  await tap(100, 500);
+  fireEvent.changeText(await screen.findByLabelText('Text'), 'First');
+  fireEvent.changeText(screen.getByLabelText('Size'), '9');
+  await press('Done');
+  await dialogClosed();
+  await press('Add text');
+  await tap(300, 100);
+  expect(await screen.findByLabelText('Size')).toHaveDisplayValue('9');
+  fireEvent.changeText(screen.getByLabelText('Text'), 'Second');
+  await press('Done');
+  await dialogClosed();
+
+  const words = wordsOf(await saveCopy());
+  const startOf = (text) => {
+    const { left, top, bottom } = words.find((word) => word.text === text);
+    return [left, (top + bottom) / 2].map((length) => 5 * Math.round(length / 5));
+  };
+  expect([startOf('First'), startOf('Second')]).toEqual([
+    [100, 500],
+    [300, 100],
+  ]);
+});
+
+test.each([120, 150])('two taps %i ms apart on "Overwrite the original" do not overwrite', async (gap) => {
+  await openForm();
+  await tap(158, 260);
+  await press('Save');
+  fireEvent.press(screen.getByRole('button', { name: 'Overwrite the original' }), timed(9000));
+  fireEvent.press(screen.getByRole('button', { name: 'Overwrite' }), timed(9000 + gap));
+  expect(screen.getByText(/is replaced by the edited PDF/)).toBeOnTheScreen();
+  expect(fs.readFileSync(path)).toEqual(Buffer.from(applicationForm()));
+  fireEvent.press(screen.getByRole('button', { name: 'Overwrite' }), timed(10_000));
+  await savedView();
+  expect(fieldValues(path).Agree).toBe('/Yes');
+});
+
+test('deleting a saved signature asks first, and shows no error', async () => {
+  await openViewer(await numberedPdf(1));
+  for (const x of [10, 20]) await act(() => keepSignature(`M0 0L${x} 9`, async () => new Uint8Array(9)));
+  await press('Sign');
+  await press('Add signature');
+  await press('Delete signature 1');
+  await screen.findByText('Delete this signature?');
+  expect(useSignatures.getState().signatures).toHaveLength(2);
+  await press('Delete');
+  await waitFor(() => expect(screen.queryByLabelText('Delete signature 2')).toBeNull());
+  await act(() => fileSystem.stat(path));
+  expect(useSignatures.getState().signatures).toMatchObject([{ strokesSvg: 'M0 0L20 9' }]);
+  expect(useNotices.getState().notice).toBeNull();
+});
+
+test('"10€uro" opens an AES-128 file, is not asked for again after saving, and is then forgotten', async () => {
+  const inPdfDocEncoding = '3130a075726f';
+  const cipher = ['--password-mode=hex-bytes', '--encrypt', inPdfDocEncoding, '41', '128', '--use-aes=y'];
+  await openViewer(qpdf(await numberedPdf(1), ...cipher, '--', '-'));
+  fireEvent.changeText(await screen.findByLabelText('Password'), '10€uro');
+  await press('Unlock');
+  await screen.findByText('1 / 1');
+  await annotate();
+  await saveCopy();
+  await screen.findByText('1 / 1');
+  expect(screen.queryByLabelText('Password')).toBeNull();
+  await press('Back');
+  await findRow('Lease_edited.pdf');
+  expect([path, phone.at('Download/Lease_edited.pdf')].map(passwordInUse)).toEqual([undefined, undefined]);
+});
+
+test("the eraser says why another app's highlight stays, and the pen opens a note", async () => {
+  const highlight =
+    '<</Subtype/Highlight/Rect[100 700 200 720]/QuadPoints[100 720 200 720 100 700 200 700]>>';
+  const note = '<</Subtype/Text/Rect[300 500 324 524]/Contents(Check this)>>';
+  await openViewer(pagePdf('', { page: `/MediaBox[0 0 595 842]/Annots[${highlight}${note}]` }));
+  await press('Annotate');
+  await showPage();
+  await tap(312, 330);
+  await screen.findByDisplayValue('Check this');
+  await press('Cancel');
+  fireEvent.press(screen.getByText('Erase'));
+  await tap(150, 132);
+  expect(await screen.findByText(/only strokes drawn in this app/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
+test('the editor pauses indexing, and its read of the file shows progress and can be cancelled', async () => {
+  await openViewer(await numberedPdf(1));
+  await screen.findByText('1 / 1');
+  const pause = jest.spyOn(background, 'pauseBackgroundWork');
+  const read = jest.spyOn(fileSystem, 'readAll').mockImplementation((_, work) => {
+    work.onProgress(0.5);
+    return new Promise(() => {});
+  });
+  await press('Edit');
+  await waitFor(() => expect(screen.getByLabelText('Opening')).toHaveAccessibilityValue({ now: 35 }));
+  expect(pause).toHaveBeenCalledTimes(1);
+  await press('Cancel opening');
+  await expect(read.mock.calls[0][1].pacer.yieldIfDue()).rejects.toMatchObject({ kind: 'cancelled' });
+  for (const spy of [pause, read]) spy.mockRestore();
 });

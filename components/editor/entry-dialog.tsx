@@ -1,25 +1,37 @@
+import { create } from 'zustand';
+
 import { ADDED_TEXT_SIZE, INK_COLORS } from '@/constants/ink';
-import { keyOfSaved, type Change, type Mark } from '@/lib/editor-state/changes';
-import { noteMark, textMark } from '@/lib/editor-state/new-marks';
+import { fieldChange, keyOfSaved, type Change, type Annotation } from '@/lib/editor-state/changes';
+import { noteAnnotation, textAnnotation } from '@/lib/editor-state/new-annotations';
 import type { PageFrame } from '@/lib/editor-state/page-frame';
-import { FONT_NOTICE, textEditOf, type Point, type TextRun } from '@/lib/pdf/edit/edit-op';
+import { FONT_NOTICE, textEditOf, type FormField, type Point, type TextRun } from '@/lib/pdf/edit/edit-op';
 import type { EditablePdf } from '@/lib/pdf/edit/editable-pdf';
 import { showNotice } from '@/stores/notices';
 
+import { FieldDialog } from './field-dialog';
 import { NoteDialog } from './note-dialog';
 import { TextDialog, type TextValues } from './text-dialog';
 
-/** What is being typed: a run of the page, or a mark that is new at a point or already there. */
-export type Entry = { kind: 'run'; run: TextRun } | { kind: 'text' | 'note'; at: Point | Mark };
+/** What is being typed: a run of the page, a form field, or an annotation that is new at a point or already there. */
+export type Entry =
+  | { kind: 'run'; run: TextRun }
+  | { kind: 'field'; field: FormField }
+  | { kind: 'text' | 'note'; at: Point | Annotation };
+
+const NO_PAGE_TEXT = "Words in a scan or a picture can't be changed, but you can add your own.";
+
+/** New text starts in the style last given to added text. The size is as on an A4 page. */
+const useLastTextStyle = create(() => ({ size: ADDED_TEXT_SIZE, color: INK_COLORS.Black }));
 
 interface EntryDialogProps {
   pdf: EditablePdf;
   entry: Entry;
   page: number;
   frame: PageFrame;
-  onEditRun: (change: Change) => void;
-  onPut: (mark: Mark) => void;
-  onRemove: (marks: Mark[]) => void;
+  hasPageText: boolean;
+  onChange: (change: Change) => void;
+  onPut: (annotation: Annotation) => void;
+  onRemove: (annotations: Annotation[]) => void;
   onClose: () => void;
 }
 
@@ -28,11 +40,23 @@ export function EntryDialog({
   entry,
   page,
   frame,
-  onEditRun,
+  hasPageText,
+  onChange,
   onPut,
   onRemove,
   onClose,
 }: EntryDialogProps) {
+  const last = useLastTextStyle();
+
+  if (entry.kind === 'field') {
+    const fill = async (value: string) => {
+      const change = fieldChange(page, entry.field, value);
+      await pdf.checkField(change);
+      onChange(change);
+    };
+    return <FieldDialog field={entry.field} onSubmit={fill} onClose={onClose} />;
+  }
+
   if (entry.kind === 'run') {
     const { run } = entry;
     const edit = async (values: TextValues) => {
@@ -40,37 +64,43 @@ export function EntryDialog({
       const { keepsFont, box } = await pdf.checkTextEdit(op);
       // An emptied run keeps its place, so that it can be tapped again.
       const editedBox = values.text.trim() === '' ? undefined : box;
-      onEditRun({ ...op, key: keyOfSaved(page, 'run', run.id), editedBox });
+      onChange({ ...op, key: keyOfSaved(page, 'run', run.id), editedBox });
       if (!keepsFont) showNotice(FONT_NOTICE);
     };
     return <TextDialog kind="run" initial={run} onSubmit={edit} onClose={onClose} />;
   }
 
   const spot = { page, frame, at: entry.at };
-  const mark = 'key' in entry.at ? entry.at : undefined;
+  const annotation = 'key' in entry.at ? entry.at : undefined;
   const onDelete =
-    mark &&
+    annotation &&
     (() => {
-      onRemove([mark]);
+      onRemove([annotation]);
       onClose();
     });
 
   if (entry.kind === 'note') {
     return (
       <NoteDialog
-        note={mark?.type === 'note' ? mark : undefined}
-        onSubmit={(text, color) => onPut(noteMark(spot, text, color))}
+        note={annotation?.type === 'note' ? annotation : undefined}
+        onSubmit={(text, color) => onPut(noteAnnotation(spot, text, color))}
         {...{ onDelete, onClose }}
       />
     );
   }
 
-  const typed = mark?.type === 'textAdd' ? mark.payload : { text: '', size: ADDED_TEXT_SIZE * frame.bigness };
+  const typed =
+    annotation?.type === 'textAdd' ? annotation.payload : { text: '', size: last.size * frame.bigness };
+  async function add(values: TextValues) {
+    onPut(await textAnnotation(pdf, spot, values));
+    useLastTextStyle.setState({ size: values.size / frame.bigness, color: values.color });
+  }
   return (
     <TextDialog
-      kind={mark ? 'added' : 'new'}
-      initial={{ ...typed, color: mark?.color ?? INK_COLORS.Black, bold: false, italic: false }}
-      onSubmit={async (values) => onPut(await textMark(pdf, spot, values))}
+      kind={annotation ? 'added' : 'new'}
+      initial={{ ...typed, color: annotation?.color ?? last.color, bold: false, italic: false }}
+      hint={annotation || hasPageText ? undefined : NO_PAGE_TEXT}
+      onSubmit={add}
       {...{ onDelete, onClose }}
     />
   );

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { border, palette, space } from '@/constants/theme';
-import type { Mark } from '@/lib/editor-state/changes';
+import type { Annotation } from '@/lib/editor-state/changes';
 import type { PageFrame } from '@/lib/editor-state/page-frame';
 import type { PageView } from '@/lib/editor-state/view';
-import type { TextRun } from '@/lib/pdf/edit/edit-op';
+import type { Box, FormField, TextRun } from '@/lib/pdf/edit/edit-op';
 
-import { MarkShape } from './mark-shape';
+import { AnnotationShape } from './annotation-shape';
 
 interface Placed {
   frame: PageFrame;
@@ -26,36 +26,49 @@ function Layer({ view, children }: { view: PageView; children: ReactNode }) {
   );
 }
 
-function Selection({ mark, frame, view }: Placed & { mark: Mark }) {
-  const { x, y, width, height } = frame.regionOf(mark);
+function Selection({ annotation, frame, view }: Placed & { annotation: Annotation }) {
+  const { x, y, width, height } = frame.regionOf(annotation);
   const dp = 1 / view.scale;
   return (
     <G stroke={palette.blue} strokeWidth={border.thin * dp}>
       <Rect x={x} y={y} width={width} height={height} fill="none" />
-      {mark.type === 'signature' && (
+      {annotation.type === 'signature' && (
         <Circle cx={x + width} cy={y + height} r={space.sm * dp} fill={palette.blueDeep} />
       )}
     </G>
   );
 }
 
-function outlinesOf(runs: readonly TextRun[], frame: PageFrame): string {
-  const regions = runs.filter((run) => !run.problem).map((run) => frame.regionOf(run));
+function outlinesOf(targets: readonly (Box & { problem: string | null })[], frame: PageFrame): string {
+  const regions = targets.filter(({ problem }) => !problem).map((target) => frame.regionOf(target));
   return regions.map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`).join('');
 }
 
-interface MarksLayerProps extends Placed {
-  marks: readonly Mark[];
-  selected: Mark | undefined;
+interface AnnotationsLayerProps extends Placed {
+  annotations: readonly Annotation[];
+  selected: Annotation | undefined;
   /** Outlined, to show what can be tapped. */
   runs: readonly TextRun[];
+  /** Tinted, since an empty field may have no border. */
+  fields: readonly FormField[];
 }
 
-export function MarksLayer({ marks, selected, runs, frame, view }: MarksLayerProps) {
-  const outlines = outlinesOf(runs, frame);
-  const shapes = marks.map((mark) => <MarkShape key={mark.key} mark={mark} frame={frame} />);
+export function AnnotationsLayer({
+  annotations,
+  selected,
+  runs,
+  fields,
+  frame,
+  view,
+}: AnnotationsLayerProps) {
+  const outlines = outlinesOf([...runs, ...fields], frame);
+  const tinted = outlinesOf(fields, frame);
+  const shapes = annotations.map((annotation) => (
+    <AnnotationShape key={annotation.key} annotation={annotation} frame={frame} />
+  ));
   return (
     <Layer view={view}>
+      {tinted !== '' && <Path d={tinted} fill={palette.blue} fillOpacity={0.12} />}
       {outlines !== '' && (
         <Path
           d={outlines}
@@ -66,24 +79,24 @@ export function MarksLayer({ marks, selected, runs, frame, view }: MarksLayerPro
         />
       )}
       {shapes}
-      {selected && <Selection mark={selected} frame={frame} view={view} />}
+      {selected && <Selection annotation={selected} frame={frame} view={view} />}
     </Layer>
   );
 }
 
 export interface DraftHandle {
-  show(mark: Mark | null): void;
+  show(annotation: Annotation | null): void;
 }
 
-/** Holds the mark under the finger in a state of its own, so that a moving finger redraws nothing else. */
+/** Holds the annotation under the finger in a state of its own, so that a moving finger redraws nothing else. */
 export function DraftLayer({ ref, frame, view }: Placed & { ref: Ref<DraftHandle> }) {
-  const [mark, show] = useState<Mark | null>(null);
+  const [annotation, show] = useState<Annotation | null>(null);
   useImperativeHandle(ref, () => ({ show }), []);
-  if (!mark) return null;
+  if (!annotation) return null;
   return (
     <Layer view={view}>
-      <MarkShape mark={mark} frame={frame} />
-      {mark.type !== 'ink' && <Selection mark={mark} frame={frame} view={view} />}
+      <AnnotationShape annotation={annotation} frame={frame} />
+      {annotation.type !== 'ink' && <Selection annotation={annotation} frame={frame} view={view} />}
     </Layer>
   );
 }

@@ -9,13 +9,15 @@ const ZOOM_STEP = 1.5;
 interface PageBarProps {
   page: number;
   pageCount: number;
+  /** It is part of the screen's header, and has no row of its own. */
+  isInHeader?: boolean;
   onGoTo: (page: number) => void;
   onZoom: (factor: number) => void;
 }
 
-export function PageBar({ page, pageCount, onGoTo, onZoom }: PageBarProps) {
+export function PageBar({ page, pageCount, isInHeader, onGoTo, onZoom }: PageBarProps) {
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, !isInHeader && styles.row]}>
       <IconButton icon="zoom-out" label="Zoom out" onPress={() => onZoom(1 / ZOOM_STEP)} />
       <IconButton
         icon="chevron-left"
@@ -42,6 +44,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+  },
+  row: {
     padding: space.xs,
     borderBottomWidth: border.thin,
     borderBottomColor: palette.hairline,

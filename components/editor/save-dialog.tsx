@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
@@ -7,7 +7,9 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Body, ErrorText } from '@/components/ui/text';
 import { shadowOffset } from '@/constants/theme';
 import type { EditOp } from '@/lib/pdf/edit/edit-op';
-import { editedStem } from '@/lib/pdf/edit/save-edited';
+import { nextCopyName } from '@/lib/pdf/edit/save-edited';
+import { reportIfBug } from '@/lib/utils/errors';
+import { fileSystem } from '@/platform/file-system';
 
 import { canSaveInPlace } from './store-edited';
 import type { EditSession } from './use-edit-session';
@@ -24,10 +26,18 @@ interface SaveDialogProps {
   onClose: () => void;
 }
 
+/** Undefined until the folder has been listed. */
+function useCopyName(path: string): string | undefined {
+  const [name, setName] = useState<string>();
+  useEffect(() => void nextCopyName(fileSystem, path).then(setName, reportIfBug), [path]);
+  return name;
+}
+
 export function SaveDialog({ session, ops, onSaved, onClose }: SaveDialogProps) {
   const { state, save } = useSaveEdits(session, ops, onSaved);
   const [isConfirming, setIsConfirming] = useState(false);
   const { name } = session.file;
+  const copyName = useCopyName(session.path);
 
   if (state.stage !== 'choosing') {
     const canCancel = state.stage === 'building';
@@ -72,9 +82,14 @@ export function SaveDialog({ session, ops, onSaved, onClose }: SaveDialogProps) 
           This PDF is digitally signed. In the saved file, that signature will no longer hold.
         </ErrorText>
       )}
+      {session.editable.hasCalculatedFields && ops.some(({ type }) => type === 'field') && (
+        <ErrorText>
+          This form has totals that it works out itself. They are not updated here, so check them.
+        </ErrorText>
+      )}
       {canSaveInPlace(session.path) ? (
         <>
-          <Body>{`A copy is saved beside the original, as "${editedStem(name)}.pdf".`}</Body>
+          <Body>{`A copy is saved beside the original${copyName ? `, as "${copyName}"` : ''}.`}</Body>
           <Button compact label="Save a copy" style={RAISED} onPress={() => save('copy')} />
           <Button
             compact

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import type { Mark } from '@/lib/editor-state/changes';
-import { signatureMark, type Spot } from '@/lib/editor-state/new-marks';
+import type { Annotation } from '@/lib/editor-state/changes';
+import { signatureAnnotation, type Spot } from '@/lib/editor-state/new-annotations';
 import { resized } from '@/lib/editor-state/touches';
 import type { Point } from '@/lib/pdf/edit/edit-op';
 import { loadSignatures } from '@/stores/signatures';
@@ -17,9 +17,9 @@ const SIZE_STEP = 1.2;
 interface SignBarProps {
   /** Where a new signature goes. */
   spot: Spot;
-  selected: Mark | undefined;
-  onPut: (mark: Mark) => void;
-  onRemove: (marks: Mark[]) => void;
+  selected: Annotation | undefined;
+  onPut: (annotation: Annotation) => void;
+  onRemove: (annotations: Annotation[]) => void;
 }
 
 export function SignBar({ spot, selected, onPut, onRemove }: SignBarProps) {
@@ -29,7 +29,7 @@ export function SignBar({ spot, selected, onPut, onRemove }: SignBarProps) {
 
   function place(strokes: Point[][]) {
     close();
-    onPut(signatureMark(spot, strokes));
+    onPut(signatureAnnotation(spot, strokes));
   }
 
   return (
@@ -66,4 +66,4 @@ export function SignBar({ spot, selected, onPut, onRemove }: SignBarProps) {
   );
 }
 
-const styles = StyleSheet.create({ add: { flex: 1 } });
+const styles = StyleSheet.create({ add: { flexGrow: 1 } });

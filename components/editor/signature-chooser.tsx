@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';
@@ -18,14 +19,15 @@ interface SignatureChooserProps {
   onClose: () => void;
 }
 
-function Thumbnail({ signature }: { signature: Signature }) {
+function Thumbnail({ pngPath }: Pick<Signature, 'pngPath'>) {
   const [uri, setUri] = useState<string>();
-  useEffect(() => void pictureOf(signature).then(setUri, showError), [signature]);
+  useEffect(() => void pictureOf({ pngPath }).then(setUri, showError), [pngPath]);
   return uri && <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.thumbnail} />;
 }
 
 export function SignatureChooser({ onChoose, onDrawNew, onClose }: SignatureChooserProps) {
   const signatures = useSignatures((state) => state.signatures);
+  const [toDelete, setToDelete] = useState<Signature>();
   return (
     <Dialog
       title="Your signatures"
@@ -48,15 +50,29 @@ export function SignatureChooser({ onChoose, onDrawNew, onClose }: SignatureChoo
             onPress={() => onChoose(strokesOfPath(signature.strokesSvg))}
             style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
           >
-            <Thumbnail signature={signature} />
+            <Thumbnail pngPath={signature.pngPath} />
           </Pressable>
           <IconButton
             icon="delete"
             label={`Delete signature ${index + 1}`}
-            onPress={() => removeSignature(signature).catch(showError)}
+            subject={signature.id}
+            onPress={() => setToDelete(signature)}
           />
         </View>
       ))}
+      {toDelete && (
+        <ConfirmDialog
+          danger
+          title="Delete this signature?"
+          message="It is deleted from this phone. PDFs that you have signed stay as they are."
+          confirmLabel="Delete"
+          onConfirm={() => {
+            setToDelete(undefined);
+            removeSignature(toDelete).catch(showError);
+          }}
+          onCancel={() => setToDelete(undefined)}
+        />
+      )}
     </Dialog>
   );
 }

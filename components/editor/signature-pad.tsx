@@ -16,7 +16,7 @@ import { clamp } from '@/lib/utils/clamp';
 import { showError } from '@/stores/notices';
 import { keepSignature, useSignatures } from '@/stores/signatures';
 
-import { PEN } from './mark-shape';
+import { PEN } from './annotation-shape';
 import { signaturePicture } from './signature-picture';
 import { useOneFinger } from './use-gestures';
 

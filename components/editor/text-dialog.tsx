@@ -9,9 +9,9 @@ import { INK_COLORS } from '@/constants/ink';
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '@/constants/pdf-edit-limits';
 import { space } from '@/constants/theme';
 import type { TextStyle } from '@/lib/pdf/edit/edit-op';
-import { messageOf } from '@/lib/utils/errors';
 
 import { ColorPicker } from './color-picker';
+import { useSubmission } from './use-submission';
 
 export interface TextValues extends TextStyle {
   text: string;
@@ -22,18 +22,18 @@ interface TextDialogProps {
   /** A run is one line of the page's own text, which can also be bold or italic, or be emptied. */
   kind: 'run' | 'new' | 'added';
   initial: TextValues;
+  hint?: string;
   /** If it fails, the dialog stays and says why. */
   onSubmit: (values: TextValues) => Promise<void>;
   onDelete?: () => void;
   onClose: () => void;
 }
 
-export function TextDialog({ kind, initial, onSubmit, onDelete, onClose }: TextDialogProps) {
+export function TextDialog({ kind, initial, hint, onSubmit, onDelete, onClose }: TextDialogProps) {
   const initialSize = `${Number(initial.size.toFixed(1))}`;
   const [values, setValues] = useState(initial);
   const [typedSize, setTypedSize] = useState(initialSize);
-  const [problem, setProblem] = useState<string | null>(null);
-  const [isBusy, setIsBusy] = useState(false);
+  const { problem, isBusy, submit } = useSubmission(onSubmit, onClose);
   const change = (changes: Partial<TextValues>) => setValues({ ...values, ...changes });
 
   const size = typedSize === initialSize ? initial.size : Number(typedSize.replace(',', '.'));
@@ -41,25 +41,17 @@ export function TextDialog({ kind, initial, onSubmit, onDelete, onClose }: TextD
   const isChanged = JSON.stringify({ ...values, size }) !== JSON.stringify(initial);
   const canSubmit = !isBusy && isSizeValid && (kind === 'run' || values.text.trim() !== '');
 
-  function submit() {
-    if (!isChanged) return onClose();
-    setIsBusy(true);
-    onSubmit({ ...values, size }).then(onClose, (error: unknown) => {
-      setProblem(messageOf(error));
-      setIsBusy(false);
-    });
-  }
-
   return (
     <FormDialog
       title={kind === 'new' ? 'Add text' : 'Edit text'}
       hasInput={isChanged}
-      onSubmit={submit}
+      onSubmit={() => (isChanged ? submit({ ...values, size }) : onClose())}
       {...{ canSubmit, onDelete, onClose }}
     >
       <TextField
         label="Text"
         value={values.text}
+        hint={hint}
         error={problem}
         multiline
         autoFocus

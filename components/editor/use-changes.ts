@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { withChange, withoutMark, type Change, type Mark } from '@/lib/editor-state/changes';
+import { withChange, withoutAnnotation, type Change, type Annotation } from '@/lib/editor-state/changes';
 import { canRedo, canUndo, NO_HISTORY, present, record, redo, undo } from '@/lib/editor-state/history';
 
 export type ChangeList = ReturnType<typeof useChanges>;
@@ -16,7 +16,8 @@ export function useChanges(turnTo: (page: number) => void) {
     canUndo: canUndo(history),
     canRedo: canRedo(history),
     put: (change: Change) => step(change.page, (changes) => withChange(changes, change)),
-    remove: (marks: readonly Mark[]) => step(marks[0]!.page, (changes) => marks.reduce(withoutMark, changes)),
+    remove: (annotations: readonly Annotation[]) =>
+      step(annotations[0]!.page, (changes) => annotations.reduce(withoutAnnotation, changes)),
     undo() {
       turnTo(present(history).page);
       setHistory(undo);

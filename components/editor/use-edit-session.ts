@@ -9,6 +9,7 @@ import type { RenderablePdf } from '@/lib/pdf/engine/engine';
 import { PasswordError } from '@/lib/pdf/password-error';
 import { CannotOpenError, missingFile, rawMessage } from '@/lib/utils/errors';
 import { Pacer } from '@/lib/utils/pacer';
+import { progressRange } from '@/lib/utils/progress';
 import { fileSystem } from '@/platform/file-system';
 import { openForRendering } from '@/platform/pdf-engine';
 import { pdfFonts } from '@/platform/pdf-fonts';
@@ -28,6 +29,9 @@ export type Opening =
   | { stage: 'locked'; tryPassword(password: string): Promise<boolean>; fail(error: unknown): void }
   | { stage: 'failed'; error: unknown }
   | { stage: 'ready'; session: EditSession };
+
+/** The part of the progress bar that reading the file fills. */
+const READING_SHARE = 0.7;
 
 const tooLarge = (cause?: unknown) => new CannotOpenError('It is too large to edit on this phone.', cause);
 const isOutOfMemory = (error: unknown) =>
@@ -68,14 +72,19 @@ async function open(path: string, signal: AbortSignal, show: (opening: Opening) 
     pacer: new Pacer(signal),
     onProgress: (fraction: number) => show({ stage: 'loading', fraction }),
   };
-  const editable = await openForEditing(await fileSystem.readAll(path), { password, fonts: pdfFonts, work });
+  const bytes = await fileSystem.readAll(path, progressRange(work, 0, READING_SHARE));
+  const editable = await openForEditing(bytes, {
+    password,
+    fonts: pdfFonts,
+    work: progressRange(work, READING_SHARE, 1),
+  });
   // Changes would otherwise land on other pages than the ones shown.
   if (editable.pageCount !== original.pageCount)
     throw new CannotOpenError("Its list of pages is damaged, so it can't be edited safely.");
   show({ stage: 'ready', session: { path, file, password, original, editable } });
 }
 
-/** Takes a file through the editor's questions, of size and of password, until it is open. */
+/** Opens a file for editing. On the way it may warn of the file's size and ask for its password. */
 export function useEditSession(path: string): Opening {
   const [opening, setOpening] = useState<Opening>({ stage: 'loading' });
 

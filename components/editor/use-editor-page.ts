@@ -15,7 +15,8 @@ export interface EditorPage {
 }
 
 const BLANK_PAGE: PageGeometry = { width: 595, height: 842, box: [0, 0, 595, 842], rotation: 0 };
-export const NO_CONTENT: EditablePage = { runs: [], notes: [], strokes: [] };
+export const BLANK_FRAME = new PageFrame(BLANK_PAGE);
+export const NO_CONTENT: EditablePage = { runs: [], notes: [], strokes: [], fields: [], otherMarkup: [] };
 
 /** The page before stays until this one's size is known. */
 export function useEditorPage({ original, editable }: EditSession, number: number) {

@@ -18,11 +18,11 @@ interface PageSource {
 }
 
 /**
- * What to draw a page from: the file, or, once its text or its saved marks were changed, the page as
+ * What to draw a page from: the file, or, once its text, fields or saved annotations were changed, the page as
  * saving would leave it. Null while that is being made.
  */
 export function usePageSource(session: EditSession, page: number, changes: readonly Change[]) {
-  // As text, so that a new stroke or a moved signature, which leave these ops alone, starts no work.
+  // Compared as JSON, so that a new stroke or a moved signature does not redraw the page.
   const opsText = JSON.stringify(pictureChanges(page, changes));
   const [made, setMade] = useState<{ source: PageSource; opsText: string }>();
 

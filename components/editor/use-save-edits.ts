@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { rememberPassword } from '@/components/pdf/passwords';
 import { folderOf, nameOf } from '@/lib/files/paths';
 import type { EditOp } from '@/lib/pdf/edit/edit-op';
 import { isKind, messageOf } from '@/lib/utils/errors';
@@ -33,6 +34,7 @@ export function useSaveEdits(session: EditSession, ops: readonly EditOp[], onSav
     await pacer.yieldIfDue();
     setState({ stage: 'writing' });
     const path = await storeEdited(way, { ...session, pageCount: session.editable.pageCount }, bytes);
+    rememberPassword(path, session.password);
     showNotice(savedMessage(way, path, session.path));
     onSaved(path);
   }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Toolbar, ToolbarItem } from '@/components/ui/toolbar';
 import { Button } from '@/components/ui/button';
@@ -12,11 +12,13 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { clamp } from '@/lib/utils/clamp';
 
 import { EDITOR_MODES, type EditorMode } from './modes';
+import { PageBar } from './page-bar';
 import { PageEditor } from './page-editor';
 import { SaveDialog } from './save-dialog';
 import { useChanges } from './use-changes';
 import type { EditSession } from './use-edit-session';
-import { useEditorPage } from './use-editor-page';
+import { BLANK_FRAME, useEditorPage } from './use-editor-page';
+import { usePageView } from './use-page-view';
 
 interface WorkspaceProps {
   session: EditSession;
@@ -29,6 +31,9 @@ export function Workspace({ session, firstMode, firstPage }: WorkspaceProps) {
   const [pageNumber, setPageNumber] = useState(clamp(firstPage, 1, session.editable.pageCount));
   const page = useEditorPage(session, pageNumber);
   const changes = useChanges(setPageNumber);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const control = usePageView(page?.frame ?? BLANK_FRAME, isLandscape);
   const [isSaving, setIsSaving] = useState(false);
   const [savedPath, setSavedPath] = useState<string>();
 
@@ -39,12 +44,36 @@ export function Workspace({ session, firstMode, firstPage }: WorkspaceProps) {
     if (savedPath) router.dismissTo({ pathname: '/viewer', params: { path: savedPath, page: pageNumber } });
   }, [savedPath, pageNumber]);
 
+  const pageBar = page && (
+    <PageBar
+      page={page.number}
+      pageCount={session.editable.pageCount}
+      isInHeader={isLandscape}
+      onGoTo={setPageNumber}
+      onZoom={control.zoom}
+    />
+  );
+  const modeTabs = (
+    <Toolbar role="tablist">
+      {EDITOR_MODES.map(({ mode: choice, icon, label }) => (
+        <ToolbarItem
+          key={choice}
+          icon={icon}
+          label={label}
+          selected={choice === mode}
+          onPress={() => setMode(choice)}
+        />
+      ))}
+    </Toolbar>
+  );
+
   return (
     <Screen
       title={session.file.name}
       titleIsName
       actions={
         <>
+          {isLandscape && pageBar}
           <IconButton icon="undo" label="Undo" disabled={!changes.canUndo} onPress={changes.undo} />
           <IconButton icon="redo" label="Redo" disabled={!changes.canRedo} onPress={changes.redo} />
           <Button
@@ -57,20 +86,8 @@ export function Workspace({ session, firstMode, firstPage }: WorkspaceProps) {
         </>
       }
     >
-      <View style={styles.page}>
-        {page && <PageEditor {...{ session, page, mode, changes }} onGoTo={setPageNumber} />}
-      </View>
-      <Toolbar role="tablist">
-        {EDITOR_MODES.map(({ mode: choice, icon, label }) => (
-          <ToolbarItem
-            key={choice}
-            icon={icon}
-            label={label}
-            selected={choice === mode}
-            onPress={() => setMode(choice)}
-          />
-        ))}
-      </Toolbar>
+      {!isLandscape && pageBar}
+      {page && <PageEditor {...{ session, page, mode, changes, control, isLandscape, modeTabs }} />}
       {isSaving && !savedPath && (
         <SaveDialog
           session={session}
@@ -94,4 +111,4 @@ export function Workspace({ session, firstMode, firstPage }: WorkspaceProps) {
   );
 }
 
-const styles = StyleSheet.create({ save: { marginRight: space.sm }, page: { flex: 1 } });
+const styles = StyleSheet.create({ save: { marginRight: space.sm } });

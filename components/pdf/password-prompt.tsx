@@ -56,7 +56,7 @@ export function PasswordPrompt({ name, onTry, onFailure, onCancel }: PasswordPro
       <FileName>{name}</FileName>
       <TextField
         label="Password"
-        hint="It is not saved."
+        hint="The app doesn't keep the password."
         value={password}
         error={triesLeft < PASSWORD_TRIES ? `Wrong password. ${triesLeftText}` : null}
         secureTextEntry

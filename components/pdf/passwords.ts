@@ -1,12 +1,8 @@
-const inUse = new Map<string, string>();
+// The viewer and the editor share a file's password, so that the user types it once. It is held in memory
+// only, until the file's viewer closes.
+const inUse = new Map<string, string | undefined>();
 
-/**
- * Lets the editor open the file that the viewer is showing without asking again. The password stays in
- * memory only, until the function that this returns is called.
- */
-export function sharePassword(path: string, password: string): () => void {
-  inUse.set(path, password);
-  return () => void inUse.delete(path);
-}
-
+export const rememberPassword = (path: string, password: string | undefined) =>
+  void inUse.set(path, password);
+export const forgetPassword = (path: string) => void inUse.delete(path);
 export const passwordInUse = (path: string) => inUse.get(path);

@@ -33,6 +33,12 @@ function recordTap(tap: Tap | null, target: string): string | undefined {
   return firstTarget;
 }
 
+/** For an area that takes touches without a Pressable. True if the touch continues a double tap on something else. */
+export function isStrayTap(tap: Tap, target: string): boolean {
+  const firstTarget = recordTap(tap, target);
+  return firstTarget !== undefined && firstTarget !== target;
+}
+
 export interface DoubleTapProps {
   /** What the control acts on. Its label by default; give this where the label changes with each press. */
   subject?: string;

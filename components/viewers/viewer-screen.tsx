@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { FileMenuButton } from '@/components/library/file-menu-button';
+import { forgetPassword } from '@/components/pdf/passwords';
 import { FailureBoundary } from '@/components/ui/failure-boundary';
 import { IconButton } from '@/components/ui/icon-button';
 import { goBack, Screen } from '@/components/ui/screen';
@@ -21,6 +22,7 @@ import { VIEWERS } from './viewer-for';
 
 export function ViewerScreen({ path }: { path: string }) {
   usePauseBackgroundWork();
+  useEffect(() => () => forgetPassword(path), [path]);
   const { file, failure, fail } = useOpenedFile(path);
   const result = useSearchResult();
   const tracker = usePositionTracker(path, result.place);

@@ -25,13 +25,20 @@ function distanceToLine(point: Point, from: Point, to: Point): number {
   return distance(point, { x: from.x + along * dx, y: from.y + along * dy });
 }
 
-/** Whether an eraser of radius `reach` meets the stroke on its way. A quick finger reports few points. */
-export function isErased(stroke: ChangeOf<'ink'>, from: Point, to: Point, reach: number): boolean {
+/** Points along a line, at most `gap` apart. A quick finger reports only a few points of its way. */
+export function pointsAlong(from: Point, to: Point, gap: number): Point[] {
+  const steps = Math.max(1, Math.ceil(distance(from, to) / gap));
+  return Array.from({ length: steps + 1 }, (_, step) => ({
+    x: from.x + ((to.x - from.x) * step) / steps,
+    y: from.y + ((to.y - from.y) * step) / steps,
+  }));
+}
+
+/** Whether an eraser of radius `reach` meets the stroke at one of these points. */
+export function isErased(stroke: ChangeOf<'ink'>, way: readonly Point[], reach: number): boolean {
   const { points, width } = stroke.payload;
   const near = reach + width / 2;
-  const steps = Math.max(1, Math.ceil(distance(from, to) / reach));
-  for (let step = 0; step <= steps; step += 1) {
-    const at = { x: from.x + ((to.x - from.x) * step) / steps, y: from.y + ((to.y - from.y) * step) / steps };
+  for (const at of way) {
     if (distanceToBox(at, stroke) > near) continue;
     if (points.some((point, index) => distanceToLine(at, points[index - 1] ?? point, point) <= near))
       return true;

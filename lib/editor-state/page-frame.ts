@@ -13,7 +13,7 @@ export class PageFrame implements Size {
   readonly height: number;
   /** 1, except on a page that sets its own unit, as very large drawings do. */
   readonly pointsPerUnit: number;
-  /** Scans often call each pixel a point. Pens, notes and new text grow with such a page. */
+  /** How many times larger than A4 the page is, as scans often are. Pens, notes and new text grow by this. */
   readonly bigness: number;
   /** The shown top left corner, and the directions of shown x and y, in the page's coordinates. */
   private readonly origin: Point;

@@ -1,6 +1,16 @@
-import { marksOn, pictureChanges, withChange, withoutMark } from './changes';
+import { opened, pagePdf } from '@/testing/fixtures/edited-pdfs';
+
+import {
+  annotationsOn,
+  fieldChange,
+  fieldsOn,
+  pictureChanges,
+  toggledValue,
+  withChange,
+  withoutAnnotation,
+} from './changes';
 import { canRedo, NO_HISTORY, present, record, redo, undo } from './history';
-import { noteMark, signatureMark } from './new-marks';
+import { noteAnnotation, signatureAnnotation, textAnnotation } from './new-annotations';
 import { PageFrame } from './page-frame';
 import { pathOf, strokesOfPath } from './strokes';
 import { beginTouch } from './touches';
@@ -11,10 +21,25 @@ const view = { scale: 2, x: -200, y: -200 };
 const pens = { pen: { color: '#ff0000', width: 2 }, highlighter: { color: '#ffff00', width: 14 } };
 
 function touch(scene, ...way) {
-  const names = ['setView', 'draft', 'conceal', 'put', 'remove', 'tapMark', 'tapRun', 'tapPage'];
+  const names = [
+    'setView',
+    'draft',
+    'conceal',
+    'put',
+    'remove',
+    'tapAnnotation',
+    'tapRun',
+    'tapPage',
+    'tapField',
+    'cannotErase',
+  ];
   const effects = Object.fromEntries(names.map((name) => [name, jest.fn()]));
   const [start, ...rest] = way.map(([x, y]) => ({ x, y }));
-  const finger = beginTouch({ page: 1, frame, view, pens, marks: [], runs: [], ...scene }, start, effects);
+  const finger = beginTouch(
+    { page: 1, frame, view, pens, annotations: [], runs: [], fields: [], otherMarkup: [], ...scene },
+    start,
+    effects,
+  );
   rest.forEach((point) => finger.move(point));
   if (scene.isCancelled) finger.cancel();
   else finger.lift();
@@ -43,28 +68,28 @@ describe('the pen', () => {
 });
 
 test('the eraser takes, in one step, the strokes that a quick swipe crosses and no others', () => {
-  const marks = [
+  const annotations = [
     stroke([50, 0], [50, 200]),
     stroke([150, 0], [150, 200]),
     stroke([0, 0], [300, 0], [300, 200]),
   ];
-  expect(touch({ tool: 'eraser', marks }, [0, 100], [250, 100]).remove.mock.calls).toEqual([
-    [marks.slice(0, 2)],
+  expect(touch({ tool: 'eraser', annotations }, [0, 100], [250, 100]).remove.mock.calls).toEqual([
+    [annotations.slice(0, 2)],
   ]);
 });
 
 describe('a signature', () => {
-  const mark = signatureMark({ page: 1, frame, at: { x: 250, y: 200 } }, [
+  const annotation = signatureAnnotation({ page: 1, frame, at: { x: 250, y: 200 } }, [
     [
       { x: 0, y: 0 },
       { x: 204, y: 64 },
     ],
   ]);
-  const scene = { tool: 'sign', marks: [mark], selected: mark };
+  const scene = { tool: 'sign', annotations: [annotation], selected: annotation };
   const regionAfter = (...way) => frame.regionOf(touch(scene, ...way).put.mock.calls[0][0]);
 
   test('is placed around its spot', () =>
-    expect(frame.regionOf(mark)).toEqual({ x: 145, y: 165, width: 210, height: 70 }));
+    expect(frame.regionOf(annotation)).toEqual({ x: 145, y: 165, width: 210, height: 70 }));
 
   test('moves with the finger and stays on the page', () => {
     expect(regionAfter([300, 200], [340, 260])).toMatchObject({ x: 165, y: 195 });
@@ -107,20 +132,20 @@ describe('a note that the file holds', () => {
     strokes: [],
     notes: [{ id: '7', x: 1, y: 1, w: 24, h: 24, text: 'Old', color: '#ffff00' }],
   };
-  const [saved] = marksOn(1, content, []);
-  const retyped = withChange([], noteMark({ page: 1, frame, at: saved }, 'New', '#00ff00'));
+  const [saved] = annotationsOn(1, content, []);
+  const retyped = withChange([], noteAnnotation({ page: 1, frame, at: saved }, 'New', '#00ff00'));
 
   test('is replaced when retyped, and leaves the picture to be drawn above it', () => {
-    expect(marksOn(1, content, retyped).map((mark) => mark.payload)).toEqual([
+    expect(annotationsOn(1, content, retyped).map((annotation) => annotation.payload)).toEqual([
       { text: 'New', replaces: '7' },
     ]);
-    expect(pictureChanges(1, retyped)).toMatchObject([{ type: 'erase', payload: { markId: '7' } }]);
+    expect(pictureChanges(1, retyped)).toMatchObject([{ type: 'erase', payload: { annotationId: '7' } }]);
   });
 
   test('does not come back when it is deleted after that', () => {
-    const deleted = withoutMark(retyped, marksOn(1, content, retyped)[0]);
-    expect(deleted).toMatchObject([{ type: 'erase', payload: { markId: '7' } }]);
-    expect(marksOn(1, content, deleted)).toEqual([]);
+    const deleted = withoutAnnotation(retyped, annotationsOn(1, content, retyped)[0]);
+    expect(deleted).toMatchObject([{ type: 'erase', payload: { annotationId: '7' } }]);
+    expect(annotationsOn(1, content, deleted)).toEqual([]);
   });
 });
 
@@ -131,4 +156,75 @@ test('undo and redo walk one line of steps, which a new step cuts', () => {
   expect(present(redo(undone))).toBe(second);
   expect(present(undo(undo(undone))).changes).toEqual([]);
   expect(canRedo(record(undone, third))).toBe(false);
+});
+
+describe('a note', () => {
+  const annotations = [noteAnnotation({ page: 1, frame, at: { x: 150, y: 150 } }, 'Read me', '#ffff00')];
+
+  test.each(['text', 'place-text', 'sign', 'hand', 'note', 'eraser', 'pen', 'highlighter'])(
+    'opens on a tap with the %s tool, which does nothing else',
+    (tool) => {
+      const { tapAnnotation, put, cannotErase, tapPage } = touch(
+        { tool, annotations },
+        [100, 100],
+        [102, 101],
+      );
+      expect(tapAnnotation.mock.calls).toEqual([annotations]);
+      for (const effect of [put, cannotErase, tapPage]) expect(effect).not.toHaveBeenCalled();
+    },
+  );
+
+  test('does not stop a stroke that starts on it', () =>
+    expect(touch({ tool: 'pen', annotations }, [100, 100], [160, 100]).put).toHaveBeenCalledTimes(1));
+});
+
+test("the eraser reports another app's highlight that it crosses, and nothing over bare paper", () => {
+  const scene = { tool: 'eraser', otherMarkup: [{ x: 140, y: 640, w: 20, h: 20 }] };
+  expect(touch(scene, [0, 100], [250, 100]).cannotErase.mock.calls).toEqual([['otherMarkup']]);
+  expect(touch(scene, [0, 300], [250, 300]).cannotErase).not.toHaveBeenCalled();
+});
+
+describe('added text', () => {
+  const addAt = async (x, y, text = 'Paid') =>
+    textAnnotation(
+      await opened(pagePdf('')),
+      { page: 1, frame, at: { x, y } },
+      { text, size: 10, color: '#000000' },
+    );
+
+  test('starts at the tap, and wraps before the edge of the page', async () => {
+    const region = frame.regionOf(await addAt(350, 150, 'word '.repeat(30)));
+    expect(region).toMatchObject({ x: 350, y: 144 });
+    expect(region.x + region.width).toBeLessThan(600);
+  });
+
+  test('follows a drag of 4 dp, and leaves a tap on the next line to the page', async () => {
+    const scene = { tool: 'text', annotations: [await addAt(150, 150)] };
+    const [[moved]] = touch(scene, [110, 100], [114, 100]).put.mock.calls;
+    expect(frame.regionOf(moved)).toMatchObject({ x: 152, y: 144 });
+    expect(touch(scene, [110, 124]).tapPage).toHaveBeenCalled();
+  });
+
+  test('can be placed on a line of the page', () => {
+    const runs = [{ x: 100, y: 680, w: 50, h: 10 }];
+    expect(touch({ tool: 'place-text', runs }, [20, 30]).tapPage).toHaveBeenCalledWith({ x: 110, y: 115 });
+  });
+});
+
+describe('a check box', () => {
+  const box = { fieldId: 'a', x: 100, y: 680, w: 8, h: 8, value: 'Off', onState: 'Yes', canClear: true };
+
+  test('takes a tap that just misses it from its label', () => {
+    const runs = [{ x: 109, y: 680, w: 50, h: 10 }];
+    expect(touch({ tool: 'text', fields: [box], runs }, [20, 32]).tapField).toHaveBeenCalledWith(box);
+  });
+
+  test('is cleared by a second tap, unless its group must keep a choice', () => {
+    const [ticked] = fieldsOn({ fields: [box] }, [fieldChange(2, box, toggledValue(box))]);
+    expect([ticked.value, toggledValue(ticked), toggledValue({ ...ticked, canClear: false })]).toEqual([
+      'Yes',
+      'Off',
+      'Yes',
+    ]);
+  });
 });

@@ -15,10 +15,17 @@ export interface PageView extends Point {
   scale: number;
 }
 
+const MARGIN = 8;
+
 /** Once constrained, the whole page in the middle of the canvas. */
 export const WHOLE_PAGE: PageView = { x: 0, y: 0, scale: 0 };
 
-const MARGIN = 8;
+/** Once constrained, the top of the page at the canvas's width. */
+export const fullWidth = (page: Size, canvas: Size): PageView => ({
+  x: 0,
+  y: MARGIN,
+  scale: (canvas.width - 2 * MARGIN) / page.width,
+});
 
 function allowedScale(scale: number, page: Size, canvas: Size): number {
   const fittingWidth = Math.max(1, canvas.width - 2 * MARGIN) / page.width;

@@ -18,18 +18,23 @@ export async function removeAbandonedPartials(files: FileSystem, folder: string,
   }
 }
 
+interface NewName {
+  folder: string;
+  stem: string;
+  extension: string;
+}
+
+export const nextFreeName = async (files: FileSystem, { folder, stem, extension }: NewName) =>
+  freeName(stem, extension, new Set((await files.listNames(folder))?.map(nameKey)));
+
 /** Saves as "stem.ext", or "stem (1).ext" and so on, and gives the path. The name appears only when whole. */
-export async function saveNewFile(
-  files: FileSystem,
-  { folder, stem, extension }: { folder: string; stem: string; extension: string },
-  bytes: Uint8Array,
-): Promise<string> {
+export async function saveNewFile(files: FileSystem, name: NewName, bytes: Uint8Array): Promise<string> {
+  const { folder } = name;
   await files.makeFolder(folder);
   const partial = partialPath(folder);
   await files.write(partial, bytes);
   try {
-    const taken = new Set((await files.listNames(folder))?.map(nameKey));
-    const path = `${folder}/${freeName(stem, extension, taken)}`;
+    const path = `${folder}/${await nextFreeName(files, name)}`;
     await files.move(partial, path);
     return path;
   } catch (error) {

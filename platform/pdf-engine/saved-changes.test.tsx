@@ -4,7 +4,7 @@ import { PDFDocument } from 'pdf-lib';
 import { create } from 'react-test-renderer';
 
 import { runsOn } from '@/lib/editor-state/changes';
-import { noteMark, signatureMark, textMark } from '@/lib/editor-state/new-marks';
+import { noteAnnotation, signatureAnnotation, textAnnotation } from '@/lib/editor-state/new-annotations';
 import { PageFrame } from '@/lib/editor-state/page-frame';
 import { beginTouch } from '@/lib/editor-state/touches';
 import { memorySource } from '@/lib/files/file-system';
@@ -54,14 +54,14 @@ async function editorOf(bytes) {
   const frame = new PageFrame(await withEngine(bytes, (drawn) => drawn.geometry(1)));
   const runs = runsOn(1, await pdf.readPage(1), []);
   const pens = { pen: { color: RED, width: 4 }, highlighter: { color: '#ffff00', width: 10 } };
-  function touch(tool, marks, ...way) {
+  function touch(tool, annotations, ...way) {
     let result;
     const keep = (given) => (result = given);
     const [start, ...rest] = way.map(([x, y]) => ({
       x: VIEW.x + x * VIEW.scale,
       y: VIEW.y + y * VIEW.scale,
     }));
-    const scene = { tool, pens, page: 1, frame, view: VIEW, marks, runs };
+    const scene = { tool, pens, page: 1, frame, view: VIEW, annotations, runs, fields: [], otherMarkup: [] };
     const finger = beginTouch(scene, start, { draft() {}, put: keep, tapRun: keep, tapPage: keep });
     rest.forEach(finger.move);
     finger.lift();
@@ -69,20 +69,20 @@ async function editorOf(bytes) {
   }
   const spotAt = (x, y) => ({ page: 1, frame, at: touch('note', [], [x, y]) });
   const strokes = [[0, 2, 4].map((at) => ({ x: CORNER[at], y: CORNER[at + 1] }))];
-  const signature = signatureMark(spotAt(100, 100), strokes);
+  const signature = signatureAnnotation(spotAt(100, 100), strokes);
   signature.payload.width = 0.06;
-  const marks = [
+  const annotations = [
     touch('pen', [], [20, 20], [60, 30]),
     touch('highlighter', [], [20, 50], [60, 50]),
-    noteMark(spotAt(110, 30), 'Noted', BLUE),
-    await textMark(pdf, spotAt(40, 135), { text: 'HH', size: 30, color: GREEN }),
+    noteAnnotation(spotAt(110, 30), 'Noted', BLUE),
+    await textAnnotation(pdf, spotAt(18, 135), { text: 'HH', size: 30, color: GREEN }),
     { ...touch('sign', [signature], [100, 100], [120, 135]), color: PINK },
   ];
-  return { pdf, frame, touch, marks };
+  return { pdf, frame, touch, annotations };
 }
 
-function expectMarks(picture, { frame, marks }) {
-  const { x, y, width, height } = frame.regionOf(marks[4]);
+function expectAnnotations(picture, { frame, annotations }) {
+  const { x, y, width, height } = frame.regionOf(annotations[4]);
   const places = {
     [RED]: PEN_STROKE,
     '#ffff99': { left: 15, top: 45, right: 65, bottom: 55 },
@@ -104,17 +104,17 @@ test.each([0, 90, 180, 270])(
     const editor = await editorOf(pagePdf('BT /F 16 Tf 135 95 Td (old) Tj ET', { page }));
     const run = editor.touch('text', [], [editor.frame.width / 2, editor.frame.height / 2]);
     const edit = textEditOf(1, run, { text: 'new', color: CYAN });
-    const saved = await editor.pdf.save([edit, ...editor.marks]);
+    const saved = await editor.pdf.save([edit, ...editor.annotations]);
 
     const expected = await picturesOf(pagePdf('BT 0 1 1 rg /F 16 Tf 135 95 Td (new) Tj ET', { page }));
     for (const [index, picture] of (await picturesOf(saved)).entries()) {
-      expectMarks(picture, editor);
+      expectAnnotations(picture, editor);
       expect(boxOfColor(picture, CYAN)).toEqual(boxOfColor(expected[index], CYAN));
     }
   },
 );
 
-describe('marks show above', () => {
+describe('annotations show above', () => {
   const FIELD = '/Subtype/Widget/F 4/T(name)/Rect[0 0 300 200]/DA(/F 9 Tf 0 g)';
   const PAPER = formOf('1 g 0 0 300 200 re B');
   const formPdf = (entries, objects = [], form = '') =>
@@ -149,10 +149,10 @@ describe('marks show above', () => {
     ],
   ])('%s, which is otherwise as it was', async (_, before) => {
     const editor = await editorOf(before);
-    const saved = await editor.pdf.save(editor.marks);
+    const saved = await editor.pdf.save(editor.annotations);
     const old = await picturesOf(before);
     for (const [index, picture] of (await picturesOf(saved)).entries()) {
-      expectMarks(picture, editor);
+      expectAnnotations(picture, editor);
       expect(changedBox(old[index], picture).right).toBeLessThan(150);
     }
     expect(fieldsOf(saved)).toEqual(fieldsOf(before));
@@ -164,7 +164,7 @@ describe('marks show above', () => {
 
   test('a dark fill that a field does not call its background', async () => {
     const editor = await editorOf(formPdf('/FT/Tx/AP<</N 5 0 R>>', [DARK]));
-    for (const picture of await picturesOf(await editor.pdf.save([editor.marks[0]]))) {
+    for (const picture of await picturesOf(await editor.pdf.save([editor.annotations[0]]))) {
       expect(boxDistance(boxOfColor(picture, RED), PEN_STROKE)).toBeLessThan(2);
       expect(boxOfColor(picture, '#333333')).toMatchObject({ left: 0, top: 0 });
     }
@@ -174,7 +174,7 @@ describe('marks show above', () => {
     const editor = await editorOf(
       formPdf('/FT/Btn/V/On/AS/On/AP<</N<</On 5 0 R/Off 6 0 R>>>>', [DARK, PAPER]),
     );
-    const saved = await editor.pdf.save([editor.marks[0]]);
+    const saved = await editor.pdf.save([editor.annotations[0]]);
     const cleared = await PDFDocument.load(saved);
     cleared.getForm().getCheckBox('name').uncheck();
     const darkOf = (bytes) => boxOfColor(pictureOf(bytes), '#333333');

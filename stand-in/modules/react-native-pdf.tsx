@@ -12,11 +12,22 @@ import * as disk from '../disk';
 /** The mounted views, oldest first. */
 export const pdfViews = deviceState('pdf views', () => [] as Pdf[]);
 
+const EXACT_PASSWORD = ['--password-mode=hex-bytes', '--suppress-password-recovery'];
+
 function countPages(path: string, password = ''): number {
   if (path.includes(':')) throw new Error(`No content provider: ${path}`);
   if (!disk.canRead(path)) throw new Error('open failed: ENOENT (No such file or directory)');
-  const qpdf = (option: string) => spawnSync('qpdf', [`--password=${password}`, option, path]);
-  const { stdout, stderr } = qpdf('--show-npages');
+  let encoding: BufferEncoding = 'utf8';
+  const qpdf = (option: string) => {
+    const hex = Buffer.from(password, encoding).toString('hex');
+    return spawnSync('qpdf', [...EXACT_PASSWORD, `--password=${hex}`, option, path]);
+  };
+  let { stdout, stderr } = qpdf('--show-npages');
+  // PDFium's CPDF_SecurityHandler::CheckPassword tries UTF-8, then the low byte of each character.
+  if (stderr.includes('invalid password')) {
+    encoding = 'latin1';
+    ({ stdout, stderr } = qpdf('--show-npages'));
+  }
   if (stderr.includes('invalid password')) throw new Error('Password required or incorrect password.');
   const pageCount = Number(stdout);
   if (!pageCount) throw new Error('File not in PDF format or corrupted');

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EDITOR_MODES } from '@/components/editor/modes';
 import { PageIndicator } from '@/components/pdf/page-indicator';
 import { PasswordPrompt } from '@/components/pdf/password-prompt';
-import { sharePassword } from '@/components/pdf/passwords';
+import { passwordInUse, rememberPassword } from '@/components/pdf/passwords';
 import { goBack } from '@/components/ui/screen';
 import { Toolbar, ToolbarItem } from '@/components/ui/toolbar';
 import { palette, space } from '@/constants/theme';
@@ -26,7 +26,7 @@ import { EngineReader } from './engine-reader';
 import { usePdfContent } from './use-pdf-content';
 import { useReadablePath } from './use-readable-path';
 
-/** One try at opening the file. The first has no password. */
+/** One try at opening the file. The first has a password only if the editor has just saved the file. */
 interface Attempt {
   number: number;
   password?: string;
@@ -50,7 +50,7 @@ function PdfFromPage({
   const start: PagePosition = editedPage ? { page: editedPage } : (position.start ?? { page: 1 });
   const readablePath = useReadablePath(path, onFailure);
   const reader = useRef<PdfReaderHandle>(null);
-  const [attempt, setAttempt] = useState<Attempt>({ number: 0 });
+  const [attempt, setAttempt] = useState<Attempt>({ number: 0, password: passwordInUse(path) });
   const [isRejected, setIsRejected] = useState(false);
   const [isLocked, setIsLocked] = useState(false);
   const [pageCount, setPageCount] = useState(0);
@@ -59,10 +59,6 @@ function PdfFromPage({
 
   const { password } = attempt;
   const isShown = pageCount > 0;
-  useEffect(
-    () => (isShown && password ? sharePassword(path, password) : undefined),
-    [path, password, isShown],
-  );
 
   const { open, text, attachments, isDynamicForm } = usePdfContent({ path, sizeBytes, password, isShown });
   useEffect(() => void (isDynamicForm && onFailure(dynamicForm())), [isDynamicForm, onFailure]);
@@ -73,6 +69,7 @@ function PdfFromPage({
   );
 
   function opened(count: number) {
+    rememberPassword(path, password);
     attempt.settle?.(true);
     setIsLocked(false);
     setPageCount(count);

@@ -14,6 +14,7 @@ import { rotationOf } from './page-boxes';
 import { PageRewrite } from './page-rewrite';
 import { editAnnotationText } from './text/annotation-texts';
 import { applyEdits } from './text/apply-edits';
+import { withLinksUpdated } from './text/links';
 import { clearTextCopies } from './text/old-copies';
 import { planEdit } from './text/plan-edit';
 import { annotationsAfter, isUnderDrawing, stampOf } from './write-annotations';
@@ -29,11 +30,11 @@ export interface PageInDraft {
 }
 
 function coveredBy(op: EditOp): Box[] {
-  if (op.type === 'textEdit' || op.type === 'erase') return [];
+  if (op.type === 'textEdit' || op.type === 'erase' || op.type === 'field') return [];
   return [op.type === 'ink' ? boxAround(op.payload.points, op.payload.width / 2) : op];
 }
 
-/** Into the page's content or, where another app's drawing would hide it there, into a stamp above that. */
+/** Adds to the page's content. Where another app's drawing would cover that, it adds a stamp annotation instead. */
 async function add(
   page: PageInDraft,
   rewrite: PageRewrite,
@@ -55,7 +56,7 @@ async function add(
 export async function applyOps(page: PageInDraft, ops: readonly EditOp[]): Promise<PDFDict> {
   const { draft, ref, node, fonts, pacer } = page;
   const revised = draft.revise(ref);
-  const annotations = annotationsAfter(draft, node, ref, ops);
+  let annotations = annotationsAfter(draft, node, ref, ops);
   const edits = new Map<string, TextEditOp>();
   for (const op of ops) if (op.type === 'textEdit') edits.set(op.payload.runId, op);
   const additions = ops.filter((op) => op.type === 'textAdd' || op.type === 'signature');
@@ -73,7 +74,10 @@ export async function applyOps(page: PageInDraft, ops: readonly EditOp[]): Promi
     for (const op of additions) await add(page, rewrite, annotations, op);
     const plans = [];
     for (const op of edits.values()) {
-      if (!texts.some((text) => holdsRunOf(op, text))) plans.push(...(await planEdit(op, runs, fonts)));
+      if (texts.some((text) => holdsRunOf(op, text))) continue;
+      const planned = await planEdit(op, runs, fonts);
+      annotations = withLinksUpdated(draft, annotations, planned[0].run, op.payload.text);
+      plans.push(...planned);
     }
     clearTextCopies(rewrite, node, applyEdits(rewrite, plans));
     rewrite.finish(node, revised);

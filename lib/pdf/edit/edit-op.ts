@@ -54,9 +54,12 @@ export type NoteOp = Op<'note', { text: string; replaces?: string }>;
 export type SignatureOp = Op<'signature', { strokes: Point[][]; width: number }>;
 
 /** Removes a saved stroke or note. To remove one that is not saved yet, leave its op out. */
-export type EraseOp = Op<'erase', { markId: string }>;
+export type EraseOp = Op<'erase', { annotationId: string }>;
 
-export type EditOp = TextEditOp | TextAddOp | InkOp | NoteOp | SignatureOp | EraseOp;
+/** Sets a form field's value, on every page that shows the field. The last op for a field counts. */
+export type FieldOp = Op<'field', { fieldId: string; value: string }>;
+
+export type EditOp = TextEditOp | TextAddOp | InkOp | NoteOp | SignatureOp | EraseOp | FieldOp;
 
 /** A stretch of one line in one style. */
 export interface TextRun extends Box, TextStyle {
@@ -65,7 +68,35 @@ export interface TextRun extends Box, TextStyle {
   color: string;
   /** Null, or a sentence for the user on why it can't be edited. */
   problem: string | null;
+  /** It is part of a form field's value. */
+  isInField?: boolean;
 }
+
+export interface FieldOption {
+  value: string;
+  label: string;
+}
+
+/** One place where a form field shows. The buttons of a radio group share a `fieldId`. */
+export interface FormField extends Box {
+  fieldId: string;
+  kind: 'text' | 'choice' | 'checkbox' | 'radio' | 'signature';
+  label: string;
+  value: string;
+  /** Null, or a sentence for the user on why it can't be filled in. */
+  problem: string | null;
+  /** The value that ticks this check box or radio button. */
+  onState: string | undefined;
+  /** False in a radio group that must keep one button chosen. */
+  canClear: boolean;
+  takesText: boolean;
+  isMultiline: boolean;
+  maxLength: number | undefined;
+  options: FieldOption[];
+}
+
+/** The value of a check box or radio group with nothing ticked. */
+export const UNCHECKED = 'Off';
 
 /** A sticky note in the file, whichever app made it. */
 export interface SavedNote extends Box {
@@ -85,9 +116,12 @@ export interface EditablePage {
   runs: TextRun[];
   notes: SavedNote[];
   strokes: SavedStroke[];
+  fields: FormField[];
+  /** The highlights, drawings and stamps that the editor can't change. */
+  otherMarkup: Box[];
 }
 
-/** A highlighter's stroke is multiplied with the page at this opacity. */
+/** A highlight is plainly translucent, on screen and in the file. Multiplied, it would vanish on a dark page. */
 export const HIGHLIGHTER_OPACITY = 0.4;
 /** The side of a note's icon. */
 export const NOTE_SIZE = 24;
@@ -95,9 +129,6 @@ export const NOTE_SIZE = 24;
 export const ADDED_TEXT = { lineHeight: 1.2, baseline: 0.95 };
 
 export const FONT_NOTICE = "The original font isn't available for this text, so a close one is used.";
-/** For a tap that meets no run. */
-export const NO_TEXT_HERE =
-  "There is no text to edit here. Words in a scan or a picture, or drawn as outlines, can't be changed.";
 
 /** The edit that gives `run` these changes. */
 export function textEditOf(
@@ -107,4 +138,8 @@ export function textEditOf(
 ): TextEditOp {
   const { id, x, y, w, h, color, text, size, bold, italic } = { ...run, ...changes };
   return { type: 'textEdit', page, x, y, w, h, color, payload: { runId: id, text, size, bold, italic } };
+}
+
+export function fieldOpOf(page: number, { fieldId, x, y, w, h }: FormField, value: string): FieldOp {
+  return { type: 'field', page, x, y, w, h, color: '#000000', payload: { fieldId, value } };
 }

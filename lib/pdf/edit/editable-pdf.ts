@@ -1,7 +1,7 @@
 import type { Work } from '@/lib/utils/pacer';
 
 import type { PreviewItem } from '../text/preview';
-import type { Box, EditablePage, EditOp, TextEditOp } from './edit-op';
+import type { Box, EditablePage, EditOp, FieldOp, TextEditOp } from './edit-op';
 
 export interface TextEditOutcome {
   /** If not, show FONT_NOTICE. */
@@ -24,14 +24,18 @@ export interface EditablePdf {
   pageCount: number;
   /** Whether it has a digital signature, which saving breaks. */
   isSigned: boolean;
+  /** Whether the form has scripts that work out some fields from others. They are not run. */
+  hasCalculatedFields: boolean;
   readPage(page: number): Promise<EditablePage>;
   /** Throws a UserError if the edit can't be made: a character that no font has, or text that doesn't fit. */
   checkTextEdit(op: TextEditOp): Promise<TextEditOutcome>;
+  /** Throws a UserError if the value is too long for the field, or has a character that can't be drawn. */
+  checkField(op: FieldOp): Promise<void>;
   /** The lines and the box that added text takes. Throws a UserError for a character that no font has. */
   measureText(text: string, size: number, maxWidth: number): Promise<TextBlock>;
   /**
    * An unprotected PDF of this one page, with the same coordinates, as saving these ops would leave it.
-   * Ops of other pages are ignored.
+   * Of other pages' ops, only those that fill in a field count.
    */
   previewPage(page: number, ops: readonly EditOp[]): Promise<Uint8Array>;
   /** The whole file with the ops applied, protected as the original was. */

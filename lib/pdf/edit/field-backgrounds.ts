@@ -1,5 +1,5 @@
-// PDFium and pdf.js draw form fields last, over the page and over all other annotations, so a field's
-// background would hide any mark. It moves into the page, beneath the marks, and the field stays a field.
+// PDFium and pdf.js draw form fields last, so a field's background would hide what the user adds over it.
+// This moves the background from the field into the page's content. The field can still be filled in.
 import { PDFBool, PDFDict, PDFRawStream, PDFRef, type PDFObject } from 'pdf-lib';
 
 import type { Pacer } from '@/lib/utils/pacer';
@@ -47,7 +47,7 @@ const repainting = ({ path, operator, state: { clip, matrix, fill } }: Fill) =>
   ].join('\n');
 
 /** An appearance without its background, and the operations that paint that on the page. */
-async function parted(draft: Draft, appearance: PDFObject, field: Field, pacer: Pacer) {
+async function splitBackground(draft: Draft, appearance: PDFObject, field: Field, pacer: Pacer) {
   const whole = { rest: appearance, background: '' };
   const stream = draft.context.lookup(appearance);
   if (!(stream instanceof PDFRawStream)) return whole;
@@ -59,7 +59,7 @@ async function parted(draft: Draft, appearance: PDFObject, field: Field, pacer: 
   return { rest: rewrite.finishAppearance(stream), background: fills.map(repainting).join('') };
 }
 
-/** Makes one field of `annotations` see-through, and gives the operations that paint what it lost. */
+/** Makes one field of `annotations` see-through, and gives the operations that paint its background. */
 export async function takeBackground(
   draft: Draft,
   annotations: PDFObject[],
@@ -86,7 +86,7 @@ export async function takeBackground(
   let shown: string | undefined;
   for (const [name, appearance] of holder?.entries() ?? []) {
     if (!states && name !== current) continue;
-    const { rest, background } = await parted(draft, appearance, field, pacer);
+    const { rest, background } = await splitBackground(draft, appearance, field, pacer);
     holder!.set(name, rest);
     if (name === current) shown = background;
   }
@@ -97,10 +97,10 @@ export async function takeBackground(
   return `q ${rgbSetting(color, 'rg')} ${rectangle(box)} f Q\n`;
 }
 
-/** The place of each field that meets one of `marks` among the annotations, and its box. */
-export const fieldsUnder = ({ context }: Draft, annotations: readonly PDFObject[], marks: readonly Box[]) =>
+/** The index in `annotations`, and the box, of each field that meets one of `boxes`. */
+export const fieldsUnder = ({ context }: Draft, annotations: readonly PDFObject[], boxes: readonly Box[]) =>
   annotations.flatMap((item, index) => {
     const dict = context.lookup(item);
     const box = dict instanceof PDFDict && hasName(dict, 'Subtype', 'Widget') && shownBoxOf(dict);
-    return box && marks.some((mark) => meets(mark, box)) ? [{ index, box }] : [];
+    return box && boxes.some((other) => meets(other, box)) ? [{ index, box }] : [];
   });

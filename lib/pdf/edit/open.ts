@@ -1,6 +1,6 @@
 import { PDFDict, type PDFDocument } from 'pdf-lib';
 
-import { REMEMBERED_PAGES } from '@/constants/pdf-edit-limits';
+import { MAX_CACHED_PAGES } from '@/constants/pdf-edit-limits';
 import { parseError, refused } from '@/lib/utils/errors';
 import { Pacer, type Work } from '@/lib/utils/pacer';
 
@@ -11,9 +11,10 @@ import { measureText } from './additions';
 import { analysePage, holdsRunOf, type Analysis } from './analysis';
 import { applyOps } from './apply-ops';
 import { Draft } from './draft';
-import type { EditOp, TextEditOp } from './edit-op';
+import type { EditOp, FieldOp, TextEditOp } from './edit-op';
 import type { EditablePdf } from './editable-pdf';
-import { readMarks } from './read-annotations';
+import { AcroForm } from './form/acro-form';
+import { readAnnotations } from './read-annotations';
 import { valueAfter } from './text/annotation-texts';
 import { planEdit } from './text/plan-edit';
 import { boxOfLine } from './text/run';
@@ -34,6 +35,8 @@ function hasSignature({ catalog, context }: PDFDocument): boolean {
 class OpenDocument implements EditablePdf {
   readonly pageCount: number;
   readonly isSigned: boolean;
+  readonly hasCalculatedFields: boolean;
+  private readonly form: AcroForm;
   private readonly pages: OpenPdf['pages'];
   private readonly analyses = new Map<number, Analysis>();
 
@@ -44,6 +47,8 @@ class OpenDocument implements EditablePdf {
     this.pages = source.pages;
     this.pageCount = this.pages.length;
     this.isSigned = hasSignature(source.document);
+    this.form = new AcroForm(source, fonts);
+    this.hasCalculatedFields = this.form.hasCalculatedFields;
   }
 
   private pageAt(page: number) {
@@ -62,7 +67,7 @@ class OpenDocument implements EditablePdf {
         ? refused(`Page ${page} is damaged, so it can't be changed.`, error)
         : failure;
     });
-    if (analyses.size >= REMEMBERED_PAGES) analyses.delete(analyses.keys().next().value!);
+    if (analyses.size >= MAX_CACHED_PAGES) analyses.delete(analyses.keys().next().value!);
     analyses.set(page, analysis);
     return analysis;
   }
@@ -72,7 +77,7 @@ class OpenDocument implements EditablePdf {
     // A page whose content can't be read can still be annotated.
     const { runs = [], texts = [], locked = [] } = (await this.analyse(page).catch(() => null)) ?? {};
     const shown = [...runs, ...texts.flatMap((text) => text.runs)].map((run) => run.shown);
-    return { ...readMarks(node), runs: [...shown, ...locked] };
+    return { ...readAnnotations(node), fields: this.form.fieldsOn(node), runs: [...shown, ...locked] };
   }
 
   async checkTextEdit(op: TextEditOp) {
@@ -84,8 +89,26 @@ class OpenDocument implements EditablePdf {
     return { keepsFont, box: boxOfLine(run.frame, width, op.payload.size) };
   }
 
+  checkField(op: FieldOp) {
+    return this.form.check(op);
+  }
+
   measureText(text: string, size: number, maxWidth: number) {
     return measureText(text, size, maxWidth, this.fonts);
+  }
+
+  /** A draft with the form's new values, for the pages' own ops to go into. */
+  private async startDraft(ops: readonly EditOp[], pacer: Pacer): Promise<Draft> {
+    const draft = new Draft(this.source.document);
+    const fieldOps = ops.filter((op) => op.type === 'field');
+    let changesForm = fieldOps.length > 0;
+    for (const op of ops) {
+      if (changesForm || op.type !== 'textEdit' || !this.form.isHybrid) continue;
+      const { texts } = await this.analyse(op.page, pacer);
+      changesForm = texts.some((text) => text.entry === 'V' && holdsRunOf(op, text));
+    }
+    if (changesForm) await this.form.fill(draft, fieldOps, pacer);
+    return draft;
   }
 
   private applyTo(draft: Draft, page: number, ops: readonly EditOp[], pacer: Pacer): Promise<PDFDict> {
@@ -98,7 +121,7 @@ class OpenDocument implements EditablePdf {
 
   async previewPage(page: number, ops: readonly EditOp[]) {
     const pacer = new Pacer();
-    const draft = new Draft(this.source.document);
+    const draft = await this.startDraft(ops, pacer);
     const { context } = draft;
     const { ref } = this.pageAt(page);
     const revised = await this.applyTo(draft, page, ops, pacer);
@@ -106,17 +129,17 @@ class OpenDocument implements EditablePdf {
     for (const other of this.pages) if (other.ref !== ref) context.delete(other.ref);
     const tree = context.register(context.obj({ Type: 'Pages', Kids: [ref], Count: 1 }));
     revised.set(key('Parent'), tree);
-    const { catalog } = this.source.document;
-    const [OCProperties, AcroForm] = [catalog.get(key('OCProperties')), catalog.get(key('AcroForm'))];
+    const catalog = context.lookup(context.trailerInfo.Root, PDFDict);
+    const [OCProperties, form] = [catalog.get(key('OCProperties')), catalog.get(key('AcroForm'))];
     context.trailerInfo = {
-      Root: context.register(context.obj({ Type: 'Catalog', Pages: tree, OCProperties, AcroForm })),
+      Root: context.register(context.obj({ Type: 'Catalog', Pages: tree, OCProperties, AcroForm: form })),
     };
     await draft.fonts.write(pacer);
     return savePdf({ document: draft.document, protection: null }, { pacer });
   }
 
   async save(ops: readonly EditOp[], work: Work = { pacer: new Pacer() }) {
-    const draft = new Draft(this.source.document);
+    const draft = await this.startDraft(ops, work.pacer);
     for (const page of new Set(ops.map((op) => op.page))) {
       await this.applyTo(draft, page, ops, work.pacer);
       await work.pacer.yieldIfDue();

@@ -7,13 +7,17 @@ import { boxAt, rotationOf } from './page-boxes';
 import { shownNoteBox } from './upright-notes';
 import { colorOf } from './values';
 
-/** Marks a stroke as this app's, and says which tool drew it. */
+/** Only this app's strokes have this key. It names the tool that drew them. */
 export const TOOL_KEY = 'PdfOfficeViewerTool';
 const HIDDEN = 2;
 const NOT_VIEWED = 32;
 const NOTE_COLOR = '#ffd60a';
+const MARKUP =
+  /^(Highlight|Underline|Squiggly|StrikeOut|Ink|Line|Square|Circle|Poly.*|FreeText|Stamp|Caret)$/;
 
-/** A mark's id is its place among the page's annotations. */
+type SavedAnnotations = Pick<EditablePage, 'notes' | 'strokes' | 'otherMarkup'>;
+
+/** An annotation's id is its place among the page's annotations. */
 export function annotationsOf(page: PDFPageLeaf) {
   return itemsAt(page, 'Annots').map((item, index) => {
     const dict = page.context.lookup(item);
@@ -25,17 +29,17 @@ export function annotationsOf(page: PDFPageLeaf) {
 export const shownBoxOf = (annotation: PDFDict) =>
   (numberAt(annotation, 'F') ?? 0) & (HIDDEN | NOT_VIEWED) ? null : boxAt(annotation, 'Rect');
 
-export function readMarks(page: PDFPageLeaf): Omit<EditablePage, 'runs'> {
-  const marks: Omit<EditablePage, 'runs'> = { notes: [], strokes: [] };
+export function readAnnotations(page: PDFPageLeaf): SavedAnnotations {
+  const annotations: SavedAnnotations = { notes: [], strokes: [], otherMarkup: [] };
   for (const { id, dict } of annotationsOf(page)) {
     const box = dict && shownBoxOf(dict);
     if (!box) continue;
     const components = numbersAt(dict, 'C');
-    const mark = { id, ...box, color: components.length > 0 ? colorOf(components) : NOTE_COLOR };
+    const annotation = { id, ...box, color: components.length > 0 ? colorOf(components) : NOTE_COLOR };
     // A note with a state only records that someone accepted or ticked another.
     if (hasName(dict, 'Subtype', 'Text') && !dict.has(key('State'))) {
-      marks.notes.push({
-        ...mark,
+      annotations.notes.push({
+        ...annotation,
         ...shownNoteBox(box, rotationOf(page)),
         text: (textAt(dict, 'Contents') ?? '').replace(/\r\n?/g, '\n'),
       });
@@ -46,8 +50,13 @@ export function readMarks(page: PDFPageLeaf): Omit<EditablePage, 'runs'> {
       const points = pointsOf(
         line.asArray().map((value) => (value instanceof PDFNumber ? value.asNumber() : 0)),
       );
-      marks.strokes.push({ ...mark, tool, points, width: numberAt(dictAt(dict, 'BS'), 'W') ?? 1 });
-    }
+      annotations.strokes.push({
+        ...annotation,
+        tool,
+        points,
+        width: numberAt(dictAt(dict, 'BS'), 'W') ?? 1,
+      });
+    } else if (MARKUP.test(nameAt(dict, 'Subtype'))) annotations.otherMarkup.push(box);
   }
-  return marks;
+  return annotations;
 }

@@ -1,10 +1,20 @@
 import { isKind, refused } from '@/lib/utils/errors';
 
-import { fileSource, type ByteSource, type FileInfo, type FileSystem } from '../../files/file-system';
+import {
+  fileSource,
+  isUnchanged,
+  type ByteSource,
+  type FileInfo,
+  type FileSystem,
+} from '../../files/file-system';
 import { folderOf, nameOf, stemOf } from '../../files/paths';
-import { partialPath, saveNewFile } from '../../files/save-new';
+import { nextFreeName, partialPath, saveNewFile } from '../../files/save-new';
 
 export const editedStem = (name: string) => `${stemOf(name)}_edited`;
+
+/** The name that a copy beside the original would get now. */
+export const nextCopyName = (files: FileSystem, original: string) =>
+  nextFreeName(files, { folder: folderOf(original), stem: editedStem(nameOf(original)), extension: 'pdf' });
 
 /** Beside the original or, if that folder can't be written, in `spareFolder`. Gives the copy's path. */
 export async function saveCopy(files: FileSystem, original: string, bytes: Uint8Array, spareFolder: string) {
@@ -25,17 +35,14 @@ interface Overwriting {
   check(source: ByteSource): Promise<void>;
 }
 
-const isSame = (a: FileInfo | null, b: FileInfo) =>
-  a?.sizeBytes === b.sizeBytes && a.modifiedAt === b.modifiedAt;
-
-/** The original is touched only once its successor lies whole beside it and opens. */
+/** Writes the new file beside the original and checks that it opens. Only then is the original replaced. */
 export async function overwrite(files: FileSystem, { path, opened, bytes, check }: Overwriting) {
   const partial = partialPath(folderOf(path));
   const discard = () => files.removeFile(partial).catch(() => undefined);
   await files.write(partial, bytes);
   try {
     await check(fileSource(files, partial, bytes.length));
-    if (!isSame(await files.stat(path), opened))
+    if (!isUnchanged(opened, await files.stat(path)))
       throw refused('The original was changed or moved since you opened it. Save a copy instead.');
   } catch (error) {
     await discard();
@@ -45,12 +52,12 @@ export async function overwrite(files: FileSystem, { path, opened, bytes, check 
   try {
     await files.replace(partial, path);
   } catch (error) {
-    if (isSame(await files.stat(path), opened)) {
+    if (isUnchanged(opened, await files.stat(path))) {
       await discard();
       throw error;
     }
-    // Where it can't rename, Android's driver copies, and that stopped halfway. The original's space is
-    // then worth nothing, and giving it back lets the whole successor take its name.
+    // Where it can't rename, Android's driver copies, and that copy stopped halfway. The original is
+    // damaged by then, so it is removed and the complete new file takes its name.
     await files.removeFile(path);
     await files.move(partial, path);
   }

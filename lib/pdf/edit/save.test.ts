@@ -98,10 +98,10 @@ describe.each([0, 90, 180, 270])('on a cropped page turned by %i degrees, popple
 });
 
 describe('annotations', () => {
-  test('a highlighter tints the paper and leaves the ink beneath it black', async () => {
+  test('a highlight is translucent as on screen, so it shows on white and on black', async () => {
     const stroke = op('ink', { tool: 'highlighter', points: LINE, width: 12 }, undefined, '#ffff00');
     const { colorAt } = pictureOf(await (await opened(pagePdf('100 0 10 200 re f'))).save([stroke]));
-    expect([colorAt(90, 140), colorAt(105, 140)]).toEqual(['#ffff99', '#000000']);
+    expect([colorAt(90, 140), colorAt(105, 140)]).toEqual(['#ffff99', '#666600']);
   });
 
   test('are standard, and after reopening can be read, changed and erased', async () => {
@@ -118,8 +118,8 @@ describe('annotations', () => {
     expect(notes).toMatchObject([{ text, x: 100, y: 80 }, { text: 'secret' }]);
 
     const second = await pdf.save([
-      op('erase', { markId: strokes[0].id }),
-      op('erase', { markId: notes[1].id }),
+      op('erase', { annotationId: strokes[0].id }),
+      op('erase', { annotationId: notes[1].id }),
       op('note', { text: 'New', replaces: notes[0].id }, { x: 9, y: 9, w: 24, h: 24 }, '#ff0000'),
     ]);
     expect(await (await opened(second)).readPage(1)).toMatchObject({
@@ -141,7 +141,7 @@ describe('annotations', () => {
     const changed = expanded(await pdf.save([op('note', { text: 'New', replaces: id })]));
     expect(changed).toContain('Author');
     expect(changed).not.toContain('secret');
-    expect(expanded(await pdf.save([op('erase', { markId: id })]))).not.toMatch(/secret|Popup/);
+    expect(expanded(await pdf.save([op('erase', { annotationId: id })]))).not.toMatch(/secret|Popup/);
   });
 });
 

@@ -72,11 +72,10 @@ function inkEntries(draft: Draft, { payload: { tool, points, width }, color }: I
     line.push(PDFNumber.of(rounded(x)));
     line.push(PDFNumber.of(rounded(y)));
   }
-  const isHighlight = tool === 'highlighter';
-  const blending = isHighlight ? { CA: HIGHLIGHTER_OPACITY, BM: 'Multiply' } : {};
-  const resources = draft.context.obj({ ExtGState: { Ink: { Type: 'ExtGState', ...blending } } });
+  const opacity = tool === 'highlighter' ? { CA: HIGHLIGHTER_OPACITY } : {};
+  const resources = draft.context.obj({ ExtGState: { Ink: { Type: 'ExtGState', ...opacity } } });
   return {
-    ...blending,
+    ...opacity,
     Subtype: 'Ink',
     Rect: corners,
     InkList: [line],
@@ -112,7 +111,7 @@ export function annotationsAfter(
   const erased = new Set<PDFObject | undefined>();
 
   for (const op of ops) {
-    if (op.type === 'erase') erased.add(saved[Number(op.payload.markId)]?.item);
+    if (op.type === 'erase') erased.add(saved[Number(op.payload.annotationId)]?.item);
     if (op.type !== 'note' && (op.type !== 'ink' || op.payload.points.length === 0)) continue;
     const entries = op.type === 'ink' ? inkEntries(draft, op) : noteEntries(draft, op, rotationOf(page));
     const dict = context.obj({
@@ -131,7 +130,7 @@ export function annotationsAfter(
       added.push(context.register(dict));
       continue;
     }
-    // Its author, pop-up and replies stay. Its rich text would be shown in place of the new text.
+    // The author, pop-up and replies are kept. The rich text (RC) is dropped, since readers prefer it to the new text.
     for (const [name, value] of replaced.dict.entries())
       if (!dict.has(name) && name !== key('RC')) dict.set(name, value);
     if (replaced.item instanceof PDFRef) context.assign(replaced.item, dict);

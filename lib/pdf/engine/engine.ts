@@ -4,6 +4,8 @@ import { MAX_RENDER_PIXELS, MAX_RENDER_SIDE } from '@/constants/pdf-view-limits'
 import { damagedFile } from '@/lib/utils/errors';
 
 import type { ByteSource } from '../../files/file-system';
+import { passwordCandidates } from '../password-encodings';
+import { PasswordError } from '../password-error';
 import { Connection, type LoadPage } from './connection';
 import type { Attachment, ImageFormat, PageGeometry, PdfProperties, Region } from './protocol';
 
@@ -111,7 +113,7 @@ export function createEngine(loadPage: LoadPage): Engine {
     };
   }
 
-  const open: OpenForRendering = async (source, password, { textOnly = false, signal } = {}) => {
+  const openWith: OpenForRendering = async (source, password, { textOnly = false, signal } = {}) => {
     if (source.sizeBytes === 0) throw damagedFile();
     if (!shared || shared.state === 'ended') shared = new Connection(loadPage, () => holds.size > 0);
     const connection = shared;
@@ -129,6 +131,18 @@ export function createEngine(loadPage: LoadPage): Engine {
       connection.detach(document);
       throw error;
     }
+  };
+
+  /** pdf.js tries a password in one encoding only. */
+  const open: OpenForRendering = async (source, password, options) => {
+    const release = keepLoaded();
+    const others = password ? passwordCandidates(password).slice(1) : [];
+    const attempt = (candidate: string | undefined): Promise<RenderablePdf> =>
+      openWith(source, candidate, options).catch((error: unknown) => {
+        if (!(error instanceof PasswordError) || others.length === 0) throw error;
+        return attempt(others.shift());
+      });
+    return attempt(password).finally(release);
   };
   return Object.assign(open, { keepLoaded });
 }

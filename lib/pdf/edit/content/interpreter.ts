@@ -47,7 +47,7 @@ interface Reading {
   fills?: Fill[];
 }
 
-/** Follows one content. States and span lists are replaced, never changed, so that text can keep them. */
+/** Interprets one content stream. States and span lists are immutable, since glyphs refer to them. */
 export class Interpreter {
   readonly strayRestores: Place[] = [];
   private readonly reader: OperationReader;

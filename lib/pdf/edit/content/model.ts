@@ -29,7 +29,7 @@ export interface Paint {
 
 export interface GraphicsState {
   matrix: Matrix;
-  /** Around the clipping path. */
+  /** The bounding box of the clipping path. */
   clip: Box;
   fill: Paint;
   stroke: Paint;

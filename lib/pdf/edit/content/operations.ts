@@ -38,7 +38,7 @@ function dictOf(items: Operand[]): Map<string, Operand> {
   return dict;
 }
 
-/** Steps through a content stream or a character map. Like PDF readers, it passes over what makes no sense. */
+/** Steps through a content stream or a character map. Like PDF readers, it skips invalid syntax. */
 export class OperationReader {
   readonly text: string;
   operator = '';

@@ -11,6 +11,7 @@ import { interpretAppearance } from '../content/interpret';
 import type { PageContent } from '../content/model';
 import type { Draft } from '../draft';
 import type { TextEditOp, TextRun } from '../edit-op';
+import { hasFlag, widgetOf } from '../form/widgets';
 import { PageRewrite } from '../page-rewrite';
 import { annotationsOf, shownBoxOf } from '../read-annotations';
 import { applyEdits } from './apply-edits';
@@ -32,8 +33,6 @@ export interface AnnotationText {
   starts: number[];
 }
 
-const READ_ONLY = 1;
-const ONE_BOX_EACH = 1 << 24;
 /** Readers show these rich-text copies in place of the value. */
 const RICH_TEXTS = ['RV', 'RC'];
 const LOCKED = "This text belongs to a form field or a comment, and can't be edited here.";
@@ -42,9 +41,10 @@ const LOCKED = "This text belongs to a form field or a comment, and can't be edi
 function isPlainField(widget: PDFDict): boolean {
   const parent = dictAt(widget, 'Parent');
   const field = widget.has(key('V')) ? widget : parent;
-  const flags = numberAt(widget, 'Ff') ?? numberAt(parent, 'Ff') ?? 0;
   const isText = [widget, parent].some((dict) => dict && hasName(dict, 'FT', 'Tx'));
-  return isText && !(flags & (READ_ONLY | ONE_BOX_EACH)) && itemsAt(field, 'Kids').length <= 1;
+  return (
+    isText && !hasFlag(widget, 'readOnly') && !hasFlag(widget, 'comb') && itemsAt(field, 'Kids').length <= 1
+  );
 }
 
 /** Null unless the runs spell the value, as they don't in a field that formats its number. */
@@ -83,6 +83,7 @@ export async function readAnnotationTexts(page: PDFPageLeaf, pacer: Pacer) {
     ) {
       const content = await interpretAppearance(appearance, box, pacer).catch(() => null);
       const runs = findRuns(content?.glyphs ?? [], `${id}/`);
+      for (const { shown } of runs) shown.isInField = isField;
       const starts = startsIn(value, runs);
       if (content && starts) {
         const maxLength = numberAt(held, 'MaxLen') ?? Infinity;
@@ -91,7 +92,14 @@ export async function readAnnotationTexts(page: PDFPageLeaf, pacer: Pacer) {
       }
     }
     const style = { size: Math.min(box.w, box.h), bold: false, italic: false, color: '#000000' };
-    locked.push({ id: `${id}/`, ...box, ...style, text: value, problem: LOCKED });
+    locked.push({
+      id: `${id}/`,
+      ...box,
+      ...style,
+      text: value,
+      problem: LOCKED,
+      isInField: isField && !!widgetOf(item, dict),
+    });
   }
   return { texts, locked };
 }

@@ -93,7 +93,7 @@ async function substitute(text: string, variant: FontVariant, fonts: FontSource)
     );
 }
 
-/** What stays of the way the run was made bold or italic. */
+/** The run's synthetic bold and italic, as far as the new style keeps them. */
 function effectsOf(run: Run, { bold, italic }: TextStyle) {
   return {
     isThickened: bold && run.isThickened,

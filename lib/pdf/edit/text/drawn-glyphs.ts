@@ -52,7 +52,7 @@ const isEcho = (earlier: DrawnGlyph, { glyph, setting, x, y }: DrawnGlyph) =>
   earlier.glyph.show.state.fill.color === glyph.show.state.fill.color;
 
 function withEchoesFolded(drawn: DrawnGlyph[]): DrawnGlyph[] {
-  // A grid whose squares are so large that four of them cover a glyph's reach.
+  // A spatial grid. Its squares are large enough that a glyph's copies lie in the four nearest.
   const squares = new Map<number, DrawnGlyph[]>();
   const squareAt = (x: number, y: number) =>
     Math.floor(x / (2 * ECHO_REACH)) * 16384 + Math.floor(y / (2 * ECHO_REACH));

@@ -8,7 +8,7 @@ import { RunBuilder } from './run-builder';
 const MAX_TWIN_SHIFT = 0.12;
 /** A twin is looked for among this many earlier runs with the same text. */
 const TWIN_REACH = 4;
-/** Fewer letters in the same places may be chance. */
+/** Two runs are copies only if this many letters coincide. */
 const MIN_SHARED_LETTERS = 3;
 const DRAWN_TWICE = "This text is drawn twice, in different pieces, so it can't be edited.";
 const SIDES = ['x', 'y', 'w', 'h'] as const;
@@ -26,7 +26,7 @@ function withTwinsFolded(runs: Run[]): Run[] {
       SIDES.every((side) => Math.abs(shown[side] - run.shown[side]) <= reach),
     );
     if (twin && isVisible(twin) && !contains(clipOf(run), clipOf(twin))) {
-      // The copy that is cut off the least speaks for both.
+      // Of two copies, the less clipped one is shown as the run.
       twin.twins.push(run);
       folded.add(run);
       continue;

@@ -1,4 +1,4 @@
-// Old text can outlive its glyphs, in what a file keeps for screen readers.
+// A tagged PDF repeats its text for screen readers. Those copies would keep the old text after an edit.
 import { PDFArray, PDFDict, PDFNumber, PDFRef, type PDFPageLeaf } from 'pdf-lib';
 
 import { dictAt, hasName, key, numberAt, treeEntries } from '../../file/objects';

@@ -14,7 +14,7 @@ import { clipOf, intoFrame, median, settingOf, type Cell, type Run } from './run
 export interface Piece extends Letter {
   start: number;
   width: number;
-  /** The text of a cluster that starts here, and whether one ends here, where glyphs alone don't say it. */
+  /** The ActualText of a cluster that starts at this glyph. `closes` is set on the cluster's last glyph. */
   opens?: string;
   closes?: boolean;
 }
@@ -22,12 +22,12 @@ export interface Piece extends Letter {
 export interface EditPlan extends Omit<Lettering, 'letters'> {
   run: Run;
   pieces: Piece[];
-  /** The new size over the old. */
+  /** The new size divided by the old. */
   scale: number;
   squeeze: number;
   /** In points on the page. */
   width: number;
-  /** Null to keep the paint, which may be one that RGB can't give. */
+  /** Null keeps the original paint, which may be a spot colour or a pattern. */
   color: string | null;
 }
 

@@ -8,7 +8,7 @@ import { boxOfLine, isSlanted, THICKENED, type PlacedGlyph, type Run } from './r
 // Fractions of the font size.
 const MAX_GAP = 1;
 const MAX_GAP_WITH_SPACES = 1.6;
-/** Between two text objects, what spaces don't account for. More is the padding of a table's cells. */
+/** The widest gap, beyond its spaces, between two text objects of one run. A wider one parts table cells. */
 const MAX_GAP_BETWEEN_BLOCKS = 0.33;
 const MAX_STEP_BACK = 0.8;
 const MAX_BASELINE_SHIFT = 0.06;
@@ -45,7 +45,7 @@ function overprintOf({ echoes, x, y, setting }: DrawnGlyph): number {
   return shift > MIN_BOLD_SHIFT * setting.size ? shift : 0;
 }
 
-/** A run while its glyphs are gathered. */
+/** Builds a run from glyphs in drawing order. */
 export class RunBuilder {
   private readonly frame: Matrix;
   private readonly size: number;
@@ -53,7 +53,7 @@ export class RunBuilder {
   private anchor: PlacedGlyph;
   /** Spaces join the run only once a letter follows them. */
   private spaces: PlacedGlyph[] = [];
-  /** The room of the spaces since the last letter, with those in another style. */
+  /** The width of the spaces since the last letter, with those in another style. */
   private spaceWidth = 0;
 
   /** On a page that `drawsSpaces`, a bare gap is seldom the gap between two words. */
@@ -107,7 +107,7 @@ export class RunBuilder {
     return !isApart && isWithin(last.start + last.width / 2, last.glyph.show) && isWithin(start, show);
   }
 
-  /** False if the glyph belongs to another run. A space is always taken, or passed over. */
+  /** False if the glyph belongs to another run. Always true for a space, even one that is ignored. */
   take(drawn: DrawnGlyph): boolean {
     const placed = this.place(drawn);
     const follows = this.follows(drawn, placed.start);
@@ -121,7 +121,7 @@ export class RunBuilder {
       return false;
 
     if (this.spaces.length > 0) {
-      // A space that takes no room, or lies beyond this letter, is not one between words.
+      // Ignore a space that has no width or lies beyond this letter: it does not separate words.
       for (const space of this.spaces)
         if (space.start < placed.start - MIN_SPACE * this.size) this.glyphs.push(space);
       this.spaces = [];

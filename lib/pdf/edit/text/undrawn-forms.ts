@@ -1,4 +1,4 @@
-// Old text can outlive its glyphs, in a form that nothing draws any more.
+// An edited form XObject is a copy. The original would keep the old text in the file.
 import { PDFDict, PDFPageLeaf, PDFRawStream, PDFRef, type PDFObject } from 'pdf-lib';
 
 import type { Pacer } from '@/lib/utils/pacer';
