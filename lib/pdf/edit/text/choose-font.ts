@@ -11,7 +11,7 @@ import { standardFont, winAnsiEncoding } from '../font/characters';
 import { PageFont, type Code } from '../font/page-font';
 import { isSameFace, standardFaceOf, type FontVariant } from '../font/variant';
 import { needsShaping } from './drawn-glyphs';
-import { isSlanted, settingOf, type Run } from './run';
+import { isSlanted, placementOf, type Run } from './run';
 
 /** A font of the page, one that every reader has, one of the app's, or a character shaped in the phone's. */
 export type Face = PageFont | StandardFonts | ShippedFont | ShapedCharacter;
@@ -97,7 +97,7 @@ async function substitute(text: string, variant: FontVariant, fonts: FontSource)
 function effectsOf(run: Run, { bold, italic }: TextStyle) {
   return {
     isThickened: bold && run.isThickened,
-    isSlanted: italic && isSlanted(settingOf(run.anchor.glyph.show)),
+    isSlanted: italic && isSlanted(placementOf(run.anchor.glyph.show)),
   };
 }
 

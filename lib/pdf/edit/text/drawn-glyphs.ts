@@ -1,13 +1,13 @@
 import type { Glyph, Show } from '../content/model';
 import type { PageFont } from '../font/page-font';
 import { contains } from '../geometry';
-import { settingOf, type Setting } from './run';
+import { placementOf, type TextPlacement } from './run';
 
 /** A glyph on the page. */
 export interface DrawnGlyph {
   glyph: Glyph;
   font: PageFont;
-  setting: Setting;
+  placement: TextPlacement;
   x: number;
   y: number;
   /** Null, or why it can't be edited. */
@@ -27,7 +27,11 @@ const MAX_SQUARE_GLYPHS = 16;
 /** Emoji count too, since a font may draw several characters as one. */
 export const needsShaping = (text: string) => SHAPED_SCRIPTS.test(text) || /[\ufe0f\ud83c-\ud83e]/.test(text);
 
-function problemOf({ show, text, isUnderScan }: Glyph, font: PageFont, { size }: Setting): string | null {
+function problemOf(
+  { show, text, isUnderScan }: Glyph,
+  font: PageFont,
+  { size }: TextPlacement,
+): string | null {
   const { renderMode, opacity } = show.state;
   if (renderMode === INVISIBLE || opacity === 0 || isUnderScan)
     return "This text is hidden, like the words behind a scan, so it can't be edited.";
@@ -41,10 +45,10 @@ function problemOf({ show, text, isUnderScan }: Glyph, font: PageFont, { size }:
     : null;
 }
 
-const isEcho = (earlier: DrawnGlyph, { glyph, setting, x, y }: DrawnGlyph) =>
+const isEcho = (earlier: DrawnGlyph, { glyph, placement, x, y }: DrawnGlyph) =>
   earlier.glyph.code === glyph.code &&
-  Math.hypot(earlier.x - x, earlier.y - y) < MAX_ECHO_SHIFT * setting.size &&
-  Math.abs(earlier.setting.size - setting.size) < setting.size / 100 &&
+  Math.hypot(earlier.x - x, earlier.y - y) < MAX_ECHO_SHIFT * placement.size &&
+  Math.abs(earlier.placement.size - placement.size) < placement.size / 100 &&
   earlier.glyph.show.content === glyph.show.content &&
   // A page drawn in bands has half of a letter in each, and both halves must stay.
   contains(glyph.show.state.clip, earlier.glyph.show.state.clip) &&
@@ -84,16 +88,16 @@ function withEchoesFolded(drawn: DrawnGlyph[]): DrawnGlyph[] {
 export function drawnGlyphs(glyphs: readonly Glyph[]): DrawnGlyph[] {
   const drawn: DrawnGlyph[] = [];
   let show: Show | undefined;
-  let setting: Setting | undefined;
+  let placement: TextPlacement | undefined;
   for (const glyph of glyphs) {
-    if (glyph.show !== show || !setting) setting = settingOf(glyph.show);
+    if (glyph.show !== show || !placement) placement = placementOf(glyph.show);
     show = glyph.show;
-    if (!Number.isFinite(setting.size) || setting.size === 0) continue;
+    if (!Number.isFinite(placement.size) || placement.size === 0) continue;
     const font = show.state.font!;
-    const along = glyph.offset * setting.textUnit;
-    const x = show.glyphMatrix[4] + along * setting.directionX;
-    const y = show.glyphMatrix[5] + along * setting.directionY;
-    drawn.push({ glyph, font, setting, x, y, problem: problemOf(glyph, font, setting), echoes: [] });
+    const along = glyph.offset * placement.textUnit;
+    const x = show.glyphMatrix[4] + along * placement.directionX;
+    const y = show.glyphMatrix[5] + along * placement.directionY;
+    drawn.push({ glyph, font, placement, x, y, problem: problemOf(glyph, font, placement), echoes: [] });
   }
   return withEchoesFolded(drawn);
 }

@@ -8,7 +8,7 @@ import type { TextEditOp } from '../edit-op';
 import { multiply, transformBox } from '../geometry';
 import { isShaped, isSubstitute, letteringFor, type Letter, type Lettering } from './choose-font';
 import { needsShaping } from './drawn-glyphs';
-import { clipOf, intoFrame, median, settingOf, type Cell, type Run } from './run';
+import { clipOf, intoFrame, median, placementOf, type Cell, type Run } from './run';
 
 /** A glyph of the edited run. Lengths are in points at the run's old size, before any squeeze. */
 export interface Piece extends Letter {
@@ -65,7 +65,7 @@ function unchangedEnds(cells: Cell[], text: string): [head: number, tail: number
 
 function layOut(run: Run, before: Cell[], after: Cell[], { letters }: Lettering) {
   const { tracking, shown, font, cells } = run;
-  const { glyphUnit } = settingOf(run.anchor.glyph.show);
+  const { glyphUnit } = placementOf(run.anchor.glyph.show);
   const usualSpace = median(cells.filter((cell) => cell.text === ' ').map((cell) => cell.advance));
   const pieces: Piece[] = [];
   let at = 0;
@@ -147,7 +147,7 @@ async function planRun(
 
   const [before, after] = ends();
   const { pieces, width } = layOut(run, before, after, lettering);
-  const scale = style.size === shown.size ? 1 : style.size / settingOf(run.anchor.glyph.show).size;
+  const scale = style.size === shown.size ? 1 : style.size / placementOf(run.anchor.glyph.show).size;
 
   // Of a line that is already cut off, it is the part in sight that must still fit.
   const outOfSight = run.width - (after.find(({ start }) => start >= room.cutAt)?.start ?? run.width);

@@ -19,30 +19,30 @@ const MIN_BOLD_SHIFT = 0.003;
 const isClose = (a: number, b: number, tolerance: number) => Math.abs(a - b) <= tolerance;
 const layerOf = ({ spans }: Show) => spans.findLast(({ tag }) => tag === 'OC')?.propertiesName;
 
-function haveOneStyle(first: DrawnGlyph, { glyph: { show }, font, setting }: DrawnGlyph): boolean {
+function haveOneStyle(first: DrawnGlyph, { glyph: { show }, font, placement }: DrawnGlyph): boolean {
   const own = first.glyph.show;
   if (show === own) return true;
   const [mine, theirs] = [own.state, show.state];
-  const { size, glyphUnit, directionX, directionY, slant } = first.setting;
+  const { size, glyphUnit, directionX, directionY, slant } = first.placement;
   return (
     show.content === own.content &&
     (font === first.font || (isSameFace(font.variant, first.font.variant) && font.em === first.font.em)) &&
     theirs.fill.color === mine.fill.color &&
     theirs.renderMode === mine.renderMode &&
     theirs.opacity === mine.opacity &&
-    isClose(setting.size, size, Math.abs(size) / 100) &&
-    isClose(setting.glyphUnit, glyphUnit, glyphUnit / 50) &&
-    isClose(setting.directionX, directionX, 0.002) &&
-    isClose(setting.directionY, directionY, 0.002) &&
-    isClose(setting.slant, slant, 0.02) &&
+    isClose(placement.size, size, Math.abs(size) / 100) &&
+    isClose(placement.glyphUnit, glyphUnit, glyphUnit / 50) &&
+    isClose(placement.directionX, directionX, 0.002) &&
+    isClose(placement.directionY, directionY, 0.002) &&
+    isClose(placement.slant, slant, 0.02) &&
     layerOf(show) === layerOf(own)
   );
 }
 
 /** How much wider its copies make a glyph's strokes, in points. */
-function overprintOf({ echoes, x, y, setting }: DrawnGlyph): number {
+function overprintOf({ echoes, x, y, placement }: DrawnGlyph): number {
   const shift = echoes.reduce((most, echo) => Math.max(most, Math.abs(echo.x - x), Math.abs(echo.y - y)), 0);
-  return shift > MIN_BOLD_SHIFT * setting.size ? shift : 0;
+  return shift > MIN_BOLD_SHIFT * placement.size ? shift : 0;
 }
 
 /** Builds a run from glyphs in drawing order. */
@@ -61,21 +61,21 @@ export class RunBuilder {
     private readonly first: DrawnGlyph,
     private readonly drawsSpaces: boolean,
   ) {
-    const { directionX: cos, directionY: sin, size } = first.setting;
+    const { directionX: cos, directionY: sin, size } = first.placement;
     this.frame = [cos, sin, -sin, cos, first.x, first.y];
     this.size = Math.abs(size);
     this.anchor = this.place(first);
     this.glyphs = [this.anchor];
   }
 
-  private place({ glyph, font, setting, x, y, echoes }: DrawnGlyph): PlacedGlyph {
+  private place({ glyph, font, placement, x, y, echoes }: DrawnGlyph): PlacedGlyph {
     const { frame } = this;
     const start = (x - frame[4]) * frame[0] + (y - frame[5]) * frame[1];
     return {
       glyph,
       font,
       start,
-      width: glyph.code.width * setting.glyphUnit,
+      width: glyph.code.width * placement.glyphUnit,
       echoes: echoes.map((echo) => echo.glyph),
     };
   }
@@ -111,10 +111,10 @@ export class RunBuilder {
   take(drawn: DrawnGlyph): boolean {
     const placed = this.place(drawn);
     const follows = this.follows(drawn, placed.start);
-    const { glyph, setting } = drawn;
+    const { glyph, placement } = drawn;
     if (glyph.text === ' ') {
       if (follows) this.spaces.push(placed);
-      this.spaceWidth += Math.max(placed.width, (glyph.nextOffset - glyph.offset) * setting.textUnit);
+      this.spaceWidth += Math.max(placed.width, (glyph.nextOffset - glyph.offset) * placement.textUnit);
       return true;
     }
     if (!follows || drawn.problem !== this.first.problem || !overprintOf(drawn) !== !overprintOf(this.first))
@@ -136,9 +136,9 @@ export class RunBuilder {
 
   finish(id: string): Run {
     const { glyphs, frame, size, anchor, first } = this;
-    const { font, setting, problem } = first;
+    const { font, placement, problem } = first;
     const { state } = first.glyph.show;
-    const tracking = trackingOf(glyphs, size, state.characterSpacing * state.stretch * setting.textUnit);
+    const tracking = trackingOf(glyphs, size, state.characterSpacing * state.stretch * placement.textUnit);
     const cells = cellsOf(glyphs, size, tracking);
     const width = cells.at(-1)!.start + cells.at(-1)!.advance - tracking;
     const overprint = overprintOf(first);
@@ -149,7 +149,7 @@ export class RunBuilder {
       text: cells.map((cell) => cell.text).join(''),
       size: Math.round(size * 100) / 100,
       bold: font.variant.bold || isThickened,
-      italic: font.variant.italic || isSlanted(setting),
+      italic: font.variant.italic || isSlanted(placement),
       color: (state.renderMode === 1 ? state.stroke : state.fill).color,
       problem,
     };

@@ -42,7 +42,7 @@ export interface Run {
 }
 
 /** How the text of one operation lies on the page. */
-export interface Setting {
+export interface TextPlacement {
   directionX: number;
   directionY: number;
   /** Points along the baseline for a glyph of width 1, and for one unit of text space. */
@@ -53,7 +53,7 @@ export interface Setting {
   slant: number;
 }
 
-export function settingOf({ glyphMatrix: [a, b, c, d], state }: Show): Setting {
+export function placementOf({ glyphMatrix: [a, b, c, d], state }: Show): TextPlacement {
   const glyphUnit = Math.hypot(a, b);
   const [directionX, directionY] = [a / glyphUnit, b / glyphUnit];
   const height = d * directionX - c * directionY;
@@ -70,7 +70,7 @@ export function settingOf({ glyphMatrix: [a, b, c, d], state }: Show): Setting {
 export const clipOf = ({ anchor }: Run) => anchor.glyph.show.state.clip;
 
 /** Text that leans by more than this is an italic made from an upright font. */
-export const isSlanted = ({ slant }: Setting) => slant > 0.1;
+export const isSlanted = ({ slant }: TextPlacement) => slant > 0.1;
 
 /** Filled and outlined, which is how writers embolden a font that has no bold face. */
 export const THICKENED = 2;

@@ -7,7 +7,7 @@ import { multiply } from '../geometry';
 import { hexOf, numeral, numerals } from '../values';
 import { isSubstitute, type Letter } from './choose-font';
 import type { EditPlan } from './plan-edit';
-import { isSlanted, settingOf, THICKENED } from './run';
+import { isSlanted, placementOf, THICKENED } from './run';
 
 /** In thousandths of the font size. */
 const MIN_SHIFT = 0.001;
@@ -65,8 +65,8 @@ export class ShowWriter {
   /** Pairs of operations: one that gives the new text its look, and one that undoes it. */
   private changesFor(plan: EditPlan): [set: string, undo: string][] {
     const { state, content, lineMatrix } = this.show;
-    const setting = settingOf(this.show);
-    const tracking = (plan.run.tracking / setting.glyphUnit) * state.fontSize * plan.scale;
+    const placement = placementOf(this.show);
+    const tracking = (plan.run.tracking / placement.glyphUnit) * state.fontSize * plan.scale;
     const changes: [string, string][] = [
       [`${numeral(tracking)} Tc`, `${numeral(state.characterSpacing)} Tc`],
       ['0 Tw', `${numeral(state.wordSpacing)} Tw`],
@@ -87,13 +87,13 @@ export class ShowWriter {
     if (thickens) {
       const [a, b, c, d] = state.matrix;
       const outline =
-        ((plan.run.overprint || BOLD_OUTLINE * setting.size) * plan.scale) /
+        ((plan.run.overprint || BOLD_OUTLINE * placement.size) * plan.scale) /
         Math.sqrt(Math.abs(a * d - b * c));
       changes.push([`${numeral(outline)} w [] 0 d`, `${numeral(state.lineWidth)} w ${state.dash}`]);
     }
-    if (plan.isSlanted !== isSlanted(setting)) {
-      const slant = (plan.isSlanted ? ITALIC_SLANT : 0) - setting.slant;
-      const lean = (slant * setting.size) / state.font!.em / state.fontSize / setting.textUnit;
+    if (plan.isSlanted !== isSlanted(placement)) {
+      const slant = (plan.isSlanted ? ITALIC_SLANT : 0) - placement.slant;
+      const lean = (slant * placement.size) / state.font!.em / state.fontSize / placement.textUnit;
       const leaning = multiply([1, 0, lean, 1, -lean * state.rise, 0], lineMatrix);
       changes.push([`${numerals(leaning)} Tm`, `${numerals(lineMatrix)} Tm`]);
     }
@@ -110,7 +110,7 @@ export class ShowWriter {
     if (pieces.length === 0) return;
     const { state } = this.show;
     const { anchor } = run;
-    const { textUnit } = settingOf(this.show);
+    const { textUnit } = placementOf(this.show);
     const offsetAt = (along: number) =>
       anchor.glyph.offset + (along * scale * squeeze - anchor.start) / textUnit;
 
