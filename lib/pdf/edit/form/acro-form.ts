@@ -24,8 +24,6 @@ import {
 } from './widgets';
 import { readXfaData, xfaValueAt } from './xfa-data';
 
-const BEYOND_LATIN_1 = /[^\n -~\xa0-\xff]/;
-
 const widgetsOn = (page: PDFPageLeaf) =>
   annotationsOf(page).flatMap(({ item, dict }) => widgetOf(item, dict) ?? []);
 
@@ -107,10 +105,9 @@ export class AcroForm {
   /** Call it for any draft that changes a field's value, before the pages' own ops. */
   async fill(draft: Draft, ops: readonly FieldOp[], pacer: Pacer): Promise<void> {
     const values = new Map(ops.map(({ payload }) => [payload.fieldId, payload.value]));
-    // NeedAppearances has readers redraw every field in the form's own font, which lacks other scripts.
-    const redrawsAll =
-      isTrueAt(this.dict, 'NeedAppearances') &&
-      [...values.values()].some((text) => BEYOND_LATIN_1.test(text));
+    // NeedAppearances has readers redraw every field in the form's own font, which loses other scripts and
+    // some ticks. So all fields are drawn here, and the flag is removed.
+    const redrawsAll = isTrueAt(this.dict, 'NeedAppearances');
 
     for (const widget of this.allWidgets()) {
       if (widget.kind === 'signature') continue;
@@ -125,7 +122,7 @@ export class AcroForm {
     // Readers that know XFA show its copy of the values. Without it, they all show the fields.
     const form = reviseForm(draft);
     form?.delete(key('XFA'));
-    if (redrawsAll) form?.delete(key('NeedAppearances'));
+    form?.delete(key('NeedAppearances'));
   }
 
   private allWidgets(): Widget[] {

@@ -132,6 +132,15 @@ test('Hindi survives in a form that asks readers to redraw its fields, and so do
   expect([fieldValues(saved), pageTexts(saved)]).toEqual([{ a: 'नमस्ते', b: 'Kept' }, ['नमस्तेKept']]);
 });
 
+test('a tick shows in a form that asks readers to redraw its fields, and a list keeps its choices', async () => {
+  const widgets = [
+    widget('150 574 166 590', '/FT/Btn/T(a)/AP<</N<</Yes<<>>>>>>'),
+    widget('100 722 300 742', '/FT/Ch/Ff 2097152/T(b)/Opt[(Tea)(Milk)(Jam)]/V[(Tea)(Jam)]'),
+  ];
+  const saved = await filled(formPdf(widgets, { form: '/NeedAppearances true' }), { 0: true });
+  expect([pictureOf(saved).colorAt(156, 263), pageTexts(saved)[0]]).toEqual(['#000000', 'Tea,Jam']);
+});
+
 test('a stroke over a field that was just filled in shows above its background', async () => {
   const points = [250, 290].map((x) => ({ x, y: 732 }));
   const stroke = { type: 'ink', page: 1, color: '#ff0000', payload: { tool: 'pen', points, width: 4 } };

@@ -26,7 +26,6 @@ export const FIELD_FLAGS = {
   radio: 1 << 15,
   pushButton: 1 << 16,
   editableChoice: 1 << 18,
-  multiSelect: 1 << 21,
   comb: 1 << 24,
 };
 
@@ -87,8 +86,12 @@ export function storedValueOf(widget: Widget): string | undefined {
     if (nameAt(dict, 'AS')) return rawName(valueAt(dict, 'AS'));
     return nameAt(holder, 'V') ? rawName(valueAt(holder, 'V')) : undefined;
   }
-  const value = dict.context.lookup(itemsAt(holder, 'V')[0]) ?? valueAt(holder, 'V');
-  return isString(value) ? decodeTextString(value).replace(/\r\n?/g, '\n') : undefined;
+  // A list with several choices selected has an array.
+  const texts = [valueAt(holder, 'V'), ...itemsAt(holder, 'V')]
+    .map((item) => dict.context.lookup(item))
+    .filter(isString)
+    .map(decodeTextString);
+  return texts.length > 0 ? texts.join(', ').replace(/\r\n?/g, '\n') : undefined;
 }
 
 export function optionsOf(widget: PDFDict): FieldOption[] {
