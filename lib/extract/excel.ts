@@ -1,3 +1,4 @@
+import { prepareChartLines } from '@/lib/formats/charts/chart-text';
 import { cellName } from '@/lib/formats/excel/cell-address';
 import { CellDisplay } from '@/lib/formats/excel/display';
 import { drawingText } from '@/lib/formats/excel/drawings';
@@ -59,15 +60,20 @@ export async function* workbookPassages({ sheets }: Workbook, options: ExtractOp
   let failures = 0;
   for (const [index, { name, read }] of sheets.entries()) {
     const placeOf: PlaceOf = (row, column) => ({ kind: 'cell', sheet: index, sheetName: name, row, column });
+    await options.pacer.yieldIfDue();
     const sheet = await read(progressStep(options, index, sheets.length)).catch((error: unknown) => {
       if (!(error instanceof CannotOpenError) || ++failures === sheets.length) throw error;
       return error;
     });
     const place = placeOf(0, 0);
     yield [{ text: name, place, role: 'sheet-name' }];
-    if (!(sheet instanceof CannotOpenError))
-      yield* inBatches(sheetPassages(sheet, placeOf, options), options);
-    else if (options.forPrinting) yield [{ text: `[${CANNOT_OPEN_SHEET}. ${sheet.reason}]`, place }];
+    if (sheet instanceof CannotOpenError) {
+      if (options.forPrinting) yield [{ text: `[${CANNOT_OPEN_SHEET}. ${sheet.reason}]`, place }];
+      continue;
+    }
+    for (const { content } of sheet.drawings)
+      if (content.kind === 'chart') await prepareChartLines(content.chart, options.pacer);
+    yield* inBatches(sheetPassages(sheet, placeOf, options), options);
   }
 }
 

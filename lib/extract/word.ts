@@ -1,4 +1,5 @@
-import type { WordDocument } from '@/lib/formats/word/model';
+import { prepareChartLines } from '@/lib/formats/charts/chart-text';
+import type { Block, Figure } from '@/lib/formats/word/model';
 import { readWord } from '@/lib/formats/word/read-word';
 import { readingOrder, rowText, textOfBlock } from '@/lib/formats/word/reading-order';
 
@@ -7,8 +8,7 @@ import { loadOfficeFile, statedProperties } from './office-file';
 import type { Passage } from './passage';
 
 /** A passage for each paragraph, text box and table row. */
-function* passagesOf(document: WordDocument, withLabels: boolean): Generator<Passage> {
-  const parts = readingOrder(document);
+function* passagesOf(parts: Block[][], withLabels: boolean): Generator<Passage> {
   let index = 0;
   for (const part of parts) {
     const partRole = part === parts[0] || part === parts.at(-1) ? 'header-footer' : undefined;
@@ -28,5 +28,10 @@ export const extract: Extractor = async function* (source, format, work) {
   const document = await readWord(file, format, work);
   const properties = statedProperties(file);
   work.onProperties?.({ ...properties, title: document.title || properties.title });
-  yield* inBatches(passagesOf(document, work.forPrinting ?? false), work);
+  const parts = readingOrder(document);
+  for (const part of parts) {
+    for (const block of part.filter(({ kind }) => kind === 'figure') as Figure[])
+      if (block.chart) await prepareChartLines(block.chart, work.pacer);
+  }
+  yield* inBatches(passagesOf(parts, work.forPrinting ?? false), work);
 };

@@ -1,3 +1,5 @@
+import type { Pacer } from '@/lib/utils/pacer';
+
 import { categoryAt, type Chart, pointCount, type Series, seriesOf } from './model';
 import { numberText } from './number-text';
 
@@ -34,12 +36,25 @@ export function* chartRows(chart: Chart): Generator<string[]> {
   }
 }
 
-/** The title, the titles of the axes, the series' names, then each category with its values, tab-separated. */
-export function chartLines(chart: Chart): string[] {
+function* linesOf(chart: Chart): Generator<string> {
   const axes = new Set([chart.categoryAxis, ...chart.plots.map((plot) => plot.valueAxis)]);
-  const titles = [chart, ...axes].map(({ title }) => title.replace(/\n/g, ' '));
-  const rows = Array.from(chartRows(chart), (row) => row.join('\t'));
-  return [...titles, ...rows].map((line) => line.trimEnd()).filter(Boolean);
+  for (const { title } of [chart, ...axes]) yield title.replace(/\n/g, ' ').trimEnd();
+  for (const row of chartRows(chart)) yield row.join('\t').trimEnd();
+}
+
+const preparedLines = new WeakMap<Chart, string[]>();
+
+/** The title, the titles of the axes, the series' names, then each category with its values, tab-separated. */
+export const chartLines = (chart: Chart): string[] => (preparedLines.get(chart) ?? [...linesOf(chart)]).filter(Boolean);
+
+/** Formatting thousands of values takes long. This does it for `chartLines`, yielding to the screen as it goes. */
+export async function prepareChartLines(chart: Chart, pacer: Pacer): Promise<void> {
+  const lines: string[] = [];
+  for (const line of linesOf(chart)) {
+    lines.push(line);
+    if (pacer.due) await pacer.yieldIfDue();
+  }
+  preparedLines.set(chart, lines);
 }
 
 export const chartLabel = ({ title }: Pick<Chart, 'title'>) =>

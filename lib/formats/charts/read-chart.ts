@@ -1,12 +1,13 @@
 import { MAX_CHART_PART_BYTES } from '@/constants/graphics-limits';
 import { type ColorScope, themeColor } from '@/lib/formats/drawingml/colors';
-import { themeOf } from '@/lib/formats/drawingml/theme';
+import { type Theme, themeOf } from '@/lib/formats/drawingml/theme';
 import { typePoints } from '@/lib/formats/drawingml/units';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
 import { attribute, child, childAt, children, type XmlElement } from '@/lib/formats/ooxml/xml';
 import { clamp } from '@/lib/utils/clamp';
-import { reportIfBug } from '@/lib/utils/errors';
+import { isKind, reportIfBug } from '@/lib/utils/errors';
 import { memoize } from '@/lib/utils/memoize';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { type Axis, type Chart, newAxis, newChart, type Plot, type PlotType } from './model';
 import { readChartEx } from './read-chart-ex';
@@ -160,17 +161,36 @@ function readChartSpace(space: XmlElement, scope: ChartScope, isOnSlide: boolean
   });
 }
 
-/** Null for a chart that is damaged or too large, so that the rest of its document still opens. */
-export function readChart(pack: OfficePackage, part: string, scope: ChartScope): Chart | null {
+/** A chart's XML, parsed. */
+export interface ChartPart {
+  space: XmlElement;
+  /** A chart that was pasted from another file may keep that file's colours. */
+  ownTheme?: Theme;
+  isOnSlide?: boolean;
+}
+
+/** Null for a part that is damaged or too large, so that the rest of its document still opens. */
+export async function loadChartPart(pack: OfficePackage, part: string, pacer: Pacer): Promise<ChartPart | null> {
   if (pack.sizeOf(part) > MAX_CHART_PART_BYTES) return null;
   try {
-    const space = pack.xml(part);
-    if (!child(space, 'chart')) return null;
-    // A chart that was pasted from another file may keep that file's colours.
+    const space = await pack.loadXml(part, pacer);
     const override = pack.related(part, 'themeOverride');
-    const theme = override ? themeOf(pack.xml(override)) : scope.theme;
+    const ownTheme = override ? themeOf(await pack.loadXml(override, pacer)) : undefined;
+    return { space, ownTheme, isOnSlide: /^\/?ppt\//i.test(part) };
+  } catch (error) {
+    if (isKind(error, 'cancelled')) throw error;
+    reportIfBug(error);
+    return null;
+  }
+}
+
+/** Null for a chart that is damaged or has too many values. */
+export function readChart(part: ChartPart | null, scope: ChartScope): Chart | null {
+  if (!part || !child(part.space, 'chart')) return null;
+  const { space, ownTheme: theme = scope.theme, isOnSlide = false } = part;
+  try {
     const colorMap = child(space, 'clrMapOvr') ?? scope.colorMap;
-    return readChartSpace(space, { cells: scope.cells, theme, colorMap }, /^\/?ppt\//i.test(part));
+    return readChartSpace(space, { cells: scope.cells, theme, colorMap }, isOnSlide);
   } catch (error) {
     reportIfBug(error);
     return null;

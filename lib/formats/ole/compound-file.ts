@@ -2,6 +2,7 @@ import type { ByteSource } from '@/lib/files/file-system';
 import { readFromBytes, readFromSource } from '@/lib/formats/ranges';
 import { startsWith, dataViewOf } from '@/lib/utils/bytes';
 import { damagedFile } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { Allocation, BLOCK_BYTES, type DirectoryEntry } from './allocation';
 
@@ -10,6 +11,8 @@ export interface CompoundFile {
   has(name: string): boolean;
   /** A top-level stream, named in any case. Those of embedded documents are never returned. */
   stream(name: string): Uint8Array | undefined;
+  /** As `stream`, but it yields to the screen while it copies a long one. */
+  loadStream(name: string, pacer: Pacer): Promise<Uint8Array | undefined>;
   /** A folder within the file. */
   storage(name: string): CompoundFile | undefined;
 }
@@ -21,6 +24,7 @@ const STREAM = 2;
 /** Streams shorter than this are packed, in mini sectors, into the root entry's stream. */
 const MINI_STREAM_CUTOFF = 4096;
 const MINI_SECTOR_BYTES = 64;
+const SECTORS_PER_TURN = 2048;
 
 export const isCompoundFile = (bytes: Uint8Array) => startsWith(bytes, SIGNATURE);
 
@@ -83,6 +87,24 @@ export function openCompoundFile(bytes: Uint8Array): CompoundFile {
     return (sizeBytes < MINI_STREAM_CUTOFF ? readMiniChain : readChain)(firstSector, sizeBytes);
   }
 
+  async function loadStream(entry: DirectoryEntry, pacer: Pacer): Promise<Uint8Array> {
+    const turnBytes = SECTORS_PER_TURN * sectorBytes;
+    if (entry.sizeBytes <= turnBytes) return readStream(entry);
+    if (entry.sizeBytes > bytes.length) throw damagedFile();
+    const content = new Uint8Array(entry.sizeBytes);
+    const isUsed = new Uint8Array(Math.ceil(bytes.length / sectorBytes));
+    for (let at = 0, next = entry.firstSector; at < content.length; at += turnBytes) {
+      await pacer.yieldIfDue();
+      const length = Math.min(turnBytes, content.length - at);
+      const goesOn = at + length < content.length;
+      const chain = readFromBytes(allocation.chain(next, length / sectorBytes + Number(goesOn)), bytes);
+      if (goesOn) next = chain.pop() ?? -1;
+      if (chain.some((sector) => isUsed[sector]!++)) throw damagedFile();
+      content.set(joinSectors(bytes.subarray(sectorBytes), sectorBytes, chain, length), at);
+    }
+    return content;
+  }
+
   function openStorage(storage: DirectoryEntry): CompoundFile {
     const entries = readFromBytes(allocation.entriesIn(storage), bytes);
     const find = (kind: number, name: string) =>
@@ -92,6 +114,10 @@ export function openCompoundFile(bytes: Uint8Array): CompoundFile {
       stream(name) {
         const entry = find(STREAM, name);
         return entry && readStream(entry);
+      },
+      async loadStream(name, pacer) {
+        const entry = find(STREAM, name);
+        return entry && loadStream(entry, pacer);
       },
       storage(name) {
         const entry = find(STORAGE, name);

@@ -9,38 +9,12 @@ import type { ByteSource } from '@/lib/files/file-system';
 import { isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
 import { type Picture, pictureFrom } from '@/lib/formats/pictures/picture';
 import { CannotOpenError, damagedFile, protectedFile, reportIfBug } from '@/lib/utils/errors';
-import type { Work } from '@/lib/utils/pacer';
+import type { Pacer, Work } from '@/lib/utils/pacer';
 
-import { attribute, children, parseXml, tooMuchXml, type XmlElement, type XmlOptions } from './xml';
+import { parseLongXml } from './long-xml';
+import { addRelationship, partKey, type Relationship, relationshipsPartOf } from './part-names';
+import { children, parseXml, tooMuchXml, type XmlElement, type XmlOptions } from './xml';
 import { loadZipEntries, zipEntries, type ZipEntry } from './zip';
-
-export interface Relationship {
-  id: string;
-  /** The last word of its type, which Strict and Transitional share: `worksheet`, `image`, `styles`. */
-  type: string;
-  /** A part's name or, if `isExternal`, an address outside the file. */
-  target: string;
-  isExternal: boolean;
-}
-
-/** Writers differ in case, slashes and escaping, even between a relationship and the entry that it means. */
-const partKey = (name: string) =>
-  name
-    .replace(/(%[0-7][\da-f])|(%[89a-f][\da-f])+/gi, (escaped) =>
-      new TextDecoder().decode(Uint8Array.from(escaped.slice(1).split('%'), (hex) => parseInt(hex, 16))),
-    )
-    .replace(/\\/g, '/')
-    .replace(/^\/+/, '')
-    .toLowerCase();
-
-function resolveTarget(folder: string, target: string): string {
-  const segments: string[] = [];
-  for (const segment of (/^[/\\]/.test(target) ? target : folder + target).split(/[/\\]/)) {
-    if (segment === '..') segments.pop();
-    else if (segment !== '.' && segment !== '') segments.push(segment);
-  }
-  return segments.join('/');
-}
 
 /** XML is UTF-8 or UTF-16. Without a mark, the standard tells them apart by how its first "<" is written. */
 function decoderFor(start: Uint8Array) {
@@ -53,6 +27,9 @@ const MEDIA_PART =
 
 /** Text that Word imports, which generators store under any extension. */
 const IMPORTED_PART = /a(f|lt)chunk[^/\\]*$/i;
+
+/** Parsing this much takes a frame or two on a phone. */
+const SHORT_PART_BYTES = 24 * 1024;
 
 function entriesOf(bytes: Uint8Array): ZipEntry[] {
   if (!isCompoundFile(bytes)) return zipEntries(bytes);
@@ -77,9 +54,10 @@ export class OfficePackage {
 
   /** Reads by ranges, and leaves pictures, videos, fonts and embedded files on disk: `picture` gives null. */
   static async withoutMedia(source: ByteSource, work: Work): Promise<OfficePackage> {
-    return new OfficePackage(
-      await loadZipEntries(source, (name) => !MEDIA_PART.test(name) || IMPORTED_PART.test(name), work),
-    );
+    const entries = await loadZipEntries(source, (name) => !MEDIA_PART.test(name) || IMPORTED_PART.test(name), work);
+    const pack = new OfficePackage([]);
+    await work.pacer.each(entries, (entry) => pack.entries.set(partKey(entry.name), entry));
+    return pack;
   }
 
   has(part: string): boolean {
@@ -111,6 +89,16 @@ export class OfficePackage {
   xml(part: string, options?: XmlOptions): XmlElement {
     if (this.sizeOf(part) > MAX_PARSED_PART_BYTES) throw tooMuchXml();
     return parseXml(this.text(part), options);
+  }
+
+  /** As `xml`, but it yields to the screen while it parses a long part. */
+  async loadXml(part: string, pacer: Pacer, options?: XmlOptions): Promise<XmlElement> {
+    await pacer.yieldIfDue();
+    const size = this.sizeOf(part);
+    if (size <= SHORT_PART_BYTES || size > MAX_PARSED_PART_BYTES) return this.xml(part, options);
+    const pieces: string[] = [];
+    await this.streamText(part, { pacer }, (text) => pieces.push(text));
+    return parseLongXml(pieces.join(''), pacer, options);
   }
 
   /**
@@ -146,23 +134,22 @@ export class OfficePackage {
   relationships(part: string): Map<string, Relationship> {
     const known = this.relationshipsByPart.get(part);
     if (known) return known;
-    const folder = part.slice(0, part.lastIndexOf('/') + 1);
-    const list = `${folder}_rels/${part.slice(folder.length)}.rels`;
+    const list = relationshipsPartOf(part);
+    const elements = this.sizeOf(list) > 0 ? children(this.xml(list), 'Relationship') : [];
     const found = new Map<string, Relationship>();
-    for (const element of this.sizeOf(list) > 0 ? children(this.xml(list), 'Relationship') : []) {
-      const [id = '', type = '', target = ''] = ['Id', 'Type', 'Target'].map((name) =>
-        attribute(element, name),
-      );
-      const isExternal = attribute(element, 'TargetMode') === 'External';
-      found.set(id, {
-        id,
-        type: type.slice(type.lastIndexOf('/') + 1),
-        target: isExternal ? target : resolveTarget(folder, target),
-        isExternal,
-      });
-    }
+    for (const element of elements) addRelationship(found, element, part);
     this.relationshipsByPart.set(part, found);
     return found;
+  }
+
+  /** Prepares `relationships` without holding the thread, for a part that may have thousands. */
+  async loadRelationships(part: string, pacer: Pacer): Promise<void> {
+    const list = relationshipsPartOf(part);
+    if (this.relationshipsByPart.has(part) || this.sizeOf(list) <= SHORT_PART_BYTES) return;
+    const elements = children(await this.loadXml(list, pacer), 'Relationship');
+    const found = new Map<string, Relationship>();
+    await pacer.each(elements, (element) => addRelationship(found, element, part));
+    this.relationshipsByPart.set(part, found);
   }
 
   /** The part that a relationship id leads to, if the package holds it. */

@@ -1,6 +1,6 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { buf as crc32 } from 'crc-32';
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 
 import { MAX_ZIP_DIRECTORY_BYTES } from '@/constants/office-limits';
 import type { ByteSource } from '@/lib/files/file-system';
@@ -41,9 +41,9 @@ const DEFLATED = 8;
 const TAIL_BYTES = [256, ZIP64_LOCATOR_BYTES + END_RECORD_BYTES + 0xffff];
 /** Reading through a gap this small costs less than another read. */
 const LARGEST_GAP_BYTES = 4096;
-/** XML packs about twenty to one, so this unpacks within a frame or two. */
-const PACKED_PIECE_BYTES = 4096;
-const PLAIN_PIECE_BYTES = 65536;
+/** Unpacking this much takes a frame or two. */
+const PLAIN_PIECE_BYTES = 49_152;
+const LEAST_PACKED_PIECE_BYTES = 256;
 
 function uint64(view: DataView, at: number): number {
   if (at + 8 > view.byteLength) throw damagedFile();
@@ -76,27 +76,46 @@ function sizesAndOffset(view: DataView, record: number, extra: number, extraEnd:
 }
 
 /** fflate's own readers either unpack an entry in one go or scan the whole file. */
-function* readDirectory(fileBytes: number): RangeReader<{ start: number; records: DirectoryRecord[] }> {
+function* readDirectory(fileBytes: number): RangeReader<{ start: number; bytes: Uint8Array }> {
   const start = yield* directoryStart(fileBytes);
   if (start >= fileBytes || fileBytes - start > MAX_ZIP_DIRECTORY_BYTES) throw damagedFile();
-  const bytes = yield [start, fileBytes - start];
+  return { start, bytes: yield [start, fileBytes - start] };
+}
+
+function* directoryRecords(bytes: Uint8Array): Generator<DirectoryRecord, void> {
   const view = dataViewOf(bytes);
-  const records: DirectoryRecord[] = [];
   let at = 0;
   while (at + DIRECTORY_RECORD_BYTES <= bytes.length && view.getUint32(at, true) === DIRECTORY_RECORD) {
     const extra = at + DIRECTORY_RECORD_BYTES + view.getUint16(at + 28, true);
     const extraEnd = extra + view.getUint16(at + 30, true);
     if (extraEnd > bytes.length) throw damagedFile();
     if (view.getUint16(at + 8, true) & 1) throw protectedFile();
-    records.push({
+    yield {
       name: utf8toStringLoose(bytes.subarray(at + DIRECTORY_RECORD_BYTES, extra)),
       method: view.getUint16(at + 10, true),
       checksum: view.getInt32(at + 16, true),
       ...sizesAndOffset(view, at, extra, extraEnd),
-    });
+    };
     at = extraEnd + view.getUint16(at + 32, true);
   }
-  return { start, records };
+}
+
+/** Unpacks a piece at a time. A stream needs 160 KB of buffers, which costs more than a small entry does. */
+function* inflate(packed: Uint8Array, sizeBytes: number): Generator<Uint8Array, void> {
+  // The spare byte shows an entry that is longer than it claims.
+  if (Math.max(sizeBytes, packed.length) <= PLAIN_PIECE_BYTES)
+    return yield inflateSync(packed, { out: new Uint8Array(sizeBytes + 1) });
+  const ready: Uint8Array[] = [];
+  const stream = new Inflate((piece) => void ready.push(piece));
+  const step = Math.max(LEAST_PACKED_PIECE_BYTES, Math.ceil(PLAIN_PIECE_BYTES * Math.min(1, packed.length / sizeBytes)));
+  for (let at = 0; at < packed.length; at += step) {
+    stream.push(packed.subarray(at, at + step), at + step >= packed.length);
+    yield* ready.splice(0);
+  }
+}
+
+function* slices(bytes: Uint8Array): Generator<Uint8Array, void> {
+  for (let at = 0; at < bytes.length; at += PLAIN_PIECE_BYTES) yield bytes.subarray(at, at + PLAIN_PIECE_BYTES);
 }
 
 /** `local` starts at the entry's local header. */
@@ -109,25 +128,17 @@ function* unpack(
   const start = LOCAL_RECORD_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = local.subarray(start, start + packedBytes);
   if (method !== STORED && method !== DEFLATED) throw damagedFile();
-  const ready: Uint8Array[] = [];
-  const inflate = method === DEFLATED ? new Inflate((piece) => void ready.push(piece)) : null;
-  const step = sizeBytes > packed.length * 2 ? PACKED_PIECE_BYTES : PLAIN_PIECE_BYTES;
   let unpacked = 0;
   let sum = 0;
-  for (let at = 0; at < packed.length; at += step) {
-    const slice = packed.subarray(at, at + step);
-    try {
-      if (inflate) inflate.push(slice, at + step >= packed.length);
-      else ready.push(slice);
-    } catch (error) {
-      throw damagedFile(error);
-    }
-    for (const piece of ready.splice(0)) {
+  try {
+    for (const piece of method === DEFLATED ? inflate(packed, sizeBytes) : slices(packed)) {
       unpacked += piece.length;
       if (unpacked > sizeBytes) throw damagedFile();
       sum = crc32(piece, sum);
       yield piece;
     }
+  } catch (error) {
+    throw damagedFile(error);
   }
   // Damaged data often still unpacks, into other words and numbers. A few writers leave the checksum out.
   if (unpacked < sizeBytes || (checksum !== 0 && sum !== checksum)) throw damagedFile();
@@ -140,7 +151,7 @@ const entryOf = (record: DirectoryRecord, local: Uint8Array | undefined): ZipEnt
 });
 
 export const zipEntries = (bytes: Uint8Array): ZipEntry[] =>
-  readFromBytes(readDirectory(bytes.length), bytes).records.map((record) =>
+  Array.from(directoryRecords(readFromBytes(readDirectory(bytes.length), bytes).bytes), (record) =>
     entryOf(record, bytes.subarray(record.offset)),
   );
 
@@ -151,9 +162,12 @@ export async function loadZipEntries(
   work: Work,
 ): Promise<ZipEntry[]> {
   const directory = await readFromSource(readDirectory(source.sizeBytes), source);
-  const inFileOrder = [...directory.records].sort((a, b) => a.offset - b.offset);
+  const listed: DirectoryRecord[] = [];
+  await work.pacer.each(directoryRecords(directory.bytes), (record) => listed.push(record));
+  const isInFileOrder = listed.every(({ offset }, index) => index === 0 || listed[index - 1]!.offset <= offset);
+  const inFileOrder = isInFileOrder ? listed : [...listed].sort((a, b) => a.offset - b.offset);
   const ranges: { start: number; end: number; records: DirectoryRecord[] }[] = [];
-  inFileOrder.forEach((record, index) => {
+  await work.pacer.each(inFileOrder.entries(), ([index, record]) => {
     if (!isWanted(record.name)) return;
     let range = ranges.at(-1);
     if (!range || record.offset - range.end > LARGEST_GAP_BYTES)
@@ -165,7 +179,7 @@ export async function loadZipEntries(
   const loaded = new Map<DirectoryRecord, Uint8Array>();
   for (const { start, end, records } of ranges) {
     const bytes = await readRange(source, start, end, work);
-    for (const record of records) loaded.set(record, bytes.subarray(record.offset - start));
+    await work.pacer.each(records, (record) => loaded.set(record, bytes.subarray(record.offset - start)));
   }
-  return directory.records.map((record) => entryOf(record, loaded.get(record)));
+  return listed.map((record) => entryOf(record, loaded.get(record)));
 }

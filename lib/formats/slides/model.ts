@@ -2,6 +2,7 @@ import type { Chart } from '@/lib/formats/charts/model';
 import type { Crop } from '@/lib/formats/pictures/crop';
 import type { Picture } from '@/lib/formats/pictures/picture';
 import type { Script } from '@/lib/formats/typography/superscript';
+import type { Pacer } from '@/lib/utils/pacer';
 
 // What a presentation looks like once it is read. Lengths are in points and angles in degrees, clockwise.
 
@@ -187,5 +188,5 @@ export interface Deck {
   height: number;
   slideCount: number;
   /** Reads one slide, counted from 0. Rejects with CannotOpenError if that slide is damaged. */
-  slide(index: number, detail?: Detail): Promise<Slide>;
+  slide(index: number, detail?: Detail, pacer?: Pacer): Promise<Slide>;
 }

@@ -1,5 +1,6 @@
 import { chartLines } from '@/lib/formats/charts/chart-text';
 import { isKind } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import type { Deck, Item, Paragraph, Slide, TextBody } from './model';
 import { readingOrder } from './reading-order';
@@ -40,8 +41,8 @@ export const slideText = (slide: Slide, withLabels = true) =>
 const BLANK_SLIDE: Slide = { ground: '#ffffff', items: [], notes: [] };
 
 /** For searching: a damaged slide has no words, so that the others are still found. */
-export const wordsOf = (deck: Deck, index: number): Promise<Slide> =>
-  deck.slide(index, 'words').catch((error: unknown) => {
+export const wordsOf = (deck: Deck, index: number, pacer?: Pacer): Promise<Slide> =>
+  deck.slide(index, 'words', pacer).catch((error: unknown) => {
     if (isKind(error, 'cannot-open')) return BLANK_SLIDE;
     throw error;
   });

@@ -116,6 +116,7 @@ async function readStream(
     else if (type === EXTERNSHEET && !isExcel5 && record.left >= 2)
       linkedSheets = readLinkedSheets(record, isOwnBook);
     else styles.read(record);
+    if (work.pacer.due) await work.pacer.yieldIfDue();
   } while (record.type !== EOF);
 
   let pictures: (Picture | null)[] | undefined;
@@ -148,7 +149,7 @@ export async function readXls(bytes: Uint8Array, work: Work): Promise<Workbook> 
   // Exports from web sites are often the bare stream, with no compound file around it.
   if (!isCompoundFile(bytes)) return readStream(bytes, undefined, work);
   const file = openCompoundFile(bytes);
-  const stream = file.stream('Workbook') ?? file.stream('Book');
+  const stream = await file.loadStream(file.has('Workbook') ? 'Workbook' : 'Book', work.pacer);
   if (!stream) throw file.has('EncryptedPackage') ? protectedFile() : damagedFile();
   const zipped = file.stream('ETCellImageData');
   const pictures = zipped && new OfficePackage(zipped);

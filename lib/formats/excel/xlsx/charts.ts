@@ -1,6 +1,7 @@
 import type { Chart } from '@/lib/formats/charts/model';
-import { readChart } from '@/lib/formats/charts/read-chart';
+import { loadChartPart, readChart } from '@/lib/formats/charts/read-chart';
 import { isKind } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { parseArea } from '../cell-address';
 import { cellsOfRange, chartDisplay } from '../chart-data';
@@ -20,9 +21,11 @@ export async function readSheetChart(
   { file, theme, date1904 }: XlsxBook,
   part: string,
   sheetNamed: (name: string) => Promise<Sheet | undefined>,
+  pacer: Pacer,
 ): Promise<Chart | null> {
+  const stored = await loadChartPart(file, part, pacer);
   const sheets = new Map<string, Sheet | undefined>();
-  const chart = readChart(file, part, {
+  const chart = readChart(stored, {
     theme,
     cells(formula) {
       for (const { name } of areasIn(formula)) sheets.set(name, undefined);
@@ -47,5 +50,5 @@ export async function readSheetChart(
         const isPlainNumber = typeof value === 'number' && !display.isDate(style);
         return value === null || isPlainNumber ? value : display.text(value, style);
       });
-  return readChart(file, part, { theme, cells });
+  return readChart(stored, { theme, cells });
 }

@@ -1,5 +1,6 @@
 import { readTheme } from '@/lib/formats/drawingml/theme';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
+import type { Relationship } from '@/lib/formats/ooxml/part-names';
 import { readXml } from '@/lib/formats/ooxml/stream-xml';
 import {
   attribute,
@@ -22,12 +23,16 @@ import { readSharedStrings, unescapeText } from './strings';
 import { readStyles } from './styles';
 import { readChartSheet, readWorksheet } from './worksheet';
 
+const WORKBOOK = { names: ['workbookPr', 'bookViews', 'sheet'], containers: ['sheets'] };
+
 export async function readXlsx(file: OfficePackage, work: Work): Promise<Workbook> {
   const main = file.mainPart();
   if (main.endsWith('.bin')) throw new CannotOpenError('It is a binary workbook (XLSB). Save it as XLSX.');
-  const book = await readXml(file, main, { names: ['workbookPr', 'bookViews', 'sheets'] }, work);
+  const book = await readXml(file, main, WORKBOOK, work);
+  await file.loadRelationships(main, work.pacer);
   const stringsPart = file.related(main, 'sharedStrings');
-  const entries = children(child(book, 'sheets'), 'sheet').map((entry) => ({
+  const entries: { name: string; hidden: boolean; link: Relationship | undefined }[] = [];
+  await work.pacer.each(children(child(book, 'sheets'), 'sheet'), (entry) => entries.push({
     name: unescapeText(attribute(entry, 'name') ?? ''),
     hidden: /hidden/i.test(attribute(entry, 'state') ?? ''),
     link: file.relationships(main).get(prefixedAttribute(entry, 'id') ?? ''),

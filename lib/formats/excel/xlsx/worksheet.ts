@@ -90,7 +90,7 @@ async function withDrawings(book: XlsxBook, part: string, work: Work, own?: Shee
   });
   const sheet = own ?? new SheetBuilder(false);
   if (!own) sheet.view.gridLines = false;
-  const readChartAt = (chartPart: string) => readSheetChart(book, chartPart, sheetNamed);
+  const readChartAt = (chartPart: string) => readSheetChart(book, chartPart, sheetNamed, work.pacer);
   for (const drawing of await readDrawings(book.file, part, cells, readChartAt, work))
     sheet.addDrawing(drawing);
   return sheet.build();

@@ -79,13 +79,13 @@ async function readItems(slide: Page, footers: number[], scope: Scope): Promise<
 }
 
 /** PowerPoint 97 to 2003. Reads only the list of slides: each is read when it is asked for. */
-export function readPpt(bytes: Uint8Array): Deck {
-  const { file, stream, offsets, documentId } = openStreams(bytes);
+export async function readPpt(bytes: Uint8Array, openingPacer: Pacer): Promise<Deck> {
+  const { file, stream, offsets, documentId } = await openStreams(bytes, openingPacer);
   const document = expectRecord(stream, offsets.get(documentId), TYPE.document);
   const records = recordsIn(document);
   const settings = expectRecord(document.body, 0, TYPE.documentAtom);
   const frame = slideFrame(uint32At(settings, 0) / UNITS_PER_POINT, uint32At(settings, 4) / UNITS_PER_POINT);
-  const slides = listSlides(ofType(records, TYPE.slideListWithText, SLIDES_LIST));
+  const slides = await listSlides(ofType(records, TYPE.slideListWithText, SLIDES_LIST), openingPacer);
   attachNumbering(slides, ofType(records, TYPE.documentInfo));
 
   const environment = ofType(records, TYPE.environment);
@@ -96,23 +96,23 @@ export function readPpt(bytes: Uint8Array): Deck {
   const picture = pictureLoaders((number: number) =>
     storedPicture(store[number - 1], (pictures ??= file.stream('Pictures'))),
   );
-  function pagesIn(list: number) {
-    const entries = listSlides(ofType(records, TYPE.slideListWithText, list));
+  async function pagesIn(list: number) {
+    const entries = await listSlides(ofType(records, TYPE.slideListWithText, list), openingPacer);
     const places = new Map(entries.map(({ slideId, id }) => [slideId, offsets.get(id)]));
     return (slideId: number) => recordAt(stream, places.get(slideId) ?? stream.length);
   }
-  const masterWithId = masterReader(pagesIn(MASTERS_LIST));
-  const notesWithId = pagesIn(NOTES_LIST);
+  const masterWithId = masterReader(await pagesIn(MASTERS_LIST));
+  const notesWithId = await pagesIn(NOTES_LIST);
 
   return {
     width: frame.width,
     height: frame.height,
     slideCount: slides.length,
-    async slide(index, detail = 'everything') {
+    async slide(index, detail = 'everything', pacer = new Pacer()) {
       const { id, outline } = slides[index]!;
       const slide = new Page(expectRecord(stream, offsets.get(id), TYPE.slide), masterWithId);
       const scheme = readScheme(slide.ownerOf(FOLLOWS.scheme).scheme);
-      const backdrop = slide.ownerOf(FOLLOWS.background).background;
+      const backdrop = detail === 'everything' && slide.ownerOf(FOLLOWS.background).background;
       const background = backdrop
         ? readFill(new Shape(backdrop), { scheme, picture, background: null })
         : null;
@@ -122,7 +122,7 @@ export function readPpt(bytes: Uint8Array): Deck {
       );
       const footers = slide.isTitleSlide && settings.body[OMITS_TITLE_FOOTERS] ? [] : shown;
       const items = await readItems(slide, footers, {
-        pacer: new Pacer(),
+        pacer,
         budget: new SlideBudget(),
         detail,
         fonts,

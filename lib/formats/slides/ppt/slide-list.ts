@@ -1,4 +1,5 @@
-import { type OfficeRecord, recordsIn, uint32At } from '@/lib/formats/ole/records';
+import { eachRecordIn, type OfficeRecord, recordsIn, uint32At } from '@/lib/formats/ole/records';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { laterRecord, TYPE } from './records';
 
@@ -12,15 +13,15 @@ export interface ListEntry {
 }
 
 /** The slides in the order of the show, or the masters. */
-export function listSlides(list: OfficeRecord | undefined): ListEntry[] {
+export async function listSlides(list: OfficeRecord | undefined, pacer: Pacer): Promise<ListEntry[]> {
   const slides: ListEntry[] = [];
-  for (const record of recordsIn(list)) {
+  await pacer.each(eachRecordIn(list), (record) => {
     if (record.type === TYPE.slidePersistAtom)
       slides.push({ id: uint32At(record, 0), slideId: uint32At(record, 12), outline: [] });
     const outline = slides.at(-1)?.outline;
     if (record.type === TYPE.textHeaderAtom) outline?.push([]);
     outline?.at(-1)?.push(record);
-  }
+  });
   return slides;
 }
 

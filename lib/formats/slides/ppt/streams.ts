@@ -3,6 +3,7 @@ import { openCompoundFile } from '@/lib/formats/ole/compound-file';
 import { uint32At } from '@/lib/formats/ole/records';
 import { dataViewOf } from '@/lib/utils/bytes';
 import { damagedFile, protectedFile } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { expectRecord, TYPE } from './records';
 
@@ -33,7 +34,7 @@ function locateObjects(stream: Uint8Array, lastEdit: number) {
 }
 
 /** The main stream, and where the document, its slides and its masters are in it. */
-export function openStreams(bytes: Uint8Array) {
+export async function openStreams(bytes: Uint8Array, pacer: Pacer) {
   const root = openCompoundFile(bytes);
   // A file saved for PowerPoint 95 as well has the older copy at its top, and the newer one a level down.
   const file = root.storage('PP97_DUALSTORAGE') ?? root;
@@ -41,7 +42,7 @@ export function openStreams(bytes: Uint8Array) {
   if (file.has('PP40') || file.has('PersistentStorage Directory')) {
     throw obsoleteFile();
   }
-  const [stream, user] = [file.stream('PowerPoint Document'), file.stream('Current User')];
+  const [stream, user] = [await file.loadStream('PowerPoint Document', pacer), file.stream('Current User')];
   if (!stream || !user) throw damagedFile();
   if (dataViewOf(user).getUint32(12, true) === ENCRYPTED_TOKEN) throw protectedFile();
 

@@ -2,7 +2,6 @@ import { CHART_EX_PREFIXES } from '@/lib/formats/drawingml/chart-part';
 import { linesIn } from '@/lib/formats/drawingml/text';
 import { readTheme } from '@/lib/formats/drawingml/theme';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
-import { readXml, type XmlPlan } from '@/lib/formats/ooxml/stream-xml';
 import {
   attribute,
   booleanAttribute,
@@ -11,7 +10,6 @@ import {
   children,
   numberAttribute,
   prefixedAttribute,
-  type XmlElement,
 } from '@/lib/formats/ooxml/xml';
 import { damagedFile } from '@/lib/utils/errors';
 import { Pacer } from '@/lib/utils/pacer';
@@ -27,13 +25,6 @@ import { placeholderOf, shapeTreeOf } from './placeholders';
 import { optionalXml, type Part, type Scope } from './scope';
 import { readShapeTree } from './shape-tree';
 import { points } from '@/lib/formats/drawingml/units';
-
-/** A slide with hundreds of shapes runs to megabytes, so it is parsed a few shapes at a time. */
-const SLIDE_PLAN: XmlPlan = {
-  names: ['bg', 'nvGrpSpPr', 'grpSpPr', 'sp', 'cxnSp', 'pic', 'graphicFrame', 'clrMapOvr'],
-  containers: ['sld', 'cSld', 'spTree', 'grpSp'],
-  understood: CHART_EX_PREFIXES,
-};
 
 function readBackground(parts: Part[], scope: Scope): Fill | null {
   const owner = parts.find(({ root }) => childAt(root, 'cSld', 'bg'));
@@ -58,44 +49,42 @@ async function readSlide(slide: Part, frame: Frame, scope: Scope): Promise<Slide
     const element = shapeTreeOf(part);
     if (element) items = items.concat(await readShapeTree({ element, part: part.name }, scope));
   }
-  const drawn = slideOf(items, frame, readBackground(parts, scope), themeColor('bg1', scope));
+  const background = scope.detail === 'words' ? null : readBackground(parts, scope);
+  const drawn = slideOf(items, frame, background, themeColor('bg1', scope));
   return { ...drawn, notes: readNotes(slide.name, scope.pack) };
 }
 
 /** Reads only the list of slides. Each slide is unpacked when it is asked for. */
-export function readPptx(pack: OfficePackage): Deck {
+export async function readPptx(pack: OfficePackage, openingPacer: Pacer): Promise<Deck> {
   const main = pack.mainPart();
-  const presentation = pack.xml(main);
+  const presentation = await pack.loadXml(main, openingPacer);
   if (presentation.tagName !== 'presentation') throw damagedFile();
-  const slideIds = children(child(presentation, 'sldIdLst'), 'sldId').map((entry) =>
-    prefixedAttribute(entry, 'id'),
-  );
+  await pack.loadRelationships(main, openingPacer);
+  const slideEntries = children(child(presentation, 'sldIdLst'), 'sldId');
   const size = child(presentation, 'sldSz');
   const frame = slideFrame(points(size, 'cx'), points(size, 'cy'));
   const picture = pictureLoaders((part: string) => pack.picture(part));
 
   const sharedParts = new Map<string, Part>();
-  function shared(from: string | undefined, type: string): Part | undefined {
+  async function shared(from: string | undefined, type: string, pacer: Pacer): Promise<Part | undefined> {
     const name = from && pack.related(from, type);
     if (!name) return undefined;
-    if (!sharedParts.has(name)) sharedParts.set(name, { name, root: pack.xml(name) });
+    if (!sharedParts.has(name)) sharedParts.set(name, { name, root: await pack.loadXml(name, pacer) });
     return sharedParts.get(name);
   }
-  let tableStyles: XmlElement[] | undefined;
 
   return {
     width: frame.width,
     height: frame.height,
-    slideCount: slideIds.length,
-    async slide(index, detail = 'everything') {
-      const name = pack.target(main, slideIds[index]);
+    slideCount: slideEntries.length,
+    async slide(index, detail = 'everything', pacer = new Pacer()) {
+      const name = pack.target(main, prefixedAttribute(slideEntries[index], 'id'));
       if (!name) throw damagedFile();
-      const pacer = new Pacer();
-      const [root] = children(await readXml(pack, name, SLIDE_PLAN, { pacer }));
-      if (!root) throw damagedFile();
+      const root = await pack.loadXml(name, pacer, { understood: CHART_EX_PREFIXES });
+      if (root.tagName !== 'sld') throw damagedFile();
       const slide = { name, root };
-      const layout = shared(name, 'slideLayout');
-      const master = shared(layout?.name, 'slideMaster');
+      const layout = await shared(name, 'slideLayout', pacer);
+      const master = await shared(layout?.name, 'slideMaster', pacer);
       const overrideIn = (part: Part | undefined) => childAt(part?.root, 'clrMapOvr', 'overrideClrMapping');
       return readSlide(slide, frame, {
         pack,
@@ -104,7 +93,7 @@ export function readPptx(pack: OfficePackage): Deck {
         detail,
         presentation,
         picture,
-        tableStyles: () => (tableStyles ??= children(shared(main, 'tableStyles')?.root)),
+        tableStyles: async () => children((await shared(main, 'tableStyles', pacer))?.root),
         slideNumber: index + (numberAttribute(presentation, 'firstSlideNum') ?? 1),
         layout,
         master,

@@ -27,7 +27,7 @@ export interface Scope {
   budget: SlideBudget;
   detail: Detail;
   presentation: XmlElement;
-  tableStyles(): XmlElement[];
+  tableStyles(): Promise<XmlElement[]>;
   picture: PictureSource<string>;
   slideNumber: number;
   layout: Part | undefined;

@@ -1,5 +1,5 @@
 import { MAX_GROUP_DEPTH } from '@/constants/slides-limits';
-import { readChart } from '@/lib/formats/charts/read-chart';
+import { loadChartPart, readChart } from '@/lib/formats/charts/read-chart';
 import { chartPartIn } from '@/lib/formats/drawingml/chart-part';
 import { diagramLines } from '@/lib/formats/drawingml/text';
 import {
@@ -29,9 +29,9 @@ const labelled = (frame: Frame, kind: string, detail = ''): Item[] => [
   { kind: 'placeholder', frame, label: detail ? `${kind}: ${detail}` : kind },
 ];
 
-function readChartItem({ element, part }: Sourced, frame: Frame, scope: Scope): Item[] {
+async function readChartItem({ element, part }: Sourced, frame: Frame, scope: Scope): Promise<Item[]> {
   const target = chartPartIn(scope.pack, part, element);
-  const chart = target ? readChart(scope.pack, target, scope) : null;
+  const chart = target ? readChart(await loadChartPart(scope.pack, target, scope.pacer), scope) : null;
   return chart ? [{ kind: 'chart', frame, chart }] : labelled(frame, 'Chart');
 }
 
@@ -44,12 +44,12 @@ async function readDiagram(
 ): Promise<Item[]> {
   const { pack } = scope;
   const dataPart = pack.target(part, attribute(child(element, 'relIds'), 'dm'));
-  const data = dataPart ? pack.xml(dataPart) : undefined;
+  const data = dataPart ? await pack.loadXml(dataPart, scope.pacer) : undefined;
   const drawingPart = pack.target(
     part,
     attribute(descendant(child(data, 'extLst'), 'dataModelExt'), 'relId'),
   );
-  const tree = drawingPart ? child(pack.xml(drawingPart), 'spTree') : undefined;
+  const tree = drawingPart ? child(await pack.loadXml(drawingPart, scope.pacer), 'spTree') : undefined;
   if (tree) {
     // They are stored at the size at which they are shown, also inside a group that is scaled.
     const place = groupPlacement(frame, plainFrame(frame.width, frame.height));
@@ -74,7 +74,7 @@ async function readGraphic(graphic: Sourced, group: Group, scope: Scope): Promis
   const content = { element, part: graphic.part };
 
   const table = child(element, 'tbl');
-  if (table) return [readTable(table, frame, scope)];
+  if (table) return [await readTable(table, frame, scope)];
   if (child(element, 'chart')) return readChartItem(content, frame, scope);
   if (child(element, 'relIds')) return readDiagram(content, frame, group, scope);
   const picture = objectPreview(child(element, 'oleObj'), graphic.part, scope);

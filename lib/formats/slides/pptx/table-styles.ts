@@ -39,20 +39,20 @@ const DEFAULT_STYLE = `<tblStyle>
 const PLAIN_GRID = `<tblStyle><wholeTbl><tcStyle>${grid('tx1')}</tcStyle></wholeTbl></tblStyle>`;
 const NO_STYLE_ID = '{2D5ABB26-0587-4C30-8999-92F81FD0307C}';
 
-function findStyle(properties: XmlElement | undefined, scope: Scope): XmlElement | undefined {
+async function findStyle(properties: XmlElement | undefined, scope: Scope): Promise<XmlElement | undefined> {
   const id = textOf(child(properties, 'tableStyleId')).trim().toUpperCase();
   if (id === '' || id === NO_STYLE_ID) return child(properties, 'tableStyle');
-  const stored = scope.tableStyles().find((style) => attribute(style, 'styleId')?.toUpperCase() === id);
+  const stored = (await scope.tableStyles()).find((style) => attribute(style, 'styleId')?.toUpperCase() === id);
   return stored ?? parseXml(id === DEFAULT_STYLE_ID ? DEFAULT_STYLE : PLAIN_GRID);
 }
 
 /** Gives the look of each cell of a table that covers `whole`, from its `tblPr`. */
-export function cellStyler(
+export async function cellStyler(
   properties: XmlElement | undefined,
   whole: Span,
   scope: Scope,
-): (cell: Span) => CellStyle {
-  const style = findStyle(properties, scope);
+): Promise<(cell: Span) => CellStyle> {
+  const style = await findStyle(properties, scope);
   const has = (name: string) => booleanAttribute(properties, name) ?? false;
   const fillIn = (parent: XmlElement | undefined) => {
     const fill = fillElementIn(child(parent, 'fill'));

@@ -16,6 +16,13 @@ import { type CellStyle, cellStyler } from './table-styles';
 import { anchorOf, readTextBody } from './text';
 import { points } from '@/lib/formats/drawingml/units';
 
+const UNSTYLED: CellStyle = {
+  fill: null,
+  color: undefined,
+  bold: undefined,
+  borders: { left: null, top: null, right: null, bottom: null },
+};
+
 function readCell(
   cell: XmlElement,
   style: CellStyle,
@@ -26,7 +33,7 @@ function readCell(
   const body = child(cell, 'txBody');
   const margin = (name: string, initial: number) => points(properties, name) ?? initial;
   const border = (side: keyof Edges, name: string) => {
-    const line = child(properties, name);
+    const line = scope.detail === 'words' ? undefined : child(properties, name);
     return fillElementIn(line) ? readStroke([line], undefined, scope) : style.borders[side];
   };
   const listStyles = [child(scope.presentation, 'defaultTextStyle')];
@@ -53,7 +60,7 @@ function readCell(
   };
 }
 
-export function readTable(table: XmlElement, frame: Frame, scope: Scope): TableItem {
+export async function readTable(table: XmlElement, frame: Frame, scope: Scope): Promise<TableItem> {
   const rows = children(table, 'tr');
   const grid = children(child(table, 'tblGrid'), 'gridCol');
   const columnCount = rows.reduce((most, row) => Math.max(most, children(row, 'tc').length), grid.length);
@@ -63,15 +70,13 @@ export function readTable(table: XmlElement, frame: Frame, scope: Scope): TableI
   );
   const heights = rows.map((row) => Math.max(0, points(row, 'h') ?? 0));
   const properties = child(table, 'tblPr');
-  const styleOf = cellStyler(
-    properties,
-    { left: 0, top: 0, right: widths.length - 1, bottom: rows.length - 1 },
-    scope,
-  );
+  const whole = { left: 0, top: 0, right: widths.length - 1, bottom: rows.length - 1 };
+  const styleOf = scope.detail === 'words' ? () => UNSTYLED : await cellStyler(properties, whole, scope);
 
-  const cells = rows.flatMap((row, top) =>
-    children(row, 'tc').flatMap((element, left): SpanningCell[] => {
-      if (booleanAttribute(element, 'hMerge') || booleanAttribute(element, 'vMerge')) return [];
+  const cells: SpanningCell[] = [];
+  for (const [top, row] of rows.entries()) {
+    children(row, 'tc').forEach((element, left) => {
+      if (booleanAttribute(element, 'hMerge') || booleanAttribute(element, 'vMerge')) return;
       const last = (first: number, name: string, count: number) =>
         clamp(first + Math.round(numberAttribute(element, name) ?? 1), first + 1, count) - 1;
       const span = {
@@ -80,9 +85,10 @@ export function readTable(table: XmlElement, frame: Frame, scope: Scope): TableI
         right: last(left, 'gridSpan', widths.length),
         bottom: last(top, 'rowSpan', rows.length),
       };
-      return [{ ...readCell(element, styleOf(span), scope), span }];
-    }),
-  );
+      cells.push({ ...readCell(element, styleOf(span), scope), span });
+    });
+    if (scope.pacer.due) await scope.pacer.yieldIfDue();
+  }
   const item = tableItem(frame, widths, heights, cells, scope.budget);
   if (booleanAttribute(properties, 'rtl')) for (const row of item.rows) row.cells.reverse();
   return item;

@@ -49,7 +49,7 @@ function sectionFormat(file: WordFile, record: DataView | undefined) {
 }
 
 export async function readDoc(bytes: Uint8Array, work: Work, preview: Preview): Promise<WordDocument> {
-  const file = new WordFile(bytes);
+  const file = await WordFile.open(bytes, work.pacer);
   await work.pacer.yieldIfDue();
   const reader = new StoryReader(file, await StoredText.read(file, work.pacer));
   const bodyEnd = file.story('body').end;

@@ -86,14 +86,17 @@ function paragraphProperties(page: DataView, at: number): DataView {
   return words ? slice(page, at + 1, words * 2 - 1) : slice(page, at + 2, page.getUint8(at + 1) * 2);
 }
 
+type SpanFinder = (offset: number) => Span | undefined;
+
 /** Formatting is kept in pages of spans of the file. A page is read when the text first reaches it. */
-function propertyFinder(file: WordFile, kind: 'runPages' | 'paragraphPages') {
+async function propertyFinder(file: WordFile, kind: 'runPages' | 'paragraphPages', pacer: Pacer): Promise<SpanFinder> {
   const [entryBytes, read] = kind === 'runPages' ? [1, runProperties] : [13, paragraphProperties];
   // Some writers get the index's own positions wrong, so each page is asked where it ends.
-  const index = file.spans(kind, 4).map(({ data }) => {
+  const index: { page: DataView; count: number; end: number; spans?: Span[] }[] = [];
+  await pacer.each(spansOf(file.structure(kind), 4), ({ data }) => {
     const page = slice(file.main, (data.getUint32(0, true) & 0x3fffff) * PAGE_BYTES, PAGE_BYTES);
     const count = page.getUint8(PAGE_BYTES - 1);
-    return { page, count, end: page.getInt32(count * 4, true), spans: undefined as Span[] | undefined };
+    index.push({ page, count, end: page.getInt32(count * 4, true) });
   });
 
   function readPage({ page, count }: (typeof index)[number]): Span[] {
@@ -109,7 +112,7 @@ function propertyFinder(file: WordFile, kind: 'runPages' | 'paragraphPages') {
     });
   }
 
-  return (offset: number): Span | undefined => {
+  return (offset) => {
     const page = spanAt(index, offset);
     return page && spanAt((page.spans ??= readPage(page)), offset);
   };
@@ -117,24 +120,20 @@ function propertyFinder(file: WordFile, kind: 'runPages' | 'paragraphPages') {
 
 /** The text of all stories, and the property lists that apply at each position of it. */
 export class StoredText {
-  readonly text: string;
-  private readonly pieces: Piece[];
-  private readonly findRun;
-  private readonly findParagraph;
-
   static async read(file: WordFile, pacer: Pacer): Promise<StoredText> {
     const pieces = await readPieces(file.structure('pieces'), pacer);
     const text = await readText(bytesOf(file.main), pieces, pacer);
     if (text.length < file.story('body').end) throw damagedFile();
-    return new StoredText(file, pieces, text);
+    const findRun = await propertyFinder(file, 'runPages', pacer);
+    return new StoredText(text, pieces, findRun, await propertyFinder(file, 'paragraphPages', pacer));
   }
 
-  private constructor(file: WordFile, pieces: Piece[], text: string) {
-    this.pieces = pieces;
-    this.text = text;
-    this.findRun = propertyFinder(file, 'runPages');
-    this.findParagraph = propertyFinder(file, 'paragraphPages');
-  }
+  private constructor(
+    readonly text: string,
+    private readonly pieces: Piece[],
+    private readonly findRun: SpanFinder,
+    private readonly findParagraph: SpanFinder,
+  ) {}
 
   /** `end` is where this formatting stops. */
   runAt(position: number): { end: number; lists: DataView[] } {

@@ -1,7 +1,8 @@
 import { obsoleteFile } from '@/lib/formats/content';
-import { isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
+import { type CompoundFile, isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
 import { dataViewOf } from '@/lib/utils/bytes';
 import { damagedFile, protectedFile } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 // The layout of every structure in this folder is that of Microsoft's [MS-DOC].
 
@@ -87,22 +88,24 @@ export function spanAt<T extends { end: number }>(spans: T[], position: number):
 }
 
 export class WordFile {
-  readonly main: DataView;
-  readonly table: DataView;
-  /** Holds pictures, form fields and very long property lists. */
-  readonly data: DataView;
+  private constructor(
+    readonly container: CompoundFile,
+    readonly main: DataView,
+    readonly table: DataView,
+    /** Holds pictures, form fields and very long property lists. */
+    readonly data: DataView,
+  ) {}
 
-  constructor(bytes: Uint8Array) {
+  static async open(bytes: Uint8Array, pacer: Pacer): Promise<WordFile> {
     if (!isCompoundFile(bytes)) throw bytes[1] === 0xa5 ? obsoleteFile() : damagedFile();
     const container = openCompoundFile(bytes);
-    const stream = (name: string) => dataViewOf(container.stream(name) ?? new Uint8Array());
+    const stream = async (name: string) => dataViewOf((await container.loadStream(name, pacer)) ?? new Uint8Array());
     if (container.has('EncryptedPackage')) throw protectedFile();
-    this.main = stream('WordDocument');
-    if (this.main.getUint16(2, true) < FIRST_1997_VERSION) throw obsoleteFile();
-    const flags = this.main.getUint16(10, true);
+    const main = await stream('WordDocument');
+    if (main.getUint16(2, true) < FIRST_1997_VERSION) throw obsoleteFile();
+    const flags = main.getUint16(10, true);
     if (flags & 0x100) throw protectedFile();
-    this.table = stream(flags & 0x200 ? '1Table' : '0Table');
-    this.data = stream('Data');
+    return new WordFile(container, main, await stream(flags & 0x200 ? '1Table' : '0Table'), await stream('Data'));
   }
 
   offsetOf(name: Structure): number {

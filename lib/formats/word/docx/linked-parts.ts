@@ -25,8 +25,8 @@ function partsOfType(source: OfficePackage, wanted: RegExp): Set<string> {
 export async function readCharts(source: OfficePackage, work: Work): Promise<Story['charts']> {
   const charts: Story['charts'] = new Map();
   for (const part of partsOfType(source, /^chart(Ex)?$/)) {
-    const { readChart } = await import('@/lib/formats/charts/read-chart');
-    const chart = readChart(source, part, { theme: readTheme(source) });
+    const { loadChartPart, readChart } = await import('@/lib/formats/charts/read-chart');
+    const chart = readChart(await loadChartPart(source, part, work.pacer), { theme: readTheme(source) });
     if (chart) charts.set(part, chart);
     await work.pacer.yieldIfDue();
   }

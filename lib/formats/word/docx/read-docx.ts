@@ -83,6 +83,7 @@ export async function readDocx(source: OfficePackage, work: Work, preview: Previ
   const part = source.mainPart();
   if (source.sizeOf(part) > MAX_WORD_BODY_BYTES) throw tooLong();
   await checkBodyLength(source, part, work.pacer);
+  await source.loadRelationships(part, work.pacer);
   const styles = new StyleSheet(await partWith(source, 'styles', ['docDefaults', 'style'], work));
   const numbering = await partWith(source, 'numbering', ['abstractNum', 'num'], work);
   const settings = await partWith(source, 'settings', ['footnotePr', 'endnotePr', 'evenAndOddHeaders'], work);
