@@ -36,7 +36,7 @@ function paragraphsAbove(item: Item): Paragraph[] {
 
 function sourceOf({ item }: TextPiece): string {
   if (!item) return 'Speaker notes';
-  return item.kind === 'chart' ? 'In the chart' : 'Outside the slide';
+  return item.kind === 'chart' || item.kind === 'chart-text' ? 'In the chart' : 'Outside the slide';
 }
 
 /** Shows a match that the slide itself does not show as text. */

@@ -31,6 +31,8 @@ function LayerView({ layer, deck, scale }: { layer: Layer; deck: Deck; scale: nu
       return <SlideTable item={layer} scale={scale} />;
     case 'chart':
       return <SlideChart item={layer} scale={scale} />;
+    case 'chart-text':
+      return null;
     case 'placeholder':
       return <SlidePlaceholder item={layer} scale={scale} />;
   }

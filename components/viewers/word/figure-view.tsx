@@ -82,7 +82,7 @@ export function FigureView({ figure, frame }: { figure: Figure; frame: Frame }) 
   const content = <FigureContent figure={figure} width={width} />;
   return (
     <>
-      {figure.chart && <ChartMatch figure={figure} />}
+      {(figure.chart ?? figure.chartLines) && <ChartMatch figure={figure} />}
       {width > frame.width ? (
         <ScrollView horizontal style={styles.figure}>
           {content}

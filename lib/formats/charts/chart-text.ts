@@ -45,7 +45,8 @@ function* linesOf(chart: Chart): Generator<string> {
 const preparedLines = new WeakMap<Chart, string[]>();
 
 /** The title, the titles of the axes, the series' names, then each category with its values, tab-separated. */
-export const chartLines = (chart: Chart): string[] => (preparedLines.get(chart) ?? [...linesOf(chart)]).filter(Boolean);
+export const chartLines = (chart: Chart): string[] =>
+  (preparedLines.get(chart) ?? [...linesOf(chart)]).filter(Boolean);
 
 /** Formatting thousands of values takes long. This does it for `chartLines`, yielding to the screen as it goes. */
 export async function prepareChartLines(chart: Chart, pacer: Pacer): Promise<void> {

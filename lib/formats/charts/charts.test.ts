@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { drawAll } from '@/bench/suites/graphics.hermes';
 import { themeOf } from '@/lib/formats/drawingml/theme';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
-import { parseXml } from '@/lib/formats/ooxml/xml';
 import { Pacer } from '@/lib/utils/pacer';
 import { parseXml } from '@/lib/formats/ooxml/xml';
 import { textsIn } from '@/lib/formats/vector/text';
@@ -28,8 +27,7 @@ import { loadChartPart, readChart } from './read-chart';
 const [BLUE, ORANGE] = ['#4472c4', '#ed7d31'];
 const QUARTERS = cells('cat', ['Q1', 'Q2', 'Q3']);
 
-const read = (xml, scope = {}) =>
-  readChart({ space: parseXml(xml) }, { theme: themeOf(), ...scope });
+const read = (xml, scope = {}) => readChart({ space: parseXml(xml) }, { theme: themeOf(), ...scope });
 const draw = (xml) => drawChart(read(xml), 480, 320);
 const wordsOf = (drawing) => textsIn(drawing.items).map(({ text }) => text);
 const labelAt = (drawing, label) => textsIn(drawing.items).find(({ text }) => text === label);
@@ -262,5 +260,7 @@ testOnHermes('Hermes draws the same charts', async () => {
     charts: KINDS.map((kind) => ({ bytes: chartPackage(readingsChart(kind, 5)), part: CHART_PART })),
     metafiles: [],
   };
-  expect(await runOnHermes('bench/suites/graphics.hermes.ts', input, 'drawAll')).toEqual(drawAll(input));
+  expect(await runOnHermes('bench/suites/graphics.hermes.ts', input, 'drawAll')).toEqual(
+    await drawAll(input),
+  );
 });

@@ -170,7 +170,11 @@ export interface ChartPart {
 }
 
 /** Null for a part that is damaged or too large, so that the rest of its document still opens. */
-export async function loadChartPart(pack: OfficePackage, part: string, pacer: Pacer): Promise<ChartPart | null> {
+export async function loadChartPart(
+  pack: OfficePackage,
+  part: string,
+  pacer: Pacer,
+): Promise<ChartPart | null> {
   if (pack.sizeOf(part) > MAX_CHART_PART_BYTES) return null;
   try {
     const space = await pack.loadXml(part, pacer);

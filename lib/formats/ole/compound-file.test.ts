@@ -1,4 +1,5 @@
 import { dataViewOf } from '@/lib/utils/bytes';
+import { Pacer } from '@/lib/utils/pacer';
 import { compoundFile } from '@/testing/fixtures/office-binary';
 
 import { openCompoundFile } from './compound-file';
@@ -7,9 +8,10 @@ const patterned = (length) => Buffer.alloc(length, 'seventeen letters');
 
 describe('a compound file', () => {
   // Past 7 MB, the header no longer lists all of the sector table.
-  test.each([0, 1, 64, 4095, 4096, 4097, 8_000_000])('gives back a stream of %d bytes', (length) => {
+  test.each([0, 1, 64, 4095, 4096, 4097, 8_000_000])('gives back a stream of %d bytes', async (length) => {
     const file = openCompoundFile(compoundFile({ Other: patterned(100), Book: patterned(length) }));
     expect(patterned(length).equals(file.stream('BOOK'))).toBe(true);
+    expect(patterned(length).equals(await file.loadStream('BOOK', new Pacer()))).toBe(true);
   });
 
   test('does not take an embedded document for its own', () => {

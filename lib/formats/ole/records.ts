@@ -37,7 +37,8 @@ export function recordsOf(bytes: Uint8Array, gap = 0): OfficeRecord[] {
 /** A container's members one at a time, for one that may have very many. */
 export function* eachRecordIn(container: OfficeRecord | undefined): Generator<OfficeRecord> {
   if (!container) return;
-  for (let at = 0, record; (record = recordAt(container.body, at)); at += HEADER_BYTES + record.body.length) yield record;
+  for (let at = 0, record; (record = recordAt(container.body, at)); at += HEADER_BYTES + record.body.length)
+    yield record;
 }
 
 export const recordsIn = (container: OfficeRecord | undefined) =>

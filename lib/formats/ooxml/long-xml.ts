@@ -6,7 +6,8 @@ import { nestedTooDeeply, parseXmlFragment, type XmlElement, type XmlOptions } f
 
 const BATCH_CHARACTERS = 8192;
 /** A comment, a CDATA section, or a tag with its name. */
-const MARKUP = /<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:\]\]>|$)|<\/?([^\s/<>?!]+)[^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*)*>/g;
+const MARKUP =
+  /<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:\]\]>|$)|<\/?([^\s/<>?!]+)[^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*)*>/g;
 
 /** Adds what a batch holds to the tree. Its first `depth` levels carry on the elements that were left open. */
 function graft(tree: XmlElement, batch: XmlElement, depth: number): void {

@@ -54,7 +54,11 @@ export class OfficePackage {
 
   /** Reads by ranges, and leaves pictures, videos, fonts and embedded files on disk: `picture` gives null. */
   static async withoutMedia(source: ByteSource, work: Work): Promise<OfficePackage> {
-    const entries = await loadZipEntries(source, (name) => !MEDIA_PART.test(name) || IMPORTED_PART.test(name), work);
+    const entries = await loadZipEntries(
+      source,
+      (name) => !MEDIA_PART.test(name) || IMPORTED_PART.test(name),
+      work,
+    );
     const pack = new OfficePackage([]);
     await work.pacer.each(entries, (entry) => pack.entries.set(partKey(entry.name), entry));
     return pack;

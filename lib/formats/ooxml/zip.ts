@@ -107,7 +107,10 @@ function* inflate(packed: Uint8Array, sizeBytes: number): Generator<Uint8Array, 
     return yield inflateSync(packed, { out: new Uint8Array(sizeBytes + 1) });
   const ready: Uint8Array[] = [];
   const stream = new Inflate((piece) => void ready.push(piece));
-  const step = Math.max(LEAST_PACKED_PIECE_BYTES, Math.ceil(PLAIN_PIECE_BYTES * Math.min(1, packed.length / sizeBytes)));
+  const step = Math.max(
+    LEAST_PACKED_PIECE_BYTES,
+    Math.ceil(PLAIN_PIECE_BYTES * Math.min(1, packed.length / sizeBytes)),
+  );
   for (let at = 0; at < packed.length; at += step) {
     stream.push(packed.subarray(at, at + step), at + step >= packed.length);
     yield* ready.splice(0);
@@ -115,7 +118,8 @@ function* inflate(packed: Uint8Array, sizeBytes: number): Generator<Uint8Array, 
 }
 
 function* slices(bytes: Uint8Array): Generator<Uint8Array, void> {
-  for (let at = 0; at < bytes.length; at += PLAIN_PIECE_BYTES) yield bytes.subarray(at, at + PLAIN_PIECE_BYTES);
+  for (let at = 0; at < bytes.length; at += PLAIN_PIECE_BYTES)
+    yield bytes.subarray(at, at + PLAIN_PIECE_BYTES);
 }
 
 /** `local` starts at the entry's local header. */
@@ -164,7 +168,9 @@ export async function loadZipEntries(
   const directory = await readFromSource(readDirectory(source.sizeBytes), source);
   const listed: DirectoryRecord[] = [];
   await work.pacer.each(directoryRecords(directory.bytes), (record) => listed.push(record));
-  const isInFileOrder = listed.every(({ offset }, index) => index === 0 || listed[index - 1]!.offset <= offset);
+  const isInFileOrder = listed.every(
+    ({ offset }, index) => index === 0 || listed[index - 1]!.offset <= offset,
+  );
   const inFileOrder = isInFileOrder ? listed : [...listed].sort((a, b) => a.offset - b.offset);
   const ranges: { start: number; end: number; records: DirectoryRecord[] }[] = [];
   await work.pacer.each(inFileOrder.entries(), ([index, record]) => {

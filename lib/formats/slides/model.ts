@@ -162,6 +162,13 @@ export interface ChartItem {
   chart: Chart;
 }
 
+/** The titles and data of a chart that a picture shows. They are searched, and not drawn. */
+export interface ChartTextItem {
+  kind: 'chart-text';
+  frame: Frame;
+  lines: string[];
+}
+
 /** Stands for what can't be drawn. */
 export interface PlaceholderItem {
   kind: 'placeholder';
@@ -169,7 +176,8 @@ export interface PlaceholderItem {
   label: string;
 }
 
-export type Item = ShapeItem | PictureItem | TextItem | TableItem | ChartItem | PlaceholderItem;
+export type Item =
+  ShapeItem | PictureItem | TextItem | TableItem | ChartItem | ChartTextItem | PlaceholderItem;
 
 export interface Slide {
   /** A gradient or picture behind the slide is its first item. */

@@ -23,6 +23,8 @@ function linesOf(item: Item, withLabels: boolean): string[] {
       return item.rows.map(({ cells }) => cells.map(({ text }) => cellText(text)).join('\t'));
     case 'chart':
       return chartLines(item.chart);
+    case 'chart-text':
+      return item.lines;
     case 'placeholder':
       return withLabels ? [`[${item.label}]`] : [];
     default:

@@ -9,9 +9,15 @@ import { readPpt } from './ppt/read-ppt';
 import { readPptx } from './pptx/read-pptx';
 
 /** Opens a PPTX or PPT file. Its slides are read one at a time, as they are asked for. */
-export function readSlides(file: OfficeFile, format: Format, { pacer }: Work = { pacer: new Pacer() }): Promise<Deck> {
+export function readSlides(
+  file: OfficeFile,
+  format: Format,
+  { pacer }: Work = { pacer: new Pacer() },
+): Promise<Deck> {
   return parsing(async () => {
-    const deck = await (file instanceof OfficePackage || format !== 'ppt' ? readPptx(packageOf(file), pacer) : readPpt(file, pacer));
+    const deck = await (file instanceof OfficePackage || format !== 'ppt'
+      ? readPptx(packageOf(file), pacer)
+      : readPpt(file, pacer));
     if (deck.slideCount > MAX_SLIDES) throw new CannotOpenError(`It has over ${MAX_SLIDES} slides.`);
     const recent = new Map<number, Promise<Slide>>();
     return {

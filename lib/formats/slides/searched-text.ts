@@ -24,6 +24,8 @@ function piecesIn(item: Item): TextPiece[] {
       );
     case 'chart':
       return chartLines(item.chart).map((text) => ({ text, item }));
+    case 'chart-text':
+      return item.lines.map((text) => ({ text, item }));
     default:
       return [];
   }

@@ -102,13 +102,16 @@ function hyperlinkOf(parameters: string): FieldTraits | undefined {
     if (flag === 'l') anchor = quoted ?? bare;
     else if (!flag) address ??= quoted ?? bare;
   }
-  return address ? { link: linkTo(address.replace(/\\\\/g, '\\'), anchor) } : undefined;
+  return address || anchor ? { link: linkTo(address?.replace(/\\\\/g, '\\') ?? '', anchor) } : undefined;
 }
 
 export function traitsOf(code: string): FieldTraits | undefined {
   const [, word = '', parameters = ''] = /^\s*(\w+)([^]*)/.exec(code) ?? [];
   const name = word.toUpperCase();
   if (name === 'HYPERLINK') return hyperlinkOf(parameters);
+  // A cross-reference with this switch is a link to its bookmark.
+  if (/^(PAGE|NOTE)?REF$/.test(name) && /\\h\b/.test(parameters))
+    return { link: linkTo('', /\S+/.exec(parameters)![0]) };
   if (name !== 'PAGE' && name !== 'NUMPAGES') return undefined;
   // The case of a switch's first letter is the case of the number.
   const format = /\\\*\s*(roman|alphabetic|arabic)\b/i.exec(parameters)?.[1] ?? '';

@@ -29,7 +29,7 @@ export interface Run {
   field?: 'page' | 'pages';
   /** The field's own number format, which overrides its section's. A name for `formatNumber`. */
   fieldFormat?: string;
-  /** An address outside the document, as its author typed it. */
+  /** An address as its author typed it. One that starts with "#" is a place in the document. */
   link?: string;
 }
 
@@ -38,6 +38,8 @@ export interface Figure {
   /** Unpacks the picture, which may be a metafile. Null for a chart, and for what is shown as its label. */
   load: () => Picture | null;
   chart?: Chart;
+  /** The titles and data of a chart that is shown as its picture. */
+  chartLines?: string[];
   label: string;
   /** Of the box around the picture after it is rotated. */
   widthPt: number;

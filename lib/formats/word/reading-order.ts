@@ -25,6 +25,7 @@ export function textOfBlock(block: Block, withLabels: boolean): string {
       return block.blocks.map((inner) => textOfBlock(inner, withLabels)).join('\n');
     case 'figure':
       if (block.chart) return chartLines(block.chart).join('\n');
+      if (block.chartLines) return block.chartLines.join('\n');
       return withLabels ? `[${block.label}]` : '';
     case 'page-break':
       return '';

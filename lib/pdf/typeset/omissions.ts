@@ -17,10 +17,13 @@ export function omissionNotes({ characters, figures, links, unread }: Omissions)
     figures.length === 1
       ? `1 picture or object can't be drawn. A frame marks its place: ${labels}.`
       : `${figures.length} pictures or objects can't be drawn. Frames mark their places: ${labels}.`;
+  const outward = links.filter((address) => !address.startsWith('#'));
   return [
     unread.length > 0 && `Left out of the PDF: ${unread.join('; ')}.`,
     characters.length > 0 && `Boxes stand for ${quotedList(characters)}, which no font on this phone has.`,
     figures.length > 0 && frames,
-    links.length > 0 && `Only links to the web, mail and phone are kept. Left out: ${quotedList(links)}.`,
+    outward.length > 0 && `Only links to the web, mail and phone are kept. Left out: ${quotedList(outward)}.`,
+    outward.length < links.length &&
+      'Links within the document, as in a table of contents, are now plain text.',
   ].filter((note) => note !== false);
 }

@@ -106,6 +106,18 @@ test('links keep their addresses over their words, and others are named', async 
   expect(notes).toEqual([expect.stringContaining(addresses[2])]);
 });
 
+test.each([
+  ['an anchor', `<w:hyperlink w:anchor="_Toc1">${run('Summary')}</w:hyperlink>`],
+  ['a hyperlink field', field('HYPERLINK \\l "_Toc1"', 'Summary')],
+  ['a cross-reference', field('REF _Ref1 \\h', 'Summary')],
+])('a link within the document keeps its words, and its loss is named: %s', async (_, link) => {
+  const { pdf, notes } = await converted(docx(paragraph(link)));
+  expect([pageTexts(pdf), notes]).toEqual([
+    ['Summary'],
+    [expect.stringMatching(/^Links within the document/)],
+  ]);
+});
+
 test('what the reader left out is named', async () => {
   const blocks = [{ kind: 'paragraph', layout: PLAIN_LAYOUT, inlines: [], sizePt: 11 }];
   const sections = [{ page: A4_PAGE, startsPage: true, header: {}, footer: {}, blocks }];

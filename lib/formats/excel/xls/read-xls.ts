@@ -1,6 +1,6 @@
 import { encodingOfCodePage } from '@/lib/formats/code-pages';
 import { obsoleteFile } from '@/lib/formats/content';
-import { isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
+import { type CompoundFile, isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
 import type { Picture } from '@/lib/formats/pictures/picture';
 import { dataViewOf } from '@/lib/utils/bytes';
@@ -147,8 +147,13 @@ async function readStream(
 
 export async function readXls(bytes: Uint8Array, work: Work): Promise<Workbook> {
   // Exports from web sites are often the bare stream, with no compound file around it.
-  if (!isCompoundFile(bytes)) return readStream(bytes, undefined, work);
-  const file = openCompoundFile(bytes);
+  return isCompoundFile(bytes)
+    ? readXlsStreams(openCompoundFile(bytes), work)
+    : readStream(bytes, undefined, work);
+}
+
+/** `file` may also be the storage of an embedded workbook. */
+export async function readXlsStreams(file: CompoundFile, work: Work): Promise<Workbook> {
   const stream = await file.loadStream(file.has('Workbook') ? 'Workbook' : 'Book', work.pacer);
   if (!stream) throw file.has('EncryptedPackage') ? protectedFile() : damagedFile();
   const zipped = file.stream('ETCellImageData');

@@ -32,11 +32,13 @@ export async function readXlsx(file: OfficePackage, work: Work): Promise<Workboo
   await file.loadRelationships(main, work.pacer);
   const stringsPart = file.related(main, 'sharedStrings');
   const entries: { name: string; hidden: boolean; link: Relationship | undefined }[] = [];
-  await work.pacer.each(children(child(book, 'sheets'), 'sheet'), (entry) => entries.push({
-    name: unescapeText(attribute(entry, 'name') ?? ''),
-    hidden: /hidden/i.test(attribute(entry, 'state') ?? ''),
-    link: file.relationships(main).get(prefixedAttribute(entry, 'id') ?? ''),
-  }));
+  await work.pacer.each(children(child(book, 'sheets'), 'sheet'), (entry) =>
+    entries.push({
+      name: unescapeText(attribute(entry, 'name') ?? ''),
+      hidden: /hidden/i.test(attribute(entry, 'state') ?? ''),
+      link: file.relationships(main).get(prefixedAttribute(entry, 'id') ?? ''),
+    }),
+  );
   const theme = readTheme(file, main);
   const shared: XlsxBook = {
     file,

@@ -67,7 +67,12 @@ export async function readDrawing(
       if (member.type === ART.group) await readGroup(member, place, depth + 1);
       else if (member.type === ART.shape) {
         const shape = shapeOf(member);
-        if (shape.isShown && includes(shape)) items.push(...readShape(shape, place, scope));
+        if (shape.isShown && includes(shape)) {
+          items.push(...readShape(shape, place, scope));
+          const { objectId } = shape;
+          const lines = objectId === undefined ? undefined : await scope.chartLines(objectId, scope.pacer);
+          if (lines?.length) items.push({ kind: 'chart-text', frame: place(shape.frame), lines });
+        }
       }
       if (scope.pacer.due) await scope.pacer.yieldIfDue();
     }

@@ -18,6 +18,7 @@ import { slideOf } from '../shape-items';
 import { SlideBudget } from '../slide-budget';
 import { readScheme, SCHEME } from './colors';
 import { readDrawing } from './drawing';
+import { chartReader } from './embedded-charts';
 import { readFill } from './fills';
 import { readFooters } from './footers';
 import { readNotes } from './notes';
@@ -102,6 +103,11 @@ export async function readPpt(bytes: Uint8Array, openingPacer: Pacer): Promise<D
     return (slideId: number) => recordAt(stream, places.get(slideId) ?? stream.length);
   }
   const masterWithId = masterReader(await pagesIn(MASTERS_LIST));
+  const chartLines = await chartReader(
+    ofType(records, TYPE.objectList),
+    (id) => recordAt(stream, offsets.get(id) ?? stream.length),
+    openingPacer,
+  );
   const notesWithId = await pagesIn(NOTES_LIST);
 
   return {
@@ -132,6 +138,7 @@ export async function readPpt(bytes: Uint8Array, openingPacer: Pacer): Promise<D
         outline,
         isTemplate: false,
         picture,
+        chartLines,
         masterShape: (shapeId) => slide.master?.shape(shapeId),
         textStyles: (type) => slide.textStyles(type, plainStyles),
       });

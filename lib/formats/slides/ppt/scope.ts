@@ -4,6 +4,7 @@ import type { Pacer } from '@/lib/utils/pacer';
 import type { Color, Detail, Fill } from '../model';
 import type { PictureSource } from '../picture-cache';
 import type { SlideBudget } from '../slide-budget';
+import type { ChartReader } from './embedded-charts';
 import type { Shape } from './shape';
 import type { LevelStyle } from './text-styles';
 
@@ -23,6 +24,7 @@ export interface Scope {
   /** Whether the shapes being read are a master's. */
   isTemplate: boolean;
   picture: PictureSource<number>;
+  chartLines: ChartReader;
   masterShape(id: number): Shape | undefined;
   textStyles(textType: number): LevelStyle[];
 }

@@ -1,5 +1,5 @@
 import { ART, propertiesIn, PROPERTY, rectangleOf, type ShapeProperties } from '@/lib/formats/ole/office-art';
-import { type OfficeRecord, ofType, recordsIn, uint32At } from '@/lib/formats/ole/records';
+import { type OfficeRecord, ofType, recordIn, recordsIn, uint32At } from '@/lib/formats/ole/records';
 import { isSideways } from '@/lib/formats/pictures/orientation';
 import { dataViewOf } from '@/lib/utils/bytes';
 
@@ -85,6 +85,12 @@ export class Shape {
     return (
       ofType(data, TYPE.placeholderAtom)?.body[4] || (ofType(data, TYPE.footerPlaceholderAtom)?.body[0] ?? 0)
     );
+  }
+
+  /** The embedded object that it is a picture of. */
+  get objectId(): number | undefined {
+    const reference = recordIn(this.record(ART.clientData), TYPE.objectRefAtom);
+    return reference && reference.body.length >= 4 ? uint32At(reference, 0) : undefined;
   }
 
   /** On the slide, or in its group's coordinates. */

@@ -42,7 +42,9 @@ const NO_STYLE_ID = '{2D5ABB26-0587-4C30-8999-92F81FD0307C}';
 async function findStyle(properties: XmlElement | undefined, scope: Scope): Promise<XmlElement | undefined> {
   const id = textOf(child(properties, 'tableStyleId')).trim().toUpperCase();
   if (id === '' || id === NO_STYLE_ID) return child(properties, 'tableStyle');
-  const stored = (await scope.tableStyles()).find((style) => attribute(style, 'styleId')?.toUpperCase() === id);
+  const stored = (await scope.tableStyles()).find(
+    (style) => attribute(style, 'styleId')?.toUpperCase() === id,
+  );
   return stored ?? parseXml(id === DEFAULT_STYLE_ID ? DEFAULT_STYLE : PLAIN_GRID);
 }
 

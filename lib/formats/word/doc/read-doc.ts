@@ -4,6 +4,7 @@ import { TWIPS_PER_POINT } from '../formatting';
 import type { Block, HeaderFooter, Section, WordDocument } from '../model';
 import type { Preview } from '../preview';
 import { type PageFormat, pageSetup, variantsInUse } from '../page-setup';
+import { readEmbeddedCharts } from './embedded-charts';
 import { NUMBER_FORMATS } from './numbering';
 import { propertiesOf, signed } from './property-list';
 import { StoredText } from './stored-text';
@@ -51,7 +52,8 @@ function sectionFormat(file: WordFile, record: DataView | undefined) {
 export async function readDoc(bytes: Uint8Array, work: Work, preview: Preview): Promise<WordDocument> {
   const file = await WordFile.open(bytes, work.pacer);
   await work.pacer.yieldIfDue();
-  const reader = new StoryReader(file, await StoredText.read(file, work.pacer));
+  const stored = await StoredText.read(file, work.pacer);
+  const reader = new StoryReader(file, stored, await readEmbeddedCharts(file, stored, work.pacer));
   const bodyEnd = file.story('body').end;
   const settings = file.structure('settings');
   const hasEvenPages = settings.byteLength > 0 && (settings.getUint8(0) & 1) === 1;

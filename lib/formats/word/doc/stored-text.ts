@@ -89,7 +89,11 @@ function paragraphProperties(page: DataView, at: number): DataView {
 type SpanFinder = (offset: number) => Span | undefined;
 
 /** Formatting is kept in pages of spans of the file. A page is read when the text first reaches it. */
-async function propertyFinder(file: WordFile, kind: 'runPages' | 'paragraphPages', pacer: Pacer): Promise<SpanFinder> {
+async function propertyFinder(
+  file: WordFile,
+  kind: 'runPages' | 'paragraphPages',
+  pacer: Pacer,
+): Promise<SpanFinder> {
   const [entryBytes, read] = kind === 'runPages' ? [1, runProperties] : [13, paragraphProperties];
   // Some writers get the index's own positions wrong, so each page is asked where it ends.
   const index: { page: DataView; count: number; end: number; spans?: Span[] }[] = [];

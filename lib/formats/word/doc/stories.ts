@@ -32,13 +32,16 @@ export class StoryReader {
   readonly notes = new Notes();
   private readonly file: WordFile;
   private readonly stored: StoredText;
+  /** By the position of each one's picture. */
+  private readonly charts: Map<number, string[]>;
   private readonly styles: StyleSheet;
   private readonly composer: Composer;
   private readonly drawings: Drawings;
   private readonly noteMarks = new Map<number, { kind: NoteKind; index: number; hasOwnMark: boolean }>();
   private readonly anchors = new Map<number, { data: DataView; boxes: Span[] }>();
 
-  constructor(file: WordFile, stored: StoredText) {
+  constructor(file: WordFile, stored: StoredText, charts: Map<number, string[]>) {
+    this.charts = charts;
     this.file = file;
     this.stored = stored;
     this.styles = new StyleSheet(file);
@@ -163,7 +166,8 @@ export class StoryReader {
         if (format.isFormData) return flow.fields.setValue(formValue(this.file.data, format.dataOffset));
         const shape = inlineShape(this.file, format.dataOffset);
         if (shape?.kind === 'word-art') return this.addWordArt(shape.text, format, flow);
-        return shape && flow.addInline(shape);
+        const chartLines = this.charts.get(position);
+        return shape && flow.addInline(chartLines?.length ? { ...shape, chartLines } : shape);
       }
       default:
         return flow.addText(SHOWN_AS[character] ?? '', format);

@@ -99,13 +99,19 @@ export class WordFile {
   static async open(bytes: Uint8Array, pacer: Pacer): Promise<WordFile> {
     if (!isCompoundFile(bytes)) throw bytes[1] === 0xa5 ? obsoleteFile() : damagedFile();
     const container = openCompoundFile(bytes);
-    const stream = async (name: string) => dataViewOf((await container.loadStream(name, pacer)) ?? new Uint8Array());
+    const stream = async (name: string) =>
+      dataViewOf((await container.loadStream(name, pacer)) ?? new Uint8Array());
     if (container.has('EncryptedPackage')) throw protectedFile();
     const main = await stream('WordDocument');
     if (main.getUint16(2, true) < FIRST_1997_VERSION) throw obsoleteFile();
     const flags = main.getUint16(10, true);
     if (flags & 0x100) throw protectedFile();
-    return new WordFile(container, main, await stream(flags & 0x200 ? '1Table' : '0Table'), await stream('Data'));
+    return new WordFile(
+      container,
+      main,
+      await stream(flags & 0x200 ? '1Table' : '0Table'),
+      await stream('Data'),
+    );
   }
 
   offsetOf(name: Structure): number {

@@ -136,7 +136,8 @@ function addInlines(parent: XmlElement | undefined, format: RunFormat, story: St
       }
       case 'hyperlink': {
         const target = story.source.relationships(story.part).get(attribute(element, 'id') ?? '');
-        const link = target?.isExternal ? linkTo(target.target, attribute(element, 'anchor')) : undefined;
+        const link =
+          linkTo(target?.isExternal ? target.target : '', attribute(element, 'anchor')) || undefined;
         addInlines(element, { ...format, link }, story, flow);
         break;
       }
