@@ -11,6 +11,7 @@ import { ScanStrip } from '@/components/library/scan-strip';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Ground } from '@/components/ui/screen';
 import { useSettings } from '@/stores/settings';
+import { useHomeSearch } from '@/stores/home-search';
 
 const tab = (title: string, icon: IconName) => ({
   title,
@@ -19,6 +20,7 @@ const tab = (title: string, icon: IconName) => ({
 
 export default function HomeLayout() {
   const needsGate = useSettings((settings) => settings.permission === 'denied');
+  const isSearching = useHomeSearch(({ query }) => query !== '');
   const isChoosing = useIsChoosing();
   if (needsGate) return <Redirect href="/gate" />;
   return (
@@ -32,7 +34,7 @@ export default function HomeLayout() {
         <Tabs.Screen name="types" options={tab('By type', 'folder')} />
         <Tabs.Screen name="favorites" options={tab('Favorites', 'star')} />
       </Tabs>
-      {!isChoosing && <ScanStrip />}
+      {!isChoosing && <ScanStrip isSearching={isSearching} />}
       <SelectionActions />
       <AdBanner slot={shippedAdSlot} />
     </Ground>

@@ -52,7 +52,7 @@ export function FolderScreen({ category, folder, firstView }: FolderScreenProps)
       ) : (
         <FileList filter={{ category, folder }} query={query} source={source} onSource={setSource} />
       )}
-      {!isChoosing && <ScanStrip />}
+      {!isChoosing && <ScanStrip isSearching={query !== ''} />}
       <SelectionActions />
     </Screen>
   );

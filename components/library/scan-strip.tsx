@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IndexingProgress, useIndexingStatus } from '@/components/text-index/indexing-progress';
+import { useIndexingStatus } from '@/components/text-index/use-indexing-status';
 import { Button } from '@/components/ui/button';
 import { BottomBar } from '@/components/ui/notice-area';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Body, Label } from '@/components/ui/text';
+import { Body, Caption, Label } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { border, palette, space } from '@/constants/theme';
 import { formatCount } from '@/lib/utils/format';
@@ -48,26 +48,26 @@ function Stopped() {
   );
 }
 
-function Reading() {
-  const isReading = useIndexingStatus() !== null;
+function Reading({ isSearching }: { isSearching: boolean }) {
+  const status = useIndexingStatus(isSearching);
   return (
-    isReading && (
+    status && (
       <BottomBar style={styles.reading}>
-        <IndexingProgress />
+        <Caption maxFontSizeMultiplier={1.5}>{status}</Caption>
       </BottomBar>
     )
   );
 }
 
 /** Shown while the lists or the text index are incomplete. It sits below the list, so rows never move when it comes or goes. */
-export function ScanStrip() {
+export function ScanStrip({ isSearching }: { isSearching: boolean }) {
   const isScanning = useScan(({ status, isQuick }) => status === 'scanning' && !isQuick);
   const isPartial = useScan(({ status, isPartial }) => status === 'idle' && isPartial);
   const isGranted = useSettings((settings) => settings.permission === 'granted');
   if (isGranted && isScanning) return <Scanning />;
   return (
     <>
-      <Reading />
+      <Reading isSearching={isSearching} />
       {isGranted && isPartial && <Stopped />}
     </>
   );
@@ -75,7 +75,7 @@ export function ScanStrip() {
 
 const styles = StyleSheet.create({
   strip: { backgroundColor: palette.surfaceDeep },
-  reading: { borderTopWidth: border.thin, borderTopColor: palette.purple },
+  reading: { paddingHorizontal: space.md, paddingVertical: space.xs, borderTopWidth: border.thin, borderTopColor: palette.purple },
   stopped: { borderTopWidth: border.thick, borderTopColor: palette.orange },
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.xs },
   words: { flex: 1 },

@@ -26,7 +26,7 @@ const expectListed = (...names) => waitFor(() => expect(listedNames()).toEqual(n
 async function start() {
   const phone = bootPhone(FILES);
   await renderApp();
-  await waitFor(() => expect(useTextIndex.getState().unread).toBe(0));
+  await waitFor(() => expect(useTextIndex.getState().readCount).toBe(4));
   return phone;
 }
 
@@ -77,11 +77,14 @@ test('a search says while documents remain unread, and Settings turns the text s
   await start();
   type('tenant');
   await expectListed('Agreement.txt');
-  useTextIndex.setState({ unread: 1 });
+  useTextIndex.setState({ readCount: 3 });
   await screen.findByText('Still reading: 3 of 4 documents.');
   type('zebra');
   await screen.findByText('Nothing matches “zebra”.');
   expect(screen.getByText('Still reading: 3 of 4 documents.')).toBeVisible();
+
+  useTextIndex.setState({ readCount: null });
+  await screen.findByText('Still reading documents.');
 
   await press('Settings');
   await press('Search inside documents', 'switch');

@@ -8,7 +8,7 @@ import { showError } from '@/stores/notices';
 import { useSettings } from '@/stores/settings';
 import { useTextIndex } from '@/stores/text-index';
 
-import { useIndexingStatus } from './indexing-progress';
+import { useIndexingStatus } from './use-indexing-status';
 
 export function TextIndexSetting() {
   const isOn = useSettings((state) => state.searchInside);

@@ -12,7 +12,7 @@ const BASE_LETTERS: Record<string, string> = {
  * in Indic scripts and in kana they are part of the spelling.
  */
 const IGNORED =
-  /[\u0300-\u036f\u05b0-\u05bc\u064b-\u065f\u0670]|[\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u064b-\u065f\u0670]|[\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
 
 /** Arabic, Persian, Devanagari, Bengali and Thai zero. */
 const OTHER_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];

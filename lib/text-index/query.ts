@@ -9,12 +9,24 @@ export interface Term {
 }
 
 /** People type 1250 for an amount that is printed as 1,250, and 125000 for 1,25,000. */
-function spellingsOf(tokens: string): string[] {
+function asAmount(tokens: string): string[] {
   const [, whole, rest = ''] = /^([1-9]\d{3,11})( \d+)?$/.exec(tokens) ?? [];
-  if (!whole) return [tokens];
   const groupings = [/\B(?=(\d{3})+$)/g, /\B(?=(\d\d)*\d{3}$)/g];
-  return [...new Set([tokens, ...groupings.map((gaps) => whole.replace(gaps, ' ') + rest)])];
+  return whole ? groupings.map((gaps) => whole.replace(gaps, ' ') + rest) : [];
 }
+
+/** Card numbers and IBANs are printed in groups of four. */
+function asAccountNumber(tokens: string): string[] {
+  const joined = tokens.replaceAll(' ', '');
+  return /^([a-z]{2}\d\d[a-z\d]{8,30}|\d{12,19})$/.test(joined) ? [tokenize(joined.replace(/.{4}/g, '$& ')).trim()] : [];
+}
+
+/** "email" for e-mail, "obrien" for O'Brien, "dsouza" for D'Souza. */
+const withFirstLetterApart = (tokens: string) => (/^[delo][a-z]{4,}$/.test(tokens) ? [`${tokens[0]} ${tokens.slice(1)}`] : []);
+
+const spellingsOf = (tokens: string) => [
+  ...new Set([tokens, ...asAmount(tokens), ...asAccountNumber(tokens), ...withFirstLetterApart(tokens)]),
+];
 
 /** The typed words in order. Punctuation alone is no word. */
 export function parseQuery(query: string): Term[] {

@@ -1,7 +1,3 @@
-import { StyleSheet } from 'react-native';
-
-import { Caption } from '@/components/ui/text';
-import { space } from '@/constants/theme';
 import { countOf } from '@/lib/catalog/catalog';
 import { formatCount } from '@/lib/utils/format';
 import { useLibrary } from '@/stores/library';
@@ -29,17 +25,3 @@ export function useIndexingStatus(isSearching = false): string | null {
     : null;
 }
 
-export function IndexingProgress({ isSearching = false }) {
-  const status = useIndexingStatus(isSearching);
-  return (
-    status && (
-      <Caption maxFontSizeMultiplier={1.5} style={styles.line}>
-        {status}
-      </Caption>
-    )
-  );
-}
-
-const styles = StyleSheet.create({
-  line: { paddingHorizontal: space.md, paddingVertical: space.xs },
-});
