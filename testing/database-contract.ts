@@ -1,5 +1,11 @@
 // What the app needs of SQLite. Jest runs these over the Android adapter, and Playwright over the browser's.
 import { CacheDatabase } from '@/lib/database/cache-database';
+import { encodeChunk, tokensOf } from '@/lib/text-index/chunk-codec';
+import { parseQuery } from '@/lib/text-index/query';
+import { rankDocuments } from '@/lib/text-index/rank';
+import { TEXT_INDEX_SCHEMA } from '@/lib/text-index/schema';
+import { TextStore } from '@/lib/text-index/store';
+import { Pacer } from '@/lib/utils/pacer';
 
 const NOTES = { name: 'contract.db', version: 1, create: 'CREATE TABLE notes (value)' };
 const add = (database, value) => database.query('INSERT INTO notes VALUES (?)', [value]);
@@ -11,6 +17,16 @@ const values = async (cache) =>
 const withNotes = (body) => async (databases) => {
   const cache = new CacheDatabase(databases, NOTES);
   return body(cache, databases).finally(cache.delete);
+};
+
+const documentSaying = (text, id) => {
+  const chunk = [{ text, place: { kind: 'page', page: 1 } }];
+  const file = { path: `/${id}.pdf`, searchablePath: `${id}.pdf`, sizeBytes: 1, modifiedAt: 1_799_999_999_999 };
+  return {
+    texts: [{ id, key: text, status: 'searchable', title: null, pageCount: 1 }],
+    chunks: [{ textId: id, data: encodeChunk(chunk), ...tokensOf(chunk) }],
+    entries: [{ ...file, encoding: null, textId: id, title: null }],
+  };
 };
 
 /** Each case is a name, a function of the platform's `databases`, and what it must give. */
@@ -62,5 +78,24 @@ export const DATABASE_CONTRACT = [
       ),
     ),
     [{ journal_mode: 'wal', secure_delete: 1, auto_vacuum: 2 }],
+  ],
+  [
+    'the text index ranks documents, and erases their words from its segments',
+    async (databases) => {
+      const database = new CacheDatabase(databases, { ...TEXT_INDEX_SCHEMA, name: 'contract.db' });
+      const store = new TextStore(database);
+      const found = async (query) => [...(await rankDocuments(database, parseQuery(query)))].flat();
+      const holds = (word) => database.query('SELECT 1 FROM words_data WHERE instr(block, CAST(? AS BLOB))', [word]);
+      await store.write(documentSaying('zebra crossing, 保险', 1));
+      await store.write(documentSaying('crossing by the zebra quagga', 2));
+      const before = [(await found('zebra cr')).length, await found('保险'), (await holds('quagga')).length];
+      await store.removeEntries([{ id: 2 }]);
+      await store.eraseUnusedTexts(new Pacer());
+      await database.compact();
+      const after = [await found('quagga'), await holds('quagga')];
+      await database.delete();
+      return { before, after };
+    },
+    { before: [2, [['/1.pdf', 1_799_999_999_999, 1]], 1], after: [[], []] },
   ],
 ];
