@@ -16,7 +16,7 @@ import { forgetTextIndex, found, indexBytes, indexText, namesFound } from '@/tes
 import { registerBackgroundTasks } from './background-tasks';
 import { setSearchInside, textFactsOf } from './text-search';
 
-const mockLimits = { MAX_DOCUMENT_CHARACTERS: 100_000 };
+const mockLimits = {};
 jest.mock('@/constants/text-index-limits', () => {
   const actual = jest.requireActual('@/constants/text-index-limits');
   return new Proxy(actual, { get: (_, name) => mockLimits?.[name] ?? actual[name] });
@@ -38,8 +38,7 @@ const takeOpened = () => mockReader.opened.splice(0);
 beforeAll(() => void hostPdfEngine());
 afterEach(async () => {
   Object.assign(mockReader, { opened: [], instead: null });
-  delete mockLimits.STALL_MS;
-  delete mockLimits.MAX_INDEX_BYTES;
+  Object.assign(mockLimits, { STALL_MS: undefined, MAX_INDEX_BYTES: undefined, MAX_DOCUMENT_CHARACTERS: undefined });
   await forgetTextIndex();
 });
 
@@ -133,6 +132,7 @@ describe('what is read', () => {
   });
 
   test('the start of a document that is too long', async () => {
+    mockLimits.MAX_DOCUMENT_CHARACTERS = 100_000;
     await scannedPhone({ '1.txt': `apples ${wordSource()(40_000)} pears` });
     await indexText();
     expect([await statuses(), await namesFound('apples'), await namesFound('pears')]).toEqual([
@@ -269,6 +269,26 @@ describe('privacy', () => {
     await indexText();
     expect([holds(SECRET.slice(1)), holds('fwqhx')]).toEqual([false, false]);
     expect(await namesFound('apples')).toEqual(['2.txt']);
+  });
+
+  test('one small file is erased from a large index in place', async () => {
+    const phone = await scannedPhone({ '1.txt': SECRET, '2.txt': wordSource()(350_000) });
+    await indexText();
+    await deleteFile(phone.at('1.txt'));
+    const statements = [];
+    phone.device.beforeCall = (_, target) => statements.push(target);
+    await indexText();
+    expect([holds(SECRET.slice(1)), statements.join().includes('merge')]).toEqual([false, false]);
+  });
+
+  test('erasing that a kill interrupts is finished by the next pass', async () => {
+    const phone = await scannedPhone({ '1.txt': SECRET, '2.txt': 'apples' });
+    await indexText();
+    await deleteFile(phone.at('1.txt'));
+    expect(await indexUntilKilled((_, target) => target.includes('merge'))).toBe(true);
+    expect(holds(SECRET)).toBe(true);
+    await indexText();
+    expect(holds(SECRET.slice(1))).toBe(false);
   });
 
   test('hidden and ejected files give no results, and a card that returns is not read again', async () => {

@@ -1,6 +1,7 @@
 // What the app needs of SQLite. Jest runs these over the Android adapter, and Playwright over the browser's.
 import { CacheDatabase } from '@/lib/database/cache-database';
 import { encodeChunk, tokensOf } from '@/lib/text-index/chunk-codec';
+import { eraseUnusedTexts } from '@/lib/text-index/erase';
 import { parseQuery } from '@/lib/text-index/query';
 import { rankDocuments } from '@/lib/text-index/rank';
 import { TEXT_INDEX_SCHEMA } from '@/lib/text-index/schema';
@@ -90,8 +91,7 @@ export const DATABASE_CONTRACT = [
       await store.write(documentSaying('crossing by the zebra quagga', 2));
       const before = [(await found('zebra cr')).length, await found('保险'), (await holds('quagga')).length];
       await store.removeEntries([{ id: 2 }]);
-      await store.eraseUnusedTexts(new Pacer());
-      await database.compact();
+      await eraseUnusedTexts(database, new Pacer());
       const after = [await found('quagga'), await holds('quagga')];
       await database.delete();
       return { before, after };

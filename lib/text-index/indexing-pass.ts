@@ -8,6 +8,7 @@ import { CannotOpenError, isKind, protectedFile, reportUnexpectedError, UserErro
 
 import { BatchWriter } from './batch-writer';
 import { CrashCounts } from './crash-counts';
+import { eraseUnusedTexts } from './erase';
 import { readingOrder } from './reading-order';
 import { readText, type ExtractFile, type TextSummary } from './read-text';
 import { contentKey, encodingOf, reconcile, toEntry } from './reconcile';
@@ -85,8 +86,7 @@ export class IndexingPass {
     const unread = await reconcile(store, context, options.onChange);
     options.onUnread((this.unreadCount = unread.length));
     await crashes.load(unread);
-    await store.eraseUnusedTexts(context.pacer);
-    await options.database.compact();
+    await eraseUnusedTexts(options.database, context.pacer);
     if (unread.length === 0) return this.result;
 
     await this.checkSize();
@@ -103,8 +103,7 @@ export class IndexingPass {
 
     await this.writer.flush().finally(() => crashes.save());
     if (this.failure) throw this.failure.error;
-    await store.eraseUnusedTexts(context.pacer);
-    await options.database.compact();
+    await eraseUnusedTexts(options.database, context.pacer);
     return this.result;
   }
 

@@ -18,11 +18,14 @@ function asAmount(tokens: string): string[] {
 /** Card numbers and IBANs are printed in groups of four. */
 function asAccountNumber(tokens: string): string[] {
   const joined = tokens.replaceAll(' ', '');
-  return /^([a-z]{2}\d\d[a-z\d]{8,30}|\d{12,19})$/.test(joined) ? [tokenize(joined.replace(/.{4}/g, '$& ')).trim()] : [];
+  return /^([a-z]{2}\d\d[a-z\d]{8,30}|\d{12,19})$/.test(joined)
+    ? [tokenize(joined.replace(/.{4}/g, '$& ')).trim()]
+    : [];
 }
 
 /** "email" for e-mail, "obrien" for O'Brien, "dsouza" for D'Souza. */
-const withFirstLetterApart = (tokens: string) => (/^[delo][a-z]{4,}$/.test(tokens) ? [`${tokens[0]} ${tokens.slice(1)}`] : []);
+const withFirstLetterApart = (tokens: string) =>
+  /^[delo][a-z]{4,}$/.test(tokens) ? [`${tokens[0]} ${tokens.slice(1)}`] : [];
 
 const spellingsOf = (tokens: string) => [
   ...new Set([tokens, ...asAmount(tokens), ...asAccountNumber(tokens), ...withFirstLetterApart(tokens)]),

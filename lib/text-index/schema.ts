@@ -3,6 +3,8 @@ import type { Schema } from '@/lib/database/cache-database';
 /** How reading a document ended. Only the first two leave words in the index. */
 export type ReadStatus = 'searchable' | 'too-long' | 'no-text' | 'protected' | 'cannot-open' | 'gave-up';
 
+export const CHUNK_TOKEN_TABLES = ['words', 'prefixes'] as const;
+
 /** FTS5 only splits at spaces: tokenize.ts has done the rest. */
 const fullTextTable = (name: string, options = '') => `
   CREATE VIRTUAL TABLE ${name} USING fts5(tokens, tokenize = 'ascii'${options});

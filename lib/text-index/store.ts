@@ -1,10 +1,9 @@
 import type { FoundFile } from '@/lib/catalog/document';
 import { DatabaseResetError, type CacheDatabase } from '@/lib/database/cache-database';
 import { insertRows, placeholders, type Database } from '@/lib/database/database';
-import type { Pacer } from '@/lib/utils/pacer';
 
-import { decodeChunk, tokensOf, type ChunkTokens } from './chunk-codec';
-import type { ReadStatus } from './schema';
+import type { ChunkTokens } from './chunk-codec';
+import { CHUNK_TOKEN_TABLES, type ReadStatus } from './schema';
 import { tokenize } from './tokenize';
 
 /** A version of a file, and the text that was read from it. */
@@ -44,10 +43,6 @@ export interface Batch {
 }
 
 const ENTRIES_PER_CALL = 500;
-/** Erasing rewrites a page of the index for each word, and a search waits for the transaction. */
-const CHUNKS_PER_ERASE = 4;
-const TOKEN_TABLES = ['words', 'prefixes'] as const;
-const UNUSED_TEXT = 'NOT EXISTS (SELECT 1 FROM documents WHERE textId = texts.id)';
 
 async function lastId(database: Database, table: string): Promise<number> {
   const [row] = await database.query<{ id: number | null }>(`SELECT max(id) AS id FROM ${table}`);
@@ -60,7 +55,7 @@ async function insertChunks(database: Database, chunks: ChunkRecord[]): Promise<
   const column = (name: keyof ChunkRecord) => chunks.map((chunk, at) => [firstId + at, chunk[name]]);
   await insertRows(database, 'INSERT INTO chunks', column('textId'));
   await insertRows(database, 'INSERT INTO chunk_data', column('data'));
-  for (const table of TOKEN_TABLES)
+  for (const table of CHUNK_TOKEN_TABLES)
     await insertRows(database, `INSERT INTO ${table} (rowid, tokens)`, column(table));
 }
 
@@ -139,37 +134,4 @@ export class TextStore {
       });
     }
   }
-
-  /** Erases the texts that no document uses, those that a kill left unfinished among them. */
-  async eraseUnusedTexts(pacer: Pacer): Promise<void> {
-    const unused = await this.database.query<{ id: number }>(`SELECT id FROM texts WHERE ${UNUSED_TEXT}`);
-    if (unused.length === 0) return;
-    // A half-erased text must not be taken over.
-    await this.database.query(`UPDATE texts SET key = NULL WHERE ${UNUSED_TEXT}`);
-    for (const { id } of unused) {
-      while (await this.eraseSomeOf(id)) await pacer.yieldIfDue();
-      await pacer.yieldIfDue();
-    }
-  }
-
-  /** Gives whether any of the text is left. */
-  private eraseSomeOf = (textId: number) =>
-    this.database.transaction(async (database) => {
-      const chunks = await database.query<{ id: number; data: Uint8Array }>(
-        `SELECT id, data FROM chunks JOIN chunk_data USING (id) WHERE textId = ? ORDER BY id LIMIT ${CHUNKS_PER_ERASE}`,
-        [textId],
-      );
-      const erased = chunks.map(({ id, data }) => ({ id, ...tokensOf(decodeChunk(data)) }));
-      for (const table of TOKEN_TABLES)
-        await insertRows(
-          database,
-          `INSERT INTO ${table} (${table}, rowid, tokens)`,
-          erased.map((chunk) => ['delete', chunk.id, chunk[table]]),
-        );
-      const ids = chunks.map(({ id }) => id);
-      for (const table of ['chunks', 'chunk_data'])
-        await database.query(`DELETE FROM ${table} WHERE id IN ${placeholders(ids)}`, ids);
-      if (chunks.length < CHUNKS_PER_ERASE) await database.query('DELETE FROM texts WHERE id = ?', [textId]);
-      return chunks.length === CHUNKS_PER_ERASE;
-    });
 }
