@@ -38,7 +38,11 @@ const takeOpened = () => mockReader.opened.splice(0);
 beforeAll(() => void hostPdfEngine());
 afterEach(async () => {
   Object.assign(mockReader, { opened: [], instead: null });
-  Object.assign(mockLimits, { STALL_MS: undefined, MAX_INDEX_BYTES: undefined, MAX_DOCUMENT_CHARACTERS: undefined });
+  Object.assign(mockLimits, {
+    STALL_MS: undefined,
+    MAX_INDEX_BYTES: undefined,
+    MAX_DOCUMENT_CHARACTERS: undefined,
+  });
   await forgetTextIndex();
 });
 

@@ -9,7 +9,8 @@ import { namesFound } from './text-index';
 
 jest.unmock('@/services/text-indexing');
 
-const setAppState = (state) => AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state));
+const setAppState = (state) =>
+  AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state));
 
 test('a launch shows the lists before it opens the text index', async () => {
   const { device } = bootPhone({ 'e20927ce.txt': 'Insurance Policy' });

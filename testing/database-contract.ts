@@ -22,7 +22,12 @@ const withNotes = (body) => async (databases) => {
 
 const documentSaying = (text, id) => {
   const chunk = [{ text, place: { kind: 'page', page: 1 } }];
-  const file = { path: `/${id}.pdf`, searchablePath: `${id}.pdf`, sizeBytes: 1, modifiedAt: 1_799_999_999_999 };
+  const file = {
+    path: `/${id}.pdf`,
+    searchablePath: `${id}.pdf`,
+    sizeBytes: 1,
+    modifiedAt: 1_799_999_999_999,
+  };
   return {
     texts: [{ id, key: text, status: 'searchable', title: null, pageCount: 1 }],
     chunks: [{ textId: id, data: encodeChunk(chunk), ...tokensOf(chunk) }],
@@ -86,7 +91,8 @@ export const DATABASE_CONTRACT = [
       const database = new CacheDatabase(databases, { ...TEXT_INDEX_SCHEMA, name: 'contract.db' });
       const store = new TextStore(database);
       const found = async (query) => [...(await rankDocuments(database, parseQuery(query)))].flat();
-      const holds = (word) => database.query('SELECT 1 FROM words_data WHERE instr(block, CAST(? AS BLOB))', [word]);
+      const holds = (word) =>
+        database.query('SELECT 1 FROM words_data WHERE instr(block, CAST(? AS BLOB))', [word]);
       await store.write(documentSaying('zebra crossing, 保险', 1));
       await store.write(documentSaying('crossing by the zebra quagga', 2));
       const before = [(await found('zebra cr')).length, await found('保险'), (await holds('quagga')).length];

@@ -75,7 +75,12 @@ export function ScanStrip({ isSearching }: { isSearching: boolean }) {
 
 const styles = StyleSheet.create({
   strip: { backgroundColor: palette.surfaceDeep },
-  reading: { paddingHorizontal: space.md, paddingVertical: space.xs, borderTopWidth: border.thin, borderTopColor: palette.purple },
+  reading: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderTopWidth: border.thin,
+    borderTopColor: palette.purple,
+  },
   stopped: { borderTopWidth: border.thick, borderTopColor: palette.orange },
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.xs },
   words: { flex: 1 },

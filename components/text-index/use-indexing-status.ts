@@ -24,4 +24,3 @@ export function useIndexingStatus(isSearching = false): string | null {
     ? `Still reading: ${formatCount(readCount)} of ${formatCount(total)} documents.`
     : null;
 }
-

@@ -20,14 +20,18 @@ const NO_MATCHES: TextMatch[] = [];
 /** Quick typing must not queue a search for each letter: one that is outdated when its turn comes is dropped. */
 const inTurn = createMutex();
 
-function whileWanted<T>(work: (signal: AbortSignal) => Promise<T>, onDone: (result: T) => void) {
+/** A failure is shown, and counts as finding nothing. */
+function whileWanted<T>(find: (signal: AbortSignal) => Promise<T[]>, onFound: (found: T[]) => void) {
   const controller = new AbortController();
   const { signal } = controller;
-  inTurn(async () => {
+  void inTurn(async () => {
     if (signal.aborted) return;
-    const result = await work(signal);
-    if (!signal.aborted) onDone(result);
-  }).catch((error: unknown) => signal.aborted || showError(error));
+    const found = await find(signal).catch((error: unknown) => {
+      if (!signal.aborted) showError(error);
+      return [];
+    });
+    if (!signal.aborted) onFound(found);
+  });
   return () => controller.abort();
 }
 

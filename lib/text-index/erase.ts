@@ -11,13 +11,16 @@ const CHUNKS_MERGED_PER_OVERWRITE = 200;
 const CHUNKS_PER_STEP = 4;
 const PAGES_PER_MERGE_STEP = 200;
 
-const UNUSED_TEXTS = 'SELECT id FROM texts WHERE NOT EXISTS (SELECT 1 FROM documents WHERE textId = texts.id)';
+const UNUSED_TEXTS =
+  'SELECT id FROM texts WHERE NOT EXISTS (SELECT 1 FROM documents WHERE textId = texts.id)';
 
 /** Stored in the tables, so while it is off a merge is owed, even after a kill. */
 const setSecureDelete = (database: CacheDatabase, isOn: boolean) =>
   database.transaction(async (connection) => {
     for (const table of CHUNK_TOKEN_TABLES)
-      await connection.exec(`INSERT INTO ${table} (${table}, rank) VALUES ('secure-delete', ${Number(isOn)})`);
+      await connection.exec(
+        `INSERT INTO ${table} (${table}, rank) VALUES ('secure-delete', ${Number(isOn)})`,
+      );
   });
 
 /** Gives whether any of the text is left. */
@@ -33,7 +36,8 @@ const eraseSomeOf = (database: CacheDatabase, textId: number) =>
       await insertRows(connection, `INSERT INTO ${table} (${table}, rowid, tokens)`, rows);
     }
     const ids = chunks.map(({ id }) => id);
-    for (const table of ['chunks', 'chunk_data']) await connection.query(`DELETE FROM ${table} WHERE id IN ${placeholders(ids)}`, ids);
+    for (const table of ['chunks', 'chunk_data'])
+      await connection.query(`DELETE FROM ${table} WHERE id IN ${placeholders(ids)}`, ids);
     if (chunks.length < CHUNKS_PER_STEP) await connection.query('DELETE FROM texts WHERE id = ?', [textId]);
     return chunks.length === CHUNKS_PER_STEP;
   });
@@ -41,7 +45,8 @@ const eraseSomeOf = (database: CacheDatabase, textId: number) =>
 /** Gives whether it found work. FTS5 tells that only by how many rows it changed. */
 const mergeSome = (database: CacheDatabase, table: string) =>
   database.withConnection(async (connection) => {
-    const changes = async () => (await connection.query<{ count: number }>('SELECT total_changes() AS count'))[0]!.count;
+    const changes = async () =>
+      (await connection.query<{ count: number }>('SELECT total_changes() AS count'))[0]!.count;
     const before = await changes();
     // A negative number merges all segments into one, which drops the deleted words.
     await connection.exec(`INSERT INTO ${table} (${table}, rank) VALUES ('merge', -${PAGES_PER_MERGE_STEP})`);

@@ -1,4 +1,5 @@
 import type { Databases } from '@/lib/database/database';
+import { refused } from '@/lib/utils/errors';
 
 import type { Reply, Request } from './worker.web';
 
@@ -19,6 +20,8 @@ async function call<Result>(request: Request): Promise<Result> {
   (await (worker ??= startWorker())).postMessage(request, [port2]);
   const { data } = await new Promise<MessageEvent<Reply>>((resolve) => (port1.onmessage = resolve));
   port1.close();
+  if ('isLocked' in data)
+    throw refused('The app is open in another tab. Close that tab to search inside documents here.');
   if ('error' in data) throw new Error(data.error);
   return data.result as Result;
 }

@@ -1,5 +1,5 @@
 // SQLite in the browser. It runs in a worker, because only there can private files be read synchronously.
-import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import initSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
 
 import { filesOfDatabase, type SqlValue } from '@/lib/database/database';
 
@@ -7,16 +7,21 @@ export type Request =
   | { method: 'open' | 'close' | 'remove'; name: string }
   | { method: 'run'; name: string; sql: string; values: SqlValue[] };
 
-export type Reply = { result: unknown } | { error: string };
+export type Reply = { result: unknown } | { error: string } | { isLocked: true };
 
-/** The files can be held by one page only, so a reloaded page or a second tab waits for its turn. */
-const pool = new Promise<SAHPoolUtil>((resolve) => {
-  void navigator.locks.request('sqlite', () => {
-    const options = { directory: '/private/databases', initialCapacity: 12 };
-    resolve(initSqlite().then((sqlite) => sqlite.installOpfsSAHPoolVfs(options)));
-    return new Promise(() => undefined);
-  });
+/** A page that was closed or reloaded gives up the lock within this time. */
+const LOCK_WAIT_MS = 2000;
+
+/** The files can be held by one page only, until it closes. */
+const lock = new Promise<true>((resolve) => {
+  void navigator.locks.request('sqlite', () => new Promise(() => resolve(true)));
 });
+const getsLock = () =>
+  Promise.race([lock, new Promise<false>((resolve) => setTimeout(resolve, LOCK_WAIT_MS, false))]);
+
+const pool = lock.then(async () =>
+  (await initSqlite()).installOpfsSAHPoolVfs({ directory: '/private/databases', initialCapacity: 12 }),
+);
 
 const connections = new Map<string, Database>();
 
@@ -38,6 +43,8 @@ async function perform(request: Request): Promise<unknown> {
 }
 
 self.onmessage = async ({ data, ports }: MessageEvent<Request>) => {
+  if (data.method !== 'run' && !(await getsLock()))
+    return ports[0]!.postMessage({ isLocked: true } satisfies Reply);
   const reply: Reply = await perform(data).then(
     (result) => ({ result }),
     (error: unknown) => ({ error: String(error) }),
