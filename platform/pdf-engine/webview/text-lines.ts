@@ -1,5 +1,7 @@
+import { WORD_GAP } from './join-glyphs';
+
 /** A run of text as pdf.js gives it: in reading order within itself, and listed in the order of drawing. */
-export interface TextItem {
+interface TextRun {
   str: string;
   dir: string;
   transform: [number, number, number, number, number, number];
@@ -7,7 +9,14 @@ export interface TextItem {
   height: number;
 }
 
-/** An item measured along its own baseline, so that turned text is treated like upright text. */
+/** The runs from a mark to the next, which holds null, stand for this text. Indic scripts and Thai depend on it. */
+interface ActualTextMark {
+  actualText: string | null;
+}
+
+export type TextItem = TextRun | ActualTextMark;
+
+/** A run measured along its own baseline, so that turned text is treated like upright text. */
 interface Span {
   text: string;
   start: number;
@@ -19,15 +28,15 @@ interface Span {
 }
 
 /** In font sizes. */
-const WORD_GAP = 0.15;
 const LINE_SHIFT = 0.6;
 
 const LETTER = /\p{L}/u;
+const RIGHT_TO_LEFT_LETTER = /(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
 /** Ligatures, and the positional forms of Hebrew and Arabic letters. Kangxi radicals stand in for ideographs. */
 const PRESENTATION_FORMS = /[\u2f00-\u2fd5\ufb00-\ufdff\ufe70-\ufefc]+/g;
 
 function spanOf(
-  { str, dir, transform: [a, b, , , x, y], width, height }: TextItem,
+  { str, dir, transform: [a, b, , , x, y], width, height }: TextRun,
   followsSpace: boolean,
 ): Span {
   const scale = Math.hypot(a, b) || 1;
@@ -86,24 +95,54 @@ function lineText(line: Span[]): string {
     .join('');
 }
 
+const isSameLine = (one: Span, other: Span) =>
+  Math.abs(one.baseline - other.baseline) <= LINE_SHIFT * Math.max(one.size, other.size);
+
+/** Shadows and imitation bold draw the same text again, slightly moved. */
+const isOverprint = (one: Span, other: Span) =>
+  one.text === other.text &&
+  Math.abs(one.start - other.start) < Math.min(WORD_GAP * one.size, (one.end - one.start) / 2) &&
+  Math.abs(one.baseline - other.baseline) < WORD_GAP * one.size;
+
+/** One span that says `text`, in the place of the first line of `spans`. */
+function replaced(spans: Span[], text: string): Span[] {
+  const [first] = spans;
+  if (!first) return [];
+  const whole = { ...first, text };
+  for (const span of spans.filter((each) => isSameLine(first, each))) {
+    whole.start = Math.min(whole.start, span.start);
+    whole.end = Math.max(whole.end, span.end);
+  }
+  whole.isRightToLeft = RIGHT_TO_LEFT_LETTER.test(text);
+  return [whole];
+}
+
+function spansOf(items: TextItem[]): Span[] {
+  const spans: Span[] = [];
+  let open: { text: string; from: number } | null = null;
+  let followsSpace = false;
+  for (const item of items) {
+    if ('actualText' in item) {
+      if (open) spans.push(...replaced(spans.splice(open.from), open.text));
+      open = item.actualText === null ? null : { text: item.actualText, from: spans.length };
+    } else if (item.str.trim() === '' && !(open && item.width > 0 && item.height > 0)) followsSpace ||= item.str !== '';
+    else {
+      spans.push(spanOf(item, followsSpace));
+      followsSpace = false;
+    }
+  }
+  return spans;
+}
+
 /** A page's text, with "\n" after each line and one space between words. */
 export function joinTextItems(items: TextItem[]): string {
   const lines: Span[][] = [];
   let previous: Span | undefined;
-  let followsSpace = false;
-  for (const item of items) {
-    if (item.str.trim() === '') {
-      followsSpace ||= item.str !== '';
-      continue;
-    }
-    const span = spanOf(item, followsSpace);
-    const isSameLine =
-      previous &&
-      Math.abs(span.baseline - previous.baseline) <= LINE_SHIFT * Math.max(span.size, previous.size);
-    if (isSameLine) lines.at(-1)!.push(span);
+  for (const span of spansOf(items)) {
+    if (previous && isOverprint(previous, span)) continue;
+    if (previous && isSameLine(previous, span)) lines.at(-1)!.push(span);
     else lines.push([span]);
     previous = span;
-    followsSpace = false;
   }
   return lines
     .map(lineText)

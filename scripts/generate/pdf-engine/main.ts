@@ -39,7 +39,7 @@ function bundle(input: Pick<BuildOptions, 'entryPoints' | 'stdin'>) {
 }
 
 const worker = patchWorker(fs.readFileSync(`${PDFJS}/legacy/build/pdf.worker.mjs`, 'utf8'));
-const packed: Zippable = { 'worker.js': bundle({ stdin: { contents: worker } }).contents };
+const packed: Zippable = { 'worker.js': bundle({ stdin: { contents: worker, resolveDir: '.' } }).contents };
 for (const [folder, pattern] of Object.entries(RESOURCES)) {
   for (const name of fs.readdirSync(`${PDFJS}/${folder}`).filter((file) => pattern.test(file))) {
     packed[name] = fs.readFileSync(`${PDFJS}/${folder}/${name}`);

@@ -15,10 +15,42 @@ const PATCHES: [find: string, replacement: string][] = [
     'this.stream.getBytes();\n    try {\n      const {\n        readable,',
     'this.stream.getBytes(); if (name === "deflate" && bytes.length < 16384) return { decompressed: null, compressed: bytes }; try { const { readable,',
   ],
+  // Gaps reach joinGlyphs as widths, so that it can tell letter spacing from the space between words.
+  [
+    'resetLastChars();\n          textContentItem.str.push(" ");',
+    'textContentItem.str.push(twoLastChars[1 - twoLastCharsPos] === " " ? " " : Math.abs(width / textState.fontSize)); resetLastChars();',
+  ],
+  ['textChunk.str.join("")', 'joinGlyphs(textChunk.str)'],
+  // A conjunct that holds a combining mark would count as having no width, which splits its word.
+  ['"^(\\\\s)|(\\\\p{Mn})|', '"^(\\\\s)|^(\\\\p{Mn})+$|'],
+  // pdf.js ignores ActualText. These mark the items that it stands for.
+  ['const showSpacedTextBuffer = [];', '$& const openActualTexts = [];'],
+  ['case OPS.beginMarkedContent:\n            flushTextContentItem();', '$& openActualTexts.push(false);'],
+  [
+    'case OPS.beginMarkedContentProps:\n            flushTextContentItem();',
+    `$& {
+      const properties = args[1] instanceof Name ? resources.get("Properties")?.get?.(args[1].name) : args[1];
+      const stated = properties instanceof Dict && !openActualTexts.includes(true) && properties.get("ActualText");
+      const actualText = typeof stated === "string" ? stringToPDFString(stated) : "";
+      openActualTexts.push(actualText !== "");
+      if (actualText) textContent.items.push({ actualText });
+    }`,
+  ],
+  [
+    'case OPS.endMarkedContent:\n            flushTextContentItem();',
+    '$& if (openActualTexts.pop()) textContent.items.push({ actualText: null });',
+  ],
+  // Under ActualText a glyph often has no text of its own, and its code may pass for white space.
+  [
+    'const {\n          category,\n          originalCharCode\n        } = glyph;',
+    'const { originalCharCode } = glyph, category = openActualTexts.includes(true) ? {} : glyph.category;',
+  ],
 ];
+
+const IMPORTS = "import { joinGlyphs } from './platform/pdf-engine/webview/join-glyphs';\n";
 
 export const patchWorker = (source: string) =>
   PATCHES.reduce((patched, [find, replacement]) => {
     if (patched.split(find).length !== 2) throw new Error(`pdf.js does not hold this exactly once: ${find}`);
     return patched.replace(find, replacement);
-  }, source);
+  }, IMPORTS + source);
