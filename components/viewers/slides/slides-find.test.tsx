@@ -43,6 +43,11 @@ test.each([
   expect(screen.getByText('32 / 40')).toBeOnTheScreen();
 });
 
+test('a short deck opened at its last slide has every thumbnail', async () => {
+  await show(put('Talk.pptx', buildPptx(talkSlides(3))), { place: { kind: 'slide', slide: 3 } });
+  expect(screen.getByRole('button', { name: 'Slide 1' })).toBeOnTheScreen();
+});
+
 test('a place past the end opens the last slide', async () => {
   await show(put('Talk.pptx', buildPptx(talkSlides(2))), { place: { kind: 'slide', slide: 9 } });
   expect(screen.getByText('2 / 2')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Pressable } from '@/components/ui/pressable';
 import { Label } from '@/components/ui/text';
@@ -29,7 +29,10 @@ interface ThumbnailStripProps {
 export function ThumbnailStrip({ deck, current, onChoose, horizontal }: ThumbnailStripProps) {
   const list = useRef<FlatList>(null);
   const length = (horizontal ? PICTURE_WIDTH : PICTURE_HEIGHT) + SURROUND;
-  const [first] = useState(Math.max(0, current - 1));
+  const { width, height } = useWindowDimensions();
+  // A list draws nothing before its first item until it has scrolled, so start only where it can scroll to.
+  const lastStart = deck.slideCount - Math.ceil((horizontal ? width : height) / length);
+  const [first] = useState(Math.max(0, Math.min(current - 1, lastStart)));
 
   useEffect(() => {
     // The slide before stays in sight.
