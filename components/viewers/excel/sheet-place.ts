@@ -23,10 +23,15 @@ export function sheetAt({ sheets }: Workbook, position: PositionIn<'cell'> | und
   return index < 0 ? undefined : index;
 }
 
-export const placeOf = ({ row, column, fraction = 0 }: PositionIn<'cell'>): SheetPlace => ({
-  row: row + fraction,
-  column,
-});
+/** A match in one of the first rows is in sight from the top. Further down, a few rows stay above it. */
+const TOP_ROWS = 8;
+const ROWS_ABOVE_MATCH = 2;
+
+/** A search result has no fraction. It opens with its row's labels in sight, and Find scrolls across if need be. */
+export function placeOf({ row, column, fraction }: PositionIn<'cell'>): SheetPlace {
+  if (fraction !== undefined) return { row: row + fraction, column };
+  return { row: row < TOP_ROWS ? 0 : row - ROWS_ABOVE_MATCH, column: 0 };
+}
 
 export const positionOf = (
   sheet: number,

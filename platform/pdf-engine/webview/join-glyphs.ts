@@ -12,7 +12,8 @@ const WIDEST_DIGIT_SPACING = 0.3;
 const CASED_LETTER_OR_DIGIT = /[\p{LC}\d]/u;
 const RIGHT_TO_LEFT = /^[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]+$/;
 
-const isAlphanumeric = (piece: Piece | undefined) => typeof piece === 'string' && CASED_LETTER_OR_DIGIT.test(piece);
+const isAlphanumeric = (piece: Piece | undefined) =>
+  typeof piece === 'string' && CASED_LETTER_OR_DIGIT.test(piece);
 
 /** The usual gap between the letters of a letter-spaced run, and null for any other run. */
 function letterSpacingOf(pieces: Piece[]): number | null {
@@ -23,7 +24,9 @@ function letterSpacingOf(pieces: Piece[]): number | null {
   if (gaps.length < LEAST_SPACED_PAIRS) return null;
   const usual = gaps.sort((a, b) => a - b)[gaps.length >> 1]!;
   if (usual > WIDEST_DIGIT_SPACING && /\d/.test(pieces.filter(isAlphanumeric).join(''))) return null;
-  const touching = pieces.filter((piece, at) => isAlphanumeric(piece) && isAlphanumeric(pieces[at + 1])).length;
+  const touching = pieces.filter(
+    (piece, at) => isAlphanumeric(piece) && isAlphanumeric(pieces[at + 1]),
+  ).length;
   // Kerning closes many of the gaps where the spacing is slight.
   const leastShare = usual < WORD_GAP ? 0.3 : 0.75;
   return gaps.length / (gaps.length + touching) >= leastShare ? usual : null;

@@ -8,7 +8,9 @@ import { bootPhone } from '@/testing/phone';
 
 /** The text of each code in font /M. "b" is the ligature lam-alef, and "e" a conjunct with a mark in it. */
 const MAPPED = { a: '0645', b: '06440627', c: '0633', d: '0647', e: '0928094d', f: '0926' };
-const entries = Object.entries(MAPPED).map(([code, text]) => `<${Buffer.from(code).toString('hex')}> <${text}>`);
+const entries = Object.entries(MAPPED).map(
+  ([code, text]) => `<${Buffer.from(code).toString('hex')}> <${text}>`,
+);
 const TO_UNICODE = `1 begincodespacerange <00> <ff> endcodespacerange 6 beginbfchar ${entries.join(' ')} endbfchar`;
 
 async function textOf(shown) {
@@ -43,7 +45,11 @@ test.each([
   ['an Arabic ligature', '/M 10 Tf (abc) Tj', 'سلام'],
   ['a conjunct', '/M 10 Tf (ef) Tj', 'न्द'],
   ['reordered glyphs', '/Span<</ActualText<feff0939093f>>>BDC (xy) Tj EMC /M 10 Tf (ef) Tj', 'हिन्द'],
-  ['a named ActualText, with marks inside', '(a ) Tj /Span/P BDC /X BMC (x) Tj EMC (y) Tj EMC ( b) Tj', 'a named b'],
+  [
+    'a named ActualText, with marks inside',
+    '(a ) Tj /Span/P BDC /X BMC (x) Tj EMC (y) Tj EMC ( b) Tj',
+    'a named b',
+  ],
   ['an ActualText that is never closed', '(a ) Tj /Span/P BDC (b) Tj', 'a b'],
 ])('a PDF gives its words through %s', async (_case, shown, text) => {
   expect(await textOf(shown)).toBe(text);

@@ -125,7 +125,8 @@ function spansOf(items: TextItem[]): Span[] {
     if ('actualText' in item) {
       if (open) spans.push(...replaced(spans.splice(open.from), open.text));
       open = item.actualText === null ? null : { text: item.actualText, from: spans.length };
-    } else if (item.str.trim() === '' && !(open && item.width > 0 && item.height > 0)) followsSpace ||= item.str !== '';
+    } else if (item.str.trim() === '' && !(open && item.width > 0 && item.height > 0))
+      followsSpace ||= item.str !== '';
     else {
       spans.push(spanOf(item, followsSpace));
       followsSpace = false;
