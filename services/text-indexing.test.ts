@@ -1,11 +1,14 @@
 import fs from 'node:fs';
 
+import { zipSync } from 'fflate';
+
 import { usePageRequest } from '@/platform/pdf-engine/page-request';
 import { hostPdfEngine } from '@/stand-in/headless/pdf-engine-host';
 import { backgroundWorkSettled, pauseBackgroundWork, requestBackgroundTask } from '@/stores/background';
 import { deleteFile, library, recordEncoding, recordOpened, renameFile, setFavorite } from '@/stores/library';
 import { changeScope, rescan, setFolderExcluded } from '@/stores/scan';
 import { setAppInBackground, useTextIndex } from '@/stores/text-index';
+import { pptxParts, slideXml, title } from '@/testing/fixtures/decks';
 import { documentWithText, pdfWithText } from '@/testing/fixtures/documents-with-text';
 import { withPassword } from '@/testing/fixtures/viewed-pdfs';
 import { wordSource } from '@/testing/fixtures/words';
@@ -133,6 +136,15 @@ describe('what is read', () => {
     await recordEncoding(phone.at('1.txt'), 'windows-1253');
     await indexText();
     expect(await namesFound('δξμ')).toEqual(['1.txt']);
+  });
+
+  test("none of a deck's video", async () => {
+    const parts = { ...pptxParts([slideXml(title('Holiday'))]), 'ppt/media/video.mp4': new Uint8Array(17e6) };
+    const phone = await scannedPhone({ '1.pptx': zipSync(parts, { level: 0 }) });
+    phone.device.bytesRead = 0;
+    await indexText();
+    expect(await namesFound('holiday')).toEqual(['1.pptx']);
+    expect(phone.device.bytesRead).toBeLessThan(500_000);
   });
 
   test('the start of a document that is too long', async () => {

@@ -9,7 +9,7 @@ const STOCK_WORDS = new Set(
   output out export exported temp tmp data content index get show generate merged edited converted compressed split
   signed scan scans scanned scanner camscanner adobe lens image images img photo whatsapp telegram microsoft office
   pdf docx xls xlsx ppt pptx txt aspx php word excel powerpoint worksheet workbook spreadsheet book sheet libro
-  classeur mappe книга лист presentation presentacion prasentation презентация slide page pages text from документ 文档
+  classeur mappe книга лист presentation presentacion prasentation презентация slide page pages text from with документ 文档
   jan feb mar apr may jun jul aug sep sept oct nov dec january february march april june july august september
   october november december`.split(/\s+/),
 );

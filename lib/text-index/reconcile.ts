@@ -13,12 +13,15 @@ type KnownText = Pick<TextRecord, 'id' | 'title'>;
 export const encodingOf = (index: DocumentIndex, { path }: FoundFile) =>
   index.userData.get(path)?.encoding ?? null;
 
+/** A larger file is mostly pictures or video, and no other has both its size and its time. */
+const LARGEST_HASHED_BYTES = 16_000_000;
+
 /** Equal for files that read as the same text. */
-export const contentKey = async (
-  files: FileSystem,
-  { path, ext }: IndexedDocument,
-  encoding: string | null,
-) => `${await files.digest(path)} ${ext} ${encoding ?? ''}`;
+export async function contentKey(files: FileSystem, document: IndexedDocument, encoding: string | null) {
+  const { path, sizeBytes, modifiedAt, ext } = document;
+  const content = sizeBytes > LARGEST_HASHED_BYTES ? `${sizeBytes} ${modifiedAt}` : await files.digest(path);
+  return `${content} ${ext} ${encoding ?? ''}`;
+}
 
 export const toEntry = (
   index: DocumentIndex,

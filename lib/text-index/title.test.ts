@@ -46,7 +46,7 @@ test.each([
   [null, [passage('Budget', 'sheet-name'), passage('1\t2')], 'Budget'],
   [null, [passage('12/03/2026\nPage 1 of 3\n=== Shopping list ===')], 'Shopping list'],
   [null, [passage('lamp '.repeat(40))], `${'lamp '.repeat(16).trim()}…`],
-  ['Untitled', [passage('42')], null],
+  ['Untitled', [passage('42\nScanned with CamScanner')], null],
 ])('stated as %j, with %j, the title is %j', (stated, opening, title) =>
   expect(chooseTitle(stated, opening)).toBe(title),
 );
