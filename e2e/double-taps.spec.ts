@@ -79,11 +79,23 @@ test("a double tap on a scanned page's cross removes one page, and on Done makes
   await expect(crosses).toHaveCount(3);
   await tapTwice(page, crosses.first(), crosses.first());
   await expect(crosses).toHaveCount(2);
+  await button(page, 'Undo').click();
+  await expect(crosses).toHaveCount(3);
 
   await button(page, /^Crop and rotate/)
     .first()
     .click();
   await tapTwice(page, button(page, 'Done'), button(page, 'Make PDF'));
-  await expect(crosses).toHaveCount(2);
+  await expect(crosses).toHaveCount(3);
+  expect(await readStorage(page, 'Documents/Converted')).toBeNull();
+});
+
+test("a double tap on the camera's Done leaves the pages to be cropped", async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await openTool(page, 'Scan to PDF');
+  await button(page, 'Take photo').click();
+  await expect(page.getByText('1 page', { exact: true })).toBeVisible();
+  await tapTwice(page, button(page, 'Done'), button(page, 'Make PDF'));
+  await expect(button(page, 'Crop and rotate Page 1')).toBeVisible();
   expect(await readStorage(page, 'Documents/Converted')).toBeNull();
 });

@@ -5,6 +5,7 @@ import { alphaPng, PLACE, quartered, quartersOf, UPRIGHT, withExif } from '../te
 import { numberedPdf } from '../testing/fixtures/tool-pdfs';
 import { complaints, encrypted, pageSizes, pageTexts, picturesIn } from '../testing/pdf-checks';
 import { button, readStorage, row, tab } from './app';
+import { line, touch } from './fingers';
 import { choose, choosePdf, FAKE_CAMERA, holdWrites, openTool, pickImages, resumeWrites } from './tool-steps';
 
 const OUT = 'Documents/Converted';
@@ -39,6 +40,7 @@ test('acceptance check 6: merge in the chosen order, then share', async ({ page 
   await button(page, 'Add 2').click();
   await expect(page.getByText('2 of 2 · 4 pages')).toBeVisible();
   await drag(page, page.getByTestId('drag a.pdf'), 0, 110);
+  await expect(page.getByText('2 of 2 · 3 pages')).toBeVisible();
 
   const merged = await run(page, 'Merge PDFs');
   expect(pageTexts(merged).join(' ')).toBe('Bpage1 Bpage2 Bpage3 Bpage4 Apage1 Apage2 Apage3');
@@ -88,6 +90,44 @@ test('acceptance check 9: page 1 is exported as a JPG at 150 dpi', async ({ page
   await button(page, 'Show in folder').click();
   await row(page, 'three_1.jpg').click();
   await expect(page.getByRole('img', { name: 'three_1.jpg' })).toBeVisible();
+});
+
+test('a finger scrolls a long list, and drags a file past the edge of the screen', async ({ page }) => {
+  const names = Array.from({ length: 14 }, (_, index) => `${index + 1}.png`);
+  await openTool(page, 'Images to PDF');
+  await pickImages(
+    page,
+    'Add images',
+    Object.fromEntries(names.map((name, at) => [name, quartered('png', 10 + at, 9)])),
+  );
+  await expect(button(page, 'Make PDF')).toBeEnabled();
+
+  const handle = page.getByTestId('drag 1.png');
+  const box = await handle.boundingBox();
+  const grip = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const edge = { x: grip.x, y: (await button(page, 'Make PDF').boundingBox()).y - 30 };
+  await touch(page, line({ x: 150, y: 400 }, { x: 150, y: 200 }));
+  await expect(handle).not.toBeInViewport();
+  // The list may still be gliding.
+  await expect(async () => {
+    await handle.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+    await page.waitForTimeout(200);
+    expect(await handle.boundingBox()).toEqual(box);
+  }).toPass();
+
+  const finger = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) => finger.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await send('touchStart', grip);
+  // A drag is measured from where it is recognised, so it starts with a small step, as a finger does.
+  for (const point of line({ ...grip, y: grip.y + 20 }, edge)) {
+    await page.waitForTimeout(60);
+    await send('touchMove', point);
+  }
+  await expect(page.getByText('Margin')).toBeInViewport();
+  await send('touchEnd');
+  await expect(button(page, 'Move 1.png down')).toBeDisabled();
+  await choose(page, 'Fit image');
+  expect(pageSizes(await run(page, 'Make PDF'))).toEqual(names.map((_, at) => `${10 + ((at + 1) % 14)}x9`));
 });
 
 test('scanned pages are cropped and turned', async ({ page, context }) => {

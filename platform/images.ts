@@ -5,7 +5,7 @@ import type { ImageTools } from '@/lib/pdf/images/redraw';
 
 import { fileSystem } from './file-system';
 import { imageUri, moveImage } from './image-uris';
-import { redrawImage } from './redraw-image';
+import { CONCURRENT_REDRAWS, redrawImage } from './redraw-image';
 import { temporaryFolder } from './temporary-files';
 
 /** A temporary file, with its upright size in pixels. */
@@ -33,4 +33,8 @@ export async function pickPhotos(selectionLimit: number): Promise<Photo[]> {
   return photos;
 }
 
-export const imageTools: ImageTools = { read: (path) => fileSystem.readAll(path), redraw: redrawImage };
+export const imageTools: ImageTools = {
+  concurrency: CONCURRENT_REDRAWS,
+  read: (path) => fileSystem.readAll(path),
+  redraw: redrawImage,
+};

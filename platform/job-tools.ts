@@ -4,7 +4,7 @@ import type { JobTools } from '@/lib/jobs/tools';
 
 import { fileSystem } from './file-system';
 import { imageTools } from './images';
-import { openForRendering } from './pdf-engine';
+import { openForRendering, openSourceForRendering } from './pdf-engine';
 import { pdfFonts } from './pdf-fonts';
 
 export const jobTools: JobTools = {
@@ -12,4 +12,5 @@ export const jobTools: JobTools = {
   fonts: pdfFonts,
   images: imageTools,
   openForRendering,
+  openSourceForRendering,
 };

@@ -7,6 +7,9 @@ import { imageUri, moveImage } from './image-uris';
 import { storageError } from './storage-errors';
 import { temporaryFolder } from './temporary-files';
 
+/** The bitmap of a 50-megapixel photo takes 200 MB. */
+export const CONCURRENT_REDRAWS = 1;
+
 /** The manipulator applies the Exif orientation as it loads, and saves no metadata. */
 async function redrawToUri(path: string, format: 'jpg' | 'png', edit: ImageEdit): Promise<string> {
   const context = ImageManipulator.manipulate(await imageUri(path));

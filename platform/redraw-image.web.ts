@@ -3,6 +3,9 @@ import { JPEG_QUALITY, planRedraw, type ImageTools } from '@/lib/pdf/images/redr
 
 import { browserFile } from './browser-storage';
 
+/** A browser decodes and encodes on other threads. */
+export const CONCURRENT_REDRAWS = 3;
+
 export const redrawImage: ImageTools['redraw'] = async (path, format, { crop, quarterTurns }) => {
   const image = await createImageBitmap(await browserFile(path));
   const turned = quarterTurns % 2 ? { width: image.height, height: image.width } : image;

@@ -9,6 +9,7 @@ import { openInChromium } from '@/stand-in/pdf-engine';
 /** The phone's tools, with pdf.js in Chromium as there is no screen to host its WebView. */
 export const toolsWithEngine = {
   ...jobTools,
+  openSourceForRendering: openInChromium,
   openForRendering: (path, password?) =>
     openInChromium(fileSource(jobTools.files, path, fs.statSync(path).size), password),
 };

@@ -4,7 +4,7 @@ import { checkInputSize } from '@/lib/jobs/inputs';
 import type { JobInput, JobKind } from '@/lib/jobs/job';
 import { readPdfInput } from '@/lib/jobs/pdf-inputs';
 import type { ProtectedInput } from '@/lib/jobs/protection-notes';
-import { openForExport } from '@/lib/jobs/to-images';
+import { forExport } from '@/lib/jobs/to-images';
 import { NO_EDIT, type ImageEdit } from '@/lib/pdf/images/redraw';
 import { PasswordError } from '@/lib/pdf/password-error';
 import type { Work } from '@/lib/utils/pacer';
@@ -40,7 +40,7 @@ type Opener = (password?: string) => Promise<Partial<ToolInput>>;
 async function openerFor(kind: JobKind, path: string, others: ToolInput[], work: Work): Promise<Opener> {
   if (kind === 'pdf2img') {
     return async (password) => {
-      const pdf = await openForExport(openForRendering, { path, password }, work);
+      const pdf = await forExport(openForRendering(path, password), work);
       pdf.close();
       return { pageCount: pdf.pageCount };
     };

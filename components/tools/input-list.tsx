@@ -126,7 +126,8 @@ export function InputList({ inputs, onChange, onEdit, children }: InputListProps
 const styles = StyleSheet.create({
   content: { padding: space.md, paddingBottom: space.xl },
   cell: { paddingBottom: space.sm },
-  handle: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  // Without `touchAction`, a browser would take the drag for scrolling.
+  handle: { width: TOUCH_TARGET, touchAction: 'none', alignItems: 'center', justifyContent: 'center' },
   rest: { gap: space.lg },
   belowRows: { paddingTop: space.sm },
 });

@@ -115,7 +115,7 @@ function ToolSteps({ kind, firstPaths, job, onStart }: ToolStepsProps) {
     return (
       <CameraScreen
         pages={inputs}
-        onPhoto={chosen.addPhoto}
+        onPhoto={(photo) => chosen.addPhotos([photo])}
         onPickInstead={pickInstead}
         onClose={closeSide}
       />

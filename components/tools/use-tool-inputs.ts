@@ -39,17 +39,19 @@ export function useToolInputs(kind: JobKind, givenPaths: string[], firstInputs: 
     if (firstPaths.length > 0) void admitDocuments(firstPaths, []);
   }, [admitDocuments, firstPaths]);
 
-  function addPhoto(photo: Photo) {
-    brought.add(photo.path);
-    setInputs((all) => [...all, newInput({ path: photo.path, photo })]);
+  function addPhotos(photos: Photo[]) {
+    for (const { path } of photos) brought.add(path);
+    setInputs((all) => [...all, ...photos.map((photo) => newInput({ path: photo.path, photo }))]);
   }
 
-  function admitPhotos(photos: Photo[]) {
+  async function admitPhotos(photos: Photo[]) {
     for (const { path } of photos) brought.add(path);
-    return checkEach(photos, async (photo, { pacer }) => {
+    const intact: Photo[] = [];
+    await checkEach(photos, async (photo, { pacer }) => {
       await checkImage(photo, imageTools, pacer);
-      addPhoto(photo);
+      intact.push(photo);
     });
+    addPhotos(intact);
   }
 
   return {
@@ -61,7 +63,7 @@ export function useToolInputs(kind: JobKind, givenPaths: string[], firstInputs: 
     failures,
     clearFailures,
     locked,
-    addPhoto,
+    addPhotos,
     change(update: (all: ToolInput[]) => ToolInput[]) {
       clearFailures();
       setInputs(update);

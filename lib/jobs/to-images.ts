@@ -1,9 +1,11 @@
 import { MAX_INPUT_MEGABYTES } from '@/constants/tool-limits';
+import { memorySource } from '@/lib/files/file-system';
 import { dynamicForm } from '@/lib/pdf/dynamic-form-error';
 import { imageBytes, largestScale, type RenderablePdf } from '@/lib/pdf/engine/engine';
 import { withDensity } from '@/lib/pdf/images/density';
+import { savePdf } from '@/lib/pdf/open';
 import { chosenPages } from '@/lib/pdf/ranges';
-import { damagedFile } from '@/lib/utils/errors';
+import { parsing } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 import { progressRange, raceCancellation } from '@/lib/utils/progress';
 
@@ -15,8 +17,7 @@ import type { JobTools, Maker } from './tools';
 const POINTS_PER_INCH = 72;
 
 /** The caller closes the result. Refuses a form whose pages hold only a notice. */
-export async function openForExport(open: JobTools['openForRendering'], input: JobInput, work: Work) {
-  const opening = open(input.path, input.password);
+export async function forExport(opening: Promise<RenderablePdf>, work: Work) {
   try {
     const pdf = await raceCancellation(opening, work);
     if ((await raceCancellation(pdf.properties(), work)).isDynamicForm) throw dynamicForm();
@@ -30,11 +31,22 @@ export async function openForExport(open: JobTools['openForRendering'], input: J
   }
 }
 
-/** pdf.js draws a blank for what a page has lost, so our own reader checks the pages first. Gives their count. */
-async function checkChosenPages({ files }: JobTools, input: JobInput, typed: string | undefined, work: Work) {
-  const pdf = await openPdfInput(files, input, work);
-  await pdf.checkPages(chosenPages(typed, pdf.pages.length), work);
-  return pdf.pages.length;
+/** pdf.js draws a blank for what a page has lost, so our own reader checks the pages first. */
+async function openChecked(tools: JobTools, input: JobInput, typed: string | undefined, work: Work) {
+  const { path, password } = input;
+  const checked = await openPdfInput(tools.files, input, work);
+  const pageCount = checked.pages.length;
+  await checked.checkPages(chosenPages(typed, pageCount), work);
+
+  const { document, isRecovered } = checked;
+  if (!isRecovered) {
+    const pdf = await forExport(tools.openForRendering(path, password), work);
+    if (pdf.pageCount === pageCount) return pdf;
+    pdf.close();
+  }
+  // pdf.js would repair the file in its own way, so it gets the pages that were checked.
+  const repaired = await parsing(() => savePdf({ document, protection: null }, { pacer: work.pacer }));
+  return forExport(tools.openSourceForRendering(memorySource(repaired)), work);
 }
 
 async function drawPage(pdf: RenderablePdf, page: number, { format, dpi: wanted }: JobOptions<'pdf2img'>) {
@@ -55,20 +67,16 @@ function loweredNote(lowered: { page: number; dpi: number }[], wanted: number): 
 
 export const pdfToImages: Maker<'pdf2img'> = async ({ inputs, options }, outputs, tools, work) => {
   const input = inputs[0]!;
-  const { path } = input;
-  const checkedCount = (await exceedsInputLimit(tools.files, inputs))
-    ? undefined
-    : await checkChosenPages(tools, input, options.pages, progressRange(work, 0, 0.05));
+  const { path, password } = input;
+  const isChecked = !(await exceedsInputLimit(tools.files, inputs));
+  if (!isChecked)
+    work.onNote?.(`A PDF over ${MAX_INPUT_MEGABYTES} MB is not checked for damage. Look through the images.`);
 
   await naming(path, async () => {
-    const pdf = await openForExport(tools.openForRendering, input, work);
+    const pdf = await (isChecked
+      ? openChecked(tools, input, options.pages, progressRange(work, 0, 0.05))
+      : forExport(tools.openForRendering(path, password), work));
     try {
-      if (checkedCount === undefined)
-        work.onNote?.(
-          `A PDF over ${MAX_INPUT_MEGABYTES} MB is not checked for damage. Look through the images.`,
-        );
-      else if (checkedCount !== pdf.pageCount) throw damagedFile('The two readers count different pages');
-
       const pages = chosenPages(options.pages, pdf.pageCount);
       const lowered = [];
       for (const [index, page] of pages.entries()) {

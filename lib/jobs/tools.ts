@@ -1,5 +1,5 @@
 import type { FileSystem } from '@/lib/files/file-system';
-import type { RenderablePdf } from '@/lib/pdf/engine/engine';
+import type { OpenForRendering, RenderablePdf } from '@/lib/pdf/engine/engine';
 import type { FontSource } from '@/lib/pdf/fonts/font-source';
 import type { ImageTools } from '@/lib/pdf/images/redraw';
 
@@ -12,6 +12,7 @@ export interface JobTools {
   fonts: FontSource;
   images: ImageTools;
   openForRendering(path: string, password?: string): Promise<RenderablePdf>;
+  openSourceForRendering: OpenForRendering;
 }
 
 /** Makes the files of one kind of job. */

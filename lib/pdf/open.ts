@@ -20,6 +20,8 @@ export interface OpenPdf {
   document: PDFDocument;
   protection: Protection | null;
   pages: readonly Page[];
+  /** Its objects were found by scanning, where another reader may choose other copies of them. */
+  isRecovered: boolean;
   /** Throws a CannotOpenError that names the first damaged one of these pages, which count from 1. */
   checkPages(pageNumbers: readonly number[], work: Work): Promise<void>;
 }
@@ -46,6 +48,7 @@ async function open(bytes: Uint8Array, work: Work, password: string): Promise<Op
     document: documentOver(context),
     protection,
     pages,
+    isRecovered: file.isRecovered,
     checkPages(pageNumbers, { pacer }) {
       const chosen = [...new Set(pageNumbers)].flatMap((number) => pages[number - 1] ?? []);
       return parsing(() => checkPages(file, chosen, chosen.length === pages.length, pacer));
@@ -72,9 +75,6 @@ export async function inspectPdf(bytes: Uint8Array, work: Work, password = '') {
   const { needsPassword = false, restrictions = [] } = protection ?? {};
   return { pageCount: pages.length, needsPassword, restrictions };
 }
-
-export const countPages = async (bytes: Uint8Array, work: Work, password = '') =>
-  (await inspectPdf(bytes, work, password)).pageCount;
 
 /**
  * The document's bytes, protected as given. Objects that nothing refers to are left out.

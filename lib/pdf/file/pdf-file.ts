@@ -50,6 +50,8 @@ export class PdfFile {
   readonly context = createLazyContext((ref) => this.load(ref));
   /** Whether it is cut short or partly zeroed, so that its objects had to be found by scanning. */
   hasLostBytes = false;
+  /** Whether its cross-references were of no use. */
+  isRecovered = false;
   private readonly parser: ObjectParser;
   private entries: XrefEntries = new Map();
   private decrypt: Decrypter | undefined;
@@ -107,6 +109,7 @@ export class PdfFile {
   private async scan(work: Work): Promise<RecoveryScan> {
     const scan = new RecoveryScan(this.parser.over(this.parser.bytes));
     await scan.run(work);
+    this.isRecovered = true;
     this.hasLostBytes = scan.hasLostBytes;
     this.setTrailer(scan.trailers);
     await this.listScanned(scan, false, work.pacer);

@@ -18,7 +18,7 @@ function embeddable(bytes: Uint8Array): EmbeddableImage | null {
 }
 
 /** A picture is drawn again only if it must be, since that takes time and, for a JPEG, quality. */
-async function prepare(path: string, edit: ImageEdit, images: ImageTools, pacer: Pacer) {
+async function embeddableFrom(path: string, edit: ImageEdit, images: ImageTools, pacer: Pacer) {
   const bytes = await images.read(path);
   const image = embeddable(bytes);
   const isBetterAsJpeg = await image?.isBetterAsJpeg?.(pacer);
@@ -47,10 +47,14 @@ export class ImagePages {
     this.writer = new FileWriter(this.context, null, { pacer });
   }
 
-  add(path: string, edit: ImageEdit): Promise<Uint8Array> {
+  /** Several pictures can be prepared at once. */
+  prepare(path: string, edit: ImageEdit): Promise<EmbeddableImage> {
+    return parsing(() => embeddableFrom(path, edit, this.images, this.pacer));
+  }
+
+  add(image: EmbeddableImage): Promise<Uint8Array> {
     const { context } = this;
     return parsing(async () => {
-      const image = await prepare(path, edit, this.images, this.pacer);
       const { page, matrix } = placeImage(image, this.layout);
       const Picture = await image.embed(context, this.pacer);
       const drawing = `${matrix.map((value) => value.toFixed(3)).join(' ')} cm /Picture Do`;

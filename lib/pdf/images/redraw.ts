@@ -24,6 +24,8 @@ export const JPEG_QUALITY = 0.9;
 
 /** What the platform does with pictures. */
 export interface ImageTools {
+  /** How many pictures there is memory to draw at once. One, if absent. */
+  concurrency?: number;
   read(path: string): Promise<Uint8Array>;
   /** Upright, edited and no larger than the limit. */
   redraw(path: string, format: 'jpg' | 'png', edit: ImageEdit): Promise<Uint8Array>;
