@@ -105,7 +105,10 @@ test('a finger scrolls a long list, and drags a file past the edge of the screen
   const handle = page.getByTestId('drag 1.png');
   const box = await handle.boundingBox();
   const grip = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-  const edge = { x: grip.x, y: (await button(page, 'Make PDF').boundingBox()).y - 30 };
+  const edge = (await button(page, 'Make PDF').boundingBox()).y;
+  // A tap on a handle must not leave a drag under way.
+  await handle.tap();
+  await page.waitForTimeout(500);
   await touch(page, line({ x: 150, y: 400 }, { x: 150, y: 200 }));
   await expect(handle).not.toBeInViewport();
   // The list may still be gliding.
@@ -116,13 +119,13 @@ test('a finger scrolls a long list, and drags a file past the edge of the screen
   }).toPass();
 
   const finger = await page.context().newCDPSession(page);
-  const send = (type, ...touchPoints) => finger.send('Input.dispatchTouchEvent', { type, touchPoints });
+  // A finger reports a small step at each frame, and the list scrolls only if it sees a velocity in them.
+  let timestamp = Date.now() / 1000;
+  const send = (type, ...touchPoints) =>
+    finger.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (timestamp += 0.016) });
   await send('touchStart', grip);
-  // A drag is measured from where it is recognised, so it starts with a small step, as a finger does.
-  for (const point of line({ ...grip, y: grip.y + 20 }, edge)) {
-    await page.waitForTimeout(60);
-    await send('touchMove', point);
-  }
+  await page.waitForTimeout(200);
+  for (let { y } = grip; y < edge; y += 20) await send('touchMove', { x: grip.x, y });
   await expect(page.getByText('Margin')).toBeInViewport();
   await send('touchEnd');
   await expect(button(page, 'Move 1.png down')).toBeDisabled();

@@ -15,7 +15,12 @@ import { InputRow } from './input-row';
 /** A browser reports no new layout for a row that has only moved, so there such a row is mounted again. */
 const keyOf = ({ key }: ToolInput, index: number) => (Platform.OS === 'web' ? `${key} ${index}` : key);
 
-/** A screen reader has the arrows instead. */
+const GRIP_MS = 10;
+
+/**
+ * `onPressIn` can come after a quick tap has ended, and a drag that starts then never ends. So a browser starts it
+ * at the pointer event, and Android, which sends none, after the shortest hold. A screen reader has the arrows.
+ */
 function DragHandle({ name }: { name: string }) {
   const drag = useReorderableDrag();
   return (
@@ -23,7 +28,9 @@ function DragHandle({ name }: { name: string }) {
       aria-hidden
       tabIndex={-1}
       testID={`drag ${name}`}
-      onPressIn={drag}
+      onPointerDown={drag}
+      onLongPress={drag}
+      delayLongPress={GRIP_MS}
       onPress={() => undefined}
       style={styles.handle}
     >

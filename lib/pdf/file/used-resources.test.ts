@@ -25,6 +25,9 @@ test('a part whose pages repeat a logo takes no drawing that only another page s
   const work = { pacer: new Pacer() };
   const partOf = splitterFor(await openPdf(bytes, work));
   const first = await partOf({ first: 1, last: 3 }, work);
-  expect([pageTexts(first), expanded(first).includes('Salary')]).toEqual([Array(3).fill('Letterhead'), false]);
+  expect([pageTexts(first), expanded(first).includes('Salary')]).toEqual([
+    Array(3).fill('Letterhead'),
+    false,
+  ]);
   expect(pageTexts(await partOf({ first: 3, last: 4 }, work))).toEqual(['Letterhead', 'Salary']);
 });
