@@ -19,6 +19,7 @@ const findChromium = () =>
 const TOOLS = [
   { name: 'Chromium', packages: 'chromium', find: findChromium },
   { name: 'qpdf', packages: 'qpdf', find: () => findOnPath('qpdf') },
+  { name: 'patch', packages: 'patch', find: () => findOnPath('patch') },
   { name: 'poppler', packages: 'poppler-utils poppler-data', find: () => findOnPath('pdftotext') },
   {
     name: 'the Noto fonts',
