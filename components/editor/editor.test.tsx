@@ -204,7 +204,9 @@ test.each([
 
 /** In points from the page's top left. */
 const tap = (x, y) => drag('page', [x + 8, y + 8]);
-const dialogClosed = () => waitFor(() => expect(screen.queryByRole('button', { name: 'Done' })).toBeNull());
+// Counted, because a failed comparison prints the element's whole tree, which takes seconds.
+const gone = (label) => waitFor(() => expect(screen.queryAllByLabelText(label).length).toBe(0));
+const dialogClosed = () => gone('Done');
 const timed = (timestamp) => ({ nativeEvent: { pageX: 100, pageY: 300, timestamp, changedTouches: [] } });
 
 async function openForm() {
@@ -297,7 +299,7 @@ test('deleting a saved signature asks first, and shows no error', async () => {
   await screen.findByText('Delete this signature?');
   expect(useSignatures.getState().signatures).toHaveLength(2);
   await press('Delete');
-  await waitFor(() => expect(screen.queryByLabelText('Delete signature 2')).toBeNull());
+  await gone('Delete signature 2');
   await act(() => fileSystem.stat(path));
   expect(useSignatures.getState().signatures).toMatchObject([{ strokesSvg: 'M0 0L20 9' }]);
   expect(useNotices.getState().notice).toBeNull();
