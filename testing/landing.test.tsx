@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pauseBackgroundWork } from '@/stores/background';
+
 import { landingCases } from './landing-cases';
 import { bootPhone } from './phone';
 import { describeWithPublicDocuments } from './public-documents';
@@ -10,7 +12,10 @@ jest.unmock('@/services/text-indexing');
 describeWithPublicDocuments('a search result opens at its words', () => {
   test.each(landingCases())('$file', async ({ name, bytes, phrase }) => {
     bootPhone({ [`Download/${name}`]: bytes });
+    // renderApp waits for indexing inside act(), which holds back the WebView that indexing a PDF waits for.
+    const resume = pauseBackgroundWork();
     await renderApp();
+    resume();
     fireEvent.changeText(screen.getByLabelText('Search documents'), phrase);
     await screen.findByTestId('snippet');
     fireEvent.press(await findRow(name));
