@@ -118,6 +118,8 @@ test('the samples can be searched, with no accessibility faults on Home', async 
   await scanEnded(page);
   await page.getByLabel('Search documents').fill('resume');
   await expect(page.getByTestId('match')).toHaveText('Résumé');
+  await page.getByLabel('Search documents').fill('ombudsman');
+  await expect(row(page, 'DOC-20260312-WA0007.pdf')).toContainText(/Home Insurance Policy.*Page 4 · 12 Mar/);
   await expectAccessible(page);
 });
 
