@@ -30,7 +30,11 @@ function checksumOf(codePoint: number): number {
  * In reading order. fontkit tells which characters each glyph came from, but not their places, so a cluster
  * ends where the glyphs so far account for the characters so far. Marks stay with their letter.
  */
-export function clustersOf(codePoints: number[], { glyphs, positions }: GlyphRun, isRightToLeft: boolean) {
+export function clustersOf(
+  codePoints: number[],
+  { glyphs, positions }: Pick<GlyphRun, 'glyphs' | 'positions'>,
+  isRightToLeft: boolean,
+) {
   const clusters: Cluster[] = [];
   const step = isRightToLeft ? -1 : 1;
   let cluster: Cluster = { start: 0, end: 0, glyphs: [], advance: 0 };

@@ -54,6 +54,11 @@ const BLANK_LETTER_WIDTH = 120;
 /** Chinese, Japanese and Korean characters and their punctuation, which no neighbour changes. */
 const UNCHANGING = /^[\u3001-\u3029\u3041-\u3096\u30a0-\u30ff\u3400-\u9fff\uac00-\ud7a3\uff01-\uff5e]+$/;
 const MAX_CACHED_WORDS = 20_000;
+/** Marks the key of a word that is shaped from right to left. */
+const RIGHT_TO_LEFT = '\u200f';
+/** It joins nothing, and no font has rules for it. */
+const PART_SEPARATOR = '\n';
+const MOST_PARTS_IN_A_CALL = 32;
 
 /** A font in one style, which shapes words. */
 export class ShapingFont {
@@ -88,7 +93,7 @@ export class ShapingFont {
    * brackets mirrored, and perhaps a joiner before or after it.
    */
   shape(text: string, isRightToLeft: boolean, drawn = text): ShapedCharacter[] {
-    const key = isRightToLeft ? `\u200f${drawn}` : drawn;
+    const key = isRightToLeft ? RIGHT_TO_LEFT + drawn : drawn;
     let word = this.words.get(key);
     if (word) return word;
     const parts = drawn === text ? separatelyShapedParts(text) : [];
@@ -107,6 +112,38 @@ export class ShapingFont {
     if (this.words.size >= MAX_CACHED_WORDS) this.words.clear();
     this.words.set(key, word);
     return word;
+  }
+
+  /** Each call of the shaper has a high fixed cost, so this shapes the new parts of many words in one. */
+  prepareArabic(words: string[]): void {
+    const isNew = (text: string) => !this.words.has(RIGHT_TO_LEFT + text);
+    const parts = [...new Set(words.filter(isNew).flatMap(separatelyShapedParts))].filter(isNew);
+    try {
+      while (parts.length > 1) this.shapeTogether(parts.splice(0, MOST_PARTS_IN_A_CALL));
+    } catch (error) {
+      reportIfBug(error);
+    }
+  }
+
+  private shapeTogether(parts: string[]): void {
+    const { glyphs, positions } = this.file.layout(parts.join(PART_SEPARATOR), undefined, null, null, 'rtl');
+    // Glyphs come from left to right, so the first part is last.
+    const cuts = [-1];
+    glyphs.forEach(({ codePoints }, at) => codePoints[0] === PART_SEPARATOR.charCodeAt(0) && cuts.push(at));
+    if (cuts.length !== parts.length) return;
+    let end = glyphs.length;
+    for (const part of parts) {
+      const start = cuts.pop()! + 1;
+      const run = { glyphs: glyphs.slice(start, end), positions: positions.slice(start, end) };
+      const characters = part.split('');
+      const shaped = clustersOf(
+        characters.map((character) => character.charCodeAt(0)),
+        run,
+        true,
+      ).flatMap((cluster) => this.charactersOf(cluster, characters.slice(cluster.start, cluster.end), true));
+      this.words.set(RIGHT_TO_LEFT + part, shaped);
+      end = start - 1;
+    }
   }
 
   private clustersIn(text: string, isRightToLeft: boolean): Cluster[] {

@@ -10,6 +10,10 @@ const ARABIC_JOINED_GROUP = /.*?[آأؤإادذرزوة][\u064b-\u065f\u0670]*(?
 /** Fonts draw the name of God as one ligature. */
 const ARABIC_LIGATURE = /ل[\u064b-\u0652]*ل[\u064b-\u0652\u0670]*ه/;
 
+/** Runs of Arabic letters, with their vowel marks. */
+export const arabicWordsIn = (text: string): string[] =>
+  text.match(/[\u0621-\u064a\u0671-\u06d3][\u0621-\u065f\u0670-\u06d3]*/g) ?? [];
+
 export function separatelyShapedParts(word: string): string[] {
   if (DEVANAGARI.test(word)) return word.match(DEVANAGARI_SYLLABLE)!;
   if (ARABIC.test(word) && !ARABIC_LIGATURE.test(word)) return word.match(ARABIC_JOINED_GROUP)!;

@@ -1,6 +1,8 @@
 import { loadDefaultThaiParser, type Parser } from 'budoux';
 import { LineBreaker } from 'linebreak';
 
+/** Letters alone, between which no line ends. */
+const ARABIC_WORD = /^[\u0621-\u064a]+$/;
 const HANGUL = /[\uac00-\ud7a3]/;
 // Unicode's rules leave the scripts that are written without spaces to a dictionary.
 const UNSPACED = /[\u0e00-\u0eff\u1000-\u104f]/;
@@ -15,6 +17,7 @@ let thaiParser: Parser | undefined;
 
 /** The offsets in text without spaces at which a line may end, its length included. */
 export function breakOpportunities(text: string): number[] {
+  if (ARABIC_WORD.test(text)) return [text.length];
   const offsets: number[] = [];
   const breaker = new LineBreaker(text);
   for (let found = breaker.nextBreak(); found; found = breaker.nextBreak()) {

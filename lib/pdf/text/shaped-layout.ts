@@ -4,6 +4,7 @@ import type { Pacer } from '@/lib/utils/pacer';
 import type { FontSource } from '../fonts/font-source';
 import type { ShapedCharacter } from '../fonts/shaping-font';
 import { drawnForm, type ShippedFont } from '../fonts/shipped-font';
+import { arabicWordsIn } from '../fonts/word-parts';
 import { type Atom, KINDS, objectAtom, shapedWidth, type TextRun } from './atom';
 import { breakOpportunities } from './break-opportunities';
 import { embeddingLevels, mirrored } from './direction';
@@ -55,6 +56,12 @@ class WordShaper {
     }
     this.tokens.set(token, words);
     return words;
+  }
+
+  /** Makes `wordsOf` quicker for the Arabic words of a text. */
+  prepare(text: string): void {
+    const words = this.isRightToLeft ? arabicWordsIn(text).filter((word) => !this.tokens.has(word)) : [];
+    if (words[0]) this.fonts.split(words[0])[0]?.font?.prepareArabic(words);
   }
 
   spaces(text: string): ShapedCharacter[] {
@@ -136,6 +143,7 @@ export class ShapedLayout {
   ): void {
     const { font, size } = run;
     const shaper = this.shapers.get(font)![level % 2]!;
+    shaper.prepare(slice);
     const tokens = slice.match(TOKENS)!;
     for (let index = 0; index < tokens.length; index++) {
       const token = tokens[index]!;
