@@ -79,7 +79,12 @@ export async function* workbookPassages({ sheets }: Workbook, options: ExtractOp
 
 export const extract: Extractor = async function* (source, format, work) {
   const file = await loadOfficeFile(source, format, work);
-  const workbook = await readExcel(file, format, { pacer: work.pacer });
+  const workbook = await readExcel(
+    file,
+    format,
+    { pacer: work.pacer },
+    work.forPrinting ? 'everything' : 'words',
+  );
   work.onProperties?.({ title: statedProperties(file).title, pageCount: null });
   yield* workbookPassages(workbook, work);
 };

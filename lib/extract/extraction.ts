@@ -38,6 +38,8 @@ export type Extractor = (source: ByteSource, format: Format, work: ExtractWork) 
 const BATCH_CHARACTERS = 32_000;
 /** Reading the clock for each of many short passages would cost more than making them. */
 const PASSAGES_PER_CLOCK_READ = 16;
+/** A wide row of formatted numbers takes milliseconds to make. */
+const SHORT_PASSAGE_CHARACTERS = 200;
 
 /** Gathers passages into batches, yielding to the screen as it goes. */
 export async function* inBatches(
@@ -51,7 +53,8 @@ export async function* inBatches(
     if (forPrinting || passage.text.trim()) batch.push(passage);
     characters += passage.text.length;
     const isFull = characters >= BATCH_CHARACTERS;
-    if ((isFull || ++count % PASSAGES_PER_CLOCK_READ === 0) && pacer.due) await pacer.yieldIfDue();
+    const isLong = passage.text.length > SHORT_PASSAGE_CHARACTERS;
+    if ((isFull || isLong || ++count % PASSAGES_PER_CLOCK_READ === 0) && pacer.due) await pacer.yieldIfDue();
     if (!isFull || batch.length === 0) continue;
     yield batch;
     batch = [];

@@ -9,7 +9,7 @@ import type { ChartProgram } from './kinds';
 
 /** The object is a whole workbook, and shows only its active sheet. */
 async function excelLines(object: CompoundFile, pacer: Pacer): Promise<string[]> {
-  const { sheets, activeSheet } = await readXlsStreams(object, { pacer });
+  const { sheets, activeSheet } = await readXlsStreams(object, { pacer }, 'words');
   const { rows, drawings } = await sheets[activeSheet]!.read({ pacer });
   const content = drawings[0]?.content;
   const isChartSheet = rows.length === 0;

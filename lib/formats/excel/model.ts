@@ -41,6 +41,9 @@ export interface Sheet {
   date1904: boolean;
 }
 
+/** With `words`, colours, fonts, borders and pictures are left out, which is quicker. */
+export type Detail = 'everything' | 'words';
+
 export interface SheetView {
   frozenRows: number;
   frozenColumns: number;

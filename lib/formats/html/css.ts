@@ -20,6 +20,7 @@ interface Rule {
   declarations: Declarations;
 }
 
+const CHARACTERS_PER_STEP = 16_384;
 const FURTHEST_ANCESTOR = 32;
 const DECLARATION = /([\w-]+)\s*:((?:"(?:\\.|[^"\\])*"|'[^']*'|\\.|[^;])*)|[\w-]+/g;
 const LONGEST_DECLARATIONS = 4096;
@@ -60,12 +61,17 @@ export class StyleSheet {
   private readonly rulesByName = new Map<string, Rule[]>();
   private ruleCount = 0;
 
-  /** Skips what is inside `@media`, `@page` and the like, and selectors of other kinds. */
-  add(css: string): void {
+  /** Skips what is inside `@media`, `@page` and the like, and selectors of other kinds. Pauses as it goes. */
+  *add(css: string): Generator<void, void> {
     let depth = 0;
     let selectors = '';
+    let pausedAt = 0;
     const bare = css.replace(/\/\*[^]*?(\*\/|$)|<!--|-->/g, '');
-    for (const [, text = '', brace] of bare.matchAll(/([^{}]*)([{}]|$)/g)) {
+    for (const { 1: text = '', 2: brace, index } of bare.matchAll(/([^{}]*)([{}]|$)/g)) {
+      if (index - pausedAt >= CHARACTERS_PER_STEP) {
+        pausedAt = index;
+        yield;
+      }
       if (brace === '{' && depth++ === 0) selectors = text.slice(text.lastIndexOf(';') + 1);
       if (brace !== '}' || depth === 0 || --depth > 0 || selectors.includes('@')) continue;
       const declarations = parseDeclarations(text);

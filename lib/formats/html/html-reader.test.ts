@@ -142,3 +142,11 @@ test('any tag soup is read or refused, and keeps all of its visible text', async
 test('tables inside tables are refused past the limit', async () => {
   await expect(read('<table><tr><td>'.repeat(100))).rejects.toThrow(CannotOpenError);
 });
+
+test('a long style sheet is read in steps, and applies to all that follows it', async () => {
+  const rules = Array.from({ length: 3000 }, (_, at) => `.c${at} { display: ${at % 2 ? 'none' : 'inline'} }`);
+  const spans = [0, 1, 2998, 2999].map((at) => `<span class="c${at}">${at} </span>`).join('');
+  expect(await textIn(`<style>${rules.join('\n')}</style><p>${spans.repeat(200)}`)).toBe(
+    '0 2998 '.repeat(200).trim(),
+  );
+});

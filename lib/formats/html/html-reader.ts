@@ -45,6 +45,8 @@ export class HtmlReader {
   /** The last number of each open list. */
   private readonly listCounts: number[] = [];
   private css = '';
+  /** The steps that are left of a long style sheet. The parser waits for them. */
+  private unreadRules: Generator<void, void> | undefined;
   private readonly linked = new Set<WebPart>();
   private hiddenTables = 0;
   /** The text of the open `select`'s choice so far, and whether the open option is that choice. */
@@ -84,6 +86,11 @@ export class HtmlReader {
   }
 
   step(): void {
+    if (this.unreadRules) {
+      if (!this.unreadRules.next().done) return;
+      this.unreadRules = undefined;
+      return this.parser.resume();
+    }
     const { value: text } = this.pieces.next();
     if (text !== undefined) {
       this.progress = Math.min(1, this.progress + text.length / this.part.body.length);
@@ -266,7 +273,10 @@ export class HtmlReader {
   }
 
   private addRules(css: string): void {
-    this.sheet.add(css);
     for (const style of [this.style, ...this.outerStyles.slice(-DEEPEST_RESTYLED)]) style.forgetChildren();
+    const steps = this.sheet.add(css);
+    if (steps.next().done) return;
+    this.unreadRules = steps;
+    this.parser.pause();
   }
 }

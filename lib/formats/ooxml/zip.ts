@@ -7,6 +7,7 @@ import type { ByteSource } from '@/lib/files/file-system';
 import { type RangeReader, readFromBytes, readFromSource, readRange } from '@/lib/formats/ranges';
 import { dataViewOf } from '@/lib/utils/bytes';
 import { damagedFile, protectedFile } from '@/lib/utils/errors';
+import { pacedMap } from '@/lib/utils/paced-map';
 import type { Work } from '@/lib/utils/pacer';
 
 export interface ZipEntry {
@@ -166,8 +167,7 @@ export async function loadZipEntries(
   work: Work,
 ): Promise<ZipEntry[]> {
   const directory = await readFromSource(readDirectory(source.sizeBytes), source);
-  const listed: DirectoryRecord[] = [];
-  await work.pacer.each(directoryRecords(directory.bytes), (record) => listed.push(record));
+  const listed = await pacedMap(directoryRecords(directory.bytes), work.pacer, (record) => record);
   const isInFileOrder = listed.every(
     ({ offset }, index) => index === 0 || listed[index - 1]!.offset <= offset,
   );

@@ -19,8 +19,8 @@ async function readPage(reader: HtmlReader, work: Work, onPreview?: OnPreview) {
   const sheet = new HtmlSheet();
   const offerPreview = previewer(sheet.builder, Infinity, onPreview);
   let isLong = false;
-  while (!reader.isDone) {
-    reader.step();
+  // The step that found the first table may have read a screenful, so each turn looks before it reads on.
+  for (; ; reader.step()) {
     const { openTables, openRows, page } = reader;
     const innermostLong = openTables.findLastIndex(({ rows }) => rows.length >= LONG_TABLE_ROWS);
     if (innermostLong >= 0 || page.blocks.length >= 10 * LONG_TABLE_ROWS) {
@@ -33,6 +33,7 @@ async function readPage(reader: HtmlReader, work: Work, onPreview?: OnPreview) {
       );
       await offerPreview();
     }
+    if (reader.isDone) break;
     if (!work.pacer.due) continue;
     work.onProgress?.(reader.progress);
     await work.pacer.yieldIfDue();

@@ -7,7 +7,7 @@ import { dataViewOf } from '@/lib/utils/bytes';
 import { damagedFile, protectedFile } from '@/lib/utils/errors';
 import type { Work } from '@/lib/utils/pacer';
 
-import type { Workbook } from '../model';
+import type { Detail, Workbook } from '../model';
 import { type StoredSheet, workbookOf } from '../workbook';
 import { readWpsPictures } from '../wps-pictures';
 import type { XlsBook } from './book';
@@ -84,6 +84,7 @@ async function readStream(
   stream: Uint8Array,
   pictureNamedIn: XlsBook['pictureNamedIn'],
   work: Work,
+  detail: Detail,
   isUnlocked = false,
 ): Promise<Workbook> {
   const record = new Records(stream);
@@ -105,13 +106,13 @@ async function readStream(
     if (isExcel5) record.encoding = declaredEncoding ?? styles.fontEncoding ?? likelyEncoding;
     const type = record.next();
     if (type === FILEPASS && !isUnlocked)
-      return readStream(await unlock(stream, record.bytes(), work), pictureNamedIn, work, true);
+      return readStream(await unlock(stream, record.bytes(), work), pictureNamedIn, work, detail, true);
     if (type === BOUNDSHEET) entries.push(readSheetEntry(record));
     else if (type === SST) strings = await readSharedStrings(record, work);
     else if (type === DATE1904) date1904 = record.uint16() === 1;
     else if (type === WINDOW1 && record.left >= 12) active = record.skip(10).uint16();
     else if (type === CODEPAGE) declaredEncoding = encodingOfCodePage(record.uint16());
-    else if (type === MSODRAWINGGROUP) art.push(record.pieces());
+    else if (type === MSODRAWINGGROUP && detail === 'everything') art.push(record.pieces());
     else if (type === SUPBOOK) isOwnBook.push(record.left === 4 && record.skip(2).uint16() === THIS_WORKBOOK);
     else if (type === EXTERNSHEET && !isExcel5 && record.left >= 2)
       linkedSheets = readLinkedSheets(record, isOwnBook);
@@ -124,7 +125,7 @@ async function readStream(
     stream,
     encoding: record.encoding,
     strings,
-    styles: styles.styles(isExcel5),
+    styles: await styles.styles(isExcel5, work.pacer),
     date1904,
     palette: styles.palette,
     numberFormat: styles.numberFormat,
@@ -145,15 +146,15 @@ async function readStream(
   return workbookOf(sheets, active);
 }
 
-export async function readXls(bytes: Uint8Array, work: Work): Promise<Workbook> {
+export async function readXls(bytes: Uint8Array, work: Work, detail: Detail): Promise<Workbook> {
   // Exports from web sites are often the bare stream, with no compound file around it.
   return isCompoundFile(bytes)
-    ? readXlsStreams(openCompoundFile(bytes), work)
-    : readStream(bytes, undefined, work);
+    ? readXlsStreams(openCompoundFile(bytes), work, detail)
+    : readStream(bytes, undefined, work, detail);
 }
 
 /** `file` may also be the storage of an embedded workbook. */
-export async function readXlsStreams(file: CompoundFile, work: Work): Promise<Workbook> {
+export async function readXlsStreams(file: CompoundFile, work: Work, detail: Detail): Promise<Workbook> {
   const stream = await file.loadStream(file.has('Workbook') ? 'Workbook' : 'Book', work.pacer);
   if (!stream) throw file.has('EncryptedPackage') ? protectedFile() : damagedFile();
   const zipped = file.stream('ETCellImageData');
@@ -162,5 +163,6 @@ export async function readXlsStreams(file: CompoundFile, work: Work): Promise<Wo
     stream,
     pictures?.has(WPS_PICTURES) ? await readWpsPictures(pictures, WPS_PICTURES, work) : undefined,
     work,
+    detail,
   );
 }

@@ -2,6 +2,8 @@ import { toHex } from '@exodus/bytes/hex.js';
 
 import { encodingOfFont } from '@/lib/formats/code-pages';
 import { dataViewOf } from '@/lib/utils/bytes';
+import { pacedMap } from '@/lib/utils/paced-map';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT, rotationOf } from '../model';
 import { builtInFormat } from '../number-formats';
@@ -84,11 +86,13 @@ export class StyleTable {
 
   numberFormat = (id: number) => this.formats.get(id) || builtInFormat(id);
 
-  styles(isExcel5: boolean): CellStyle[] {
+  styles(isExcel5: boolean, pacer: Pacer): Promise<CellStyle[]> {
     const fonts = this.fonts.map(({ font, colorIndex }) => ({ ...font, color: this.palette[colorIndex] }));
-    return this.cellFormats.map((bytes) => {
+    return pacedMap(this.cellFormats, pacer, (bytes): CellStyle => {
       // Some writers cut the record short.
-      const xf = dataViewOf(Uint8Array.from({ length: 20 }, (_, at) => bytes[at] ?? 0));
+      const padded = new Uint8Array(20);
+      padded.set(bytes.subarray(0, padded.length));
+      const xf = dataViewOf(padded);
       const [fontId, formatId, alignment] = [xf.getUint16(0, true), xf.getUint16(2, true), xf.getUint8(6)];
       const { pattern, colors, sides } = paintOf(xf, isExcel5);
       let borders: Borders | undefined;

@@ -120,10 +120,7 @@ export async function readWorksheet(
     if (wanted === index) return sheet.build();
     return book.boundsOf(wanted) && (await readRecords(book, wanted, { pacer: work.pacer })).sheet.build();
   });
-  const readChart = async (records: ChartRecords) => {
-    await work.pacer.yieldIfDue();
-    return readXlsChart(records, book, sheetAt);
-  };
+  const readChart = (records: ChartRecords) => readXlsChart(records, book, sheetAt, work.pacer);
   if (ownChart) sheet.view.gridLines = false;
   if (ownChart) sheet.addDrawing({ ...CHART_SHEET_EDGES, content: chartContent(await readChart(ownChart)) });
   await objects.addTo(sheet, book.picture, readChart);

@@ -1,6 +1,5 @@
-import { readTheme } from '@/lib/formats/drawingml/theme';
+import { readTheme, themeOf } from '@/lib/formats/drawingml/theme';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
-import type { Relationship } from '@/lib/formats/ooxml/part-names';
 import { readXml } from '@/lib/formats/ooxml/stream-xml';
 import {
   attribute,
@@ -12,9 +11,10 @@ import {
   prefixedAttribute,
 } from '@/lib/formats/ooxml/xml';
 import { CannotOpenError, damagedFile } from '@/lib/utils/errors';
+import { pacedMap } from '@/lib/utils/paced-map';
 import type { Work } from '@/lib/utils/pacer';
 
-import type { Workbook } from '../model';
+import type { Detail, Workbook } from '../model';
 import { type StoredSheet, workbookOf } from '../workbook';
 import { readWpsPictures } from '../wps-pictures';
 import type { XlsxBook } from './book';
@@ -25,25 +25,23 @@ import { readChartSheet, readWorksheet } from './worksheet';
 
 const WORKBOOK = { names: ['workbookPr', 'bookViews', 'sheet'], containers: ['sheets'] };
 
-export async function readXlsx(file: OfficePackage, work: Work): Promise<Workbook> {
+export async function readXlsx(file: OfficePackage, work: Work, detail: Detail): Promise<Workbook> {
   const main = file.mainPart();
   if (main.endsWith('.bin')) throw new CannotOpenError('It is a binary workbook (XLSB). Save it as XLSX.');
   const book = await readXml(file, main, WORKBOOK, work);
   await file.loadRelationships(main, work.pacer);
   const stringsPart = file.related(main, 'sharedStrings');
-  const entries: { name: string; hidden: boolean; link: Relationship | undefined }[] = [];
-  await work.pacer.each(children(child(book, 'sheets'), 'sheet'), (entry) =>
-    entries.push({
-      name: unescapeText(attribute(entry, 'name') ?? ''),
-      hidden: /hidden/i.test(attribute(entry, 'state') ?? ''),
-      link: file.relationships(main).get(prefixedAttribute(entry, 'id') ?? ''),
-    }),
-  );
-  const theme = readTheme(file, main);
+  const entries = await pacedMap(children(child(book, 'sheets'), 'sheet'), work.pacer, (entry) => ({
+    name: unescapeText(attribute(entry, 'name') ?? ''),
+    hidden: /hidden/i.test(attribute(entry, 'state') ?? ''),
+    link: file.relationships(main).get(prefixedAttribute(entry, 'id') ?? ''),
+  }));
+  const theme = detail === 'words' ? themeOf() : readTheme(file, main);
   const shared: XlsxBook = {
     file,
+    detail,
     theme,
-    ...(await readStyles(file, main, theme, work)),
+    ...(await readStyles(file, main, theme, detail, work)),
     strings: stringsPart ? await readSharedStrings(file, stringsPart, work) : [],
     date1904: booleanAttribute(child(book, 'workbookPr'), 'date1904') ?? false,
     richValueAt: await readRichValues(file, main, work),

@@ -9,9 +9,18 @@ import {
   numberAttribute,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
+import { pacedMap } from '@/lib/utils/paced-map';
 import type { Work } from '@/lib/utils/pacer';
 
-import { type Alignment, type Borders, type CellStyle, type Font, PLAIN_FONT, rotationOf } from '../model';
+import {
+  type Alignment,
+  type Borders,
+  type CellStyle,
+  type Detail,
+  type Font,
+  PLAIN_FONT,
+  rotationOf,
+} from '../model';
 import { builtInFormat } from '../number-formats';
 import { AUTOMATIC_COLOR } from '../palette';
 import type { StyleChange, TableStyle } from '../rules/model';
@@ -23,6 +32,9 @@ const STYLE_SHEET = {
   containers: ['fonts', 'fills', 'borders', 'cellXfs', 'dxfs', 'tableStyles'],
   names: ['font', 'fill', 'border', 'xf', 'numFmts', 'colors', 'dxf', 'tableStyle'],
 };
+
+/** What decides a cell's text. */
+const NUMBER_FORMATS = { containers: ['cellXfs'], names: ['xf', 'numFmts'] };
 
 const ALIGNMENTS = new Map<string | undefined, Alignment>([
   ['left', 'left'],
@@ -107,28 +119,38 @@ export async function readStyles(
   file: OfficePackage,
   main: string,
   theme: Theme,
+  detail: Detail,
   work: Work,
 ): Promise<StyleSheet> {
-  const styleSheet = await readXml(file, file.related(main, 'styles'), STYLE_SHEET, work);
+  const styleSheet = await readXml(
+    file,
+    file.related(main, 'styles'),
+    detail === 'words' ? NUMBER_FORMATS : STYLE_SHEET,
+    work,
+  );
   const colorOf = colorReader(styleSheet, theme);
   const listed = (list: string, name: string) => children(child(styleSheet, list), name);
+  const readEach = <Value>(
+    list: string,
+    name: string,
+    read: (element: XmlElement, colorOf: ColorReader) => Value,
+  ) => pacedMap(listed(list, name), work.pacer, (element) => read(element, colorOf));
   const formats = new Map(
     listed('numFmts', 'numFmt').map((format) => [
       numberAttribute(format, 'numFmtId'),
       attribute(format, 'formatCode'),
     ]),
   );
-  const fonts = listed('fonts', 'font').map((font) => readFont(font, colorOf));
-  const fills = listed('fills', 'fill').map((fill) => readFill(fill, colorOf));
-  const borders = listed('borders', 'border').map((border) => readBorders(border, colorOf));
+  const fonts = await readEach('fonts', 'font', readFont);
+  const fills = await readEach('fills', 'fill', readFill);
+  const borders = await readEach('borders', 'border', readBorders);
 
-  const styles: CellStyle[] = [];
-  await work.pacer.each(listed('cellXfs', 'xf'), (style) => {
+  const styles = await readEach('cellXfs', 'xf', (style): CellStyle => {
     const id = (name: string) => numberAttribute(style, name) ?? 0;
     const alignment = child(style, 'alignment');
     const horizontal = attribute(alignment, 'horizontal');
     const vertical = attribute(alignment, 'vertical');
-    styles.push({
+    return {
       numberFormat: formats.get(id('numFmtId')) || builtInFormat(id('numFmtId')),
       font: fonts[id('fontId')] ?? PLAIN_FONT,
       fill: fills[id('fillId')],
@@ -138,10 +160,10 @@ export async function readStyles(
       wrap: !!booleanAttribute(alignment, 'wrapText') || horizontal === 'justify' || vertical === 'justify',
       indent: numberAttribute(alignment, 'indent') ?? 0,
       rotation: rotationOf(numberAttribute(alignment, 'textRotation')),
-    });
+    };
   });
 
-  const changes = listed('dxfs', 'dxf').map((format) => readChange(format, colorOf));
+  const changes = await readEach('dxfs', 'dxf', readChange);
   const tableStyle = (name: string): TableStyle | undefined => {
     const own = listed('tableStyles', 'tableStyle').find((style) => attribute(style, 'name') === name);
     if (!own) return builtInTableStyle(name, theme);

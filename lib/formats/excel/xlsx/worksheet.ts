@@ -64,11 +64,12 @@ async function readCells(book: XlsxBook, part: string, work: Work, onPreview?: O
   const rows = new RowReader(sheet, book);
   const formats: XmlElement[] = [];
   const offerPreview = previewer(sheet, book.file.sizeOf(part), onPreview);
-  for (const table of await readTables(book, part, work)) sheet.addStyleRule(table);
+  const isDrawn = book.detail === 'everything';
+  for (const table of isDrawn ? await readTables(book, part, work) : []) sheet.addStyleRule(table);
   await streamXml(book.file, part, WORKSHEET, work, {
     add(element) {
       if (element.tagName !== 'conditionalFormatting') readLayout(element, sheet);
-      else if (formats.length <= MAX_RULE_RANGES) formats.push(element);
+      else if (isDrawn && formats.length <= MAX_RULE_RANGES) formats.push(element);
     },
     addItems(xml, list) {
       if (list === 'mergeCells') return readMerges(xml, sheet);
@@ -106,6 +107,7 @@ export async function readWorksheet(
 ): Promise<Sheet> {
   const sheet = await readCells(book, part, work, onPreview);
   for (const note of await readNotes(book.file, part, work)) sheet.addNote(note);
-  for (const preview of readObjectPreviews(book.file, part, sheet.build())) sheet.addDrawing(preview);
+  if (book.detail === 'everything')
+    for (const preview of readObjectPreviews(book.file, part, sheet.build())) sheet.addDrawing(preview);
   return withDrawings(book, part, work, sheet);
 }

@@ -8,6 +8,8 @@ import {
   type Series,
 } from '@/lib/formats/charts/model';
 import { isKind, reportIfBug } from '@/lib/utils/errors';
+import { pacedMap } from '@/lib/utils/paced-map';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import type { Cell } from '../../cells';
 import { chartDisplay } from '../../chart-data';
@@ -65,8 +67,7 @@ function readAxis(node: ChartNode | undefined, title: string, book: XlsBook): Ax
 }
 
 /** Categories in groups take several rows or columns, whose texts are joined. */
-function categoriesOf({ cells, width }: Cells, count: number, textOf: (cell: Cell) => string): string[] {
-  const texts = cells.map(textOf);
+function categoriesOf({ cells, width }: Cells, count: number, texts: string[]): string[] {
   if (width === 1 || width >= cells.length) return texts;
   const isAcross = width === count && cells.length !== count * width;
   const labels: string[] = [];
@@ -77,7 +78,7 @@ function categoriesOf({ cells, width }: Cells, count: number, textOf: (cell: Cel
   return labels;
 }
 
-async function chartOf(root: ChartNode, sources: ChartSources, book: XlsBook): Promise<Chart> {
+async function chartOf(root: ChartNode, sources: ChartSources, book: XlsBook, pacer: Pacer): Promise<Chart> {
   const display = chartDisplay(book);
   const textOf = ({ value, style }: Cell) => display.text(value, style).replace(/\s+/g, ' ');
   const wordsOf = async (node: ChartNode) =>
@@ -115,13 +116,19 @@ async function chartOf(root: ChartNode, sources: ChartSources, book: XlsBook): P
       const variesByPoint = !!(wordAt(plot, 16) & 1) && (isRound || members.length === 1);
       const series: Series[] = [];
       for (const node of members) {
+        await pacer.yieldIfDue();
         const index = allSeries.indexOf(node);
         const { cells } = await sources.cellsOf(node, SOURCE.values, index);
         const categories = await sources.cellsOf(node, SOURCE.categories, index);
         const sizes = numbersOf((await sources.cellsOf(node, SOURCE.sizes, index)).cells);
         const hasX =
           !!nodeIn(plot, CHART.scatter) && categories.cells.some(({ value }) => typeof value === 'number');
-        if (chart.categories.length === 0) chart.categories = categoriesOf(categories, cells.length, textOf);
+        if (chart.categories.length === 0)
+          chart.categories = categoriesOf(
+            categories,
+            cells.length,
+            await pacedMap(categories.cells, pacer, textOf),
+          );
         const data = {
           name: (await wordsOf(node)) || `Series${index + 1}`,
           values: numbersOf(cells),
@@ -146,10 +153,11 @@ export async function readXlsChart(
   records: ChartRecords,
   book: XlsBook,
   sheetAt: (index: number) => Promise<Sheet | undefined>,
+  pacer: Pacer,
 ): Promise<Chart | null> {
   const root = nodeIn(records.root, CHART.chart);
   try {
-    return root ? await chartOf(root, new ChartSources(book, records, sheetAt), book) : null;
+    return root ? await chartOf(root, new ChartSources(book, records, sheetAt), book, pacer) : null;
   } catch (error) {
     if (isKind(error, 'cancelled')) throw error;
     reportIfBug(error);
