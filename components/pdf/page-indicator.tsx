@@ -11,11 +11,11 @@ interface PageIndicatorProps {
 }
 
 function GoToPageDialog({ pageCount, onGoTo, onClose }: PageIndicatorProps & { onClose: () => void }) {
-  const [typed, setTyped] = useState('');
+  const [input, setInput] = useState('');
   const [error, setError] = useState<string | null>(null);
 
   function go() {
-    const page = Number(typed);
+    const page = Number(input);
     if (!Number.isInteger(page) || page < 1 || page > pageCount)
       return setError(`Type a number from 1 to ${pageCount}.`);
     onClose();
@@ -34,12 +34,12 @@ function GoToPageDialog({ pageCount, onGoTo, onClose }: PageIndicatorProps & { o
       <TextField
         label="Page number"
         hint={`From 1 to ${pageCount}`}
-        value={typed}
+        value={input}
         error={error}
         inputMode="numeric"
         returnKeyType="go"
         autoFocus
-        onChangeText={setTyped}
+        onChangeText={setInput}
         onSubmitEditing={go}
       />
     </FormDialog>

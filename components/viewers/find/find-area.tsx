@@ -24,29 +24,29 @@ interface FindAreaProps {
 /** A viewer, with the Find bar above it while that is open. */
 export function FindArea({ isOpen, onClose, result, readingPosition, showsLine, children }: FindAreaProps) {
   const [source, setSource] = useState<FindSource>();
-  const [typed, setTyped] = useState(result?.query ?? '');
+  const [query, setQuery] = useState(result?.query ?? '');
   const [request, setRequest] = useState(result);
   const isAsked = isOpen && request !== undefined && parseQuery(request.query).length > 0;
   const search = useSearch(source, isAsked ? request : undefined);
 
-  const isWaiting = isOpen && typed !== (request?.query ?? '');
+  const isWaiting = isOpen && query !== (request?.query ?? '');
   useEffect(() => {
     if (!isWaiting) return;
-    const timer = setTimeout(() => setRequest({ query: typed, from: readingPosition() }), FIND_DELAY_MS);
+    const timer = setTimeout(() => setRequest({ query, from: readingPosition() }), FIND_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isWaiting, typed, readingPosition]);
+  }, [isWaiting, query, readingPosition]);
 
   const { current } = search;
   const mode = search.state?.mode ?? 'phrase';
-  const query = isAsked ? request.query : undefined;
+  const askedFor = isAsked ? request.query : undefined;
   const highlights = useMemo(
-    () => (query === undefined ? NO_HIGHLIGHTS : createHighlights(query, mode, current)),
-    [query, mode, current],
+    () => (askedFor === undefined ? NO_HIGHLIGHTS : createHighlights(askedFor, mode, current)),
+    [askedFor, mode, current],
   );
 
   function close() {
     setRequest(undefined);
-    setTyped('');
+    setQuery('');
     onClose();
   }
 
@@ -54,8 +54,8 @@ export function FindArea({ isOpen, onClose, result, readingPosition, showsLine, 
     <SetFindSource value={setSource}>
       {isOpen && (
         <FindBar
-          query={typed}
-          onType={setTyped}
+          query={query}
+          onType={setQuery}
           search={isAsked ? search : undefined}
           showsLine={showsLine}
           onClose={close}

@@ -89,8 +89,8 @@ function PdfFromPage({
     setIsLocked(true);
   }
 
-  const tryPassword = (typed: string) =>
-    new Promise<boolean>((settle) => setAttempt({ number: attempt.number + 1, password: typed, settle }));
+  const tryPassword = (entered: string) =>
+    new Promise<boolean>((settle) => setAttempt({ number: attempt.number + 1, password: entered, settle }));
 
   const Reader = isRejected ? EngineReader : PdfReader;
   return (
