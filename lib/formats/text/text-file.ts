@@ -1,9 +1,10 @@
 import { TEXT_RANGE_BYTES, TEXT_SAMPLE_BYTES } from '@/constants/text-limits';
 import type { ByteSource } from '@/lib/files/file-system';
 import { CannotOpenError } from '@/lib/utils/errors';
+import type { Pacer } from '@/lib/utils/pacer';
 
 import { rangeDecoder } from './decoder';
-import { detectEncoding } from './detect-encoding';
+import { detectEncoding, loadDetectorFor } from './detect-encoding';
 import type { Encoding } from './encodings';
 
 const ESCAPE = 0x1b;
@@ -29,11 +30,13 @@ const aligned = (offset: number) => Math.max(0, offset - (offset % UNIT_BYTES));
 /** A text file of any size, read in ranges. */
 export class TextFile {
   private readonly source: ByteSource;
+  private readonly pacer: Pacer | undefined;
   /** Null while all that was read is plain ASCII: a log's first accent may come megabytes in. */
   private settled: Encoding | null;
 
-  /** Without `encoding`, it is detected. */
-  constructor(source: ByteSource, encoding: Encoding | null = null) {
+  /** Without `encoding`, it is detected. Work in the background gives its `pacer`. */
+  constructor(source: ByteSource, encoding: Encoding | null = null, pacer?: Pacer) {
+    this.pacer = pacer;
     this.source = source;
     this.settled = encoding;
   }
@@ -84,6 +87,7 @@ export class TextFile {
     const telling = this.settled ? null : firstTellingByte(bytes);
     if (telling === null) return bytes;
     const sample = await this.source.read(aligned(offset + telling - LEAD_IN_BYTES), TEXT_SAMPLE_BYTES + 1);
+    if (this.pacer) await loadDetectorFor(sample, this.pacer);
     const detected = detectEncoding(sample);
     if (!detected && offset === 0 && sample.includes(0) && sample.some((byte) => byte > 0x7f)) {
       throw new CannotOpenError(

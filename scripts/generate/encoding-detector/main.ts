@@ -12,8 +12,10 @@ const OUTPUT = 'assets/generated/encoding-detector';
 const SOURCES = path.resolve('node_modules/jschardet/build');
 
 const ENTRY = `export { detect } from './chardet.js';
+export { loadModels } from './models/index.js';
 export { toUtf8 } from './pipeline/to-utf8.js';`;
 const TYPES = `export const detect: typeof import('jschardet').chardet.detect;
+export function loadModels(): unknown;
 export function toUtf8(bytes: Uint8Array, encoding: string): Uint8Array | null;
 `;
 

@@ -27,7 +27,7 @@ async function readRows(bytes: Uint8Array, delimiter: string, work: Work, onPrev
   const sheet = new TextSheet();
   const rows = new DelimitedRows(delimiter);
   const offerPreview = previewer(sheet.builder, Infinity, onPreview);
-  const readNext = new TextFile(textSource(bytes)).readFrom(0);
+  const readNext = new TextFile(textSource(bytes), null, work.pacer).readFrom(0);
   let row = 0;
   for (let characters = 0, isDone = false; !isDone;) {
     const { text, isLast } = await readNext();

@@ -30,7 +30,9 @@ export async function undeclaredEncoding(stream: Uint8Array, { pacer }: Work): P
     size += text.length;
   }
   if (texts.length === 0) return WESTERN;
-  const { detectEncoding } = await import('@/lib/formats/text/detect-encoding');
-  const detected = detectEncoding(concatBytes(texts));
+  const { detectEncoding, loadDetectorFor } = await import('@/lib/formats/text/detect-encoding');
+  const sample = concatBytes(texts);
+  await loadDetectorFor(sample, pacer);
+  const detected = detectEncoding(sample);
   return detected && !/^utf-(16|32)/.test(detected) ? detected : WESTERN;
 }
