@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useIndexingStatus } from '@/components/text-index/use-indexing-status';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { setHomeSearch, setHomeSource } from '@/stores/home-search';
@@ -13,6 +14,7 @@ interface NoMatchesProps {
 }
 
 export function NoMatches({ query, within, isAboveHome }: NoMatchesProps) {
+  const isIncomplete = useIndexingStatus(true) !== null;
   const searchEverything = () => {
     setHomeSearch(query);
     setHomeSource(undefined);
@@ -21,7 +23,11 @@ export function NoMatches({ query, within, isAboveHome }: NoMatchesProps) {
   };
   const nothing = `Nothing${within ? ` in ${within}` : ''} matches “${query.trim()}”.`;
   return (
-    <EmptyState icon="search-off" title="No matches" message={nothing}>
+    <EmptyState
+      icon="search-off"
+      title="No matches"
+      message={isIncomplete ? `${nothing} Some documents have not been read yet.` : nothing}
+    >
       {within && <Button label="Search everything" onPress={searchEverything} />}
     </EmptyState>
   );

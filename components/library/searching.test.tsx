@@ -80,7 +80,7 @@ test('a search says while documents remain unread, and Settings turns the text s
   useTextIndex.setState({ readCount: 3 });
   await screen.findByText('Still reading: 3 of 4 documents.');
   type('zebra');
-  await screen.findByText('Nothing matches “zebra”.');
+  await screen.findByText('Nothing matches “zebra”. Some documents have not been read yet.');
   expect(screen.getByText('Still reading: 3 of 4 documents.')).toBeVisible();
 
   useTextIndex.setState({ readCount: null });

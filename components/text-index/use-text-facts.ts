@@ -7,6 +7,7 @@ import { stemOf } from '@/lib/files/paths';
 import type { TextFacts } from '@/lib/text-index/facts';
 import { isMeaningfulName } from '@/lib/text-index/meaningful-name';
 import type { ReadStatus } from '@/lib/text-index/schema';
+import { versionKey } from '@/lib/text-index/version-key';
 import { reportUnexpectedError } from '@/lib/utils/errors';
 import { textFactsOf } from '@/services/text-search';
 import { useLibrary } from '@/stores/library';
@@ -15,8 +16,6 @@ import { useTextIndex } from '@/stores/text-index';
 
 /** Many screens of rows, so that scrolling back shows titles at once. */
 const MAX_REMEMBERED = 500;
-
-const keyOf = ({ path, sizeBytes, modifiedAt }: FoundFile) => `${sizeBytes} ${modifiedAt} ${path}`;
 
 /** Null: not read yet. */
 const useRemembered = create(() => ({ facts: new Map<string, TextFacts | null>() }));
@@ -29,13 +28,16 @@ async function fetchWanted(): Promise<void> {
   const answers = await textFactsOf(files);
   const earlier = [...useRemembered.getState().facts].slice(-MAX_REMEMBERED);
   useRemembered.setState({
-    facts: new Map([...earlier, ...files.map((file, at) => [keyOf(file), answers[at] ?? null] as const)]),
+    facts: new Map([
+      ...earlier,
+      ...files.map((file, at) => [versionKey(file), answers[at] ?? null] as const),
+    ]),
   });
 }
 
 function request(file: FoundFile): void {
   if (wanted.size === 0) Promise.resolve().then(fetchWanted).catch(reportUnexpectedError);
-  wanted.set(keyOf(file), file);
+  wanted.set(versionKey(file), file);
 }
 
 /** Selects from what the index knows of a file. It asks again as the index grows, without redrawing. */
@@ -48,7 +50,7 @@ function useFacts<T>(file: FoundFile | null, select: (facts: TextFacts | null | 
     request(file);
     return useTextIndex.subscribe(({ revision }, before) => revision !== before.revision && request(file));
   }, [file, isLoaded, isOn]);
-  return useRemembered(({ facts }) => select(file && isOn ? facts.get(keyOf(file)) : undefined));
+  return useRemembered(({ facts }) => select(file && isOn ? facts.get(versionKey(file)) : undefined));
 }
 
 /** The document's title if its name says nothing, else null. */

@@ -1,7 +1,7 @@
 import type { FoundFile } from '@/lib/catalog/document';
 import type { CacheDatabase } from '@/lib/database/cache-database';
 
-const keyOf = ({ path, sizeBytes, modifiedAt }: FoundFile) => `${sizeBytes} ${modifiedAt} ${path}`;
+import { versionKey } from './version-key';
 
 /**
  * How often the app has died while reading each version of a file. A dying app can write nothing, so a
@@ -23,26 +23,26 @@ export class CrashCounts {
     const [row] = await this.database.query<{ counts: string }>('SELECT json(counts) AS counts FROM crashes');
     this.saved = row?.counts ?? '[]';
     const stored = JSON.parse(this.saved) as [string, number][];
-    const wanted = new Set(stored.length > 0 ? unread.map(keyOf) : []);
+    const wanted = new Set(stored.length > 0 ? unread.map(versionKey) : []);
     this.counts = new Map(stored.filter(([key]) => wanted.has(key)));
     await this.save();
   }
 
-  of = (file: FoundFile) => (this.counts.size === 0 ? 0 : (this.counts.get(keyOf(file)) ?? 0));
+  of = (file: FoundFile) => (this.counts.size === 0 ? 0 : (this.counts.get(versionKey(file)) ?? 0));
 
   /** For a crash that the app outlived: the PDF engine's. */
-  add = (file: FoundFile) => void this.counts.set(keyOf(file), this.of(file) + 1);
+  add = (file: FoundFile) => void this.counts.set(versionKey(file), this.of(file) + 1);
 
-  clear = (file: FoundFile) => void this.counts.delete(keyOf(file));
+  clear = (file: FoundFile) => void this.counts.delete(versionKey(file));
 
   /** The stored crash is taken back by the next save. */
   async whileReading<T>(file: FoundFile, read: () => Promise<T>): Promise<T> {
-    this.reading.add(keyOf(file));
+    this.reading.add(versionKey(file));
     try {
       await this.save();
       return await read();
     } finally {
-      this.reading.delete(keyOf(file));
+      this.reading.delete(versionKey(file));
     }
   }
 

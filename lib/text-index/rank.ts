@@ -89,9 +89,9 @@ function* parseInSlices(lines: string): Generator<RankedDocument[]> {
 /** As one text, since each row that crosses from native code costs more than parsing it. */
 export async function rankDocuments(
   database: CacheDatabase,
-  typed: readonly Term[],
+  queryTerms: readonly Term[],
 ): Promise<Iterable<RankedDocument[]>> {
-  const terms = typed.slice(-MAX_TERMS);
+  const terms = queryTerms.slice(-MAX_TERMS);
   const { sql, values } = await selectionsFor(database, terms);
   const [row] = await database.query<{ lines: string | null }>(
     `SELECT group_concat(json_array(path, modifiedAt, chunk), ',' || char(10) ORDER BY total DESC, modifiedAt DESC, path) AS lines

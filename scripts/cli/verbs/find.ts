@@ -18,13 +18,13 @@ export async function run(args: string[]): Promise<string> {
     strict: false,
     tokens: true,
   });
-  const typed = new Set(
+  const queryIndexes = new Set(
     tokens
       .filter((token) => token.kind === 'positional' || (token.kind === 'option' && token.name !== 'state'))
       .map(({ index }) => index),
   );
-  if (typeof values.state !== 'string' || typed.size === 0) throw usageError(usage);
-  const query = [...typed].map((at) => args[at]).join(' ');
+  if (typeof values.state !== 'string' || queryIndexes.size === 0) throw usageError(usage);
+  const query = [...queryIndexes].map((at) => args[at]).join(' ');
   await startApp(values.state);
 
   const hits = await findInside(query);
