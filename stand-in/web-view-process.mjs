@@ -8,6 +8,10 @@ const stop = async () => {
   await (await launching).close();
   process.exit();
 };
+const fail = (error) => {
+  if (process.connected) console.error(error);
+  return stop();
+};
 process.on('disconnect', stop);
 if (!process.connected) await stop();
 
@@ -16,11 +20,11 @@ try {
   await page.exposeFunction('postToApp', (text) => void (process.connected && process.send(text)));
   await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => void postToApp(text) }');
   page.on('crash', stop);
-  process.on('message', (text) =>
-    page.evaluate((data) => document.dispatchEvent(new MessageEvent('message', { data })), text).catch(stop),
-  );
-  await page.goto(process.argv[2]);
+  const loading = page.goto(process.argv[2]);
+  const deliver = (data) => document.dispatchEvent(new MessageEvent('message', { data }));
+  // The page says that it is ready while it is still loading, when Playwright may refuse to evaluate in it.
+  process.on('message', (text) => loading.then(() => page.evaluate(deliver, text)).catch(fail));
+  await loading;
 } catch (error) {
-  if (process.connected) console.error(error);
-  await stop();
+  await fail(error);
 }
