@@ -1,2 +1,2 @@
-/** Native calls run one at a time, but keeping a few waiting hides the delay of reaching them. */
+/** Native calls run one at a time, but queueing a few hides the bridge's latency. */
 export const CONCURRENT_FILE_CALLS = 8;

@@ -1,4 +1,4 @@
-// The camera, the image picker and the image manipulator speak in URIs of files in the app's cache.
+// The camera, the image picker and the image manipulator take and return URIs of files in the app's cache.
 import { fromFileUri, toFileUri } from '@/lib/files/paths';
 
 import { fileSystem } from './file-system';

@@ -1,4 +1,4 @@
-// In a browser the camera, the image picker and the image manipulator speak in blob and data URIs.
+// In a browser the camera, the image picker and the image manipulator use blob and data URIs.
 import { browserFile } from './browser-storage';
 import { fileSystem } from './file-system';
 

@@ -28,7 +28,7 @@ describe('a star outlives', () => {
     ['a corrupt slice', (rows) => rows.set('index/0', '[{"path":')],
     ['an index of the wrong shape', (rows) => rows.set('index/0', '[7,{"path":"/x.exe"}]')],
     ['a slice too large to read', (rows) => rows.set('index/0', 'x'.repeat(3e6))],
-    ["damage to the marks' own count", (rows) => rows.set('marks', '?')],
+    ["damage to the user data's slice count", (rows) => rows.set('marks', '?')],
   ])('%s, with its access time', async (_, damage) => {
     await phoneWithStar();
     const before = entries();
@@ -39,7 +39,7 @@ describe('a star outlives', () => {
     expect(entries()).toEqual(before);
   });
 
-  test('reads of the marks that fail for a while', async () => {
+  test('reads of the user data that fail for a while', async () => {
     const { at, device } = await phoneWithStar();
     device.beforeCall = (_, target) => {
       if (target === 'database:marks/0') throw new Error('database is locked');

@@ -64,7 +64,7 @@ test("the index would not fit Android's default 6 MB, and says so", async () => 
   await expect(addToIndex(paths)).rejects.toThrow('Not enough space');
 });
 
-test('starring and opening write only the marks', async () => {
+test('starring and opening write only the user data', async () => {
   const { at } = await scannedPhone(['a.pdf']);
   database().writtenKeys.length = 0;
   await setFavorite(at('a.pdf'), true);

@@ -13,9 +13,9 @@ import { LimitedBanner } from './limited-banner';
 function useTypedInSight(): string {
   const isFocused = useIsFocused();
   const query = useHomeSearch((search) => (isFocused ? search.query : null));
-  const [lastTyped, setLastTyped] = useState(query ?? '');
-  if (query !== null && query !== lastTyped) setLastTyped(query);
-  return query ?? lastTyped;
+  const [lastQuery, setLastQuery] = useState(query ?? '');
+  if (query !== null && query !== lastQuery) setLastQuery(query);
+  return query ?? lastQuery;
 }
 
 export function HomeTab({ tab }: { tab: 'all' | 'types' | 'favorites' }) {

@@ -4,7 +4,7 @@ import { RefreshControl } from 'react-native';
 import { palette } from '@/constants/theme';
 import { refreshLibrary } from '@/services/launch';
 
-/** The scan has its own strip with a count and Stop, so the spinner only answers the pull. */
+/** The scan has its own strip with a count and Stop, so the spinner shows only briefly. */
 const SPINNER_MS = 600;
 
 export function usePullToRefresh() {

@@ -45,7 +45,7 @@ export function Dialog({ title, titleIsName, onDismiss, children, actions, ignor
           <Card style={[styles.card, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
             {/* The title scrolls too, which leaves a field more room above the keyboard. */}
             <ScrollView
-              // Keys can scroll it. Not at first, when it would take the focus from a field.
+              // Focusable for keyboard scrolling, but only after opening, so that a field keeps the first focus.
               tabIndex={isLaidOut ? 0 : undefined}
               onLayout={() => setIsLaidOut(true)}
               persistentScrollbar

@@ -16,7 +16,7 @@ interface EmptyStateProps {
   refreshControl?: ScrollViewProps['refreshControl'];
 }
 
-/** In a window lower than this, in units of the text size, the words and buttons need the emblem's room. */
+/** The icon is hidden in a window lower than this, divided by the font scale. */
 const LEAST_HEIGHT_FOR_EMBLEM = 580;
 
 /** Fills a screen that has nothing else to show: an empty list, an error, a question. */

@@ -17,7 +17,7 @@ interface TextFieldProps extends TextInputProps {
   error?: string | null;
 }
 
-/** Whether an input has the focus, and the props that find it out. */
+/** Whether an input has the focus, and the handlers that track it. */
 export function useFocus() {
   const [isFocused, setIsFocused] = useState(false);
   return [isFocused, { onFocus: () => setIsFocused(true), onBlur: () => setIsFocused(false) }] as const;

@@ -19,8 +19,8 @@ function watch([selector, text]) {
       (each) => each.textContent.includes(text) && each.checkVisibility(),
     );
   window.timeToShow = new Promise((resolve) => {
-    const look = () => (isShown() ? resolve(performance.now() - start) : requestAnimationFrame(look));
-    look();
+    const poll = () => (isShown() ? resolve(performance.now() - start) : requestAnimationFrame(poll));
+    poll();
   });
 }
 

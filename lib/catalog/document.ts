@@ -30,7 +30,7 @@ export interface IndexedDocument extends StoredDocument {
   readonly category: Category;
   readonly folded: string;
   /** The folded name without separators. */
-  readonly joined: string;
+  readonly compactName: string;
   readonly sortKey: string;
   readonly letters: number;
   readonly initials: number;
@@ -67,7 +67,7 @@ export function toDocument({
     ext,
     category: FORMATS[ext].category,
     folded,
-    joined: withoutSeparators(folded),
+    compactName: withoutSeparators(folded),
     sortKey: folded.slice(0, -ext.length - 1).replace(/0*(\d+)/g, numberKey),
     letters: letterBits(folded),
     initials: initialBits(folded),

@@ -3,7 +3,7 @@ import type { Category, Format } from '@/lib/formats/format';
 import { problemOf, type IndexedDocument } from './document';
 import type { UserDataByPath } from './user-data';
 
-/** A document with its mark, as Details and the command line show it. */
+/** A document with its user data, as Details and the command line show it. */
 export interface FileEntry {
   id: string;
   path: string;

@@ -1,4 +1,4 @@
-// Facts about a folded name that let a search pass over most names without reading them.
+// Bit masks of a folded name's letters, which let a search reject most names without a string comparison.
 
 const LOWER_A = 97;
 const LOWER_Z = 122;

@@ -15,7 +15,7 @@ function byName(a: IndexedDocument, b: IndexedDocument): number {
   return a.path < b.path ? -1 : 1;
 }
 
-/** The orders that the catalog keeps ready: each rises by its field, and by name where that ties. */
+/** The orders that the catalog keeps ready: each ascending by its field, then by name. */
 export const KEPT_ORDERS = {
   name: { field: 'sortKey', compare: byName },
   size: {

@@ -5,7 +5,7 @@ type Compare<T> = (a: T, b: T) => number;
 /** Few enough to sort or merge in a few milliseconds. */
 const ITEMS_PER_STEP = 1024;
 
-/** Where `item` belongs in `sorted`, at or after `from`. Costs the logarithm of the distance. */
+/** Where `item` belongs in `sorted`, at or after `from`. Takes time logarithmic in the distance. */
 function placeOf<T>(item: T, sorted: readonly T[], from: number, compare: Compare<T>): number {
   let low = from;
   let high = from;

@@ -112,7 +112,7 @@ function findMatches(documents: Documents, text: string, limit: number, isRanked
       if (worstWanted < START_OF_WORD && (document.first & firsts) === 0) continue;
       if (worstWanted < START_OF_NAME && document.folded.length > longestWholeName) continue;
     } else if (worstWanted > INSIDE_WORD) {
-      if (document.joined.indexOf(longest) < 0 || document.joined.indexOf(second) < 0) continue;
+      if (document.compactName.indexOf(longest) < 0 || document.compactName.indexOf(second) < 0) continue;
     }
     let rank = exactRank(document, query);
     if (rank === NO_MATCH && worstWanted > INSIDE_WORD) rank = looseRank(document.folded, query);

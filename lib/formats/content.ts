@@ -38,7 +38,7 @@ export const ALL_CONTENTS = [...Object.keys(FORMATS), ...Object.keys(OTHER_CONTE
 const READABLE_AS_TEXT = new Set<Content>(['txt', 'empty', 'html', 'xml', 'rtf', 'unknown']);
 const ANY_OFFICE = new Set<Content>(['encrypted', 'office']);
 
-/** Why a file with this extension and content can't be opened, or null if nothing speaks against it. */
+/** Why a file with this extension and content can't be opened, or null if no cause is known. */
 export function mismatch(extension: Format, content: Content): string | null {
   const { category } = FORMATS[extension];
   if (category === 'text' ? READABLE_AS_TEXT.has(content) : category !== 'pdf' && ANY_OFFICE.has(content))

@@ -11,8 +11,8 @@ const COMMAS = /[,;\u060c\u3001]/;
 /** Arabic and Persian digits. Each set starts at a multiple of 16. */
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
-const plain = (typed: string) =>
-  typed
+const plain = (input: string) =>
+  input
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(DASHES, '-')
@@ -33,8 +33,8 @@ function parseRange(part: string, pageCount: number): PageRange {
 }
 
 /** Reads ranges like "1-3,5". What it throws says how to mend them. */
-export function parseRanges(typed: string, pageCount: number): PageRange[] {
-  const parts = plain(typed)
+export function parseRanges(input: string, pageCount: number): PageRange[] {
+  const parts = plain(input)
     .split(COMMAS)
     .map((part) => part.trim())
     .filter(Boolean);
@@ -47,7 +47,7 @@ export const rangeText = ({ first, last }: PageRange) => (first === last ? `${fi
 const pagesOf = ({ first, last }: PageRange) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
-/** Each page once, in the order in which it was first named. All of them if `typed` is absent. */
-export const chosenPages = (typed: string | undefined, pageCount: number) => [
-  ...new Set(parseRanges(typed ?? `1-${pageCount}`, pageCount).flatMap(pagesOf)),
+/** Each page once, in the order in which it was first named. All of them if `input` is absent. */
+export const chosenPages = (input: string | undefined, pageCount: number) => [
+  ...new Set(parseRanges(input ?? `1-${pageCount}`, pageCount).flatMap(pagesOf)),
 ];

@@ -51,7 +51,7 @@ async function earlierCopyOf({ index, files, recentFolder }: Receiver, uri: stri
   return undefined;
 }
 
-/** Moves the temporary `copy` into Recent. What is no document stays where it is, for the viewer to explain. */
+/** Moves the temporary `copy` into Recent. A file that is not a document stays, and the viewer refuses it. */
 async function keepInRecent(
   receiver: Receiver,
   offered: OfferedFile,

@@ -7,7 +7,7 @@ import type { Pacer } from '@/lib/utils/pacer';
 import { FolderSnapshot } from './folder-snapshot';
 import { walk } from './walk';
 
-/** Each showing re-merges the lists, so rows appear in batches. The first batch does not wait. */
+/** Each update re-merges the lists, so rows appear in batches. The first batch does not wait. */
 const SHOW_EVERY_MS = 250;
 
 export interface ScanState {
@@ -89,7 +89,7 @@ export async function scan(library: Library, options: ScanOptions): Promise<Scan
       },
     });
 
-    // Access or a card may have gone midway, and what was not found there then means nothing.
+    // Access or a card may have gone midway, so a file that was not found may still exist.
     await refreshScope(library, options);
     pacer.resetTimer();
     result = {

@@ -32,9 +32,9 @@ export async function startApp(state: string, volumes?: string[]) {
 }
 
 /** The indexed path that the user means. */
-export async function indexedPath(state: string, typed: string): Promise<string> {
+export async function indexedPath(state: string, argument: string): Promise<string> {
   const { index } = await startApp(state);
-  const file = absolutePath(typed);
+  const file = absolutePath(argument);
   if (!index.byPath.has(file)) throw refused(`"${file}" is not in the index. Scan its volume first.`);
   return file;
 }

@@ -11,4 +11,4 @@ export interface Verb {
 export const usageError = (usage: string) => refused(`Usage: npm run -s cli -- ${usage}`);
 
 /** npm runs scripts in the project's root, and a relative path means the folder where it was typed. */
-export const absolutePath = (typed: string) => path.resolve(process.env.INIT_CWD ?? '.', typed);
+export const absolutePath = (argument: string) => path.resolve(process.env.INIT_CWD ?? '.', argument);

@@ -58,7 +58,7 @@ function decorationOf({ underline, strike }: Font) {
 const claimTouch = () => true;
 const ACTIVATE = [{ name: 'activate' }];
 
-/** Props and no Pressable, because a screen holds hundreds of cells. A scroll view ends the touch of a drag. */
+/** Responder props are cheaper than hundreds of Pressables. A drag is taken over by the scroll view. */
 function tappable(row: number, column: number, onSelect: OnSelect) {
   const select = () => onSelect(row, column);
   return {

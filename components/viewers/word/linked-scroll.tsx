@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-/** A view that was moved reports that too, a little later. That must not move the one being dragged. */
+/** A view scrolled by code fires a late scroll event, which must not move the view being dragged. */
 const ECHO_MS = 200;
 
 class Link {

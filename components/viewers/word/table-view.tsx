@@ -14,7 +14,7 @@ import { LinkedScroll } from './linked-scroll';
 const CELL_PADDING_PT = 3.5;
 const LINE = 1;
 
-/** Every piece of a table needs the same edges, which take some finding. */
+/** Every piece of a table needs the same edges, which are slow to compute. */
 const fitted = new WeakMap<Table, { availablePt: number; edges: number[] }>();
 
 const isTabTable = (table: Table): table is TabTable => 'unwrappedPt' in table;

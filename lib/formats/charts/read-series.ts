@@ -72,9 +72,9 @@ function readLabels(labels: Maybe, count: number): Pick<Series, 'labels' | 'poin
   return {
     labels: shown ? { ...shown, numberFormat: ownFormat(labels) } : undefined,
     pointLabels: byPoint(labels, 'dLbl', count, (label) => {
-      const typed = childAt(label, 'tx', 'rich');
+      const richText = childAt(label, 'tx', 'rich');
       // A field's stored text is only its name, such as "[VALUE]".
-      return (typed && !descendant(typed, 'fld') && linesIn(typed).join('\n')) || shownIn(label);
+      return (richText && !descendant(richText, 'fld') && linesIn(richText).join('\n')) || shownIn(label);
     }),
   };
 }

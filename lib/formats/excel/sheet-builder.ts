@@ -205,7 +205,7 @@ export class SheetBuilder {
     });
   }
 
-  /** Makes a row the one that takes cells, and lets the one before share what it can. */
+  /** Makes a row the current one. The previous row shares equal arrays with the row before it. */
   private turnTo(index: number): Row {
     const { earlierRow, latestRow } = this;
     const row = this.row(index);

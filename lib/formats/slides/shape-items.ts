@@ -11,7 +11,7 @@ export interface LineEnd {
   size: number;
 }
 
-interface ShapeLook {
+interface StyledShape {
   frame: Frame;
   geometry: Geometry;
   isRectangle: boolean;
@@ -24,26 +24,26 @@ interface ShapeLook {
 
 const LEAST_HEAD_WIDTH = 2;
 
-function arrowHeads({ geometry, stroke, start, end }: ShapeLook): Outline[] {
+function arrowHeads({ geometry, stroke, start, end }: StyledShape): Outline[] {
   const path = geometry.paths.find(({ isStroked }) => isStroked);
   if (!stroke || !path || path.isClosed || !(start ?? end)) return [];
-  const head = (look: LineEnd | undefined, points: Point[]): Outline[] => {
+  const head = (lineEnd: LineEnd | undefined, points: Point[]): Outline[] => {
     const tip = points[0]!;
     const from = points.find(([x, y]) => x !== tip[0] || y !== tip[1]);
-    if (!look || !from) return [];
-    const { data } = arrowHead(look.type, tip, from, Math.max(stroke.width, LEAST_HEAD_WIDTH) * look.size);
+    if (!lineEnd || !from) return [];
+    const { data } = arrowHead(lineEnd.type, tip, from, Math.max(stroke.width, LEAST_HEAD_WIDTH) * lineEnd.size);
     return [{ data, fill: solid(stroke.color), stroke: null }];
   };
   return [...head(start, path.points), ...head(end, [...path.points].reverse())];
 }
 
 /** What a shape draws, without its text. */
-export function shapeItems(look: ShapeLook): Item[] {
-  const { frame, geometry, fill, stroke, description } = look;
-  const isPlainPicture = fill?.kind === 'picture' && look.isRectangle && !fill.tileScale;
+export function shapeItems(shape: StyledShape): Item[] {
+  const { frame, geometry, fill, stroke, description } = shape;
+  const isPlainPicture = fill?.kind === 'picture' && shape.isRectangle && !fill.tileScale;
   const items =
     fill?.kind === 'picture' && fill.ground
-      ? shapeItems({ ...look, fill: solid(fill.ground), stroke: null })
+      ? shapeItems({ ...shape, fill: solid(fill.ground), stroke: null })
       : [];
   if (isPlainPicture) items.push({ kind: 'picture', frame, picture: fill, description });
   const outlines = geometry.paths
@@ -53,7 +53,7 @@ export function shapeItems(look: ShapeLook): Item[] {
       stroke: isStroked ? stroke : null,
     }))
     .filter((drawn) => drawn.fill ?? drawn.stroke)
-    .concat(arrowHeads(look));
+    .concat(arrowHeads(shape));
   if (outlines.length > 0) items.push({ kind: 'shape', frame, outlines });
   return items;
 }
@@ -67,6 +67,6 @@ export function slideOf(
 ): Omit<Slide, 'notes'> {
   if (background?.kind === 'solid') return { ground: background.color, items };
   const geometry = rectangleGeometry(frame.width, frame.height);
-  const look = { frame, geometry, isRectangle: true, fill: background, stroke: null, description: '' };
-  return { ground: paper, items: shapeItems(look).concat(items) };
+  const shape = { frame, geometry, isRectangle: true, fill: background, stroke: null, description: '' };
+  return { ground: paper, items: shapeItems(shape).concat(items) };
 }

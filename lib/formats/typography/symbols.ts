@@ -40,7 +40,7 @@ export function unicodeText(text: string, font = ''): string {
   return text.replace(SYMBOL_AREA, (sign) => symbolIn('Symbol', sign));
 }
 
-/** Any bullet says the same, so one that fonts are unlikely to have becomes the usual one. */
+/** A bullet that fonts are unlikely to have is replaced by "•". */
 export function bulletText(text: string, font?: string): string {
   if (text === 'o') return '◦';
   const bullet = unicodeText(text, font);

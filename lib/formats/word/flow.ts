@@ -57,7 +57,7 @@ export interface ParagraphEnd {
   styleId: string | number | undefined;
   inherited: ParagraphFormat;
   direct: ParagraphFormat;
-  /** Of the paragraph mark, which a list's label takes after. */
+  /** Of the paragraph mark, which a list's label inherits. */
   mark: RunFormat;
   /** The bullet or number, where the file spells it out. */
   label?: string;

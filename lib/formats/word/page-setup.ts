@@ -4,11 +4,11 @@ import { A4_PAGE, type PageSetup, type HeaderFooter } from './model';
 
 export type PageFormat = Partial<Record<'width' | 'height' | keyof PageSetup['marginsPt'], number>>;
 
-/** Keeps what a file states within what leaves room for text. */
+/** Clamps a file's paper size and margins so that there is room for text. */
 export function pageSetup(format: PageFormat): PageSetup {
   const widthPt = clamp(format.width || A4_PAGE.widthPt, 144, 3168);
   const heightPt = clamp(format.height || A4_PAGE.heightPt, 144, 3168);
-  // A negative margin is one that a tall header may not push.
+  // A negative margin is a fixed one, which does not grow for a tall header.
   const margin = (side: keyof PageSetup['marginsPt'], extent: number) =>
     Math.min(Math.abs(format[side] ?? A4_PAGE.marginsPt[side]), extent / 3);
   return {

@@ -33,7 +33,7 @@ export interface ScreenItem {
 
 const hasRule = (block: Block) => block.kind === 'paragraph' && block.layout.hasRuleBelow;
 
-/** Empty lines push text down a page. With no pages, one of them says as much as ten. */
+/** Empty lines push text down a page. The screen has no pages, so a run of them becomes one. */
 const isShown = (block: Block, index: number, blocks: Block[]) =>
   index === 0 || !isEmpty(block) || !isEmpty(blocks[index - 1]!) || hasRule(block);
 

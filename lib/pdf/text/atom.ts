@@ -10,7 +10,7 @@ export interface TextRun {
   objectWidth?: number;
 }
 
-/** The least piece of a paragraph: no line ends inside one, unless it is longer than a line. */
+/** The smallest unit of line breaking: no line ends inside one, unless it is longer than a line. */
 export interface Atom<Run extends TextRun = TextRun> {
   kind: 'word' | 'space' | 'tab' | 'line-feed' | 'object';
   text: string;

@@ -96,7 +96,7 @@ function textBox(grid: Grid, range: CellRange, { value, style }: Cell): TextBox 
   };
 }
 
-/** Excel shows "####" for a number that does not fit. Smaller digits say more, and cut ones would mislead. */
+/** Excel shows "####" for a number that does not fit. Here it shrinks, since clipped digits would mislead. */
 function shrink(box: TextBox, value: CellValue): TextBox {
   const { frame, style, text } = box;
   const fit = (frame.width - 2 * CELL_PADDING - indentOf(style)) / estimatedWidth(text, style.font);

@@ -40,7 +40,7 @@ function rkNumber(packed: number): number {
   return packed & 1 ? number / 100 : number;
 }
 
-/** A result that is not a number hides in the bits of a NaN. A string follows in a record of its own. */
+/** A result that is not a number is encoded in the bits of a NaN. A string follows in a record of its own. */
 function formulaResult(result: DataView): CellValue {
   if (result.getUint16(6, true) !== 0xffff) return result.getFloat64(0, true);
   const kind = result.getUint8(0);

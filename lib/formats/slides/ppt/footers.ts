@@ -16,7 +16,7 @@ export function readFooters(settings: OfficeRecord | undefined, slideNumber: num
   const records = recordsIn(settings);
   const atom = ofType(records, TYPE.headersFootersAtom);
   const flags = atom ? dataViewOf(atom.body).getUint16(2, true) : 0;
-  const typed = (instance: number) => endedText(ofType(records, TYPE.cString, instance)?.body);
+  const fixedText = (instance: number) => endedText(ofType(records, TYPE.cString, instance)?.body);
   return {
     shown: (['date', 'slideNumber', 'footer'] as const)
       .filter((name) => flags & SHOWS[name])
@@ -24,8 +24,8 @@ export function readFooters(settings: OfficeRecord | undefined, slideNumber: num
     // A date that updates itself is left out: the file does not hold it.
     fields: new Map<number, string>([
       [TYPE.slideNumberMetaCharAtom, `${slideNumber}`],
-      [TYPE.genericDateMetaCharAtom, flags & SHOWS.typedDate ? typed(STRING.date) : ''],
-      [TYPE.footerMetaCharAtom, typed(STRING.footer)],
+      [TYPE.genericDateMetaCharAtom, flags & SHOWS.typedDate ? fixedText(STRING.date) : ''],
+      [TYPE.footerMetaCharAtom, fixedText(STRING.footer)],
       [TYPE.dateTimeMetaCharAtom, ''],
       [TYPE.rtfDateTimeMetaCharAtom, ''],
       [TYPE.headerMetaCharAtom, ''],

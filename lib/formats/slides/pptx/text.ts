@@ -28,7 +28,7 @@ export interface TextDefaults {
   boxes: Maybe[];
   /** Elements that hold `lvl1pPr` to `lvl9pPr`. */
   listStyles: Maybe[];
-  /** From the shape's or table's style. The box's own formatting beats these, and they beat the lists. */
+  /** From the shape's or table's style. They override the lists, and the box's own formatting overrides them. */
   color?: Color;
   bold?: boolean;
 }

@@ -21,7 +21,7 @@ export class TableReader {
   private readonly table: Table = { kind: 'table', columnsPt: [], hasBorders: false, rows: [] };
   private readonly around: InsertionPoint;
   private readonly outer: TableReader | undefined;
-  private readonly looks = new Map<string, { base: Style; shading: string | undefined }>();
+  private readonly cellFormats = new Map<string, { base: Style; shading: string | undefined }>();
   private ancestry: XmlElement[] = [];
   private tblPr: XmlElement | undefined;
   private trPr: XmlElement | undefined;
@@ -74,7 +74,7 @@ export class TableReader {
     story.composer.countItem();
     this.tcPr = undefined;
     return {
-      story: { ...story, base: this.lookAt(this.column).base },
+      story: { ...story, base: this.cellFormatAt(this.column).base },
       flow: new Flow(story.composer, flow.fields),
     };
   }
@@ -90,7 +90,7 @@ export class TableReader {
     if (previous && continuesMerge(child(tcPr, 'hMerge')) && blocks.every(isEmpty)) previous.span += span;
     else {
       const continuesAbove = this.table.rows.length > 0 && continuesMerge(child(tcPr, 'vMerge'));
-      const shading = child(tcPr, 'shd') ? shadingOf(child(tcPr, 'shd')) : this.lookAt(column).shading;
+      const shading = child(tcPr, 'shd') ? shadingOf(child(tcPr, 'shd')) : this.cellFormatAt(column).shading;
       const align = childValue(tcPr, 'vAlign');
       const verticalAlign = align === 'center' || align === 'bottom' ? align : undefined;
       this.cells.push({ column, span, continuesAbove, shading, verticalAlign, blocks });
@@ -124,11 +124,11 @@ export class TableReader {
     );
   }
 
-  private lookAt(column: number) {
+  private cellFormatAt(column: number) {
     const row = this.table.rows.length;
     const key = `${row === 0 ? 'first' : row % 2}|${column === 0}`;
-    let look = this.looks.get(key);
-    if (look) return look;
+    let format = this.cellFormats.get(key);
+    if (format) return format;
     const band = row - (this.uses('firstRow') ? 1 : 0);
     const regions = [
       band >= 0 && !this.uses('noHBand') && (band % 2 ? 'band2Horz' : 'band1Horz'),
@@ -143,12 +143,12 @@ export class TableReader {
     const shadings = [this.tblPr, ...layers.map((part) => child(part, 'tcPr'))].map((part) =>
       child(part, 'shd'),
     );
-    look = {
+    format = {
       base: layers.map(ownStyle).reduce(layer, this.around.story.styles.defaults),
       shading: shadingOf(shadings.filter(Boolean).pop()),
     };
-    this.looks.set(key, look);
-    return look;
+    this.cellFormats.set(key, format);
+    return format;
   }
 }
 

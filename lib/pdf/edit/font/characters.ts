@@ -59,7 +59,7 @@ export const COMPACT_FONT_CHARACTERS =
   STANDARD_HIGH.replaceAll(' ', '') +
   '¹¬µ™Ð½±Þ¼÷¦°þ¾²®−ð×³©ÁÂÄÀÅÃÇÉÊËÈÍÎÏÌÑÓÔÖÒÕŠÚÛÜÙÝŸŽáâäàåãçéêëèíîïìñóôöòõšúûüùýÿž';
 
-/** An accent's name, its look alone, and its combining form. */
+/** An accent's name, its spacing form, and its combining form. */
 const ACCENTS = [
   ['grave', '`', '\u0300'],
   ['acute', '´', '\u0301'],

@@ -41,7 +41,7 @@ export class CompositeCodes implements Codes {
   private readonly descriptor: PDFDict | undefined;
 
   private readonly descendant: PDFDict | undefined;
-  /** Null where a code is its CID, and where the map is one that readers bring along. */
+  /** Null where a code is its CID, and where the map is a predefined CMap. */
   private readonly encoding: CharacterMap | null;
   private readonly widths: Map<number, number>;
   private readonly hasUnicodeCodes: boolean;

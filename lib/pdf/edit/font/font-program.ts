@@ -14,7 +14,7 @@ export const isTrueType = (program: FontProgram): program is Font => !('cids' in
 
 const UNREADABLE: OutlineFont = { encoding: [], characters: new Set(), cids: new Set() };
 
-/** The glyphs of a Type 1 font are behind the fixed cipher that its specification gives. */
+/** The glyphs of a Type 1 font are encrypted with the fixed eexec key of its specification. */
 function readType1Font(bytes: Uint8Array): OutlineFont {
   const [header = ''] = /^[^]*?eexec\s+/.exec(textOf(bytes)) ?? [];
   let state = 55665;

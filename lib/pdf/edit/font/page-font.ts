@@ -69,7 +69,7 @@ export class PageFont {
   }
 }
 
-/** One damaged font costs only the text that is set in it. */
+/** A damaged font makes only its own text uneditable. */
 function unlessDamaged<T>(read: () => T): T | null {
   try {
     return read();
