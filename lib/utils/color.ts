@@ -4,3 +4,9 @@ export const channelsOf = (color: string) =>
 
 export const colorFrom = (channels: number[]) =>
   `#${channels.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('')}`;
+
+/** Perceived brightness (luma), from 0 to 255. */
+export function brightness(color: string): number {
+  const [red, green, blue] = channelsOf(color);
+  return 0.3 * red + 0.59 * green + 0.11 * blue;
+}

@@ -1,6 +1,7 @@
 // A web page, or a web archive (MHTML), which holds a page and its pictures the way an e-mail holds attachments.
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 
+import { nameOf } from '@/lib/files/paths';
 import { type Picture, pictureFrom } from '@/lib/formats/pictures/picture';
 import { concatBytes } from '@/lib/utils/bytes';
 import { damagedFile } from '@/lib/utils/errors';
@@ -37,7 +38,6 @@ const addressKey = (address: string) =>
     .replace(/\\/g, '/')
     .toLowerCase();
 
-const lastSegment = (address: string) => address.slice(address.lastIndexOf('/') + 1);
 
 function parameter(header: string, name: string): string | undefined {
   const found = new RegExp(`;\\s*${name}\\s*=\\s*(?:"([^"]*)"|([^\\s;]+))`, 'i').exec(header);
@@ -106,7 +106,7 @@ export function openWebFile(bytes: Uint8Array): WebFile {
   for (const part of parts) {
     for (const address of part.addresses) {
       byAddress.set(address, part);
-      if (!byName.has(lastSegment(address))) byName.set(lastSegment(address), part);
+      if (!byName.has(nameOf(address))) byName.set(nameOf(address), part);
     }
   }
   return {
@@ -118,7 +118,7 @@ export function openWebFile(bytes: Uint8Array): WebFile {
       return (
         byAddress.get(folder + key) ??
         byAddress.get(key) ??
-        (isAbsolute ? undefined : byName.get(lastSegment(key)))
+        (isAbsolute ? undefined : byName.get(nameOf(key)))
       );
     },
   };

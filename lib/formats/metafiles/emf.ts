@@ -1,3 +1,4 @@
+import { POINTS_PER_PIXEL } from '@/lib/formats/typography/units';
 import { boundsOf, IDENTITY, multiply, transformed } from '@/lib/formats/vector/matrix';
 import type { VectorDrawing } from '@/lib/formats/vector/model';
 import { cornersOf, rectangle } from '@/lib/formats/vector/path';
@@ -13,7 +14,6 @@ import { type Handlers, newPlayer, type Player } from './player';
 const RECORD_HEADER_BYTES = 8;
 const [END_OF_FILE, COMMENT] = [14, 70];
 const POINTS_PER_MILLIMETRE = 72 / 25.4;
-const USUAL_POINTS_PER_PIXEL = 0.75;
 const GEOMETRIC_PEN = 0x10000;
 const NULL_PEN = 5;
 
@@ -96,7 +96,7 @@ function playerFor(fields: Fields): Player | null {
   const [pixels, millimetres] = [fields.seek(72).point32(), fields.point32()];
   const [scaleX, scaleY] = ([0, 1] as const).map((axis) => {
     const scale = (millimetres[axis] / pixels[axis]) * POINTS_PER_MILLIMETRE;
-    return scale > 0 && Number.isFinite(scale) ? scale : USUAL_POINTS_PER_PIXEL;
+    return scale > 0 && Number.isFinite(scale) ? scale : POINTS_PER_PIXEL;
   }) as [number, number];
   const hasFrame = frame.width > 0 && frame.height > 0;
   const [byX, byY] = hasFrame ? [POINTS_PER_MILLIMETRE / 100, POINTS_PER_MILLIMETRE / 100] : [scaleX, scaleY];

@@ -1,4 +1,4 @@
-import { channelsOf, colorFrom } from '@/lib/utils/color';
+import { brightness, channelsOf, colorFrom } from '@/lib/utils/color';
 
 import type { TextStyle } from './model';
 
@@ -29,11 +29,6 @@ export function mixShading(fill: string | undefined, pattern: string | undefined
   return colorFrom(
     channelsOf(fill ?? '#ffffff').map((under, index) => under + (over[index]! - under) * coverage),
   );
-}
-
-function brightness(color: string): number {
-  const [red, green, blue] = channelsOf(color);
-  return 0.3 * red + 0.59 * green + 0.11 * blue;
 }
 
 /**

@@ -1,12 +1,7 @@
 import type { Color } from '@/lib/formats/vector/model';
-import { channelsOf } from '@/lib/utils/color';
+import { brightness } from '@/lib/utils/color';
 
 const LEAST_DIFFERENCE = 50;
-
-function brightness(color: Color): number {
-  const [red, green, blue] = channelsOf(color);
-  return 0.3 * red + 0.59 * green + 0.11 * blue;
-}
 
 export const inkOver = (fill: Color): Color => (brightness(fill) < 135 ? '#ffffff' : '#000000');
 

@@ -1,4 +1,4 @@
-import { channelsOf } from '@/lib/utils/color';
+import { brightness } from '@/lib/utils/color';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import type { Cell } from '../cells';
@@ -14,11 +14,6 @@ const LEAST_CONTRAST = 48;
 interface CompiledRule {
   rule: StyleRule;
   changeAt: ChangeAt | null;
-}
-
-function brightness(color: string): number {
-  const [red, green, blue] = channelsOf(color);
-  return 0.3 * red + 0.59 * green + 0.11 * blue;
 }
 
 /** Where Excel's look is not known for sure, text must not vanish. */

@@ -1,9 +1,9 @@
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
+import { POINTS_PER_PIXEL } from '@/lib/formats/typography/units';
 
 import { pictureContent } from '../drawings';
 import { type Drawing, POINTS_PER_DIGIT, type Sheet } from '../model';
 
-const POINTS_PER_PIXEL = 0.75;
 
 /** The pictures that stand for embedded objects. They are in VML, which Excel often writes as malformed XML. */
 export function readObjectPreviews(file: OfficePackage, sheetPart: string, sheet: Sheet): Drawing[] {

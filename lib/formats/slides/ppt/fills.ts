@@ -1,9 +1,10 @@
 import { EMUS_PER_POINT } from '@/lib/formats/drawingml/text';
 import { arrayIn, PROPERTY } from '@/lib/formats/ole/office-art';
 import { cropOf } from '@/lib/formats/pictures/crop';
+import { POINTS_PER_PIXEL } from '@/lib/formats/typography/units';
 import { clamp } from '@/lib/utils/clamp';
 
-import { fadedBy, patternFill, POINTS_PER_PIXEL, solid, UNCROPPED } from '../fills';
+import { fadedBy, patternFill, solid, UNCROPPED } from '../fills';
 import type { Color, Fill, GradientFill, PictureFill, Stroke } from '../model';
 import type { LineEnd } from '../shape-items';
 import { COLOR, colorOf, shapeColor, withOpacity } from './colors';

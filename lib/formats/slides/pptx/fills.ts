@@ -9,11 +9,12 @@ import {
 import { dashesOf } from '@/lib/formats/drawingml/dashes';
 import { clamp } from '@/lib/utils/clamp';
 
-import { fadedBy, flatColor, patternFill, POINTS_PER_PIXEL, solid } from '../fills';
+import { fadedBy, flatColor, patternFill, solid } from '../fills';
 import type { Color, Edges, Fill, Stroke } from '../model';
 import { colorIn, colorOf, mix } from '@/lib/formats/drawingml/colors';
 import { choice, inherited, inheritedChild, type Scope, type Sourced } from './scope';
 import { degrees, fraction, points } from '@/lib/formats/drawingml/units';
+import { POINTS_PER_PIXEL } from '@/lib/formats/typography/units';
 
 const FILL_ELEMENTS = ['noFill', 'solidFill', 'gradFill', 'blipFill', 'pattFill', 'grpFill'];
 const FIRST_BACKGROUND_STYLE = 1001;

@@ -10,6 +10,7 @@ import type {
 } from '@/lib/formats/html/model';
 import { htmlText } from '@/lib/formats/html/text';
 import { pixelSize } from '@/lib/formats/pictures/pixel-size';
+import { POINTS_PER_PIXEL } from '@/lib/formats/typography/units';
 import { clamp } from '@/lib/utils/clamp';
 
 import { sum } from '../column-widths';
@@ -19,7 +20,6 @@ import type { ParagraphFormat, RunFormat } from '../formatting';
 import type { Block, Cell, Figure, Table } from '../model';
 
 const LINE_PT = 450;
-const POINTS_PER_PIXEL = 0.75;
 const MARKER_PT = 18;
 const SAMPLED_ROWS = 100;
 const CELL_MARGINS_PT = 12;
