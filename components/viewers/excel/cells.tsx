@@ -5,13 +5,8 @@ import { Highlighted } from '@/components/viewers/find/highlighted';
 import { useHighlights } from '@/components/viewers/find/use-find';
 import type { Mark } from '@/lib/find/highlights';
 import { cellName } from '@/lib/formats/excel/cell-address';
-import {
-  mergeBoxes,
-  type NoteBox,
-  type PaintBox,
-  rowBoxes,
-  type TextBox,
-} from '@/lib/formats/excel/grid/boxes';
+import type { PaintBox, TextBox } from '@/lib/formats/excel/grid/box-model';
+import { mergeBoxes, type NoteBox, rowBoxes } from '@/lib/formats/excel/grid/boxes';
 import type { Grid } from '@/lib/formats/excel/grid/grid';
 import { CELL_PADDING, indentOf, LINE_SPACING } from '@/lib/formats/excel/grid/metrics';
 import type { Border, CellRange, Font } from '@/lib/formats/excel/model';

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { palette } from '@/constants/theme';
 import { columnName } from '@/lib/formats/excel/cell-address';
 import type { Span } from '@/lib/formats/excel/grid/axis';
-import type { Frame } from '@/lib/formats/excel/grid/boxes';
+import type { Frame } from '@/lib/formats/excel/grid/box-model';
 import type { Grid } from '@/lib/formats/excel/grid/grid';
 
 import { mirrorOf } from './cells';

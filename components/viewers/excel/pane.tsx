@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { border, palette } from '@/constants/theme';
 import type { Span } from '@/lib/formats/excel/grid/axis';
-import { type Frame, frameOf, noteBoxes } from '@/lib/formats/excel/grid/boxes';
+import type { Frame } from '@/lib/formats/excel/grid/box-model';
+import { frameOf, noteBoxes } from '@/lib/formats/excel/grid/boxes';
 import type { Grid } from '@/lib/formats/excel/grid/grid';
 import type { CellRange } from '@/lib/formats/excel/model';
 

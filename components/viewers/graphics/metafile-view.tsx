@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { readMetafile } from '@/lib/formats/metafiles/read-metafile';
 import { drawingText } from '@/lib/formats/vector/text';
 
-import type { PictureProps } from './picture-view';
+import type { PictureProps } from './picture-props';
 import VectorView from './vector-view';
 
 const SPOKEN_CHARACTERS = 500;

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { lazyComponent } from '@/components/ui/on-first-use';
@@ -7,14 +7,7 @@ import { Caption } from '@/components/ui/text';
 import { palette } from '@/constants/theme';
 import { isMetafile, type Picture, pictureUri } from '@/lib/formats/pictures/picture';
 
-export interface PictureProps {
-  picture: Picture;
-  width: number;
-  height: number;
-  label: string;
-  /** Shown if the picture can't be drawn. By default, its label in a frame. */
-  fallback?: ReactNode;
-}
+import type { PictureProps } from './picture-props';
 
 const MetafileView = lazyComponent(
   () => import('./metafile-view'),

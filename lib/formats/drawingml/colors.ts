@@ -3,6 +3,7 @@ import type { Color } from '@/lib/formats/vector/model';
 import { clamp } from '@/lib/utils/clamp';
 import { channelsOf, colorFrom } from '@/lib/utils/color';
 
+import { GREY, plainHex } from './plain-color';
 import type { Theme, ThemeSlot } from './theme';
 import { degrees, fraction } from './units';
 
@@ -17,24 +18,6 @@ type Triple = [number, number, number];
 
 const COLOR_ELEMENTS = ['srgbClr', 'schemeClr', 'sysClr', 'prstClr', 'scrgbClr', 'hslClr'];
 const USUAL_MAP = new Map(Object.entries({ bg1: 'lt1', tx1: 'dk1', bg2: 'lt2', tx2: 'dk2' }));
-const NAMED = new Map(
-  Object.entries({
-    white: 'ffffff',
-    window: 'ffffff',
-    black: '000000',
-    windowText: '000000',
-    red: 'ff0000',
-    green: '008000',
-    blue: '0000ff',
-    yellow: 'ffff00',
-    orange: 'ffa500',
-    purple: '800080',
-    cyan: '00ffff',
-    magenta: 'ff00ff',
-    ltGray: 'd3d3d3',
-  }),
-);
-const GREY = '808080';
 
 const each = (triple: Triple, change: (value: number, index: number) => number) =>
   triple.map(change) as Triple;
@@ -88,12 +71,6 @@ function modify(rgb: Triple, modifier: XmlElement): Triple {
     default:
       return rgb;
   }
-}
-
-/** Without its modifiers, and without a `#`. */
-export function plainHex(color: XmlElement | undefined): string {
-  const value = attribute(color, 'val') ?? '';
-  return color?.tagName === 'srgbClr' ? value : (attribute(color, 'lastClr') ?? NAMED.get(value) ?? GREY);
 }
 
 function themeHex(name: string, { theme, colorMap }: ColorScope): string {

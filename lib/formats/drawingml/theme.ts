@@ -3,7 +3,7 @@ import { attribute, child, childAt, children, type XmlElement } from '@/lib/form
 import type { Color } from '@/lib/formats/vector/model';
 import { memoize } from '@/lib/utils/memoize';
 
-import { plainHex } from './colors';
+import { plainHex } from './plain-color';
 
 const OFFICE_COLORS = {
   dk1: '#000000',

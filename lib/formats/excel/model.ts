@@ -2,7 +2,10 @@ import type { Chart } from '@/lib/formats/charts/model';
 import type { Picture } from '@/lib/formats/pictures/picture';
 import type { Work } from '@/lib/utils/pacer';
 
+import type { CellRange, Edges, Font } from './base-model';
 import type { StyleRule } from './rules/model';
+
+export type { CellRange, Edges, Font };
 
 export interface Workbook {
   /** In tab order, without the sheets that the author hid. */
@@ -90,25 +93,12 @@ export interface CellStyle {
   rotation?: number | 'stacked';
 }
 
-export interface Font {
-  /** In points. */
-  size: number;
-  color?: string;
-  bold?: boolean;
-  italic?: boolean;
-  underline?: boolean;
-  strike?: boolean;
-}
-
 export interface Border {
   color: string;
   thick: boolean;
 }
 
 export type Borders = Partial<Record<'left' | 'right' | 'top' | 'bottom', Border>>;
-
-/** Both ends are included. */
-export type CellRange = Edges;
 
 export interface Note {
   row: number;
@@ -121,13 +111,6 @@ export type DrawingContent =
   | { kind: 'chart'; chart: Chart }
   | { kind: 'text'; text: string }
   | { kind: 'placeholder'; label: string };
-
-export interface Edges {
-  top: number;
-  left: number;
-  bottom: number;
-  right: number;
-}
 
 /** Something that floats over the cells. Its edges are in rows and columns, with fractions. */
 export interface Drawing extends Edges {

@@ -1,48 +1,17 @@
 import { type Cell, storedCell } from '../cells';
 import {
   type Alignment,
-  type Borders,
   type CellRange,
-  type CellStyle,
   type CellValue,
   PLAIN_STYLE,
   type Row,
 } from '../model';
 import { firstAtLeast } from '../sorted';
 import type { Span } from './axis';
+import type { Frame, PaintBox, TextBox } from './box-model';
 import { cellAt, type Grid, rangeOf } from './grid';
 import { CELL_PADDING, estimatedWidth, fontSizeOf, indentOf, LINE_SPACING } from './metrics';
 import { rotate } from './rotated';
-
-export interface Frame {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
-/** A cell's fill and borders. */
-export interface PaintBox {
-  column: number;
-  frame: Frame;
-  fill?: string;
-  borders?: Borders;
-}
-
-/** A cell's text. Its frame takes in the empty cells that the text spills over. */
-export interface TextBox {
-  row: number;
-  column: number;
-  frame: Frame;
-  text: string;
-  style: CellStyle;
-  color?: string;
-  align: Alignment;
-  fontSize: number;
-  lines: number;
-  /** For rotated text: its frame within the cell's, before it turns anticlockwise about its centre. */
-  turned?: { frame: Frame; degrees: number };
-}
 
 /** No cell shows more; the rest is read by tapping it. */
 const LONGEST_LINE = 400;

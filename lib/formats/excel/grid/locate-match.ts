@@ -1,5 +1,6 @@
 import { rowFieldsOf } from '../row-text';
-import { type Frame, frameOf, mergeBoxes, rowBoxes, type TextBox } from './boxes';
+import type { Frame, TextBox } from './box-model';
+import { frameOf, mergeBoxes, rowBoxes } from './boxes';
 import { type Grid, rangeOf } from './grid';
 import { CELL_PADDING, estimatedWidth, fontSizeOf, heightNeeded } from './metrics';
 

@@ -1,4 +1,4 @@
-import type { Frame, TextBox } from './boxes';
+import type { Frame, TextBox } from './box-model';
 import { CELL_PADDING, estimatedWidth, LINE_SPACING, slopeOf } from './metrics';
 
 const SMALLEST_TEXT = 0.6;

@@ -1,4 +1,4 @@
-import type { CellRange, Font } from '../model';
+import type { CellRange, Font } from '../base-model';
 
 /** What a table's style or a conditional format changes of a cell's own style. */
 export interface StyleChange {
