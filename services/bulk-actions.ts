@@ -17,8 +17,6 @@ import { showError } from '@/stores/notices';
 import { quickScan } from '@/stores/scan';
 import { refreshAccess } from '@/stores/settings';
 
-export { setFavorites } from '@/stores/library';
-
 /** Two moves at once could both find one name free. */
 const withLock = createMutex();
 

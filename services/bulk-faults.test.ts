@@ -5,12 +5,13 @@ import fc from 'fast-check';
 
 import { refused } from '@/lib/utils/errors';
 import { Pacer } from '@/lib/utils/pacer';
+import { setFavorites } from '@/stores/library';
 import { rescan } from '@/stores/scan';
 import { suggestedDeletions } from '@/testing/duplicates';
 import { entries, paths, restart, scannedPhone } from '@/testing/library';
 import { storedFiles } from '@/testing/stored-files';
 
-import { deleteFiles, moveFiles, setFavorites } from './bulk-actions';
+import { deleteFiles, moveFiles } from './bulk-actions';
 import { deleteCopies } from './duplicates';
 
 const FOLDERS = ['Download', 'Tax', 'card/Books'];

@@ -1,6 +1,7 @@
-import { wordPlainText } from '@/lib/formats/word/plain-text';
 import { readWord } from '@/lib/formats/word/read-word';
 import { Pacer } from '@/lib/utils/pacer';
+
+import { wordPlainText } from './word-text';
 
 export default (files) =>
   Promise.all(

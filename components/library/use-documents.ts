@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 
 import { FIRST_ROWS } from '@/constants/library-limits';
-import { useHeld } from '@/hooks/use-held';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { filterByName, search } from '@/lib/catalog/search';
 import { sortedList } from '@/lib/catalog/sorted-list';
@@ -10,6 +9,8 @@ import { folderOf } from '@/lib/files/paths';
 import type { Category } from '@/lib/formats/format';
 import { useLibrary } from '@/stores/library';
 import { currentSort, useSettings } from '@/stores/settings';
+
+import { useHeld } from './use-held';
 
 export interface DocumentFilter {
   category?: Category;

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 
 import { fileCount } from '@/components/bulk/wording';
 import { useTextMatches, type TextMatch } from '@/components/text-index/use-text-matches';
-import { useHeld } from '@/hooks/use-held';
 import type { IndexedDocument } from '@/lib/catalog/document';
 import { datedItems, documentItem, headingItem, isTimeSort, type ListItem } from '@/lib/lists/list-items';
 import { groupBySource } from '@/lib/sources/sources';
@@ -12,6 +11,7 @@ import { useLibrary } from '@/stores/library';
 import { useSettings } from '@/stores/settings';
 
 import { useDocuments, useNameMatches, useRanking, type DocumentFilter } from './use-documents';
+import { useHeld } from './use-held';
 
 export interface ListOptions {
   filter: DocumentFilter;

@@ -2,9 +2,11 @@ import type { Content } from '@/lib/formats/content';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 import type { Settings } from '@/lib/storage/settings';
 import { refused } from '@/lib/utils/errors';
+import { hasSameEntries } from '@/lib/utils/maps';
 import { createMutex } from '@/lib/utils/mutex';
 import { Pacer } from '@/lib/utils/pacer';
 
+import type { Batch, ScanBatch } from './batches';
 import type { Catalog } from './catalog';
 import { ChangeFeed, type IndexListener } from './change-feed';
 import { isSameVersion, problemOf, toDocument, type FoundFile, type IndexedDocument } from './document';
@@ -15,17 +17,8 @@ import { ScanSession, type ScanResult } from './scan-session';
 import { appFoldersOf, containsScope, listingOf, type Scope } from './scope';
 import { sortedList } from './sorted-list';
 import { NO_HISTORY, StoredIndex, type FolderTimes, type IndexParts, type ScanHistory } from './stored-index';
-import {
-  combineUserData,
-  isBlank,
-  isMissing,
-  moveUserData,
-  refreshUserData,
-  revertUserData,
-  type UserData,
-  type UserDataByPath,
-  type UserFields,
-} from './user-data';
+import { combineUserData, isMissing, type UserData, type UserDataByPath, type UserFields } from './user-data';
+import { type UserDataEdit, UserDataTable } from './user-data-table';
 
 export interface IndexOptions {
   store: KeyValueStore;
@@ -38,45 +31,21 @@ export interface IndexOptions {
   onSaveError: (error: unknown) => void;
 }
 
-/** What the app itself did to files, or found out about them. */
-export interface Batch {
-  /** New or changed. */
-  put?: readonly IndexedDocument[];
-  /** User data follows. `isEdited`: the content is not what the index knew at `from`. */
-  moved?: readonly (Move<string, IndexedDocument> & { isEdited: boolean })[];
-  /** User data is dropped. */
-  deleted?: readonly string[];
-  /** Taken away by another app. User data stays, for the next scan to follow. */
-  missing?: readonly string[];
-}
-
-/** A scan's way into the index. The whole scan is one batch, although its rows show as they are found. */
-export interface ScanBatch {
-  add(file: FoundFile): void;
-  /** Lists what was added since the last call. Gives whether any of it was new or changed. */
-  show(): Promise<boolean>;
-  /** Without a result, as when the scan was stopped, nothing is removed. Rejects if the save fails. */
-  end(
-    result?: ScanResult,
-    folders?: { snapshot: ScanHistory['snapshot']; folderTimes: FolderTimes },
-  ): Promise<void>;
-}
-
-type UserDataEdit = (userData: Map<string, UserData>) => void;
-
-const hasSameEntries = <T>(a: ReadonlyMap<string, T>, b: ReadonlyMap<string, T>) =>
-  a.size === b.size && Array.from(a.keys()).every((key) => a.get(key) === b.get(key));
-
 /** Every known document and its user data: in memory, in order, and written through to the store. */
 export class DocumentIndex {
   private readonly table = new DocumentTable();
   private readonly feed = new ChangeFeed(this.table.byPath);
-  private state: { userData: UserDataByPath; history: ScanHistory; folderTimes: FolderTimes } = {
+  private readonly userTable = new UserDataTable({
+    documents: this.table.byPath,
+    generation: () => this.generation,
+    onChange: () => this.options.onChange(),
+    save: () => this.saveUserData(),
+  });
+  private state: { history: ScanHistory; folderTimes: FolderTimes } = {
     folderTimes: new Map(),
-    userData: new Map(),
     history: NO_HISTORY,
   };
-  private saved = this.state;
+  private saved = { ...this.state, userData: this.userTable.byPath };
   private scan: ScanSession | null = null;
   private hasUnsavedDocuments = false;
   private wasUserDataUnreadable = false;
@@ -85,7 +54,6 @@ export class DocumentIndex {
   /** Changing the table yields to the screen midway, so changes take turns. */
   private readonly withTableLock = createMutex();
   private readonly withWriteLock = createMutex();
-  private readonly withCommitLock = createMutex();
 
   constructor(options: IndexOptions) {
     this.options = options;
@@ -102,7 +70,7 @@ export class DocumentIndex {
   }
 
   get userData(): UserDataByPath {
-    return this.state.userData;
+    return this.userTable.byPath;
   }
 
   get history(): Readonly<ScanHistory> {
@@ -140,7 +108,8 @@ export class DocumentIndex {
         this.stored.readHistory(),
         this.stored.readUserData(),
       ]);
-      this.state = { ...this.state, history: history ?? NO_HISTORY, userData };
+      this.state = { ...this.state, history: history ?? NO_HISTORY };
+      this.userTable.load(userData);
       this.wasUserDataUnreadable = condition === 'unreadable';
       await this.table.setScope(this.scope);
 
@@ -159,14 +128,16 @@ export class DocumentIndex {
       await this.updateTable(waiting);
 
       const folderTimes = await this.stored.readFolderTimes();
-      this.saved = this.state = { ...this.state, folderTimes };
+      this.state = { ...this.state, folderTimes };
+      this.saved = { ...this.state, userData: this.userData };
       const isWhole = documentsCondition === 'whole';
       this.hasUnsavedDocuments = !isWhole;
       this.setHistory(isWhole ? { generation } : { generation, covered: null, snapshot: undefined });
     });
 
   /** Applies the batch, announces it and saves once. */
-  async apply({ put = [], moved = [], deleted = [], missing = [] }: Batch): Promise<void> {
+  async apply(batch: Batch): Promise<void> {
+    const { put = [], moved = [], deleted = [], missing = [] } = batch;
     const documents = [...put, ...moved.map(({ to }) => to)];
     const removedPaths = [...deleted, ...missing, ...moved.map(({ from }) => from)];
     const paths = [...removedPaths, ...documents.map(({ path }) => path)];
@@ -180,17 +151,7 @@ export class DocumentIndex {
         const source = this.byPath.get(from);
         return source && !isEdited ? [{ from: source, to }] : [];
       });
-      await this.updateTable(documents, removedPaths, (userData) => {
-        for (const path of deleted) userData.delete(path);
-        for (const { from, to, isEdited } of moved) {
-          const record = userData.get(from);
-          const stale = userData.get(to.path);
-          if (stale && isMissing(stale)) userData.delete(to.path);
-          const outdated = isEdited ? { contentHash: undefined, pageCount: null } : {};
-          if (record) moveUserData(userData, { ...record, ...outdated }, to, this.generation);
-        }
-        for (const { path } of put) if (userData.has(path)) this.refresh(userData, path);
-      });
+      await this.updateTable(documents, removedPaths, (draft) => this.userTable.follow(draft, batch));
       this.feed.flush(moves, paths);
     });
     await this.save().catch(this.options.onSaveError);
@@ -250,13 +211,13 @@ export class DocumentIndex {
 
   /** For what reading leaves behind. If the save fails, the next one tries again. */
   async recordUserData(path: string, fields: Partial<UserFields>): Promise<void> {
-    this.editUserData((userData) => this.refresh(userData, path, (own) => ({ ...own, ...fields })));
+    this.userTable.edit((userData) => this.userTable.refresh(userData, path, (own) => ({ ...own, ...fields })));
     await this.saveUserData().catch(() => undefined);
   }
 
   /** Each hash is kept only if its file is still the version that was hashed. */
   async recordHashes(hashed: readonly [FoundFile, string][]): Promise<void> {
-    this.editUserData((userData) => {
+    this.userTable.edit((userData) => {
       for (const [version, contentHash] of hashed) {
         const record = userData.get(version.path);
         if (record && isSameVersion(record, version)) userData.set(record.path, { ...record, contentHash });
@@ -267,13 +228,13 @@ export class DocumentIndex {
 
   /** Rejects, and is undone, if it can't be saved. A copy that is older than the star never inherits it. */
   setFavorites = (paths: readonly string[], isFavorite: boolean) =>
-    this.commitUserData(paths, (own) =>
+    this.userTable.commit(paths, (own) =>
       own.isFavorite === isFavorite ? own : { ...own, isFavorite, followsAfter: this.generation },
     );
 
   /** Adds the user data of each `from` to its `to`. Rejects, and is undone, if it can't be saved. */
   mergeUserData = (merges: readonly Move<string>[]) =>
-    this.commitUserData(
+    this.userTable.commit(
       merges.map(({ to }) => to),
       (own, at) => {
         const other = this.userData.get(merges[at]!.from);
@@ -319,7 +280,7 @@ export class DocumentIndex {
     const hasChanges = put.length + removedPaths.length > 0;
     if (hasChanges) await this.table.update(put, removedPaths);
     this.hasUnsavedDocuments ||= hasChanges;
-    if (edit) this.editUserData(edit);
+    if (edit) this.userTable.edit(edit);
     if (hasChanges) this.options.onChange();
   }
 
@@ -332,10 +293,10 @@ export class DocumentIndex {
 
   private async endScan(scan: ScanSession, result: ScanResult | undefined): Promise<void> {
     const refreshSeen: UserDataEdit = (userData) => {
-      for (const path of userData.keys()) if (scan.seen.has(path)) this.refresh(userData, path);
+      for (const path of userData.keys()) if (scan.seen.has(path)) this.userTable.refresh(userData, path);
     };
     if (!result) {
-      this.editUserData(refreshSeen);
+      this.userTable.edit(refreshSeen);
       return this.feed.flush([]);
     }
 
@@ -369,44 +330,6 @@ export class DocumentIndex {
     this.feed.flush(moves);
   }
 
-  /** Brings the user data of an indexed file up to date with it, and then applies `change`. */
-  private refresh(userData: Map<string, UserData>, path: string, change = (own: UserData) => own): void {
-    const document = this.byPath.get(path);
-    if (document) userData.set(path, change(refreshUserData(document, userData.get(path), this.generation)));
-  }
-
-  /** `edit` gets a copy, which is kept if it differs. */
-  private editUserData(edit: UserDataEdit): void {
-    const userData = new Map(this.userData);
-    edit(userData);
-    userData.forEach((record, path) => isBlank(record) && userData.delete(path));
-    if (hasSameEntries(userData, this.userData)) return;
-    this.state = { ...this.state, userData };
-    this.options.onChange();
-  }
-
-  private commitUserData(paths: readonly string[], change: (own: UserData, at: number) => UserData) {
-    return this.withCommitLock(async () => {
-      const steps: [before: UserData, after: UserData][] = [];
-      this.editUserData((userData) =>
-        paths.forEach((path, at) =>
-          this.refresh(userData, path, (before) => {
-            const after = change(before, at);
-            steps.push([before, after]);
-            return after;
-          }),
-        ),
-      );
-      await this.saveUserData().catch((error: unknown) => {
-        this.editUserData((userData) => {
-          for (const [before, after] of steps.reverse())
-            this.refresh(userData, before.path, (current) => revertUserData(current, before, after));
-        });
-        throw error;
-      });
-    });
-  }
-
   /** A star never rewrites the documents. */
   private saveUserData = () => this.withWriteLock(() => this.write({}));
 
@@ -428,11 +351,6 @@ export class DocumentIndex {
     const { userData: stored, condition } = await this.stored.readUserData();
     if (condition === 'unreadable') throw refused("Changes can't be saved right now. Try again.");
     this.wasUserDataUnreadable = false;
-    this.editUserData((userData) =>
-      stored.forEach((record, path) => {
-        const newer = userData.get(path);
-        userData.set(path, newer ? combineUserData(newer, record) : record);
-      }),
-    );
+    this.userTable.merge(stored);
   }
 }

@@ -6,4 +6,3 @@ const Space = ({ width, height }: { width: number; height: number }) => <View st
 
 export const ChartView = lazyComponent(() => import('./chart-view'), Space);
 export const PictureView = lazyComponent(() => import('./picture-view'), Space);
-export const VectorView = lazyComponent(() => import('./vector-view'), Space);

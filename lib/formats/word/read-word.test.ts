@@ -13,8 +13,8 @@ import { HTML_REPORT, RTF_REPORT } from '@/testing/fixtures/word-exports';
 import { runOnHermes, testOnHermes } from '@/testing/hermes';
 import { testFonts } from '@/testing/pdf-fonts';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
+import { wordPlainText } from '@/testing/word-text';
 
-import { wordPlainText } from './plain-text';
 import { readWord } from './read-word';
 import { screenItems } from './screen-items';
 

@@ -1,7 +1,7 @@
 import { Pacer } from '@/lib/utils/pacer';
 import { AT_DATA, doc, letter, turnedPictureData, wordArtData } from '@/testing/fixtures/word-doc';
+import { wordPlainText } from '@/testing/word-text';
 
-import { wordPlainText } from '../plain-text';
 import { readWord } from '../read-word';
 
 const read = (bytes) => readWord(bytes, 'doc', { pacer: new Pacer() });

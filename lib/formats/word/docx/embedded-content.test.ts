@@ -11,8 +11,8 @@ import {
   run,
   zipped,
 } from '@/testing/fixtures/word-docx';
+import { wordPlainText } from '@/testing/word-text';
 
-import { wordPlainText } from '../plain-text';
 import { readWord } from '../read-word';
 
 const read = (bytes) => readWord(bytes, 'docx', { pacer: new Pacer() });

@@ -18,9 +18,9 @@ import {
   table,
   zipped,
 } from '@/testing/fixtures/word-docx';
+import { wordPlainText } from '@/testing/word-text';
 
 import { inkOn } from '../colors';
-import { wordPlainText } from '../plain-text';
 import { readWord } from '../read-word';
 import { screenItems } from '../screen-items';
 

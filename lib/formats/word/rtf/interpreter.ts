@@ -9,6 +9,7 @@ import { TWIPS_PER_POINT } from '../formatting';
 import type { Block } from '../model';
 import { Notes } from '../notes';
 import { Definitions } from './definitions';
+import { formValue } from './form-fields';
 import {
   CHARACTERS,
   PAGE_WORDS,
@@ -21,6 +22,7 @@ import {
 } from './formats';
 import { inlinePicture, type Shape, shapePicture, shapeProperty } from './pictures';
 import { Sections } from './sections';
+import { isSkippedGroup } from './skipped-groups';
 import { Story } from './story';
 import { type Group, groupsIn, type Tokenizer, valueIn } from './tokenizer';
 
@@ -37,30 +39,11 @@ interface State {
   onClose: (() => void) | undefined;
 }
 
-/** Groups that are marked as safe to skip, but hold content. */
-const READ_GROUPS =
-  /^(fldinst|shppict|shpinst|nesttableprops|listtable|listoverridetable|formfield|footnote|ud|do|mmath|moMath(Para)?)$/;
-/** Groups without that mark whose text is not content, or repeats it for older readers. */
-const SKIPPED_GROUPS = new Set(
-  'nonshppict nonesttables shprslt xe tc rxe pn pntxta pntxtb objdata filetbl revtbl template ftnsep ftnsepc aftnsep aftnsepc mmathPr mmathPict'.split(
-    ' ',
-  ),
-);
 const HEADER_OR_FOOTER = /^(header|footer)[lrf]?$/;
 const ENDNOTE_AHEAD = /[^]{0,200}?\\footnote ?\\ftnalt/y;
 const ENDNOTE_MARK = /\\ftnalt/y;
 const EMPTY_GROUP = /(?:\\(?!u-?\d|tab|par)[a-z]+(?:-?\d+)? ?|[\r\n]){0,40}\}/y;
 const MOST_CELLS = 1000;
-const UNSET_FORM_RESULT = 25;
-
-/** Old-style check boxes and drop-down lists keep their state in the field, and store no result. */
-function formValue(field: Group, definitions: Definitions): string {
-  const data = groupsIn(field).find((group) => valueIn(group, 'fftype') !== undefined) ?? field;
-  const result = valueIn(data, 'ffres') ?? UNSET_FORM_RESULT;
-  const chosen = result === UNSET_FORM_RESULT ? (valueIn(data, 'ffdefres') ?? 0) : result;
-  if (valueIn(data, 'fftype') === 1) return chosen ? '☒' : '☐';
-  return definitions.textOf(groupsIn(data, 'ffl')[chosen]);
-}
 
 /** Follows an RTF file's tokens, and builds its sections and notes. */
 export class Interpreter {
@@ -153,7 +136,7 @@ export class Interpreter {
     const { isSkippable } = this;
     this.isSkippable = word === '*';
     if (word === 'annotation') this.composer.omitted.add('comments');
-    if ((isSkippable && !READ_GROUPS.test(word)) || SKIPPED_GROUPS.has(word)) return this.tokens.skipRest();
+    if (isSkippedGroup(word, isSkippable)) return this.tokens.skipRest();
     const setRun = RUN_WORDS.get(word);
     if (setRun) return void setRun(state.run, value, definitions);
 

@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { Pacer } from '@/lib/utils/pacer';
 import { RED_PNG } from '@/testing/fixtures/word-docx';
 import { longRtf, rtf, RTF_REPORT, rtfPicture, rtfRow } from '@/testing/fixtures/word-exports';
+import { wordPlainText } from '@/testing/word-text';
 
-import { wordPlainText } from '../plain-text';
 import { readWord } from '../read-word';
 
 const read = (bytes, onPreview) => readWord(bytes, 'doc', { pacer: new Pacer() }, onPreview);

@@ -4,8 +4,8 @@ import { Pacer } from '@/lib/utils/pacer';
 import { PIXEL, webArchive } from '@/testing/fixtures/web-pages';
 import { docx, paragraph } from '@/testing/fixtures/word-docx';
 import { HTML_REPORT, longHtml, rtf, rtfRow } from '@/testing/fixtures/word-exports';
+import { wordPlainText } from '@/testing/word-text';
 
-import { wordPlainText } from '../plain-text';
 import { readWord } from '../read-word';
 
 const read = (bytes, format = 'doc', onPreview) => readWord(bytes, format, { pacer: new Pacer() }, onPreview);
