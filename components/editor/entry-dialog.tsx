@@ -89,7 +89,7 @@ export function EntryDialog({
     );
   }
 
-  const typed =
+  const entry =
     annotation?.type === 'textAdd' ? annotation.payload : { text: '', size: last.size * frame.bigness };
   async function add(values: TextValues) {
     onPut(await textAnnotation(pdf, spot, values));
@@ -98,7 +98,7 @@ export function EntryDialog({
   return (
     <TextDialog
       kind={annotation ? 'added' : 'new'}
-      initial={{ ...typed, color: annotation?.color ?? last.color, bold: false, italic: false }}
+      initial={{ ...entry, color: annotation?.color ?? last.color, bold: false, italic: false }}
       hint={annotation || hasPageText ? undefined : NO_PAGE_TEXT}
       onSubmit={add}
       {...{ onDelete, onClose }}

@@ -60,8 +60,8 @@ async function open(path: string, signal: AbortSignal, show: (opening: Opening) 
   const { original, password } =
     (await unlocked(path, passwordInUse(path))) ??
     (await new Promise<Unlocked>((succeed, fail) => {
-      const tryPassword = (typed: string) =>
-        unlocked(path, typed).then((found) => (found && succeed(found), !!found));
+      const tryPassword = (candidate: string) =>
+        unlocked(path, candidate).then((found) => (found && succeed(found), !!found));
       show({ stage: 'locked', tryPassword, fail });
     }));
   if (signal.aborted) return original.close();

@@ -1,18 +1,7 @@
+import { IDENTITY } from '@/lib/formats/vector/matrix';
+import type { Matrix } from '@/lib/formats/vector/model';
+
 import type { Box, Point, Rotation } from './edit-op';
-
-export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
-
-export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
-
-/** `m`, then `n`. */
-export const multiply = (m: Matrix, n: Matrix): Matrix => [
-  m[0] * n[0] + m[1] * n[2],
-  m[0] * n[1] + m[1] * n[3],
-  m[2] * n[0] + m[3] * n[2],
-  m[2] * n[1] + m[3] * n[3],
-  m[4] * n[0] + m[5] * n[2] + n[4],
-  m[4] * n[1] + m[5] * n[3] + n[5],
-];
 
 export const matrixOf = (values: readonly unknown[]): Matrix =>
   values.length === 6 && values.every(Number.isFinite) ? (values as Matrix) : IDENTITY;

@@ -1,5 +1,6 @@
 import type { PDFDict, PDFPageLeaf, PDFRawStream } from 'pdf-lib';
 
+import { multiply } from '@/lib/formats/vector/matrix';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import { dictAt, numbersAt } from '../../file/objects';
@@ -7,7 +8,7 @@ import { resourcesOf } from '../../file/page-tree';
 import { decodedContents } from '../../file/streams';
 import { textOf } from '../../file/syntax';
 import type { Box } from '../edit-op';
-import { matrixOf, multiply, transformBox } from '../geometry';
+import { matrixOf, transformBox } from '../geometry';
 import { boxAt, visibleBoxOf } from '../page-boxes';
 import { Interpreter } from './interpreter';
 import type { Fill, GraphicsState, PageContent } from './model';

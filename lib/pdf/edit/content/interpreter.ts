@@ -1,6 +1,7 @@
 import type { PDFDict, PDFRawStream } from 'pdf-lib';
 
 import { MAX_FORM_DEPTH, MAX_PAGE_CONTENT_BYTES } from '@/constants/pdf-edit-limits';
+import { multiply } from '@/lib/formats/vector/matrix';
 import { refused } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
@@ -8,7 +9,7 @@ import { dictAt, hasName, key, numbersAt, streamAt } from '../../file/objects';
 import { decodedContents } from '../../file/streams';
 import { textOf } from '../../file/syntax';
 import { fontOf } from '../font/page-font';
-import { boxAround, matrixOf, multiply, overlapOf, pointsOf, transformBox } from '../geometry';
+import { boxAround, matrixOf, overlapOf, pointsOf, transformBox } from '../geometry';
 import { boxAt } from '../page-boxes';
 import { numerals } from '../values';
 import type { Content, Fill, GraphicsState, Place, Span } from './model';

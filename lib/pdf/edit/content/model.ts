@@ -1,8 +1,9 @@
 import type { PDFDict, PDFObject, PDFRawStream } from 'pdf-lib';
 
+import type { Matrix } from '@/lib/formats/vector/model';
+
 import type { Box } from '../edit-op';
 import type { Code, PageFont } from '../font/page-font';
-import type { Matrix } from '../geometry';
 
 /** A page's instructions, or one placing of a form (a drawing that pages can share). */
 export interface Content {

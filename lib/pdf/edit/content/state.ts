@@ -1,9 +1,10 @@
 import { PDFArray, type PDFDict } from 'pdf-lib';
 
+import { IDENTITY } from '@/lib/formats/vector/matrix';
+
 import { dictAt, itemsAt, key, nameAt, numberAt, numbersAt } from '../../file/objects';
 import type { Box } from '../edit-op';
 import { fontOf } from '../font/page-font';
-import { IDENTITY } from '../geometry';
 import type { GraphicsState } from './model';
 import { BLACK_FILL, BLACK_STROKE } from './paint';
 

@@ -1,5 +1,8 @@
+import { IDENTITY, multiply } from '@/lib/formats/vector/matrix';
+import type { Matrix } from '@/lib/formats/vector/model';
+
 import type { Box } from '../edit-op';
-import { contains, IDENTITY, matrixOf, multiply, type Matrix } from '../geometry';
+import { contains, matrixOf } from '../geometry';
 import type { Glyph, GraphicsState, Place, Show, Span } from './model';
 import { Literal, type Operand } from './operations';
 

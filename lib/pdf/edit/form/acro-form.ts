@@ -113,8 +113,8 @@ export class AcroForm {
       if (widget.kind === 'signature') continue;
       const newValue = values.get(widget.fieldId) ?? this.valueOnlyInXfa(widget);
       if (newValue !== undefined) setValue(draft, widget, newValue);
-      const keepsLook = widget.kind === 'pushButton' && dictAt(widget.dict, 'AP');
-      if (newValue !== undefined || (redrawsAll && !keepsLook))
+      const keepsAppearance = widget.kind === 'pushButton' && dictAt(widget.dict, 'AP');
+      if (newValue !== undefined || (redrawsAll && !keepsAppearance))
         await this.draw(draft, widget, newValue ?? this.valueOf(widget));
       await pacer.yieldIfDue();
     }

@@ -1,11 +1,12 @@
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE, MIN_TEXT_SQUEEZE } from '@/constants/pdf-edit-limits';
+import { multiply } from '@/lib/formats/vector/matrix';
 import { refused } from '@/lib/utils/errors';
 
 import type { FontSource } from '../../fonts/font-source';
 import { drawnForm } from '../../fonts/shipped-font';
 import { hasRightToLeft } from '../../text/first-letter';
 import type { TextEditOp } from '../edit-op';
-import { multiply, transformBox } from '../geometry';
+import { transformBox } from '../geometry';
 import { isShaped, isSubstitute, letteringFor, type Letter, type Lettering } from './choose-font';
 import { needsShaping } from './drawn-glyphs';
 import { clipOf, intoFrame, median, placementOf, type Cell, type Run } from './run';

@@ -1,6 +1,8 @@
+import type { Matrix } from '@/lib/formats/vector/model';
+
 import type { Show } from '../content/model';
 import { isSameFace } from '../font/variant';
-import { contains, transformBox, type Matrix } from '../geometry';
+import { contains, transformBox } from '../geometry';
 import { cellsOf, trackingOf } from './cells';
 import type { DrawnGlyph } from './drawn-glyphs';
 import { boxOfLine, isSlanted, THICKENED, type PlacedGlyph, type Run } from './run';

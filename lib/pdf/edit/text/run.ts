@@ -1,7 +1,9 @@
+import type { Matrix } from '@/lib/formats/vector/model';
+
 import type { Glyph, Show } from '../content/model';
 import type { Box, TextRun } from '../edit-op';
 import type { PageFont } from '../font/page-font';
-import { transformBox, type Matrix } from '../geometry';
+import { transformBox } from '../geometry';
 
 /** A glyph of a run. Lengths are in points along the baseline, from the run's start. */
 export interface PlacedGlyph {

@@ -1,9 +1,10 @@
 import { PDFHexString, type PDFObject } from 'pdf-lib';
 
+import { multiply } from '@/lib/formats/vector/matrix';
+
 import { BOLD_OUTLINE, ITALIC_SLANT } from '../../fonts/type3-font';
 import type { Glyph, Show } from '../content/model';
 import { paintSetting, rgbSetting } from '../content/paint';
-import { multiply } from '../geometry';
 import { hexOf, numeral, numerals } from '../values';
 import { isSubstitute, type Letter } from './choose-font';
 import type { EditPlan } from './plan-edit';
