@@ -68,6 +68,11 @@ export function reportIfBug(error: unknown): void {
   if (isBug(error)) reportUnexpectedError(error);
 }
 
+/** `reportIfBug` as the handler of a promise whose result is optional. */
+export function skipUnreadable(error: unknown): undefined {
+  reportIfBug(error);
+}
+
 /** Reports a bug, and gives the error to show for it. */
 export function internalError(bug: unknown): UserError {
   reportUnexpectedError(bug);

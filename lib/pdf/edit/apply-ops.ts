@@ -1,5 +1,6 @@
 import type { PDFDict, PDFObject, PDFPageLeaf, PDFRef } from 'pdf-lib';
 
+import { skipUnreadable } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import { key } from '../file/objects';
@@ -65,7 +66,7 @@ export async function applyOps(page: PageInDraft, ops: readonly EditOp[]): Promi
   let analysis;
   if (edits.size + additions.length > 0) analysis = await page.analyse();
   // A page whose content can't be read can still be annotated.
-  else if (fields.length > 0) analysis = await page.analyse().catch(() => undefined);
+  else if (fields.length > 0) analysis = await page.analyse().catch(skipUnreadable);
   if (analysis) {
     const { content, runs, texts } = analysis;
     const rewrite = new PageRewrite(draft, content);

@@ -2,6 +2,7 @@
 // This moves the background from the field into the page's content. The field can still be filled in.
 import { PDFBool, PDFDict, PDFRawStream, PDFRef, type PDFObject } from 'pdf-lib';
 
+import { skipUnreadable } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import { dictAt, hasName, key, numbersAt } from '../file/objects';
@@ -51,7 +52,7 @@ async function splitBackground(draft: Draft, appearance: PDFObject, field: Field
   const whole = { rest: appearance, background: '' };
   const stream = draft.context.lookup(appearance);
   if (!(stream instanceof PDFRawStream)) return whole;
-  const content = await interpretAppearance(stream, field.box, pacer).catch(() => null);
+  const content = await interpretAppearance(stream, field.box, pacer).catch(skipUnreadable);
   const fills = content?.fills.filter((fill) => isBackground(fill, field)) ?? [];
   if (!content || fills.length === 0) return whole;
   const rewrite = new PageRewrite(draft, content);

@@ -1,7 +1,7 @@
 import { PDFDict, type PDFDocument } from 'pdf-lib';
 
 import { MAX_CACHED_PAGES } from '@/constants/pdf-edit-limits';
-import { parseError, refused } from '@/lib/utils/errors';
+import { parseError, refused, skipUnreadable } from '@/lib/utils/errors';
 import { Pacer, type Work } from '@/lib/utils/pacer';
 
 import { dictAt, itemsAt, key } from '../file/objects';
@@ -75,7 +75,7 @@ class OpenDocument implements EditablePdf {
   async readPage(page: number) {
     const { node } = this.pageAt(page);
     // A page whose content can't be read can still be annotated.
-    const { runs = [], texts = [], locked = [] } = (await this.analyse(page).catch(() => null)) ?? {};
+    const { runs = [], texts = [], locked = [] } = (await this.analyse(page).catch(skipUnreadable)) ?? {};
     const shown = [...runs, ...texts.flatMap((text) => text.runs)].map((run) => run.shown);
     return { ...readAnnotations(node), fields: this.form.fieldsOn(node), runs: [...shown, ...locked] };
   }

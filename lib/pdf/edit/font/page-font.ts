@@ -1,5 +1,7 @@
 import { PDFDict, type PDFObject } from 'pdf-lib';
 
+import { reportIfBug } from '@/lib/utils/errors';
+
 import { dictAt, hasName, nameAt, streamAt } from '../../file/objects';
 import { CharacterMap, numberOfCode } from './character-map';
 import { readableText } from './characters';
@@ -73,7 +75,8 @@ export class PageFont {
 function unlessDamaged<T>(read: () => T): T | null {
   try {
     return read();
-  } catch {
+  } catch (error) {
+    reportIfBug(error);
     return null;
   }
 }

@@ -2,7 +2,7 @@
 // value and as an appearance, and an edit has to change both.
 import { PDFHexString, PDFRef, type PDFDict, type PDFPageLeaf, type PDFRawStream } from 'pdf-lib';
 
-import { refused } from '@/lib/utils/errors';
+import { refused, skipUnreadable } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
 import { dictAt, hasName, itemsAt, key, numberAt, streamAt, textAt } from '../../file/objects';
@@ -81,7 +81,7 @@ export async function readAnnotationTexts(page: PDFPageLeaf, pacer: Pacer) {
       holder instanceof PDFRef &&
       (!isField || isPlainField(dict))
     ) {
-      const content = await interpretAppearance(appearance, box, pacer).catch(() => null);
+      const content = await interpretAppearance(appearance, box, pacer).catch(skipUnreadable);
       const runs = findRuns(content?.glyphs ?? [], `${id}/`);
       for (const { shown } of runs) shown.isInField = isField;
       const starts = startsIn(value, runs);
