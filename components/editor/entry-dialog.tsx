@@ -89,16 +89,16 @@ export function EntryDialog({
     );
   }
 
-  const entry =
-    annotation?.type === 'textAdd' ? annotation.payload : { text: '', size: last.size * frame.bigness };
+  const startingText =
+    annotation?.type === 'textAdd' ? annotation.payload : { text: '', size: last.size * frame.sizeFactor };
   async function add(values: TextValues) {
     onPut(await textAnnotation(pdf, spot, values));
-    useLastTextStyle.setState({ size: values.size / frame.bigness, color: values.color });
+    useLastTextStyle.setState({ size: values.size / frame.sizeFactor, color: values.color });
   }
   return (
     <TextDialog
       kind={annotation ? 'added' : 'new'}
-      initial={{ ...entry, color: annotation?.color ?? last.color, bold: false, italic: false }}
+      initial={{ ...startingText, color: annotation?.color ?? last.color, bold: false, italic: false }}
       hint={annotation || hasPageText ? undefined : NO_PAGE_TEXT}
       onSubmit={add}
       {...{ onDelete, onClose }}

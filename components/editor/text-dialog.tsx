@@ -32,11 +32,11 @@ interface TextDialogProps {
 export function TextDialog({ kind, initial, hint, onSubmit, onDelete, onClose }: TextDialogProps) {
   const initialSize = `${Number(initial.size.toFixed(1))}`;
   const [values, setValues] = useState(initial);
-  const [typedSize, setTypedSize] = useState(initialSize);
+  const [sizeText, setSizeText] = useState(initialSize);
   const { problem, isBusy, submit } = useSubmission(onSubmit, onClose);
   const change = (changes: Partial<TextValues>) => setValues({ ...values, ...changes });
 
-  const size = typedSize === initialSize ? initial.size : Number(typedSize.replace(',', '.'));
+  const size = sizeText === initialSize ? initial.size : Number(sizeText.replace(',', '.'));
   const isSizeValid = size === initial.size || (size >= MIN_TEXT_SIZE && size <= MAX_TEXT_SIZE);
   const isChanged = JSON.stringify({ ...values, size }) !== JSON.stringify(initial);
   const canSubmit = !isBusy && isSizeValid && (kind === 'run' || values.text.trim() !== '');
@@ -61,7 +61,7 @@ export function TextDialog({ kind, initial, hint, onSubmit, onDelete, onClose }:
       />
       <View style={styles.row}>
         <View style={styles.size}>
-          <TextField label="Size" value={typedSize} inputMode="decimal" onChangeText={setTypedSize} />
+          <TextField label="Size" value={sizeText} inputMode="decimal" onChangeText={setSizeText} />
         </View>
         {kind === 'run' && (
           <>

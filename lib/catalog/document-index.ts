@@ -211,7 +211,9 @@ export class DocumentIndex {
 
   /** For what reading leaves behind. If the save fails, the next one tries again. */
   async recordUserData(path: string, fields: Partial<UserFields>): Promise<void> {
-    this.userTable.edit((userData) => this.userTable.refresh(userData, path, (own) => ({ ...own, ...fields })));
+    this.userTable.edit((userData) =>
+      this.userTable.refresh(userData, path, (own) => ({ ...own, ...fields })),
+    );
     await this.saveUserData().catch(() => undefined);
   }
 

@@ -64,7 +64,8 @@ export class UserDataTable {
   /** Brings the record of an indexed file up to date with it, and then applies `change`. */
   refresh(draft: Map<string, UserData>, path: string, change = (own: UserData) => own): void {
     const document = this.options.documents.get(path);
-    if (document) draft.set(path, change(refreshUserData(document, draft.get(path), this.options.generation())));
+    if (document)
+      draft.set(path, change(refreshUserData(document, draft.get(path), this.options.generation())));
   }
 
   /** Makes the records follow what a batch did to their files. */

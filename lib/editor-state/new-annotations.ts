@@ -49,7 +49,7 @@ export async function textAnnotation(
 
 export function noteAnnotation({ page, frame, at }: Spot, text: string, color: string): Annotation {
   if ('key' in at) return { ...at, type: 'note', color, payload: { text, replaces: at.savedId } };
-  const side = NOTE_SIZE * frame.bigness;
+  const side = NOTE_SIZE * frame.sizeFactor;
   const box = frame.placeAround(at, { width: side, height: side });
   return { key: newKey(), type: 'note', page, ...box, color, payload: { text } };
 }

@@ -14,7 +14,7 @@ export class PageFrame implements Size {
   /** 1, except on a page that sets its own unit, as very large drawings do. */
   readonly pointsPerUnit: number;
   /** How many times larger than A4 the page is, as scans often are. Pens, notes and new text grow by this. */
-  readonly bigness: number;
+  readonly sizeFactor: number;
   /** The shown top left corner, and the directions of shown x and y, in the page's coordinates. */
   private readonly origin: Point;
   private readonly across: Point;
@@ -25,7 +25,7 @@ export class PageFrame implements Size {
     this.width = isSideways ? top - bottom : right - left;
     this.height = isSideways ? right - left : top - bottom;
     this.pointsPerUnit = width / this.width;
-    this.bigness = Math.max(1, Math.round(Math.min(this.width, this.height) / A4_WIDTH));
+    this.sizeFactor = Math.max(1, Math.round(Math.min(this.width, this.height) / A4_WIDTH));
     this.origin = { x: rotation < 180 ? left : right, y: rotation === 0 || rotation === 270 ? top : bottom };
     const forwards = rotation < 180 ? 1 : -1;
     this.across = isSideways ? { x: 0, y: forwards } : { x: forwards, y: 0 };

@@ -91,7 +91,7 @@ function drawing(scene: Scene, tool: Stroke['tool'], start: Point, effects: Effe
   let last = start;
   const stroke = (): Annotation => ({
     ...{ key, type: 'ink', page: scene.page, color, ...boxAround(points) },
-    payload: { tool, points: [...points], width: width * scene.frame.bigness },
+    payload: { tool, points: [...points], width: width * scene.frame.sizeFactor },
   });
   return {
     move(point) {

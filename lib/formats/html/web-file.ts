@@ -38,7 +38,6 @@ const addressKey = (address: string) =>
     .replace(/\\/g, '/')
     .toLowerCase();
 
-
 function parameter(header: string, name: string): string | undefined {
   const found = new RegExp(`;\\s*${name}\\s*=\\s*(?:"([^"]*)"|([^\\s;]+))`, 'i').exec(header);
   return found?.[1] ?? found?.[2];

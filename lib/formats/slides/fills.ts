@@ -7,7 +7,6 @@ export const solid = (color: Color | undefined): Fill | null => (color ? { kind:
 
 export const UNCROPPED = { left: 0, top: 0, right: 0, bottom: 0 };
 
-
 /** A picture that was made brighter, as for a watermark, is faded instead. `brightness` is at most 1. */
 export const fadedBy = (brightness: number) => clamp(1 - brightness, 0.1, 1);
 

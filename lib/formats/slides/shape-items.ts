@@ -31,7 +31,12 @@ function arrowHeads({ geometry, stroke, start, end }: StyledShape): Outline[] {
     const tip = points[0]!;
     const from = points.find(([x, y]) => x !== tip[0] || y !== tip[1]);
     if (!lineEnd || !from) return [];
-    const { data } = arrowHead(lineEnd.type, tip, from, Math.max(stroke.width, LEAST_HEAD_WIDTH) * lineEnd.size);
+    const { data } = arrowHead(
+      lineEnd.type,
+      tip,
+      from,
+      Math.max(stroke.width, LEAST_HEAD_WIDTH) * lineEnd.size,
+    );
     return [{ data, fill: solid(stroke.color), stroke: null }];
   };
   return [...head(start, path.points), ...head(end, [...path.points].reverse())];

@@ -1,11 +1,5 @@
 import { type Cell, storedCell } from '../cells';
-import {
-  type Alignment,
-  type CellRange,
-  type CellValue,
-  PLAIN_STYLE,
-  type Row,
-} from '../model';
+import { type Alignment, type CellRange, type CellValue, PLAIN_STYLE, type Row } from '../model';
 import { firstAtLeast } from '../sorted';
 import type { Span } from './axis';
 import type { Frame, PaintBox, TextBox } from './box-model';

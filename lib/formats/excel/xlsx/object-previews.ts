@@ -4,7 +4,6 @@ import { POINTS_PER_PIXEL } from '@/lib/formats/typography/units';
 import { pictureContent } from '../drawings';
 import { type Drawing, POINTS_PER_DIGIT, type Sheet } from '../model';
 
-
 /** The pictures that stand for embedded objects. They are in VML, which Excel often writes as malformed XML. */
 export function readObjectPreviews(file: OfficePackage, sheetPart: string, sheet: Sheet): Drawing[] {
   const share = (pixels: number, points: number) => Math.min(1, (pixels * POINTS_PER_PIXEL) / points) || 0;
