@@ -51,6 +51,13 @@ test.each([
   expect(await shownLines(withCells(cells, { styles: numberStyles('yyyy-mm-dd hh:mm') }))).toEqual([shown]);
 });
 
+test('a row or a cell that is commented out is not data', async () => {
+  const rows =
+    '<!-- <row r="1"><c r="A1"><v>9</v></c></row></sheetData> -->' +
+    '<row r="1"><c r="A1"><v>1</v></c><!--<c r="B1"><v>9</v></c>--></row>';
+  expect(await shownLines(buildXlsx({ sheets: [{ rows }] }))).toEqual(['1']);
+});
+
 test('shared strings keep their places, join their runs and drop phonetic hints', async () => {
   const strings =
     '<si/><si><r><t>To</t></r><r><rPr><b/></rPr><t xml:space="preserve">kyo </t></r><rPh><t>hint</t></rPh></si>' +
