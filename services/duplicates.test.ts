@@ -5,10 +5,10 @@ import { deletionsIn, keepAll, toggle } from '@/lib/duplicates/selection';
 import { Pacer } from '@/lib/utils/pacer';
 import { registerBackgroundTask } from '@/stores/background';
 import { useDuplicates } from '@/stores/duplicates';
-import { recordOpened, renameFile, setFavorite, useLibrary, userDataOf } from '@/stores/library';
+import { recordOpened, renameFile, setFavorite, useLibrary } from '@/stores/library';
 import { changeScope, rescan } from '@/stores/scan';
 import { rankedDuplicates, suggestedDeletions } from '@/testing/duplicates';
-import { restart, scannedPhone, starred } from '@/testing/library';
+import { restart, scannedPhone, starred, userDataOf } from '@/testing/library';
 import { storedFiles } from '@/testing/stored-files';
 
 import { deleteCopies, refreshDuplicates } from './duplicates';

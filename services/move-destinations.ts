@@ -4,7 +4,7 @@ import { refused } from '@/lib/utils/errors';
 import { fileSystem } from '@/platform/file-system';
 import { folders } from '@/platform/folders';
 
-export const listVolumes = async () => (await folders.volumes()) ?? [folders.primaryVolume()];
+const listVolumes = async () => (await folders.volumes()) ?? [folders.primaryVolume()];
 
 /** Android deletes what is in an app's folder there when that app is uninstalled. */
 const APPS_FOLDER = 'android';

@@ -61,8 +61,6 @@ export function openLibrary(): Promise<actions.Library> {
 
 export const library = () => opened ?? openLibrary();
 
-export const userDataOf = async (path: string) => (await library()).index.userData.get(path);
-
 /** Without waiting for the background queue, which does not run while a viewer is open. */
 const hashNow = async (paths: readonly string[]) =>
   hashUserFiles({ ...(await library()), pacer: new Pacer() }, paths);

@@ -3,7 +3,7 @@ import { toFileEntry } from '@/lib/catalog/file-entry';
 import { search } from '@/lib/catalog/search';
 import { sortedList } from '@/lib/catalog/sorted-list';
 import { stopBackgroundWork } from '@/stores/background';
-import { openLibrary, useLibrary } from '@/stores/library';
+import { library, openLibrary, useLibrary } from '@/stores/library';
 import { dismissNotice } from '@/stores/notices';
 import { rescan, stopScan, useScan } from '@/stores/scan';
 import { refreshAccess, loadSettings } from '@/stores/settings';
@@ -45,3 +45,4 @@ export function entries({ sort = { key: 'name', direction: 'asc' }, query = '' }
 export const names = (options) => entries(options).map(({ name }) => name);
 export const paths = () => entries().map(({ path }) => path);
 export const starred = () => entries().flatMap(({ name, isFavorite }) => (isFavorite ? [name] : []));
+export const userDataOf = async (path: string) => (await library()).index.userData.get(path);

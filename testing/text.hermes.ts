@@ -1,4 +1,5 @@
 import { memorySource } from '@/lib/files/file-system';
-import { readPlainText } from '@/lib/formats/text/plain-text';
+
+import { readPlainText } from './plain-text';
 
 export default ({ files }) => Promise.all(files.map((bytes) => readPlainText(memorySource(bytes))));

@@ -1,6 +1,6 @@
-export const MAX_NAME_CHARACTERS = 200;
+const MAX_NAME_CHARACTERS = 200;
 /** Android's limit on one name, in UTF-8. */
-export const MAX_NAME_BYTES = 255;
+const MAX_NAME_BYTES = 255;
 
 const FORBIDDEN_CHARACTERS = /[/\\:*?"<>|\p{Cc}]/gu;
 

@@ -11,10 +11,11 @@ import {
   showing,
   streamOf,
 } from '@/testing/fixtures/tool-pdfs';
+import { inspectPdf } from '@/testing/inspect-pdf';
 import { complaints, encrypted, expanded, pageTexts, permissionsOf, qpdf } from '@/testing/pdf-checks';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 
-import { inspectPdf, openPdf, savePdf } from './open';
+import { openPdf, savePdf } from './open';
 
 const work = { pacer: new Pacer() };
 const resaved = async (bytes, password) => savePdf(await openPdf(bytes, work, password), work);

@@ -8,12 +8,11 @@ import { dynamicForm } from './dynamic-form-error';
 import { key } from './file/objects';
 import { readPageTree, type Page } from './file/page-tree';
 import { PdfFile } from './file/pdf-file';
-import { writeFile, type Protection, type Restriction } from './file/write-file';
+import { writeFile, type Protection } from './file/write-file';
 import { documentOver } from './pdf-lib-internals';
 import { isDynamicXfa } from './xfa';
 
-export { PasswordError } from './password-error';
-export type { Protection, Restriction };
+export type { Protection };
 
 export interface OpenPdf {
   /** Its objects are parsed on first use. */
@@ -68,13 +67,6 @@ export const checkAllPages = (pdf: OpenPdf, work: Work) =>
     pdf.pages.map(({ index }) => index + 1),
     work,
   );
-
-/** What a tool shows about an input before it runs. Fails as `openPdf` does. */
-export async function inspectPdf(bytes: Uint8Array, work: Work, password = '') {
-  const { pages, protection } = await openPdf(bytes, work, password);
-  const { needsPassword = false, restrictions = [] } = protection ?? {};
-  return { pageCount: pages.length, needsPassword, restrictions };
-}
 
 /**
  * The document's bytes, protected as given. Objects that nothing refers to are left out.

@@ -2,7 +2,7 @@ import colorString from 'color-string';
 
 import { colorFrom } from '@/lib/utils/color';
 
-export const DEFAULT_SIZE_PT = 12;
+const DEFAULT_SIZE_PT = 12;
 
 const POINTS_PER_UNIT = new Map(
   Object.entries({ '': 0.75, px: 0.75, pt: 1, pc: 12, in: 72, cm: 72 / 2.54, mm: 7.2 / 2.54, rem: 12 }),

@@ -4,7 +4,7 @@ const EQUALS = 0x3d;
 const LINE_FEED = 0x0a;
 
 /** The value of a hexadecimal digit's byte, or -1. */
-export function hexValue(byte = 0): number {
+function hexValue(byte = 0): number {
   if (byte >= 0x30 && byte <= 0x39) return byte - 0x30;
   const letter = byte | 0x20;
   return letter >= 0x61 && letter <= 0x66 ? letter - 0x57 : -1;

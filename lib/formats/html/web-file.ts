@@ -88,7 +88,7 @@ function partsOf(bytes: Uint8Array, depth: number): WebPart[] {
   ];
 }
 
-export function isWebArchive(bytes: Uint8Array): boolean {
+function isWebArchive(bytes: Uint8Array): boolean {
   const start = latin1toString(bytes.subarray(0, 4096)).replace(BEFORE_HEADERS, '');
   return /^[\w-]+:/.test(start) && /^[ \t]*content-type:\s*(multipart\/|text\/html)/im.test(start);
 }

@@ -6,9 +6,9 @@ import { MAX_ROW_CHARACTERS, TEXT_RANGE_BYTES } from '@/constants/text-limits';
 import { memorySource } from '@/lib/files/file-system';
 import { encodeText, logLine, makeLog, SENTENCES } from '@/testing/fixtures/texts';
 import { runOnHermes, testOnHermes } from '@/testing/hermes';
+import { readPlainText } from '@/testing/plain-text';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 
-import { readPlainText } from './plain-text';
 import { rowRuler, splitRows } from './rows';
 import { readSections } from './sections';
 import { TextFile } from './text-file';

@@ -22,7 +22,7 @@ const LIKELY_NAMES: Record<string, RegExp[] | undefined> = {
   [SYMBOLS]: [/symbol/i, /math/i, GENERAL, /emoji/i],
 };
 
-export const isEmoji = (codePoint: number) => EMOJI.test(String.fromCodePoint(codePoint));
+const isEmoji = (codePoint: number) => EMOJI.test(String.fromCodePoint(codePoint));
 
 /** A script's name, or another kind of character that has fonts of its own. */
 export function groupOf(codePoint: number): string {

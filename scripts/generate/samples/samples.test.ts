@@ -2,10 +2,10 @@ import { execFileSync } from 'node:child_process';
 
 import { nameOf } from '@/lib/files/paths';
 import { FORMATS } from '@/lib/formats/format';
-import { inspectPdf } from '@/lib/pdf/open';
 import { Pacer } from '@/lib/utils/pacer';
 import { sourcesOf } from '@/scripts/generate-sources';
 import { hostPdfEngine } from '@/stand-in/headless/pdf-engine-host';
+import { inspectPdf } from '@/testing/inspect-pdf';
 import { scannedPhone } from '@/testing/library';
 import { scratchFolder } from '@/testing/scratch';
 import { forgetTextIndex, indexText, namesFound } from '@/testing/text-index';

@@ -18,7 +18,7 @@ import {
 import { UNCHECKED, type FieldOption, type FormField } from '../edit-op';
 
 /** Bits of a field's Ff entry. */
-export const FIELD_FLAGS = {
+const FIELD_FLAGS = {
   readOnly: 1,
   multiline: 1 << 12,
   password: 1 << 13,

@@ -1,6 +1,5 @@
 import type { ByteSource } from '@/lib/files/file-system';
-
-import { TextFile } from './text-file';
+import { TextFile } from '@/lib/formats/text/text-file';
 
 /** The whole of a text file, with "\n" for every line ending. */
 export async function readPlainText(source: ByteSource): Promise<string> {
