@@ -3,7 +3,15 @@ import fs from 'node:fs';
 import { Pacer } from '@/lib/utils/pacer';
 import { keyValueStore } from '@/platform/key-value';
 import { recordPosition, setFavorite } from '@/stores/library';
-import { backgroundScanEnded, names, paths, restart, scannedPhone, starred, userDataOf } from '@/testing/library';
+import {
+  backgroundScanEnded,
+  names,
+  paths,
+  restart,
+  scannedPhone,
+  starred,
+  userDataOf,
+} from '@/testing/library';
 import { storedFiles } from '@/testing/stored-files';
 
 import { deleteFiles, moveFiles } from './bulk-actions';

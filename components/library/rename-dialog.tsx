@@ -36,21 +36,21 @@ export function RenameDialog({ document, ...props }: RenameProps & { document: I
 export function RenameFileDialog(props: RenameProps & { path: string; title?: string | null }) {
   const { path, title, onRenamed, onClose } = props;
   const name = nameOf(path);
-  const [typed, setTyped] = useState(stemOf(name));
+  const [input, setInput] = useState(stemOf(name));
   const [error, setError] = useState<string | null>(null);
   const [isRenaming, setIsRenaming] = useState(false);
   const ending = name.slice(stemOf(name).length);
   const suggestion = title && nameFromTitle(title, ending);
 
   const type = (text: string) => {
-    setTyped(text);
+    setInput(text);
     // An empty field is just the start of a new name.
     setError(text === '' ? null : renameProblem(name, text));
   };
   const rename = () => {
     if (isRenaming) return;
     setIsRenaming(true);
-    renameFile(path, typed).then(
+    renameFile(path, input).then(
       (newPath) => {
         onClose();
         if (newPath !== path) onRenamed?.(newPath);
@@ -65,7 +65,7 @@ export function RenameFileDialog(props: RenameProps & { path: string; title?: st
   return (
     <FormDialog
       title="Rename"
-      hasInput={typed !== stemOf(name)}
+      hasInput={input !== stemOf(name)}
       submitLabel="Rename"
       canSubmit={!isRenaming}
       onSubmit={rename}
@@ -75,14 +75,14 @@ export function RenameFileDialog(props: RenameProps & { path: string; title?: st
         label="New name"
         hint={`No need to type “${ending}”.`}
         error={error}
-        value={typed}
+        value={input}
         onChangeText={type}
         onSubmitEditing={rename}
         autoFocus
         autoCorrect={false}
         selectTextOnFocus
       />
-      {suggestion && suggestion !== typed && (
+      {suggestion && suggestion !== input && (
         <MenuItem icon="title" label="Use its title" note={suggestion} onPress={() => type(suggestion)} />
       )}
     </FormDialog>

@@ -35,17 +35,17 @@ interface OptionsProps<Kind extends JobKind> {
 }
 
 interface PagesProps {
-  labels: { group: string; typed: string; every: string; field: string; hint: string };
+  labels: { group: string; some: string; every: string; field: string; hint: string };
   /** Absent for every page. */
-  typed: string | undefined;
+  ranges: string | undefined;
   pageCount: number;
-  onChange: (typed: string | undefined) => void;
+  onChange: (ranges: string | undefined) => void;
 }
 
-function Pages({ labels, typed, pageCount, onChange }: PagesProps) {
+function Pages({ labels, ranges, pageCount, onChange }: PagesProps) {
   const [kept, setKept] = useState('');
   const choices = [
-    { value: true, label: labels.typed },
+    { value: true, label: labels.some },
     { value: false, label: labels.every },
   ];
   return (
@@ -53,18 +53,18 @@ function Pages({ labels, typed, pageCount, onChange }: PagesProps) {
       <ChoiceGroup
         label={labels.group}
         choices={choices}
-        value={typed !== undefined}
-        onChange={(isTyped) => {
-          setKept(typed ?? kept);
-          onChange(isTyped ? (typed ?? kept) : undefined);
+        value={ranges !== undefined}
+        onChange={(hasRanges) => {
+          setKept(ranges ?? kept);
+          onChange(hasRanges ? (ranges ?? kept) : undefined);
         }}
       />
-      {typed !== undefined && (
+      {ranges !== undefined && (
         <TextField
           label={labels.field}
           hint={labels.hint}
-          value={typed}
-          error={typed.trim() === '' ? null : problemOf(() => parseRanges(typed, pageCount))}
+          value={ranges}
+          error={ranges.trim() === '' ? null : problemOf(() => parseRanges(ranges, pageCount))}
           // Number pads differ in whether they have a comma. This keyboard has a row of digits, too.
           keyboardType="visible-password"
           autoCorrect={false}
@@ -91,7 +91,7 @@ function CreateOptions({ options, onChange }: OptionsProps<'create'>) {
 function SplitOptions({ options, pageCount, onChange }: OptionsProps<'split'>) {
   const labels = {
     group: 'Split into',
-    typed: 'Ranges',
+    some: 'Ranges',
     every: 'One file a page',
     field: 'Page ranges',
     hint: 'Like 1-3,5. Each range becomes a file.',
@@ -99,7 +99,7 @@ function SplitOptions({ options, pageCount, onChange }: OptionsProps<'split'>) {
   return (
     <Pages
       labels={labels}
-      typed={options.ranges}
+      ranges={options.ranges}
       pageCount={pageCount}
       onChange={(ranges) => onChange({ ranges })}
     />
@@ -128,7 +128,7 @@ function ImageOptions({ options, onChange }: OptionsProps<'img2pdf'>) {
 function ExportOptions({ options, pageCount, onChange }: OptionsProps<'pdf2img'>) {
   const labels = {
     group: 'Pages',
-    typed: 'Some',
+    some: 'Some',
     every: 'All',
     field: 'Pages to export',
     hint: 'Like 1-3,5.',
@@ -137,7 +137,7 @@ function ExportOptions({ options, pageCount, onChange }: OptionsProps<'pdf2img'>
     <>
       <Pages
         labels={labels}
-        typed={options.pages}
+        ranges={options.pages}
         pageCount={pageCount}
         onChange={(pages) => onChange({ pages })}
       />

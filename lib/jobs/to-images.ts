@@ -32,11 +32,11 @@ export async function forExport(opening: Promise<RenderablePdf>, work: Work) {
 }
 
 /** pdf.js draws a blank for what a page has lost, so our own reader checks the pages first. */
-async function openChecked(tools: JobTools, input: JobInput, typed: string | undefined, work: Work) {
+async function openChecked(tools: JobTools, input: JobInput, ranges: string | undefined, work: Work) {
   const { path, password } = input;
   const checked = await openPdfInput(tools.files, input, work);
   const pageCount = checked.pages.length;
-  await checked.checkPages(chosenPages(typed, pageCount), work);
+  await checked.checkPages(chosenPages(ranges, pageCount), work);
 
   const { document, isRecovered } = checked;
   if (!isRecovered) {

@@ -47,8 +47,8 @@ async function opensOrRefuses(bytes, format) {
 describe.each([
   ['pptx', TALK, zipSync],
   ['ppt', LECTURE, compoundFile],
-])('a damaged %s opens or is refused', (format, parts, pack) => {
-  const whole = pack(parts);
+])('a damaged %s opens or is refused', (format, parts, bundle) => {
+  const whole = bundle(parts);
   const options = { seed: 4, numRuns: 150 };
 
   test('with bytes changed', () =>
@@ -66,7 +66,7 @@ describe.each([
   test('with bytes changed inside a part', () =>
     fc.assert(
       fc.asyncProperty(fc.constantFrom(...Object.keys(parts)), edits, (name, changes) =>
-        opensOrRefuses(pack({ ...parts, [name]: damaged(parts[name], changes) }), format),
+        opensOrRefuses(bundle({ ...parts, [name]: damaged(parts[name], changes) }), format),
       ),
       options,
     ));
