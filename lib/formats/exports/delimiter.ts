@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_CHARACTERS = 8192;
 const SAMPLE_ROWS = 60;
-/** A statement's heading and footer may take more lines than its entries. */
+/** For two columns, which prose gives by chance. A heading and footer may take more lines than the entries. */
 const LEAST_TABLE_SHARE = 0.15;
 const MOST_WORDS_IN_A_SPACED_FIELD = 3;
 
@@ -15,6 +15,15 @@ const CONTROL_CODES = /[\0-\x08\x0e-\x19]/g;
 /** Databases leave a few in their text. More means binary data. */
 const MOST_CONTROL_SHARE = 0.02;
 const SENTENCE_END = /[.!?…。]["')]?\s*$/;
+const AMOUNT_WITH_COMMA = /^[^\d,]{0,4}\d[\d .']*(,\d{2}|(,\d{3})+\.\d{2})[^\d,]{0,4}$/;
+
+interface Table {
+  delimiter: string;
+  /** Those that have any text. */
+  lines: string[][];
+  /** Those that have text in several cells. */
+  split: string[][];
+}
 
 const filledCount = (row: string[]) => row.filter((field) => field.trim()).length;
 
@@ -25,13 +34,14 @@ function commonestRows(rows: string[][]): string[][] {
 }
 
 /** Prose has commas too, but its lines split unevenly, into phrases, and end as sentences do. */
-function isTable(lines: string[][], split: string[][], delimiter: string): boolean {
+function isTable({ lines, split, delimiter }: Table): boolean {
   const lineCount = lines.length;
   if (delimiter === '\t' && split.length >= lineCount / 2) return true;
   const rows = commonestRows(split);
   // A spreadsheet pads each line to the same number of cells, however few are filled.
   const isPadded = lines.every((line) => line.length === lines[0]!.length);
-  if (!isPadded && rows.length < Math.max(2, lineCount * LEAST_TABLE_SHARE)) return false;
+  const leastRows = rows[0]!.length > 2 ? 2 : Math.max(2, lineCount * LEAST_TABLE_SHARE);
+  if (!isPadded && rows.length < leastRows) return false;
   if (rows.every((row) => SENTENCE_END.test(row[row.length - 1]!))) return false;
   const fields = rows.flatMap((row) => row.slice(1));
   const isSpaced = fields.filter((field) => field[0] === ' ').length >= fields.length / 2;
@@ -47,6 +57,33 @@ function isOneColumn(sample: string): boolean {
   return values.length >= 2 && values.every((value) => /^\S*[\d@]\S*\s*$/.test(value));
 }
 
+/** The sample's lines as each delimiter splits them, where that gives a table. */
+function tablesIn(sample: string, ignoresQuotes: boolean): Table[] {
+  const options = { newline: '\n', preview: SAMPLE_ROWS, fastMode: ignoresQuotes } as const;
+  return DELIMITERS.filter((delimiter) => sample.includes(delimiter))
+    .map((delimiter) => {
+      const rows = Papa.parse<string[]>(sample, { ...options, delimiter }).data;
+      const lines = rows.filter((row) => filledCount(row) > 0);
+      return { delimiter, lines, split: lines.filter((row) => filledCount(row) > 1) };
+    })
+    .filter((table) => table.split.length > 0 && isTable(table));
+}
+
+/** The most lines in a row that are split. Only the right delimiter splits the headings and the entries alike. */
+function longestRun({ lines }: Table): number {
+  let run = 0;
+  return Math.max(...lines.map((line) => (run = line.length > 1 ? run + 1 : 0)));
+}
+
+/** Amounts with commas, and a title with one, can give the comma more lines than the real delimiter. */
+function likeliest(tables: Table[]): Table | undefined {
+  const hasWholeAmounts = ({ delimiter, split }: Table) =>
+    delimiter !== ',' &&
+    split.filter((row) => row.some((field) => AMOUNT_WITH_COMMA.test(field))).length >= split.length / 2;
+  const longest = Math.max(...tables.map(longestRun));
+  return tables.find(hasWholeAmounts) ?? tables.find((table) => longestRun(table) === longest);
+}
+
 /** What separates the cells of a text that starts like this. Null if it is not a table. */
 export function delimiterOf(start: string): string | null {
   const declared = DELIMITER_LINE.exec(start)?.[1];
@@ -55,13 +92,7 @@ export function delimiterOf(start: string): string | null {
   const isBinary = (sample.match(CONTROL_CODES)?.length ?? 0) > sample.length * MOST_CONTROL_SHARE;
   if (isBinary || JSON_START.test(sample)) return null;
 
-  const tables = DELIMITERS.filter((delimiter) => sample.includes(delimiter))
-    .map((delimiter) => {
-      const rows = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE_ROWS }).data;
-      const lines = rows.filter((row) => filledCount(row) > 0);
-      return { delimiter, lines, split: lines.filter((row) => filledCount(row) > 1) };
-    })
-    .filter(({ lines, split, delimiter }) => split.length > 0 && isTable(lines, split, delimiter));
-  const most = Math.max(...tables.map(({ split }) => split.length));
-  return tables.find(({ split }) => split.length === most)?.delimiter ?? (isOneColumn(sample) ? '\t' : null);
+  // One stray quotation mark can swallow every line after it, so the second try takes them as text.
+  const table = likeliest(tablesIn(sample, false)) ?? likeliest(tablesIn(sample, true));
+  return table?.delimiter ?? (isOneColumn(sample) ? '\t' : null);
 }

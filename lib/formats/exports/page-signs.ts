@@ -4,7 +4,7 @@ const OFFICE_NAMESPACE = /urn:schemas-microsoft-com:office:(word|excel)/i;
 const PASSWORD_FIELD = /<input[^<>]*type\s*=\s*["']?password/i;
 const REDIRECT = /<meta[^<>]*http-equiv\s*=\s*["']?refresh[^<>]*url/i;
 const ERROR_TITLE =
-  /<title[^<>]*>\s*(error\b|[45]0\d\b\s*(-|<|not |forbidden|bad |internal|service|unauth)|(sign|log)[ -]?(in|on)\s*(<|[-|–]|to\b)|access denied|(page )?not found|session (has )?(expired|timed))/i;
+  /<title[^<>]*>\s*(error\s*([-|–:!<\d]|page\s*<|(has )?occurred)|[45]0\d\b\s*(-|<|not |forbidden|bad |internal|service|unauth)|(sign|log)[ -]?(in|on)\s*(<|[-|–]|to\b)|access denied|(page )?not found|session (has )?(expired|timed))/i;
 /** A table this long is data, whatever else the page has. */
 const ROWS_OF_CERTAIN_DATA = 8;
 const CELL_WITH_TEXT =
