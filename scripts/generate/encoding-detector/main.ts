@@ -12,9 +12,11 @@ const OUTPUT = 'assets/generated/encoding-detector';
 const SOURCES = path.resolve('node_modules/jschardet/build');
 
 const ENTRY = `export { detect } from './chardet.js';
+export { decodeStrictText } from './decode.js';
 export { loadModels } from './models/index.js';
 export { toUtf8 } from './pipeline/to-utf8.js';`;
 const TYPES = `export const detect: typeof import('jschardet').chardet.detect;
+export function decodeStrictText(encoding: string, bytes: Uint8Array): string | null;
 export function loadModels(): unknown;
 export function toUtf8(bytes: Uint8Array, encoding: string): Uint8Array | null;
 `;

@@ -165,6 +165,13 @@ test.each([
   expect(await shownText(bytes, 'xls')).toBe('Счёт\nСчёт');
 });
 
+test('Excel 95 text in a DOS code page is decoded', async () => {
+  const records = [record(0x0204, words(0, 0, 0, 4), [0x4b, 0x94, 0x6c, 0x6e])];
+  const sheets = [{ name: Buffer.from('Stock'), records }];
+  const bytes = xlsStream({ version: 0x0500, globals: [record(0x0042, words(850))], sheets });
+  expect(await shownLines(bytes, 'xls')).toEqual(['Köln']);
+});
+
 test('Excel 95 text with no code page is decoded by what it looks like', async () => {
   const lines = ['Остатки товаров на складе', 'Гвозди строительные оцинкованные'];
   const inCp1251 = (line) => [...line].map((letter) => (letter === ' ' ? 32 : letter.charCodeAt(0) - 0x350));

@@ -1,4 +1,4 @@
-import { encodingOfCodePage } from '@/lib/formats/code-pages';
+import { encodingOfDosOrWindows } from '@/lib/formats/dos-code-pages';
 import { obsoleteFile } from '@/lib/formats/content';
 import { type CompoundFile, isCompoundFile, openCompoundFile } from '@/lib/formats/ole/compound-file';
 import { OfficePackage } from '@/lib/formats/ooxml/package';
@@ -111,7 +111,7 @@ async function readStream(
     else if (type === SST) strings = await readSharedStrings(record, work);
     else if (type === DATE1904) date1904 = record.uint16() === 1;
     else if (type === WINDOW1 && record.left >= 12) active = record.skip(10).uint16();
-    else if (type === CODEPAGE) declaredEncoding = encodingOfCodePage(record.uint16());
+    else if (type === CODEPAGE) declaredEncoding = encodingOfDosOrWindows(record.uint16());
     else if (type === MSODRAWINGGROUP && detail === 'everything') art.push(record.pieces());
     else if (type === SUPBOOK) isOwnBook.push(record.left === 4 && record.skip(2).uint16() === THIS_WORKBOOK);
     else if (type === EXTERNSHEET && !isExcel5 && record.left >= 2)

@@ -1,5 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-
+import { decodeText } from '@/lib/formats/dos-code-pages';
 import { dataViewOf } from '@/lib/utils/bytes';
 import { damagedFile } from '@/lib/utils/errors';
 
@@ -105,7 +104,7 @@ export class Records {
 
   /** A string whose length in characters has been read. */
   text(length: number): string {
-    if (this.encoding) return new TextDecoder(this.encoding).decode(this.bytes(Math.min(length, this.left)));
+    if (this.encoding) return decodeText(this.bytes(Math.min(length, this.left)), this.encoding);
     if (length === 0 && this.left === 0) return '';
     const flags = this.uint8();
     const runBytes = flags & HAS_RUNS ? this.uint16() * 4 : 0;

@@ -1,11 +1,10 @@
 // The tables at the start of an RTF file: fonts, colours, styles and lists.
-import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 
-import { encodingOfCodePage, encodingOfFont, WESTERN } from '@/lib/formats/code-pages';
+import { encodingOfFont, WESTERN } from '@/lib/formats/code-pages';
+import { decodeText, encodingOfDosOrWindows } from '@/lib/formats/dos-code-pages';
 import { clamp } from '@/lib/utils/clamp';
 import { colorFrom } from '@/lib/utils/color';
-import { memoize } from '@/lib/utils/memoize';
 
 import { NUMBER_FORMATS } from '../doc/numbering';
 import { headingOfStyle } from '../flow';
@@ -30,9 +29,18 @@ const ENCODING_OF_CHARACTER_SET: Record<number, string> = {
   80: 'gbk',
   81: 'big5',
   89: 'x-mac-cyrillic',
+  254: 'cp437',
 };
-
-const decoderOf = memoize((encoding: string) => new TextDecoder(encoding));
+/** A font with this character set is in the DOS code page of the document's region. */
+const OEM_CHARACTER_SET = 255;
+const DOS_ENCODING_OF_REGION: Record<string, string> = {
+  'windows-1250': 'cp852',
+  'windows-1251': 'ibm866',
+  'windows-1252': 'cp850',
+  'windows-1253': 'cp737',
+  'windows-1254': 'cp857',
+  'windows-1257': 'cp775',
+};
 
 export class Definitions {
   encoding = WESTERN;
@@ -47,7 +55,7 @@ export class Definitions {
   decode(bytes: string, fontId: number | undefined): string {
     if (!/[\x80-\xff]/.test(bytes)) return bytes;
     const encoding = this.fonts.get(fontId ?? this.defaultFont)?.encoding ?? this.encoding;
-    return encoding === UNDECODED ? bytes : decoderOf(encoding).decode(latin1fromString(bytes));
+    return encoding === UNDECODED ? bytes : decodeText(latin1fromString(bytes), encoding);
   }
 
   /** The text of a group that has no formatting, such as a list item's label. */
@@ -82,8 +90,9 @@ export class Definitions {
       if (kind === 'word' && text === 'f') this.fonts.set(value, (font = { name: '', encoding: undefined }));
       else if (!font) continue;
       else if (kind === 'text') font.name = (font.name + text.replace(';', '')).trim();
+      else if (text === 'fcharset' && value === OEM_CHARACTER_SET) font.encoding = DOS_ENCODING_OF_REGION[this.encoding];
       else if (text === 'fcharset') font.encoding = ENCODING_OF_CHARACTER_SET[value] ?? encodingOfFont(value);
-      else if (text === 'cpg') font.encoding = encodingOfCodePage(value);
+      else if (text === 'cpg') font.encoding = encodingOfDosOrWindows(value);
     }
   }
 

@@ -1,5 +1,5 @@
 import { MAX_RTF_DEPTH, MAX_RTF_DEFINITION_TOKENS } from '@/constants/word-limits';
-import { encodingOfCodePage } from '@/lib/formats/code-pages';
+import { encodingOfDosOrWindows } from '@/lib/formats/dos-code-pages';
 import { nestedTooDeeply } from '@/lib/formats/ooxml/xml';
 import { bulletText, unicodeText } from '@/lib/formats/typography/symbols';
 import { damagedFile } from '@/lib/utils/errors';
@@ -299,7 +299,9 @@ export class Interpreter {
     else if (word === 'sectd') sections.reset();
     else if (word === 'facingp') sections.hasEvenPages = true;
     else if (word === 'deff') definitions.defaultFont = value;
-    else if (word === 'ansicpg') definitions.encoding = encodingOfCodePage(value);
+    else if (word === 'ansicpg') definitions.encoding = encodingOfDosOrWindows(value);
+    else if (word === 'pc') definitions.encoding = 'cp437';
+    else if (word === 'pca') definitions.encoding = 'cp850';
     else if (word === 'mac') definitions.encoding = 'macintosh';
     else if (state.shape && word.startsWith('shp')) state.shape.edges[word] = value;
     else SECTION_WORDS.get(word)?.(sections.format, value, definitions);

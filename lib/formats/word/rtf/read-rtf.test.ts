@@ -73,6 +73,17 @@ test("text with no character set of its own uses the document's code page", asyn
   expect(wordPlainText(await read(bytes))).toBe('Да');
 });
 
+test.each([
+  [raw`\pca{\fonttbl\f0 Courier;}\f0 Gr\'81\'e1e \'9c7 \'9b`, 'Grüße £7 ø'],
+  [raw`\pc{\fonttbl\f0 Courier;}\f0 Caf\'82 5\'9b`, 'Café 5¢'],
+  [raw`\ansi\ansicpg852 \'9d\'a2d\'ab`, 'Łódź'],
+  [raw`\ansi{\fonttbl\f0\cpg850 Courier;}\f0 K\'94ln`, 'Köln'],
+  [raw`\ansi{\fonttbl\f0\fcharset254 Terminal;}\f0\'c9\'cd\'bb`, '╔═╗'],
+  [raw`\ansi\ansicpg1251{\fonttbl\f0\fcharset255 Terminal;}\f0\'84\'a0`, 'Да'],
+])('the DOS code page of %s is read', async (content, text) => {
+  expect(wordPlainText(await read(Buffer.from(`{\\rtf1${content}}`, 'latin1')))).toBe(text);
+});
+
 test('Japanese that a Mac saved is read', async () => {
   const bytes = Buffer.from(raw`{\rtf1\mac\ansicpg10001{\fonttbl\f0\fcharset78 Hira;}\f0\'93\'fa}`, 'latin1');
   expect(wordPlainText(await read(bytes))).toBe('日');
