@@ -65,6 +65,27 @@ test('a long sheet scrolls both ways under its headers, and zooms in place', asy
   expect((await boxOf(page, 'r1510c27')).height).toBeCloseTo(before.height * 1.25, 0);
 });
 
+test('of frozen rows too tall for the screen, the headings stay in sight', async ({ page }) => {
+  const head = '<sheetViews><sheetView><pane ySplit="20" state="frozen"/></sheetView></sheetViews>';
+  const lines = (count, word) => Array.from({ length: count }, (_, at) => [`${word} ${at + 1}`]);
+  const rows = rowsXml([...lines(19, 'Title'), ['Payee'], ...lines(300, 'Shop')]);
+  await openDocument(page, 'Statement.xlsx', buildXlsx({ sheets: [{ head, rows }] }));
+  await text(page, 'Title 3').hover();
+  await page.mouse.wheel(0, 24 * 200);
+  await expect(text(page, 'Shop 200')).toBeInViewport();
+  await text(page, 'Payee').click({ trial: true });
+
+  await button(page, 'Find').click();
+  await page.getByLabel('Find in this document').fill('Shop 183');
+  await expect(page.getByTestId('find-current-match')).toHaveText('Shop 183');
+  const [heading, match] = [await boxOf(page, 'Payee'), page.getByTestId('find-current-match')];
+  await expect.poll(async () => (await match.boundingBox()).y).toBeGreaterThan(heading.y + heading.height);
+
+  await page.getByTestId('sheet-rows').evaluate((view) => view.scroll(0, 0));
+  await text(page, 'Title 1').click({ trial: true });
+  await expect(text(page, 'Payee')).toHaveCount(1);
+});
+
 test('tapping a cell shows the text that its column cuts off', async ({ page }) => {
   await openDocument(page, 'Budget.xlsx', budgetXlsx());
   await page.getByText(/^Groceries/).tap();

@@ -1,6 +1,7 @@
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { stickyRows } from '@/lib/formats/excel/grid/frozen';
 import { type Grid, rangeOf, withFrozenColumnsFitted } from '@/lib/formats/excel/grid/grid';
 import type { AxisWindow } from '@/lib/formats/excel/grid/window';
 import type { CellRange } from '@/lib/formats/excel/model';
@@ -58,6 +59,13 @@ export function SheetGrid({
     start: Math.min(start.column, grid.sheet.columnCount - 1),
     onMove: (column) => onMove({ column }),
   });
+  const sticky = useMemo(
+    () => stickyRows(grid.rows, grid.sheet.view.frozenRows, height / zoom),
+    [grid, height, zoom],
+  );
+  const stickyLength = sticky ? grid.rows.size(...sticky) : 0;
+  // Follows the top row only among the frozen ones, so that further scrolling redraws nothing.
+  const [topRow, setTopRow] = useState(Math.floor(start.row));
   const down = useScrollAxis({
     direction: 'y',
     axis: grid.rows,
@@ -65,7 +73,10 @@ export function SheetGrid({
     length: height,
     zoom,
     start: Math.min(start.row, grid.sheet.rowCount - 1),
-    onMove: (row) => onMove({ row }),
+    onMove(row) {
+      setTopRow(Math.min(Math.floor(row), grid.sheet.view.frozenRows));
+      onMove({ row });
+    },
   });
 
   const roomAcross = width / zoom - rowHeaderWidth(grid) - across.window.frozenLength;
@@ -79,10 +90,13 @@ export function SheetGrid({
     if (!found || revealed.current === landing) return;
     revealed.current = landing;
     across.reveal(found.frame.left, found.frame.width, roomAcross);
-    down.reveal(found.frame.top, found.frame.height, roomDown);
+    const covered = Math.min(stickyLength, found.frame.top);
+    down.reveal(found.frame.top - covered, found.frame.height + covered, roomDown);
   });
 
-  const [topRows, rows] = parts(down.window);
+  const [frozenRows, rows] = parts(down.window);
+  const isStuck = sticky && topRow >= sticky[0];
+  const topRows = isStuck ? { span: sticky, start: grid.rows.start(sticky[0]), length: stickyLength } : frozenRows;
   const [leftColumns, columns] = parts(across.window);
   const foundRange =
     found &&
@@ -104,7 +118,8 @@ export function SheetGrid({
     <SheetMatchContext value={found}>
       {found && !found.offsets && <MatchBar label={found.label} line={found.match.line} />}
       <View style={[styles.sheet, mirrorOf(grid)]}>
-        <View style={styles.row}>
+        {/* Sticky rows lie over the scrolling ones, which so keep their place. */}
+        <View style={[styles.top, isStuck && { marginBottom: -stickyLength * zoom }]}>
           <View>
             <HeaderCorner {...shared} />
             <RowHeaders {...shared} {...topRows} />
@@ -145,6 +160,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: sheetColors.paper,
   },
+  top: { flexDirection: 'row', zIndex: 1, backgroundColor: sheetColors.paper },
   row: { flexDirection: 'row' },
   strip: { alignSelf: 'flex-start' },
   clip: { flex: 1, overflow: 'hidden' },
