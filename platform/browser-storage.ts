@@ -18,6 +18,8 @@ export interface FileHandle extends FileSystemFileHandle {
 }
 
 let chosenFolder: FolderHandle | undefined;
+/** Every path starts here, and asking for it again is a round trip to the browser's main process. */
+let privateRoot: FolderHandle | undefined;
 
 export const currentVolume = () => (chosenFolder ? `/folder/${chosenFolder.name}` : SAMPLES_VOLUME);
 
@@ -31,7 +33,7 @@ export async function chooseFolder(folder: FolderHandle | undefined): Promise<vo
 }
 
 export async function folderHandle(path: string, create = false): Promise<FolderHandle> {
-  if (path === '') return (await navigator.storage.getDirectory()) as FolderHandle;
+  if (path === '') return (privateRoot ??= (await navigator.storage.getDirectory()) as FolderHandle);
   const chosen = path.startsWith('/folder/') && (await recallChosenFolder());
   if (chosen && path === currentVolume()) return chosen;
   const parent = await folderHandle(folderOf(path), create);
