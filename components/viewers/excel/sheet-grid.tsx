@@ -96,7 +96,9 @@ export function SheetGrid({
 
   const [frozenRows, rows] = parts(down.window);
   const isStuck = sticky && topRow >= sticky[0];
-  const topRows = isStuck ? { span: sticky, start: grid.rows.start(sticky[0]), length: stickyLength } : frozenRows;
+  const topRows = isStuck
+    ? { span: sticky, start: grid.rows.start(sticky[0]), length: stickyLength }
+    : frozenRows;
   const [leftColumns, columns] = parts(across.window);
   const foundRange =
     found &&

@@ -75,13 +75,18 @@ function longestRun({ lines }: Table): number {
   return Math.max(...lines.map((line) => (run = line.length > 1 ? run + 1 : 0)));
 }
 
+const isEvenAndWide = ({ lines }: Table) =>
+  lines.every((line) => line.length > 2 && line.length === lines[0]!.length);
+
+const hasWholeAmounts = ({ delimiter, split }: Table) =>
+  delimiter !== ',' &&
+  split.filter((row) => row.some((field) => AMOUNT_WITH_COMMA.test(field))).length >= split.length / 2;
+
 /** Amounts with commas, and a title with one, can give the comma more lines than the real delimiter. */
 function likeliest(tables: Table[]): Table | undefined {
-  const hasWholeAmounts = ({ delimiter, split }: Table) =>
-    delimiter !== ',' &&
-    split.filter((row) => row.some((field) => AMOUNT_WITH_COMMA.test(field))).length >= split.length / 2;
   const longest = Math.max(...tables.map(longestRun));
-  return tables.find(hasWholeAmounts) ?? tables.find((table) => longestRun(table) === longest);
+  const best = tables.find((table) => longestRun(table) === longest);
+  return best && isEvenAndWide(best) ? best : (tables.find(hasWholeAmounts) ?? best);
 }
 
 /** What separates the cells of a text that starts like this. Null if it is not a table. */

@@ -1,6 +1,8 @@
 // A quick look at a page's source, for the scan. The readers parse the page and have the last word.
 
 const OFFICE_NAMESPACE = /urn:schemas-microsoft-com:office:(word|excel)/i;
+/** Its reader says where the cells are. */
+const SHEET_IN_ANOTHER_FILE = /<x:WorksheetSource\s/i;
 const PASSWORD_FIELD = /<input[^<>]*type\s*=\s*["']?password/i;
 const REDIRECT = /<meta[^<>]*http-equiv\s*=\s*["']?refresh[^<>]*url/i;
 const ERROR_TITLE =
@@ -30,7 +32,7 @@ export const isCertainlyData = (filled: readonly number[]) =>
 /** Whether a page is a document of this format. `isWhole` says that nothing follows `page`. */
 export function isExportedPage(page: string, format: 'doc' | 'xls', isWhole: boolean): boolean {
   const filled = filledCells(page);
-  if (isCertainlyData(filled)) return true;
+  if (isCertainlyData(filled) || SHEET_IN_ANOTHER_FILE.test(page)) return true;
   if (OFFICE_NAMESPACE.test(page)) return format === 'doc' || !isWhole || filled.some((count) => count > 0);
   if ([PASSWORD_FIELD, REDIRECT, ERROR_TITLE].some((sign) => sign.test(page))) return false;
   return format === 'doc' || !isWhole || isDataTable(filled);

@@ -236,3 +236,12 @@ testOnHermes('each kind gives the same text on Hermes', async () => {
     );
   }
 });
+
+test('a page that stops inside a cell is refused, and one that only leaves tags open is not', async () => {
+  const start = '<table><tr><td>Rent</td><td>700.00</td></tr><tr><td>Gas</td><td>';
+  await expect(linesOf(`${start}12`)).rejects.toThrow(/incomplete/);
+  const whole = ['Rent\t700.00', 'Gas\t123.45'];
+  expect(await linesOf(`${start}123.45</td>`)).toEqual(whole);
+  expect(await linesOf(`${start}123.45</table>`)).toEqual(whole);
+  expect(await linesOf('<table><tr><td>Rent<td>700.00<tr><td>Gas<td>123.45')).toEqual(whole);
+});

@@ -90,7 +90,8 @@ export class Definitions {
       if (kind === 'word' && text === 'f') this.fonts.set(value, (font = { name: '', encoding: undefined }));
       else if (!font) continue;
       else if (kind === 'text') font.name = (font.name + text.replace(';', '')).trim();
-      else if (text === 'fcharset' && value === OEM_CHARACTER_SET) font.encoding = DOS_ENCODING_OF_REGION[this.encoding];
+      else if (text === 'fcharset' && value === OEM_CHARACTER_SET)
+        font.encoding = DOS_ENCODING_OF_REGION[this.encoding];
       else if (text === 'fcharset') font.encoding = ENCODING_OF_CHARACTER_SET[value] ?? encodingOfFont(value);
       else if (text === 'cpg') font.encoding = encodingOfDosOrWindows(value);
     }
