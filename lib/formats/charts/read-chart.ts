@@ -171,15 +171,15 @@ export interface ChartPart {
 
 /** Null for a part that is damaged or too large, so that the rest of its document still opens. */
 export async function loadChartPart(
-  pack: OfficePackage,
+  officePackage: OfficePackage,
   part: string,
   pacer: Pacer,
 ): Promise<ChartPart | null> {
-  if (pack.sizeOf(part) > MAX_CHART_PART_BYTES) return null;
+  if (officePackage.sizeOf(part) > MAX_CHART_PART_BYTES) return null;
   try {
-    const space = await pack.loadXml(part, pacer);
-    const override = pack.related(part, 'themeOverride');
-    const ownTheme = override ? themeOf(await pack.loadXml(override, pacer)) : undefined;
+    const space = await officePackage.loadXml(part, pacer);
+    const override = officePackage.related(part, 'themeOverride');
+    const ownTheme = override ? themeOf(await officePackage.loadXml(override, pacer)) : undefined;
     return { space, ownTheme, isOnSlide: /^\/?ppt\//i.test(part) };
   } catch (error) {
     if (isKind(error, 'cancelled')) throw error;

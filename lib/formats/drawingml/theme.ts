@@ -48,11 +48,11 @@ export function themeOf(root?: XmlElement, part = ''): Theme {
 const readers = new WeakMap<OfficePackage, (part: string | undefined) => Theme>();
 
 /** The theme of a document, workbook or slide master. Each is parsed once. */
-export function readTheme(pack: OfficePackage, owner = pack.mainPart()): Theme {
+export function readTheme(officePackage: OfficePackage, owner = officePackage.mainPart()): Theme {
   const read =
-    readers.get(pack) ?? memoize((part?: string) => themeOf(part ? pack.xml(part) : undefined, part));
-  readers.set(pack, read);
-  return read(pack.related(owner, 'theme'));
+    readers.get(officePackage) ?? memoize((part?: string) => themeOf(part ? officePackage.xml(part) : undefined, part));
+  readers.set(officePackage, read);
+  return read(officePackage.related(owner, 'theme'));
 }
 
 /** Resolves DrawingML's "+mj-lt" and Word's "majorHAnsi". Any other name is a font's own. */

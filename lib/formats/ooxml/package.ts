@@ -59,9 +59,9 @@ export class OfficePackage {
       (name) => !MEDIA_PART.test(name) || IMPORTED_PART.test(name),
       work,
     );
-    const pack = new OfficePackage([]);
-    await work.pacer.each(entries, (entry) => pack.entries.set(partKey(entry.name), entry));
-    return pack;
+    const officePackage = new OfficePackage([]);
+    await work.pacer.each(entries, (entry) => officePackage.entries.set(partKey(entry.name), entry));
+    return officePackage;
   }
 
   has(part: string): boolean {

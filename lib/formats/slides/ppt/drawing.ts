@@ -30,7 +30,7 @@ function readShape(shape: Shape, place: Placement, scope: Scope): Item[] {
   const frame = place(shape.frame);
   const freeform = freeformGeometry(shape, frame.width, frame.height, scope.budget);
   const geometry = freeform ?? presetGeometry(shape, frame.width, frame.height);
-  const look = {
+  const styled = {
     frame,
     geometry,
     isRectangle: !freeform && isRectangle(shape),
@@ -42,8 +42,8 @@ function readShape(shape: Shape, place: Placement, scope: Scope): Item[] {
   };
   // A picture's fill shows through its clear parts.
   const items = picture
-    ? [...shapeItems({ ...look, stroke: null }), ...shapeItems({ ...look, fill: picture })]
-    : shapeItems(look);
+    ? [...shapeItems({ ...styled, stroke: null }), ...shapeItems({ ...styled, fill: picture })]
+    : shapeItems(styled);
   if (textIn) items.push(textIn(frame, geometry.textInsets));
   return items;
 }

@@ -53,7 +53,7 @@ function readPicture({ element, part }: Sourced, scope: Scope, styleColor?: Colo
   const ground = dark && light && styleColor ? mix(dark, light) : undefined;
   const tile = child(element, 'tile');
   const opacity = clamp(fraction(child(blip, 'alphaModFix'), 'amt') ?? 1, 0, 1);
-  const target = scope.pack.target(part, attribute(blip, 'embed'));
+  const target = scope.officePackage.target(part, attribute(blip, 'embed'));
   const cut = edgesOf(child(element, 'srcRect'));
   const placed = edgesOf(childAt(element, 'stretch', 'fillRect'));
   // Placing the picture beyond the box cuts it too.

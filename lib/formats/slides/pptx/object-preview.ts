@@ -6,12 +6,12 @@ import { readFill } from './fills';
 import { optionalXml, type Scope } from './scope';
 
 /** PowerPoint 2007 keeps the picture in the slide's VML drawing, under the id that the object names. */
-function legacyPreview(id: string | undefined, part: string, { pack, picture }: Scope): PictureFill | null {
-  const drawing = pack.related(part, 'vmlDrawing');
-  const shape = children(optionalXml(pack, drawing), 'shape').find((candidate) =>
+function legacyPreview(id: string | undefined, part: string, { officePackage, picture }: Scope): PictureFill | null {
+  const drawing = officePackage.related(part, 'vmlDrawing');
+  const shape = children(optionalXml(officePackage, drawing), 'shape').find((candidate) =>
     [attribute(candidate, 'id'), attribute(candidate, 'spid')].includes(id ?? ''),
   );
-  const target = shape && pack.target(drawing!, attribute(child(shape, 'imagedata'), 'relid'));
+  const target = shape && officePackage.target(drawing!, attribute(child(shape, 'imagedata'), 'relid'));
   return target ? { kind: 'picture', load: picture(target), crop: UNCROPPED, opacity: 1 } : null;
 }
 

@@ -35,8 +35,8 @@ function readBackground(parts: Part[], scope: Scope): Fill | null {
     : referencedFill(child(background, 'bgRef'), scope);
 }
 
-const readNotes = (slide: string, pack: OfficePackage): string[] =>
-  children(childAt(optionalXml(pack, pack.related(slide, 'notesSlide')), 'cSld', 'spTree'))
+const readNotes = (slide: string, officePackage: OfficePackage): string[] =>
+  children(childAt(optionalXml(officePackage, officePackage.related(slide, 'notesSlide')), 'cSld', 'spTree'))
     .filter((shape) => attribute(placeholderOf(shape), 'type') === 'body')
     .flatMap((shape) => linesIn(child(shape, 'txBody')));
 
@@ -51,25 +51,25 @@ async function readSlide(slide: Part, frame: Frame, scope: Scope): Promise<Slide
   }
   const background = scope.detail === 'words' ? null : readBackground(parts, scope);
   const drawn = slideOf(items, frame, background, themeColor('bg1', scope));
-  return { ...drawn, notes: readNotes(slide.name, scope.pack) };
+  return { ...drawn, notes: readNotes(slide.name, scope.officePackage) };
 }
 
 /** Reads only the list of slides. Each slide is unpacked when it is asked for. */
-export async function readPptx(pack: OfficePackage, openingPacer: Pacer): Promise<Deck> {
-  const main = pack.mainPart();
-  const presentation = await pack.loadXml(main, openingPacer);
+export async function readPptx(officePackage: OfficePackage, openingPacer: Pacer): Promise<Deck> {
+  const main = officePackage.mainPart();
+  const presentation = await officePackage.loadXml(main, openingPacer);
   if (presentation.tagName !== 'presentation') throw damagedFile();
-  await pack.loadRelationships(main, openingPacer);
+  await officePackage.loadRelationships(main, openingPacer);
   const slideEntries = children(child(presentation, 'sldIdLst'), 'sldId');
   const size = child(presentation, 'sldSz');
   const frame = slideFrame(points(size, 'cx'), points(size, 'cy'));
-  const picture = pictureLoaders((part: string) => pack.picture(part));
+  const picture = pictureLoaders((part: string) => officePackage.picture(part));
 
   const sharedParts = new Map<string, Part>();
   async function shared(from: string | undefined, type: string, pacer: Pacer): Promise<Part | undefined> {
-    const name = from && pack.related(from, type);
+    const name = from && officePackage.related(from, type);
     if (!name) return undefined;
-    if (!sharedParts.has(name)) sharedParts.set(name, { name, root: await pack.loadXml(name, pacer) });
+    if (!sharedParts.has(name)) sharedParts.set(name, { name, root: await officePackage.loadXml(name, pacer) });
     return sharedParts.get(name);
   }
 
@@ -78,16 +78,16 @@ export async function readPptx(pack: OfficePackage, openingPacer: Pacer): Promis
     height: frame.height,
     slideCount: slideEntries.length,
     async slide(index, detail = 'everything', pacer = new Pacer()) {
-      const name = pack.target(main, prefixedAttribute(slideEntries[index], 'id'));
+      const name = officePackage.target(main, prefixedAttribute(slideEntries[index], 'id'));
       if (!name) throw damagedFile();
-      const root = await pack.loadXml(name, pacer, { understood: CHART_EX_PREFIXES });
+      const root = await officePackage.loadXml(name, pacer, { understood: CHART_EX_PREFIXES });
       if (root.tagName !== 'sld') throw damagedFile();
       const slide = { name, root };
       const layout = await shared(name, 'slideLayout', pacer);
       const master = await shared(layout?.name, 'slideMaster', pacer);
       const overrideIn = (part: Part | undefined) => childAt(part?.root, 'clrMapOvr', 'overrideClrMapping');
       return readSlide(slide, frame, {
-        pack,
+        officePackage,
         pacer,
         budget: new SlideBudget(),
         detail,
@@ -97,7 +97,7 @@ export async function readPptx(pack: OfficePackage, openingPacer: Pacer): Promis
         slideNumber: index + (numberAttribute(presentation, 'firstSlideNum') ?? 1),
         layout,
         master,
-        theme: readTheme(pack, master?.name),
+        theme: readTheme(officePackage, master?.name),
         colorMap: overrideIn(slide) ?? overrideIn(layout) ?? child(master?.root, 'clrMap'),
       });
     },

@@ -22,7 +22,7 @@ export interface Sourced {
 
 /** Everything that the content of one slide may refer to. */
 export interface Scope {
-  pack: OfficePackage;
+  officePackage: OfficePackage;
   pacer: Pacer;
   budget: SlideBudget;
   detail: Detail;
@@ -38,9 +38,9 @@ export interface Scope {
 }
 
 /** Undefined for a part that is absent or damaged: a slide can be shown without it. */
-export function optionalXml(pack: OfficePackage, part: string | undefined): XmlElement | undefined {
+export function optionalXml(officePackage: OfficePackage, part: string | undefined): XmlElement | undefined {
   try {
-    return part ? pack.xml(part) : undefined;
+    return part ? officePackage.xml(part) : undefined;
   } catch (error) {
     if (isKind(error, 'cannot-open')) return undefined;
     throw error;

@@ -30,8 +30,8 @@ const labelled = (frame: Frame, kind: string, detail = ''): Item[] => [
 ];
 
 async function readChartItem({ element, part }: Sourced, frame: Frame, scope: Scope): Promise<Item[]> {
-  const target = chartPartIn(scope.pack, part, element);
-  const chart = target ? readChart(await loadChartPart(scope.pack, target, scope.pacer), scope) : null;
+  const target = chartPartIn(scope.officePackage, part, element);
+  const chart = target ? readChart(await loadChartPart(scope.officePackage, target, scope.pacer), scope) : null;
   return chart ? [{ kind: 'chart', frame, chart }] : labelled(frame, 'Chart');
 }
 
@@ -42,14 +42,14 @@ async function readDiagram(
   group: Group,
   scope: Scope,
 ): Promise<Item[]> {
-  const { pack } = scope;
-  const dataPart = pack.target(part, attribute(child(element, 'relIds'), 'dm'));
-  const data = dataPart ? await pack.loadXml(dataPart, scope.pacer) : undefined;
-  const drawingPart = pack.target(
+  const { officePackage } = scope;
+  const dataPart = officePackage.target(part, attribute(child(element, 'relIds'), 'dm'));
+  const data = dataPart ? await officePackage.loadXml(dataPart, scope.pacer) : undefined;
+  const drawingPart = officePackage.target(
     part,
     attribute(descendant(child(data, 'extLst'), 'dataModelExt'), 'relId'),
   );
-  const tree = drawingPart ? child(await pack.loadXml(drawingPart, scope.pacer), 'spTree') : undefined;
+  const tree = drawingPart ? child(await officePackage.loadXml(drawingPart, scope.pacer), 'spTree') : undefined;
   if (tree) {
     // They are stored at the size at which they are shown, also inside a group that is scaled.
     const place = groupPlacement(frame, plainFrame(frame.width, frame.height));
