@@ -3,7 +3,7 @@ import { type ColorScope, themeColor } from '@/lib/formats/drawingml/colors';
 import { type Theme, themeOf } from '@/lib/formats/drawingml/theme';
 import { typePoints } from '@/lib/formats/drawingml/units';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
-import { attribute, child, childAt, children, type XmlElement } from '@/lib/formats/ooxml/xml';
+import { attribute, child, childAt, childNumber, children, type XmlElement } from '@/lib/formats/ooxml/xml';
 import { clamp } from '@/lib/utils/clamp';
 import { isKind, reportIfBug } from '@/lib/utils/errors';
 import { memoize } from '@/lib/utils/memoize';
@@ -11,15 +11,7 @@ import type { Pacer } from '@/lib/utils/pacer';
 
 import { type Axis, type Chart, newAxis, newChart, type Plot, type PlotType } from './model';
 import { readChartEx } from './read-chart-ex';
-import {
-  type ChartContext,
-  flag,
-  numberValue,
-  ownFormat,
-  readSeries,
-  textValue,
-  wordsOf,
-} from './read-series';
+import { type ChartContext, flag, ownFormat, readSeries, textValue, wordsOf } from './read-series';
 import { type CellLookup, numbersOf, StoredValues } from './stored-values';
 import { fillIn, fillOf, textPropertiesOf } from './styles';
 
@@ -61,7 +53,7 @@ function readAxis(element: Maybe, stored: StoredValues): Axis {
   const scaling = child(element, 'scaling');
   const units = child(element, 'dispUnits');
   const unitName = textValue(units, 'builtInUnit');
-  const displayUnit = DISPLAY_UNITS.get(unitName) ?? numberValue(units, 'custUnit');
+  const displayUnit = DISPLAY_UNITS.get(unitName) ?? childNumber(units, 'custUnit');
   const title = wordsOf(childAt(element, 'title', 'tx'), stored);
   const unitLabel = child(units, 'dispUnitsLbl') && displayUnit && `× ${displayUnit}`;
   return newAxis({
@@ -70,10 +62,10 @@ function readAxis(element: Maybe, stored: StoredValues): Axis {
     hasGridLines:
       !!child(element, 'majorGridlines') && !childAt(element, 'majorGridlines', 'spPr', 'ln', 'noFill'),
     isReversed: textValue(scaling, 'orientation') === 'maxMin',
-    min: numberValue(scaling, 'min'),
-    max: numberValue(scaling, 'max'),
-    majorUnit: numberValue(element, 'majorUnit'),
-    logBase: numberValue(scaling, 'logBase'),
+    min: childNumber(scaling, 'min'),
+    max: childNumber(scaling, 'max'),
+    majorUnit: childNumber(element, 'majorUnit'),
+    logBase: childNumber(scaling, 'logBase'),
     numberFormat: ownFormat(element),
     displayUnit,
   });
@@ -85,7 +77,7 @@ function plotTypeOf(plot: XmlElement): PlotType {
 }
 
 const seriesIn = (plot: Maybe) =>
-  children(plot, 'ser').sort((a, b) => (numberValue(a, 'order') ?? 0) - (numberValue(b, 'order') ?? 0));
+  children(plot, 'ser').sort((a, b) => (childNumber(a, 'order') ?? 0) - (childNumber(b, 'order') ?? 0));
 
 function readPlotArea(area: Maybe, context: Omit<ChartContext, 'seriesCount'>) {
   const { stored } = context;
@@ -107,7 +99,7 @@ function readPlotArea(area: Maybe, context: Omit<ChartContext, 'seriesCount'>) {
       stacking: STACKINGS.get(textValue(plot, 'grouping')) ?? 'none',
       series: seriesIn(plot).map((series) => readSeries(series, plot, type, { ...context, seriesCount })),
       valueAxis: axisOf(axesOf(plot)[1]),
-      gap: clamp(numberValue(plot, 'gapWidth') ?? 150, 0, 500) / 100,
+      gap: clamp(childNumber(plot, 'gapWidth') ?? 150, 0, 500) / 100,
     };
   });
 
@@ -134,7 +126,7 @@ function readChartSpace(space: XmlElement, scope: ChartScope, isOnSlide: boolean
   const chart = child(space, 'chart');
   const area = child(chart, 'plotArea');
   const stored = new StoredValues(scope.cells, flag(space, 'date1904'));
-  const style = clamp(Math.round(numberValue(space, 'style') ?? 2), 1, 48);
+  const style = clamp(Math.round(childNumber(space, 'style') ?? 2), 1, 48);
   const content = child(space, 'chartData')
     ? readChartEx(space, stored)
     : readPlotArea(area, { scope, stored, style });

@@ -5,9 +5,9 @@ import {
   booleanAttribute,
   child,
   childAt,
+  childNumber,
   children,
   descendant,
-  numberAttribute,
   textOf,
   type XmlElement,
 } from '@/lib/formats/ooxml/xml';
@@ -27,7 +27,6 @@ export interface ChartContext {
 }
 
 export const textValue = (parent: Maybe, name: string) => attribute(child(parent, name), 'val');
-export const numberValue = (parent: Maybe, name: string) => numberAttribute(child(parent, name), 'val');
 
 /** An element that gives no value means true. */
 export function flag(parent: Maybe, name: string): boolean | undefined {
@@ -61,7 +60,7 @@ function shownIn(labels: Maybe): DataLabels | null {
 function byPoint<Value>(parent: Maybe, name: string, count: number, read: (point: XmlElement) => Value) {
   const found: (Value | undefined)[] = [];
   for (const point of children(parent, name)) {
-    const index = numberValue(point, 'idx') ?? -1;
+    const index = childNumber(point, 'idx') ?? -1;
     if (Number.isInteger(index) && index >= 0 && index < count) found[index] = read(point);
   }
   return found;
@@ -86,7 +85,7 @@ export function readSeries(
   context: ChartContext,
 ): Series {
   const { scope, stored, style, seriesCount } = context;
-  const index = Math.max(0, Math.floor(numberValue(element, 'idx') ?? 0));
+  const index = Math.max(0, Math.floor(childNumber(element, 'idx') ?? 0));
   const cells = stored.cellsIn(child(element, 'val') ?? child(element, 'yVal'));
   const values = numbersOf(cells);
   const xCells = stored.cellsIn(child(element, 'xVal'));

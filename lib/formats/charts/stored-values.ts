@@ -5,6 +5,7 @@ import { DAYS_FROM_1900_TO_1904 } from '@/lib/formats/excel/model';
 import {
   attribute,
   child,
+  childAmong,
   children,
   numberAttribute,
   textOf,
@@ -25,8 +26,6 @@ export interface Cells {
 
 const CACHES = ['numCache', 'strCache', 'multiLvlStrCache'];
 const SOURCES = ['numRef', 'strRef', 'multiLvlStrRef', 'numLit', 'strLit'];
-const oneOf = (parent: XmlElement | undefined, names: string[]) =>
-  children(parent).find(({ tagName }) => names.includes(tagName));
 
 function numberOf(text: string | null): number | null {
   const value = text ? Number(text) : NaN;
@@ -48,9 +47,9 @@ export class StoredValues {
 
   /** Of an element such as `cat`, `val` or `tx`. */
   cellsIn(parent: XmlElement | undefined): Cells | undefined {
-    const source = oneOf(parent, SOURCES);
+    const source = childAmong(parent, SOURCES);
     if (!source) return undefined;
-    const cache = oneOf(source, CACHES) ?? source;
+    const cache = childAmong(source, CACHES) ?? source;
     const levels = child(cache, 'lvl') ? children(cache, 'lvl') : [cache];
     const numberFormat = textOf(child(cache, 'formatCode')) || 'General';
     if (!child(levels[0], 'pt')) return this.fromSheet(textOf(child(source, 'f')), numberFormat);

@@ -50,7 +50,8 @@ const readers = new WeakMap<OfficePackage, (part: string | undefined) => Theme>(
 /** The theme of a document, workbook or slide master. Each is parsed once. */
 export function readTheme(officePackage: OfficePackage, owner = officePackage.mainPart()): Theme {
   const read =
-    readers.get(officePackage) ?? memoize((part?: string) => themeOf(part ? officePackage.xml(part) : undefined, part));
+    readers.get(officePackage) ??
+    memoize((part?: string) => themeOf(part ? officePackage.xml(part) : undefined, part));
   readers.set(officePackage, read);
   return read(officePackage.related(owner, 'theme'));
 }

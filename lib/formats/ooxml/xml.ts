@@ -139,3 +139,11 @@ export function textOf(node: XmlNode | undefined): string {
   if (typeof node !== 'object') return node ?? '';
   return node.children.length === 1 ? textOf(node.children[0]) : node.children.map(textOf).join('');
 }
+
+/** The first child that has one of these names, as for a schema's choice. */
+export const childAmong = (parent: XmlElement | undefined, names: readonly string[]) =>
+  children(parent).find(({ tagName }) => names.includes(tagName));
+
+/** The `val` of a child, as a number. */
+export const childNumber = (parent: XmlElement | undefined, name: string) =>
+  numberAttribute(child(parent, name), 'val');

@@ -48,11 +48,3 @@ export const wordsOf = (deck: Deck, index: number, pacer?: Pacer): Promise<Slide
     if (isKind(error, 'cannot-open')) return BLANK_SLIDE;
     throw error;
   });
-
-/** The text of every slide, with an empty line between slides. */
-export async function deckText(deck: Deck): Promise<string> {
-  const texts: string[] = [];
-  for (let index = 0; index < deck.slideCount; index++)
-    texts.push(slideText(await deck.slide(index, 'words')));
-  return texts.join('\n\n');
-}

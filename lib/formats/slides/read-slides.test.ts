@@ -3,13 +3,14 @@ import fs from 'node:fs';
 import * as fc from 'fast-check';
 import { zipSync } from 'fflate';
 
+import { deckText } from '@/testing/deck-text';
 import { buildPptx, pptxParts, talkSlides } from '@/testing/fixtures/decks';
 import { compoundFile } from '@/testing/fixtures/office-binary';
 import { buildPpt, diagramSlide, lectureSlides, pptStreams } from '@/testing/fixtures/old-decks';
 import { runOnHermes, testOnHermes } from '@/testing/hermes';
 import { describeWithPublicDocuments, publicDocuments } from '@/testing/public-documents';
 
-import { deckText, slideText } from './plain-text';
+import { slideText } from './plain-text';
 import { readSlides } from './read-slides';
 
 const TALK = pptxParts(talkSlides(3));

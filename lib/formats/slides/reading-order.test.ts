@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
+import { deckText } from '@/testing/deck-text';
 import { buildPptx, shape, title } from '@/testing/fixtures/decks';
 
 import { plainFrame } from './frames';
-import { deckText } from './plain-text';
 import { readSlides } from './read-slides';
 import { readingOrder } from './reading-order';
 

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { deckText } from '@/testing/deck-text';
 import { compoundFile, record, u16, u32, wide } from '@/testing/fixtures/office-binary';
 import {
   buildPpt,
@@ -24,7 +25,6 @@ import {
   textRecords,
 } from '@/testing/fixtures/old-shapes';
 
-import { deckText } from '../plain-text';
 import { readSlides } from '../read-slides';
 
 const BOX = [100, 100, 200, 100];

@@ -1,6 +1,7 @@
 import {
   attribute,
   child,
+  childAmong,
   childAt,
   children,
   numberAttribute,
@@ -12,7 +13,7 @@ import { clamp } from '@/lib/utils/clamp';
 import { fadedBy, flatColor, patternFill, solid } from '../fills';
 import type { Color, Edges, Fill, Stroke } from '../model';
 import { colorIn, colorOf, mix } from '@/lib/formats/drawingml/colors';
-import { choice, inherited, inheritedChild, type Scope, type Sourced } from './scope';
+import { inherited, inheritedChild, type Scope, type Sourced } from './scope';
 import { degrees, fraction, points } from '@/lib/formats/drawingml/units';
 import { POINTS_PER_PIXEL } from '@/lib/formats/typography/units';
 
@@ -21,7 +22,7 @@ const FIRST_BACKGROUND_STYLE = 1001;
 const TEXTURE_OPACITY = 0.15;
 const HAIRLINE_POINTS = 0.75;
 
-export const fillElementIn = (parent: XmlElement | undefined) => choice(parent, FILL_ELEMENTS);
+export const fillElementIn = (parent: XmlElement | undefined) => childAmong(parent, FILL_ELEMENTS);
 
 function edgesOf(rectangle: XmlElement | undefined): Edges {
   const side = (name: string) => fraction(rectangle, name) ?? 0;

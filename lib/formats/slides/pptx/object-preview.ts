@@ -6,7 +6,11 @@ import { readFill } from './fills';
 import { optionalXml, type Scope } from './scope';
 
 /** PowerPoint 2007 keeps the picture in the slide's VML drawing, under the id that the object names. */
-function legacyPreview(id: string | undefined, part: string, { officePackage, picture }: Scope): PictureFill | null {
+function legacyPreview(
+  id: string | undefined,
+  part: string,
+  { officePackage, picture }: Scope,
+): PictureFill | null {
   const drawing = officePackage.related(part, 'vmlDrawing');
   const shape = children(optionalXml(officePackage, drawing), 'shape').find((candidate) =>
     [attribute(candidate, 'id'), attribute(candidate, 'spid')].includes(id ?? ''),

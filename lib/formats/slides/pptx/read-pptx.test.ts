@@ -1,3 +1,4 @@
+import { deckText } from '@/testing/deck-text';
 import {
   buildPptx,
   content,
@@ -18,7 +19,7 @@ import {
   TITLE_BOX,
 } from '@/testing/fixtures/decks';
 
-import { deckText, slideText } from '../plain-text';
+import { slideText } from '../plain-text';
 import { readSlides } from '../read-slides';
 
 const open = (slides, options) => readSlides(buildPptx(slides, options), 'pptx');

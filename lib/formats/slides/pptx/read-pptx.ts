@@ -69,7 +69,8 @@ export async function readPptx(officePackage: OfficePackage, openingPacer: Pacer
   async function shared(from: string | undefined, type: string, pacer: Pacer): Promise<Part | undefined> {
     const name = from && officePackage.related(from, type);
     if (!name) return undefined;
-    if (!sharedParts.has(name)) sharedParts.set(name, { name, root: await officePackage.loadXml(name, pacer) });
+    if (!sharedParts.has(name))
+      sharedParts.set(name, { name, root: await officePackage.loadXml(name, pacer) });
     return sharedParts.get(name);
   }
 

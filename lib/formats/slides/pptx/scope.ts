@@ -1,6 +1,6 @@
 import type { Theme } from '@/lib/formats/drawingml/theme';
 import type { OfficePackage } from '@/lib/formats/ooxml/package';
-import { child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
+import { child, type XmlElement } from '@/lib/formats/ooxml/xml';
 import { isKind } from '@/lib/utils/errors';
 import type { Pacer } from '@/lib/utils/pacer';
 
@@ -63,7 +63,3 @@ export function inherited<Value>(
 
 export const inheritedChild = (sources: Sources, name: string) =>
   inherited(sources, (source) => child(source, name));
-
-/** The first child that is one of several alternatives. */
-export const choice = (element: XmlElement | undefined, names: readonly string[]) =>
-  children(element).find(({ tagName }) => names.includes(tagName));

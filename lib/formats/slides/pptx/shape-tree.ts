@@ -31,7 +31,9 @@ const labelled = (frame: Frame, kind: string, detail = ''): Item[] => [
 
 async function readChartItem({ element, part }: Sourced, frame: Frame, scope: Scope): Promise<Item[]> {
   const target = chartPartIn(scope.officePackage, part, element);
-  const chart = target ? readChart(await loadChartPart(scope.officePackage, target, scope.pacer), scope) : null;
+  const chart = target
+    ? readChart(await loadChartPart(scope.officePackage, target, scope.pacer), scope)
+    : null;
   return chart ? [{ kind: 'chart', frame, chart }] : labelled(frame, 'Chart');
 }
 
@@ -49,7 +51,9 @@ async function readDiagram(
     part,
     attribute(descendant(child(data, 'extLst'), 'dataModelExt'), 'relId'),
   );
-  const tree = drawingPart ? child(await officePackage.loadXml(drawingPart, scope.pacer), 'spTree') : undefined;
+  const tree = drawingPart
+    ? child(await officePackage.loadXml(drawingPart, scope.pacer), 'spTree')
+    : undefined;
   if (tree) {
     // They are stored at the size at which they are shown, also inside a group that is scaled.
     const place = groupPlacement(frame, plainFrame(frame.width, frame.height));

@@ -1,4 +1,4 @@
-import { attribute, child, type XmlElement } from '@/lib/formats/ooxml/xml';
+import { attribute, child, childAmong, type XmlElement } from '@/lib/formats/ooxml/xml';
 
 import type { Placement } from '../frames';
 import type { Edges, Fill, Frame, Item, TextItem } from '../model';
@@ -9,7 +9,7 @@ import { fillElementIn, readFill, readStroke, referencedFill } from './fills';
 import { readFrame } from './frames';
 import { readGeometry } from './geometry';
 import { identityOf, lineageOf, masterTextStyle, placeholderOf, roleOf } from './placeholders';
-import { choice, inherited, inheritedChild, type Scope, type Sourced } from './scope';
+import { inherited, inheritedChild, type Scope, type Sourced } from './scope';
 import { hasText, readTextBody } from './text';
 import { degrees } from '@/lib/formats/drawingml/units';
 
@@ -84,7 +84,7 @@ export function readShape(shape: Sourced, group: Group, scope: Scope): Item[] {
   const frame = group.place(readFrame(inheritedChild(properties, 'xfrm')));
   if (scope.detail === 'words') return [shapeText(lineage, frame, {}, group, scope)];
 
-  const outline = inherited(properties, (source) => choice(source, ['prstGeom', 'custGeom']));
+  const outline = inherited(properties, (source) => childAmong(source, ['prstGeom', 'custGeom']));
   const geometry = readGeometry(outline, frame.width, frame.height);
   const lines = (child(element, 'style') ? properties.slice(0, 1) : properties).map((source) =>
     child(source, 'ln'),

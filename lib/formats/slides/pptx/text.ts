@@ -2,6 +2,7 @@ import {
   attribute,
   booleanAttribute,
   child,
+  childAmong,
   childAt,
   children,
   numberAttribute,
@@ -17,7 +18,7 @@ import { DEFAULT_TAB_INTERVAL, markerRun, shownText, singleLineHeight } from '..
 import { colorIn, themeColor } from '@/lib/formats/drawingml/colors';
 import { fillElementIn, flatColorOf } from './fills';
 import { BULLET_ELEMENTS, markerText } from './markers';
-import { choice, inherited, inheritedChild, type Scope } from './scope';
+import { inherited, inheritedChild, type Scope } from './scope';
 import { fraction, points, typePoints } from '@/lib/formats/drawingml/units';
 
 type Maybe = XmlElement | undefined;
@@ -142,7 +143,7 @@ class BodyReader {
   }
 
   private marker(sources: Maybe[], level: number, first: Run): Run | null {
-    const setting = (...names: string[]) => inherited(sources, (source) => choice(source, names));
+    const setting = (...names: string[]) => inherited(sources, (source) => childAmong(source, names));
     const font = attribute(setting('buFont', 'buFontTx'), 'typeface');
     const text = markerText(setting(...BULLET_ELEMENTS), font, level, this.counter);
     if (!text) return null;
@@ -174,7 +175,7 @@ export function readTextBody(body: XmlElement, defaults: TextDefaults, scope: Sc
     },
     anchor: anchorOf(value('anchor')),
     wraps: value('wrap') !== 'none',
-    shrinksToFit: inherited(boxes, (box) => choice(box, FITS))?.tagName === 'normAutofit',
+    shrinksToFit: inherited(boxes, (box) => childAmong(box, FITS))?.tagName === 'normAutofit',
     columnCount: clamp(parseInt(value('numCol') ?? '1', 10) || 1, 1, 16),
   };
 }

@@ -1,8 +1,8 @@
-import { child, children, numberAttribute, type XmlElement } from '@/lib/formats/ooxml/xml';
+import { child, childNumber, children, numberAttribute, type XmlElement } from '@/lib/formats/ooxml/xml';
 import { memoize } from '@/lib/utils/memoize';
 
 import { type List, LIST_LEVELS, type ListLevel } from '../lists';
-import { childNumber, childValue, isOn } from './properties';
+import { childValue, isOn } from './properties';
 import { ownStyle, type StyleSheet } from './styles';
 
 function levelOf(lvl: XmlElement): ListLevel {

@@ -3,6 +3,7 @@ import {
   booleanAttribute,
   child,
   childAt,
+  childNumber,
   children,
   descendant,
   textOf,
@@ -14,7 +15,7 @@ import type { Flow } from '../flow';
 import type { RunFormat } from '../formatting';
 import { addDrawing } from './drawing';
 import { mathText } from './math';
-import { childNumber, childValue, isOn, paragraphFormat, runFormat, valueOf } from './properties';
+import { childValue, isOn, paragraphFormat, runFormat, valueOf } from './properties';
 import type { Story } from './story';
 
 const CHARACTERS: Record<string, string> = { tab: '\t', ptab: '\t', cr: '\n', noBreakHyphen: '\u2011' };

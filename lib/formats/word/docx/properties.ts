@@ -2,6 +2,7 @@ import {
   attribute,
   booleanAttribute,
   child,
+  childNumber,
   children,
   numberAttribute,
   type XmlElement,
@@ -35,7 +36,6 @@ const AUTOMATIC_SPACING_PT = 14;
 
 export const valueOf = (element: Maybe) => attribute(element, 'val');
 export const childValue = (element: Maybe, name: string) => valueOf(child(element, name));
-export const childNumber = (element: Maybe, name: string) => numberAttribute(child(element, name), 'val');
 
 /** A switch is on when it is present with no value. */
 export const isOn = (element: Maybe) => element !== undefined && (booleanAttribute(element, 'val') ?? true);

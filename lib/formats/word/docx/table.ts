@@ -1,11 +1,18 @@
-import { attribute, booleanAttribute, child, children, type XmlElement } from '@/lib/formats/ooxml/xml';
+import {
+  attribute,
+  booleanAttribute,
+  child,
+  childNumber,
+  children,
+  type XmlElement,
+} from '@/lib/formats/ooxml/xml';
 import { clamp } from '@/lib/utils/clamp';
 
 import { Flow } from '../flow';
 import type { Block, Cell, Table } from '../model';
 import { isEmpty } from '../reading-order';
 import { isDeleted } from './paragraph';
-import { childNumber, childValue, isOn, isVisibleBorder, points, shadingOf, valueOf } from './properties';
+import { childValue, isOn, isVisibleBorder, points, shadingOf, valueOf } from './properties';
 import type { InsertionPoint } from './story';
 import { layer, ownStyle, type Style } from './styles';
 
