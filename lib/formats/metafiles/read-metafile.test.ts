@@ -242,5 +242,7 @@ test('any records give a drawing that can be painted, or none', () => {
 
 testOnHermes('Hermes draws the same pictures', async () => {
   const input = { charts: [], metafiles: [mapEmf(11), zlibSync(mapWmf(11)), screenshotEmf(8, 8)] };
-  expect(await runOnHermes('bench/suites/graphics.hermes.ts', input, 'drawAll')).toEqual(drawAll(input));
+  expect(await runOnHermes('bench/suites/graphics.hermes.ts', input, 'drawAll')).toEqual(
+    await drawAll(input),
+  );
 });
