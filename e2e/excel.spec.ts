@@ -40,6 +40,10 @@ test('acceptance check 12: offline, an XLSX file shows its grid, with no ad area
 test('a long sheet scrolls both ways under its headers, and zooms in place', async ({ page }) => {
   await openDocument(page, 'Budget.xlsx', budgetXlsx());
   await tab(page, 'Receipts').click();
+  // The top rows show before the rest has been read.
+  await expect
+    .poll(() => page.getByTestId('sheet-rows').evaluate((view) => view.scrollHeight))
+    .toBeGreaterThan(24 * 1900);
   await text(page, 'r10c2').hover();
   await page.mouse.wheel(0, 24 * 1500);
   await expect(text(page, 'r1510c2')).toBeInViewport();
