@@ -107,7 +107,7 @@ export class ElementStyle implements StyledElement {
     const background = colorIn(values.get('background') ?? '');
     this.text = textStyle(parent?.text ?? {}, values);
     if (!this.isBlock && background) this.text.highlight = background;
-    if (tag === 'a' && /^(https?|mailto|tel):/i.test(attributes.href ?? '')) this.text.link = attributes.href;
+    if (tag === 'a' && attributes.href) this.text.link = attributes.href.trim();
     this.layout = this.isBlock ? this.blockLayout(values, background) : (parent?.layout ?? {});
     const verticalAlign = values.get('vertical-align')?.replace('middle', 'center');
     const numberFormat = values.get('mso-number-format');

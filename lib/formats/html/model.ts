@@ -15,6 +15,7 @@ export interface HtmlTextStyle {
   script?: Script;
   color?: string;
   highlight?: string;
+  /** Any address, as written. Whatever follows it must check its scheme. */
   link?: string;
 }
 

@@ -74,3 +74,9 @@ test('a long page hands over its start early', async () => {
   expect(wordPlainText(onPreview.mock.calls[0][0]).length).toBeLessThan(whole.length / 3);
   expect(whole).toMatch(/The end$/);
 });
+
+test('every link is kept, so that Word to PDF can name those that it leaves out', async () => {
+  const page = '<p><a href="#terms">a</a><a href="b.html">b</a><a href=" https://example.com/">c</a>';
+  const [{ inlines }] = (await read(strToU8(page))).sections[0].blocks;
+  expect(inlines.map(({ link }) => link)).toEqual(['#terms', 'b.html', 'https://example.com/']);
+});
