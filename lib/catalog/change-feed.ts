@@ -1,4 +1,5 @@
 import { reportUnexpectedError } from '@/lib/utils/errors';
+import { Pacer } from '@/lib/utils/pacer';
 
 import { isSameVersion, type IndexedDocument } from './document';
 import type { Move } from './moves';
@@ -39,7 +40,7 @@ export class ChangeFeed {
   }
 
   /** Announces the changes to `paths`, or to all paths. */
-  flush(moves: readonly Move<IndexedDocument>[], paths?: readonly string[]): void {
+  async flush(moves: readonly Move<IndexedDocument>[], paths?: readonly string[]): Promise<void> {
     const { announced, current } = this;
     const change = noChange();
     for (const move of moves) {
@@ -49,7 +50,7 @@ export class ChangeFeed {
       announced.set(move.from.path, undefined);
       announced.delete(move.to.path);
     }
-    (paths ?? Array.from(announced.keys())).forEach((path) => {
+    await new Pacer().each(paths ?? announced.keys(), (path) => {
       const before = announced.get(path);
       const after = current.get(path);
       if (!announced.delete(path)) return;

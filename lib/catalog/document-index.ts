@@ -152,7 +152,7 @@ export class DocumentIndex {
         return source && !isEdited ? [{ from: source, to }] : [];
       });
       await this.updateTable(documents, removedPaths, (draft) => this.userTable.follow(draft, batch));
-      this.feed.flush(moves, paths);
+      await this.feed.flush(moves, paths);
     });
     await this.save().catch(this.options.onSaveError);
   }
@@ -329,7 +329,7 @@ export class DocumentIndex {
       covered: { volumes, showHidden: scope.showHidden, skipped: [...scope.skipped], unread: [...unread] },
       lastScanAt: Date.now(),
     });
-    this.feed.flush(moves);
+    await this.feed.flush(moves);
   }
 
   /** A star never rewrites the documents. */

@@ -123,15 +123,18 @@ function* slices(bytes: Uint8Array): Generator<Uint8Array, void> {
     yield bytes.subarray(at, at + PLAIN_PIECE_BYTES);
 }
 
-/** `local` starts at the entry's local header. */
+/** Bytes that hold an entry, and where its local header is. On Hermes a view of all that follows would cost its length. */
+type LoadedEntry = [bytes: Uint8Array, offset: number];
+
 function* unpack(
-  local: Uint8Array,
+  [bytes, offset]: LoadedEntry,
   { method, sizeBytes, packedBytes, checksum }: DirectoryRecord,
 ): Generator<Uint8Array, void> {
-  const header = dataViewOf(local);
-  if (local.length < LOCAL_RECORD_BYTES || header.getUint32(0, true) !== LOCAL_RECORD) throw damagedFile();
-  const start = LOCAL_RECORD_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
-  const packed = local.subarray(start, start + packedBytes);
+  const header = dataViewOf(bytes.subarray(offset, offset + LOCAL_RECORD_BYTES));
+  if (header.byteLength < LOCAL_RECORD_BYTES || header.getUint32(0, true) !== LOCAL_RECORD)
+    throw damagedFile();
+  const start = offset + LOCAL_RECORD_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
+  const packed = bytes.subarray(start, start + packedBytes);
   if (method !== STORED && method !== DEFLATED) throw damagedFile();
   let unpacked = 0;
   let sum = 0;
@@ -149,15 +152,15 @@ function* unpack(
   if (unpacked < sizeBytes || (checksum !== 0 && sum !== checksum)) throw damagedFile();
 }
 
-const entryOf = (record: DirectoryRecord, local: Uint8Array | undefined): ZipEntry => ({
+const entryOf = (record: DirectoryRecord, loaded: LoadedEntry | undefined): ZipEntry => ({
   name: record.name,
   sizeBytes: record.sizeBytes,
-  pieces: local ? () => unpack(local, record) : null,
+  pieces: loaded ? () => unpack(loaded, record) : null,
 });
 
 export const zipEntries = (bytes: Uint8Array): ZipEntry[] =>
   Array.from(directoryRecords(readFromBytes(readDirectory(bytes.length), bytes).bytes), (record) =>
-    entryOf(record, bytes.subarray(record.offset)),
+    entryOf(record, [bytes, record.offset]),
   );
 
 /** Lists every entry, and loads the wanted ones, still packed. Neighbours are loaded in one read. */
@@ -182,10 +185,10 @@ export async function loadZipEntries(
     range.records.push(record);
   });
 
-  const loaded = new Map<DirectoryRecord, Uint8Array>();
+  const loaded = new Map<DirectoryRecord, LoadedEntry>();
   for (const { start, end, records } of ranges) {
     const bytes = await readRange(source, start, end, work);
-    await work.pacer.each(records, (record) => loaded.set(record, bytes.subarray(record.offset - start)));
+    await work.pacer.each(records, (record) => loaded.set(record, [bytes, record.offset - start]));
   }
   return listed.map((record) => entryOf(record, loaded.get(record)));
 }
