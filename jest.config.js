@@ -1,4 +1,5 @@
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 
 // stand-in/modules/<package>.ts replaces the package of that name.
@@ -56,6 +57,8 @@ const testPathIgnorePatterns = ['/node_modules/', '<rootDir>/e2e/'];
 
 module.exports = {
   testTimeout: 60_000,
+  // On two cores Jest would run every file in one process, which grows past 2 GB.
+  maxWorkers: Math.max(2, os.availableParallelism() - 1),
   projects: [
     {
       displayName: 'node',
