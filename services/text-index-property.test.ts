@@ -145,7 +145,7 @@ test('after any changes, kills and faults, the index equals one built from nothi
   });
   await fc.assert(property, {
     seed: 13,
-    numRuns: Number(process.env.PROPERTY_RUNS ?? 30),
+    numRuns: 30,
     endOnFailure: true,
   });
 }, 600_000);
