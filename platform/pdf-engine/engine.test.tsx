@@ -167,3 +167,23 @@ describe('the pdf.js page, from a file:// address with no network', () => {
     expect(webViewPages().size).toBe(0);
   });
 });
+
+test('a PDF opens after Android rebuilt the screen while another was open', async () => {
+  bootPhone();
+  const bytes = await numberedPdf(2);
+  const mountHost = async () => {
+    let host;
+    await act(async () => void (host = create(<PdfEngineHost />)));
+    return () => act(async () => host.unmount());
+  };
+  const unmountFirst = await mountHost();
+  const earlier = await open(bytes);
+  await unmountFirst();
+
+  const unmountSecond = await mountHost();
+  const later = await open(bytes);
+  expect(later.pageCount).toBe(2);
+  earlier.close();
+  later.close();
+  await unmountSecond();
+});

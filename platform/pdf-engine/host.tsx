@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -6,6 +7,8 @@ import { usePageRequest } from './page-request';
 /** Mounted once, at the root. It holds a WebView only while a PDF is open in the engine. */
 export function PdfEngineHost() {
   const request = usePageRequest((state) => state.request);
+  // Android rebuilds the screen for a new font size. The next host's page would not know the open documents.
+  useEffect(() => () => usePageRequest.getState().request?.events.onLost(), []);
   if (!request) return null;
   const { id, uri, view, events } = request;
   return (
