@@ -31,6 +31,8 @@ async function blankPdf(rotations) {
 
 /** Gives the place on the screen of a point of the shown page, which is `width` points wide. */
 async function screenOf(page, number, width) {
+  // Just after a pinch, its last step may not have been drawn.
+  await (await backdrop(page, number).elementHandle()).waitForElementState('stable');
   const sheet = await backdrop(page, number).boundingBox();
   return (x, y) => ({ x: sheet.x + (x * sheet.width) / width, y: sheet.y + (y * sheet.width) / width });
 }

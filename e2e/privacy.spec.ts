@@ -60,7 +60,11 @@ test('no viewer, nor the editor, asks anything of another origin', async ({ page
     ['Letter.docx', docxWithLinkedPicture(elsewhere), page.getByText('Dear reader')],
     ['Budget.xlsx', budgetXlsx(), page.getByRole('tab', { name: 'Receipts' })],
     ['Talk.pptx', pptxWithLinkedPicture(elsewhere), page.getByText('Welcome').first()],
-    ['Page.txt', `Look: <img src="${elsewhere}/beacon.png">`, page.getByText('Look: <img')],
+    [
+      'Page.txt',
+      `Look: <img src="${elsewhere}/beacon.png">`,
+      page.getByTestId('text-passages').getByText('Look: <img'),
+    ],
     // Its font and character map are not in the file, and pdf.js fetches such things by default.
     ['Japanese.pdf', await japanesePdf(), firstPage],
     ['Linked.pdf', await pdfThatOpensAnAddress(elsewhere), firstPage],

@@ -31,6 +31,9 @@ export function SlidePager({ deck, current, onTurn, width, height, zoom, middleR
   const follow = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     const index = clamp(Math.round(nativeEvent.contentOffset.x / width), 0, deck.slideCount - 1);
     if (index === inView.current) return;
+    // No swipe does this. A browser can snap a new pager back to its start before its slide is laid out.
+    if (zoom !== 1 || (index === 0 && inView.current > 1))
+      return list.current?.scrollToOffset({ offset: inView.current * width, animated: false });
     inView.current = index;
     onTurn(index);
   };
