@@ -68,7 +68,7 @@ test('acceptance check 2: favorites', async ({ page }) => {
 test('acceptance check 3: sorting', async ({ page }) => {
   await openApp(page, { 'a.txt': 'A', 'b.txt': 'Opened text', 'c.txt': 'C' });
   await row(page, 'b.txt').click();
-  await expect(page.getByText('Opened text')).toBeVisible();
+  await expect(page.getByTestId('text-passages').getByText('Opened text')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, /^Sort: /).click();
   await page.getByRole('radio', { name: 'Last opened' }).click();
