@@ -1,20 +1,14 @@
 import { expect, test } from '@playwright/test';
-import { buildSync } from 'esbuild';
 
 import { DATABASE_CONTRACT } from '../testing/database-contract';
-import { openApp, putFiles } from './app';
+import { openApp } from './app';
+import { runInPage } from './run-in-page';
 
 test("the browser's SQLite keeps the contract", async ({ page }) => {
   const contents = `import { databases } from './platform/database/databases.web';
     import { DATABASE_CONTRACT } from './testing/database-contract';
     window.runCase = (at) => DATABASE_CONTRACT[at][1](databases);`;
-  const [bundle] = buildSync({
-    stdin: { contents, resolveDir: process.cwd() },
-    bundle: true,
-    write: false,
-  }).outputFiles;
-  await putFiles(page, {});
-  await page.addScriptTag({ content: bundle.text });
+  await runInPage(page, contents);
   for (const [at, [name, , expected]] of DATABASE_CONTRACT.entries())
     expect(await page.evaluate((each) => window.runCase(each), at), name).toEqual(expected);
 });

@@ -1,5 +1,4 @@
 import { expect, test } from '@playwright/test';
-import { buildSync } from 'esbuild';
 
 import { FILE_SYSTEM_CONTRACT } from '../testing/file-system-contract';
 import { filesAt } from '../testing/fixtures/small-documents';
@@ -8,7 +7,8 @@ import { bootPhone } from '../testing/phone';
 import { hasPublicDocuments, PUBLIC_DOCUMENTS_FOLDER } from '../testing/public-documents';
 import { removeScratchFolders } from '../testing/scratch';
 import { expectAccessible } from './accessibility';
-import { button, listedNames, longPress, openApp, putFiles, readStorage, row, scanEnded, tab } from './app';
+import { button, listedNames, longPress, openApp, readStorage, row, scanEnded, tab } from './app';
+import { runInPage } from './run-in-page';
 
 test.afterAll(removeScratchFolders);
 
@@ -130,13 +130,7 @@ test("the browser's file system keeps the contract", async ({ page }) => {
       await fileSystem.makeFolder('/' + name);
       return FILE_SYSTEM_CONTRACT[name].act(fileSystem, (file) => '/' + name + '/' + file);
     };`;
-  const [bundle] = buildSync({
-    stdin: { contents, resolveDir: process.cwd() },
-    bundle: true,
-    write: false,
-  }).outputFiles;
-  await putFiles(page, {});
-  await page.addScriptTag({ content: bundle.text });
+  await runInPage(page, contents);
   for (const [name, { expected }] of Object.entries(FILE_SYSTEM_CONTRACT)) {
     expect(await page.evaluate((each) => window.runCase(each), name), name).toEqual(expected);
   }

@@ -38,11 +38,7 @@ function* rowPassages(
 }
 
 /** A loaded sheet's rows, then its drawings and notes. */
-export function* sheetPassages(
-  sheet: Sheet,
-  placeOf: PlaceOf,
-  options: ExtractOptions,
-): Generator<SheetPassage> {
+function* sheetPassages(sheet: Sheet, placeOf: PlaceOf, options: ExtractOptions): Generator<SheetPassage> {
   yield* rowPassages(sheet, placeOf, options);
   for (const drawing of sheet.drawings) {
     const text = (options.forPrinting || drawing.content.kind !== 'placeholder') && drawingText(drawing);

@@ -10,6 +10,8 @@ const PASSAGE_OVERHEAD = 2;
 /** Best first. A line end is worse than a sentence's, since a word may be broken over it. */
 const CUT_POINTS = ['\n\n', '\n\r\n', '.\n', '. ', '。', '\n', ' ', '\t'];
 
+export const isLowSurrogate = (text: string, at: number) => (text.charCodeAt(at) & 0xfc00) === 0xdc00;
+
 /** Where to end a piece of `text` that starts at `from` and holds between `least` and `most` characters. */
 function cutPoint(text: string, from: number, least: number, most: number): number {
   const window = text.slice(from + least, from + most);
@@ -17,11 +19,10 @@ function cutPoint(text: string, from: number, least: number, most: number): numb
     const at = window.lastIndexOf(point);
     if (at >= 0 && window[at - 1] !== '-') return from + least + at + point.length;
   }
-  const isInsidePair = (text.charCodeAt(from + most) & 0xfc00) === 0xdc00;
-  return from + most - (isInsidePair ? 1 : 0);
+  return from + most - (isLowSurrogate(text, from + most) ? 1 : 0);
 }
 
-export function countOf(character: string, text: string, end = text.length): number {
+function countOf(character: string, text: string, end = text.length): number {
   let count = 0;
   for (let at = text.indexOf(character); at >= 0 && at < end; at = text.indexOf(character, at + 1))
     count += 1;

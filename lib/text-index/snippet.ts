@@ -1,6 +1,6 @@
 import type { Passage, Place } from '@/lib/extract/passage';
 
-import { placeWithin, type Chunk } from './chunker';
+import { isLowSurrogate, placeWithin, type Chunk } from './chunker';
 import { mergeSpans, termFinder, type Span } from './match';
 import { phraseOf, type Term } from './query';
 
@@ -15,8 +15,6 @@ const CHARACTERS_BEFORE = 30;
 const CHARACTERS_AFTER = 110;
 /** How far an edge moves to avoid cutting a word. */
 const LONGEST_WORD = 15;
-
-const isLowSurrogate = (text: string, at: number) => (text.charCodeAt(at) & 0xfc00) === 0xdc00;
 
 /** The text around `anchor`, on one line. */
 function snippetAround(text: string, anchor: Span, spans: readonly Span[]): Snippet {

@@ -125,7 +125,7 @@ const HYPHENS = '-\u00ad\u2010';
 const isLetter = (character = ' ') => /[\p{L}\p{M}]/u.test(character);
 
 /** Each hyphen and line end that stand between two letters. */
-export function hyphenatedBreaks(text: string): Span[] {
+function hyphenatedBreaks(text: string): Span[] {
   const breaks: Span[] = [];
   for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) {
     let start = at - 1;
